@@ -1,0 +1,28 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+};
+
+const inNode = (displayName, folders) => ({
+  ...shared,
+  displayName,
+  testMatch: [`<rootDir>/${folders}/**/*.test.ts`],
+});
+
+const onPhone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneSetup.ts'],
+  testMatch: ['<rootDir>/{src,targets,test}/**/*.test.tsx'],
+});
+
+// A `.test.ts` file runs in plain Node, and a `.test.tsx` file once under each phone preset.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    inNode('unit', '{src,targets,dev,scripts,plugins}'),
+    inNode('server', '{server,test}'),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

@@ -1,0 +1,91 @@
+import { IANAZone } from 'luxon';
+import { addDays, utcDay, utcMidnight, type Day } from './days';
+import { DAY, MINUTE, type Instant, type Span } from './time';
+
+/** An IANA name such as `Europe/Berlin`. */
+export type Zone = string;
+
+/** What a clock and a calendar on the wall show. */
+export interface WallTime {
+  readonly day: Day;
+  /** Whole minutes on the clock since 00:00. */
+  readonly minute: number;
+}
+
+export interface DayPiece extends Span {
+  readonly day: Day;
+}
+
+export const MINUTES_PER_DAY = 24 * 60;
+
+const lookUpOffset = (instant: Instant, zone: Zone): number =>
+  IANAZone.create(zone).offset(instant) * MINUTE;
+
+const midnightOffsets = new Map<string, number>();
+
+function offsetAtUtcMidnight(midnight: Instant, zone: Zone): number {
+  const key = `${zone} ${midnight}`;
+  const offset = midnightOffsets.get(key) ?? lookUpOffset(midnight, zone);
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
+/** Milliseconds ahead of UTC. Intl is slow, so it is asked once a day unless the clocks change. */
+export function offsetAt(instant: Instant, zone: Zone): number {
+  const midnight = Math.floor(instant / DAY) * DAY;
+  const offset = offsetAtUtcMidnight(midnight, zone);
+  return offset === offsetAtUtcMidnight(midnight + DAY, zone)
+    ? offset
+    : lookUpOffset(instant, zone);
+}
+
+export const dayOf = (instant: Instant, zone: Zone): Day =>
+  utcDay(instant + offsetAt(instant, zone));
+
+/** Minutes on the clock since 00:00, with the seconds as a fraction. */
+export function clockMinute(instant: Instant, zone: Zone): number {
+  const onTheWall = instant + offsetAt(instant, zone);
+  return (onTheWall - Math.floor(onTheWall / DAY) * DAY) / MINUTE;
+}
+
+export const wallTimeOf = (instant: Instant, zone: Zone): WallTime => ({
+  day: dayOf(instant, zone),
+  minute: Math.floor(clockMinute(instant, zone)),
+});
+
+const asIfUtc = ({ day, minute }: WallTime): number => utcMidnight(day) + minute * MINUTE;
+
+/** When the clock reads so, earliest first: never as clocks go forward, twice as they go back. */
+export function instantsAt(wallTime: WallTime, zone: Zone): Instant[] {
+  const reading = asIfUtc(wallTime);
+  const offsets = new Set([offsetAt(reading - DAY, zone), offsetAt(reading + DAY, zone)]);
+  return [...offsets]
+    .map((offset) => reading - offset)
+    .filter((instant) => instant + offsetAt(instant, zone) === reading);
+}
+
+/** The first time the clock reads so. A skipped time moves forward with the clocks. */
+export function instantAt(wallTime: WallTime, zone: Zone): Instant {
+  const reading = asIfUtc(wallTime);
+  return instantsAt(wallTime, zone)[0] ?? reading - offsetAt(reading - DAY, zone);
+}
+
+export const startOfDay = (day: Day, zone: Zone): Instant => instantAt({ day, minute: 0 }, zone);
+
+export const spanOfDays = (first: Day, count: number, zone: Zone): Span => ({
+  start: startOfDay(first, zone),
+  end: startOfDay(addDays(first, count), zone),
+});
+
+/** Cuts a span at each midnight. The pieces' lengths add up to the span's. */
+export function splitByDay(span: Span, zone: Zone): DayPiece[] {
+  const pieces: DayPiece[] = [];
+  let { start } = span;
+  for (let day = dayOf(start, zone); start < span.end; day = addDays(day, 1)) {
+    const end = Math.min(span.end, startOfDay(addDays(day, 1), zone));
+    if (end <= start) continue;
+    pieces.push({ day, start, end });
+    start = end;
+  }
+  return pieces;
+}

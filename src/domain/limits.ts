@@ -1,0 +1,18 @@
+import { MINUTE } from '@/core/time';
+
+/** Slot 1 is the dial's outer ring. */
+export const SLOTS = [1, 2, 3, 4, 5] as const;
+export type Slot = (typeof SLOTS)[number];
+
+export const APPEARANCES = ['light', 'dark', 'system'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+/** In code points. */
+export const MAX_NAME_LENGTH = 30;
+export const MAX_NOTE_LENGTH = 200;
+
+export const MIN_PLAN_MIN = 5;
+export const MAX_PLAN_MIN = 720;
+export const PLAN_STEP_MIN = 5;
+
+export const SHORTEST_RECORD_MS = 3 * MINUTE;

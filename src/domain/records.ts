@@ -1,0 +1,50 @@
+import { catalogOf, changedCatalog, type Catalog } from './catalog';
+import { EMPTY_PLAN } from './planTimeline';
+import type { LiveRow, PlanItem, Row } from './rows';
+import { changedSessionLog, EMPTY_SESSION_LOG, type SessionLog } from './sessionLog';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+import type { Timeline } from './timeline';
+
+/** The rows arranged for reading. A part keeps its identity until one of its rows changes. */
+export interface Records {
+  readonly categories: Catalog;
+  readonly sessions: SessionLog;
+  /** Read it with `planItemsDuring`. */
+  readonly plan: Timeline<PlanItem>;
+  readonly settings: Settings;
+}
+
+export const NO_RECORDS: Records = {
+  categories: catalogOf([]),
+  sessions: EMPTY_SESSION_LOG,
+  plan: EMPTY_PLAN,
+  settings: DEFAULT_SETTINGS,
+};
+
+export type RowOfKind<Kind> = Extract<LiveRow, { kind: Kind }>;
+
+export const isLive = <Kind extends Row['kind']>(
+  row: Row | undefined,
+  kind: Kind,
+): row is RowOfKind<Kind> => row?.kind === kind && !row.deleted;
+
+/** `removed` holds the very objects that `added` replaces. */
+export function changedRecords(
+  records: Records,
+  removed: readonly Row[],
+  added: readonly Row[],
+): Records {
+  const changesTo = <Kind extends Row['kind']>(
+    kind: Kind,
+  ): [RowOfKind<Kind>[], RowOfKind<Kind>[]] => [
+    removed.filter((row) => isLive(row, kind)),
+    added.filter((row) => isLive(row, kind)),
+  ];
+  const [[oldSettings], [newSettings]] = changesTo('settings');
+  return {
+    categories: changedCatalog(records.categories, ...changesTo('category')),
+    sessions: changedSessionLog(records.sessions, ...changesTo('session')),
+    plan: records.plan.changed(...changesTo('planItem')),
+    settings: newSettings ?? (oldSettings ? DEFAULT_SETTINGS : records.settings),
+  };
+}

@@ -1,0 +1,85 @@
+import { compareText } from '@/core/text';
+import { toIso, type IsoTime, type Span } from '@/core/time';
+
+/** Where an item lies in time. Times stay text, since parsing ten years of them slows the launch. */
+export interface Placing<Item> {
+  /** What the items are ordered by. */
+  readonly start: (item: Item) => IsoTime;
+  readonly earliest: (item: Item) => IsoTime;
+  readonly latest: (item: Item) => IsoTime;
+}
+
+interface Bounds {
+  /** The latest time among the items up to each index. */
+  readonly latestSoFar: readonly IsoTime[];
+  /** The earliest time among the items from each index on. */
+  readonly earliestToCome: readonly IsoTime[];
+}
+
+/** Binary search, for a test that fails up to some index and passes from there. */
+function firstPassing<Value>(values: readonly Value[], passes: (value: Value) => boolean): number {
+  let low = 0;
+  let high = values.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (passes(values[middle] as Value)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** An immutable list in time order that finds any span's items without reading the rest. */
+export class Timeline<Item extends { readonly id: string }> {
+  private bounds?: Bounds;
+
+  constructor(
+    private readonly placing: Placing<Item>,
+    /** Oldest first, with ties going by id. */
+    readonly all: readonly Item[] = [],
+  ) {}
+
+  /** The items that touch the span, oldest first. */
+  within(span: Span): Item[] {
+    const [start, end] = [toIso(span.start), toIso(span.end)];
+    const { earliest, latest } = this.placing;
+    const { latestSoFar, earliestToCome } = (this.bounds ??= this.measure());
+    return this.all
+      .slice(
+        firstPassing(latestSoFar, (time) => time > start),
+        firstPassing(earliestToCome, (time) => time >= end),
+      )
+      .filter((item) => latest(item) > start && earliest(item) < end);
+  }
+
+  firstStartingAfter(time: IsoTime): Item | undefined {
+    return this.all[firstPassing(this.all, (item) => this.placing.start(item) > time)];
+  }
+
+  changed(removed: readonly Item[], added: readonly Item[]): Timeline<Item> {
+    if (removed.length + added.length === 0) return this;
+    const { start } = this.placing;
+    const compare = (a: Item, b: Item): number =>
+      compareText(start(a), start(b)) || compareText(a.id, b.id);
+    const gone = new Set(removed);
+    // Most changes are recent, so only the tail from the oldest of them is sorted again.
+    const oldest = [...removed, ...added].reduce((a, b) => (compare(a, b) <= 0 ? a : b));
+    const cut = firstPassing(this.all, (item) => compare(item, oldest) >= 0);
+    const tail = this.all
+      .slice(cut)
+      .filter((item) => !gone.has(item))
+      .concat(added)
+      .sort(compare);
+    return new Timeline(this.placing, this.all.slice(0, cut).concat(tail));
+  }
+
+  private measure(): Bounds {
+    const latestSoFar = this.all.map(this.placing.latest);
+    const earliestToCome = this.all.map(this.placing.earliest);
+    latestSoFar.reduce((most, time, index) => (latestSoFar[index] = time > most ? time : most), '');
+    earliestToCome.reduceRight(
+      (least, time, index) => (earliestToCome[index] = time < least ? time : least),
+      '~',
+    );
+    return { latestSoFar, earliestToCome };
+  }
+}
