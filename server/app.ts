@@ -1,0 +1,60 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { constants as zlib } from 'node:zlib';
+import { answerFailure, refuse } from './failures';
+import { MAX_PUSH_BYTES } from './limits';
+import { refusal } from './refusals';
+import type { Store } from './store';
+import { syncRoutes } from './syncRoutes';
+
+export interface AppOptions {
+  readonly corsOrigins: (string | RegExp)[];
+  readonly trustedProxies: string[];
+  /** For each address; 0 for no limit. */
+  readonly requestsPerMinute: number;
+}
+
+export function createApp(store: Store, options: AppOptions): FastifyInstance {
+  const app = Fastify({
+    // Fastify logs each request's address and URL at the level below this one.
+    logger: { level: 'warn' },
+    bodyLimit: MAX_PUSH_BYTES,
+    requestTimeout: 60_000,
+    trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
+    frameworkErrors: answerFailure,
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(answerFailure);
+  app.setNotFoundHandler((_request, reply) => refuse(reply, refusal('not_found')));
+
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('Cache-Control', 'no-store');
+    // A connection kept alive after its last reply would hold up the shutdown.
+    if (!app.server.listening) reply.header('Connection', 'close');
+    done();
+  });
+
+  app.register(cors, {
+    origin: options.corsOrigins,
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
+    maxAge: 7200,
+  });
+  if (options.requestsPerMinute > 0) {
+    app.register(rateLimit, { max: options.requestsPerMinute, timeWindow: 60_000 });
+  }
+  app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: zlib.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
+
+  app.register(syncRoutes, { store });
+  app.get('/health', { config: { rateLimit: false } }, async () => {
+    await store.ping();
+    return { ok: true };
+  });
+  return app;
+}

@@ -1,0 +1,46 @@
+import { join } from 'node:path';
+import { runner } from 'node-pg-migrate';
+import { Client, Pool } from 'pg';
+
+// Together they stay under the app's 10 s, so that it hears 503 before it gives up.
+const CONNECT_TIMEOUT_MS = 3000;
+const QUERY_TIMEOUT_MS = 6000;
+
+/** Brings the schema up to date. Processes that start together take turns. */
+export async function migrate(connectionString: string): Promise<void> {
+  const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
+  // A lost connection also fails the query under way, which reports it.
+  client.on('error', () => {});
+  await client.connect();
+  try {
+    await runner({
+      dbClient: client,
+      dir: join(__dirname, 'migrations'),
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: () => {},
+    });
+  } finally {
+    await client.end();
+  }
+}
+
+export function createPool(connectionString: string): Pool {
+  const pool = new Pool({
+    connectionString,
+    application_name: 'sweephand',
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
+  // The pool drops an idle connection that breaks, and opens another when it needs one.
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** A failure in one line, without the values that PostgreSQL puts in an error's other fields. */
+export function causeOf(error: unknown): string {
+  if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  return (error instanceof Error ? error.message : String(error)).replace(/\n.*/s, '');
+}

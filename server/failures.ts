@@ -1,0 +1,21 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { refusal, statusOf, type Refusal } from './refusals';
+import { StoreUnavailable } from './store';
+
+/** Sends a refusal. The log gets the route's pattern and the code: nothing that a client wrote. */
+export function refuse(reply: FastifyReply, refused: Refusal, cause?: string): FastifyReply {
+  const status = statusOf(refused);
+  const entry = { route: reply.request.routeOptions.url, status, cause };
+  reply.log[status >= 500 ? 'error' : 'warn'](entry, refused.code);
+  return reply.code(status).send(refused);
+}
+
+/** Gives whatever was thrown, by us or by Fastify, the shape of a refusal. */
+export function answerFailure(error: FastifyError, _: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode = 500, message, stack } = error;
+  if (error instanceof StoreUnavailable) refuse(reply, refusal('unavailable'), message);
+  else if (statusCode === 413) refuse(reply, refusal('push_too_large'));
+  else if (statusCode === 429) refuse(reply, refusal('rate_limited'));
+  else if (statusCode < 500) refuse(reply, refusal('bad_request', { detail: message }));
+  else refuse(reply, refusal('server_error'), stack);
+}

@@ -1,0 +1,43 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  createSecretKey,
+  hkdfSync,
+  randomBytes,
+  type KeyObject,
+} from 'node:crypto';
+
+const CIPHER = 'aes-256-gcm';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+/** All that the database knows of a key. A key has 130 random bits, so a fast hash is enough. */
+export const hashKey = (key: string): Buffer => createHash('sha256').update(key).digest();
+
+const deriveSecret = (key: string): KeyObject =>
+  createSecretKey(Buffer.from(hkdfSync('sha256', key, '', 'sweephand row sealing', 32)));
+
+/** Seals each text as nonce, ciphertext and tag. */
+export function seal(key: string, texts: readonly string[]): Buffer[] {
+  const secret = deriveSecret(key);
+  const nonces = randomBytes(texts.length * NONCE_BYTES);
+  return texts.map((text, index) => {
+    const nonce = nonces.subarray(index * NONCE_BYTES, (index + 1) * NONCE_BYTES);
+    const cipher = createCipheriv(CIPHER, secret, nonce);
+    return Buffer.concat([nonce, cipher.update(text, 'utf8'), cipher.final(), cipher.getAuthTag()]);
+  });
+}
+
+/** Throws if a box was altered, or sealed under another key. */
+export function unseal(key: string, boxes: readonly Buffer[]): Buffer[] {
+  const secret = deriveSecret(key);
+  return boxes.map((box) => {
+    const nonce = box.subarray(0, NONCE_BYTES);
+    const decipher = createDecipheriv(CIPHER, secret, nonce, { authTagLength: TAG_BYTES });
+    decipher.setAuthTag(box.subarray(-TAG_BYTES));
+    const text = decipher.update(box.subarray(NONCE_BYTES, -TAG_BYTES));
+    decipher.final();
+    return text;
+  });
+}

@@ -1,0 +1,44 @@
+import type { Envelope } from '../src/domain/envelope';
+import type { Refusal } from './refusals';
+
+export interface PushedRow extends Envelope {
+  /** The whole row, as a pull will return it. */
+  readonly json: string;
+}
+
+export interface Push {
+  readonly rows: readonly PushedRow[];
+  readonly mark?: string;
+}
+
+export interface Pull {
+  /** A server stamp, in milliseconds. */
+  readonly since: number;
+  readonly mark?: string;
+}
+
+export interface Page {
+  /** Each row's JSON, which the server has no need to parse. */
+  readonly rows: readonly Buffer[];
+  readonly next: number;
+  readonly more: boolean;
+  /** Missing until the key's first push. */
+  readonly mark?: string;
+}
+
+/** The answer to a mark that the server does not know. */
+export const RESET = { reset: true } as const;
+
+export type PushResult = { readonly mark: string } | typeof RESET | Refusal;
+export type PullResult = Page | typeof RESET | Refusal;
+
+/** The store cannot be reached for now. The call may have taken effect, and is safe to repeat. */
+export class StoreUnavailable extends Error {}
+
+/** Keeps each key's rows. Any call may throw `StoreUnavailable`. */
+export interface Store {
+  push(key: string, push: Push): Promise<PushResult> | PushResult;
+  pull(key: string, pull: Pull): Promise<PullResult> | PullResult;
+  erase(key: string): Promise<void> | void;
+  ping(): Promise<void> | void;
+}
