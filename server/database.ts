@@ -33,6 +33,8 @@ export function createPool(connectionString: string): Pool {
     application_name: 'sweephand',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Without this, queries that we gave up on would pile up in PostgreSQL behind a long lock.
+    lock_timeout: QUERY_TIMEOUT_MS,
   });
   // The pool drops an idle connection that breaks, and opens another when it needs one.
   pool.on('error', () => {});

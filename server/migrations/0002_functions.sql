@@ -26,6 +26,7 @@ DECLARE
   own containers;
   base_stamp bigint;
   added bigint[];
+  room integer;
 BEGIN
   -- The lock makes a key's pushes commit in stamp order, so a reader's cursor never skips a row.
   SELECT * INTO own FROM containers WHERE key_hash = _key_hash FOR UPDATE;
@@ -53,9 +54,10 @@ BEGIN
   )
   SELECT ARRAY(SELECT place FROM written WHERE is_new ORDER BY place) INTO added;
 
-  IF own.row_count + cardinality(added) > _max_rows THEN
+  room := greatest(_max_rows - own.row_count, 0);
+  IF cardinality(added) > room THEN
     -- Undoes the push. The detail is the place, from 1, of the first row that does not fit.
-    RAISE 'key full' USING ERRCODE = 'SW413', DETAIL = added[_max_rows - own.row_count + 1];
+    RAISE 'key full' USING ERRCODE = 'SW413', DETAIL = added[room + 1];
   END IF;
 
   own.push_count := own.push_count + 1;

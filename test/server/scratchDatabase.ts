@@ -5,7 +5,7 @@ export interface ScratchDatabase {
   /** What to give the server as `DATABASE_URL`. */
   readonly url: string;
   query(sql: string, values?: unknown[]): Promise<QueryResultRow[]>;
-  /** Ends every connection to this database, and to no other. */
+  /** Ends the sync servers' connections to this database, and to no other. */
   cutConnections(): Promise<void>;
   allowConnections(allowed: boolean): Promise<void>;
   drop(): Promise<void>;
@@ -45,8 +45,8 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
     url,
     query: (sql, values) => queryAt(url, sql, values),
     cutConnections: () =>
-      administer(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-        WHERE datname = '${name}' AND backend_type = 'client backend'`),
+      administer(`SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+        WHERE datname = '${name}' AND application_name = 'sweephand'`),
     allowConnections: (allowed) =>
       administer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${allowed}`),
     drop: () => administer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
