@@ -1,6 +1,6 @@
 import { IANAZone } from 'luxon';
 import { addDays, utcDay, utcMidnight, type Day } from './days';
-import { DAY, MINUTE, type Instant, type Span } from './time';
+import { DAY, lengthOf, MINUTE, type Instant, type Span } from './time';
 
 /** An IANA name such as `Europe/Berlin`. */
 export type Zone = string;
@@ -88,4 +88,14 @@ export function splitByDay(span: Span, zone: Zone): DayPiece[] {
     start = end;
   }
   return pieces;
+}
+
+/**
+ * Where a piece of a day is drawn on a 24-hour axis, in minutes on the clock. One that ends at an
+ * earlier clock time than it starts, as clocks go back, is drawn at its true length.
+ */
+export function clockRangeOf(piece: DayPiece, zone: Zone): { from: number; to: number } {
+  const from = clockMinute(piece.start, zone);
+  const to = dayOf(piece.end, zone) === piece.day ? clockMinute(piece.end, zone) : MINUTES_PER_DAY;
+  return { from, to: to > from ? to : Math.min(MINUTES_PER_DAY, from + lengthOf(piece) / MINUTE) };
 }

@@ -23,8 +23,8 @@ const LIGHT = {
   toast: '#12312F',
   'on-toast': '#FFFFFF',
   'toast-action': '#9CCBF0',
-  'timer-top': '#F2F7F6',
-  'timer-bottom': '#E6EFEE',
+  'timer-top': '#E6EFEE',
+  'timer-bottom': '#F7FAFA',
   scrim: 'rgba(8, 9, 24, 0.55)',
   shadow: 'rgba(27, 29, 77, 0.07)',
 };

@@ -1,0 +1,28 @@
+import { clock } from '@/phone/clock';
+import { foreground } from '@/phone/foreground';
+import { playHaptic } from '@/phone/haptics';
+import { randomness } from '@/phone/randomness';
+import { sharing } from '@/phone/sharing';
+import type { Services } from '@/services/services';
+import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
+import { download } from './standIns/download';
+import { indexedDbSecrets, indexedDbStorage } from './standIns/indexedDb';
+import { noTimerSurface } from './standIns/noTimerSurface';
+
+/** The phone's own services where they work in a browser, and stand-ins where they do not. */
+export const browserServices = (storeName: string): Services => ({
+  storage: indexedDbStorage(storeName),
+  secrets: indexedDbSecrets(`${storeName}-secrets`),
+  clock,
+  foreground,
+  randomness,
+  sharing: { ...sharing, shareText: download },
+  timerSurface: noTimerSurface,
+  syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  playHaptic,
+  applyAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
+  DateTimeField: BrowserDateTimeField,
+});

@@ -1,0 +1,29 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The installed Chromium, from `CHROMIUM` or the PATH, kept from calling home. */
+export function chromiumLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM to its path.');
+  return {
+    executablePath,
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-sync',
+      '--disable-quic',
+    ],
+  };
+}
+
+/** A browser context that passes for a phone in London. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-GB',
+  timezoneId: 'Europe/London',
+} satisfies BrowserContextOptions;

@@ -1,0 +1,37 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { AppProvider } from '@/components/AppProvider';
+import { Themed } from '@/components/Themed';
+import { TroubleScreen } from '@/components/TroubleScreen';
+import { useLaunch } from '@/hooks/useLaunch';
+import type { Services } from '@/services/services';
+import { TYPEFACE_ASSETS } from '@/theme/typefaces';
+
+const ROUTES = require.context('./app', true, /\.tsx$/);
+
+// The splash stays until the chosen appearance is known, so the other one never flashes.
+void SplashScreen.preventAutoHideAsync();
+
+export function Root({ services }: { readonly services: Services }): ReactNode {
+  const { launch, retry } = useLaunch(services);
+  const [hasFonts, fontError] = useFonts({ ...TYPEFACE_ASSETS, ...Ionicons.font });
+  const isReady = launch !== null && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return launch.ok ? (
+    <AppProvider app={launch.value}>
+      <ExpoRoot context={ROUTES} />
+    </AppProvider>
+  ) : (
+    <Themed appearance="system">
+      <TroubleScreen trouble={launch.problem} onRetry={retry} />
+    </Themed>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { clamp, snap } from '@/core/numbers';
+import { MINUTE } from '@/core/time';
+import { MAX_PLAN_MIN, MIN_PLAN_MIN, PLAN_STEP_MIN } from '@/domain/limits';
+import type { DurationDraft } from '@/hooks/useDurationDraft';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText, spokenDuration } from '@/i18n/durations';
+import { readMinutes } from '@/i18n/readDuration';
+import { t } from '@/i18n/strings';
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { TextBox } from './TextBox';
+
+const PRESETS_MIN = [15, 25, 30, 45, 60, 90, 120];
+
+type DurationFieldProps = DurationDraft['field'] & {
+  /** A length to offer among the usual ones. */
+  readonly suggestedMin?: number;
+};
+
+/** A length that can be typed, stepped or picked. */
+export function DurationField({
+  text,
+  onChangeText,
+  problem,
+  suggestedMin,
+}: DurationFieldProps): ReactNode {
+  const { tw } = useTheme();
+  const minutes = readMinutes(text);
+  const presets = [...new Set(PRESETS_MIN.concat(suggestedMin ?? []))].sort((a, b) => a - b);
+
+  const choose = (chosen: number): void => onChangeText(durationText(chosen * MINUTE));
+  const step = (direction: 1 | -1): void =>
+    choose(
+      clamp(
+        snap(minutes ?? 0, PLAN_STEP_MIN) + direction * PLAN_STEP_MIN,
+        MIN_PLAN_MIN,
+        MAX_PLAN_MIN,
+      ),
+    );
+
+  return (
+    <View style={tw`gap-3`}>
+      <Field label={t('field.duration')} error={problem && t(`field.duration.${problem}`)}>
+        <View style={tw`flex-row items-center gap-3`}>
+          <IconButton
+            icon="remove"
+            shape="round"
+            label={t('field.shorter')}
+            onPress={() => step(-1)}
+          />
+          <TextBox
+            label={t('field.duration')}
+            value={text}
+            onChangeText={onChangeText}
+            isInvalid={Boolean(problem)}
+            weight="bold"
+            keyboardType="numbers-and-punctuation"
+            returnKeyType="done"
+            autoCapitalize="none"
+            autoCorrect={false}
+            selectTextOnFocus
+            style={tw`flex-1 py-1 text-center text-[22px]`}
+          />
+          <IconButton icon="add" shape="round" label={t('field.longer')} onPress={() => step(1)} />
+        </View>
+      </Field>
+      <ChipGroup label={t('field.presets')}>
+        {presets.map((preset) => (
+          <Chip
+            key={preset}
+            label={durationText(preset * MINUTE)}
+            aria-label={spokenDuration(preset * MINUTE)}
+            isSelected={preset === minutes}
+            onPress={() => choose(preset)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}

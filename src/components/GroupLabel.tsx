@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import { Text } from './Text';
+
+interface GroupLabelProps {
+  readonly title: string;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+}
+
+/** The small capitals above a card. */
+export function GroupLabel({ title, leading, trailing }: GroupLabelProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row items-center gap-2 px-1 pb-2 pt-5`}>
+      {leading}
+      <Text variant="label" role="heading" aria-level={2} style={tw`flex-1`}>
+        {title}
+      </Text>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
+import type { IconName } from '@/theme/icons';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  action: 'information-circle-outline',
+  caution: 'warning-outline',
+  alarm: 'alert-circle-outline',
+} satisfies Record<string, IconName>;
+
+interface NoticeProps {
+  readonly tone: keyof typeof ICONS;
+  readonly text: string;
+  readonly action?: { readonly label: string; readonly run: () => void };
+}
+
+/** A tinted strip that stays for as long as what it says holds. */
+export function Notice({ tone, text, action }: NoticeProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View role="alert" style={tw`flex-row gap-2 rounded-control p-3 bg-${tone}-tint`}>
+      <Icon name={ICONS[tone]} color={tone} />
+      <View style={tw`flex-1 items-start`}>
+        <Text variant="row" weight="regular">
+          {text}
+        </Text>
+        {action && (
+          <Touchable onPress={action.run} style={tw`-mb-3 min-h-11 min-w-11 justify-center`}>
+            <Text variant="row" weight="bold" color={tone}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/hooks/useTheme';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { StorageNotice } from './StorageNotice';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Drawn edge to edge, behind everything. */
+  readonly backdrop?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** The frame of every screen: a centred column that is clear of the status bar and the keyboard. */
+export function Screen({ backdrop, children, ...header }: ScreenProps): ReactNode {
+  const { tw } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-page`}>
+      {backdrop}
+      <View role="main" style={[tw`column flex-1`, { paddingTop: top }]}>
+        <ScreenHeader {...header} />
+        <StorageNotice />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { t } from '@/i18n/strings';
+import { IconButton } from './IconButton';
+
+export function SettingsButton(): ReactNode {
+  return (
+    <IconButton
+      icon="settings-outline"
+      label={t('common.settings')}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
+}

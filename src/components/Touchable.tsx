@@ -1,0 +1,51 @@
+import { use, type ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { AppContext } from '@/hooks/useApp';
+import type { Haptic } from '@/services/services';
+import { guardAgainstTwin, isUnwantedTwin } from './doubleTap';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly haptic?: Haptic;
+  /** Keeps the second half of a double tap from pressing what appears in this control's place. */
+  readonly absorbsDoubleTap?: boolean;
+}
+
+/** Anything that can be tapped. It dims while pressed, and is a button unless given a role. */
+export function Touchable({
+  onPress,
+  style,
+  haptic,
+  absorbsDoubleTap,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
+  // The screen that reports a failed launch has no app.
+  const services = use(AppContext)?.services;
+
+  function press(event?: GestureResponderEvent): void {
+    const { pageX = NaN, pageY = NaN } = event?.nativeEvent ?? {};
+    const tap = { pageX, pageY, time: services?.clock.now() ?? NaN };
+    if (isUnwantedTwin(tap)) return;
+    if (absorbsDoubleTap) guardAgainstTwin(tap);
+    if (haptic) services?.playHaptic(haptic);
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.5 }]}
+      onPress={press}
+      {...props}
+    />
+  );
+}

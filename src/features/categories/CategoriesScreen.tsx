@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { CloseButton } from '@/components/CloseButton';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
+import { SLOTS } from '@/domain/limits';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { ArchivedGroup } from './ArchivedGroup';
+import { CategorySheet, type CategoryTarget } from './CategorySheet';
+import { SlotGroup } from './SlotGroup';
+
+export function CategoriesScreen(): ReactNode {
+  const params = useLocalSearchParams();
+  const linkedSlot = SLOTS.find((slot) => String(slot) === params.slot);
+  const hasCandidates = useRecords(({ categories }) =>
+    categories.all.some(({ slot, archived }) => slot === linkedSlot && !archived),
+  );
+
+  // A link from a grey ring leads to what fills it: its categories to tick, or else a new one.
+  const [firstSlot] = useState(hasCandidates ? linkedSlot : undefined);
+  const [target, setTarget] = useState<CategoryTarget | null>(
+    linkedSlot && !hasCandidates ? { slot: linkedSlot } : null,
+  );
+  const slots = new Set(firstSlot ? [firstSlot, ...SLOTS] : SLOTS);
+
+  return (
+    <Screen title={t('common.categories')} actions={<CloseButton />}>
+      <ScrollBody>
+        <Text variant="small">{t('categories.intro')}</Text>
+        {[...slots].map((slot) => (
+          <SlotGroup key={slot} slot={slot} onEdit={setTarget} />
+        ))}
+        <ArchivedGroup />
+      </ScrollBody>
+      {target && <CategorySheet target={target} onClose={() => setTarget(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Sheet } from '@/components/Sheet';
+import { TextField } from '@/components/TextField';
+import { countCodePoints } from '@/core/text';
+import type { NameProblem } from '@/domain/category';
+import { MAX_NAME_LENGTH, type Slot } from '@/domain/limits';
+import type { Category } from '@/domain/rows';
+import { useApp } from '@/hooks/useApp';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { archiveCategory, saveCategory } from '@/state/categoryActions';
+import { offerUndo } from '@/state/toastStore';
+import { SlotField } from './SlotField';
+
+/** A category to edit or, with no id, a slot to add one to. */
+export interface CategoryTarget {
+  readonly id?: string;
+  readonly slot: Slot;
+}
+
+interface CategorySheetProps {
+  readonly target: CategoryTarget;
+  readonly onClose: () => void;
+}
+
+export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNode {
+  const app = useApp();
+  const existing = useRecords(({ categories }) =>
+    target.id ? categories.byId.get(target.id) : undefined,
+  );
+  const savedName = existing?.name ?? '';
+  const [name, setName] = useState(savedName);
+  const [slot, setSlot] = useState(target.slot);
+  const [problem, setProblem] = useState<NameProblem>();
+
+  function save(): void {
+    const outcome = saveCategory(app, { name, slot }, existing);
+    if (outcome.ok) onClose();
+    else setProblem(outcome.problem);
+  }
+
+  function archive(category: Category): void {
+    offerUndo(
+      t('categories.archivedToast', { name: category.name }),
+      archiveCategory(app, category),
+    );
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(existing ? 'categories.editTitle' : 'categories.newTitle')}
+      hasUnsavedChanges={name !== savedName}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {existing && (
+            <Button
+              kind="tinted"
+              icon="archive-outline"
+              label={t('categories.archive')}
+              onPress={() => archive(existing)}
+            />
+          )}
+          <Button label={t('common.save')} onPress={save} />
+        </ButtonRow>
+      }
+    >
+      <TextField
+        label={t('categories.name')}
+        aside={`${countCodePoints(name.trim())}/${MAX_NAME_LENGTH}`}
+        error={problem && t(`field.name.${problem}`)}
+        value={name}
+        onChangeText={(typed) => {
+          setName(typed);
+          setProblem(undefined);
+        }}
+        autoFocus={!existing}
+        returnKeyType="done"
+        onSubmitEditing={save}
+      />
+      <SlotField value={slot} onChange={setSlot} />
+    </Sheet>
+  );
+}

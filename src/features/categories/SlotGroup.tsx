@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { GroupLabel } from '@/components/GroupLabel';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { SlotBadge } from '@/components/SlotBadge';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Slot } from '@/domain/limits';
+import { useApp } from '@/hooks/useApp';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { activateCategory } from '@/state/categoryActions';
+import type { CategoryTarget } from './CategorySheet';
+
+interface SlotGroupProps {
+  readonly slot: Slot;
+  readonly onEdit: (target: CategoryTarget) => void;
+}
+
+/** One colour's categories, of which the ticked one is on the dial. */
+export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const all = useRecords(({ categories }) => categories.all);
+  const members = all.filter((category) => category.slot === slot && !category.archived);
+  return (
+    <>
+      <GroupLabel title={t(`categories.ring.${slot}`)} leading={<SlotBadge slot={slot} />} />
+      <RowGroup role="radiogroup" aria-label={t(`categories.ring.${slot}`)}>
+        {members.map((category) => (
+          <ListRow
+            key={category.id}
+            title={category.name}
+            isSelected={category.isActiveInSlot}
+            onPress={() => activateCategory(app, category)}
+            control={
+              <IconButton
+                shape="bare"
+                icon="create-outline"
+                label={t('categories.edit', { name: category.name })}
+                onPress={() => onEdit(category)}
+              />
+            }
+          />
+        ))}
+        <Touchable
+          aria-label={t('categories.addTo', { slot })}
+          onPress={() => onEdit({ slot })}
+          style={tw`min-h-12 flex-row items-center gap-3 px-4`}
+        >
+          <Icon name="add" size={24} color="action" />
+          <Text variant="row" color="action">
+            {t('categories.add')}
+          </Text>
+        </Touchable>
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { Slot } from '@/domain/limits';
+import { useApp } from '@/hooks/useApp';
+import { t } from '@/i18n/strings';
+import { Hand } from './Hand';
+import { RingNames } from './RingNames';
+import { Rings } from './Rings';
+import { explainEmptyRing, startFromDial } from './startFromDial';
+import { sweepGesture, type SweepStore } from './sweepGesture';
+
+interface DialProps {
+  readonly size: number;
+  readonly sweeps: SweepStore;
+  readonly onTapCategory: (categoryId: string) => void;
+}
+
+export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
+  const app = useApp();
+
+  const gesture = useMemo(() => {
+    function withCategoryOn(slot: Slot, act: (categoryId: string) => void): void {
+      const category = app.records.getState().categories.active[slot];
+      if (category) act(category.id);
+      else explainEmptyRing(slot);
+    }
+    return sweepGesture(sweeps, size, {
+      onRingChange: () => app.services.playHaptic('tick'),
+      onTap: (slot) => withCategoryOn(slot, onTapCategory),
+      onRelease: (slot, durationMin) =>
+        withCategoryOn(slot, (categoryId) => {
+          startFromDial(app, { categoryId, durationMin });
+          app.hints.setState({ hasSwept: true });
+        }),
+    });
+  }, [app, sweeps, size, onTapCategory]);
+
+  // An incoming call takes the foreground without always cancelling the touch.
+  useEffect(
+    () =>
+      app.clock.subscribe(({ isInForeground }) => {
+        if (!isInForeground) sweeps.setState(null);
+      }),
+    [app, sweeps],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="dial"
+        accessible
+        role="img"
+        aria-label={t('dial.face')}
+        style={{ width: size, height: size, alignSelf: 'center' }}
+      >
+        <Rings />
+        <RingNames size={size} />
+        <Hand sweeps={sweeps} />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,101 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { NameAndFacts } from '@/components/NameAndFacts';
+import { Text } from '@/components/Text';
+import { spanOfDays } from '@/core/calendar';
+import { MINUTE } from '@/core/time';
+import type { Aim } from '@/domain/sweep';
+import { actualMsDuring } from '@/domain/totals';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText, spokenDuration } from '@/i18n/durations';
+import { dotted, t } from '@/i18n/strings';
+import { timeAndDayText, timeText } from '@/i18n/times';
+import type { SweepStore } from './sweepGesture';
+import { useAim } from './useAim';
+
+/** Fixed, so that the dial never moves under the finger. */
+export const CAPTION_HEIGHT = 52;
+const NARROW_SCREEN = 360;
+
+function RestingCaption(): ReactNode {
+  const local = useLocalClock();
+  const now = useThisMinute();
+  const today = useToday();
+  const hasSwept = useStore(useApp().hints, (hints) => hints.hasSwept);
+  const finished = useRecords(({ sessions }) => sessions.finished);
+  const recordedMs = useMemo(
+    () => actualMsDuring(finished, spanOfDays(today, 1, local.zone)),
+    [finished, today, local],
+  );
+
+  return (
+    <>
+      <Text variant="heading" isTight>
+        {timeText(now, local)}
+      </Text>
+      {!hasSwept && (
+        <Text variant="small" isTight>
+          {t('dial.hint')}
+        </Text>
+      )}
+      {hasSwept && recordedMs > 0 && (
+        <Text
+          variant="small"
+          isTight
+          aria-label={t('dial.recordedToday', { duration: spokenDuration(recordedMs) })}
+        >
+          {t('dial.recordedToday', { duration: durationText(recordedMs) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function AimCaption({ slot, durationMin }: Aim): ReactNode {
+  const local = useLocalClock();
+  const now = useThisMinute();
+  const category = useRecords(({ categories }) => categories.active[slot]);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
+  const name = category?.name ?? t('common.slot', { slot });
+
+  if (!durationMin) {
+    return (
+      <>
+        <NameAndFacts variant="heading" isTight name={name} facts={t('dial.dragOn')} />
+        <Text variant="small" isTight>
+          {t('dial.releaseToCancel')}
+        </Text>
+      </>
+    );
+  }
+  const time = timeAndDayText(now + durationMin * MINUTE, now, local);
+  return (
+    <>
+      <NameAndFacts
+        variant={isNarrow ? 'row' : 'heading'}
+        weight="bold"
+        isTight
+        name={name}
+        facts={dotted(durationText(durationMin * MINUTE), t('dial.ends', { time }))}
+      />
+      <Text variant="small" isTight>
+        {t(category ? 'dial.releaseToStart' : 'dial.emptyRing')}
+      </Text>
+    </>
+  );
+}
+
+/** The lines above the dial, where a finger never covers them. */
+export function DialCaption({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
+  const { tw } = useTheme();
+  const aim = useAim(sweeps);
+  return (
+    <View style={[tw`items-center px-2 pt-1`, { height: CAPTION_HEIGHT }]}>
+      {aim ? <AimCaption {...aim} /> : <RestingCaption />}
+    </View>
+  );
+}

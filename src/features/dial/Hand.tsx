@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Circle, Line, Path } from 'react-native-svg';
+import { bandPath } from '@/components/arcs';
+import { FaceLayer } from '@/components/FaceLayer';
+import { DIAL, handAngle, MINUTES_PER_DEGREE, pointAt, ringRadius } from '@/domain/dial';
+import { SLOTS } from '@/domain/limits';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { BAND_WIDTH } from './Rings';
+import type { SweepStore } from './sweepGesture';
+import { useAim } from './useAim';
+
+const RIM = DIAL.outerRing + BAND_WIDTH / 2;
+
+/** The hour hand. During a drag it points at the planned end, and trails the planned span. */
+export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
+  const { colors, slotColor } = useTheme();
+  const active = useRecords(({ categories }) => categories.active);
+  const from = handAngle(useThisMinute(), useLocalClock().zone);
+  const aim = useAim(sweeps);
+
+  const slot = aim?.slot ?? SLOTS.find((candidate) => active[candidate]) ?? 1;
+  const color = active[slot] ? slotColor(slot).fill : aim ? colors.edge : colors.action;
+  const degrees = (aim?.durationMin ?? 0) / MINUTES_PER_DEGREE;
+  const radius = ringRadius(slot);
+  const knob = pointAt(radius, from + degrees);
+  const now = pointAt(RIM, from);
+
+  return (
+    <FaceLayer>
+      {aim && (
+        <>
+          <Circle
+            r={radius}
+            fill="none"
+            stroke={color}
+            strokeWidth={BAND_WIDTH}
+            strokeOpacity={0.16}
+          />
+          <Path
+            d={bandPath({ radius: radius / 2, width: radius, from, degrees })}
+            fill={color}
+            fillOpacity={0.1}
+          />
+          <Path d={bandPath({ radius, width: BAND_WIDTH + 1, from, degrees })} fill={color} />
+          <Line x2={now.x} y2={now.y} stroke={colors.ink} strokeWidth={1.2} />
+        </>
+      )}
+      <Line x2={knob.x} y2={knob.y} stroke={color} strokeWidth={6} />
+      <Circle r={6.5} fill={colors.card} stroke={color} strokeWidth={6} />
+      <Circle cx={knob.x} cy={knob.y} r={13} fill={colors.card} stroke={color} strokeWidth={4.5} />
+    </FaceLayer>
+  );
+}

@@ -1,0 +1,34 @@
+import { memo, type ReactNode } from 'react';
+import { Circle, G } from 'react-native-svg';
+import { FaceLayer } from '@/components/FaceLayer';
+import { HourMarks } from '@/components/HourMarks';
+import { DIAL, ringRadius } from '@/domain/dial';
+import { SLOTS } from '@/domain/limits';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+
+/** A ring as drawn, with a gap to its neighbours. */
+export const BAND_WIDTH = DIAL.ringWidth - 3;
+
+export const Rings = memo(function Rings(): ReactNode {
+  const { colors, slotColor } = useTheme();
+  const active = useRecords(({ categories }) => categories.active);
+  return (
+    <FaceLayer>
+      <HourMarks />
+      {SLOTS.map((slot) => {
+        const isEmpty = !active[slot];
+        return (
+          <G key={slot} fill="none" stroke={isEmpty ? colors.edge : slotColor(slot).fill}>
+            <Circle r={ringRadius(slot)} strokeWidth={BAND_WIDTH} strokeOpacity={0.19} />
+            <Circle
+              r={ringRadius(slot) + BAND_WIDTH / 2}
+              strokeOpacity={isEmpty ? 0.6 : 0.9}
+              strokeDasharray={isEmpty ? [3, 4] : undefined}
+            />
+          </G>
+        );
+      })}
+    </FaceLayer>
+  );
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { SlotBadge } from '@/components/SlotBadge';
+import { SLOTS } from '@/domain/limits';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { openSlot } from './startFromDial';
+
+interface SlotChipsProps {
+  readonly onChoose: (categoryId: string) => void;
+}
+
+/** The way to start without a drag: a chip for each ring. */
+export function SlotChips({ onChoose }: SlotChipsProps): ReactNode {
+  const { tw } = useTheme();
+  const { all, active } = useRecords(({ categories }) => categories);
+  const anyCategory = all.find(({ archived }) => !archived);
+  const cell = tw`min-w-[30%] max-w-[49%] grow`;
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {SLOTS.map((slot) => {
+        const category = active[slot];
+        const badge = <SlotBadge slot={slot} />;
+        return category ? (
+          <Chip
+            key={slot}
+            label={category.name}
+            aria-label={t('dial.startCategory', { name: category.name })}
+            leading={badge}
+            style={cell}
+            onPress={() => onChoose(category.id)}
+          />
+        ) : (
+          <Chip
+            key={slot}
+            label={t('dial.emptySlot')}
+            aria-label={t('dial.emptySlotSpoken', { slot })}
+            leading={badge}
+            style={[cell, tw`border-dashed border-edge bg-page`]}
+            onPress={() => openSlot(slot)}
+          />
+        );
+      })}
+      {anyCategory && (
+        <Button
+          kind="tinted"
+          isCompact
+          icon="play"
+          label={t('dial.startAny')}
+          style={cell}
+          onPress={() => onChoose(anyCategory.id)}
+        />
+      )}
+    </View>
+  );
+}

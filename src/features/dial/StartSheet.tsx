@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { CategoryField } from '@/components/CategoryField';
+import { DurationField } from '@/components/DurationField';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { MINUTE } from '@/core/time';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { useDurationDraft } from '@/hooks/useDurationDraft';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { timeAndDayText } from '@/i18n/times';
+import { startFromDial } from './startFromDial';
+
+const FIRST_LENGTH_MIN = 30;
+
+interface StartSheetProps {
+  readonly firstCategoryId: string;
+  readonly onClose: () => void;
+}
+
+export function StartSheet({ firstCategoryId, onClose }: StartSheetProps): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const local = useLocalClock();
+  const now = useThisMinute();
+  const [categoryId, setCategoryId] = useState(firstCategoryId);
+  const lastLengthMin = useStore(app.hints, (hints) => hints.lastLengthMin[categoryId]);
+  const duration = useDurationDraft(lastLengthMin ?? FIRST_LENGTH_MIN);
+
+  function start(): void {
+    const durationMin = duration.submit();
+    if (!durationMin) return;
+    onClose();
+    startFromDial(app, { categoryId, durationMin });
+  }
+
+  return (
+    <Sheet
+      title={t('dial.startTitle')}
+      onClose={onClose}
+      footer={
+        <>
+          {duration.minutes && (
+            <Text variant="row" style={tw`text-center`}>
+              {t('dial.startEnds', {
+                time: timeAndDayText(now + duration.minutes * MINUTE, now, local),
+              })}
+            </Text>
+          )}
+          <Button icon="play" label={t('dial.start')} absorbsDoubleTap onPress={start} />
+        </>
+      }
+    >
+      <DurationField {...duration.field} suggestedMin={lastLengthMin} />
+      <CategoryField categoryId={categoryId} onChange={setCategoryId} />
+    </Sheet>
+  );
+}

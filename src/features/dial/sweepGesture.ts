@@ -1,0 +1,71 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DIAL, type Point } from '@/domain/dial';
+import type { Slot } from '@/domain/limits';
+import { aimOf, beginSweep, continueSweep, isOnFace, tappedRing, type Sweep } from '@/domain/sweep';
+
+const TAP = { longestMs: 200, farthest: 2 };
+
+/** The drag under way, or null. It is a store, so that a move renders only what shows it. */
+export type SweepStore = StoreApi<Sweep | null>;
+
+export const createSweepStore = (): SweepStore => createStore<Sweep | null>(() => null);
+
+export interface SweepHandlers {
+  readonly onRingChange: () => void;
+  readonly onRelease: (slot: Slot, durationMin: number) => void;
+  readonly onTap: (slot: Slot) => void;
+}
+
+export function sweepGesture(
+  store: SweepStore,
+  size: number,
+  handlers: SweepHandlers,
+): ComposedGesture {
+  const onDial = ({ x, y }: Point): Point => ({
+    x: (x / size - 0.5) * DIAL.size,
+    y: (y / size - 0.5) * DIAL.size,
+  });
+
+  function moveTo(touch: Point): Sweep | null {
+    const sweep = store.getState();
+    if (!sweep) return null;
+    const moved = continueSweep(sweep, onDial(touch));
+    if (moved.slot !== sweep.slot) handlers.onRingChange();
+    store.setState(moved, true);
+    return moved;
+  }
+
+  const drag = Gesture.Pan()
+    .withTestId('sweep')
+    .runOnJS(true)
+    .minDistance(TAP.farthest)
+    .maxPointers(1)
+    .onBegin((touch) =>
+      store.setState(isOnFace(onDial(touch)) ? beginSweep(onDial(touch)) : null, true),
+    )
+    .onTouchesDown(({ numberOfTouches }) => {
+      if (numberOfTouches > 1) store.setState(null);
+    })
+    .onUpdate(moveTo)
+    // This also fires for a cancelled touch, with `isReleased` false.
+    .onEnd((touch, isReleased) => {
+      const sweep = isReleased && moveTo(touch);
+      if (!sweep) return;
+      const { slot, durationMin } = aimOf(sweep);
+      if (durationMin) handlers.onRelease(slot, durationMin);
+    })
+    .onFinalize(() => store.setState(null));
+
+  const tap = Gesture.Tap()
+    .withTestId('ring-tap')
+    .runOnJS(true)
+    .maxDuration(TAP.longestMs)
+    .maxDistance(TAP.farthest)
+    .onEnd((touch, isReleased) => {
+      const slot = tappedRing(onDial(touch));
+      if (isReleased && slot) handlers.onTap(slot);
+    });
+
+  return Gesture.Race(drag, tap);
+}

@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '@/core/numbers';
+import { useDockHeight } from '@/hooks/useDockHeight';
+import { CAPTION_HEIGHT } from './DialCaption';
+
+const SMALLEST = 150;
+const LARGEST = 520;
+const SIDE_MARGIN = 8;
+const HEADER_HEIGHT = 60;
+
+/** As wide as the screen allows. The dial cannot scroll, so it shrinks to leave `roomBelow`. */
+export function useDialSize(roomBelow: number): number {
+  const { width, height } = useWindowDimensions();
+  const taken =
+    useSafeAreaInsets().top + HEADER_HEIGHT + CAPTION_HEIGHT + useDockHeight({ hasPill: false });
+  return clamp(Math.min(width - 2 * SIDE_MARGIN, height - taken - roomBelow), SMALLEST, LARGEST);
+}

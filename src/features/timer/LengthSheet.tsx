@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { DurationField } from '@/components/DurationField';
+import { Sheet } from '@/components/Sheet';
+import { fromIso, lengthOf, MINUTE } from '@/core/time';
+import type { RunningSession } from '@/domain/rows';
+import { plannedSpan } from '@/domain/session';
+import { stopAndTell } from '@/hooks/stopAndTell';
+import { useApp } from '@/hooks/useApp';
+import { useDurationDraft } from '@/hooks/useDurationDraft';
+import { t } from '@/i18n/strings';
+
+interface LengthSheetProps {
+  readonly session: RunningSession;
+  readonly onClose: () => void;
+}
+
+/** Stops a session whose length the clock cannot tell. */
+export function LengthSheet({ session, onClose }: LengthSheetProps): ReactNode {
+  const app = useApp();
+  const duration = useDurationDraft(lengthOf(plannedSpan(session)) / MINUTE);
+
+  function save(): void {
+    const minutes = duration.submit();
+    if (minutes) stopAndTell(app, fromIso(session.actualStart) + minutes * MINUTE);
+  }
+
+  return (
+    <Sheet
+      title={t('timer.length.title')}
+      hint={t('timer.length.hint')}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      <DurationField {...duration.field} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import type { RunningSession } from '@/domain/rows';
+import { countdownOf } from '@/domain/session';
+import { useClock } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { countdownText, durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+
+/** As shares of the face's width: the largest type, and the size times letters that still fits. */
+const TYPE = { largest: 0.15, room: 1.36 };
+
+interface TimerReadoutProps {
+  readonly session: RunningSession;
+  readonly faceSize: number;
+}
+
+export function TimerReadout({ session, faceSize }: TimerReadoutProps): ReactNode {
+  const { tw, colors, slotColor } = useTheme();
+  const { slot } = useCategoryLook(session.categoryId);
+  const countdown = useClock((now) => countdownOf(session, now));
+  const text = countdownText(countdown);
+  const soFar = (style: DurationStyle): string =>
+    t('timer.soFar', { duration: style(countdown.elapsedMs) });
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${countdownText(countdown, spokenDuration)}, ${soFar(spokenDuration)}`}
+      style={tw`m-auto items-center`}
+    >
+      <Text
+        weight={countdown.isOver ? 'regular' : 'thin'}
+        allowFontScaling={false}
+        style={{
+          fontSize: faceSize * Math.min(TYPE.largest, TYPE.room / text.length),
+          color: countdown.isOver ? slotColor(slot).fill : colors.ink,
+        }}
+      >
+        {text}
+      </Text>
+      <Text variant="label" isTight>
+        {soFar(durationText)}
+      </Text>
+    </View>
+  );
+}

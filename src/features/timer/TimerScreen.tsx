@@ -1,0 +1,23 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/IconButton';
+import { goBack } from '@/hooks/navigation';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { ActiveTimer } from './ActiveTimer';
+
+/** The timer over the whole screen. It closes once no session runs, whatever ended it. */
+export function TimerScreen(): ReactNode {
+  const session = useRecords(({ sessions }) => sessions.running);
+  const { bottom } = useSafeAreaInsets();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!session) goBack();
+    }, [session]),
+  );
+
+  const hide = <IconButton icon="chevron-down" label={t('timer.hide')} onPress={goBack} />;
+  return session && <ActiveTimer session={session} actions={hide} covered={bottom} />;
+}

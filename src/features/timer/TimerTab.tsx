@@ -1,0 +1,19 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CategoriesButton } from '@/components/CategoriesButton';
+import { SettingsButton } from '@/components/SettingsButton';
+import type { RunningSession } from '@/domain/rows';
+import { useDockHeight } from '@/hooks/useDockHeight';
+import { ActiveTimer } from './ActiveTimer';
+
+/** What the Dial tab shows while a session runs. Out of view it draws nothing, and so never ticks. */
+export function TimerTab({ session }: { readonly session: RunningSession }): ReactNode {
+  const covered = useDockHeight({ hasPill: false });
+  const actions = (
+    <>
+      <CategoriesButton />
+      <SettingsButton />
+    </>
+  );
+  return useIsFocused() && <ActiveTimer session={session} actions={actions} covered={covered} />;
+}

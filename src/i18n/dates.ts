@@ -1,0 +1,41 @@
+import { daysBetween, utcMidnight, type Day } from '@/core/days';
+import { LOCALE, t } from './strings';
+
+/** Making a formatter is slow, so each is made once, at its first use. */
+function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (day) => {
+    formatter ??= new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: 'UTC' });
+    return formatter.format(utcMidnight(day));
+  };
+}
+
+export const weekdayText = dayStyle({ weekday: 'long' });
+export const shortWeekdayText = dayStyle({ weekday: 'short' });
+/** "January 2027". */
+export const monthText = dayStyle({ month: 'long', year: 'numeric' });
+/** "7 Jan". */
+export const shortDateText = dayStyle({ day: 'numeric', month: 'short' });
+/** "7 Jan 2027". */
+export const shortDateWithYearText = dayStyle({ day: 'numeric', month: 'short', year: 'numeric' });
+export const dayNumberText = (day: Day): string => String(Number(day.slice(8)));
+
+const withoutYear = dayStyle({ day: 'numeric', month: 'long' });
+const withYear = dayStyle({ day: 'numeric', month: 'long', year: 'numeric' });
+
+/** "6 January", with the year unless it is today's. */
+export const dateText = (day: Day, today: Day): string =>
+  day.slice(0, 4) === today.slice(0, 4) ? withoutYear(day) : withYear(day);
+
+/** "Today", "Yesterday" or "Wednesday 6 January". */
+export function dayTitle(day: Day, today: Day): string {
+  if (day === today) return t('common.today');
+  if (daysBetween(day, today) === 1) return t('common.yesterday');
+  return `${weekdayText(day)} ${dateText(day, today)}`;
+}
+
+/** "4–10 January" or "28 December–3 January". */
+export function dateRangeText(first: Day, last: Day, today: Day): string {
+  const isOneMonth = first.slice(0, 7) === last.slice(0, 7);
+  return `${isOneMonth ? dayNumberText(first) : withoutYear(first)}–${dateText(last, today)}`;
+}

@@ -1,0 +1,35 @@
+import { MINUTE } from '@/core/time';
+import type { Countdown } from '@/domain/session';
+import { t, tCount } from './strings';
+
+export type DurationStyle = (ms: number) => string;
+
+const inHoursAndMinutes =
+  (sayHours: (hours: number) => string, sayMinutes: (minutes: number) => string): DurationStyle =>
+  (ms) => {
+    const total = Math.floor(Math.max(0, ms) / MINUTE);
+    const [hours, minutes] = [Math.floor(total / 60), total % 60];
+    if (hours === 0) return sayMinutes(minutes);
+    return minutes === 0 ? sayHours(hours) : `${sayHours(hours)} ${sayMinutes(minutes)}`;
+  };
+
+/** "45 m", "2 h" or "1 h 25 m", rounded down. */
+export const durationText = inHoursAndMinutes(
+  (hours) => t('duration.hours', { hours }),
+  (minutes) => t('duration.minutes', { minutes }),
+);
+
+/** "1 hour 25 minutes", since a screen reader takes "m" for metres. */
+export const spokenDuration = inHoursAndMinutes(
+  (hours) => tCount('duration.spokenHours', hours),
+  (minutes) => tCount('duration.spokenMinutes', minutes),
+);
+
+/** "38 m left" or "+12 m over". */
+export function countdownText(
+  { isOver, marginMs }: Countdown,
+  style: DurationStyle = durationText,
+): string {
+  if (marginMs === 0) return t('countdown.due');
+  return t(isOver ? 'countdown.over' : 'countdown.left', { duration: style(marginMs) });
+}

@@ -1,0 +1,21 @@
+export const categories = {
+  'categories.intro':
+    'Each colour is one ring of the dial. The ticked category is the one on that ring.',
+  'categories.ring.1': 'Outer ring',
+  'categories.ring.2': 'Second ring',
+  'categories.ring.3': 'Middle ring',
+  'categories.ring.4': 'Fourth ring',
+  'categories.ring.5': 'Inner ring',
+  'categories.add': 'Add category',
+  'categories.addTo': 'Add category to colour {slot}',
+  'categories.edit': 'Edit {name}',
+  'categories.newTitle': 'New category',
+  'categories.editTitle': 'Edit category',
+  'categories.name': 'Name',
+  'categories.colour': 'Colour',
+  'categories.archive': 'Archive',
+  'categories.archivedToast': 'Archived {name}. Its records stay.',
+  'categories.archived': 'Archived',
+  'categories.bringBack': 'Bring back',
+  'categories.bringBackSpoken': 'Bring back {name}',
+} as const;

@@ -1,0 +1,104 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { instantAt, wallTimeOf, type WallTime } from '@/core/calendar';
+import { useLocalClock } from '@/hooks/useClock';
+import { useTheme } from '@/hooks/useTheme';
+import { shortDateWithYearText } from '@/i18n/dates';
+import { t } from '@/i18n/strings';
+import { clockText } from '@/i18n/times';
+import type { DateTimeFieldProps } from '@/services/dateTimeField';
+import { showToast } from '@/state/toastStore';
+
+/** Every wall time exists exactly once in UTC, so the picker never shifts or hides one. */
+const PICKER_ZONE = 'UTC';
+
+interface HalfProps {
+  readonly mode: 'date' | 'time';
+  readonly label: string;
+  readonly value: WallTime;
+  readonly onPick: (picked: WallTime) => void;
+}
+
+interface PickerOptions {
+  readonly mode: HalfProps['mode'];
+  readonly value: Date;
+  readonly timeZoneName: string;
+  readonly onValueChange: (event: unknown, date: Date) => void;
+}
+
+const pickerOptions = ({ mode, value, onPick }: HalfProps): PickerOptions => ({
+  mode,
+  value: new Date(instantAt(value, PICKER_ZONE)),
+  timeZoneName: PICKER_ZONE,
+  onValueChange: (_, date) => onPick(wallTimeOf(date.getTime(), PICKER_ZONE)),
+});
+
+function InlineHalf(half: HalfProps): ReactNode {
+  const { scheme } = useTheme();
+  return (
+    <DateTimePicker
+      {...pickerOptions(half)}
+      display="compact"
+      themeVariant={scheme}
+      accessibilityLabel={half.label}
+    />
+  );
+}
+
+function DialogHalf(half: HalfProps): ReactNode {
+  const { tw } = useTheme();
+  const local = useLocalClock();
+  const text =
+    half.mode === 'date'
+      ? shortDateWithYearText(half.value.day)
+      : clockText(half.value.minute, local);
+
+  // Opened from the press: as a component, the dialog reopens whenever a callback changes.
+  const open = (): void =>
+    DateTimePickerAndroid.open({
+      ...pickerOptions(half),
+      is24Hour: local.uses24Hours,
+      onError: () => showToast({ text: t('field.pickerFailed') }),
+    });
+
+  return (
+    <Touchable
+      aria-label={half.label}
+      aria-valuetext={text}
+      onPress={open}
+      style={tw`field grow justify-center`}
+    >
+      <Text>{text}</Text>
+    </Touchable>
+  );
+}
+
+const Half = Platform.OS === 'android' ? DialogHalf : InlineHalf;
+
+export function DateTimeField({
+  dateLabel,
+  timeLabel,
+  value,
+  onChange,
+}: DateTimeFieldProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      <Half
+        mode="date"
+        label={dateLabel}
+        value={value}
+        onPick={({ day }) => onChange({ ...value, day })}
+      />
+      <Half
+        mode="time"
+        label={timeLabel}
+        value={value}
+        onPick={({ minute }) => onChange({ ...value, minute })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Services } from '@/services/services';
+import { applyAppearance } from './appearance';
+import { clock } from './clock';
+import { DateTimeField } from './DateTimeField';
+import { foreground } from './foreground';
+import { playHaptic } from './haptics';
+import { randomness } from './randomness';
+import { secrets } from './secrets';
+import { sharing } from './sharing';
+import { storage } from './storage';
+
+export const phoneServices: Services = {
+  storage,
+  secrets,
+  clock,
+  foreground,
+  randomness,
+  sharing,
+  syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  playHaptic,
+  applyAppearance,
+  DateTimeField,
+};

@@ -1,0 +1,50 @@
+import type { ComponentType } from 'react';
+import type { LocalClock } from '@/core/localClock';
+import type { Instant } from '@/core/time';
+import type { Appearance } from '@/domain/limits';
+import type { DateTimeFieldProps } from './dateTimeField';
+import type { KeyValueStorage, SecretStore } from './storage';
+import type { TimerSurface } from './timerSurface';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  now(): Instant;
+  local(): LocalClock;
+}
+
+export interface Foreground {
+  isActive(): boolean;
+  subscribe(onChange: () => void): Unsubscribe;
+}
+
+export interface Randomness {
+  uuid(): string;
+  secureBytes(count: number): Promise<Uint8Array>;
+}
+
+export type Haptic = 'press' | 'tick' | 'success';
+
+export interface Sharing {
+  /** Opens the share sheet. Resolving does not mean that anything was saved. */
+  shareText(file: { name: string; text: string }): Promise<void>;
+  /** False if the clipboard refused. */
+  copyText(text: string): Promise<boolean>;
+}
+
+/** Everything outside the app. An entry point hands one of these to the root. */
+export interface Services {
+  readonly storage: KeyValueStorage;
+  readonly secrets: SecretStore;
+  readonly clock: Clock;
+  readonly foreground: Foreground;
+  readonly randomness: Randomness;
+  readonly sharing: Sharing;
+  readonly timerSurface?: TimerSurface;
+  /** The sync server that this build suggests. */
+  readonly syncAddress?: string;
+  readonly playHaptic: (haptic: Haptic) => void;
+  /** Tells the system, so that its pickers and keyboard match the app. */
+  readonly applyAppearance: (appearance: Appearance) => void;
+  readonly DateTimeField: ComponentType<DateTimeFieldProps>;
+}

@@ -1,0 +1,38 @@
+import type { Outcome } from '@/core/outcome';
+import type { Catalog } from '@/domain/catalog';
+import {
+  activatedCategory,
+  addedCategory,
+  archivedCategory,
+  editedCategory,
+  returnedCategory,
+  type CategoryDraft,
+  type NameProblem,
+} from '@/domain/category';
+import type { Category } from '@/domain/rows';
+import type { App } from './app';
+import { commit, commitWithUndo, type Undo } from './commit';
+
+const catalogIn = (app: App): Catalog => app.records.getState().categories;
+
+/** Adds a category, or changes `existing`. */
+export function saveCategory(
+  app: App,
+  draft: CategoryDraft,
+  existing?: Category,
+): Outcome<Category, NameProblem> {
+  const outcome = existing
+    ? editedCategory(catalogIn(app), existing, draft, app.moment())
+    : addedCategory(catalogIn(app), draft, app.moment());
+  if (outcome.ok) commit(app, [outcome.value]);
+  return outcome;
+}
+
+export const activateCategory = (app: App, category: Category): void =>
+  commit(app, activatedCategory(catalogIn(app), category, app.moment()));
+
+export const archiveCategory = (app: App, category: Category): Undo =>
+  commitWithUndo(app, [archivedCategory(category, app.moment())]);
+
+export const bringBackCategory = (app: App, category: Category): void =>
+  commit(app, [returnedCategory(catalogIn(app), category, app.moment())]);

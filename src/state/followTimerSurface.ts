@@ -1,0 +1,23 @@
+import type { Records } from '@/domain/records';
+import type { SharedTimerState } from '@/domain/sharedTimerState';
+import { categoryLook } from '@/i18n/categoryLook';
+import type { Unsubscribe } from '@/services/services';
+import type { App } from './app';
+import { keepInStep } from './keepInStep';
+
+export function sharedTimerStateOf({
+  sessions: { running },
+  categories,
+}: Records): SharedTimerState | null {
+  if (!running) return null;
+  const { name, slot } = categoryLook(categories, running.categoryId);
+  const { id, plannedEnd, actualStart } = running;
+  return { sessionId: id, categoryName: name, slot, plannedEnd, actualStart };
+}
+
+export function followTimerSurface(app: App): Unsubscribe {
+  const surface = app.services.timerSurface;
+  return keepInStep(app, sharedTimerStateOf, async (state) =>
+    state ? surface?.update(state) : surface?.clear(),
+  );
+}

@@ -1,0 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+import type { IconName } from '@/theme/icons';
+
+export interface Question {
+  readonly icon: IconName;
+  readonly title: string;
+  readonly text: string;
+  /** Each button is named for what it does. */
+  readonly yes: string;
+  readonly no: string;
+  readonly isDestructive?: boolean;
+}
+
+export interface OpenQuestion extends Question {
+  readonly answer: (isYes: boolean) => void;
+}
+
+export const questionStore = createStore<{ question: OpenQuestion | null }>(() => ({
+  question: null,
+}));
+
+/** Shows a dialog, and resolves after it has closed. A newer question answers an open one with no. */
+export function ask(question: Question): Promise<boolean> {
+  questionStore.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isYes: boolean): void => {
+      questionStore.setState({ question: null });
+      resolve(isYes);
+    };
+    questionStore.setState({ question: { ...question, answer } });
+  });
+}

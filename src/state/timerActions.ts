@@ -1,0 +1,44 @@
+import type { Instant } from '@/core/time';
+import type { RunningSession } from '@/domain/rows';
+import {
+  discardedSession,
+  extendedSession,
+  startedSession,
+  stoppedSession,
+  type EndedSession,
+  type SessionPlan,
+} from '@/domain/session';
+import type { App } from './app';
+import { commit } from './commit';
+
+export const runningSession = (app: App): RunningSession | null =>
+  app.records.getState().sessions.running;
+
+/** Null if a session runs already, so that a double tap starts one. */
+export function startSession(app: App, plan: SessionPlan): RunningSession | null {
+  const { running, finished } = app.records.getState().sessions;
+  if (running) return null;
+  const session = startedSession(plan, app.moment(), finished.all.at(-1)?.actualStart);
+  commit(app, [session]);
+  return session;
+}
+
+/** Ends the running session, now unless told otherwise. Null if none runs. */
+export function stopSession(app: App, end?: Instant): EndedSession | null {
+  const running = runningSession(app);
+  if (!running) return null;
+  const moment = app.moment();
+  const ended = stoppedSession(running, end ?? moment.now, moment);
+  commit(app, [ended]);
+  return ended;
+}
+
+export function extendSession(app: App): void {
+  const running = runningSession(app);
+  if (running) commit(app, [extendedSession(running, app.moment())]);
+}
+
+export function discardSession(app: App): void {
+  const running = runningSession(app);
+  if (running) commit(app, [discardedSession(running, app.moment())]);
+}

@@ -1,0 +1,35 @@
+import { create, plugin, type TailwindFn } from 'twrnc';
+import type { Slot } from '@/domain/limits';
+import { PALETTES, slotColorIn, type Palette, type Scheme, type SlotColor } from './palette';
+
+export interface Theme {
+  readonly scheme: Scheme;
+  /** Knows only the palette's colours: `bg-card`, `border-line`, `text-soft`. */
+  readonly tw: TailwindFn;
+  readonly colors: Palette;
+  slotColor(slot: Slot | null): SlotColor;
+}
+
+/** One `tw` for each scheme, since a shared one leaves memoised rows in the old colours. */
+function themeFor(scheme: Scheme): Theme {
+  const colors = PALETTES[scheme];
+  const utilities = {
+    column: { width: '100%', maxWidth: 552, alignSelf: 'center' },
+    outlined: { backgroundColor: colors.card, borderColor: colors.line, borderWidth: 1.5 },
+    floating: { boxShadow: `0 4px 14px ${colors.shadow}` },
+    field: 'min-h-12 rounded-control border border-edge bg-card px-3',
+  };
+  const tw = create({
+    theme: {
+      colors,
+      borderRadius: { small: '6px', control: '10px', card: '12px', sheet: '16px', full: '999px' },
+    },
+    plugins: [plugin(({ addUtilities }) => addUtilities(utilities))],
+  });
+  return { scheme, tw, colors, slotColor: (slot) => slotColorIn(scheme, slot) };
+}
+
+export const THEMES: Readonly<Record<Scheme, Theme>> = {
+  light: themeFor('light'),
+  dark: themeFor('dark'),
+};

@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+import { DIAL, pointAt, ringRadius } from '@/domain/dial';
+import type { Slot } from '@/domain/limits';
+import { at } from '../rows';
+import { mouse, type Pointer } from './pointers';
+
+interface OpenOptions {
+  rows?: readonly unknown[];
+  /** As `at` takes it. The clock stands still there, while timers run. */
+  time?: string;
+}
+
+interface SweepOptions {
+  slot?: Slot;
+  from?: number;
+  by: number;
+  pointer?: Pointer;
+}
+
+/** Drives the exported app as a person would: by role and name, and with real pointer events. */
+export class AppDriver {
+  readonly errors: string[] = [];
+
+  constructor(
+    readonly page: Page,
+    private readonly siteUrl: string,
+  ) {
+    page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
+  }
+
+  async open(path = '/', { rows, time = '10:00' }: OpenOptions = {}) {
+    await this.setTime(time);
+    if (rows) await this.page.addInitScript(`globalThis.sweephandSeed = ${JSON.stringify(rows)}`);
+    await this.page.goto(this.siteUrl + path);
+    await this.page.getByRole('heading').first().waitFor();
+  }
+
+  setTime(time: string) {
+    return this.page.clock.setFixedTime(at(time));
+  }
+
+  setForeground(isActive: boolean) {
+    return this.page.evaluate(
+      (value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      isActive ? 'visible' : 'hidden',
+    );
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  choice(name: string | RegExp) {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  /** Visible text only, since screens underneath stay mounted. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  goToTab(name: 'Dial' | 'History' | 'Plan' | 'Statistics') {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Maps a radius and an angle on the dial to the page. */
+  async dialPoints() {
+    const box = await this.page.getByTestId('dial').boundingBox();
+    if (!box) throw new Error('The dial is not showing.');
+    return (radius: number, degrees: number) => {
+      const { x, y } = pointAt((radius * box.width) / DIAL.size, degrees);
+      return { x: box.x + box.width / 2 + x, y: box.y + box.height / 2 + y };
+    };
+  }
+
+  /** Drags along a ring by so many degrees, and holds on. */
+  async holdSweep({ slot = 1, from = 300, by, pointer }: SweepOptions) {
+    const held = pointer ?? (await mouse(this.page));
+    const onDial = await this.dialPoints();
+    const steps = Math.max(3, Math.ceil(Math.abs(by) / 15));
+    await held.down(onDial(ringRadius(slot), from));
+    for (let step = 1; step <= steps; step++)
+      await held.move(onDial(ringRadius(slot), from + (by * step) / steps));
+    return held;
+  }
+
+  async sweep(options: SweepOptions) {
+    await (await this.holdSweep(options)).up();
+  }
+}

@@ -1,0 +1,34 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppProvider } from '@/components/AppProvider';
+import { questionStore } from '@/state/questionStore';
+import { hideToast } from '@/state/toastStore';
+import { testDevice, type DeviceOptions, type TestDevice } from './testDevice';
+
+/** Shows a device's app at a route, under the current phone preset and fake timers. */
+export async function renderDevice(device: TestDevice, initialUrl = '/') {
+  hideToast();
+  questionStore.setState({ question: null });
+  renderRouter('./src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <AppProvider app={device.app}>{children}</AppProvider>,
+  });
+  await act(async () => {});
+  return device;
+}
+
+export async function renderApp(initialUrl = '/', options?: DeviceOptions) {
+  jest.useFakeTimers();
+  return renderDevice(await testDevice(options), initialUrl);
+}
+
+export const press = (name: string | RegExp, role = 'button', { times = 1 } = {}) =>
+  act(async () => {
+    const control = screen.getByRole(role, { name });
+    for (let count = 0; count < times; count++) fireEvent.press(control);
+  });
+
+/** Moves the device's clock, and lets the app's next tick notice. */
+export async function waitUntil(device: TestDevice, time: string) {
+  device.setTime(time);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
