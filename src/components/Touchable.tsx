@@ -1,4 +1,4 @@
-import { use, type ReactNode } from 'react';
+import { use, useId, type ReactNode } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { AppContext } from '@/hooks/useApp';
 import type { Haptic } from '@/services/services';
-import { guardAgainstTwin, isUnwantedTwin } from './doubleTap';
+import { isStrayTwin } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly onPress: () => void;
@@ -29,12 +29,12 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   // The screen that reports a failed launch has no app.
   const services = use(AppContext)?.services;
+  const controlId = useId();
 
   function press(event?: GestureResponderEvent): void {
     const { pageX = NaN, pageY = NaN } = event?.nativeEvent ?? {};
-    const tap = { pageX, pageY, time: services?.clock.now() ?? NaN };
-    if (isUnwantedTwin(tap)) return;
-    if (absorbsDoubleTap) guardAgainstTwin(tap);
+    const time = services?.clock.now() ?? NaN;
+    if (isStrayTwin({ controlId, pageX, pageY, time, absorbsDoubleTap })) return;
     if (haptic) services?.playHaptic(haptic);
     onPress();
   }

@@ -5,17 +5,21 @@ const WINDOW_MS = 400;
 const REACH = 20;
 
 interface Tap extends Pick<NativeTouchEvent, 'pageX' | 'pageY'> {
+  readonly controlId: string;
   readonly time: Instant;
+  readonly absorbsDoubleTap?: boolean;
 }
 
-let guarded: Tap | null = null;
+let previous: Tap | undefined;
 
-/** For a tap that changes the screen, whose twin would land on whatever comes next. */
-export function guardAgainstTwin(tap: Tap): void {
-  guarded = tap;
+/** Notes each tap, and tells whether it is the twin of one whose control has since gone. */
+export function isStrayTwin(tap: Tap): boolean {
+  const first = previous;
+  previous = tap;
+  return (
+    first?.absorbsDoubleTap === true &&
+    first.controlId !== tap.controlId &&
+    Math.abs(tap.time - first.time) < WINDOW_MS &&
+    Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < REACH
+  );
 }
-
-export const isUnwantedTwin = (tap: Tap): boolean =>
-  guarded !== null &&
-  Math.abs(tap.time - guarded.time) < WINDOW_MS &&
-  Math.hypot(tap.pageX - guarded.pageX, tap.pageY - guarded.pageY) < REACH;

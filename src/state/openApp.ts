@@ -3,8 +3,7 @@ import { accepted, type Outcome } from '@/core/outcome';
 import { openDisk, type OpenProblem } from '@/data/disk';
 import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
-import { runClock } from './clockStore';
-import { followTimerSurface } from './followTimerSurface';
+import { startFollowers } from './followers';
 
 /** The stores, with everything that watches them at work. */
 export interface OpenApp extends App {
@@ -18,6 +17,6 @@ export async function openApp(services: Services): Promise<Outcome<OpenApp, Open
   if (!disk.ok) return disk;
 
   const app = createApp(services, disk.value, saving);
-  const stops = [runClock(app.clock, services), followTimerSurface(app)];
+  const stops = startFollowers(app);
   return accepted({ ...app, close: () => stops.forEach((stop) => stop()) });
 }

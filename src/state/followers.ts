@@ -1,0 +1,10 @@
+import type { Unsubscribe } from '@/services/services';
+import type { App } from './app';
+import { runClock } from './clockStore';
+import { followTimerSurface } from './followTimerSurface';
+
+/** What watches the stores for as long as the app is open. No action calls any of them. */
+export const startFollowers = (app: App): Unsubscribe[] => [
+  runClock(app.clock, app.services),
+  followTimerSurface(app),
+];
