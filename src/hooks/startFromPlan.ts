@@ -1,0 +1,39 @@
+import { fromIso } from '@/core/time';
+import type { PlanItem, RunningSession } from '@/domain/rows';
+import { isLongEnough } from '@/domain/session';
+import { categoryLook } from '@/i18n/categoryLook';
+import { spokenDuration } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import type { App } from '@/state/app';
+import { ask } from '@/state/questionStore';
+import { runningSession, startSession } from '@/state/timerActions';
+import { hideToast } from '@/state/toastStore';
+import { stopAndTell } from './stopAndTell';
+
+function askToStop(app: App, running: RunningSession): Promise<boolean> {
+  const { name } = categoryLook(app.records.getState().categories, running.categoryId);
+  const { now } = app.moment();
+  return ask({
+    icon: 'swap-horizontal',
+    title: t('plan.switch.title', { name }),
+    text: isLongEnough(running, now)
+      ? t('plan.switch.recorded', { duration: spokenDuration(now - fromIso(running.actualStart)) })
+      : t('plan.switch.tooShort'),
+    yes: t('plan.switch.confirm'),
+    no: t('timer.discard.keep'),
+  });
+}
+
+/** Starts the item's session, after offering to stop a running one. False if nothing started. */
+export async function startFromPlan(app: App, item: PlanItem): Promise<boolean> {
+  const running = runningSession(app);
+  if (running?.sourcePlanItemId === item.id) return false;
+  if (running && !(await askToStop(app, running))) return false;
+
+  hideToast();
+  stopAndTell(app);
+  const { id, categoryId, durationMin } = item;
+  startSession(app, { categoryId, durationMin, sourcePlanItemId: id });
+  app.services.playHaptic('success');
+  return true;
+}
