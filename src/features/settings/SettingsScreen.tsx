@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { CloseButton } from '@/components/CloseButton';
+import { GroupLabel } from '@/components/GroupLabel';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import type { Catalog } from '@/domain/catalog';
+import { soundFor } from '@/domain/sounds';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { ReminderRow } from './ReminderRow';
+
+function catalogSummary({ all, active }: Catalog): string {
+  const count = Object.keys(active).length;
+  const more = all.filter(({ archived }) => !archived).length - count;
+  const onDial =
+    count > 0 ? t('settings.categories.onDial', { count }) : t('settings.categories.none');
+  return more > 0 ? t('settings.categories.more', { onDial, count: more }) : onDial;
+}
+
+export function SettingsScreen({ syncRow }: { readonly syncRow?: ReactNode }): ReactNode {
+  const { appearance, soundId } = useRecords(({ settings }) => settings);
+  const catalog = useRecords(({ categories }) => categories);
+  return (
+    <Screen title={t('common.settings')} actions={<CloseButton />}>
+      <ScrollBody>
+        <GroupLabel title={t('settings.general')} />
+        <RowGroup>
+          <ListRow
+            icon="contrast-outline"
+            title={t('settings.appearance')}
+            detail={t(`appearance.${appearance}`)}
+            onPress={() => router.navigate('/settings/appearance')}
+          />
+          <ListRow
+            icon="color-palette-outline"
+            title={t('common.categories')}
+            detail={catalogSummary(catalog)}
+            onPress={() => router.navigate('/categories')}
+          />
+        </RowGroup>
+
+        <GroupLabel title={t('settings.reminders')} />
+        <RowGroup>
+          <ListRow
+            icon="musical-notes-outline"
+            title={t('settings.sound')}
+            detail={t(`sound.${soundFor(soundId)}`)}
+            onPress={() => router.navigate('/settings/sound')}
+          />
+          <ReminderRow id="remindAtEnd" icon="notifications-outline" />
+          <ReminderRow id="remindBefore5" icon="hourglass-outline" />
+        </RowGroup>
+
+        <GroupLabel title={t('settings.data')} />
+        <RowGroup>
+          {syncRow}
+          <ListRow
+            icon="share-outline"
+            title={t('settings.export')}
+            detail={t('settings.export.detail')}
+            onPress={() => router.navigate('/settings/export')}
+          />
+          <ListRow
+            icon="lock-closed-outline"
+            title={t('settings.privacy')}
+            detail={t('settings.privacy.detail')}
+            onPress={() => router.navigate('/settings/privacy')}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
