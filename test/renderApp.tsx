@@ -12,7 +12,8 @@ export async function renderDevice(device: TestDevice, initialUrl = '/') {
     initialUrl,
     wrapper: ({ children }) => <AppProvider app={device.app}>{children}</AppProvider>,
   });
-  await act(async () => {});
+  // renderRouter installs fresh fake timers, which drops the ticker. This starts it again.
+  await act(async () => device.foreground.set(true));
   return device;
 }
 

@@ -40,10 +40,10 @@ export function sweepGesture(
     .withTestId('sweep')
     .runOnJS(true)
     .minDistance(TAP.farthest)
-    .maxPointers(1)
     .onBegin((touch) =>
       store.setState(isOnFace(onDial(touch)) ? beginSweep(onDial(touch)) : null, true),
     )
+    // Not `maxPointers`, which in a browser also swallows the drag that follows.
     .onTouchesDown(({ numberOfTouches }) => {
       if (numberOfTouches > 1) store.setState(null);
     })
