@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+import { toIso } from '@/core/time';
+import { Timeline } from '../timeline';
+
+const placing = {
+  start: (item) => toIso(item.start),
+  earliest: (item) => toIso(item.start - item.before),
+  latest: (item) => toIso(item.start + item.after),
+};
+const item = fc.record({
+  id: fc.uuid(),
+  start: fc.integer({ min: 50, max: 90 }),
+  before: fc.nat(30),
+  after: fc.nat(30),
+});
+const change = fc.record({ added: fc.array(item), removeEvery: fc.integer({ min: 2, max: 9 }) });
+
+test('after any changes it holds the same items in order, and finds what a full scan finds', () => {
+  fc.assert(
+    fc.property(fc.array(change), fc.nat(130), fc.nat(30), (changes, start, length) => {
+      let timeline = new Timeline(placing);
+      let items = [];
+      for (const { added, removeEvery } of changes) {
+        const removed = items.filter((_, index) => index % removeEvery === 1);
+        items = [...items.filter((kept) => !removed.includes(kept)), ...added];
+        timeline = timeline.changed(removed, added);
+      }
+      items.sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+      const end = start + length;
+
+      expect(timeline.all).toEqual(items);
+      expect(timeline.within({ start, end })).toEqual(
+        items.filter((each) => each.start + each.after > start && each.start - each.before < end),
+      );
+    }),
+  );
+});

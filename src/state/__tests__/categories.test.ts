@@ -1,0 +1,76 @@
+import { aCategory, aRunningSession } from '@test/rows';
+import { testDevice } from '@test/testDevice';
+import {
+  activateCategory,
+  archiveCategory,
+  bringBackCategory,
+  saveCategory,
+} from '../categoryActions';
+
+const work = aCategory('Work', 1);
+
+async function setUp(rows = [work]) {
+  const { app, records } = await testDevice({ rows });
+  return {
+    app,
+    records,
+    rings: () =>
+      Object.fromEntries(
+        Object.values(records().categories.active).map(({ slot, name }) => [slot, name]),
+      ),
+    named: (name) => records().categories.all.find((category) => category.name === name),
+  };
+}
+
+test('the first category in a slot takes its ring, and a second waits to be chosen', async () => {
+  const { app, rings, named } = await setUp();
+  saveCategory(app, { name: 'Study', slot: 2 });
+  saveCategory(app, { name: 'Email', slot: 1 });
+  expect(rings()).toEqual({ 1: 'Work', 2: 'Study' });
+  activateCategory(app, named('Email'));
+  expect(rings()).toEqual({ 1: 'Email', 2: 'Study' });
+});
+
+test('a category that moves takes an empty ring, and not an occupied one', async () => {
+  const { app, rings, named } = await setUp([work, aCategory('Study', 2)]);
+  saveCategory(app, { name: 'Work', slot: 4 }, named('Work'));
+  expect(rings()).toEqual({ 2: 'Study', 4: 'Work' });
+  saveCategory(app, { name: 'Work', slot: 2 }, named('Work'));
+  expect(rings()).toEqual({ 2: 'Study' });
+});
+
+test('archiving greys the ring and leaves a running session; Undo and bringing back restore it', async () => {
+  const { app, records, rings, named } = await setUp([
+    work,
+    aRunningSession(work, '09:00', '11:00'),
+  ]);
+  const undo = archiveCategory(app, work);
+  expect(rings()).toEqual({});
+  expect(records().sessions.running.categoryId).toBe(work.id);
+  undo();
+  expect(rings()).toEqual({ 1: 'Work' });
+
+  archiveCategory(app, named('Work'));
+  bringBackCategory(app, named('Work'));
+  expect(rings()).toEqual({ 1: 'Work' });
+});
+
+test('of two active in a slot the newer has the ring, and archiving it does not promote the other', async () => {
+  const newer = aCategory('Email', 1, { updatedAt: '2027-01-02T00:00:00.000Z' });
+  const { app, rings } = await setUp([work, newer]);
+  expect(rings()).toEqual({ 1: 'Email' });
+  archiveCategory(app, newer);
+  expect(rings()).toEqual({});
+});
+
+test.each([
+  ['  Deep \t work\n', { ok: true, value: { name: 'Deep work' } }],
+  ['😀'.repeat(30), { ok: true }],
+  ['😀'.repeat(31), { problem: 'tooLong' }],
+  [' \u200B\u00A0', { problem: 'empty' }],
+  [' wORK ', { problem: 'taken' }],
+  ['Cafe\u0301', { problem: 'takenByArchived' }],
+])('the name %j', async (name, outcome) => {
+  const { app } = await setUp([work, aCategory('Café', 2, { archived: true })]);
+  expect(saveCategory(app, { name, slot: 3 })).toMatchObject(outcome);
+});

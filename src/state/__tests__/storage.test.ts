@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+import { MINUTE } from '@/core/time';
+import { MemoryStorage } from '@test/memoryStorage';
+import { aCategory, aRunningSession, at, iso } from '@test/rows';
+import { settled } from '@test/settled';
+import { testDevice } from '@test/testDevice';
+import { sampleRows } from '../../../dev/sampleRows';
+import { activateCategory, saveCategory } from '../categoryActions';
+import { openApp } from '../openApp';
+import { discardSession, extendSession, startSession, stopSession } from '../timerActions';
+import formatOne from './fixtures/format1.json';
+
+const work = aCategory('Work', 1);
+const history = (sessionCount) => sampleRows({ sessionCount, now: at('10:00'), zone: 'UTC' });
+const recordCount = (device) => device.records().sessions.finished.all.length;
+const start = ({ app, records }) =>
+  startSession(app, { categoryId: records().categories.active[1].id, durationMin: 30 });
+
+afterEach(() => jest.useRealTimers());
+
+test('6,000 sessions all load from a store that refuses to read a value over 2 MB', async () => {
+  const device = await (await testDevice({ rows: history(6000) })).relaunch();
+  expect(recordCount(device)).toBe(6000);
+});
+
+test('no value is short enough for iOS to lose in a kill', async () => {
+  const { storage } = await testDevice({ rows: [work] });
+  expect([...storage.values.values()].map((value) => value.length)).toEqual([1025]);
+});
+
+test('after a read that throws nothing is written, and the retry shows everything', async () => {
+  const device = await (await testDevice({ rows: history(300) })).relaunch();
+  device.storage.failsToRead = true;
+  expect(await openApp(device.app.services)).toEqual({ ok: false, problem: 'unreadable' });
+  await settled();
+  expect(device.storage.writes).toEqual([]);
+  expect(recordCount(await device.relaunch())).toBe(300);
+});
+
+test('a store from a newer version is not touched', async () => {
+  const { app, storage } = await testDevice();
+  storage.values.set('sweephand/rows/session/0', '{"format":2}');
+  expect(await openApp(app.services)).toEqual({ ok: false, problem: 'newerFormat' });
+  expect(storage.writes).toEqual([]);
+});
+
+test('a store in format 1 opens whole', async () => {
+  const { app, records } = await testDevice({
+    services: { storage: new MemoryStorage(Object.entries(formatOne)) },
+  });
+  expect(records()).toMatchObject({
+    categories: { active: { 2: { name: 'Study' } } },
+    sessions: {
+      running: { plannedEnd: iso('10:30') },
+      finished: { all: [{ actualEnd: iso('09:00'), note: 'Chapter 4' }] },
+    },
+    plan: { all: [{ start: iso('16:30'), durationMin: 60 }] },
+    settings: { appearance: 'dark' },
+  });
+  expect(app.hints.getState().hasSwept).toBe(true);
+});
+
+test.each([
+  '{"format":1,"rows":[{"id',
+  '',
+  'null',
+  '[]',
+  '{"format":1}',
+  '{"format":1,"rows":[null],"pending":[]}',
+])(
+  'a chunk that reads %j is reported and left alone, and the rest stays writable',
+  async (damage) => {
+    const first = await testDevice({ rows: history(300) });
+    first.storage.values.set('sweephand/rows/session/1', damage);
+    const second = await first.relaunch();
+    expect(second.app.archive.damaged).toEqual(['rows/session/1']);
+
+    start(second);
+    await second.app.disk.saved();
+    const third = await second.relaunch();
+    expect(recordCount(third)).toBe(256);
+    expect(third.records().sessions.running).not.toBeNull();
+    expect(third.storage.values.get('sweephand/rows/session/1')).toBe(damage);
+  },
+);
+
+test('a failed write is shown, holds back later ones, and is tried again', async () => {
+  jest.useFakeTimers();
+  const device = await testDevice({ rows: [work] });
+  device.storage.failsToWrite = true;
+  start(device);
+  extendSession(device.app);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(device.app.saving.getState().isFailing).toBe(true);
+
+  device.storage.failsToWrite = false;
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(device.app.saving.getState().isFailing).toBe(false);
+  expect((await device.relaunch()).records().sessions.running.plannedEnd).toBe(iso('10:45'));
+});
+
+test('a field from a later version survives an edit and a relaunch', async () => {
+  const device = await testDevice({
+    rows: [work, { ...aRunningSession(work, '09:00', '10:00'), mood: { calm: 3 } }],
+  });
+  stopSession(device.app);
+  await device.app.disk.saved();
+  expect((await device.relaunch()).records().sessions.finished.all).toMatchObject([
+    { mood: { calm: 3 } },
+  ]);
+});
+
+test('a kill between any two writes leaves the rows as they stood after some action', async () => {
+  const ACTIONS = {
+    start,
+    stop: ({ app }) => stopSession(app),
+    extend: ({ app }) => extendSession(app),
+    discard: ({ app }) => discardSession(app),
+    add: ({ app, clock }) => saveCategory(app, { name: `Task ${clock.time}`, slot: 1 }),
+    activate: ({ app, records }) => activateCategory(app, records().categories.all.at(-1)),
+  };
+  // The next sessions straddle the end of the first chunk.
+  const rows = history(255);
+  const versions = ({ app }) =>
+    app.archive
+      .rows()
+      .map(({ id, rev }) => id + rev)
+      .join();
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.constantFrom(...Object.keys(ACTIONS)), { minLength: 8 }),
+      fc.nat(10),
+      async (actions, writes) => {
+        const device = await testDevice({ rows });
+        device.storage.writesUntilKill = writes;
+        const states = [versions(device)];
+        for (const action of actions) {
+          device.clock.time += 4 * MINUTE;
+          ACTIONS[action](device);
+          states.push(versions(device));
+        }
+        await settled();
+
+        const reopened = await device.relaunch();
+        expect(reopened.app.archive.damaged).toEqual([]);
+        expect(states.includes(versions(reopened))).toBe(true);
+      },
+    ),
+    { numRuns: 60 },
+  );
+});

@@ -1,0 +1,46 @@
+import { aCategory } from '../rows';
+import { expect, test } from './fixtures';
+
+const rows = [aCategory('Work', 1)];
+
+test('a category is added, put on its ring, renamed and moved', async ({ app, page }) => {
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await app.open('/categories', { rows });
+  await app.button('Add category to colour 1').click();
+  await name.fill('work');
+  await name.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('You already have a category with this name.');
+  await name.fill('Email');
+  await app.button('Save').click();
+  await app.choice('Email').click();
+  await expect(app.choice('Work')).not.toBeChecked();
+
+  await app.button('Edit Work').click();
+  await name.fill('<b>Job</b>');
+  await app.choice('Colour 4').click();
+  await app.button('Save').click();
+  await app.button('Close').click();
+  await expect(app.button(/^Start ./)).toHaveText(['1Email', '4<b>Job</b>']);
+});
+
+test('an archived category can be brought back', async ({ app }) => {
+  await app.open('/categories', { rows });
+  await app.button('Edit Work').click();
+  await app.button('Archive').click();
+  await expect(app.choice('Work')).toBeHidden();
+  await app.button('Bring back Work').click();
+  await expect(app.choice('Work')).toBeChecked();
+});
+
+test('a typed name is not lost without a question', async ({ app, page }) => {
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await app.open('/categories?slot=3', { rows });
+  await name.fill('Piano');
+  await page.mouse.click(195, 100);
+  await app.button('Keep editing').click();
+  await expect(name).toHaveValue('Piano');
+
+  await page.keyboard.press('Escape');
+  await app.button('Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
