@@ -48,6 +48,18 @@ const markIn = (scheme: Scheme): string => colorMark(MARK_COLORS[scheme]);
 /** A launcher shows the middle 72 of an adaptive icon's 108 units. */
 const ADAPTIVE_FILL = 0.78 * (72 / 108);
 
+const STUDY = slotColorIn('light', 2);
+
+/** What Android's widget picker shows of the Home Screen widget. */
+const WIDGET_PREVIEW = `
+  <svg viewBox="0 0 240 88" font-family="Roboto, sans-serif" font-weight="bold">
+    <rect width="240" height="88" rx="16" fill="${light.card}"/>
+    <circle cx="34" cy="44" r="18" fill="${STUDY.fill}"/>
+    <text x="34" y="50.5" font-size="18" text-anchor="middle" fill="${STUDY.onFill}">2</text>
+    <text x="64" y="36" font-size="15" fill="${light.soft}">Study</text>
+    <text x="64" y="62" font-size="21" fill="${light.ink}">ends 15:40</text>
+  </svg>`;
+
 /** By file name under `assets/`. */
 export const PICTURES: Readonly<Record<string, Picture>> = {
   'icon.png': square(1024, 0.82, (half) => ground(half) + markIn('dark')),
@@ -58,4 +70,5 @@ export const PICTURES: Readonly<Record<string, Picture>> = {
   'notification-icon.png': square(96, 0.96, outlineMark),
   'splash-light.png': square(1024, 0.9, () => markIn('light')),
   'splash-dark.png': square(1024, 0.9, () => markIn('dark')),
+  'widget-preview.png': { width: 720, height: 264, svg: WIDGET_PREVIEW },
 };
