@@ -3,5 +3,8 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { phoneServices } from '@/phone/phoneServices';
 import { Root } from '@/Root';
+import { phoneTimerSurface } from './targets/phoneTimerSurface';
 
-registerRootComponent(() => createElement(Root, { services: phoneServices }));
+const services = { ...phoneServices, timerSurface: phoneTimerSurface(phoneServices) };
+
+registerRootComponent(() => createElement(Root, { services }));
