@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChipGroup';
+import { SlotBadge } from '@/components/SlotBadge';
+import { Text } from '@/components/Text';
+import { TextBox } from '@/components/TextBox';
+import type { RecordSearch } from '@/domain/recordSearch';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { t, tCount } from '@/i18n/strings';
+
+interface SearchPanelProps {
+  readonly search: RecordSearch;
+  readonly onChange: (search: RecordSearch) => void;
+  /** Left out while nothing narrows the list. */
+  readonly foundCount?: number;
+}
+
+export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps): ReactNode {
+  const { tw } = useTheme();
+  const { all, byId } = useRecords((records) => records.categories);
+  const offered = [...all].sort(
+    (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
+  );
+  const chosenId = search.categoryId && byId.get(search.categoryId)?.id;
+  const found = foundCount === undefined ? undefined : tCount('history.found', foundCount);
+  useAnnouncement(found);
+
+  return (
+    <View style={tw`gap-2 py-2`}>
+      <View style={tw`flex-row items-center px-4`}>
+        <TextBox
+          label={t('history.searchNotes')}
+          placeholder={t('history.searchNotes')}
+          value={search.text}
+          onChangeText={(text) => onChange({ ...search, text })}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          returnKeyType="search"
+          style={tw`flex-1`}
+        />
+        <Text variant="small" aria-live="polite" isTight style={found ? tw`pl-3` : undefined}>
+          {found}
+        </Text>
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`px-4`}
+      >
+        <ChipGroup label={t('common.category')}>
+          <Chip
+            label={t('history.allCategories')}
+            isSelected={!chosenId}
+            onPress={() => onChange({ text: search.text })}
+          />
+          {offered.map(({ id, name, slot }) => (
+            <Chip
+              key={id}
+              label={name}
+              leading={<SlotBadge slot={slot} />}
+              isSelected={id === chosenId}
+              onPress={() => onChange({ ...search, categoryId: id })}
+            />
+          ))}
+        </ChipGroup>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { lengthOf } from '@/core/time';
+import type { FinishedSession } from '@/domain/rows';
+import { actualSpan } from '@/domain/session';
+import { categoryLook } from '@/i18n/categoryLook';
+import { durationText } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import type { App } from '@/state/app';
+import { deleteRecord } from '@/state/recordActions';
+import { offerUndo } from '@/state/toastStore';
+
+/** The blanks of a toast such as "Added 45 m of Study". */
+export const recordInBrief = (
+  app: App,
+  record: FinishedSession,
+): { name: string; duration: string } => ({
+  name: categoryLook(app.records.getState().categories, record.categoryId).name,
+  duration: durationText(lengthOf(actualSpan(record))),
+});
+
+export const deleteAndTell = (app: App, record: FinishedSession): void =>
+  offerUndo(t('history.deleted', recordInBrief(app, record)), deleteRecord(app, record));

@@ -1,0 +1,56 @@
+import { accepted, type Outcome } from '@/core/outcome';
+import type { Surroundings } from '@/domain/pickedTimes';
+import type { FinishedSession, RunningSession } from '@/domain/rows';
+import {
+  addedRecord,
+  correctedSession,
+  editedRecord,
+  type EditProblem,
+  type SessionChanges,
+  type SessionFacts,
+} from '@/domain/sessionEdits';
+import { repaired, tombstoneOf, type Moment } from '@/domain/stamps';
+import type { App } from './app';
+import { commit, commitWithUndo, type Undo } from './commit';
+
+export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
+
+export const surroundingsIn = (app: App): Surroundings & Moment => ({
+  ...app.moment(),
+  log: app.records.getState().sessions,
+  zone: app.clock.getState().local.zone,
+});
+
+const save = (app: App, outcome: Outcome<FinishedSession, EditProblem>): SaveOutcome =>
+  outcome.ok
+    ? accepted({ record: outcome.value, undo: commitWithUndo(app, [outcome.value]) })
+    : outcome;
+
+export const editRecord = (
+  app: App,
+  record: FinishedSession,
+  changes: SessionChanges,
+): SaveOutcome => save(app, editedRecord(record, changes, surroundingsIn(app)));
+
+export const addRecord = (
+  app: App,
+  suggested: SessionFacts,
+  changes: SessionChanges,
+): SaveOutcome => save(app, addedRecord(suggested, changes, surroundingsIn(app)));
+
+export const deleteRecord = (app: App, record: FinishedSession): Undo =>
+  commitWithUndo(app, [tombstoneOf(record, app.moment())]);
+
+export function correctSession(
+  app: App,
+  session: RunningSession,
+  changes: SessionChanges,
+): Outcome<RunningSession, EditProblem> {
+  const around = surroundingsIn(app);
+  const outcome = correctedSession(session, changes, around);
+  if (!outcome.ok) return outcome;
+  // Another device's timer that this one's start ended would otherwise move with it, or run again.
+  const repairs = outcome.value.actualStart === session.actualStart ? [] : around.log.repairs;
+  commit(app, [...repairs.map((repair) => repaired(repair, around)), outcome.value]);
+  return outcome;
+}
