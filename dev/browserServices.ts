@@ -5,6 +5,8 @@ import { randomness } from '@/phone/randomness';
 import { sharing } from '@/phone/sharing';
 import type { Services } from '@/services/services';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
+import { browserReminders } from './standIns/browserReminders';
+import { browserSounds } from './standIns/browserSounds';
 import { download } from './standIns/download';
 import { indexedDbSecrets, indexedDbStorage } from './standIns/indexedDb';
 import { noTimerSurface } from './standIns/noTimerSurface';
@@ -17,6 +19,8 @@ export const browserServices = (storeName: string): Services => ({
   foreground,
   randomness,
   sharing: { ...sharing, shareText: download },
+  reminders: browserReminders,
+  sounds: browserSounds,
   timerSurface: noTimerSurface,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
   playHaptic,

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { SharedTimerState } from '@/domain/sharedTimerState';
 import type { Haptic, Services } from '@/services/services';
 import { MemoryStorage } from './memoryStorage';
+import { recordingReminders } from './recordingReminders';
 import { at, nextId } from './rows';
 
 function testClock() {
@@ -53,19 +54,31 @@ function recordingSurface() {
   };
 }
 
+function recordingSounds() {
+  const played: { sound: string; purpose: string }[] = [];
+  return {
+    played,
+    play: async (sound: string, purpose: string) => void played.push({ sound, purpose }),
+    stop: () => {},
+  };
+}
+
 /** A whole device in memory, with the handles that a test needs to steer and to inspect it. */
 export function testServices() {
   const haptics: Haptic[] = [];
+  const clock = testClock();
   const services = {
     storage: new MemoryStorage(),
     secrets: testSecrets(),
-    clock: testClock(),
+    clock,
     foreground: testForeground(),
     randomness: {
       uuid: nextId,
       secureBytes: async (count: number): Promise<Uint8Array> => randomBytes(count),
     },
     sharing: { shareText: async () => {}, copyText: async () => true },
+    reminders: recordingReminders(clock),
+    sounds: recordingSounds(),
     timerSurface: recordingSurface(),
     playHaptic: (haptic: Haptic) => void haptics.push(haptic),
     applyAppearance: () => {},

@@ -1,30 +1,49 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type ErrorBoundaryProps,
+} from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogOutlet } from '@/components/DialogOutlet';
 import { ToastOutlet } from '@/components/ToastOutlet';
 import { TroubleScreen } from '@/components/TroubleScreen';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useReminderAnswers } from '@/hooks/useReminderAnswers';
 import { useTheme } from '@/hooks/useTheme';
+import { PALETTES } from '@/theme/palette';
+
+/** The router paints behind the screens, which shows while one slides. */
+const ROUTER_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: PALETTES.dark.page } },
+};
+
+/** Screens rise like modals but stay cards, since a native modal would cover the toast. */
+const entranceOf = (route: string): 'slide_from_right' | 'slide_from_bottom' =>
+  /^settings\/(?!index)/.test(route) ? 'slide_from_right' : 'slide_from_bottom';
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return <TroubleScreen trouble="crash" onRetry={retry} />;
 }
 
 export default function RootLayout(): ReactNode {
-  const { tw } = useTheme();
-  // Screens rise like modals but stay cards, since a native modal would cover the toast.
-  const animation = useCalmMotion() ? 'none' : 'slide_from_bottom';
+  const { tw, scheme } = useTheme();
+  const isCalm = useCalmMotion();
+  useReminderAnswers();
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-page`}>
-      <Stack
-        screenOptions={{
-          headerShown: false,
-          animation,
-          animationDuration: 240,
-          contentStyle: tw`bg-page`,
-        }}
-      />
+      <ThemeProvider value={ROUTER_THEMES[scheme]}>
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            animation: isCalm ? 'none' : entranceOf(route.name),
+            animationDuration: 240,
+          })}
+        />
+      </ThemeProvider>
       <ToastOutlet />
       <DialogOutlet />
     </GestureHandlerRootView>

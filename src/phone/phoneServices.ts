@@ -5,8 +5,10 @@ import { DateTimeField } from './DateTimeField';
 import { foreground } from './foreground';
 import { playHaptic } from './haptics';
 import { randomness } from './randomness';
+import { reminders } from './reminders';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
+import { sounds } from './sounds';
 import { storage } from './storage';
 
 export const phoneServices: Services = {
@@ -16,6 +18,8 @@ export const phoneServices: Services = {
   foreground,
   randomness,
   sharing,
+  reminders,
+  sounds,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
   playHaptic,
   applyAppearance,

@@ -3,6 +3,8 @@ import type { LocalClock } from '@/core/localClock';
 import type { Instant } from '@/core/time';
 import type { Appearance } from '@/domain/limits';
 import type { DateTimeFieldProps } from './dateTimeField';
+import type { ReminderScheduler } from './reminderScheduler';
+import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecretStore } from './storage';
 import type { TimerSurface } from './timerSurface';
 
@@ -40,6 +42,8 @@ export interface Services {
   readonly foreground: Foreground;
   readonly randomness: Randomness;
   readonly sharing: Sharing;
+  readonly reminders: ReminderScheduler;
+  readonly sounds: SoundPlayer;
   readonly timerSurface?: TimerSurface;
   /** The sync server that this build suggests. */
   readonly syncAddress?: string;

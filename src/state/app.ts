@@ -3,6 +3,7 @@ import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
 import { changedRecords, NO_RECORDS, type Records } from '@/domain/records';
 import type { Moment } from '@/domain/stamps';
+import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
 import { createClockStore, type ClockStore } from './clockStore';
 import { createStoredStore } from './storedStore';
@@ -11,6 +12,8 @@ import { createStoredStore } from './storedStore';
 export interface Hints {
   readonly hasSwept: boolean;
   readonly hasDeclinedStarters: boolean;
+  /** The prompt for notifications. Android reads the same before it as after one refusal. */
+  readonly hasAnsweredPrompt: boolean;
   /** The length that each category was last started with, by id. */
   readonly lastLengthMin: Readonly<Record<string, number>>;
   /** The damaged chunks that the user has been told about. */
@@ -30,12 +33,15 @@ export interface App {
   readonly clock: ClockStore;
   readonly hints: StoreApi<Hints>;
   readonly saving: StoreApi<Saving>;
+  /** As last read from the system, and null until then. */
+  readonly reminderPermission: StoreApi<ReminderPermission | null>;
   moment(): Moment;
 }
 
 const NO_HINTS: Hints = {
   hasSwept: false,
   hasDeclinedStarters: false,
+  hasAnsweredPrompt: false,
   lastLengthMin: {},
   knownDamage: [],
 };
@@ -50,6 +56,7 @@ export function createApp(services: Services, disk: Disk, saving: StoreApi<Savin
     records: createStore(() => changedRecords(NO_RECORDS, [], archive.rows())),
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),
+    reminderPermission: createStore<ReminderPermission | null>(() => null),
     moment: () => ({ now: services.clock.now(), newId: services.randomness.uuid }),
   };
 }

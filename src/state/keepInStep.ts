@@ -5,9 +5,19 @@ import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 import { onReturnToForeground } from './clockStore';
 
+/** Waits for the disk unless it is failing, so that a full phone still rings. */
+function afterSaving({ disk, saving }: App): Promise<void> {
+  return new Promise((resolve) => {
+    if (saving.getState().isFailing) return resolve();
+    const unsubscribe = saving.subscribe(({ isFailing }) => isFailing && resolve());
+    void disk.saved().then(resolve).then(unsubscribe);
+  });
+}
+
 /**
  * Keeps something outside the app in line with the records. `apply` runs at launch, on return to
- * the foreground and whenever the selection changes: one at a time, and after the change is saved.
+ * the foreground, after the prompt for notifications and whenever the selection changes: one at a
+ * time, and after the change is saved.
  */
 export function keepInStep<Selection>(
   app: App,
@@ -18,13 +28,16 @@ export function keepInStep<Selection>(
 
   function applyNext(): void {
     last = last
-      .then(app.disk.saved)
+      .then(() => afterSaving(app))
       .then(() => bestEffort(() => apply(select(app.records.getState()))));
   }
 
   applyNext();
   const subscriptions = [
     onReturnToForeground(app.clock, applyNext),
+    app.reminderPermission.subscribe((_, previous) => {
+      if (previous === 'askable') applyNext();
+    }),
     app.records.subscribe((records, previous) => {
       if (!shallow(select(records), select(previous))) applyNext();
     }),

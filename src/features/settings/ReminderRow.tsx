@@ -1,29 +1,40 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { Toggle } from '@/components/Toggle';
+import { ringTimeOf, type ReminderId } from '@/domain/reminders';
 import { useApp } from '@/hooks/useApp';
+import { useClock } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
+import { timeAndDayText } from '@/i18n/times';
 import { changeSettings } from '@/state/settingsActions';
 import type { IconName } from '@/theme/icons';
 
 interface ReminderRowProps {
-  readonly id: 'remindAtEnd' | 'remindBefore5';
+  readonly id: ReminderId;
   readonly icon: IconName;
 }
 
 export function ReminderRow({ id, icon }: ReminderRowProps): ReactNode {
   const app = useApp();
-  const isOn = useRecords(({ settings }) => settings[id]);
+  const settings = useRecords((records) => records.settings);
+  const running = useRecords(({ sessions }) => sessions.running);
+  const detail = useClock((now, local) => {
+    const at = ringTimeOf(id, running, settings, now);
+    return at === null
+      ? t(`settings.${id}.detail`)
+      : t('settings.nextAt', { time: timeAndDayText(at, now, local) });
+  });
   const title = t(`settings.${id}`);
   return (
     <ListRow
       icon={icon}
       title={title}
+      detail={detail}
       control={
         <Toggle
           label={title}
-          isOn={isOn}
+          isOn={settings[id]}
           onChange={(next) => changeSettings(app, { [id]: next })}
         />
       }

@@ -10,6 +10,7 @@ import type { Catalog } from '@/domain/catalog';
 import { soundFor } from '@/domain/sounds';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
+import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
 
 function catalogSummary({ all, active }: Catalog): string {
@@ -43,6 +44,7 @@ export function SettingsScreen({ syncRow }: { readonly syncRow?: ReactNode }): R
         </RowGroup>
 
         <GroupLabel title={t('settings.reminders')} />
+        <PermissionNotice />
         <RowGroup>
           <ListRow
             icon="musical-notes-outline"

@@ -1,1 +1,18 @@
-export const reminders = {} as const;
+export const reminders = {
+  'reminders.remindAtEnd': 'Time’s up. You planned {duration}, and the timer keeps running.',
+  'reminders.remindBefore5': '5 minutes left of the {duration} you planned.',
+  'reminders.channel': 'Reminders: {sound}',
+
+  'sound.chime': 'Chime',
+  'sound.marimba': 'Marimba',
+  'sound.bowl': 'Bowl',
+  'sound.harp': 'Harp',
+  'sound.pulse': 'Pulse',
+  'sound.silent': 'Silent',
+  'sound.chime.detail': 'Two clear, falling notes',
+  'sound.marimba.detail': 'A quick bounce on wood',
+  'sound.bowl.detail': 'One soft strike that lingers',
+  'sound.harp.detail': 'A rising run of strings',
+  'sound.pulse.detail': 'Two pairs of gentle beeps',
+  'sound.silent.detail': 'A notification with no sound',
+} as const;

@@ -7,25 +7,46 @@ export const settings = {
   'appearance.light': 'Light',
   'appearance.dark': 'Dark',
   'appearance.system': 'System',
-  'appearance.system.detail': 'Light or dark, as your device is',
+  'appearance.hint': 'System turns light or dark with your device.',
 
   'settings.categories.none': 'None on the dial',
   'settings.categories.onDial': '{count} on the dial',
   'settings.categories.more': '{onDial}, {count} more',
 
   'settings.sound': 'Sound',
-  'sound.chime': 'Chime',
-  'sound.marimba': 'Marimba',
-  'sound.bowl': 'Bowl',
-  'sound.harp': 'Harp',
-  'sound.pulse': 'Pulse',
-  'sound.silent': 'Silent',
+  'settings.sound.hint':
+    'Tap a sound to hear it. Reminders ring at the volume of your notifications, and silent mode mutes them.',
 
   'settings.remindAtEnd': 'At the planned end',
+  'settings.remindAtEnd.detail': 'The timer keeps running',
   'settings.remindBefore5': '5 minutes before',
+  'settings.remindBefore5.detail': 'Time to wrap up',
+  'settings.nextAt': 'Next at {time}',
+
+  'permission.blocked': 'Notifications are off, so reminders sound only while Sweephand is open.',
+  'permission.blockedAndSilent':
+    'Notifications are off and the sound is Silent, so nothing will remind you.',
+  'permission.muted':
+    'Notification sounds are off, so reminders sound only while Sweephand is open.',
+  'permission.allow': 'Allow notifications',
+  'permission.open': 'Open system settings',
 
   'settings.export': 'Export',
   'settings.export.detail': 'Your records as CSV',
   'settings.privacy': 'Privacy',
   'settings.privacy.detail': 'What is stored, and where',
+
+  'privacy.intro': 'Sweephand has no account, adverts, analytics or tracking.',
+  'privacy.device.title': 'On this device',
+  'privacy.device.text':
+    'Your categories, records, notes, plans and settings are stored here. Your phone’s own backup includes them, if you use it. Deleting the app removes them from the device.',
+  'privacy.sync.title': 'Only if you turn on sync',
+  'privacy.sync.text':
+    'Until then, the app sends nothing. With sync on, the same data goes to the server named under Sync, and anyone who has your key can read and change it. You can erase the server’s copy there.',
+  'privacy.server.title': 'What a sync server sees',
+  'privacy.server.text':
+    'It stores your data encrypted and does not keep your key. It does get the key with each request, so this is not end-to-end encryption. It also sees your network address and when you make changes.',
+  'privacy.outside.title': 'Outside the app',
+  'privacy.outside.text':
+    'Reminders and widgets are made on the device. They show the running category and its times, also on the Lock Screen, and never a note. An export includes notes, and goes only where you send it.',
 } as const;

@@ -1,0 +1,89 @@
+import { bestEffort } from '@/core/bestEffort';
+import { SECOND, type Instant } from '@/core/time';
+import type { ReminderId } from '@/domain/reminders';
+import type { Sound } from '@/domain/sounds';
+import { foreground } from '@/phone/foreground';
+import type {
+  ReminderAnswer,
+  ReminderMessage,
+  ReminderPermission,
+  ReminderScheduler,
+} from '@/services/reminderScheduler';
+import type { Unsubscribe } from '@/services/services';
+import { showToast } from '@/state/toastStore';
+import { browserSounds, loadAudio } from './browserSounds';
+
+const PERMISSIONS: Record<NotificationPermission, ReminderPermission> = {
+  granted: 'allowed',
+  default: 'askable',
+  denied: 'blocked',
+};
+
+/** What takes each reminder away, whether it is pending or shown. */
+const removers = new Map<ReminderId, () => void>();
+const listeners = new Set<(answer: ReminderAnswer) => void>();
+let reported: ReminderPermission | undefined;
+
+/** The timeout is on time in a hidden tab. The interval notices sleep and a changed clock. */
+function setAlarm(at: Instant, ring: () => void): Unsubscribe {
+  const timeout = setTimeout(ringIfDue, at - Date.now());
+  const interval = setInterval(ringIfDue, SECOND);
+
+  function clear(): void {
+    clearTimeout(timeout);
+    clearInterval(interval);
+  }
+
+  function ringIfDue(): void {
+    if (Date.now() < at) return;
+    clear();
+    ring();
+  }
+
+  return clear;
+}
+
+function show(id: ReminderId, { title, body }: ReminderMessage): void {
+  const notification = new Notification(title, { body, tag: id, silent: true });
+  notification.onclick = () => {
+    window.focus();
+    listeners.forEach((listener) => listener({ action: 'open' }));
+  };
+  removers.set(id, () => notification.close());
+}
+
+function deliver(id: ReminderId, sound: Sound, message: ReminderMessage): void {
+  if (reported === 'allowed') void bestEffort(() => show(id, message));
+  // An app that was told anything else plays the sound itself, but only while it is in view.
+  else if (foreground.isActive()) return;
+  if (sound !== 'silent') void bestEffort(() => browserSounds.play(sound, 'reminder'));
+}
+
+/** Rings for as long as the tab is open. A browser's notifications have no Stop or Extend. */
+export const browserReminders: ReminderScheduler = {
+  async schedule(id, at, sound, message) {
+    removers.get(id)?.();
+    const clearAlarm = setAlarm(at, () => deliver(id, sound, message));
+    removers.set(id, clearAlarm);
+    if (sound !== 'silent') loadAudio(sound);
+  },
+
+  cancel: async (id) => removers.get(id)?.(),
+
+  async permission() {
+    reported = 'Notification' in window ? PERMISSIONS[Notification.permission] : 'blocked';
+    return reported;
+  },
+
+  async prompt() {
+    await Notification.requestPermission();
+  },
+
+  openSystemSettings: async () =>
+    showToast({ text: 'Allow notifications in this site’s settings, beside the address bar.' }),
+
+  onAnswer(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};

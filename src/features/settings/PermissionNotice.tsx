@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Notice } from '@/components/Notice';
+import { bestEffort } from '@/core/bestEffort';
+import { useApp } from '@/hooks/useApp';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { askForReminderPermission } from '@/state/permissionActions';
+
+/** Says so while the system keeps reminders from being heard, and leads to what changes that. */
+export function PermissionNotice(): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const permission = useStore(app.reminderPermission);
+  const hasAnswered = useStore(app.hints, (hints) => hints.hasAnsweredPrompt);
+  const isSilent = useRecords(({ settings }) => settings.soundId === 'silent');
+
+  const isRefused = permission === 'blocked' || (permission === 'askable' && hasAnswered);
+  const isMuted = permission === 'muted' && !isSilent;
+  if (!isRefused && !isMuted) return null;
+
+  const refusal = isSilent ? 'permission.blockedAndSilent' : 'permission.blocked';
+  const action =
+    permission === 'askable'
+      ? { label: t('permission.allow'), run: () => askForReminderPermission(app) }
+      : {
+          label: t('permission.open'),
+          run: () => bestEffort(app.services.reminders.openSystemSettings),
+        };
+  return (
+    <View style={tw`pb-2`}>
+      <Notice tone="caution" text={t(isMuted ? 'permission.muted' : refusal)} action={action} />
+    </View>
+  );
+}

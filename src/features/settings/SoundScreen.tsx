@@ -1,0 +1,36 @@
+import { useEffect, type ReactNode } from 'react';
+import { ListRow } from '@/components/ListRow';
+import { bestEffort } from '@/core/bestEffort';
+import { soundFor, SOUNDS, type Sound } from '@/domain/sounds';
+import { useApp } from '@/hooks/useApp';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { changeSettings } from '@/state/settingsActions';
+import { playChosenSound } from '@/state/soundActions';
+import { ChoicePage } from './ChoicePage';
+
+export function SoundScreen(): ReactNode {
+  const app = useApp();
+  const chosen = useRecords(({ settings }) => soundFor(settings.soundId));
+
+  useEffect(() => () => void bestEffort(app.services.sounds.stop), [app]);
+
+  function choose(sound: Sound): void {
+    if (sound !== chosen) changeSettings(app, { soundId: sound });
+    playChosenSound(app, 'preview');
+  }
+
+  return (
+    <ChoicePage title={t('settings.sound')} hint={t('settings.sound.hint')}>
+      {SOUNDS.map((sound) => (
+        <ListRow
+          key={sound}
+          title={t(`sound.${sound}`)}
+          detail={t(`sound.${sound}.detail`)}
+          isSelected={sound === chosen}
+          onPress={() => choose(sound)}
+        />
+      ))}
+    </ChoicePage>
+  );
+}

@@ -1,0 +1,86 @@
+import { bestEffort } from '@/core/bestEffort';
+import { lengthOf, type Instant } from '@/core/time';
+import type { Records } from '@/domain/records';
+import { REMINDER_IDS, ringTimeOf, type ReminderId } from '@/domain/reminders';
+import type { RunningSession } from '@/domain/rows';
+import { plannedSpan } from '@/domain/session';
+import type { Settings } from '@/domain/settings';
+import { soundFor } from '@/domain/sounds';
+import { categoryLook } from '@/i18n/categoryLook';
+import { spokenDuration } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import type { ReminderMessage } from '@/services/reminderScheduler';
+import type { Unsubscribe } from '@/services/services';
+import type { App } from './app';
+import { keepInStep } from './keepInStep';
+import { askForReminderPermission, readReminderPermission } from './permissionActions';
+import { playChosenSound } from './soundActions';
+
+/** All that the reminders depend on. */
+interface Basis {
+  readonly running: RunningSession | null;
+  readonly categoryName: string;
+  readonly settings: Settings;
+}
+
+const basisOf = ({ sessions: { running }, categories, settings }: Records): Basis => ({
+  running,
+  categoryName: running ? categoryLook(categories, running.categoryId).name : '',
+  settings,
+});
+
+const messageFor = (id: ReminderId, session: RunningSession, title: string): ReminderMessage => ({
+  title,
+  body: t(`reminders.${id}`, { duration: spokenDuration(lengthOf(plannedSpan(session))) }),
+  sessionId: session.id,
+  plannedEnd: session.plannedEnd,
+});
+
+/** Makes each reminder sound once: by the system where it will, else by the app while it is open. */
+export function followReminders(app: App): Unsubscribe {
+  const { reminders, clock } = app.services;
+  const notAccepted = new Set<ReminderId>();
+  let hasPrompted = app.hints.getState().hasAnsweredPrompt;
+
+  function promptOnce(): void {
+    if (hasPrompted || app.reminderPermission.getState() !== 'askable') return;
+    hasPrompted = true;
+    // Not awaited, so that a prompt left unanswered holds nothing up.
+    void askForReminderPermission(app);
+  }
+
+  async function renew(id: ReminderId, { running, categoryName, settings }: Basis): Promise<void> {
+    // Scheduling alone would leave one that is shown, and on iOS a pending one if it failed.
+    await bestEffort(() => reminders.cancel(id));
+    const at = ringTimeOf(id, running, settings, clock.now());
+    if (!running || at === null) return;
+
+    notAccepted.add(id);
+    const message = messageFor(id, running, categoryName);
+    await reminders.schedule(id, at, soundFor(settings.soundId), message);
+    notAccepted.delete(id);
+  }
+
+  async function renewAll(basis: Basis): Promise<void> {
+    await readReminderPermission(app);
+    if (basis.running && app.clock.getState().isInForeground) promptOnce();
+    // Also while blocked, since the user may allow them and not come back to the app.
+    for (const id of REMINDER_IDS) await bestEffort(() => renew(id, basis));
+  }
+
+  function ringIfLeftToApp(since: Instant, now: Instant): void {
+    const { sessions, settings } = app.records.getState();
+    const leftToApp =
+      app.reminderPermission.getState() === 'allowed' ? [...notAccepted] : REMINDER_IDS;
+    const times = leftToApp.map((id) => ringTimeOf(id, sessions.running, settings, since));
+    if (times.some((at) => at !== null && at <= now)) playChosenSound(app, 'reminder');
+  }
+
+  const subscriptions = [
+    keepInStep(app, basisOf, renewAll),
+    app.clock.subscribe(({ now }, previous) => {
+      if (previous.isInForeground) ringIfLeftToApp(previous.now, now);
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
