@@ -1,5 +1,4 @@
-/** What iOS holds for the app. It outlives a relaunch. */
-export const ios = {
+const freshInstall = () => ({
   layouts: {},
   timeline: [],
   activities: [],
@@ -7,7 +6,10 @@ export const ios = {
   lingering: [],
   allowsActivities: true,
   isAppActive: () => true,
-};
+});
+
+/** What iOS holds for the app. It outlives a relaunch. */
+export const ios = freshInstall();
 
 let activityCount = 0;
 
@@ -72,13 +74,6 @@ export function addActivity(props = '{}', url?, staleDate?) {
 
 /** Stands in for the native half of expo-widgets, so that its JavaScript half runs for real. */
 export function resetIos({ hasWidgets = true } = {}) {
-  Object.assign(ios, {
-    layouts: {},
-    timeline: [],
-    activities: [],
-    lingering: [],
-    allowsActivities: true,
-    isAppActive: () => true,
-  });
+  Object.assign(ios, freshInstall());
   globalThis.expo.modules.ExpoWidgets = hasWidgets ? { Widget, LiveActivityFactory } : undefined;
 }
