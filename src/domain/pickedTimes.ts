@@ -32,6 +32,11 @@ export interface StandingSpan extends Span {
   readonly id?: string;
 }
 
+interface Verdict {
+  readonly span: Span;
+  readonly problem: TimeProblem | null;
+}
+
 export function isMoved(instant: Instant, picked: WallTime | undefined, zone: Zone): boolean {
   const { day, minute } = wallTimeOf(instant, zone);
   return picked !== undefined && (picked.day !== day || picked.minute !== minute);
@@ -67,35 +72,64 @@ function readingsOf(
   return accepted([nearer, ...farther]);
 }
 
+/** The first rule that the span breaks, at the field that can best mend it. */
+function problemWith(
+  span: Span,
+  touched: Edge,
+  standing: StandingSpan,
+  around: Surroundings,
+): TimeProblem | null {
+  if (span.end <= span.start) return { field: touched, code: 'order' };
+  if (span.end > around.now) return { field: 'finish', code: 'future' };
+  if (lengthOf(span) < SHORTEST_RECORD_MS) return { field: touched, code: 'tooShort' };
+  const [other] = othersDuring(span, standing, around);
+  if (!other) return null;
+  if (other.start <= span.start) return { field: 'start', code: 'overlap', other };
+  return { field: other.end >= span.end ? 'finish' : touched, code: 'overlap', other };
+}
+
+/** The span that the two fields most likely mean, whether or not it keeps the rules. */
+function meantSpan(
+  standing: StandingSpan,
+  picked: PickedTimes,
+  around: Surroundings,
+): Outcome<Verdict, TimeProblem> {
+  const starts = readingsOf('start', standing, picked, around);
+  if (!starts.ok) return starts;
+  const ends = readingsOf('finish', standing, picked, around);
+  if (!ends.ok) return ends;
+
+  const touched = picked.start && !picked.finish ? 'start' : 'finish';
+  const judge = (span: Span): Verdict => ({
+    span,
+    problem: problemWith(span, touched, standing, around),
+  });
+  // The farther reading serves where the nearer cannot be meant, never to pad a short record.
+  const meant = starts.value
+    .flatMap((start) => ends.value.map((end) => judge({ start, end })))
+    .find(({ problem }) => !problem || problem.code === 'tooShort');
+  return accepted(meant ?? judge({ start: starts.value[0], end: ends.value[0] }));
+}
+
 /** The times of a finished session, or the first rule that they break. */
 export function pickedSpan(
   standing: StandingSpan,
   picked: PickedTimes,
   around: Surroundings,
 ): Outcome<Span, TimeProblem> {
-  const starts = readingsOf('start', standing, picked, around);
-  if (!starts.ok) return starts;
-  const ends = readingsOf('finish', standing, picked, around);
-  if (!ends.ok) return ends;
-  const touched = picked.start && !picked.finish ? 'start' : 'finish';
+  const meant = meantSpan(standing, picked, around);
+  if (!meant.ok) return meant;
+  return meant.value.problem ? refused(meant.value.problem) : accepted(meant.value.span);
+}
 
-  function check(span: Span): Outcome<Span, TimeProblem> {
-    if (span.end <= span.start) return refused({ field: touched, code: 'order' });
-    if (span.end > around.now) return refused({ field: 'finish', code: 'future' });
-    if (lengthOf(span) < SHORTEST_RECORD_MS) return refused({ field: touched, code: 'tooShort' });
-    const [other] = othersDuring(span, standing, around);
-    if (!other) return accepted(span);
-    const field = other.start <= span.start ? 'start' : other.end >= span.end ? 'finish' : touched;
-    return refused({ field, code: 'overlap', other });
-  }
-
-  // The farther reading serves where the nearer cannot be meant, never to pad a short record.
-  return (
-    starts.value
-      .flatMap((start) => ends.value.map((end) => check({ start, end })))
-      .find((outcome) => outcome.ok || outcome.problem.code === 'tooShort') ??
-    check({ start: starts.value[0], end: ends.value[0] })
-  );
+/** The times to show while the fields are being changed, or null while they make no span. */
+export function previewedSpan(
+  standing: StandingSpan,
+  picked: PickedTimes,
+  around: Surroundings,
+): Span | null {
+  const meant = meantSpan(standing, picked, around);
+  return meant.ok && meant.value.problem?.code !== 'order' ? meant.value.span : null;
 }
 
 /** The start of a running session, which has no least length as it is still growing. */

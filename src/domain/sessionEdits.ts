@@ -1,12 +1,13 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { countCodePoints } from '@/core/text';
-import { toIso, type Span } from '@/core/time';
-import { MAX_NOTE_LENGTH } from './limits';
+import { fromIso, toIso, type Span } from '@/core/time';
+import { MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from './limits';
 import {
   isMoved,
   pickedSpan,
   pickedStart,
   type PickedTimes,
+  type StandingSpan,
   type Surroundings,
   type TimeProblem,
 } from './pickedTimes';
@@ -15,7 +16,7 @@ import { actualSpan } from './session';
 import { newEnvelope, revised, type Moment } from './stamps';
 
 /** What a form shows before anything is changed. */
-export interface SessionFacts extends Span {
+export interface SessionFacts extends StandingSpan {
   readonly categoryId: string;
   readonly note?: string | null;
 }
@@ -83,6 +84,17 @@ export function addedRecord(
     state: 'finished',
     unplanned: true,
   });
+}
+
+/** A running session has no finish yet, so its planned end is offered as one. */
+export function runningFacts({
+  id,
+  categoryId,
+  actualStart,
+  plannedEnd,
+}: RunningSession): SessionFacts {
+  const start = fromIso(actualStart);
+  return { id, categoryId, start, end: Math.max(fromIso(plannedEnd), start + SHORTEST_RECORD_MS) };
 }
 
 export function correctedSession(

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { instantAt, wallTimeOf, type WallTime } from '@/core/calendar';
@@ -10,10 +11,10 @@ import { shortDateWithYearText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { clockText } from '@/i18n/times';
 import type { DateTimeFieldProps } from '@/services/dateTimeField';
-import { showToast } from '@/state/toastStore';
 
 /** Every wall time exists exactly once in UTC, so the picker never shifts or hides one. */
 const PICKER_ZONE = 'UTC';
+const MONDAY = 1;
 
 interface HalfProps {
   readonly mode: 'date' | 'time';
@@ -51,28 +52,35 @@ function InlineHalf(half: HalfProps): ReactNode {
 function DialogHalf(half: HalfProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
+  const [hasFailed, setHasFailed] = useState(false);
   const text =
     half.mode === 'date'
       ? shortDateWithYearText(half.value.day)
       : clockText(half.value.minute, local);
 
   // Opened from the press: as a component, the dialog reopens whenever a callback changes.
-  const open = (): void =>
+  function open(): void {
+    setHasFailed(false);
     DateTimePickerAndroid.open({
       ...pickerOptions(half),
       is24Hour: local.uses24Hours,
-      onError: () => showToast({ text: t('field.pickerFailed') }),
+      firstDayOfWeek: MONDAY,
+      onError: () => setHasFailed(true),
     });
+  }
 
   return (
-    <Touchable
-      aria-label={half.label}
-      aria-valuetext={text}
-      onPress={open}
-      style={tw`field grow justify-center`}
-    >
-      <Text>{text}</Text>
-    </Touchable>
+    <View style={tw`shrink grow gap-2`}>
+      <Touchable
+        aria-label={half.label}
+        aria-valuetext={text}
+        onPress={open}
+        style={tw`field justify-center`}
+      >
+        <Text>{text}</Text>
+      </Touchable>
+      {hasFailed && <FieldError text={t('field.pickerFailed')} />}
+    </View>
   );
 }
 

@@ -1,20 +1,34 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Icon } from '@/components/Icon';
 import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import type { RunningSession } from '@/domain/rows';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { CorrectionSheet } from './CorrectionSheet';
 
+/** Names the activity, and leads to correcting it or its start. */
 export function ActivityPill({ session }: { readonly session: RunningSession }): ReactNode {
   const { tw } = useTheme();
   const { name, slot } = useCategoryLook(session.categoryId);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   return (
-    <View style={tw`outlined min-h-11 max-w-full flex-row items-center gap-2 rounded-full px-3`}>
-      <SlotBadge slot={slot} />
-      <Text weight="semibold" numberOfLines={1} style={tw`shrink`}>
-        {name}
-      </Text>
-    </View>
+    <>
+      <Touchable
+        aria-label={t('correction.open', { name })}
+        haptic="tick"
+        onPress={() => setIsCorrecting(true)}
+        style={tw`outlined min-h-11 max-w-full flex-row items-center gap-2 rounded-full px-3`}
+      >
+        <SlotBadge slot={slot} />
+        <Text weight="semibold" numberOfLines={1} style={tw`shrink`}>
+          {name}
+        </Text>
+        <Icon name="chevron-down" size={16} color="soft" />
+      </Touchable>
+      {isCorrecting && <CorrectionSheet session={session} onClose={() => setIsCorrecting(false)} />}
+    </>
   );
 }

@@ -13,6 +13,7 @@ import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { ask } from '@/state/questionStore';
 import { discardSession, extendSession, runningSession } from '@/state/timerActions';
+import { ForgottenButtons } from './ForgottenButtons';
 import { LengthSheet } from './LengthSheet';
 
 export function TimerControls({ session }: { readonly session: RunningSession }): ReactNode {
@@ -20,12 +21,11 @@ export function TimerControls({ session }: { readonly session: RunningSession })
   const app = useApp();
   const { name } = useCategoryLook(session.categoryId);
   const seemsForgotten = useClock((now) => isForgotten(session, now));
-  const [sheet, setSheet] = useState<'length' | null>(null);
-  const plannedEnd = fromIso(session.plannedEnd);
+  const [isAskingLength, setIsAskingLength] = useState(false);
 
   function stop(): void {
     // A clock that was set back says nothing about how long the session lasted.
-    if (app.moment().now < fromIso(session.actualStart)) setSheet('length');
+    if (app.moment().now < fromIso(session.actualStart)) setIsAskingLength(true);
     else stopAndTell(app);
   }
 
@@ -58,15 +58,8 @@ export function TimerControls({ session }: { readonly session: RunningSession })
           onPress={() => extendSession(app)}
         />
         <Button icon="stop" label={t('timer.stop')} absorbsDoubleTap onPress={stop} />
-        {seemsForgotten && isLongEnough(session, plannedEnd) && (
-          <Button
-            kind="tinted"
-            label={t('timer.finishAtPlan')}
-            absorbsDoubleTap
-            onPress={() => stopAndTell(app, plannedEnd)}
-          />
-        )}
       </ButtonRow>
+      {seemsForgotten && <ForgottenButtons session={session} />}
       <Button
         kind="quiet"
         isCompact
@@ -74,7 +67,7 @@ export function TimerControls({ session }: { readonly session: RunningSession })
         style={tw`self-center px-8`}
         onPress={discard}
       />
-      {sheet === 'length' && <LengthSheet session={session} onClose={() => setSheet(null)} />}
+      {isAskingLength && <LengthSheet session={session} onClose={() => setIsAskingLength(false)} />}
     </>
   );
 }

@@ -24,7 +24,7 @@ export const history = {
   'record.note': 'Note',
   'record.actual': 'Actual',
   'record.planned': 'Planned',
-  'record.plannedAtFirst': 'Planned (first {duration})',
+  'record.plannedAndFirst': 'Planned (first {first})',
   'record.notPlanned': 'Not planned',
   'record.saved': 'Changes saved',
   'record.added': 'Added {duration} of {name}',
@@ -32,7 +32,6 @@ export const history = {
   'record.missing': 'This record was deleted, or has not reached this device yet.',
   'record.toHistory': 'Go to History',
   'record.needsCategory': 'A session needs a category, so add one first.',
-  'record.addCategory': 'Add category',
 
   'record.problem.skipped': '{time} does not exist on {date}: the clocks go forward.',
   'record.problem.ancient': 'Choose a date from the year 2000 on.',

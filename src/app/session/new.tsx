@@ -1,0 +1,1 @@
+export { AddRecordScreen as default } from '@/features/history/AddRecordScreen';

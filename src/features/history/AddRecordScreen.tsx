@@ -1,0 +1,35 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { CloseButton } from '@/components/CloseButton';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { suggestedSpan } from '@/domain/suggestedSpan';
+import { useApp } from '@/hooks/useApp';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { surroundingsIn } from '@/state/recordActions';
+import { RecordAdder } from './RecordAdder';
+
+export function AddRecordScreen(): ReactNode {
+  const app = useApp();
+  const { start, end } = useLocalSearchParams();
+  const span = useMemo(() => suggestedSpan({ start, end }, surroundingsIn(app)), [app, start, end]);
+  const category = useRecords(
+    ({ categories: { active, all } }) =>
+      Object.values(active)[0] ?? all.find(({ archived }) => !archived),
+  );
+
+  if (category) return <RecordAdder suggested={{ ...span, categoryId: category.id }} />;
+  return (
+    <Screen title={t('record.addTitle')} actions={<CloseButton />}>
+      <EmptyState text={t('record.needsCategory')}>
+        <Button
+          kind="tinted"
+          label={t('categories.add')}
+          onPress={() => router.navigate('/categories?slot=1')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { CloseButton } from '@/components/CloseButton';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import type { FinishedSession } from '@/domain/rows';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { RecordEditor } from './RecordEditor';
+
+/** Whatever the id in the address stands for: a record, the running timer or nothing. */
+export function RecordScreen(): ReactNode {
+  const { id } = useLocalSearchParams();
+  const { running, finished } = useRecords((records) => records.sessions);
+  const stored = useMemo(() => finished.all.findLast((each) => each.id === id), [finished, id]);
+  // Stays in view while the screen slides away.
+  const [justDeleted, setJustDeleted] = useState<FinishedSession>();
+  const record = stored ?? justDeleted;
+
+  if (record) return <RecordEditor key={record.id} record={record} onDelete={setJustDeleted} />;
+  if (running && running.id === id) return <Redirect href="/timer" />;
+  return (
+    <Screen title={t('record.missingTitle')} actions={<CloseButton />}>
+      <EmptyState text={t('record.missing')}>
+        <Button
+          kind="tinted"
+          label={t('record.toHistory')}
+          onPress={() => router.dismissTo('/history')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { fromIso } from '@/core/time';
+import type { RunningSession } from '@/domain/rows';
+import { isLongEnough } from '@/domain/session';
+import { stopAndTell } from '@/hooks/stopAndTell';
+import { useApp } from '@/hooks/useApp';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { FinishSheet } from './FinishSheet';
+
+/** The ways to end a timer that was left running after the session was over. */
+export function ForgottenButtons({ session }: { readonly session: RunningSession }): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const [isPicking, setIsPicking] = useState(false);
+  const plannedEnd = fromIso(session.plannedEnd);
+  return (
+    <>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {isLongEnough(session, plannedEnd) && (
+          <Button
+            kind="tinted"
+            isCompact
+            label={t('timer.finishAtPlan')}
+            absorbsDoubleTap
+            style={tw`grow px-2`}
+            onPress={() => stopAndTell(app, plannedEnd)}
+          />
+        )}
+        <Button
+          kind="tinted"
+          isCompact
+          label={t('correction.pickFinish')}
+          style={tw`grow px-2`}
+          onPress={() => setIsPicking(true)}
+        />
+      </View>
+      {isPicking && <FinishSheet session={session} onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}

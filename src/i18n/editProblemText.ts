@@ -1,0 +1,31 @@
+import type { LocalClock } from '@/core/localClock';
+import type { Catalog } from '@/domain/catalog';
+import type { Occupant } from '@/domain/occupancy';
+import type { EditProblem } from '@/domain/sessionEdits';
+import { categoryLook } from './categoryLook';
+import { shortDateText } from './dates';
+import { t } from './strings';
+import { clockText, spanText } from './times';
+
+/** "Overlaps 09:00–09:40 Study". */
+export const overlapText = (other: Occupant, catalog: Catalog, local: LocalClock): string =>
+  t('record.problem.overlap', {
+    times: spanText(other, local),
+    name: categoryLook(catalog, other.categoryId).name,
+  });
+
+export function editProblemText(problem: EditProblem, catalog: Catalog, local: LocalClock): string {
+  switch (problem.code) {
+    case 'skipped':
+      return t('record.problem.skipped', {
+        time: clockText(problem.time.minute, local),
+        date: shortDateText(problem.time.day),
+      });
+    case 'future':
+      return t(`record.problem.future.${problem.field}`);
+    case 'overlap':
+      return overlapText(problem.other, catalog, local);
+    default:
+      return t(`record.problem.${problem.code}`);
+  }
+}
