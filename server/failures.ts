@@ -13,6 +13,8 @@ export function refuse(reply: FastifyReply, refused: Refusal, cause?: string): F
 /** Gives whatever was thrown, by us or by Fastify, the shape of a refusal. */
 export function answerFailure(error: FastifyError, _: FastifyRequest, reply: FastifyReply): void {
   const { statusCode = 500, message, stack } = error;
+  // Fastify would hang up on an unread body, and a client still sending it would get no reply.
+  reply.removeHeader('Connection');
   if (error instanceof StoreUnavailable) refuse(reply, refusal('unavailable'), message);
   else if (statusCode === 413) refuse(reply, refusal('push_too_large'));
   else if (statusCode === 429) refuse(reply, refusal('rate_limited'));

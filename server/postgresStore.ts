@@ -15,7 +15,7 @@ import {
 
 /** The functions are in `migrations/`. */
 const STATEMENTS = {
-  push: 'SELECT * FROM push_rows($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)',
+  push: 'SELECT * FROM push_rows($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)',
   pull: 'SELECT * FROM pull_rows($1, $2, $3, $4)',
   erase: 'SELECT erase_key($1)',
   ping: 'SELECT FROM containers LIMIT 0',
@@ -24,23 +24,18 @@ const STATEMENTS = {
 const KEY_FULL = 'SW413';
 const TURNED_AWAY = { reset: RESET, retired: refusal('key_retired') };
 
-type Admitted<Columns> = ({ outcome: 'ok' } & Columns) | { outcome: keyof typeof TURNED_AWAY };
-type Pushed = Admitted<{ latest_mark: string }>;
-type Pulled = Admitted<{
-  latest_mark: string | null;
-  sealeds: string | null;
-  next_stamp: string;
-  more: boolean;
-}>;
+type Admission<Mark> = { outcome: 'ok'; latest_mark: Mark } | { outcome: keyof typeof TURNED_AWAY };
+type Pushed = [Admission<string>];
+type Pulled = [Admission<string | null>, ...{ stamp: string; sealed: Buffer }[]];
 
-async function call<Result = void>(
+async function call<Rows = void>(
   pool: Pool,
   name: keyof typeof STATEMENTS,
   values: unknown[],
-): Promise<Result> {
+): Promise<Rows> {
   try {
     const { rows } = await pool.query({ name, text: STATEMENTS[name], values });
-    return rows[0];
+    return rows as Rows;
   } catch (cause) {
     throw new StoreUnavailable(causeOf(cause), { cause });
   }
@@ -48,8 +43,9 @@ async function call<Result = void>(
 
 async function push(pool: Pool, key: string, { rows, mark }: Push): Promise<PushResult> {
   const texts = rows.map((row) => row.json);
+  const boxes = seal(key, texts);
   try {
-    const pushed = await call<Pushed>(pool, 'push', [
+    const [pushed] = await call<Pushed>(pool, 'push', [
       hashKey(key),
       mark,
       MAX_ROWS_PER_KEY,
@@ -59,7 +55,8 @@ async function push(pool: Pool, key: string, { rows, mark }: Push): Promise<Push
       rows.map((row) => row.updatedAt),
       rows.map((row) => row.deleted),
       rows.map((row) => row.rev),
-      seal(key, texts),
+      boxes.map((box) => box.length),
+      Buffer.concat(boxes),
     ]);
     return pushed.outcome === 'ok' ? { mark: pushed.latest_mark } : TURNED_AWAY[pushed.outcome];
   } catch (error) {
@@ -70,14 +67,17 @@ async function push(pool: Pool, key: string, { rows, mark }: Push): Promise<Push
 }
 
 async function pull(pool: Pool, key: string, { since, mark }: Pull): Promise<PullResult> {
-  const pulled = await call<Pulled>(pool, 'pull', [hashKey(key), mark, since, PAGE_ROWS]);
-  if (pulled.outcome !== 'ok') return TURNED_AWAY[pulled.outcome];
-  const boxes = pulled.sealeds?.split(',').map((hex) => Buffer.from(hex, 'hex')) ?? [];
+  const values = [hashKey(key), mark, since, PAGE_ROWS + 1];
+  const [head, ...found] = await call<Pulled>(pool, 'pull', values);
+  if (head.outcome !== 'ok') return TURNED_AWAY[head.outcome];
+
+  const page = found.slice(0, PAGE_ROWS);
+  const boxes = page.map((row) => row.sealed);
   return {
     rows: unseal(key, boxes),
-    next: Number(pulled.next_stamp),
-    more: pulled.more,
-    mark: pulled.latest_mark ?? undefined,
+    next: Number(page.at(-1)?.stamp ?? since),
+    more: found.length > page.length,
+    mark: head.latest_mark ?? undefined,
   };
 }
 

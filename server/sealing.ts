@@ -1,12 +1,4 @@
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHash,
-  createSecretKey,
-  hkdfSync,
-  randomBytes,
-  type KeyObject,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, hkdfSync, randomBytes } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -15,8 +7,8 @@ const TAG_BYTES = 16;
 /** All that the database knows of a key. A key has 130 random bits, so a fast hash is enough. */
 export const hashKey = (key: string): Buffer => createHash('sha256').update(key).digest();
 
-const deriveSecret = (key: string): KeyObject =>
-  createSecretKey(Buffer.from(hkdfSync('sha256', key, '', 'sweephand row sealing', 32)));
+const deriveSecret = (key: string): Buffer =>
+  Buffer.from(hkdfSync('sha256', key, '', 'sweephand row sealing', 32));
 
 /** Seals each text as nonce, ciphertext and tag. */
 export function seal(key: string, texts: readonly string[]): Buffer[] {

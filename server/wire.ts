@@ -14,11 +14,12 @@ const markSchema = z.preprocess(
     .regex(/^[ -~]{1,200}$/)
     .optional(),
 );
-const pushSchema = z.object({ rows: z.array(z.unknown()), mark: markSchema });
+const pushSchema = z.compile(z.object({ rows: z.array(z.unknown()), mark: markSchema }));
 const pullSchema = z.object({
   since: z.preprocess(blankAsMissing, isoTimeSchema.optional()),
   mark: markSchema,
 });
+const compiledEnvelope = z.compile(envelopeSchema);
 const rowNameSchema = z.object({ kind: z.string(), id: z.string() });
 
 const explain = ({ issues }: z.ZodError): string =>
@@ -28,7 +29,7 @@ const explain = ({ issues }: z.ZodError): string =>
 export const isKey = (text: string): boolean => /^[0-9A-HJKMNP-TV-Z]{28}$/.test(text);
 
 function readRow(sent: unknown): PushedRow | Refusal {
-  const { data: row, error } = envelopeSchema.safeParse(sent);
+  const { data: row, error } = compiledEnvelope.safeParse(sent);
   if (error) {
     return refusal('bad_row', { detail: explain(error), row: rowNameSchema.safeParse(sent).data });
   }
