@@ -1,3 +1,4 @@
+import { sum } from '@/core/numbers';
 import type { Envelope } from '@/domain/envelope';
 import { supersedes } from '@/domain/stamps';
 import type { Disk } from './disk';
@@ -21,6 +22,19 @@ function readChunk<Item>(name: string, document: StoredDocument = {}): Chunk<Ite
   return isWhole ? { name, rows, pending: new Set(pending) } : null;
 }
 
+function setPending({ pending }: Chunk<unknown>, id: string, isPending: boolean): void {
+  if (isPending) pending.add(id);
+  else pending.delete(id);
+}
+
+const namesOn = (disk: Disk): string[] => [...disk.documents.keys(), ...disk.damaged];
+
+/** The shelves on the disk whose names start with `folder`, by the rest of their names. */
+export function shelvesIn(disk: Disk, folder: string): string[] {
+  const pattern = new RegExp(`^rows/${folder}/(.+)/\\d+$`);
+  return [...new Set(namesOn(disk).flatMap((name) => pattern.exec(name)?.[1] ?? []))];
+}
+
 /** The rows of one kind, in numbered chunks. A row stays in its first chunk for good. */
 export class Shelf<Item extends Envelope> {
   /** The names of chunks that could not be read. They are never written to. */
@@ -33,9 +47,10 @@ export class Shelf<Item extends Envelope> {
   constructor(
     private readonly disk: Disk,
     name: string,
+    private readonly rowsPerChunk = ROWS_PER_CHUNK,
   ) {
     this.prefix = `rows/${name}/`;
-    const numbers = [...disk.documents.keys(), ...disk.damaged]
+    const numbers = namesOn(disk)
       .filter((stored) => stored.startsWith(this.prefix))
       .map((stored) => Number(stored.slice(this.prefix.length)))
       .sort((a, b) => a - b);
@@ -56,11 +71,36 @@ export class Shelf<Item extends Envelope> {
     const touched = new Set<Chunk<Item>>();
     for (const row of rows) {
       const chunk = this.place(row);
-      if (isPending) chunk.pending.add(row.id);
-      else chunk.pending.delete(row.id);
+      setPending(chunk, row.id, isPending);
       touched.add(chunk);
     }
-    for (const { name, rows, pending } of touched)
+    this.save(touched);
+  }
+
+  get pendingCount(): number {
+    return sum(this.chunks.map(({ pending }) => pending.size));
+  }
+
+  *pendingRows(): Generator<Item> {
+    for (const { rows, pending } of this.chunks) {
+      if (pending.size > 0) yield* rows.filter(({ id }) => pending.has(id));
+    }
+  }
+
+  /** Writes only the chunks in which a flag changes. */
+  flag(rows: readonly Envelope[], { isPending }: { isPending: boolean }): void {
+    const touched = new Set<Chunk<Item>>();
+    for (const { id } of rows) {
+      const chunk = this.chunkOf.get(id);
+      if (!chunk || chunk.pending.has(id) === isPending) continue;
+      setPending(chunk, id, isPending);
+      touched.add(chunk);
+    }
+    this.save(touched);
+  }
+
+  private save(chunks: Iterable<Chunk<Item>>): void {
+    for (const { name, rows, pending } of chunks)
       this.disk.write(name, { rows, pending: [...pending] });
   }
 
@@ -71,7 +111,7 @@ export class Shelf<Item extends Envelope> {
       return home;
     }
     let chunk = this.chunks.at(-1);
-    if (!chunk || chunk.rows.length >= ROWS_PER_CHUNK) {
+    if (!chunk || chunk.rows.length >= this.rowsPerChunk) {
       chunk = { name: this.prefix + this.nextNumber++, rows: [], pending: new Set() };
       this.chunks.push(chunk);
     }
@@ -95,6 +135,7 @@ export class Shelf<Item extends Envelope> {
     const twin = this.get(row.id);
     const loser = twin && !supersedes(row, twin) ? chunk : this.chunkOf.get(row.id);
     if (loser) loser.rows = loser.rows.filter(({ id }) => id !== row.id);
+    loser?.pending.delete(row.id);
     if (loser !== chunk) this.chunkOf.set(row.id, chunk);
   }
 }

@@ -65,3 +65,8 @@ export const supersedes = (a: Envelope, b: Envelope): boolean =>
   (compareText(a.updatedAt, b.updatedAt) ||
     Number(a.deleted) - Number(b.deleted) ||
     compareText(a.rev, b.rev)) > 0;
+
+export const replaces = (row: Envelope, kept?: Envelope): boolean => !kept || supersedes(row, kept);
+
+export const isSameVersion = (row: Envelope, kept?: Envelope): boolean =>
+  row.rev === kept?.rev && row.updatedAt === kept.updatedAt && row.deleted === kept.deleted;

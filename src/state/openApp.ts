@@ -4,9 +4,11 @@ import { openDisk, type OpenProblem } from '@/data/disk';
 import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
 import { startFollowers } from './followers';
+import { startSync, type Sync } from './sync/sync';
 
 /** The stores, with everything that watches them at work. */
 export interface OpenApp extends App {
+  readonly sync: Sync;
   close(): void;
 }
 
@@ -17,6 +19,7 @@ export async function openApp(services: Services): Promise<Outcome<OpenApp, Open
   if (!disk.ok) return disk;
 
   const app = createApp(services, disk.value, saving);
-  const stops = startFollowers(app);
-  return accepted({ ...app, close: () => stops.forEach((stop) => stop()) });
+  const sync = startSync(app);
+  const stops = [...startFollowers(app), sync.close];
+  return accepted({ ...app, sync, close: () => stops.forEach((stop) => stop()) });
 }

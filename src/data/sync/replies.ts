@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { accepted, refused, type Outcome } from '@/core/outcome';
+import type { RowName } from '../rowArchive';
+
+export type ServerProblem =
+  | 'unreachable'
+  | 'slow'
+  | 'busy'
+  | 'serverFault'
+  | 'keyRefused'
+  /** Something answered, but not as a sync server does: a wrong address, or a Wi-Fi login page. */
+  | 'notAServer';
+
+/** `reset`: the server has lost what it had told this device. `erased`: the key is retired. */
+export type Setback = ServerProblem | 'reset' | 'erased';
+
+export interface Reply {
+  readonly status: number;
+  readonly data: unknown;
+}
+
+export type PushVerdict =
+  | { readonly isStored: true; readonly mark: string }
+  /** Nothing was stored, because of this row or else of the push as a whole. */
+  | { readonly isStored: false; readonly row?: RowName };
+
+const resetSchema = z.object({ reset: z.literal(true) });
+const storedSchema = z.object({ mark: z.string() });
+const pageSchema = z.object({
+  rows: z.array(z.unknown()),
+  next: z.string(),
+  more: z.boolean(),
+  mark: z.string().nullish(),
+});
+const refusalSchema = z.object({
+  code: z.string(),
+  row: z.object({ kind: z.string(), id: z.string() }).optional(),
+});
+
+export type PulledPage = z.output<typeof pageSchema>;
+
+function setbackOf({ status, data }: Reply): Setback {
+  if (status === 200 && resetSchema.safeParse(data).success) return 'reset';
+  // Forgetting the key cannot be undone, so a 410 from just any web server is not enough.
+  if (status === 410 && refusalSchema.safeParse(data).success) return 'erased';
+  if (status === 401) return 'keyRefused';
+  if (status === 408) return 'slow';
+  if (status === 429) return 'busy';
+  return status >= 500 ? 'serverFault' : 'notAServer';
+}
+
+function readAs<Body>(schema: z.ZodType<Body>, reply: Reply): Outcome<Body, Setback> {
+  const body = reply.status === 200 && schema.safeParse(reply.data).data;
+  return body ? accepted(body) : refused(setbackOf(reply));
+}
+
+export function readPushReply(reply: Reply): Outcome<PushVerdict, Setback> {
+  const row = refusalSchema.safeParse(reply.data).data?.row;
+  if (row || reply.status === 413) return accepted({ isStored: false, row });
+  const stored = readAs(storedSchema, reply);
+  return stored.ok ? accepted({ isStored: true, mark: stored.value.mark }) : stored;
+}
+
+export const readPullReply = (reply: Reply): Outcome<PulledPage, Setback> =>
+  readAs(pageSchema, reply);
+
+export const readEraseReply = (reply: Reply): Outcome<null, Setback> =>
+  reply.status === 204 ? accepted(null) : refused(setbackOf(reply));

@@ -1,0 +1,45 @@
+import { accepted, refused, type Outcome } from '@/core/outcome';
+
+/** Crockford's base32, which leaves out the letters that people misread. */
+const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+const BASE = ALPHABET.length;
+
+/** The largest prime that two characters hold. It catches any one slip, and any swap of two. */
+const MODULUS = 1021;
+
+export const KEY_RANDOM_BYTES = 26;
+export const KEY_LENGTH = KEY_RANDOM_BYTES + 2;
+
+export type KeyProblem = 'empty' | 'tooShort' | 'tooLong' | 'typo';
+
+/** Read as one number, a whole key leaves 1. */
+const remainderOf = (digits: readonly number[]): number =>
+  digits.reduce((remainder, digit) => (remainder * BASE + digit) % MODULUS, 0);
+
+export function keyFrom(randomBytes: Uint8Array): string {
+  const digits = Array.from(randomBytes, (byte) => byte % BASE);
+  const check = (MODULUS + 1 - remainderOf([...digits, 0, 0])) % MODULUS;
+  return [...digits, Math.floor(check / BASE), check % BASE]
+    .map((digit) => ALPHABET[digit])
+    .join('');
+}
+
+/** The characters that were meant, without the spaces, dashes and quotes around them. */
+export const tidyKey = (typed: string): string =>
+  typed
+    .normalize('NFKD')
+    .toUpperCase()
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+
+export function checkKey(typed: string): Outcome<string, KeyProblem> {
+  const key = tidyKey(typed);
+  if (!key) return refused('empty');
+  if (key.length !== KEY_LENGTH) return refused(key.length < KEY_LENGTH ? 'tooShort' : 'tooLong');
+  const digits = [...key].map((character) => ALPHABET.indexOf(character));
+  return !digits.includes(-1) && remainderOf(digits) === 1 ? accepted(key) : refused('typo');
+}
+
+/** In fours, for reading aloud and copying by eye. */
+export const keyGroups = (key: string): string[] => key.match(/.{1,4}/g) ?? [];

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { TextField } from '@/components/TextField';
+import type { AddressProblem } from '@/domain/serverAddress';
+import { t } from '@/i18n/strings';
+import type { CheckedText } from './useCheckedText';
+
+interface AddressFieldProps {
+  readonly draft: CheckedText<AddressProblem>;
+  readonly autoFocus?: boolean;
+  readonly onSubmit: () => void;
+}
+
+export function AddressField({ draft, autoFocus, onSubmit }: AddressFieldProps): ReactNode {
+  return (
+    <TextField
+      label={t('sync.address.field')}
+      aside={t('sync.address.rule')}
+      placeholder={t('sync.address.example')}
+      error={draft.problem && t(`sync.address.${draft.problem}`)}
+      value={draft.text}
+      onChangeText={draft.change}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoFocus={autoFocus}
+      returnKeyType="done"
+      onSubmitEditing={onSubmit}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { RestoreCard } from './RestoreCard';
+import { useCanRestore, useSyncLink } from './useSync';
+
+// The page hosts the form, since this component is gone as soon as a category arrives.
+const openJoin = (): void => router.navigate('/settings/sync?join=1');
+
+/** The way from a first launch to records that exist already. */
+export function FirstLaunchSync(): ReactNode {
+  const { tw } = useTheme();
+  const isPaired = useSyncLink((link) => link.isPaired);
+  const canRestore = useCanRestore();
+  if (isPaired) return null;
+  if (canRestore) return <RestoreCard onRestore={openJoin} />;
+  return (
+    <Touchable onPress={openJoin} style={tw`min-h-11 justify-center`}>
+      <Text variant="row" color="action" style={tw`text-center`}>
+        {t('sync.join.firstLaunch')}
+      </Text>
+    </Touchable>
+  );
+}

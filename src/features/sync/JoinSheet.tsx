@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { checkAddress } from '@/domain/serverAddress';
+import { checkKey, KEY_LENGTH, tidyKey } from '@/domain/syncKey';
+import { useApp } from '@/hooks/useApp';
+import { t } from '@/i18n/strings';
+import { AddressField } from './AddressField';
+import { askBefore } from './keyQuestions';
+import { useCheckedText } from './useCheckedText';
+import { useCanRestore, useHeldKey, useServerAddress } from './useSync';
+
+/** Also restores: a key outlives a reinstall but its server's address does not, so that is shown. */
+export function JoinSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { sync } = useApp();
+  const heldKey = useHeldKey();
+  const isRestoring = useCanRestore();
+  const keyDraft = useCheckedText((isRestoring && heldKey) || '', checkKey);
+  const addressDraft = useCheckedText(useServerAddress() ?? '', checkAddress);
+  const [stage, setStage] = useState<'typing' | 'joining' | 'keyLocked'>('typing');
+
+  async function join(): Promise<void> {
+    const [key, address] = [keyDraft.submit(), addressDraft.submit()];
+    if (!key || !address) return;
+    if (heldKey && heldKey !== key && !(await askBefore('replace'))) return;
+    setStage('joining');
+    if ((await sync.join(address, key)).ok) onClose();
+    else setStage('keyLocked');
+  }
+
+  const purpose = isRestoring ? 'restore' : 'join';
+  return (
+    <Sheet
+      title={t(`sync.${purpose}.title`)}
+      hint={t(`sync.${purpose}.hint`)}
+      hasUnsavedChanges={keyDraft.isChanged || addressDraft.isChanged}
+      onClose={onClose}
+      footer={
+        <>
+          <FieldError text={stage === 'keyLocked' ? t('sync.keyLocked') : undefined} />
+          <Button
+            label={t(`sync.${purpose}.confirm`)}
+            isBusy={stage === 'joining'}
+            onPress={join}
+          />
+        </>
+      }
+    >
+      <TextField
+        label={t('sync.key.field')}
+        aside={`${tidyKey(keyDraft.text).length}/${KEY_LENGTH}`}
+        error={keyDraft.problem && t(`sync.key.${keyDraft.problem}`)}
+        value={keyDraft.text}
+        onChangeText={keyDraft.change}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        autoFocus={!isRestoring}
+        returnKeyType="done"
+        onSubmitEditing={join}
+      />
+      <AddressField draft={addressDraft} onSubmit={join} />
+      <Text variant="small">{t('sync.join.about')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import type { SyncLink, SyncProblem, SyncStatus } from '@/state/sync/syncStores';
+import { useStatusLine } from './useStatusLine';
+import { useSyncLink, useSyncStatus } from './useSync';
+
+const ADVICE: Partial<Record<SyncProblem, 'address' | 'key'>> = {
+  keyMissing: 'key',
+  keyRefused: 'address',
+  notAServer: 'address',
+  noAddress: 'address',
+};
+
+const LOOKS = {
+  off: { icon: 'cloud-outline', color: 'soft', fill: 'bg-recess' },
+  on: { icon: 'cloud-done-outline', color: 'good', fill: 'bg-good-tint' },
+  unavailable: { icon: 'cloud-offline-outline', color: 'caution', fill: 'bg-caution-tint' },
+} as const;
+
+function explanation({ syncEnabled, isPaired, wasErased }: SyncLink, status: SyncStatus): string {
+  if (wasErased) return t('sync.about.erased');
+  if (!syncEnabled) return t(isPaired ? 'sync.about.paused' : 'sync.about.off');
+  if (status.progress) return t('sync.about.busy');
+  return t(status.problem ? `sync.advice.${ADVICE[status.problem] ?? 'wait'}` : 'sync.about.on');
+}
+
+/** How sync stands and what that means, above the buttons that change it. */
+export function StatusCard({ children }: { readonly children: ReactNode }): ReactNode {
+  const { tw, colors } = useTheme();
+  const link = useSyncLink((state) => state);
+  const status = useSyncStatus((state) => state);
+  const { text, needsAttention } = useStatusLine();
+  const look = LOOKS[needsAttention ? 'unavailable' : link.syncEnabled ? 'on' : 'off'];
+  return (
+    <Card style={tw`gap-3`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <View style={tw.style('h-11 w-11 items-center justify-center rounded-full', look.fill)}>
+          {status.progress ? (
+            <ActivityIndicator color={colors[look.color]} aria-label={t('sync.progress')} />
+          ) : (
+            <Icon name={look.icon} size={22} color={look.color} />
+          )}
+        </View>
+        <Text variant="heading" role="heading" aria-level={2} style={tw`flex-1`}>
+          {text}
+        </Text>
+      </View>
+      <Text variant="row" weight="regular" color="soft">
+        {explanation(link, status)}
+      </Text>
+      {children}
+    </Card>
+  );
+}

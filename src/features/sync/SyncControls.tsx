@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { useApp } from '@/hooks/useApp';
+import { t } from '@/i18n/strings';
+import { askBefore, tellIfLocked } from './keyQuestions';
+import { syncStatusText } from './statusText';
+import { TaskButton } from './TaskButton';
+import { useServerAddress, useSyncLink, useSyncStatus } from './useSync';
+
+interface SyncControlsProps {
+  readonly onJoin: () => void;
+  readonly onNeedAddress: () => void;
+}
+
+export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): ReactNode {
+  const { sync, clock } = useApp();
+  const address = useServerAddress();
+  const isOn = useSyncLink((link) => link.syncEnabled);
+  const isPaired = useSyncLink((link) => link.isPaired);
+  const isKeyMissing = useSyncStatus(({ problem }) => problem === 'keyMissing');
+
+  async function turnOn(): Promise<void> {
+    if (address) tellIfLocked(await sync.turnOn());
+    else onNeedAddress();
+  }
+
+  async function syncNow(): Promise<void> {
+    await sync.syncNow();
+    const { now, local } = clock.getState();
+    AccessibilityInfo.announceForAccessibility(
+      syncStatusText(sync.link.getState(), sync.status.getState(), now, local),
+    );
+  }
+
+  async function makeNewKey(): Promise<void> {
+    if (await askBefore('newKey')) tellIfLocked(await sync.makeNewKey());
+  }
+
+  if (!isOn) {
+    return (
+      <ButtonRow>
+        <TaskButton label={t('sync.turnOn')} absorbsDoubleTap onPress={turnOn} />
+        {!isPaired && <Button kind="tinted" label={t('sync.join.title')} onPress={onJoin} />}
+      </ButtonRow>
+    );
+  }
+  return (
+    <ButtonRow>
+      {isKeyMissing ? (
+        <Button label={t('sync.join.enter')} onPress={onJoin} />
+      ) : (
+        <TaskButton label={t('sync.now')} onPress={syncNow} />
+      )}
+      {isKeyMissing && (
+        <Button kind="tinted" label={t('sync.newKey.action')} onPress={makeNewKey} />
+      )}
+      <Button kind="quiet" label={t('sync.turnOff')} absorbsDoubleTap onPress={sync.turnOff} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/Notice';
+import { countText } from './statusText';
+import { useSyncStatus } from './useSync';
+
+/** Owns up to the rows that sync could not carry, in either direction. */
+export function SyncNotices(): ReactNode {
+  const refusedCount = useSyncStatus(({ refusedVersions, waitingCount }) =>
+    Math.min(refusedVersions.size, waitingCount),
+  );
+  const unreadCount = useSyncStatus((status) => status.unreadCount);
+  return (
+    <>
+      {refusedCount > 0 && <Notice tone="caution" text={countText('refused', refusedCount)} />}
+      {unreadCount > 0 && <Notice tone="action" text={countText('unread', unreadCount)} />}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { BackButton } from '@/components/BackButton';
+import { GroupLabel } from '@/components/GroupLabel';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { AddressSheet } from './AddressSheet';
+import { EraseButton } from './EraseButton';
+import { JoinSheet } from './JoinSheet';
+import { KeyPanel } from './KeyPanel';
+import { RestoreCard } from './RestoreCard';
+import { StatusCard } from './StatusCard';
+import { SyncControls } from './SyncControls';
+import { SyncNotices } from './SyncNotices';
+import { useCanRestore, useServerAddress, useSyncLink, useSyncStatus } from './useSync';
+
+export function SyncScreen(): ReactNode {
+  const { tw } = useTheme();
+  const params = useLocalSearchParams();
+  const isPaired = useSyncLink((link) => link.isPaired);
+  const key = useSyncStatus((status) => status.key);
+  const canRestore = useCanRestore();
+  const address = useServerAddress();
+
+  const [sheet, setSheet] = useState<'join' | 'address' | 'turnOn' | null>(
+    params.join && !isPaired ? 'join' : null,
+  );
+  const openJoin = (): void => setSheet('join');
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <Screen title={t('sync.title')} leading={<BackButton />}>
+      <ScrollBody>
+        <View style={tw`gap-3 pt-3`}>
+          {canRestore ? (
+            <RestoreCard onRestore={openJoin} />
+          ) : (
+            <StatusCard>
+              <SyncControls onJoin={openJoin} onNeedAddress={() => setSheet('turnOn')} />
+            </StatusCard>
+          )}
+          <SyncNotices />
+        </View>
+
+        {isPaired && (
+          <>
+            <GroupLabel title={t('sync.key.title')} />
+            <RowGroup>
+              {key ? <KeyPanel key={key} syncKey={key} /> : null}
+              <ListRow icon="key-outline" title={t('sync.join.another')} onPress={openJoin} />
+            </RowGroup>
+          </>
+        )}
+
+        <GroupLabel title={t('sync.server.title')} />
+        <RowGroup>
+          <ListRow
+            icon="server-outline"
+            title={t('sync.address.field')}
+            detail={address ?? t('sync.address.none')}
+            onPress={() => setSheet('address')}
+          />
+        </RowGroup>
+        <Text variant="small" style={tw`px-1 pb-5 pt-2`}>
+          {t('sync.server.about')}
+        </Text>
+        {isPaired && key ? <EraseButton /> : null}
+      </ScrollBody>
+      {sheet === 'join' && <JoinSheet onClose={closeSheet} />}
+      {(sheet === 'address' || sheet === 'turnOn') && (
+        <AddressSheet turnsOn={sheet === 'turnOn'} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { RowName } from '@/data/rowArchive';
+import type { Setback } from '@/data/sync/replies';
+import { TIMEOUT_MS, type SyncApi } from '@/data/sync/syncApi';
+import type { Envelope } from '@/domain/envelope';
+import { countWaiting, type SyncDevice } from './syncStores';
+
+const MAX_PUSH_ROWS = 1000;
+
+/** A push this quick would still be well in time at twice the size. */
+const QUICK_MS = TIMEOUT_MS / 4;
+
+const versionOf = ({ kind, id, rev }: Envelope): string => `${kind}/${id}/${rev}`;
+
+function nextBatch({ archive, status }: SyncDevice, size: number): Envelope[] {
+  const { refusedVersions } = status.getState();
+  const batch: Envelope[] = [];
+  for (const row of archive.pendingRows()) {
+    if (!refusedVersions.has(versionOf(row))) batch.push(row);
+    if (batch.length === size) break;
+  }
+  return batch;
+}
+
+const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | undefined =>
+  rows.length === 1
+    ? rows[0]
+    : rows.find(({ kind, id }) => kind === named?.kind && id === named.id);
+
+const skip = ({ status }: SyncDevice, row: Envelope): void =>
+  status.setState(({ refusedVersions }) => ({
+    refusedVersions: new Set(refusedVersions).add(versionOf(row)),
+  }));
+
+/** Makes what sends every pending row. It remembers how large a push the connection can carry. */
+export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Setback | null> {
+  const { archive, link, status, services } = device;
+  let size = MAX_PUSH_ROWS;
+
+  return async (api) => {
+    let done = 0;
+    for (;;) {
+      const rows = nextBatch(device, size);
+      if (rows.length === 0) return null;
+      const half = Math.ceil(rows.length / 2);
+      const sentAt = services.clock.now();
+      const reply = await api.push(rows, link.getState().mark);
+      if (!reply.ok) {
+        if (reply.problem === 'slow') size = half;
+        return reply.problem;
+      }
+
+      const verdict = reply.value;
+      if (verdict.isStored) {
+        // The mark first: a cleared flag is safe only once the device can tell if the push is lost.
+        link.setState({ mark: verdict.mark });
+        archive.acknowledge(rows);
+        countWaiting(device);
+        done += rows.length;
+        if (rows.length === size)
+          status.setState({ progress: { done, total: done + archive.pendingCount } });
+        if (services.clock.now() - sentAt < QUICK_MS) size = Math.min(MAX_PUSH_ROWS, size * 2);
+      } else {
+        const culprit = culpritAmong(rows, verdict.row);
+        if (culprit) skip(device, culprit);
+        else size = half;
+      }
+    }
+  };
+}

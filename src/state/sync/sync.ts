@@ -1,0 +1,67 @@
+import type { App } from '../app';
+import { readHeldKey, unpair, type KeyOutcome } from './heldKey';
+import { loadClient } from './loadClient';
+import { joinAt, moveTo, pairWithNewKey, resumeOrPair } from './pairing';
+import type { SyncClient } from './syncClient';
+import { createSyncStores, type SyncProblem, type SyncStores } from './syncStores';
+import { startSyncTurns } from './syncTurns';
+
+/** What the user can do about sync. A change resolves once it is made, before the sync after it. */
+export interface Sync extends SyncStores {
+  /** Reads the secret store into `status.key`. It makes no request. */
+  lookForKey(): Promise<KeyOutcome>;
+  turnOn(): Promise<KeyOutcome>;
+  /** Keeps the key, so that turning on again carries on. */
+  turnOff(): Promise<void>;
+  /** Takes an address and a key that have passed `checkAddress` and `checkKey`. */
+  join(address: string, key: string): Promise<KeyOutcome>;
+  makeNewKey(): Promise<KeyOutcome>;
+  forgetKey(): Promise<KeyOutcome>;
+  changeAddress(address: string): Promise<void>;
+  /** Also offers the server the rows that it has refused. */
+  syncNow(): Promise<void>;
+  eraseServerCopy(): Promise<SyncProblem | null>;
+  close(): void;
+}
+
+/** While sync is off this makes no request, sets no timer and writes nothing. */
+export function startSync(app: App): Sync {
+  const { link, status } = createSyncStores(app);
+  const device = { ...app, link, status };
+  let loading: Promise<SyncClient> | undefined;
+  const client = (): Promise<SyncClient> => (loading ??= loadClient(device));
+
+  const turns = startSyncTurns(device, async (signal) => {
+    const problem = await client()
+      .then(({ sync }) => sync(signal))
+      .catch((error: unknown): SyncProblem => {
+        console.warn(error);
+        return 'unexpected';
+      });
+    status.setState({ progress: null, unreadCount: app.archive.unreadRows().length });
+    if (!signal.aborted) status.setState({ problem });
+    return problem === null;
+  });
+
+  /** The last failure says nothing about a new key or address. */
+  const change = <Result>(work: () => Promise<Result>): Promise<Result> =>
+    turns.interrupt(() => work().finally(() => status.setState({ problem: null })));
+
+  return {
+    link,
+    status,
+    lookForKey: () => readHeldKey(device),
+    turnOn: () => change(() => resumeOrPair(device)),
+    turnOff: () => change(async () => link.setState({ syncEnabled: false })),
+    join: (address, key) => change(() => joinAt(device, address, key)),
+    makeNewKey: () => change(() => pairWithNewKey(device)),
+    forgetKey: () => change(() => unpair(device)),
+    changeAddress: (address) => change(() => moveTo(device, address)),
+    syncNow() {
+      status.setState({ refusedVersions: new Set() });
+      return turns.request();
+    },
+    eraseServerCopy: () => turns.interrupt(async (signal) => (await client()).erase(signal)),
+    close: turns.close,
+  };
+}

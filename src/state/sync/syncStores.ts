@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { IsoTime } from '@/core/time';
+import type { ServerProblem } from '@/data/sync/replies';
+import { checkAddress } from '@/domain/serverAddress';
+import type { Services } from '@/services/services';
+import type { App } from '../app';
+import { createStoredStore } from '../storedStore';
+
+/** How this device stands with the server. It is saved here, and never syncs. */
+export interface SyncLink {
+  readonly syncEnabled: boolean;
+  readonly lastSyncAt: IsoTime | null;
+  /** Null for the one that the build suggests. */
+  readonly address: string | null;
+  /** Whether these records were given a key, which the secret store may since have lost. */
+  readonly isPaired: boolean;
+  /** Sync went off by itself, because the server's copy had been erased. */
+  readonly wasErased: boolean;
+  /** The server's last `next`. */
+  readonly cursor: string | null;
+  /** The server's last mark, by which it notices that it has lost something. */
+  readonly mark: string | null;
+  /** Holds pushes back, until this device's categories are folded into those pulled. */
+  readonly joining: { readonly broughtIds: readonly string[] } | null;
+  /** The damaged chunks whose rows have been asked for again. */
+  readonly refetchedDamage: readonly string[];
+}
+
+export type SyncProblem = ServerProblem | 'keyMissing' | 'keyLocked' | 'noAddress' | 'unexpected';
+
+/** What sync is doing in this run of the app. */
+export interface SyncStatus {
+  /** As last read from the secret store. */
+  readonly key: string | null;
+  /** Why the last sync failed. */
+  readonly problem: SyncProblem | null;
+  /** Set while a sync takes several requests. The server does not say how much is to come. */
+  readonly progress: { readonly done: number; readonly total?: number } | null;
+  readonly waitingCount: number;
+  readonly unreadCount: number;
+  /** The versions of rows that the server would not take. They stay pending. */
+  readonly refusedVersions: ReadonlySet<string>;
+}
+
+export interface SyncStores {
+  readonly link: StoreApi<SyncLink>;
+  readonly status: StoreApi<SyncStatus>;
+}
+
+export type SyncDevice = App & SyncStores;
+
+export const UNPAIRED = {
+  syncEnabled: false,
+  lastSyncAt: null,
+  isPaired: false,
+  wasErased: false,
+  cursor: null,
+  mark: null,
+  joining: null,
+} satisfies Partial<SyncLink>;
+
+export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
+  link: createStoredStore<SyncLink>(disk, 'sync', {
+    ...UNPAIRED,
+    address: null,
+    refetchedDamage: [],
+  }),
+  status: createStore<SyncStatus>(() => ({
+    key: null,
+    problem: null,
+    progress: null,
+    waitingCount: archive.pendingCount,
+    unreadCount: archive.unreadRows().length,
+    refusedVersions: new Set(),
+  })),
+});
+
+export function addressInUse(chosen: string | null, { syncAddress }: Services): string | null {
+  const address = checkAddress(chosen ?? syncAddress ?? '');
+  return address.ok ? address.value : null;
+}
+
+export const countWaiting = ({ status, archive }: SyncDevice): void =>
+  status.setState({ waitingCount: archive.pendingCount });
