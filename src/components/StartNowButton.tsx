@@ -11,12 +11,13 @@ import { Button } from './Button';
 
 interface StartNowButtonProps {
   readonly item: PlanItem;
+  readonly disabled?: boolean;
   /** Called before the timer opens, so that a sheet can close. */
   readonly onStarted?: () => void;
 }
 
 /** Shows only while the item is due and has not been started. */
-export function StartNowButton({ item, onStarted }: StartNowButtonProps): ReactNode {
+export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProps): ReactNode {
   const app = useApp();
   const sessions = useRecords((records) => records.sessions);
   if (!useClock((now) => isStartable(item, sessions, now))) return null;
@@ -28,6 +29,6 @@ export function StartNowButton({ item, onStarted }: StartNowButtonProps): ReactN
   }
 
   return (
-    <Button isCompact icon="play" label={t('plan.startNow')} absorbsDoubleTap onPress={start} />
+    <Button isCompact icon="play" label={t('plan.startNow')} disabled={disabled} absorbsDoubleTap onPress={start} />
   );
 }

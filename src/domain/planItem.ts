@@ -79,3 +79,13 @@ export const startableItems = (
   plan
     .within({ start: now - DUE_WITHIN_MS - 1, end: now + DUE_WITHIN_MS + 1 })
     .filter((item) => isStartable(item, sessions, now));
+
+/** Of the items that can be started, the one whose start is closest. */
+export function nearestStartable(
+  plan: Timeline<PlanItem>,
+  sessions: SessionLog,
+  now: Instant,
+): PlanItem | undefined {
+  const distanceTo = (item: PlanItem): number => Math.abs(fromIso(item.start) - now);
+  return startableItems(plan, sessions, now).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
+import { Text } from '@/components/Text';
+import { clamp } from '@/core/numbers';
+
+const TYPE = {
+  tight: { fontSize: 10, lineHeight: 11, paddingLeft: 2, letterSpacing: -0.2 },
+  usual: { fontSize: 10.5, lineHeight: 11, paddingLeft: 3 },
+  roomy: { fontSize: 13, lineHeight: 15, paddingLeft: 6 },
+} satisfies Record<string, TextStyle>;
+
+/** The least widths for level text, and for each larger type. */
+export const BLOCK_WIDTH = { level: 30, usual: 42, roomy: 64, wide: 130 };
+
+interface BlockLabelProps {
+  readonly name: string;
+  /** A second line, shown where it fits. */
+  readonly detail?: string;
+  readonly color: string;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
+function SpineLabel({ name, color, width, height }: BlockLabelProps): ReactNode {
+  const top = (height - TYPE.usual.lineHeight) / 2;
+  const isTall = height >= BLOCK_WIDTH.level;
+  const placing: TextStyle = isTall
+    ? { width: height, maxWidth: height, left: (width - height) / 2, transform: [{ rotate: '90deg' }] }
+    : { width, paddingLeft: 0, textAlign: 'center' };
+  return (
+    <Text
+      weight="bold"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[TYPE.usual, { position: 'absolute', top, color }, placing]}
+    >
+      {isTall ? name : [...name][0]}
+    </Text>
+  );
+}
+
+/** As much of a name as its block has room for. The list is the view for large text. */
+export function BlockLabel(props: BlockLabelProps): ReactNode {
+  const { name, detail, color, width, height } = props;
+  if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} />;
+
+  const type =
+    TYPE[width >= BLOCK_WIDTH.roomy ? 'roomy' : width >= BLOCK_WIDTH.usual ? 'usual' : 'tight'];
+  const lines = Math.floor(height / type.lineHeight);
+  const hasDetail = detail !== undefined && lines > 1;
+  // A line for each word at most, so that a long word is cut short and not broken in two.
+  const nameLines = clamp(name.split(' ').length, 1, Math.max(1, lines - (hasDetail ? 2 : 1)));
+  return (
+    <>
+      <Text
+        weight="bold"
+        numberOfLines={nameLines}
+        allowFontScaling={false}
+        style={[type, { color, marginTop: hasDetail && lines === 2 ? 0 : 3 }]}
+      >
+        {name}
+      </Text>
+      {hasDetail && (
+        <Text numberOfLines={1} allowFontScaling={false} style={[type, { color }]}>
+          {detail}
+        </Text>
+      )}
+    </>
+  );
+}

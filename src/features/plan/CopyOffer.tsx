@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import type { Day } from '@/core/days';
+import { itemsOfWeekBefore } from '@/domain/planCopies';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { tCount } from '@/i18n/strings';
+import { copyAndTell } from './changeAndTell';
+
+/** Fills an empty week in one tap, if the week before has anything. */
+export function CopyOffer({ monday }: { readonly monday: Day }): ReactNode {
+  const app = useApp();
+  const { zone } = useLocalClock();
+  const count = useRecords(({ plan }) => itemsOfWeekBefore(plan, monday, zone).length);
+  if (count === 0) return null;
+  return (
+    <Button
+      isCompact
+      icon="copy-outline"
+      label={tCount('plan.copyOffer', count)}
+      absorbsDoubleTap
+      onPress={() => copyAndTell(app, monday)}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChipGroup';
+import { Notice } from '@/components/Notice';
+import { TextField } from '@/components/TextField';
+import { isSameName, type NameProblem } from '@/domain/category';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+
+const SUGGESTIONS = [t('starters.work'), t('starters.study'), t('starters.rest')];
+
+export interface FirstCategoryFieldProps {
+  readonly name: string;
+  readonly problem?: NameProblem;
+  readonly onChange: (name: string) => void;
+}
+
+/** Names a category on the spot, so that nobody leaves a half-filled form to make one. */
+export function FirstCategoryField({ name, problem, onChange }: FirstCategoryFieldProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`gap-3`}>
+      <Notice tone="action" text={t('plan.noCategory')} />
+      <TextField
+        label={t('common.category')}
+        error={problem && t(`field.name.${problem}`)}
+        value={name}
+        onChangeText={onChange}
+        returnKeyType="done"
+      />
+      <ChipGroup label={t('plan.suggestions')}>
+        {SUGGESTIONS.map((suggestion) => (
+          <Chip
+            key={suggestion}
+            label={suggestion}
+            isSelected={isSameName(suggestion, name)}
+            onPress={() => onChange(suggestion)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SlotBadge } from '@/components/SlotBadge';
+import { Text } from '@/components/Text';
+import { MINUTE } from '@/core/time';
+import type { PlanItem } from '@/domain/rows';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
+import { dotted } from '@/i18n/strings';
+
+interface ItemSummaryProps {
+  readonly item: PlanItem;
+  readonly times: string;
+  /** For a place that cannot grow. */
+  readonly isTight?: boolean;
+}
+
+/** An item's colour and name, over its times and length. */
+export function ItemSummary({ item, times, isTight }: ItemSummaryProps): ReactNode {
+  const { tw } = useTheme();
+  const { name, slot } = useCategoryLook(item.categoryId);
+  return (
+    <View style={tw`flex-1 flex-row items-center gap-2.5`}>
+      <SlotBadge slot={slot} size={26} />
+      <View style={tw`flex-1`}>
+        <Text variant="row" numberOfLines={isTight ? 1 : undefined} isTight={isTight}>
+          {name}
+        </Text>
+        <Text variant="small" isTight={isTight}>
+          {dotted(times, durationText(item.durationMin * MINUTE))}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import type { LocalClock } from '@/core/localClock';
+import { MINUTE } from '@/core/time';
+import { SHORTEST_BLOCK_MIN, type Block } from '@/domain/planLayout';
+import { planItemSpan } from '@/domain/planTimeline';
+import type { PlanItem } from '@/domain/rows';
+import { useLocalClock } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
+import { spanText } from '@/i18n/times';
+import { BLOCK_WIDTH, BlockLabel } from './BlockLabel';
+import type { Carrier } from './carrier';
+import { frameOf } from './grid';
+import { placementOf, type Placement } from './placement';
+import { spokenItem } from './planWords';
+
+/** The opacity of a past item's colour, as the last two digits of a hex code. */
+const PAST_TINT = '42';
+const TICK_SIZE = 12;
+
+interface PlanBlockProps extends Block {
+  readonly columnWidth: number;
+  readonly isPast: boolean;
+  readonly isStarted: boolean;
+  readonly carrier: Carrier;
+  readonly onTap: (placement: Placement) => void;
+}
+
+/** A block that is drawn longer than its item says how long that really is. */
+function detailOf(item: PlanItem, width: number, local: LocalClock): string | undefined {
+  if (width >= BLOCK_WIDTH.wide) return spanText(planItemSpan(item), local);
+  return width >= BLOCK_WIDTH.roomy || item.durationMin < SHORTEST_BLOCK_MIN
+    ? durationText(item.durationMin * MINUTE)
+    : undefined;
+}
+
+/** An item on one day: solid while it is to come, pale once it is past, and ticked if started. */
+export const PlanBlock = memo(function PlanBlock({
+  item,
+  columnWidth,
+  isPast,
+  isStarted,
+  carrier,
+  onTap,
+  ...place
+}: PlanBlockProps): ReactNode {
+  const { tw, colors, slotColor } = useTheme();
+  const local = useLocalClock();
+  const { name, slot } = useCategoryLook(item.categoryId);
+  const isLifted = useStore(carrier.held, (held) => held?.item?.id === item.id);
+  const { fill, onFill } = slotColor(slot);
+  const frame = frameOf(place, columnWidth);
+  return (
+    <Touchable
+      aria-label={spokenItem(item, { name, isStarted }, local)}
+      onPress={() => onTap(placementOf(item))}
+      style={[
+        tw.style('absolute overflow-hidden rounded-small', isLifted && 'opacity-40'),
+        frame,
+        { backgroundColor: isPast ? fill + PAST_TINT : fill },
+      ]}
+    >
+      <BlockLabel
+        name={name}
+        detail={detailOf(item, frame.width, local)}
+        color={isPast ? colors.ink : onFill}
+        width={frame.width}
+        height={frame.height - (isStarted ? TICK_SIZE : 0)}
+      />
+      {isStarted && (
+        <View style={tw`absolute bottom-px right-px rounded-full bg-card`}>
+          <Icon name="checkmark" size={TICK_SIZE - 1} />
+        </View>
+      )}
+    </Touchable>
+  );
+});

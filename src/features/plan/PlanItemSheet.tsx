@@ -1,0 +1,123 @@
+import { useState, type ReactNode } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { CategoryField } from '@/components/CategoryField';
+import { DurationField } from '@/components/DurationField';
+import { Sheet } from '@/components/Sheet';
+import { StartNowButton } from '@/components/StartNowButton';
+import { WallTimeField } from '@/components/WallTimeField';
+import { instantsAt, wallTimeOf } from '@/core/calendar';
+import { isStarted, type PlanDraft } from '@/domain/planItem';
+import type { PlanItem } from '@/domain/rows';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock } from '@/hooks/useClock';
+import { useDurationDraft } from '@/hooks/useDurationDraft';
+import { useRecords } from '@/hooks/useRecords';
+import { dotted, t, tCount } from '@/i18n/strings';
+import { clockText } from '@/i18n/times';
+import { savePlanItem } from '@/state/planActions';
+import { offerUndo } from '@/state/toastStore';
+import { deleteAndTell } from './changeAndTell';
+import { FirstCategoryField } from './FirstCategoryField';
+import { placementSpan, type Placement } from './placement';
+import { weekdayAndSpanText } from './planWords';
+import { RepeatField } from './RepeatField';
+import { useCategoryChoice } from './useCategoryChoice';
+
+interface PlanItemSheetProps {
+  readonly placement: Placement;
+  readonly lastCategoryId?: string;
+  readonly onSaved: (draft: PlanDraft) => void;
+  readonly onClose: () => void;
+}
+
+/** Adds an item, or moves, changes, repeats, starts or deletes one. */
+export function PlanItemSheet({
+  placement,
+  lastCategoryId,
+  onSaved,
+  onClose,
+}: PlanItemSheetProps): ReactNode {
+  const app = useApp();
+  const local = useLocalClock();
+  const { item } = placement;
+  const wasStarted = useRecords(({ sessions }) => item !== undefined && isStarted(item, sessions));
+
+  const firstTime = wallTimeOf(placement.start, local.zone);
+  const [time, setTime] = useState(firstTime);
+  const [weekdays, setWeekdays] = useState<readonly number[]>([]);
+  const category = useCategoryChoice(item?.categoryId, lastCategoryId);
+  const duration = useDurationDraft(placement.durationMin);
+
+  // An untouched start keeps its instant, also in the hour that the clocks repeat.
+  const start = shallow(time, firstTime) ? placement.start : instantsAt(time, local.zone)[0];
+  const isChanged =
+    category.isChanged ||
+    start !== placement.start ||
+    duration.minutes !== placement.durationMin ||
+    weekdays.length > 0;
+  const times =
+    start !== undefined &&
+    duration.minutes !== null &&
+    weekdayAndSpanText(placementSpan({ start, durationMin: duration.minutes }), local);
+
+  function save(): void {
+    const durationMin = duration.submit();
+    if (durationMin === null || start === undefined) return;
+    const categoryId = category.submit();
+    if (categoryId === null) return;
+
+    const draft = { categoryId, start, durationMin };
+    const { count, undo } = savePlanItem(app, draft, { id: item?.id, weekdays });
+    if (count > 0) offerUndo(tCount('plan.repeated', count), undo);
+    onSaved(draft);
+    onClose();
+  }
+
+  function remove(doomed: PlanItem): void {
+    deleteAndTell(app, doomed);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t(item ? 'plan.editTitle' : 'plan.newTitle')}
+      hint={dotted(times, wasStarted && t('plan.started')) || '–'}
+      hasUnsavedChanges={isChanged}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          {item && (
+            <Button
+              kind="destructive"
+              icon="trash-outline"
+              label={t('common.delete')}
+              onPress={() => remove(item)}
+            />
+          )}
+          <Button label={t('common.save')} onPress={save} />
+        </ButtonRow>
+      }
+    >
+      {item && <StartNowButton item={item} disabled={isChanged} onStarted={onClose} />}
+      {category.id ? (
+        <CategoryField categoryId={category.id} onChange={category.choose} />
+      ) : (
+        <FirstCategoryField {...category.naming} />
+      )}
+      <WallTimeField
+        label={t('plan.start')}
+        error={
+          start === undefined
+            ? t('plan.skippedTime', { time: clockText(time.minute, local) })
+            : undefined
+        }
+        value={time}
+        onChange={setTime}
+      />
+      <DurationField {...duration.field} />
+      <RepeatField day={time.day} weekdays={weekdays} onChange={setWeekdays} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { PeriodPager } from '@/components/PeriodPager';
+import { Screen } from '@/components/Screen';
+import { instantAt, wallTimeOf } from '@/core/calendar';
+import { addDays, mondayOf } from '@/core/days';
+import type { PlanDraft } from '@/domain/planItem';
+import { nextQuarterHour } from '@/domain/planSnapping';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock, useToday } from '@/hooks/useClock';
+import { DOCK, useDockHeight } from '@/hooks/useDockHeight';
+import { useTheme } from '@/hooks/useTheme';
+import { dateRangeText } from '@/i18n/dates';
+import { t } from '@/i18n/strings';
+import { Carrier } from './carrier';
+import { copyAndTell } from './changeAndTell';
+import { DueCard } from './DueCard';
+import { heightOf } from './grid';
+import { HeldLabel } from './HeldLabel';
+import { newPlacement, type Placement } from './placement';
+import { PlanItemSheet } from './PlanItemSheet';
+import { usePrefersList } from './usePrefersList';
+import { useShownDays } from './useShownDays';
+import { WeekGrid } from './WeekGrid';
+import { WeekList } from './WeekList';
+
+const MORNING_MINUTE = 9 * 60;
+
+export function PlanScreen(): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const { zone } = useLocalClock();
+  const today = useToday();
+  const { monday, zoomedDay, zoom, goTo } = useShownDays(today);
+  const isThisWeek = monday === mondayOf(today);
+
+  const [carrier] = useState(() => new Carrier(app));
+  const [edited, setEdited] = useState<Placement | null>(null);
+  const [lastCategoryId, setLastCategoryId] = useState<string>();
+  const [choseList, setChoseList] = useState<boolean>();
+  const prefersList = usePrefersList();
+  const isList = choseList ?? prefersList;
+
+  function add(): void {
+    const day = zoomedDay ?? (isThisWeek ? today : monday);
+    const start =
+      day === today
+        ? nextQuarterHour(app.moment().now)
+        : instantAt({ day, minute: MORNING_MINUTE }, zone);
+    setEdited(newPlacement(start));
+  }
+
+  function showSaved({ categoryId, start }: PlanDraft): void {
+    const { day, minute } = wallTimeOf(start, zone);
+    setLastCategoryId(categoryId);
+    goTo(day);
+    carrier.scroller.reveal(heightOf(minute));
+  }
+
+  return (
+    <Screen
+      title={t('plan.title')}
+      actions={
+        <>
+          <IconButton
+            icon={isList ? 'grid-outline' : 'list-outline'}
+            label={t(isList ? 'plan.showGrid' : 'plan.showList')}
+            onPress={() => setChoseList(!isList)}
+          />
+          <IconButton
+            icon="copy-outline"
+            label={t('plan.copy')}
+            onPress={() => copyAndTell(app, monday)}
+          />
+          <IconButton icon="add" label={t('plan.add')} onPress={add} />
+        </>
+      }
+    >
+      <View style={tw`px-4 pb-2 pt-1`}>
+        <PeriodPager
+          unit="week"
+          title={dateRangeText(monday, addDays(monday, 6), today)}
+          onStep={(step) => goTo(addDays(zoomedDay ?? monday, 7 * step))}
+          onToday={isThisWeek ? undefined : () => goTo(today)}
+        />
+        <HeldLabel carrier={carrier} />
+      </View>
+      <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
+        {isList ? (
+          <WeekList monday={monday} onEdit={setEdited} />
+        ) : (
+          <WeekGrid
+            monday={monday}
+            zoomedDay={zoomedDay}
+            carrier={carrier}
+            onZoom={zoom}
+            onEdit={setEdited}
+          />
+        )}
+        <DueCard />
+      </View>
+      {edited && (
+        <PlanItemSheet
+          placement={edited}
+          lastCategoryId={lastCategoryId}
+          onSaved={showSaved}
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { memo, useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { Card } from '@/components/Card';
+import { clockMinute } from '@/core/calendar';
+import { daysFrom, type Day } from '@/core/days';
+import { useApp } from '@/hooks/useApp';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import type { Carrier } from './carrier';
+import { CarrySurface } from './CarrySurface';
+import { moveAndTell } from './changeAndTell';
+import { DayColumn } from './DayColumn';
+import { DayHeadings } from './DayHeadings';
+import { EmptyPlaces } from './EmptyPlaces';
+import { EmptyWeekHint } from './EmptyWeekHint';
+import { GRID_HEIGHT, GUTTER, heightOf, type Grid } from './grid';
+import { HeldBlock } from './HeldBlock';
+import { HourRules } from './HourRules';
+import { NowLine } from './NowLine';
+import type { Placement } from './placement';
+
+interface WeekGridProps {
+  readonly monday: Day;
+  /** The day that has the grid to itself. */
+  readonly zoomedDay: Day | null;
+  readonly carrier: Carrier;
+  readonly onZoom: (day: Day | null) => void;
+  readonly onEdit: (placement: Placement) => void;
+}
+
+export const WeekGrid = memo(function WeekGrid({
+  monday,
+  zoomedDay,
+  carrier,
+  onZoom,
+  onEdit,
+}: WeekGridProps): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const { scroller } = carrier;
+  const [width, setWidth] = useState(0);
+  const isMeasured = width > 0;
+
+  const grid = useMemo((): Grid => {
+    const days = zoomedDay ? [zoomedDay] : daysFrom(monday, 7);
+    return { days, columnWidth: (width - GUTTER) / days.length };
+  }, [monday, zoomedDay, width]);
+
+  useLayoutEffect(() => {
+    const { now, local } = app.clock.getState();
+    if (isMeasured) scroller.focusOn(heightOf(clockMinute(now, local.zone)));
+  }, [app, scroller, isMeasured]);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A tab that is out of view measures nothing.
+    if (layout.width === 0) return;
+    scroller.resize(layout.height);
+    setWidth(layout.width);
+  }
+
+  const tap = useCallback(
+    (placement: Placement) => {
+      if (carrier.takeTap()) onEdit(placement);
+    },
+    [carrier, onEdit],
+  );
+
+  const drop = useCallback(
+    (placement: Placement) =>
+      placement.item ? moveAndTell(app, placement.item, placement.start) : onEdit(placement),
+    [app, onEdit],
+  );
+
+  return (
+    <Card style={tw`mx-3 flex-1 overflow-hidden p-0`}>
+      <DayHeadings monday={monday} zoomedDay={zoomedDay} onZoom={onZoom} />
+      <ScrollView
+        ref={(view) => scroller.attach(view)}
+        role="group"
+        aria-label={t('plan.hours')}
+        tabIndex={0}
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ height: GRID_HEIGHT }}
+        onScroll={({ nativeEvent }) => scroller.noteOffset(nativeEvent.contentOffset.y)}
+        onLayout={measure}
+      >
+        {isMeasured && (
+          <>
+            <HourRules />
+            <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
+              <EmptyPlaces grid={grid} onTap={tap} />
+              {grid.days.map((day) => (
+                <DayColumn
+                  key={day}
+                  day={day}
+                  grid={grid}
+                  carrier={carrier}
+                  onTap={tap}
+                  onZoom={onZoom}
+                />
+              ))}
+              <NowLine grid={grid} />
+              <HeldBlock grid={grid} carrier={carrier} />
+            </CarrySurface>
+          </>
+        )}
+      </ScrollView>
+      <EmptyWeekHint monday={monday} />
+    </Card>
+  );
+});

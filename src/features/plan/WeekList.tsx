@@ -1,0 +1,30 @@
+import { memo, type ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/ScrollBody';
+import { daysFrom, type Day } from '@/core/days';
+import { t } from '@/i18n/strings';
+import { CopyOffer } from './CopyOffer';
+import { DayList } from './DayList';
+import type { Placement } from './placement';
+import { useIsWeekEmpty } from './usePlan';
+
+interface WeekListProps {
+  readonly monday: Day;
+  readonly onEdit: (placement: Placement) => void;
+}
+
+/** The week in reading order, for a screen reader, a keyboard or large text. */
+export const WeekList = memo(function WeekList({ monday, onEdit }: WeekListProps): ReactNode {
+  const isEmpty = useIsWeekEmpty(monday);
+  return (
+    <ScrollBody key={monday} covered={0}>
+      {isEmpty ? (
+        <EmptyState text={t('plan.emptyList')}>
+          <CopyOffer monday={monday} />
+        </EmptyState>
+      ) : (
+        daysFrom(monday, 7).map((day) => <DayList key={day} day={day} onEdit={onEdit} />)
+      )}
+    </ScrollBody>
+  );
+});

@@ -1,0 +1,33 @@
+import type { Day } from '@/core/days';
+import { fromIso, type Instant } from '@/core/time';
+import { itemsOfWeekBefore } from '@/domain/planCopies';
+import type { PlanItem } from '@/domain/rows';
+import { categoryLook } from '@/i18n/categoryLook';
+import { t, tCount } from '@/i18n/strings';
+import type { App } from '@/state/app';
+import { copyWeekBefore, deletePlanItem, movePlanItem } from '@/state/planActions';
+import { offerUndo, showToast } from '@/state/toastStore';
+import { weekdayAndTimeText } from './planWords';
+
+export function moveAndTell(app: App, item: PlanItem, start: Instant): void {
+  const undo = start !== fromIso(item.start) && movePlanItem(app, item.id, start);
+  if (!undo) return;
+  app.services.playHaptic('press');
+  offerUndo(t('plan.moved', { start: weekdayAndTimeText(start, app.clock.getState().local) }), undo);
+}
+
+export function deleteAndTell(app: App, item: PlanItem): void {
+  const { name } = categoryLook(app.records.getState().categories, item.categoryId);
+  const undo = deletePlanItem(app, item.id);
+  if (undo) offerUndo(t('plan.deleted', { name }), undo);
+}
+
+export function copyAndTell(app: App, monday: Day): void {
+  const { zone } = app.clock.getState().local;
+  if (itemsOfWeekBefore(app.records.getState().plan, monday, zone).length === 0)
+    return showToast({ text: t('plan.nothingToCopy') });
+
+  const { count, undo } = copyWeekBefore(app, monday);
+  if (count === 0) showToast({ text: t('plan.alreadyCopied') });
+  else offerUndo(tCount('plan.copied', count), undo);
+}

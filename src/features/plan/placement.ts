@@ -1,0 +1,45 @@
+import { spanOfDays } from '@/core/calendar';
+import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
+import type { Point } from '@/domain/dial';
+import { layOutDay } from '@/domain/planLayout';
+import { tappedStart } from '@/domain/planSnapping';
+import { planItemsDuring } from '@/domain/planTimeline';
+import type { PlanItem } from '@/domain/rows';
+import type { App } from '@/state/app';
+import { mostLanesIn, spotAt, type Grid } from './grid';
+
+const NEW_ITEM_MIN = 60;
+
+/** A time for an item, or for one that is yet to be added. */
+export interface Placement {
+  readonly start: Instant;
+  readonly durationMin: number;
+  readonly item?: PlanItem;
+}
+
+export const placementOf = (item: PlanItem): Placement => ({
+  item,
+  start: fromIso(item.start),
+  durationMin: item.durationMin,
+});
+
+export const newPlacement = (start: Instant): Placement => ({ start, durationMin: NEW_ITEM_MIN });
+
+export const placementSpan = ({ start, durationMin }: Placement): Span => ({
+  start,
+  end: start + durationMin * MINUTE,
+});
+
+/** The item that is drawn at a point, or a new one where that is empty. Null on a crowd. */
+export function placementAt(app: App, grid: Grid, point: Point): Placement | null {
+  const { zone } = app.clock.getState().local;
+  const { day, minute } = spotAt(grid, point);
+  const share = (point.x / grid.columnWidth) % 1;
+  const items = planItemsDuring(app.records.getState().plan, spanOfDays(day, 1, zone));
+  const hit = layOutDay(items, day, zone, mostLanesIn(grid)).find(
+    ({ from, to, left, width }) =>
+      minute >= from && minute < to && share >= left && share < left + width,
+  );
+  if (!hit) return newPlacement(tappedStart({ day, minute }, zone));
+  return 'item' in hit ? placementOf(hit.item) : null;
+}

@@ -1,0 +1,30 @@
+import { dayOf } from '@/core/calendar';
+import type { LocalClock } from '@/core/localClock';
+import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
+import type { PlanItem } from '@/domain/rows';
+import { shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { spokenDuration } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import { spanText, timeText } from '@/i18n/times';
+
+/** "Friday 09:15". */
+export const weekdayAndTimeText = (instant: Instant, local: LocalClock): string =>
+  `${weekdayText(dayOf(instant, local.zone))} ${timeText(instant, local)}`;
+
+/** "Fri 09:15–10:45". */
+export const weekdayAndSpanText = (span: Span, local: LocalClock): string =>
+  `${shortWeekdayText(dayOf(span.start, local.zone))} ${spanText(span, local)}`;
+
+/** "Study, Friday 09:15, 1 hour 30 minutes". */
+export function spokenItem(
+  item: PlanItem,
+  { name, isStarted }: { name: string; isStarted: boolean },
+  local: LocalClock,
+): string {
+  const spoken = t('plan.itemSpoken', {
+    name,
+    start: weekdayAndTimeText(fromIso(item.start), local),
+    duration: spokenDuration(item.durationMin * MINUTE),
+  });
+  return isStarted ? t('plan.startedSpoken', { item: spoken }) : spoken;
+}

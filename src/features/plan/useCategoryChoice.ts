@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { isSameName, type NameProblem } from '@/domain/category';
+import { SLOTS } from '@/domain/limits';
+import { useApp } from '@/hooks/useApp';
+import { useRecords } from '@/hooks/useRecords';
+import { bringBackCategory, saveCategory } from '@/state/categoryActions';
+import type { FirstCategoryFieldProps } from './FirstCategoryField';
+
+interface CategoryChoice {
+  /** Missing while there is no category to choose. */
+  readonly id: string | undefined;
+  readonly isChanged: boolean;
+  readonly choose: (id: string) => void;
+  readonly naming: FirstCategoryFieldProps;
+  /** Gives the id, first saving the category that was named. Null if its name is refused. */
+  readonly submit: () => string | null;
+}
+
+/** The editor's category: the item's own, else the one last planned, else the outermost ring's. */
+export function useCategoryChoice(ownId?: string, lastId?: string): CategoryChoice {
+  const app = useApp();
+  const { all, active, byId } = useRecords(({ categories }) => categories);
+  const [chosenId, choose] = useState(ownId);
+  const [name, setName] = useState('');
+  const [problem, setProblem] = useState<NameProblem>();
+
+  const likeliest = [byId.get(lastId ?? ''), ...SLOTS.map((slot) => active[slot]), ...all];
+  const id = chosenId ?? likeliest.find((category) => category && !category.archived)?.id;
+
+  function saveNamed(): string | null {
+    const archived = all.find((category) => isSameName(category.name, name));
+    if (archived) {
+      bringBackCategory(app, archived);
+      return archived.id;
+    }
+    const added = saveCategory(app, { name, slot: 1 });
+    if (added.ok) return added.value.id;
+    setProblem(added.problem);
+    return null;
+  }
+
+  function rename(typed: string): void {
+    setName(typed);
+    setProblem(undefined);
+  }
+
+  return {
+    id,
+    isChanged: chosenId !== ownId || name !== '',
+    choose,
+    naming: { name, problem, onChange: rename },
+    submit: () => id ?? saveNamed(),
+  };
+}

@@ -1,0 +1,60 @@
+import type { Zone } from '@/core/calendar';
+import type { Day } from '@/core/days';
+import type { Instant } from '@/core/time';
+import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '@/domain/planCopies';
+import { addedPlanItem, editedPlanItem, movedPlanItem, type PlanDraft } from '@/domain/planItem';
+import { isLive } from '@/domain/records';
+import type { PlanItem } from '@/domain/rows';
+import { tombstoneOf } from '@/domain/stamps';
+import type { App } from './app';
+import { commitWithUndo, type Undo } from './commit';
+
+/** How many copies a change made, and one way to take all of it back. */
+export interface Copying {
+  readonly count: number;
+  readonly undo: Undo;
+}
+
+const zoneOf = (app: App): Zone => app.clock.getState().local.zone;
+
+/** Sync can change or delete an item while it is being held or edited. */
+function currentItem(app: App, id: string): PlanItem | undefined {
+  const row = app.archive.get({ kind: 'planItem', id });
+  return isLive(row, 'planItem') ? row : undefined;
+}
+
+const newItemsAmong = (app: App, drafts: readonly PlanDraft[]): PlanItem[] =>
+  notYetPlanned(drafts, app.records.getState()).map((draft) =>
+    addedPlanItem(draft, zoneOf(app), app.moment()),
+  );
+
+/** Adds an item or changes the one with this id, and repeats it on `weekdays`. */
+export function savePlanItem(
+  app: App,
+  draft: PlanDraft,
+  { id, weekdays = [] }: { id?: string; weekdays?: readonly number[] } = {},
+): Copying {
+  const zone = zoneOf(app);
+  const existing = id && currentItem(app, id);
+  const item = existing
+    ? editedPlanItem(existing, draft, zone, app.moment())
+    : addedPlanItem(draft, zone, app.moment());
+  const repeats = newItemsAmong(app, repeatsOf(draft, weekdays, zone));
+  return { count: repeats.length, undo: commitWithUndo(app, [item, ...repeats]) };
+}
+
+export function movePlanItem(app: App, id: string, start: Instant): Undo | undefined {
+  const item = currentItem(app, id);
+  return item && commitWithUndo(app, [movedPlanItem(item, start, zoneOf(app), app.moment())]);
+}
+
+export function deletePlanItem(app: App, id: string): Undo | undefined {
+  const item = currentItem(app, id);
+  return item && commitWithUndo(app, [tombstoneOf(item, app.moment())]);
+}
+
+export function copyWeekBefore(app: App, monday: Day): Copying {
+  const { plan } = app.records.getState();
+  const copies = newItemsAmong(app, copiesOfWeekBefore(plan, monday, zoneOf(app)));
+  return { count: copies.length, undo: commitWithUndo(app, copies) };
+}
