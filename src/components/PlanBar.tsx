@@ -12,15 +12,21 @@ const HATCH_PATH = Array.from(
   (_, index) => `M${index * HATCH.gap} -1l-9 ${HATCH.height + 2}`,
 ).join('');
 
+const share = (ms: number, ofMs: number): DimensionValue => `${Math.min(100, (100 * ms) / ofMs)}%`;
+
 interface PlanBarProps {
   readonly slot: Slot | null;
   readonly actualMs: number;
   /** Null where nothing was planned, so that nothing counts as over. */
   readonly plannedMs: number | null;
+  /** The part of the actual time that had no plan, and so is never overrun. */
+  readonly unplannedMs?: number;
   /** The time that the full width stands for. */
   readonly scaleMs: number;
   /** Up to 12. */
   readonly height?: number;
+  /** Draws a line across the bar where the plan ends. */
+  readonly marksPlan?: boolean;
 }
 
 /** Actual time against the plan: solid within it, hatched past it, grey where it fell short. */
@@ -28,30 +34,43 @@ export function PlanBar({
   slot,
   actualMs,
   plannedMs,
+  unplannedMs = 0,
   scaleMs,
   height = 6,
+  marksPlan,
 }: PlanBarProps): ReactNode {
   const { tw, slotColor } = useTheme();
   const { fill } = slotColor(slot);
   const planMs = plannedMs ?? actualMs;
   const wholeMs = Math.max(actualMs, planMs, 1);
-  const share = (ms: number, ofMs: number): DimensionValue =>
-    `${Math.min(100, (100 * ms) / ofMs)}%`;
+  const pastPlanMs = Math.max(0, actualMs - planMs);
+  const solid = (ms: number): ReactNode =>
+    ms > 0 && <View style={{ width: share(ms, wholeMs), backgroundColor: fill }} />;
   return (
-    <View
-      aria-hidden
-      style={[
-        tw.style('flex-row overflow-hidden rounded-full', actualMs < planMs && 'bg-line'),
-        { height, minWidth: height, width: share(wholeMs, scaleMs) },
-      ]}
-    >
-      <View style={{ width: share(Math.min(actualMs, planMs), wholeMs), backgroundColor: fill }} />
-      {actualMs > planMs && (
-        <View style={tw`flex-1 overflow-hidden`}>
-          <Svg width={HATCH.width} height={height}>
-            <Path d={HATCH_PATH} stroke={fill} strokeWidth={2} />
-          </Svg>
-        </View>
+    <View aria-hidden style={{ height, minWidth: height, width: share(wholeMs, scaleMs) }}>
+      <View
+        style={tw.style(
+          'flex-1 flex-row overflow-hidden rounded-full',
+          actualMs < planMs && 'bg-line',
+        )}
+      >
+        {solid(actualMs - pastPlanMs)}
+        {pastPlanMs > unplannedMs && (
+          <View style={tw`flex-1 overflow-hidden`}>
+            <Svg width={HATCH.width} height={height}>
+              <Path d={HATCH_PATH} stroke={fill} strokeWidth={2} />
+            </Svg>
+          </View>
+        )}
+        {solid(Math.min(pastPlanMs, unplannedMs))}
+      </View>
+      {marksPlan && plannedMs !== null && (
+        <View
+          style={[
+            tw`absolute -bottom-0.75 -top-0.75 -ml-px w-0.5 rounded-full bg-ink`,
+            { left: share(plannedMs, wholeMs) },
+          ]}
+        />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
-import { IANAZone } from 'luxon';
+import { FixedOffsetZone, IANAZone } from 'luxon';
 import { addDays, utcDay, utcMidnight, type Day } from './days';
-import { DAY, lengthOf, MINUTE, type Instant, type Span } from './time';
+import { DAY, lengthOf, MINUTE, toIso, type Instant, type Span } from './time';
 
 /** An IANA name such as `Europe/Berlin`. */
 export type Zone = string;
@@ -53,6 +53,13 @@ export const wallTimeOf = (instant: Instant, zone: Zone): WallTime => ({
   minute: Math.floor(clockMinute(instant, zone)),
 });
 
+/** The local time to the second, with its offset: `2027-10-31T02:45:00+02:00`. */
+export function toLocalIso(instant: Instant, zone: Zone): string {
+  const offset = offsetAt(instant, zone);
+  const suffix = FixedOffsetZone.instance(offset / MINUTE).formatOffset(instant, 'short');
+  return toIso(instant + offset).slice(0, 19) + suffix;
+}
+
 const asIfUtc = ({ day, minute }: WallTime): number => utcMidnight(day) + minute * MINUTE;
 
 /** When the clock reads so, earliest first: never as clocks go forward, twice as they go back. */
@@ -96,6 +103,7 @@ export function splitByDay(span: Span, zone: Zone): DayPiece[] {
  */
 export function clockRangeOf(piece: DayPiece, zone: Zone): { from: number; to: number } {
   const from = clockMinute(piece.start, zone);
-  const to = dayOf(piece.end, zone) === piece.day ? clockMinute(piece.end, zone) : MINUTES_PER_DAY;
+  // The end is not part of the piece, so a clock change at that very instant does not move it.
+  const to = (piece.end + offsetAt(piece.end - 1, zone) - utcMidnight(piece.day)) / MINUTE;
   return { from, to: to > from ? to : Math.min(MINUTES_PER_DAY, from + lengthOf(piece) / MINUTE) };
 }

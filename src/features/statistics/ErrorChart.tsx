@@ -1,0 +1,97 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Day } from '@/core/days';
+import type { WeekError } from '@/domain/estimates';
+import { useTheme } from '@/hooks/useTheme';
+import { shortDateText } from '@/i18n/dates';
+import { t, tCount } from '@/i18n/strings';
+import { percentText, periodTitle } from './wording';
+
+const BAR = { width: 18, tallest: 90, shortest: 2, corner: 4 };
+/** Keeps small errors looking small. */
+const LEAST_SCALE_PERCENT = 25;
+
+function weekText({ week, percentOff, sessionCount }: WeekError, today: Day): string {
+  const dates = periodTitle(week, today);
+  return percentOff === null
+    ? t('estimates.emptyWeek', { dates })
+    : tCount('estimates.week', sessionCount, { dates, percent: percentOff });
+}
+
+function Bar({
+  share,
+  isDimmed,
+}: {
+  readonly share: number;
+  readonly isDimmed: boolean;
+}): ReactNode {
+  const { colors } = useTheme();
+  const size = {
+    width: BAR.width,
+    height: Math.max(BAR.shortest, Math.round(share * BAR.tallest)),
+  };
+  return (
+    <Svg {...size} aria-hidden>
+      <Rect {...size} rx={BAR.corner} fill={colors.action} opacity={isDimmed ? 0.45 : 1} />
+    </Svg>
+  );
+}
+
+interface ErrorChartProps {
+  readonly weeks: readonly WeekError[];
+  readonly today: Day;
+}
+
+/** A bar a week. A tap picks one out, and a second tap lets it go. */
+export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
+  const { tw } = useTheme();
+  const [pickedMonday, setPickedMonday] = useState<Day | null>(null);
+  const picked = weeks.find(({ week }) => week.first === pickedMonday);
+  const scale = Math.max(LEAST_SCALE_PERCENT, ...weeks.map(({ percentOff }) => percentOff ?? 0));
+
+  return (
+    <View style={tw`gap-2 py-4`}>
+      <Text variant="row" style={tw`px-4`}>
+        {t('estimates.chart')}
+      </Text>
+      <View role="radiogroup" aria-label={t('estimates.chart')} style={tw`flex-row`}>
+        {weeks.map((entry) => {
+          const { week, percentOff } = entry;
+          const isPicked = entry === picked;
+          return (
+            <Touchable
+              key={week.first}
+              role="radio"
+              aria-checked={isPicked}
+              aria-label={weekText(entry, today)}
+              haptic="tick"
+              onPress={() => setPickedMonday(isPicked ? null : week.first)}
+              style={tw`flex-1 items-center justify-end gap-1`}
+            >
+              <Text
+                variant="tiny"
+                isTight
+                numberOfLines={1}
+                {...(isPicked && { weight: 'bold', color: 'ink' })}
+              >
+                {percentOff === null ? '–' : percentText(percentOff)}
+              </Text>
+              {percentOff !== null && (
+                <Bar share={percentOff / scale} isDimmed={picked !== undefined && !isPicked} />
+              )}
+              <Text variant="tiny" isTight style={tw`text-center`}>
+                {shortDateText(week.first).replace(/\s/, '\n')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Text variant="small" color={picked ? 'ink' : 'soft'} aria-live="polite" style={tw`px-4`}>
+        {picked ? weekText(picked, today) : t('estimates.chartHint')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { ChipGroup } from '@/components/ChipGroup';
+import { PeriodPager } from '@/components/PeriodPager';
+import type { Day } from '@/core/days';
+import { addPeriods, holdsDay, PERIOD_UNITS, periodAround, type PeriodUnit } from '@/domain/period';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { chooseDate, chooseUnit, followToday } from './useChosenRange';
+import { periodTitle } from './wording';
+
+interface RangePickerProps {
+  readonly unit: PeriodUnit;
+  readonly date: Day;
+  readonly today: Day;
+}
+
+export function RangePicker({ unit, date, today }: RangePickerProps): ReactNode {
+  const { tw } = useTheme();
+  const current = periodAround(today, unit);
+
+  function stepBy(step: 1 | -1): void {
+    const next = addPeriods(date, step, unit);
+    if (holdsDay(current, next)) followToday();
+    else chooseDate(next);
+  }
+
+  return (
+    <View style={tw`gap-2 pb-3 pt-2`}>
+      <ChipGroup label={t('statistics.range')}>
+        {PERIOD_UNITS.map((choice) => (
+          <Chip
+            key={choice}
+            label={t(`statistics.range.${choice}`)}
+            isSelected={choice === unit}
+            onPress={() => chooseUnit(choice)}
+            style={tw`min-w-[30%] grow`}
+          />
+        ))}
+      </ChipGroup>
+      <PeriodPager
+        unit={unit}
+        title={periodTitle(periodAround(date, unit), today)}
+        onStep={stepBy}
+        onToday={holdsDay(current, date) ? undefined : followToday}
+      />
+    </View>
+  );
+}

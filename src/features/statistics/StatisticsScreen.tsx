@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { SettingsButton } from '@/components/SettingsButton';
+import { periodAround } from '@/domain/period';
+import { useApp } from '@/hooks/useApp';
+import { useToday } from '@/hooks/useClock';
+import { useDockHeight } from '@/hooks/useDockHeight';
+import { useRecords } from '@/hooks/useRecords';
+import { t } from '@/i18n/strings';
+import { shareCsv } from '@/state/shareCsv';
+import { Estimates } from './Estimates';
+import { RangePicker } from './RangePicker';
+import { RangeReport } from './RangeReport';
+import { useChosenRange } from './useChosenRange';
+import { useWhileFocused } from './useWhileFocused';
+
+export function StatisticsScreen(): ReactNode {
+  const app = useApp();
+  const today = useToday();
+  const { unit, date } = useChosenRange(today);
+  const records = useWhileFocused(useRecords((all) => all));
+
+  const actions = (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('export.share')}
+        onPress={() => void shareCsv(app, periodAround(date, unit))}
+      />
+      <SettingsButton />
+    </>
+  );
+  return (
+    <Screen title={t('tabs.statistics')} actions={actions}>
+      <ScrollBody covered={useDockHeight()}>
+        <RangePicker unit={unit} date={date} today={today} />
+        <RangeReport records={records} unit={unit} date={date} />
+        <Estimates records={records} today={today} />
+      </ScrollBody>
+    </Screen>
+  );
+}

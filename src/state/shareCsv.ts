@@ -1,0 +1,30 @@
+import { csvOf } from '@/domain/csv';
+import type { Period } from '@/domain/period';
+import { recordsOfPeriod } from '@/domain/recordsOfPeriod';
+import { categoryLook } from '@/i18n/categoryLook';
+import { t } from '@/i18n/strings';
+import type { App } from './app';
+import { showToast } from './toastStore';
+
+function fileNameOf({ unit, first, last }: Period): string {
+  const dates = { day: first, week: `${first}-to-${last}`, month: first.slice(0, 7) };
+  return `sweephand-${dates[unit]}.csv`;
+}
+
+/** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
+export async function shareCsv(app: App, period: Period): Promise<void> {
+  const { sessions, categories } = app.records.getState();
+  const { zone } = app.clock.getState().local;
+  const records = recordsOfPeriod(sessions, period, zone);
+  if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
+
+  const text = csvOf(records, (id) => categoryLook(categories, id).name, zone);
+  try {
+    await app.services.sharing.shareText({ name: fileNameOf(period), text });
+  } catch {
+    showToast({
+      text: t('export.failed'),
+      action: { label: t('common.tryAgain'), run: () => void shareCsv(app, period) },
+    });
+  }
+}
