@@ -1,1 +1,7 @@
-export { SettingsScreen as default } from '@/features/settings/SettingsScreen';
+import type { ReactNode } from 'react';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { SyncRow } from '@/features/sync/SyncRow';
+
+export default function SettingsRoute(): ReactNode {
+  return <SettingsScreen syncRow={<SyncRow />} />;
+}

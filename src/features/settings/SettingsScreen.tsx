@@ -21,7 +21,7 @@ function catalogSummary({ all, active }: Catalog): string {
   return more > 0 ? t('settings.categories.more', { onDial, count: more }) : onDial;
 }
 
-export function SettingsScreen({ syncRow }: { readonly syncRow?: ReactNode }): ReactNode {
+export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): ReactNode {
   const { appearance, soundId } = useRecords(({ settings }) => settings);
   const catalog = useRecords(({ categories }) => categories);
   return (

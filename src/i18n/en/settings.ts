@@ -18,7 +18,7 @@ export const settings = {
     'Tap a sound to hear it. Reminders ring at the volume of your notifications, and silent mode mutes them.',
 
   'settings.remindAtEnd': 'At the planned end',
-  'settings.remindAtEnd.detail': 'The timer keeps running',
+  'settings.remindAtEnd.detail': 'When your time is up',
   'settings.remindBefore5': '5 minutes before',
   'settings.remindBefore5.detail': 'Time to wrap up',
   'settings.nextAt': 'Next at {time}',
