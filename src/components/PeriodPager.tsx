@@ -14,6 +14,9 @@ interface PeriodPagerProps {
   readonly onToday?: () => void;
 }
 
+/** Ties each day to its month, so that a long range breaks at its dash. */
+const unbroken = (title: string): string => title.replace(/(\d) /g, '$1\u00A0');
+
 /** A period's name between two round arrows. */
 export function PeriodPager({ unit, title, onStep, onToday }: PeriodPagerProps): ReactNode {
   const { tw } = useTheme();
@@ -33,7 +36,7 @@ export function PeriodPager({ unit, title, onStep, onToday }: PeriodPagerProps):
         isTight
         style={tw`flex-1 text-center`}
       >
-        {title}
+        {unbroken(title)}
       </Text>
       {onToday && (
         <Touchable

@@ -78,7 +78,11 @@ function sideBySide(cluster: readonly Piece[], mostLanes: number): (Block | Crow
       const taken = all.findIndex(
         (others, at) => at > index && others.some((other) => overlap(other, piece)),
       );
-      return { ...piece, left: index / count, width: ((taken < 0 ? count : taken) - index) / count };
+      return {
+        ...piece,
+        left: index / count,
+        width: ((taken < 0 ? count : taken) - index) / count,
+      };
     }),
   );
 }

@@ -7,7 +7,7 @@ import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { ask } from '@/state/questionStore';
 import { runningSession, startSession } from '@/state/timerActions';
-import { hideToast } from '@/state/toastStore';
+import { hideToast, showToast } from '@/state/toastStore';
 import { stopAndTell } from './stopAndTell';
 
 function askToStop(app: App, running: RunningSession): Promise<boolean> {
@@ -24,10 +24,15 @@ function askToStop(app: App, running: RunningSession): Promise<boolean> {
   });
 }
 
-/** Starts the item's session, after offering to stop a running one. False if nothing started. */
+/** Starts the item's session, after offering to stop a running one. True if the timer should open. */
 export async function startFromPlan(app: App, item: PlanItem): Promise<boolean> {
   const running = runningSession(app);
   if (running?.sourcePlanItemId === item.id) return false;
+  // A clock that was set back hides how long the session lasted, and only the timer asks for that.
+  if (running && app.moment().now < fromIso(running.actualStart)) {
+    showToast({ text: t('plan.switch.byHand') });
+    return true;
+  }
   if (running && !(await askToStop(app, running))) return false;
 
   hideToast();

@@ -15,6 +15,13 @@ export interface Copying {
   readonly undo: Undo;
 }
 
+export interface SaveOptions {
+  /** The item to change. Without it, one is added. */
+  readonly id?: string;
+  /** The days of its week to repeat it on, with 0 for Monday. */
+  readonly weekdays?: readonly number[];
+}
+
 const zoneOf = (app: App): Zone => app.clock.getState().local.zone;
 
 /** Sync can change or delete an item while it is being held or edited. */
@@ -28,11 +35,10 @@ const newItemsAmong = (app: App, drafts: readonly PlanDraft[]): PlanItem[] =>
     addedPlanItem(draft, zoneOf(app), app.moment()),
   );
 
-/** Adds an item or changes the one with this id, and repeats it on `weekdays`. */
 export function savePlanItem(
   app: App,
   draft: PlanDraft,
-  { id, weekdays = [] }: { id?: string; weekdays?: readonly number[] } = {},
+  { id, weekdays = [] }: SaveOptions = {},
 ): Copying {
   const zone = zoneOf(app);
   const existing = id && currentItem(app, id);

@@ -9,6 +9,8 @@ const TYPE = {
   roomy: { fontSize: 13, lineHeight: 15, paddingLeft: 6 },
 } satisfies Record<string, TextStyle>;
 
+const TOP_INSET = 3;
+
 /** The least widths for level text, and for each larger type. */
 export const BLOCK_WIDTH = { level: 30, usual: 42, roomy: 64, wide: 130 };
 
@@ -17,23 +19,30 @@ interface BlockLabelProps {
   /** A second line, shown where it fits. */
   readonly detail?: string;
   readonly color: string;
+  /** The part of the block that the label may fill. */
+  readonly top: number;
   readonly width: number;
   readonly height: number;
 }
 
 /** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
-function SpineLabel({ name, color, width, height }: BlockLabelProps): ReactNode {
-  const top = (height - TYPE.usual.lineHeight) / 2;
+function SpineLabel({ name, color, top, width, height }: BlockLabelProps): ReactNode {
+  const middle = top + (height - TYPE.usual.lineHeight) / 2;
   const isTall = height >= BLOCK_WIDTH.level;
   const placing: TextStyle = isTall
-    ? { width: height, maxWidth: height, left: (width - height) / 2, transform: [{ rotate: '90deg' }] }
+    ? {
+        width: height,
+        maxWidth: height,
+        left: (width - height) / 2,
+        transform: [{ rotate: '90deg' }],
+      }
     : { width, paddingLeft: 0, textAlign: 'center' };
   return (
     <Text
       weight="bold"
       numberOfLines={1}
       allowFontScaling={false}
-      style={[TYPE.usual, { position: 'absolute', top, color }, placing]}
+      style={[TYPE.usual, { position: 'absolute', top: middle, color }, placing]}
     >
       {isTall ? name : [...name][0]}
     </Text>
@@ -42,7 +51,7 @@ function SpineLabel({ name, color, width, height }: BlockLabelProps): ReactNode 
 
 /** As much of a name as its block has room for. The list is the view for large text. */
 export function BlockLabel(props: BlockLabelProps): ReactNode {
-  const { name, detail, color, width, height } = props;
+  const { name, detail, color, top, width, height } = props;
   if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} />;
 
   const type =
@@ -51,13 +60,14 @@ export function BlockLabel(props: BlockLabelProps): ReactNode {
   const hasDetail = detail !== undefined && lines > 1;
   // A line for each word at most, so that a long word is cut short and not broken in two.
   const nameLines = clamp(name.split(' ').length, 1, Math.max(1, lines - (hasDetail ? 2 : 1)));
+  const spare = height - (nameLines + Number(hasDetail)) * type.lineHeight;
   return (
     <>
       <Text
         weight="bold"
         numberOfLines={nameLines}
         allowFontScaling={false}
-        style={[type, { color, marginTop: hasDetail && lines === 2 ? 0 : 3 }]}
+        style={[type, { color, marginTop: top + clamp(spare / 2, 0, TOP_INSET) }]}
       >
         {name}
       </Text>

@@ -70,7 +70,11 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
       onPointerEnter={({ nativeEvent }) => setHasMouse(nativeEvent.pointerType === 'mouse')}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View testID="plan-grid" collapsable={false} style={[tw`flex-row`, { height: GRID_HEIGHT }]}>
+        <View
+          testID="plan-grid"
+          collapsable={false}
+          style={[tw`flex-row`, { height: GRID_HEIGHT }]}
+        >
           {children}
         </View>
       </GestureDetector>

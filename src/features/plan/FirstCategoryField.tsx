@@ -17,7 +17,11 @@ export interface FirstCategoryFieldProps {
 }
 
 /** Names a category on the spot, so that nobody leaves a half-filled form to make one. */
-export function FirstCategoryField({ name, problem, onChange }: FirstCategoryFieldProps): ReactNode {
+export function FirstCategoryField({
+  name,
+  problem,
+  onChange,
+}: FirstCategoryFieldProps): ReactNode {
   const { tw } = useTheme();
   return (
     <View style={tw`gap-3`}>

@@ -46,7 +46,7 @@ export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockPro
             },
           ]}
         >
-          {look && <BlockLabel {...frame} name={look.name} color={onFill} />}
+          {look && <BlockLabel {...frame} top={0} name={look.name} color={onFill} />}
         </View>
       );
     });

@@ -20,7 +20,7 @@ export function HeldLabel({ carrier }: { readonly carrier: Carrier }): ReactNode
   if (!held) return null;
 
   return (
-    <View style={tw`absolute inset-0 items-center justify-center bg-page px-4`}>
+    <View testID="held-label" style={tw`absolute inset-0 items-center justify-center bg-page px-4`}>
       <NameAndFacts
         name={held.item ? categoryLook(categories, held.item.categoryId).name : t('plan.newTitle')}
         facts={weekdayAndSpanText(placementSpan(held), local)}

@@ -30,7 +30,10 @@ export const HourRules = memo(function HourRules(): ReactNode {
           <Text
             variant="tiny"
             allowFontScaling={false}
-            style={[tw.style('text-center', !local.uses24Hours && 'text-[10px]'), { width: GUTTER }]}
+            style={[
+              tw.style('text-center', !local.uses24Hours && 'text-[10px]'),
+              { width: GUTTER },
+            ]}
           >
             {hourText(hour, local)}
           </Text>

@@ -22,6 +22,7 @@ import { spokenItem } from './planWords';
 /** The opacity of a past item's colour, as the last two digits of a hex code. */
 const PAST_TINT = '42';
 const TICK_SIZE = 12;
+const LEAST_LABEL_HEIGHT = 14;
 
 interface PlanBlockProps extends Block {
   readonly columnWidth: number;
@@ -55,9 +56,14 @@ export const PlanBlock = memo(function PlanBlock({
   const isLifted = useStore(carrier.held, (held) => held?.item?.id === item.id);
   const { fill, onFill } = slotColor(slot);
   const frame = frameOf(place, columnWidth);
+  // The name moves down past the part of the block that has scrolled out of view.
+  const hidden = useStore(carrier.scroller.rest, (offset) =>
+    offset < frame.top + frame.height - LEAST_LABEL_HEIGHT ? Math.max(0, offset - frame.top) : 0,
+  );
   return (
     <Touchable
       aria-label={spokenItem(item, { name, isStarted }, local)}
+      absorbsDoubleTap
       onPress={() => onTap(placementOf(item))}
       style={[
         tw.style('absolute overflow-hidden rounded-small', isLifted && 'opacity-40'),
@@ -70,7 +76,8 @@ export const PlanBlock = memo(function PlanBlock({
         detail={detailOf(item, frame.width, local)}
         color={isPast ? colors.ink : onFill}
         width={frame.width}
-        height={frame.height - (isStarted ? TICK_SIZE : 0)}
+        height={frame.height - hidden - (isStarted ? TICK_SIZE : 0)}
+        top={hidden}
       />
       {isStarted && (
         <View style={tw`absolute bottom-px right-px rounded-full bg-card`}>

@@ -6,22 +6,21 @@ import { CategoryField } from '@/components/CategoryField';
 import { DurationField } from '@/components/DurationField';
 import { Sheet } from '@/components/Sheet';
 import { StartNowButton } from '@/components/StartNowButton';
+import { Text } from '@/components/Text';
 import { WallTimeField } from '@/components/WallTimeField';
 import { instantsAt, wallTimeOf } from '@/core/calendar';
 import { isStarted, type PlanDraft } from '@/domain/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
-import { useLocalClock } from '@/hooks/useClock';
+import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { useRecords } from '@/hooks/useRecords';
-import { dotted, t, tCount } from '@/i18n/strings';
-import { clockText } from '@/i18n/times';
-import { savePlanItem } from '@/state/planActions';
-import { offerUndo } from '@/state/toastStore';
-import { deleteAndTell } from './changeAndTell';
+import { dateText, dayTitle } from '@/i18n/dates';
+import { dotted, t } from '@/i18n/strings';
+import { clockText, spanText } from '@/i18n/times';
+import { deleteAndTell, saveAndTell } from './changeAndTell';
 import { FirstCategoryField } from './FirstCategoryField';
 import { placementSpan, type Placement } from './placement';
-import { weekdayAndSpanText } from './planWords';
 import { RepeatField } from './RepeatField';
 import { useCategoryChoice } from './useCategoryChoice';
 
@@ -41,6 +40,7 @@ export function PlanItemSheet({
 }: PlanItemSheetProps): ReactNode {
   const app = useApp();
   const local = useLocalClock();
+  const today = useToday();
   const { item } = placement;
   const wasStarted = useRecords(({ sessions }) => item !== undefined && isStarted(item, sessions));
 
@@ -60,17 +60,23 @@ export function PlanItemSheet({
   const times =
     start !== undefined &&
     duration.minutes !== null &&
-    weekdayAndSpanText(placementSpan({ start, durationMin: duration.minutes }), local);
+    spanText(placementSpan({ start, durationMin: duration.minutes }), local);
+
+  // On a short screen the field at fault can be out of view, so Save names it.
+  const faultyField =
+    (category.naming.problem && 'category') ||
+    (start === undefined && 'start') ||
+    (duration.field.problem && 'duration');
 
   function save(): void {
+    if (item && !isChanged) return onClose();
     const durationMin = duration.submit();
     if (durationMin === null || start === undefined) return;
     const categoryId = category.submit();
     if (categoryId === null) return;
 
     const draft = { categoryId, start, durationMin };
-    const { count, undo } = savePlanItem(app, draft, { id: item?.id, weekdays });
-    if (count > 0) offerUndo(tCount('plan.repeated', count), undo);
+    saveAndTell(app, draft, { id: item?.id, weekdays });
     onSaved(draft);
     onClose();
   }
@@ -83,21 +89,29 @@ export function PlanItemSheet({
   return (
     <Sheet
       title={t(item ? 'plan.editTitle' : 'plan.newTitle')}
-      hint={dotted(times, wasStarted && t('plan.started')) || '–'}
+      hint={dotted(dayTitle(time.day, today), times, wasStarted && t('plan.started'))}
       hasUnsavedChanges={isChanged}
       onClose={onClose}
       footer={
-        <ButtonRow>
-          {item && (
-            <Button
-              kind="destructive"
-              icon="trash-outline"
-              label={t('common.delete')}
-              onPress={() => remove(item)}
-            />
+        <>
+          {faultyField && (
+            <Text variant="small" weight="semibold" color="alarm">
+              {t(`plan.check.${faultyField}`)}
+            </Text>
           )}
-          <Button label={t('common.save')} onPress={save} />
-        </ButtonRow>
+          <ButtonRow>
+            {item && (
+              <Button
+                kind="destructive"
+                icon="trash-outline"
+                label={t('common.delete')}
+                absorbsDoubleTap
+                onPress={() => remove(item)}
+              />
+            )}
+            <Button label={t('common.save')} absorbsDoubleTap onPress={save} />
+          </ButtonRow>
+        </>
       }
     >
       {item && <StartNowButton item={item} disabled={isChanged} onStarted={onClose} />}
@@ -110,7 +124,10 @@ export function PlanItemSheet({
         label={t('plan.start')}
         error={
           start === undefined
-            ? t('plan.skippedTime', { time: clockText(time.minute, local) })
+            ? t('record.problem.skipped', {
+                time: clockText(time.minute, local),
+                date: dateText(time.day, today),
+              })
             : undefined
         }
         value={time}

@@ -37,11 +37,7 @@ export function carryGesture(
       });
 
   return Gesture.Race(
-    carrying()
-      .withTestId('plan-carry')
-      .activateAfterLongPress(LONG_PRESS_MS),
-    carrying()
-      .enabled(hasMouse)
-      .minDistance(MOUSE_SLOP),
+    carrying().withTestId('plan-carry').activateAfterLongPress(LONG_PRESS_MS),
+    carrying().enabled(hasMouse).minDistance(MOUSE_SLOP),
   );
 }

@@ -1,19 +1,36 @@
 import type { Day } from '@/core/days';
 import { fromIso, type Instant } from '@/core/time';
 import { itemsOfWeekBefore } from '@/domain/planCopies';
+import type { PlanDraft } from '@/domain/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t, tCount } from '@/i18n/strings';
 import type { App } from '@/state/app';
-import { copyWeekBefore, deletePlanItem, movePlanItem } from '@/state/planActions';
+import {
+  copyWeekBefore,
+  deletePlanItem,
+  movePlanItem,
+  savePlanItem,
+  type SaveOptions,
+} from '@/state/planActions';
 import { offerUndo, showToast } from '@/state/toastStore';
 import { weekdayAndTimeText } from './planWords';
+
+/** One new item is there to be seen, and needs no toast. */
+export function saveAndTell(app: App, draft: PlanDraft, options: SaveOptions): void {
+  const { count, undo } = savePlanItem(app, draft, options);
+  if (count > 0) offerUndo(tCount('plan.repeated', count), undo);
+  else if (options.id) offerUndo(t('plan.changed'), undo);
+}
 
 export function moveAndTell(app: App, item: PlanItem, start: Instant): void {
   const undo = start !== fromIso(item.start) && movePlanItem(app, item.id, start);
   if (!undo) return;
   app.services.playHaptic('press');
-  offerUndo(t('plan.moved', { start: weekdayAndTimeText(start, app.clock.getState().local) }), undo);
+  offerUndo(
+    t('plan.moved', { start: weekdayAndTimeText(start, app.clock.getState().local) }),
+    undo,
+  );
 }
 
 export function deleteAndTell(app: App, item: PlanItem): void {

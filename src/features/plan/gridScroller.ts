@@ -1,4 +1,5 @@
 import type { ScrollView } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { clamp } from '@/core/numbers';
 import { GRID_HEIGHT, HOUR_HEIGHT } from './grid';
 
@@ -7,6 +8,7 @@ const EDGE = 44;
 const TOP_SPEED = 0.45;
 const LONGEST_FRAME_MS = 50;
 const TREMBLE = 8;
+const AT_REST_AFTER_MS = 80;
 
 /**
  * How hard a finger at `y` of the window pulls the grid, from -1 (up) to 1. An item that is picked
@@ -20,11 +22,14 @@ export function edgePull(y: number, liftY: number, windowHeight: number): number
 
 /** The window that the grid scrolls behind. It lives outside React, so scrolling renders nothing. */
 export class GridScroller {
+  /** The offset at which scrolling last came to rest. */
+  readonly rest: StoreApi<number> = createStore(() => 0);
   offset = 0;
   height = 0;
   private view: ScrollView | null = null;
   private isPulled = false;
   private frame = 0;
+  private restTimer?: ReturnType<typeof setTimeout>;
 
   attach(view: ScrollView | null): void {
     this.view = view;
@@ -36,12 +41,15 @@ export class GridScroller {
 
   /** A phone reports offsets late, which during a pull would drag the grid back. */
   noteOffset(offset: number): void {
+    clearTimeout(this.restTimer);
+    this.restTimer = setTimeout(() => this.rest.setState(offset), AT_REST_AFTER_MS);
     if (!this.isPulled) this.offset = offset;
   }
 
   /** Puts a height of the grid a third of the way down the window. */
   focusOn(y: number): void {
     this.scrollTo(y - this.height / 3);
+    this.rest.setState(this.offset);
   }
 
   reveal(y: number): void {

@@ -16,11 +16,14 @@ export const plan = {
   'plan.newTitle': 'New plan item',
   'plan.editTitle': 'Edit plan item',
   'plan.start': 'Start',
-  'plan.skippedTime': '{time} does not exist on that day, as the clocks go forward. Choose another time.',
   'plan.repeat': 'Repeat on…',
   'plan.suggestions': 'Suggested names',
   'plan.noCategory': 'You have no categories yet. Name one here, or pick a suggestion.',
+  'plan.check.category': 'To save, name a category.',
+  'plan.check.start': 'To save, change the start.',
+  'plan.check.duration': 'To save, change the duration.',
 
+  'plan.changed': 'Plan item changed',
   'plan.moved': 'Moved to {start}',
   'plan.deleted': 'Deleted {name} from the plan',
   'plan.repeated.one': 'Repeated on 1 more day',
@@ -37,5 +40,6 @@ export const plan = {
   'plan.switch.title': 'Stop {name} first?',
   'plan.switch.recorded': 'It has run for {duration}, which will be recorded.',
   'plan.switch.tooShort': 'It has run for under 3 minutes, so it will not be recorded.',
+  'plan.switch.byHand': 'Stop this timer first',
   'plan.switch.confirm': 'Stop and start',
 } as const;

@@ -1,0 +1,30 @@
+import { HOUR_HEIGHT } from '@/features/plan/grid';
+import type { Point } from '@/domain/dial';
+import type { AppDriver } from './AppDriver';
+import type { Pointer } from './pointers';
+
+/** Maps a weekday, with 0 for Monday, and an hour to the page, as the grid is scrolled now. */
+export async function gridPoints({ page }: AppDriver) {
+  const box = await page.getByTestId('plan-grid').boundingBox();
+  if (!box) throw new Error('The grid is not showing.');
+  return (weekday: number, hour: number) => ({
+    x: box.x + ((weekday + 0.5) * box.width) / 7,
+    y: box.y + hour * HOUR_HEIGHT,
+  });
+}
+
+export const heldLabel = ({ page }: AppDriver) => page.getByTestId('held-label');
+
+/** Presses until the grid has picked something up. */
+export async function pickUp(app: AppDriver, pointer: Pointer, point: Point) {
+  await pointer.down(point);
+  await heldLabel(app).waitFor();
+}
+
+export async function glide(pointer: Pointer, from: Point, to: Point, steps = 6) {
+  for (let step = 1; step <= steps; step++)
+    await pointer.move({
+      x: from.x + ((to.x - from.x) * step) / steps,
+      y: from.y + ((to.y - from.y) * step) / steps,
+    });
+}
