@@ -8,7 +8,7 @@ import { RestoreCard } from './RestoreCard';
 import { useCanRestore, useSyncLink } from './useSync';
 
 // The page hosts the form, since this component is gone as soon as a category arrives.
-const openJoin = (): void => router.navigate('/settings/sync?join=1');
+const open = (form: 'join' | 'restore'): void => router.navigate(`/settings/sync?form=${form}`);
 
 /** The way from a first launch to records that exist already. */
 export function FirstLaunchSync(): ReactNode {
@@ -16,9 +16,9 @@ export function FirstLaunchSync(): ReactNode {
   const isPaired = useSyncLink((link) => link.isPaired);
   const canRestore = useCanRestore();
   if (isPaired) return null;
-  if (canRestore) return <RestoreCard onRestore={openJoin} />;
+  if (canRestore) return <RestoreCard onRestore={() => open('restore')} />;
   return (
-    <Touchable onPress={openJoin} style={tw`min-h-11 justify-center`}>
+    <Touchable onPress={() => open('join')} style={tw`min-h-11 justify-center`}>
       <Text variant="row" color="action" style={tw`text-center`}>
         {t('sync.join.firstLaunch')}
       </Text>

@@ -11,13 +11,18 @@ import { t } from '@/i18n/strings';
 import { AddressField } from './AddressField';
 import { askBefore } from './keyQuestions';
 import { useCheckedText } from './useCheckedText';
-import { useCanRestore, useHeldKey, useServerAddress } from './useSync';
+import { useHeldKey, useServerAddress } from './useSync';
 
-/** Also restores: a key outlives a reinstall but its server's address does not, so that is shown. */
-export function JoinSheet({ onClose }: { readonly onClose: () => void }): ReactNode {
+interface JoinSheetProps {
+  /** Restoring needs the form too: a key outlives a reinstall, but its server's address does not. */
+  readonly purpose: 'join' | 'restore';
+  readonly onClose: () => void;
+}
+
+export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
   const { sync } = useApp();
   const heldKey = useHeldKey();
-  const isRestoring = useCanRestore();
+  const isRestoring = purpose === 'restore';
   const keyDraft = useCheckedText((isRestoring && heldKey) || '', checkKey);
   const addressDraft = useCheckedText(useServerAddress() ?? '', checkAddress);
   const [stage, setStage] = useState<'typing' | 'joining' | 'keyLocked'>('typing');
@@ -31,7 +36,6 @@ export function JoinSheet({ onClose }: { readonly onClose: () => void }): ReactN
     else setStage('keyLocked');
   }
 
-  const purpose = isRestoring ? 'restore' : 'join';
   return (
     <Sheet
       title={t(`sync.${purpose}.title`)}

@@ -28,7 +28,7 @@ export function RestoreCard({ onRestore }: { readonly onRestore: () => void }): 
       </View>
       <ButtonRow>
         <Button kind="quiet" label={t('sync.fresh.action')} onPress={startFresh} />
-        <Button label={t('sync.restore.confirm')} onPress={onRestore} />
+        <Button label={t('sync.restore.action')} onPress={onRestore} />
       </ButtonRow>
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -6,7 +6,6 @@ import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { askBefore, tellIfLocked } from './keyQuestions';
 import { syncStatusText } from './statusText';
-import { TaskButton } from './TaskButton';
 import { useServerAddress, useSyncLink, useSyncStatus } from './useSync';
 
 interface SyncControlsProps {
@@ -20,6 +19,8 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
   const isOn = useSyncLink((link) => link.syncEnabled);
   const isPaired = useSyncLink((link) => link.isPaired);
   const isKeyMissing = useSyncStatus(({ problem }) => problem === 'keyMissing');
+  const isChanging = useSyncStatus((status) => status.isChanging);
+  const [isSyncing, setIsSyncing] = useState(false);
 
   async function turnOn(): Promise<void> {
     if (address) tellIfLocked(await sync.turnOn());
@@ -27,7 +28,9 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
   }
 
   async function syncNow(): Promise<void> {
+    setIsSyncing(true);
     await sync.syncNow();
+    setIsSyncing(false);
     const { now, local } = clock.getState();
     AccessibilityInfo.announceForAccessibility(
       syncStatusText(sync.link.getState(), sync.status.getState(), now, local),
@@ -41,7 +44,7 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
   if (!isOn) {
     return (
       <ButtonRow>
-        <TaskButton label={t('sync.turnOn')} absorbsDoubleTap onPress={turnOn} />
+        <Button label={t('sync.turnOn')} isBusy={isChanging} absorbsDoubleTap onPress={turnOn} />
         {!isPaired && <Button kind="tinted" label={t('sync.join.title')} onPress={onJoin} />}
       </ButtonRow>
     );
@@ -51,7 +54,7 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
       {isKeyMissing ? (
         <Button label={t('sync.join.enter')} onPress={onJoin} />
       ) : (
-        <TaskButton label={t('sync.now')} onPress={syncNow} />
+        <Button label={t('sync.now')} isBusy={isSyncing} onPress={syncNow} />
       )}
       {isKeyMissing && (
         <Button kind="tinted" label={t('sync.newKey.action')} onPress={makeNewKey} />

@@ -5,9 +5,7 @@ import { useSyncStatus } from './useSync';
 
 /** Owns up to the rows that sync could not carry, in either direction. */
 export function SyncNotices(): ReactNode {
-  const refusedCount = useSyncStatus(({ refusedVersions, waitingCount }) =>
-    Math.min(refusedVersions.size, waitingCount),
-  );
+  const refusedCount = useSyncStatus((status) => status.refusedRows.length);
   const unreadCount = useSyncStatus((status) => status.unreadCount);
   return (
     <>

@@ -20,6 +20,8 @@ import { SyncControls } from './SyncControls';
 import { SyncNotices } from './SyncNotices';
 import { useCanRestore, useServerAddress, useSyncLink, useSyncStatus } from './useSync';
 
+type SheetName = 'join' | 'restore' | 'address' | 'turnOn';
+
 export function SyncScreen(): ReactNode {
   const { tw } = useTheme();
   const params = useLocalSearchParams();
@@ -28,18 +30,17 @@ export function SyncScreen(): ReactNode {
   const canRestore = useCanRestore();
   const address = useServerAddress();
 
-  const [sheet, setSheet] = useState<'join' | 'address' | 'turnOn' | null>(
-    params.join && !isPaired ? 'join' : null,
-  );
+  const linkedForm = (['join', 'restore'] as const).find((form) => form === params.form);
+  const [sheet, setSheet] = useState<SheetName | undefined>(isPaired ? undefined : linkedForm);
   const openJoin = (): void => setSheet('join');
-  const closeSheet = (): void => setSheet(null);
+  const closeSheet = (): void => setSheet(undefined);
 
   return (
     <Screen title={t('sync.title')} leading={<BackButton />}>
       <ScrollBody>
         <View style={tw`gap-3 pt-3`}>
           {canRestore ? (
-            <RestoreCard onRestore={openJoin} />
+            <RestoreCard onRestore={() => setSheet('restore')} />
           ) : (
             <StatusCard>
               <SyncControls onJoin={openJoin} onNeedAddress={() => setSheet('turnOn')} />
@@ -72,7 +73,9 @@ export function SyncScreen(): ReactNode {
         </Text>
         {isPaired && key ? <EraseButton /> : null}
       </ScrollBody>
-      {sheet === 'join' && <JoinSheet onClose={closeSheet} />}
+      {(sheet === 'join' || sheet === 'restore') && (
+        <JoinSheet purpose={sheet} onClose={closeSheet} />
+      )}
       {(sheet === 'address' || sheet === 'turnOn') && (
         <AddressSheet turnsOn={sheet === 'turnOn'} onClose={closeSheet} />
       )}

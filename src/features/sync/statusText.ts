@@ -17,7 +17,7 @@ const progressText = ({ done, total }: NonNullable<SyncStatus['progress']>): str
 /** "Off", "On · Last synced 10:02" or "Unavailable – can’t reach the server, 3 changes waiting". */
 export function syncStatusText(
   { syncEnabled, lastSyncAt, wasErased }: SyncLink,
-  { problem, progress, waitingCount, refusedVersions }: SyncStatus,
+  { problem, progress, waitingCount, refusedRows }: SyncStatus,
   now: Instant,
   local: LocalClock,
 ): string {
@@ -32,6 +32,6 @@ export function syncStatusText(
     t('sync.on'),
     lastSyncAt && t('sync.lastSynced', { time: timeAndDayText(fromIso(lastSyncAt), now, local) }),
     // Any other change is on its way, and would only flicker here.
-    (!lastSyncAt || refusedVersions.size > 0) && waiting,
+    (!lastSyncAt || refusedRows.length > 0) && waiting,
   );
 }

@@ -24,5 +24,6 @@ export function useHeldKey(): string | null {
 /** Whether a key has outlived the records that it went with, as after a reinstall. */
 export function useCanRestore(): boolean {
   const isPaired = useSyncLink((link) => link.isPaired);
-  return useHeldKey() !== null && !isPaired;
+  const isChanging = useSyncStatus((status) => status.isChanging);
+  return useHeldKey() !== null && !isPaired && !isChanging;
 }

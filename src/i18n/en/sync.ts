@@ -84,7 +84,8 @@ export const sync = {
   'sync.restore.title': 'Restore your records',
   'sync.restore.hint': 'Check that this is the server that you used before.',
   'sync.restore.text': 'This device still has your sync key, so your records can be restored.',
-  'sync.restore.confirm': 'Restore',
+  'sync.restore.action': 'Restore',
+  'sync.restore.confirm': 'Restore records',
   'sync.fresh.action': 'Start fresh',
   'sync.fresh.title': 'Forget your old key?',
   'sync.fresh.text':

@@ -26,7 +26,8 @@ export const holdKey = (device: SyncDevice, key: string | null): Promise<KeyOutc
   });
 
 /** Turns sync off and forgets the key. The rows stay. */
-export function unpair(device: SyncDevice, { wasErased = false } = {}): Promise<KeyOutcome> {
+export async function unpair(device: SyncDevice, { wasErased = false } = {}): Promise<KeyOutcome> {
+  const removal = await holdKey(device, null);
   device.link.setState({ ...UNPAIRED, wasErased });
-  return holdKey(device, null);
+  return removal;
 }

@@ -2,15 +2,32 @@ import { accepted } from '@/core/outcome';
 import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/syncKey';
 import { holdKey, readHeldKey, type KeyOutcome } from './heldKey';
 import { startOver } from './startOver';
-import { addressInUse, type SyncDevice } from './syncStores';
+import { addressInUse, UNPAIRED, type SyncDevice } from './syncStores';
 
-/** The reset is on disk before the key changes, so no kill leaves a key with another's cursor. */
-export async function pairWith(device: SyncDevice, key: string): Promise<KeyOutcome> {
-  await startOver(device, { joining: { broughtIds: [] } });
-  await device.disk.saved();
+/** The build's own address is not saved, so that an update of the app can move it. */
+const toSave = (address: string | null, { services }: SyncDevice): string | null =>
+  address === addressInUse(null, services) ? null : address;
+
+/**
+ * The key and the link are in two stores, so the device is unpaired while they change. No kill then
+ * leaves a key with another's cursor or server.
+ */
+export async function pairWith(
+  device: SyncDevice,
+  key: string,
+  address = device.link.getState().address,
+): Promise<KeyOutcome> {
+  const { link, disk } = device;
+  const before = link.getState();
+  await startOver(device, UNPAIRED);
+  await disk.saved();
   const held = await holdKey(device, key);
-  if (held.ok)
-    device.link.setState({ syncEnabled: true, isPaired: true, wasErased: false, lastSyncAt: null });
+  const joining = { broughtIds: [] };
+  link.setState(
+    held.ok
+      ? { syncEnabled: true, isPaired: true, joining, address: toSave(address, device) }
+      : before,
+  );
   return held;
 }
 
@@ -30,19 +47,6 @@ export async function resumeOrPair(device: SyncDevice): Promise<KeyOutcome> {
 }
 
 export async function moveTo(device: SyncDevice, address: string): Promise<void> {
-  const { link, services } = device;
-  if (address === addressInUse(link.getState().address, services)) return;
-  const isSuggested = address === addressInUse(null, services);
-  await startOver(device, { address: isSuggested ? null : address, lastSyncAt: null });
-}
-
-/** Sync is off in between, so that the old key is never sent to the new address. */
-export async function joinAt(
-  device: SyncDevice,
-  address: string,
-  key: string,
-): Promise<KeyOutcome> {
-  device.link.setState({ syncEnabled: false });
-  await moveTo(device, address);
-  return pairWith(device, key);
+  if (address === addressInUse(device.link.getState().address, device.services)) return;
+  await startOver(device, { address: toSave(address, device), lastSyncAt: null });
 }

@@ -9,13 +9,11 @@ const MAX_PUSH_ROWS = 1000;
 /** A push this quick would still be well in time at twice the size. */
 const QUICK_MS = TIMEOUT_MS / 4;
 
-const versionOf = ({ kind, id, rev }: Envelope): string => `${kind}/${id}/${rev}`;
-
 function nextBatch({ archive, status }: SyncDevice, size: number): Envelope[] {
-  const { refusedVersions } = status.getState();
+  const refusedRows = new Set(status.getState().refusedRows);
   const batch: Envelope[] = [];
   for (const row of archive.pendingRows()) {
-    if (!refusedVersions.has(versionOf(row))) batch.push(row);
+    if (!refusedRows.has(row)) batch.push(row);
     if (batch.length === size) break;
   }
   return batch;
@@ -25,11 +23,6 @@ const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | un
   rows.length === 1
     ? rows[0]
     : rows.find(({ kind, id }) => kind === named?.kind && id === named.id);
-
-const skip = ({ status }: SyncDevice, row: Envelope): void =>
-  status.setState(({ refusedVersions }) => ({
-    refusedVersions: new Set(refusedVersions).add(versionOf(row)),
-  }));
 
 /** Makes what sends every pending row. It remembers how large a push the connection can carry. */
 export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Setback | null> {
@@ -61,7 +54,7 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Setb
         if (services.clock.now() - sentAt < QUICK_MS) size = Math.min(MAX_PUSH_ROWS, size * 2);
       } else {
         const culprit = culpritAmong(rows, verdict.row);
-        if (culprit) skip(device, culprit);
+        if (culprit) status.setState({ refusedRows: [...status.getState().refusedRows, culprit] });
         else size = half;
       }
     }

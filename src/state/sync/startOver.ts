@@ -12,6 +12,6 @@ export async function startOver(device: SyncDevice, change?: Partial<SyncLink>):
   const rows = archive.unreadRows().concat(archive.rows());
   await inSlices(rows, ROWS_PER_SLICE, (slice) => archive.flagPending(slice));
   link.setState({ mark: null, cursor: null, ...change });
-  status.setState({ refusedVersions: new Set() });
+  status.setState({ refusedRows: [] });
   countWaiting(device);
 }

@@ -1,7 +1,7 @@
 import type { App } from '../app';
 import { readHeldKey, unpair, type KeyOutcome } from './heldKey';
 import { loadClient } from './loadClient';
-import { joinAt, moveTo, pairWithNewKey, resumeOrPair } from './pairing';
+import { moveTo, pairWith, pairWithNewKey, resumeOrPair } from './pairing';
 import type { SyncClient } from './syncClient';
 import { createSyncStores, type SyncProblem, type SyncStores } from './syncStores';
 import { startSyncTurns } from './syncTurns';
@@ -43,9 +43,12 @@ export function startSync(app: App): Sync {
     return problem === null;
   });
 
-  /** The last failure says nothing about a new key or address. */
   const change = <Result>(work: () => Promise<Result>): Promise<Result> =>
-    turns.interrupt(() => work().finally(() => status.setState({ problem: null })));
+    turns.interrupt(() => {
+      // The last failure says nothing about a new key or address.
+      status.setState({ isChanging: true, problem: null });
+      return work().finally(() => status.setState({ isChanging: false }));
+    });
 
   return {
     link,
@@ -53,12 +56,12 @@ export function startSync(app: App): Sync {
     lookForKey: () => readHeldKey(device),
     turnOn: () => change(() => resumeOrPair(device)),
     turnOff: () => change(async () => link.setState({ syncEnabled: false })),
-    join: (address, key) => change(() => joinAt(device, address, key)),
+    join: (address, key) => change(() => pairWith(device, key, address)),
     makeNewKey: () => change(() => pairWithNewKey(device)),
     forgetKey: () => change(() => unpair(device)),
     changeAddress: (address) => change(() => moveTo(device, address)),
     syncNow() {
-      status.setState({ refusedVersions: new Set() });
+      status.setState({ refusedRows: [] });
       return turns.request();
     },
     eraseServerCopy: () => turns.interrupt(async (signal) => (await client()).erase(signal)),

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { IsoTime } from '@/core/time';
 import type { ServerProblem } from '@/data/sync/replies';
+import type { Envelope } from '@/domain/envelope';
 import { checkAddress } from '@/domain/serverAddress';
 import type { Services } from '@/services/services';
 import type { App } from '../app';
@@ -32,14 +33,16 @@ export type SyncProblem = ServerProblem | 'keyMissing' | 'keyLocked' | 'noAddres
 export interface SyncStatus {
   /** As last read from the secret store. */
   readonly key: string | null;
+  /** The key or the link is being changed, and the two may not agree yet. */
+  readonly isChanging: boolean;
   /** Why the last sync failed. */
   readonly problem: SyncProblem | null;
   /** Set while a sync takes several requests. The server does not say how much is to come. */
   readonly progress: { readonly done: number; readonly total?: number } | null;
   readonly waitingCount: number;
   readonly unreadCount: number;
-  /** The versions of rows that the server would not take. They stay pending. */
-  readonly refusedVersions: ReadonlySet<string>;
+  /** What the server would not take. It stays pending, and is offered again once it changes. */
+  readonly refusedRows: readonly Envelope[];
 }
 
 export interface SyncStores {
@@ -67,11 +70,12 @@ export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
   }),
   status: createStore<SyncStatus>(() => ({
     key: null,
+    isChanging: false,
     problem: null,
     progress: null,
     waitingCount: archive.pendingCount,
     unreadCount: archive.unreadRows().length,
-    refusedVersions: new Set(),
+    refusedRows: [],
   })),
 });
 
@@ -80,5 +84,11 @@ export function addressInUse(chosen: string | null, { syncAddress }: Services): 
   return address.ok ? address.value : null;
 }
 
-export const countWaiting = ({ status, archive }: SyncDevice): void =>
-  status.setState({ waitingCount: archive.pendingCount });
+export function countWaiting({ status, archive }: SyncDevice): void {
+  const { refusedRows, waitingCount } = status.getState();
+  if (archive.pendingCount !== waitingCount)
+    status.setState({ waitingCount: archive.pendingCount });
+  if (refusedRows.length === 0) return;
+  const pending = new Set(archive.pendingRows());
+  status.setState({ refusedRows: refusedRows.filter((row) => pending.has(row)) });
+}

@@ -1,0 +1,154 @@
+import AxeBuilder from '@axe-core/playwright';
+import { PHONE } from '../../scripts/chromium';
+import { aCategory } from '../rows';
+import { createScratchDatabase } from '../server/scratchDatabase';
+import { startServerProcess } from '../server/serverProcess';
+import { join, readKey, turnOn } from '../sync/syncPage';
+import { AppDriver } from './AppDriver';
+import { test as base, expect } from './fixtures';
+
+const test = base.extend<{ other: AppDriver }, { serverUrl: string }>({
+  serverUrl: [
+    async ({ siteUrl }, provide) => {
+      const database = await createScratchDatabase();
+      const server = await startServerProcess(database.url, { CORS_ORIGINS: siteUrl });
+      await provide(server.url);
+      await server.stop();
+      await database.drop();
+    },
+    { scope: 'worker' },
+  ],
+  other: async ({ browser, siteUrl }, provide) => {
+    const context = await browser.newContext(PHONE);
+    const other = new AppDriver(await context.newPage(), siteUrl);
+    await provide(other);
+    await context.close();
+    expect(other.errors, 'errors on the second device').toEqual([]);
+  },
+});
+
+const rows = [aCategory('Deep work', 1)];
+
+async function openSyncFromDial(app: AppDriver) {
+  await app.button('Settings').click();
+  await app.button(/^Sync/).click();
+}
+
+async function backToDial(app: AppDriver) {
+  await app.button('Back').click();
+  await app.button('Close').click();
+}
+
+async function recordUntil(app: AppDriver, time: string) {
+  await app.sweep({ by: 45 });
+  await app.button('Stop').waitFor();
+  await app.setTime(time);
+  await app.button('Stop').click();
+}
+
+test('a session recorded offline reaches a second device once back online', async ({
+  app,
+  other,
+  serverUrl,
+  context,
+}) => {
+  await app.open('/', { rows });
+  await openSyncFromDial(app);
+  await turnOn(app, serverUrl);
+  await expect(app.text('On · Last synced 10:00')).toBeVisible();
+  const key = await readKey(app);
+  await backToDial(app);
+
+  await context.setOffline(true);
+  await recordUntil(app, '10:40');
+  await app.button('Settings').click();
+  await expect(app.text('Unavailable – can’t reach the server, 1 change waiting')).toBeVisible();
+  await app.setTime('10:42');
+  await context.setOffline(false);
+  await expect(app.text('On · Last synced 10:42')).toBeVisible({ timeout: 35_000 });
+
+  await other.open('/settings/sync', { time: '10:45' });
+  await other.button('Join with a key').click();
+  await join(other, serverUrl.replace('http://', ''), key.toLowerCase());
+  await expect(other.text('On · Last synced 10:45')).toBeVisible();
+  await other.button('Back').click();
+  await other.goToTab('History');
+  await expect(other.text('10:00–10:40')).toBeVisible();
+});
+
+test('with sync off the app makes no request, though it knows a server', async ({
+  app,
+  page,
+  serverUrl,
+  siteUrl,
+}) => {
+  const requests: string[] = [];
+  page.on('request', (request) => {
+    const isOwnFile = request.url().startsWith(siteUrl) && request.resourceType() !== 'xhr';
+    if (!isOwnFile) requests.push(request.url());
+  });
+  await app.open('/', { rows });
+  await openSyncFromDial(app);
+  await app.button(/^Server address/).click();
+  await page.keyboard.type(`${serverUrl}\n`);
+  await expect(app.text(serverUrl)).toBeVisible();
+  await backToDial(app);
+  await recordUntil(app, '10:40');
+  await app.setForeground(false);
+  await app.setForeground(true);
+  await page.clock.fastForward('05:00');
+  await app.open('/settings/sync');
+  await expect(app.text('Off')).toBeVisible();
+  expect(requests).toEqual([]);
+
+  await app.button('Turn on sync').click();
+  await expect.poll(() => requests).toContain(`${serverUrl}/sync/push`);
+});
+
+test('a copied key joins, and erasing turns sync off on both devices', async ({
+  app,
+  other,
+  page,
+  serverUrl,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.open('/settings/sync', { rows });
+  await turnOn(app, serverUrl);
+  await app.button('Copy key').click();
+  await expect(app.text('Key copied')).toBeVisible();
+  await other.open('/settings/sync?form=join');
+  await join(other, serverUrl, await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(other.text('On · Last synced 10:00')).toBeVisible();
+
+  await app.button('Erase the server’s copy').click();
+  await app.button('Erase').click();
+  await expect(app.text('Off')).toBeVisible();
+  await other.setForeground(false);
+  await other.setForeground(true);
+  await expect(other.text('Off – the server’s copy was erased')).toBeVisible();
+  await other.button('Back').click();
+  await expect(other.button('Start Deep work')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`axe finds nothing serious in the ${colorScheme} theme`, async ({
+    app,
+    page,
+    serverUrl,
+  }) => {
+    async function expectNoFindings() {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      expect(violations.filter(({ impact }) => /serious|critical/.test(impact ?? ''))).toEqual([]);
+    }
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await app.open('/settings/sync', { rows });
+    await turnOn(app, serverUrl);
+    await readKey(app);
+    await expectNoFindings();
+    await app.button('Join with another key').click();
+    await join(app, 'http://example.com', 'A'.repeat(28));
+    await expect(app.text('That key has a typo')).toBeVisible();
+    await expectNoFindings();
+  });
+}
