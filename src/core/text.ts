@@ -3,3 +3,12 @@ export const countCodePoints = (text: string): number => [...text].length;
 
 /** The same order on every device, whatever its language. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** At most `length` code points, the last an ellipsis if any were cut. */
+export const shortened = (text: string, length: number): string =>
+  countCodePoints(text) > length
+    ? `${[...text]
+        .slice(0, length - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;

@@ -18,6 +18,8 @@ export interface Hints {
   readonly lastLengthMin: Readonly<Record<string, number>>;
   /** The damaged chunks that the user has been told about. */
   readonly knownDamage: readonly string[];
+  /** The session whose offer to move the plan has been answered. */
+  readonly shiftAnsweredFor?: string;
 }
 
 export interface Saving {

@@ -5,6 +5,7 @@ import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { Hand } from './Hand';
+import { PlanOutlines } from './PlanOutlines';
 import { RingNames } from './RingNames';
 import { Rings } from './Rings';
 import { explainEmptyRing, startFromDial } from './startFromDial';
@@ -55,6 +56,7 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
         style={{ width: size, height: size, alignSelf: 'center' }}
       >
         <Rings />
+        <PlanOutlines />
         <RingNames size={size} />
         <Hand sweeps={sweeps} />
       </View>

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { DurationText } from '@/components/DurationText';
 import { NameAndFacts } from '@/components/NameAndFacts';
 import { Text } from '@/components/Text';
 import { spanOfDays } from '@/core/calendar';
@@ -11,15 +12,24 @@ import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, spokenDuration } from '@/i18n/durations';
+import { durationText } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeAndDayText, timeText } from '@/i18n/times';
+import { Forecast } from './Forecast';
 import type { SweepStore } from './sweepGesture';
 import { useAim } from './useAim';
 
 /** Fixed, so that the dial never moves under the finger. */
-export const CAPTION_HEIGHT = 52;
+export const CAPTION_HEIGHT = 62;
 const NARROW_SCREEN = 360;
+
+function Hint({ text }: { readonly text: string }): ReactNode {
+  return (
+    <Text variant="small" isTight>
+      {text}
+    </Text>
+  );
+}
 
 function RestingCaption(): ReactNode {
   const local = useLocalClock();
@@ -37,19 +47,13 @@ function RestingCaption(): ReactNode {
       <Text variant="heading" isTight>
         {timeText(now, local)}
       </Text>
-      {!hasSwept && (
-        <Text variant="small" isTight>
-          {t('dial.hint')}
-        </Text>
-      )}
+      {!hasSwept && <Hint text={t('dial.hint')} />}
       {hasSwept && recordedMs > 0 && (
-        <Text
+        <DurationText
           variant="small"
           isTight
-          aria-label={t('dial.recordedToday', { duration: spokenDuration(recordedMs) })}
-        >
-          {t('dial.recordedToday', { duration: durationText(recordedMs) })}
-        </Text>
+          say={(duration) => t('dial.recordedToday', { duration: duration(recordedMs) })}
+        />
       )}
     </>
   );
@@ -66,9 +70,7 @@ function AimCaption({ slot, durationMin }: Aim): ReactNode {
     return (
       <>
         <NameAndFacts variant="heading" isTight name={name} facts={t('dial.dragOn')} />
-        <Text variant="small" isTight>
-          {t('dial.releaseToCancel')}
-        </Text>
+        <Hint text={t('dial.releaseToCancel')} />
       </>
     );
   }
@@ -82,9 +84,13 @@ function AimCaption({ slot, durationMin }: Aim): ReactNode {
         name={name}
         facts={dotted(durationText(durationMin * MINUTE), t('dial.ends', { time }))}
       />
-      <Text variant="small" isTight>
-        {t(category ? 'dial.releaseToStart' : 'dial.emptyRing')}
-      </Text>
+      {category ? (
+        <Forecast plan={{ categoryId: category.id, durationMin }}>
+          <Hint text={t('dial.releaseToStart')} />
+        </Forecast>
+      ) : (
+        <Hint text={t('dial.emptyRing')} />
+      )}
     </>
   );
 }
@@ -94,7 +100,7 @@ export function DialCaption({ sweeps }: { readonly sweeps: SweepStore }): ReactN
   const { tw } = useTheme();
   const aim = useAim(sweeps);
   return (
-    <View style={[tw`items-center px-2 pt-1`, { height: CAPTION_HEIGHT }]}>
+    <View style={[tw`items-center px-2`, { height: CAPTION_HEIGHT }]}>
       {aim ? <AimCaption {...aim} /> : <RestingCaption />}
     </View>
   );

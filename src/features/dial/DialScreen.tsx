@@ -4,8 +4,9 @@ import { CategoriesButton } from '@/components/CategoriesButton';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SettingsButton } from '@/components/SettingsButton';
+import { isDue } from '@/domain/planItem';
 import { useApp } from '@/hooks/useApp';
-import { useToday } from '@/hooks/useClock';
+import { useClock, useToday } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useRecords } from '@/hooks/useRecords';
@@ -14,13 +15,17 @@ import { dayNumberText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Dial } from './Dial';
 import { DialCaption } from './DialCaption';
+import { NextItemCard } from './NextItemCard';
+import { ShiftCard } from './ShiftCard';
 import { SlotChips } from './SlotChips';
 import { StartersCard } from './StartersCard';
 import { StartSheet } from './StartSheet';
 import { createSweepStore } from './sweepGesture';
+import { useComingItems } from './useComingItems';
 import { useDialSize } from './useDialSize';
+import { useShiftOffer } from './useShiftOffer';
 
-const ROOM_BELOW = { starters: 230, chips: 60 };
+const ROOM_BELOW = { starters: 220, shift: 130, chips: 64 };
 
 export function DialScreen(): ReactNode {
   const { tw } = useTheme();
@@ -31,7 +36,10 @@ export function DialScreen(): ReactNode {
   const hasCategories = useRecords(({ categories }) => categories.all.length > 0);
   const isFirstLaunch =
     !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
-  const size = useDialSize(isFirstLaunch ? ROOM_BELOW.starters : ROOM_BELOW.chips);
+  const shift = useShiftOffer();
+  const [nextItem] = useComingItems();
+  const isNextDue = useClock((now) => nextItem && isDue(nextItem, now));
+  const size = useDialSize(ROOM_BELOW[isFirstLaunch ? 'starters' : shift ? 'shift' : 'chips']);
   const isNaming = useIsTyping() && isFirstLaunch;
 
   return (
@@ -54,7 +62,10 @@ export function DialScreen(): ReactNode {
         covered={useDockHeight({ hasPill: false })}
         contentContainerStyle={tw`gap-3 pt-2`}
       >
+        {shift && <ShiftCard shift={shift} />}
+        {nextItem && isNextDue && <NextItemCard item={nextItem} />}
         {isFirstLaunch ? <StartersCard /> : <SlotChips onChoose={setCategoryToStart} />}
+        {nextItem && !isNextDue && <NextItemCard item={nextItem} />}
       </ScrollBody>
       {categoryToStart && (
         <StartSheet firstCategoryId={categoryToStart} onClose={() => setCategoryToStart(null)} />

@@ -7,6 +7,7 @@ import { SLOTS } from '@/domain/limits';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
+import { LikelyArc } from './LikelyArc';
 import { BAND_WIDTH } from './Rings';
 import type { SweepStore } from './sweepGesture';
 import { useAim } from './useAim';
@@ -21,9 +22,11 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
   const aim = useAim(sweeps);
 
   const slot = aim?.slot ?? SLOTS.find((candidate) => active[candidate]) ?? 1;
-  const color = active[slot] ? slotColor(slot).fill : aim ? colors.edge : colors.action;
+  const category = active[slot];
+  const color = category ? slotColor(slot).fill : aim ? colors.edge : colors.action;
   const degrees = (aim?.durationMin ?? 0) / MINUTES_PER_DEGREE;
   const radius = ringRadius(slot);
+  const planned = { radius, width: BAND_WIDTH + 1, from, degrees };
   const knob = pointAt(radius, from + degrees);
   const now = pointAt(RIM, from);
 
@@ -43,7 +46,14 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
             fill={color}
             fillOpacity={0.1}
           />
-          <Path d={bandPath({ radius, width: BAND_WIDTH + 1, from, degrees })} fill={color} />
+          <Path d={bandPath(planned)} fill={color} />
+          {category && aim.durationMin && (
+            <LikelyArc
+              plan={{ categoryId: category.id, durationMin: aim.durationMin }}
+              planned={planned}
+              color={color}
+            />
+          )}
           <Line x2={now.x} y2={now.y} stroke={colors.ink} strokeWidth={1.2} />
         </>
       )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Defs, Path, Text as SvgText, TextPath } from 'react-native-svg';
 import { FaceLayer } from '@/components/FaceLayer';
 import { Text } from '@/components/Text';
+import { shortened } from '@/core/text';
 import { DIAL, ringRadius } from '@/domain/dial';
 import type { Category } from '@/domain/rows';
 import { useRecords } from '@/hooks/useRecords';
@@ -36,7 +37,7 @@ function CurvedName({ category: { name, slot } }: { readonly category: Category 
         fill={colors.ink}
       >
         <TextPath href={`#${pathId}`} startOffset="50%">
-          {name.length > room ? `${name.slice(0, room - 1)}…` : name}
+          {shortened(name, room)}
         </TextPath>
       </SvgText>
     </>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { CategoryField } from '@/components/CategoryField';
@@ -12,6 +13,7 @@ import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
+import { Forecast } from './Forecast';
 import { startFromDial } from './startFromDial';
 
 const FIRST_LENGTH_MIN = 30;
@@ -44,11 +46,14 @@ export function StartSheet({ firstCategoryId, onClose }: StartSheetProps): React
       footer={
         <>
           {duration.minutes && (
-            <Text variant="row" style={tw`text-center`}>
-              {t('dial.startEnds', {
-                time: timeAndDayText(now + duration.minutes * MINUTE, now, local),
-              })}
-            </Text>
+            <View>
+              <Text variant="row" style={tw`text-center`}>
+                {t('dial.startEnds', {
+                  time: timeAndDayText(now + duration.minutes * MINUTE, now, local),
+                })}
+              </Text>
+              <Forecast plan={{ categoryId, durationMin: duration.minutes }} />
+            </View>
           )}
           <Button icon="play" label={t('dial.start')} absorbsDoubleTap onPress={start} />
         </>

@@ -11,6 +11,7 @@ import { ActivityPill } from './ActivityPill';
 import { PlanFacts } from './PlanFacts';
 import { TimerBackdrop } from './TimerBackdrop';
 import { TimerControls } from './TimerControls';
+import { TimerIntrusion } from './TimerIntrusion';
 import { TimerReadout } from './TimerReadout';
 import { TimerRing } from './TimerRing';
 
@@ -41,6 +42,7 @@ export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): Re
             <TimerReadout session={session} faceSize={faceSize} />
           </View>
         </View>
+        <TimerIntrusion session={session} />
         <PlanFacts session={session} />
         <TimerControls session={session} />
       </ScrollBody>

@@ -14,6 +14,8 @@ export const dial = {
   'dial.startTitle': 'Start a timer',
   'dial.start': 'Start',
   'dial.startEnds': 'Ends {time}',
+  'dial.next': 'Next: {name} at {time}',
+  'dial.startsIn': 'in {duration}',
   'dial.recordedToday': '{duration} recorded today',
 
   'starters.title': 'Name your first colours',

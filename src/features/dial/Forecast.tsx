@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { DurationText } from '@/components/DurationText';
+import { IntrusionLine } from '@/components/IntrusionLine';
+import { shortened } from '@/core/text';
+import { MINUTE } from '@/core/time';
+import type { SessionPlan } from '@/domain/session';
+import { useThisMinute } from '@/hooks/useClock';
+import { useIntrusion } from '@/hooks/useIntrusion';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { useLikelyMinutes } from './useLikelyMinutes';
+
+/** A longer name would push the likely length off the line. */
+const NAME_ROOM = 12;
+
+interface ForecastProps {
+  readonly plan: SessionPlan;
+  /** Shown when there is nothing to foresee. */
+  readonly children?: ReactNode;
+}
+
+/** What a session started now would probably take, and what it would run into. */
+export function Forecast({ plan, children }: ForecastProps): ReactNode {
+  const { tw } = useTheme();
+  const { categoryId, durationMin } = plan;
+  const name = shortened(useCategoryLook(categoryId).name, NAME_ROOM);
+  const start = useThisMinute();
+  const likelyMin = useLikelyMinutes(plan);
+  const intrusion = useIntrusion({ categoryId, start, end: start + durationMin * MINUTE });
+  if (!likelyMin && !intrusion) return children;
+
+  return (
+    <>
+      {likelyMin && (
+        <DurationText
+          variant="small"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          isTight
+          style={tw`text-center`}
+          say={(duration) =>
+            t('insights.usually', {
+              name,
+              planned: duration(durationMin * MINUTE),
+              likely: duration(likelyMin * MINUTE),
+            })
+          }
+        />
+      )}
+      {intrusion && <IntrusionLine {...intrusion} />}
+    </>
+  );
+}

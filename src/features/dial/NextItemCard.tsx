@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { DurationText } from '@/components/DurationText';
+import { Icon } from '@/components/Icon';
+import { SlotBadge } from '@/components/SlotBadge';
+import { StartNowButton } from '@/components/StartNowButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { fromIso, MINUTE } from '@/core/time';
+import { isDue } from '@/domain/planItem';
+import type { PlanItem } from '@/domain/rows';
+import { useClock, useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { dotted, t } from '@/i18n/strings';
+import { timeText } from '@/i18n/times';
+
+export function NextItemCard({ item }: { readonly item: PlanItem }): ReactNode {
+  const { tw } = useTheme();
+  const { name, slot } = useCategoryLook(item.categoryId);
+  const start = fromIso(item.start);
+  const time = timeText(start, useLocalClock());
+  const aheadMs = start - useThisMinute();
+  const canStart = useClock((now) => isDue(item, now));
+
+  return (
+    <Card style={tw`flex-row items-center p-0 pr-2`}>
+      <Touchable
+        onPress={() => router.navigate('/plan')}
+        style={tw`min-h-15 flex-1 flex-row items-center gap-3 py-2 pl-3 pr-1`}
+      >
+        <SlotBadge slot={slot} size={26} />
+        <View style={tw`flex-1`}>
+          <Text variant="row">{t('dial.next', { name, time })}</Text>
+          <DurationText
+            variant="small"
+            say={(duration) =>
+              dotted(
+                duration(item.durationMin * MINUTE),
+                aheadMs >= MINUTE && t('dial.startsIn', { duration: duration(aheadMs) }),
+              )
+            }
+          />
+        </View>
+        {!canStart && <Icon name="chevron-forward" size={18} color="soft" />}
+      </Touchable>
+      <StartNowButton item={item} />
+    </Card>
+  );
+}

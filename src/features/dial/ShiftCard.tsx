@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { DurationText } from '@/components/DurationText';
+import type { Shift } from '@/domain/restOfDay';
+import { useApp } from '@/hooks/useApp';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import { acceptShift, dismissShift } from '@/state/shiftActions';
+import { offerUndo } from '@/state/toastStore';
+
+/** Offers to move today's plan after an overrun. It is a card, so it never stands before a drag. */
+export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const { item, ms } = shift;
+  const { name } = useCategoryLook(item.categoryId);
+  const accept = (): void =>
+    offerUndo(t('insights.shift.done', { duration: durationText(ms) }), acceptShift(app, shift));
+
+  return (
+    <Card style={tw`gap-2 p-3`}>
+      <View style={tw`px-1`}>
+        <DurationText
+          variant="row"
+          say={(duration) => t('insights.shift.question', { duration: duration(ms) })}
+        />
+        <DurationText
+          variant="small"
+          say={(duration) => t('insights.ranInto', { name, duration: duration(ms) })}
+        />
+      </View>
+      <ButtonRow>
+        <Button
+          kind="quiet"
+          isCompact
+          label={t('insights.shift.decline')}
+          onPress={() => dismissShift(app, shift)}
+        />
+        <Button kind="tinted" isCompact label={t('insights.shift.accept')} onPress={accept} />
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { MINUTE } from '@/core/time';
+import { comingItems, intrusionOf, shiftToOffer } from '@/domain/restOfDay';
+import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
+import { testDevice } from '@test/testDevice';
+import { acceptShift } from '../shiftActions';
+
+const work = aCategory('Work', 1);
+const study = aCategory('Study', 2);
+const STARTS = ['08:00', '11:00', '15:00', '2027-01-08T09:00Z'];
+const items = STARTS.map((start) => aPlanItem(study, start, 60));
+const [, lecture, seminar] = items;
+const plan = [work, study, ...items];
+const recordsWith = async (...rows) => (await testDevice({ rows: [...plan, ...rows] })).records();
+
+test('an item is coming until it is started or 15 minutes late, and tomorrow’s is not', async () => {
+  const records = await recordsWith();
+  expect(comingItems(records, at('11:15:00'), 'UTC')).toEqual([lecture, seminar]);
+  expect(comingItems(records, at('11:15:01'), 'UTC')).toEqual([seminar]);
+  const started = await recordsWith(
+    aRecord(study, '10:45', '10:50', { sourcePlanItemId: lecture.id }),
+  );
+  expect(comingItems(started, at('10:55'), 'UTC')).toEqual([seminar]);
+});
+
+test.each([
+  ['Work that ends as the item starts', work, '10:00', '11:00:59', null],
+  ['Work until 11:20', work, '10:00', '11:20', { item: lecture, ms: 20 * MINUTE }],
+  ['Work that starts with the item', work, '11:00', '11:30', { item: lecture, ms: 30 * MINUTE }],
+  ['Study as Study falls due', study, '10:50', '12:00', null],
+  [
+    'Study as Study falls due, on into the next',
+    study,
+    '10:50',
+    '15:05',
+    { item: seminar, ms: 5 * MINUTE },
+  ],
+])('what %s runs into', async (_, category, start, end, intrusion) => {
+  expect(
+    intrusionOf(await recordsWith(), { categoryId: category.id, start: at(start), end: at(end) }),
+  ).toEqual(intrusion);
+});
+
+test('a shift moves the item that was run into and the rest of today, and Undo moves them back', async () => {
+  const { app, records } = await testDevice({
+    rows: [...plan, aRecord(work, '10:00', '11:20:30')],
+    time: '11:21',
+  });
+  const starts = () => records().plan.all.map(({ start }) => start);
+  const undo = acceptShift(app, shiftToOffer(records(), at('11:21'), 'UTC'));
+  expect(starts()).toEqual(['08:00', '11:20', '15:20', STARTS[3]].map(iso));
+  undo();
+  expect(starts()).toEqual(STARTS.map(iso));
+});
+
+test.each([
+  ['long after the Stop', aRecord(work, '10:00', '11:20'), '12:00'],
+  ['for a session added by hand', aRecord(work, '10:00', '11:20', { unplanned: true }), '11:20'],
+  ['for yesterday’s item', aRecord(work, '14:00', '2027-01-08T08:00Z'), '2027-01-08T08:00Z'],
+])('no shift is offered %s', async (_, record, time) => {
+  expect(shiftToOffer(await recordsWith(record), at(time), 'UTC')).toBeNull();
+});
