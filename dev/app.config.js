@@ -6,5 +6,6 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['web'],
+  web: { favicon: '../assets/favicon.png' },
   extra: { router: { sitemap: false } },
 };

@@ -23,6 +23,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
   const { tw } = useTheme();
   const running = useRecords(({ sessions }) => sessions.running);
   const current = state.routes[state.index]?.name;
+  const gapBelow = insets.bottom + DOCK.margin;
   if (useIsTyping()) return null;
 
   return (
@@ -31,9 +32,13 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
       pointerEvents="box-none"
       style={[
         tw`column absolute`,
-        { bottom: insets.bottom + DOCK.margin, paddingHorizontal: DOCK.margin, gap: DOCK.gap },
+        { bottom: 0, paddingBottom: gapBelow, paddingHorizontal: DOCK.margin, gap: DOCK.gap },
       ]}
     >
+      {/* Hides the sliver of a list that would show under the bar. */}
+      <View
+        style={[tw`absolute inset-x-0 bottom-0 bg-page`, { height: gapBelow + DOCK.tabBar / 2 }]}
+      />
       {running && current !== 'index' && <TimerPill session={running} />}
       <View
         role="tablist"

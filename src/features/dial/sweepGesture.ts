@@ -36,16 +36,20 @@ export function sweepGesture(
     return moved;
   }
 
+  // A second finger cancels the drag, and must not count as a tap either.
+  let hadSecondFinger = false;
+
   const drag = Gesture.Pan()
     .withTestId('sweep')
     .runOnJS(true)
     .minDistance(TAP.farthest)
-    .onBegin((touch) =>
-      store.setState(isOnFace(onDial(touch)) ? beginSweep(onDial(touch)) : null, true),
-    )
-    // Not `maxPointers`, which in a browser also swallows the drag that follows.
+    .onBegin((touch) => {
+      hadSecondFinger = false;
+      store.setState(isOnFace(onDial(touch)) ? beginSweep(onDial(touch)) : null, true);
+    })
     .onTouchesDown(({ numberOfTouches }) => {
-      if (numberOfTouches > 1) store.setState(null);
+      hadSecondFinger = numberOfTouches > 1;
+      if (hadSecondFinger) store.setState(null);
     })
     .onUpdate(moveTo)
     // This also fires for a cancelled touch, with `isReleased` false.
@@ -64,7 +68,7 @@ export function sweepGesture(
     .maxDistance(TAP.farthest)
     .onEnd((touch, isReleased) => {
       const slot = tappedRing(onDial(touch));
-      if (isReleased && slot) handlers.onTap(slot);
+      if (isReleased && slot && !hadSecondFinger) handlers.onTap(slot);
     });
 
   return Gesture.Race(drag, tap);
