@@ -29,7 +29,7 @@ export function Notice({ tone, text, action }: NoticeProps): ReactNode {
           {text}
         </Text>
         {action && (
-          <Touchable onPress={action.run} style={tw`-mb-3 min-h-11 min-w-11 justify-center`}>
+          <Touchable onPress={action.run} style={tw`-mb-3 min-h-11 min-w-11 justify-center py-3`}>
             <Text variant="row" weight="bold" color={tone}>
               {action.label}
             </Text>

@@ -25,6 +25,7 @@ export function Touchable({
   haptic,
   absorbsDoubleTap,
   disabled,
+  role = 'button',
   ...props
 }: TouchableProps): ReactNode {
   // The screen that reports a failed launch has no app.
@@ -39,9 +40,17 @@ export function Touchable({
     onPress();
   }
 
+  // In a browser Space presses only buttons, though people expect it of switches and choices too.
+  function onKeyDown(event: Pick<KeyboardEvent, 'key' | 'repeat' | 'preventDefault'>): void {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) press();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...{ onKeyDown }}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.5 }]}
       onPress={press}

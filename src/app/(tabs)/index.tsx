@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { DialScreen } from '@/features/dial/DialScreen';
+import { FirstLaunchSync } from '@/features/sync/FirstLaunchSync';
 import { TimerTab } from '@/features/timer/TimerTab';
 import { useRecords } from '@/hooks/useRecords';
 
 export default function DialRoute(): ReactNode {
   const running = useRecords(({ sessions }) => sessions.running);
-  return running ? <TimerTab session={running} /> : <DialScreen />;
+  return running ? (
+    <TimerTab session={running} />
+  ) : (
+    <DialScreen firstLaunchOffer={<FirstLaunchSync />} />
+  );
 }

@@ -27,7 +27,12 @@ import { useShiftOffer } from './useShiftOffer';
 
 const ROOM_BELOW = { starters: 220, shift: 130, chips: 64 };
 
-export function DialScreen(): ReactNode {
+interface DialScreenProps {
+  /** Shown under the starters, for someone whose records exist already. */
+  readonly firstLaunchOffer: ReactNode;
+}
+
+export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const { tw } = useTheme();
   const today = useToday();
   const [sweeps] = useState(createSweepStore);
@@ -65,6 +70,7 @@ export function DialScreen(): ReactNode {
         {shift && <ShiftCard shift={shift} />}
         {nextItem && isNextDue && <NextItemCard item={nextItem} />}
         {isFirstLaunch ? <StartersCard /> : <SlotChips onChoose={setCategoryToStart} />}
+        {isFirstLaunch && firstLaunchOffer}
         {nextItem && !isNextDue && <NextItemCard item={nextItem} />}
       </ScrollBody>
       {categoryToStart && (
