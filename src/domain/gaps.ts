@@ -1,34 +1,19 @@
 import { clamp, snap } from '@/core/numbers';
-import {
-  floorToMinute,
-  fromIso,
-  HOUR,
-  lengthOf,
-  MINUTE,
-  overlapOf,
-  type Instant,
-  type Span,
-} from '@/core/time';
+import { floorToMinute, HOUR, lengthOf, MINUTE, type Instant, type Span } from '@/core/time';
 import { SHORTEST_RECORD_MS } from './limits';
-import { actualSpan } from './session';
+import { occupantsOf } from './occupancy';
 import type { SessionLog } from './sessionLog';
 
 const SUGGESTION = { wholeUpToMs: 2 * HOUR, lengthMs: HOUR, stepMs: 15 * MINUTE };
 
 /** The stretches of a span where a record could be added: past, unrecorded and long enough. */
-export function gapsDuring({ finished, running }: SessionLog, span: Span, now: Instant): Span[] {
-  const end = Math.min(span.end, floorToMinute(now), running ? fromIso(running.actualStart) : now);
-  const past = { start: span.start, end };
-  const taken = finished
-    .within(past)
-    .map(actualSpan)
-    .filter((record) => overlapOf(record, past) > 0);
-
+export function gapsDuring(sessions: SessionLog, span: Span, now: Instant): Span[] {
+  const end = Math.min(span.end, floorToMinute(now));
   const gaps: Span[] = [];
-  let { start } = past;
-  for (const record of taken) {
-    gaps.push({ start, end: record.start });
-    start = Math.max(start, record.end);
+  let { start } = span;
+  for (const occupant of occupantsOf({ start, end }, sessions, now)) {
+    gaps.push({ start, end: occupant.start });
+    start = Math.max(start, occupant.end);
   }
   return [...gaps, { start, end }].filter((gap) => lengthOf(gap) >= SHORTEST_RECORD_MS);
 }

@@ -40,8 +40,13 @@ export function reviewOfPlan(
   span: Span,
   now: Instant,
 ): PlanReview {
-  const stretch = (times: Span, categoryId: string, itemId: Stretch['itemId']): Stretch => ({
-    ...times,
+  const stretch = (
+    { start, end }: Span,
+    categoryId: string,
+    itemId: Stretch['itemId'],
+  ): Stretch => ({
+    start,
+    end,
     categoryId: categories.byId.get(categoryId)?.id ?? categoryId,
     itemId,
   });

@@ -1,8 +1,9 @@
-import { clockRangeOf, spanOfDays, splitByDay, type DayPiece, type Zone } from '@/core/calendar';
+import { clockRangeOf, spanOfDays, type DayPiece, type Zone } from '@/core/calendar';
 import { daysFrom, type Day } from '@/core/days';
-import type { Span } from '@/core/time';
+import { lengthOf, type Span } from '@/core/time';
 import { planItemsDuring, planItemSpan } from './planTimeline';
 import type { Records } from './records';
+import type { FinishedSession, PlanItem } from './rows';
 import { actualSpan } from './session';
 
 /** One day's piece of a record or a plan item. */
@@ -21,24 +22,23 @@ export interface RibbonDay {
   readonly planned: readonly RibbonBlock[];
 }
 
-/** The seven days from a Monday, with what was recorded and what was planned on each. */
-export function ribbonOf({ sessions, plan }: Records, monday: Day, zone: Zone): RibbonDay[] {
-  const week = spanOfDays(monday, 7, zone);
-  const blocksOf = (
-    { id, categoryId }: Pick<RibbonBlock, 'id' | 'categoryId'>,
+function ribbonDay({ sessions, plan }: Records, day: Day, zone: Zone): RibbonDay {
+  const whole = spanOfDays(day, 1, zone);
+  function blockOf(
+    { id, categoryId }: FinishedSession | PlanItem,
     { start, end }: Span,
-  ): RibbonBlock[] =>
-    splitByDay({ start: Math.max(start, week.start), end: Math.min(end, week.end) }, zone).map(
-      (piece) => ({ id, categoryId, ...piece, ...clockRangeOf(piece, zone) }),
-    );
-
-  const lived = sessions.finished
-    .within(week)
-    .flatMap((session) => blocksOf(session, actualSpan(session)));
-  const planned = planItemsDuring(plan, week).flatMap((item) => blocksOf(item, planItemSpan(item)));
-  return daysFrom(monday, 7).map((day) => ({
+  ): RibbonBlock | [] {
+    const piece = { day, start: Math.max(start, whole.start), end: Math.min(end, whole.end) };
+    // A record is also found on a day that only its plan touches.
+    return lengthOf(piece) > 0 ? { id, categoryId, ...piece, ...clockRangeOf(piece, zone) } : [];
+  }
+  return {
     day,
-    lived: lived.filter((block) => block.day === day),
-    planned: planned.filter((block) => block.day === day),
-  }));
+    lived: sessions.finished.within(whole).flatMap((record) => blockOf(record, actualSpan(record))),
+    planned: planItemsDuring(plan, whole).flatMap((item) => blockOf(item, planItemSpan(item))),
+  };
 }
+
+/** The seven days from a Monday, with what was recorded and what was planned on each. */
+export const ribbonOf = (records: Records, monday: Day, zone: Zone): RibbonDay[] =>
+  daysFrom(monday, 7).map((day) => ribbonDay(records, day, zone));

@@ -26,7 +26,16 @@ export function Figure({ label, value, remark, testID }: FigureProps): ReactNode
       <Text variant="figure" testID={testID}>
         {value(durationText)}
       </Text>
-      <Text variant="small">{dotted(label, remark?.(durationText))}</Text>
+      <View style={tw`flex-row flex-wrap gap-x-1.5`}>
+        <Text variant="small" weight="semibold" color="ink">
+          {label}
+        </Text>
+        {remark && (
+          <Text variant="small" style={tw`shrink`}>
+            {remark(durationText)}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
+import type { LocalClock } from '@/core/localClock';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { clockText } from '@/i18n/times';
@@ -14,6 +15,12 @@ const MARKS = [
   { hour: 24, place: 'flex-1 items-end' },
 ];
 
+function markText(hour: number, local: LocalClock): string {
+  if (local.uses24Hours) return String(hour);
+  // "12 AM" does not fit at the ends on a small phone.
+  return hour % 24 === 0 ? '' : clockText(hour * 60, local).replace(':00', '');
+}
+
 export function HourAxis(): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
@@ -22,7 +29,7 @@ export function HourAxis(): ReactNode {
       {MARKS.map(({ hour, place }) => (
         <View key={hour} style={tw.style(place)}>
           <Text variant="tiny" isTight>
-            {local.uses24Hours ? hour : clockText(hour * 60, local).replace(':00', '')}
+            {markText(hour, local)}
           </Text>
         </View>
       ))}

@@ -5,10 +5,11 @@ import type { Catalog } from '@/domain/catalog';
 import type { RibbonBlock, RibbonDay } from '@/domain/ribbon';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
-import { PLAN_LANE, ribbonLayout, TRACK_HEIGHT } from './ribbonLayout';
+import { ribbonLayout, TRACK_HEIGHT } from './ribbonLayout';
 
 /** At its true width a three-minute record would be too thin to see. */
 const NARROWEST_MIN = 8;
+const OUTLINE = { height: 8, gap: 2 };
 const QUARTERS = ['25%', '50%', '75%'];
 
 const shareOfDay = (minutes: number): string => `${(100 * minutes) / MINUTES_PER_DAY}%`;
@@ -68,8 +69,8 @@ export const RibbonDrawing = memo(function RibbonDrawing({
                   key={block.id}
                   testID="planned"
                   {...extentOf(block)}
-                  y={y - PLAN_LANE + 1}
-                  height={PLAN_LANE - 4}
+                  y={y - OUTLINE.gap - OUTLINE.height}
+                  height={OUTLINE.height}
                   rx={2}
                   fill="none"
                   stroke={colorOf(block)}

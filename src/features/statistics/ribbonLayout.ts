@@ -9,7 +9,7 @@ const REACH = 22;
 export const TRACK_HEIGHT = 20;
 export const TRACK_MARGIN = 6;
 /** The room above a track for the plan's outlines. */
-export const PLAN_LANE = 12;
+const PLAN_LANE = 16;
 
 export interface RibbonLayout {
   /** From the top of a day's row to the top of its track. */

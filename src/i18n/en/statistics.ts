@@ -18,7 +18,7 @@ export const statistics = {
   'ribbon.title': 'Seven days',
   'ribbon.summary': 'Recorded time by day. {days}',
   'ribbon.nothing': 'nothing',
-  'ribbon.hint': 'Tap a block to open it, or a past gap to add a session.',
+  'ribbon.hint': 'Tap a block to open it, or a past gap to fill it.',
   'ribbon.showPlan': 'Show plan',
   'ribbon.showList': 'Show as list',
   'ribbon.hideList': 'Hide list',

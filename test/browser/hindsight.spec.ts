@@ -1,0 +1,100 @@
+import AxeBuilder from '@axe-core/playwright';
+import { aCategory, aPlanItem, aRecord, iso } from '../rows';
+import { expect, test } from './fixtures';
+import { drawnHours } from './ribbon';
+
+const work = aCategory('Deep work', 1);
+const study = aCategory('Study', 2);
+const anHourOfStudy = (day, end) =>
+  aRecord(study, `${day}T09:00Z`, `${day}T${end}Z`, { plannedEnd: iso(`${day}T10:00Z`) });
+const rows = [
+  work,
+  study,
+  ...['28', '29', '30', '31'].map((day) => anHourOfStudy(`2026-12-${day}`, '10:20')),
+  anHourOfStudy('2027-01-04', '10:45'),
+  aPlanItem(work, '09:00', 60),
+  aRecord(work, '09:05', '10:05'),
+  aPlanItem(work, '11:00', 90),
+  aRecord(work, '11:30', '12:30'),
+  aPlanItem(study, '14:00', 60),
+];
+
+test('the plan is outlined above the lived week, and each item is counted once it is past', async ({
+  app,
+  page,
+}) => {
+  const figure = (name) => page.getByRole('group', { name, exact: true });
+  await app.open('/statistics', { rows, time: '14:30' });
+  for (const name of [
+    'Kept 1',
+    'Started late 1',
+    'Skipped 0',
+    'Scheduled 3 hours 30 minutes',
+    'Outside the plan 1 hour 45 minutes',
+  ])
+    await expect(figure(name)).toBeVisible();
+  await app.setTime('15:00');
+  await expect(figure('Skipped 1')).toBeVisible();
+
+  await expect(page.getByTestId('planned')).toHaveCount(0);
+  await page.getByRole('switch', { name: 'Show plan' }).click();
+  await expect
+    .poll(() => drawnHours(page, '2027-01-07', 'planned'))
+    .toEqual([
+      [9, 10],
+      [11, 12.5],
+      [14, 15],
+    ]);
+  const [outline, block] = await Promise.all(
+    ['planned', 'lived'].map((lane) =>
+      page.getByTestId('ribbon-2027-01-07').getByTestId(lane).first().boundingBox(),
+    ),
+  );
+  expect(outline.y + outline.height).toBeLessThanOrEqual(block.y);
+});
+
+test('Estimates says how a category usually runs, and a tap picks out one week', async ({
+  app,
+  page,
+}) => {
+  await app.open('/statistics', { rows, time: '16:00' });
+  await expect(
+    page.getByRole('list', { name: 'Estimates' }).getByRole('listitem'),
+  ).toHaveAccessibleName('Study, usually 33% over');
+
+  const chart = page.getByRole('radiogroup', { name: 'last eight weeks' });
+  const lastWeek = '28 December–3 January: typically 33% off in 4 sessions';
+  await expect(chart.getByRole('radio')).toHaveCount(8);
+  await app.choice(lastWeek).tap();
+  await expect(app.text(lastWeek)).toBeVisible();
+  await expect(chart.locator('rect').first()).toHaveCSS('opacity', '1');
+  await expect(chart.locator('rect').last()).toHaveCSS('opacity', '0.45');
+
+  await app.choice(lastWeek).tap();
+  await expect(app.text(lastWeek)).toBeHidden();
+});
+
+test('with no history there is no switch, no review and no Estimates', async ({ app, page }) => {
+  await app.open('/statistics');
+  await expect(app.text('Nothing recorded in this range.')).toBeVisible();
+  await expect(page.getByRole('heading')).toHaveText(['Statistics', '4–10 January', 'Seven days']);
+  await expect(page.getByRole('switch')).toHaveCount(0);
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`with everything shown on a small phone in ${colorScheme}, axe finds nothing serious`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open('/statistics?range=month', { rows, time: '16:00' });
+    await page.getByRole('switch').press('Enter');
+    await app.button('Show as list').press('Enter');
+    await expect(page.getByLabel('Planned: Study, 14:00–15:00, 1 hour')).toBeVisible();
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(
+      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
+    ).toEqual([]);
+  });
+}
