@@ -8,9 +8,9 @@ import { PLAN_OUTCOMES, reviewOfPlan } from '@/domain/planReview';
 import type { Records } from '@/domain/records';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
-import { useWhileFocused } from './useWhileFocused';
 import { periodTitle } from './wording';
 
 interface PlanReviewCardProps {

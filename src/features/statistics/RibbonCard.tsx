@@ -44,7 +44,8 @@ export function RibbonCard({ records, unit, date }: RibbonCardProps): ReactNode 
         {unit === 'month' && (
           <PeriodPager
             unit="week"
-            title={periodTitle(week, today)}
+            // The month above names the year.
+            title={periodTitle(week, date)}
             onStep={(step) => chooseDate(intoAdjacentWeek(date, step))}
           />
         )}

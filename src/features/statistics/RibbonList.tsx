@@ -15,12 +15,12 @@ import type { RibbonDay } from '@/domain/ribbon';
 import { openRecord } from '@/hooks/navigation';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { categoryLook } from '@/i18n/categoryLook';
 import { shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { addInGap } from './addInGap';
 import { SpanRow, type SpanRowProps } from './SpanRow';
-import { useWhileFocused } from './useWhileFocused';
 
 /** Shorter pauses would crowd the records out. */
 const SHORTEST_LISTED_GAP_MS = 15 * MINUTE;

@@ -8,13 +8,13 @@ import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useRecords } from '@/hooks/useRecords';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { t } from '@/i18n/strings';
 import { shareCsv } from '@/state/shareCsv';
 import { Estimates } from './Estimates';
 import { RangePicker } from './RangePicker';
 import { RangeReport } from './RangeReport';
 import { useChosenRange } from './useChosenRange';
-import { useWhileFocused } from './useWhileFocused';
 
 export function StatisticsScreen(): ReactNode {
   const app = useApp();
