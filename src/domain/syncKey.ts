@@ -43,3 +43,5 @@ export function checkKey(typed: string): Outcome<string, KeyProblem> {
 
 /** In fours, for reading aloud and copying by eye. */
 export const keyGroups = (key: string): string[] => key.match(/.{1,4}/g) ?? [];
+
+export const writtenKey = (key: string): string => keyGroups(key).join('-');

@@ -55,7 +55,7 @@ test('a session recorded offline reaches a second device once back online', asyn
   await app.open('/', { rows });
   await openSyncFromDial(app);
   await turnOn(app, serverUrl);
-  await expect(app.text('On · Last synced 10:00')).toBeVisible();
+  await expect(app.text('Last synced 10:00')).toBeVisible();
   const key = await readKey(app);
   await backToDial(app);
 
@@ -70,7 +70,7 @@ test('a session recorded offline reaches a second device once back online', asyn
   await other.open('/settings/sync', { time: '10:45' });
   await other.button('Join with a key').click();
   await join(other, serverUrl.replace('http://', ''), key.toLowerCase());
-  await expect(other.text('On · Last synced 10:45')).toBeVisible();
+  await expect(other.text('Last synced 10:45')).toBeVisible();
   await other.button('Back').click();
   await other.goToTab('History');
   await expect(other.text('10:00–10:40')).toBeVisible();
@@ -119,7 +119,7 @@ test('a copied key joins, and erasing turns sync off on both devices', async ({
   await expect(app.text('Key copied')).toBeVisible();
   await other.open('/settings/sync?form=join');
   await join(other, serverUrl, await page.evaluate(() => navigator.clipboard.readText()));
-  await expect(other.text('On · Last synced 10:00')).toBeVisible();
+  await expect(other.text('Last synced 10:00')).toBeVisible();
 
   await app.button('Erase the server’s copy').click();
   await app.button('Erase').click();

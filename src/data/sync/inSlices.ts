@@ -1,14 +1,16 @@
 /** Lets touches and painting have their turn. */
 export const nextTask = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
-/** Works through a long list without holding up the screen. A short one is done at once. */
+/** Gives each slice of a long list a task of its own. A short list is done at once. */
 export async function inSlices<Item>(
   items: readonly Item[],
   size: number,
-  work: (slice: Item[]) => void,
+  work: (slice: readonly Item[]) => void,
 ): Promise<void> {
+  if (items.length <= size) return work(items);
+  await nextTask();
   for (let start = 0; start < items.length; start += size) {
-    if (start > 0) await nextTask();
     work(items.slice(start, start + size));
+    await nextTask();
   }
 }

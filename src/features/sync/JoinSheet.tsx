@@ -5,7 +5,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { checkAddress } from '@/domain/serverAddress';
-import { checkKey, KEY_LENGTH, tidyKey } from '@/domain/syncKey';
+import { checkKey, KEY_LENGTH, tidyKey, writtenKey } from '@/domain/syncKey';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { AddressField } from './AddressField';
@@ -23,7 +23,7 @@ export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
   const { sync } = useApp();
   const heldKey = useHeldKey();
   const isRestoring = purpose === 'restore';
-  const keyDraft = useCheckedText((isRestoring && heldKey) || '', checkKey);
+  const keyDraft = useCheckedText(isRestoring && heldKey ? writtenKey(heldKey) : '', checkKey);
   const addressDraft = useCheckedText(useServerAddress() ?? '', checkAddress);
   const [stage, setStage] = useState<'typing' | 'joining' | 'keyLocked'>('typing');
 
@@ -64,6 +64,10 @@ export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
         autoCorrect={false}
         spellCheck={false}
         autoFocus={!isRestoring}
+        // A whole key is wider than a small phone.
+        multiline
+        numberOfLines={2}
+        blurOnSubmit
         returnKeyType="done"
         onSubmitEditing={join}
       />

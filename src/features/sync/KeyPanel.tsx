@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Text } from '@/components/Text';
-import { keyGroups } from '@/domain/syncKey';
+import { keyGroups, writtenKey } from '@/domain/syncKey';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -21,7 +21,7 @@ export function KeyPanel({ syncKey }: { readonly syncKey: string }): ReactNode {
   const groups = keyGroups(syncKey);
 
   async function copy(): Promise<void> {
-    const isCopied = await sharing.copyText(groups.join('-')).catch(() => false);
+    const isCopied = await sharing.copyText(writtenKey(syncKey)).catch(() => false);
     if (!isCopied) setIsShown(true);
     showToast({ text: t(isCopied ? 'sync.key.copied' : 'sync.key.notCopied') });
   }
@@ -40,9 +40,9 @@ export function KeyPanel({ syncKey }: { readonly syncKey: string }): ReactNode {
             variant="figure"
             weight="semibold"
             selectable
-            style={tw`text-center tracking-[2px]`}
+            style={tw`text-center text-[20px] tracking-[1px]`}
           >
-            {groups.join('\u2002')}
+            {[groups.slice(0, 4), groups.slice(4)].map((line) => line.join('\u2002')).join('\n')}
           </Text>
         </View>
       )}

@@ -34,7 +34,7 @@ export function StatusCard({ children }: { readonly children: ReactNode }): Reac
   const { tw, colors } = useTheme();
   const link = useSyncLink((state) => state);
   const status = useSyncStatus((state) => state);
-  const { text, needsAttention } = useStatusLine();
+  const { headline, detail, needsAttention } = useStatusLine();
   const look = LOOKS[needsAttention ? 'unavailable' : link.syncEnabled ? 'on' : 'off'];
   return (
     <Card style={tw`gap-3`}>
@@ -46,9 +46,12 @@ export function StatusCard({ children }: { readonly children: ReactNode }): Reac
             <Icon name={look.icon} size={22} color={look.color} />
           )}
         </View>
-        <Text variant="heading" role="heading" aria-level={2} style={tw`flex-1`}>
-          {text}
-        </Text>
+        <View style={tw`flex-1`}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {headline}
+          </Text>
+          {detail ? <Text variant="row">{detail}</Text> : null}
+        </View>
       </View>
       <Text variant="row" weight="regular" color="soft">
         {explanation(link, status)}

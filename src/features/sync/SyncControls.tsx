@@ -3,9 +3,9 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { useApp } from '@/hooks/useApp';
-import { t } from '@/i18n/strings';
+import { dotted, t } from '@/i18n/strings';
 import { askBefore, tellIfLocked } from './keyQuestions';
-import { syncStatusText } from './statusText';
+import { statusWords } from './statusText';
 import { useServerAddress, useSyncLink, useSyncStatus } from './useSync';
 
 interface SyncControlsProps {
@@ -32,9 +32,13 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
     await sync.syncNow();
     setIsSyncing(false);
     const { now, local } = clock.getState();
-    AccessibilityInfo.announceForAccessibility(
-      syncStatusText(sync.link.getState(), sync.status.getState(), now, local),
+    const { headline, detail } = statusWords(
+      sync.link.getState(),
+      sync.status.getState(),
+      now,
+      local,
     );
+    AccessibilityInfo.announceForAccessibility(dotted(headline, detail));
   }
 
   async function makeNewKey(): Promise<void> {

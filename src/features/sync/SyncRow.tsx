@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
-import { t } from '@/i18n/strings';
+import { dotted, t } from '@/i18n/strings';
 import { useStatusLine } from './useStatusLine';
 
 export function SyncRow(): ReactNode {
-  const { text, needsAttention } = useStatusLine();
+  const { headline, detail, needsAttention } = useStatusLine();
   return (
     <ListRow
-      icon="cloud-done-outline"
+      icon="cloud-outline"
       title={t('sync.title')}
-      detail={text}
+      detail={dotted(headline, detail)}
       detailColor={needsAttention ? 'caution' : undefined}
       onPress={() => router.navigate('/settings/sync')}
     />

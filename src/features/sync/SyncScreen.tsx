@@ -27,6 +27,7 @@ export function SyncScreen(): ReactNode {
   const params = useLocalSearchParams();
   const isPaired = useSyncLink((link) => link.isPaired);
   const key = useSyncStatus((status) => status.key);
+  const isKeyMissing = useSyncStatus(({ problem }) => problem === 'keyMissing');
   const canRestore = useCanRestore();
   const address = useServerAddress();
 
@@ -49,7 +50,7 @@ export function SyncScreen(): ReactNode {
           <SyncNotices />
         </View>
 
-        {isPaired && (
+        {isPaired && !isKeyMissing && (
           <>
             <GroupLabel title={t('sync.key.title')} />
             <RowGroup>

@@ -14,24 +14,31 @@ const progressText = ({ done, total }: NonNullable<SyncStatus['progress']>): str
     ? t('sync.sending', { done: figureText(done), total: figureText(total) })
     : t('sync.receiving', { done: figureText(done) });
 
-/** "Off", "On · Last synced 10:02" or "Unavailable – can’t reach the server, 3 changes waiting". */
-export function syncStatusText(
+export interface StatusWords {
+  /** "Off", "On" or "Unavailable – can’t reach the server, 3 changes waiting". */
+  readonly headline: string;
+  /** Such as "Last synced 10:02". */
+  readonly detail?: string;
+}
+
+export function statusWords(
   { syncEnabled, lastSyncAt, wasErased }: SyncLink,
   { problem, progress, waitingCount, refusedRows }: SyncStatus,
   now: Instant,
   local: LocalClock,
-): string {
-  if (!syncEnabled) return t(wasErased ? 'sync.erased' : 'sync.off');
+): StatusWords {
+  if (!syncEnabled) return { headline: t(wasErased ? 'sync.erased' : 'sync.off') };
+  if (progress) return { headline: t('sync.on'), detail: progressText(progress) };
   const waiting = waitingCount > 0 && countText('waiting', waitingCount);
-  if (progress) return dotted(t('sync.on'), progressText(progress));
   if (problem) {
     const cause = [t(`sync.cause.${problem}`), waiting].filter(Boolean).join(', ');
-    return t('sync.unavailable', { cause });
+    return { headline: t('sync.unavailable', { cause }) };
   }
-  return dotted(
-    t('sync.on'),
-    lastSyncAt && t('sync.lastSynced', { time: timeAndDayText(fromIso(lastSyncAt), now, local) }),
-    // Any other change is on its way, and would only flicker here.
-    (!lastSyncAt || refusedRows.length > 0) && waiting,
-  );
+  const time = lastSyncAt && timeAndDayText(fromIso(lastSyncAt), now, local);
+  // Any other change is on its way, and would only flicker here.
+  const isBehind = !time || refusedRows.length > 0;
+  return {
+    headline: t('sync.on'),
+    detail: dotted(time && t('sync.lastSynced', { time }), isBehind && waiting),
+  };
 }

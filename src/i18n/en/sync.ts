@@ -17,7 +17,7 @@ export const sync = {
     'Nothing leaves this device. Turn sync on again and it catches up with your other devices.',
   'sync.about.erased':
     'That key no longer works. The records on this device are still here, and turning on sync makes a new key for them.',
-  'sync.about.on': 'Your changes reach your other devices by themselves.',
+  'sync.about.on': 'Changes go to every device that has your key.',
   'sync.about.busy': 'You can keep using Sweephand meanwhile.',
 
   'sync.cause.unreachable': 'can’t reach the server',
@@ -64,8 +64,8 @@ export const sync = {
   'sync.key.typo': 'That key has a typo',
 
   'sync.join.title': 'Join with a key',
-  'sync.join.hint': 'Your other device shows it under Settings, Sync.',
-  'sync.join.about': 'Records on this device are added to those under the key. Nothing is lost.',
+  'sync.join.hint': 'Find it in Settings on your other device.',
+  'sync.join.about': 'Any records on this device are kept, and synced too.',
   'sync.join.confirm': 'Join',
   'sync.join.firstLaunch': 'Already use Sweephand? Join with a key',
   'sync.join.enter': 'Enter your key',
@@ -83,7 +83,7 @@ export const sync = {
   'sync.restore.greeting': 'Welcome back',
   'sync.restore.title': 'Restore your records',
   'sync.restore.hint': 'Check that this is the server that you used before.',
-  'sync.restore.text': 'This device still has your sync key, so your records can be restored.',
+  'sync.restore.text': 'This device still has the key to your synced records.',
   'sync.restore.action': 'Restore',
   'sync.restore.confirm': 'Restore records',
   'sync.fresh.action': 'Start fresh',
@@ -108,7 +108,7 @@ export const sync = {
   'sync.erase.action': 'Erase the server’s copy',
   'sync.erase.title': 'Erase the server’s copy?',
   'sync.erase.text':
-    'Sync turns off on all your devices, and this key stops working for good. Each device keeps the records that it has.',
+    'Sync turns off on all your devices, and this key stops working for good. Each device keeps its records.',
   'sync.erase.confirm': 'Erase',
   'sync.erase.done': 'The server’s copy is erased',
   'sync.erase.failed': 'Couldn’t erase – {cause}',

@@ -1,12 +1,9 @@
-import { inSlices } from '@/data/sync/inSlices';
+import { checkRows, type CheckedRows } from '@/data/sync/checkRows';
 import type { Setback } from '@/data/sync/replies';
-import { sortRows } from '@/data/sync/sortRows';
 import type { SyncApi } from '@/data/sync/syncApi';
 import type { Row } from '@/domain/rows';
 import { storeRows } from '../commit';
 import { countWaiting, type SyncDevice } from './syncStores';
-
-const ROWS_PER_SLICE = 200;
 
 function storeNewer(device: SyncDevice, rows: readonly Row[], flags: { isPending: boolean }): void {
   const newer = rows.filter((row) => device.archive.isNewer(row));
@@ -20,8 +17,7 @@ function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
     link.setState({ joining: { broughtIds: [...joining.broughtIds, ...ids] } });
 }
 
-function receive(device: SyncDevice, arrivals: readonly unknown[]): void {
-  const { readable, unreadable } = sortRows(arrivals);
+function receive(device: SyncDevice, { readable, unreadable }: CheckedRows): void {
   noteBrought(device, readable);
   // What the server turns out to have already need not be sent.
   device.archive.acknowledge(readable);
@@ -41,7 +37,7 @@ export async function pullAll(device: SyncDevice, api: SyncApi): Promise<Setback
 
     const page = reply.value;
     link.setState({ mark: page.mark ?? null });
-    await inSlices(page.rows, ROWS_PER_SLICE, (slice) => receive(device, slice));
+    receive(device, await checkRows(page.rows));
     link.setState({ cursor: page.next });
     if (!page.more) return null;
     if (page.next === cursor) return 'serverFault';
@@ -61,7 +57,6 @@ export async function recoverRows(device: SyncDevice): Promise<void> {
     link.setState({ cursor: null, refetchedDamage: archive.damaged });
 
   // An update of the app may have made these readable.
-  await inSlices(archive.unreadRows(), ROWS_PER_SLICE, (slice) =>
-    storeNewer(device, sortRows(slice).readable, { isPending: true }),
-  );
+  const { readable } = await checkRows(archive.unreadRows());
+  storeNewer(device, readable, { isPending: true });
 }

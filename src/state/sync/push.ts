@@ -1,4 +1,5 @@
 import type { RowName } from '@/data/rowArchive';
+import { nextTask } from '@/data/sync/inSlices';
 import type { Setback } from '@/data/sync/replies';
 import { TIMEOUT_MS, type SyncApi } from '@/data/sync/syncApi';
 import type { Envelope } from '@/domain/envelope';
@@ -43,20 +44,23 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Setb
       }
 
       const verdict = reply.value;
-      if (verdict.isStored) {
-        // The mark first: a cleared flag is safe only once the device can tell if the push is lost.
-        link.setState({ mark: verdict.mark });
-        archive.acknowledge(rows);
-        countWaiting(device);
-        done += rows.length;
-        if (rows.length === size)
-          status.setState({ progress: { done, total: done + archive.pendingCount } });
-        if (services.clock.now() - sentAt < QUICK_MS) size = Math.min(MAX_PUSH_ROWS, size * 2);
-      } else {
+      if (!verdict.isStored) {
         const culprit = culpritAmong(rows, verdict.row);
         if (culprit) status.setState({ refusedRows: [...status.getState().refusedRows, culprit] });
         else size = half;
+        continue;
       }
+
+      // The mark first: a cleared flag is safe only once the device can tell if the push is lost.
+      link.setState({ mark: verdict.mark });
+      archive.acknowledge(rows);
+      countWaiting(device);
+      done += rows.length;
+      if (rows.length < size) continue;
+
+      if (services.clock.now() - sentAt < QUICK_MS) size = Math.min(MAX_PUSH_ROWS, size * 2);
+      status.setState({ progress: { done, total: done + archive.pendingCount } });
+      await nextTask();
     }
   };
 }

@@ -4,7 +4,7 @@ import type { Envelope } from '@/domain/envelope';
 import { isLive } from '@/domain/records';
 import { openApps } from '../../openApps';
 import { settled } from '../../settled';
-import { inOrder, linkOf, rowsOn, statusOf } from '../household';
+import { aMoment, inOrder, linkOf, rowsOn, statusOf } from '../household';
 import { ONLINE } from '../Network';
 import type { Phone } from './Phone';
 import { USER_STEPS } from './userSteps';
@@ -47,8 +47,10 @@ async function calmDown(world: World) {
     phone.device.foreground.set(true);
     world.turnOn(phone);
   }
-  await settled();
-  for (let round = 0; round < 3; round++) await world.runTimers(30 * SECOND);
+  for (let round = 0; round < 4; round++) {
+    await world.runTimers(30 * SECOND);
+    await aMoment();
+  }
 }
 
 function checkEnd({ phones, network, key, stops }: World, promised: readonly Envelope[]) {

@@ -24,7 +24,7 @@ test('turning on shows the time of the sync, and the key only when asked', async
   const device = await show(await home.device({ rows: [work] }));
   expect(screen.getByText('Off')).toBeVisible();
   await tap('Turn on sync');
-  expect(screen.getByText('On · Last synced 10:00')).toBeVisible();
+  expect(screen.getByText('Last synced 10:00')).toBeVisible();
 
   const shownKey = keyGroups(keyOf(device)).join(' ');
   expect(screen.queryByText(shownKey)).toBeNull();
@@ -43,7 +43,7 @@ test('a failure names its cause and the changes waiting, until Sync now succeeds
   home.connect(device, ONLINE);
   device.setTime('10:02');
   await tap('Sync now');
-  expect(screen.getByText('On · Last synced 10:02')).toBeVisible();
+  expect(screen.getByText('Last synced 10:02')).toBeVisible();
 });
 
 test('rows that could not be carried are owned up to', async () => {

@@ -1,19 +1,23 @@
 import { envelopeSchema, type Envelope } from '@/domain/envelope';
 import { rowSchema, type Row } from '@/domain/rows';
 import { replaces } from '@/domain/stamps';
+import { inSlices } from './inSlices';
 
-export interface SortedRows {
+const ROWS_PER_SLICE = 200;
+
+export interface CheckedRows {
   /** Each row once, in its newest version. */
-  readonly readable: Row[];
+  readonly readable: readonly Row[];
   /** Of an unknown kind, or failing their schema. */
-  readonly unreadable: Envelope[];
+  readonly unreadable: readonly Envelope[];
 }
 
-/** Checks rows from outside. What lacks even an envelope, which the server demands, is no row. */
-export function sortRows(arrivals: readonly unknown[]): SortedRows {
+/** What lacks even an envelope is left out: the server stores no such row. */
+export async function checkRows(arrivals: readonly unknown[]): Promise<CheckedRows> {
   const readable = new Map<string, Row>();
   const unreadable: Envelope[] = [];
-  for (const arrival of arrivals) {
+
+  function check(arrival: unknown): void {
     const row = rowSchema.safeParse(arrival).data;
     if (row) {
       const name = `${row.kind}/${row.id}`;
@@ -23,5 +27,7 @@ export function sortRows(arrivals: readonly unknown[]): SortedRows {
       if (envelope) unreadable.push(envelope);
     }
   }
+
+  await inSlices(arrivals, ROWS_PER_SLICE, (slice) => slice.forEach(check));
   return { readable: [...readable.values()], unreadable };
 }
