@@ -20,6 +20,8 @@ export function createApp(store: Store, options: AppOptions): FastifyInstance {
   const app = Fastify({
     // Fastify logs each request's address and URL at the level below this one.
     logger: { level: 'warn' },
+    // No entry names a request, so requests need no logger of their own.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: MAX_PUSH_BYTES,
     requestTimeout: 60_000,
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
@@ -36,12 +38,14 @@ export function createApp(store: Store, options: AppOptions): FastifyInstance {
     done();
   });
 
-  app.register(cors, {
-    origin: options.corsOrigins,
-    methods: ['GET', 'POST', 'DELETE'],
-    exposedHeaders: ['Retry-After'],
-    maxAge: 7200,
-  });
+  if (options.corsOrigins.length > 0) {
+    app.register(cors, {
+      origin: options.corsOrigins,
+      methods: ['GET', 'POST', 'DELETE'],
+      exposedHeaders: ['Retry-After'],
+      maxAge: 7200,
+    });
+  }
   if (options.requestsPerMinute > 0) {
     app.register(rateLimit, { max: options.requestsPerMinute, timeWindow: 60_000 });
   }

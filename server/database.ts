@@ -31,6 +31,7 @@ export function createPool(connectionString: string): Pool {
   const pool = new Pool({
     connectionString,
     application_name: 'sweephand',
+    max: 20,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     // Without this, queries that we gave up on would pile up in PostgreSQL behind a long lock.

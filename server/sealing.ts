@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createHash, hkdfSync, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -7,8 +7,11 @@ const TAG_BYTES = 16;
 /** All that the database knows of a key. A key has 130 random bits, so a fast hash is enough. */
 export const hashKey = (key: string): Buffer => createHash('sha256').update(key).digest();
 
-const deriveSecret = (key: string): Buffer =>
-  Buffer.from(hkdfSync('sha256', key, '', 'sweephand row sealing', 32));
+const hmac = (secret: string | Buffer, text: string): Buffer =>
+  createHmac('sha256', secret).update(text).digest();
+
+/** One block of HKDF (RFC 5869) with no salt. `hkdfSync` gives the same at over twice the cost. */
+const deriveSecret = (key: string): Buffer => hmac(hmac('', key), 'sweephand row sealing\x01');
 
 /** Seals each text as nonce, ciphertext and tag. */
 export function seal(key: string, texts: readonly string[]): Buffer[] {
