@@ -25,6 +25,13 @@ interface BlockLabelProps {
   readonly height: number;
 }
 
+/** A word a line and the rest on the last, so that a long word is cut short and not broken in two. */
+function linesOf(name: string, most: number): string[] {
+  const words = name.split(' ');
+  const rest = words.splice(most - 1).join(' ');
+  return rest ? [...words, rest] : words;
+}
+
 /** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
 function SpineLabel({ name, color, top, width, height }: BlockLabelProps): ReactNode {
   const middle = top + (height - TYPE.usual.lineHeight) / 2;
@@ -56,26 +63,20 @@ export function BlockLabel(props: BlockLabelProps): ReactNode {
 
   const type =
     TYPE[width >= BLOCK_WIDTH.roomy ? 'roomy' : width >= BLOCK_WIDTH.usual ? 'usual' : 'tight'];
-  const lines = Math.floor(height / type.lineHeight);
-  const hasDetail = detail !== undefined && lines > 1;
-  // A line for each word at most, so that a long word is cut short and not broken in two.
-  const nameLines = clamp(name.split(' ').length, 1, Math.max(1, lines - (hasDetail ? 2 : 1)));
-  const spare = height - (nameLines + Number(hasDetail)) * type.lineHeight;
-  return (
-    <>
-      <Text
-        weight="bold"
-        numberOfLines={nameLines}
-        allowFontScaling={false}
-        style={[type, { color, marginTop: top + clamp(spare / 2, 0, TOP_INSET) }]}
-      >
-        {name}
-      </Text>
-      {hasDetail && (
-        <Text numberOfLines={1} allowFontScaling={false} style={[type, { color }]}>
-          {detail}
-        </Text>
-      )}
-    </>
-  );
+  const room = Math.max(1, Math.floor(height / type.lineHeight));
+  const details = detail && room > 1 ? [detail] : [];
+  const nameLines = linesOf(name, width >= BLOCK_WIDTH.wide ? 1 : room - details.length);
+  const lines = [...nameLines, ...details];
+  const inset = clamp((height - lines.length * type.lineHeight) / 2, 0, TOP_INSET);
+  return lines.map((line, index) => (
+    <Text
+      key={index}
+      weight={index < nameLines.length ? 'bold' : 'regular'}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[type, { color }, index === 0 && { marginTop: top + inset }]}
+    >
+      {line}
+    </Text>
+  ));
 }

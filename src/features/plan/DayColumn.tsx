@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/core/days';
-import { layOutDay } from '@/domain/planLayout';
+import { layOutDay, type Place } from '@/domain/planLayout';
 import { planItemSpan } from '@/domain/planTimeline';
 import { useClock, useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,6 +14,9 @@ import { frameOf, mostLanesIn, type Grid } from './grid';
 import type { Placement } from './placement';
 import { PlanBlock } from './PlanBlock';
 import { useDayPlan } from './usePlan';
+
+/** By place, so that paging through a timetable that repeats keeps its views. */
+const keyOf = ({ from, left }: Place): string => `${from} ${left}`;
 
 interface DayColumnProps {
   readonly day: Day;
@@ -40,7 +43,7 @@ export const DayColumn = memo(function DayColumn({
       {layOutDay(items, day, zone, mostLanesIn(grid)).map((place) =>
         'item' in place ? (
           <PlanBlock
-            key={place.item.id}
+            key={keyOf(place)}
             {...place}
             columnWidth={grid.columnWidth}
             isPast={past.includes(place.item)}
@@ -50,7 +53,7 @@ export const DayColumn = memo(function DayColumn({
           />
         ) : (
           <Touchable
-            key={place.from}
+            key={keyOf(place)}
             aria-label={t('plan.crowd', { count: place.count, day: weekdayText(day) })}
             haptic="tick"
             onPress={() => onZoom(day)}

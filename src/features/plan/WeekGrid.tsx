@@ -90,9 +90,9 @@ export const WeekGrid = memo(function WeekGrid({
             <HourRules />
             <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
               <EmptyPlaces grid={grid} onTap={tap} />
-              {grid.days.map((day) => (
+              {grid.days.map((day, column) => (
                 <DayColumn
-                  key={day}
+                  key={column}
                   day={day}
                   grid={grid}
                   carrier={carrier}

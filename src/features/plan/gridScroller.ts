@@ -5,7 +5,7 @@ import { GRID_HEIGHT, HOUR_HEIGHT } from './grid';
 
 const EDGE = 44;
 /** Points a millisecond, at the very edge. */
-const TOP_SPEED = 0.45;
+const TOP_SPEED = 0.3;
 const LONGEST_FRAME_MS = 50;
 const TREMBLE = 8;
 const AT_REST_AFTER_MS = 80;
@@ -22,13 +22,14 @@ export function edgePull(y: number, liftY: number, windowHeight: number): number
 
 /** The window that the grid scrolls behind. It lives outside React, so scrolling renders nothing. */
 export class GridScroller {
-  /** The offset at which scrolling last came to rest. */
+  /** The offset at which scrolling last came to rest. It waits for a drag to end. */
   readonly rest: StoreApi<number> = createStore(() => 0);
   offset = 0;
   height = 0;
   private view: ScrollView | null = null;
   private isPulled = false;
-  private frame = 0;
+  /** The next frame's request, for as long as an item is held. */
+  private frame?: number;
   private restTimer?: ReturnType<typeof setTimeout>;
 
   attach(view: ScrollView | null): void {
@@ -42,14 +43,14 @@ export class GridScroller {
   /** A phone reports offsets late, which during a pull would drag the grid back. */
   noteOffset(offset: number): void {
     clearTimeout(this.restTimer);
-    this.restTimer = setTimeout(() => this.rest.setState(offset), AT_REST_AFTER_MS);
+    this.restTimer = setTimeout(() => this.settle(), AT_REST_AFTER_MS);
     if (!this.isPulled) this.offset = offset;
   }
 
   /** Puts a height of the grid a third of the way down the window. */
   focusOn(y: number): void {
     this.scrollTo(y - this.height / 3);
-    this.rest.setState(this.offset);
+    this.settle();
   }
 
   reveal(y: number): void {
@@ -74,8 +75,14 @@ export class GridScroller {
   }
 
   stopPulling(): void {
-    cancelAnimationFrame(this.frame);
+    if (this.frame !== undefined) cancelAnimationFrame(this.frame);
+    this.frame = undefined;
     this.isPulled = false;
+    this.settle();
+  }
+
+  private settle(): void {
+    if (this.frame === undefined) this.rest.setState(this.offset);
   }
 
   private scrollTo(offset: number): void {
