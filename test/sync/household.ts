@@ -17,6 +17,7 @@ export const linkOf = ({ app }: TestDevice) => app.sync.link.getState();
 export const statusOf = ({ app }: TestDevice) => app.sync.status.getState();
 export const keyOf = ({ secrets }: TestDevice) => secrets.values.get('sync.key') ?? '';
 export const addressOf = ({ app }: TestDevice) => app.services.syncAddress ?? '';
+export const hostOf = (device: TestDevice) => new URL(addressOf(device)).hostname;
 
 export const manyRecords = (category: { id: string }, count: number) =>
   Array.from({ length: count }, (_, index) => {
@@ -45,7 +46,6 @@ export const join = (device: TestDevice, key: string) =>
 export function createHousehold() {
   let network: Network;
   const routes = new Map<string, Route>();
-  const hostOf = (device: TestDevice) => new URL(addressOf(device)).hostname;
 
   beforeEach(() => {
     jest.useFakeTimers();

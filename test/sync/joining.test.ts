@@ -1,5 +1,6 @@
+import type { Slot } from '@/domain/limits';
 import { saveCategory } from '@/state/categoryActions';
-import { aCategory, aRecord, aSettingsRow } from '../rows';
+import { aCategory, aRecord, aSettingsRow, iso } from '../rows';
 import type { TestDevice } from '../testDevice';
 import {
   addressOf,
@@ -24,8 +25,8 @@ function activitiesOn(device: TestDevice) {
   return sessions.finished.all.map(({ categoryId }) => categories.byId.get(categoryId)?.name);
 }
 
-/** Newer than any built before it, so that left alone it would take its ring. */
-const own = aCategory;
+/** The joining device's. It is the newer, so left alone it would take its ring. */
+const own = (name: string, slot: Slot) => aCategory(name, slot, { updatedAt: iso('09:00') });
 
 test('a fresh phone gets 200 sessions and the dark appearance, and sends nothing', async () => {
   const work = aCategory('Work', 1);

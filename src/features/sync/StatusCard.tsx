@@ -22,11 +22,13 @@ const LOOKS = {
   unavailable: { icon: 'cloud-offline-outline', color: 'caution', fill: 'bg-caution-tint' },
 } as const;
 
-function explanation({ syncEnabled, isPaired, wasErased }: SyncLink, status: SyncStatus): string {
-  if (wasErased) return t('sync.about.erased');
-  if (!syncEnabled) return t(isPaired ? 'sync.about.paused' : 'sync.about.off');
-  if (status.progress) return t('sync.about.busy');
-  return t(status.problem ? `sync.advice.${ADVICE[status.problem] ?? 'wait'}` : 'sync.about.on');
+function explanation(link: SyncLink, { progress, problem }: SyncStatus): string {
+  if (link.wasErased) return t('sync.about.erased');
+  if (!link.syncEnabled) return t(link.isPaired ? 'sync.about.paused' : 'sync.about.off');
+  if (progress) return t('sync.about.busy');
+  if (problem) return t(`sync.advice.${ADVICE[problem] ?? 'wait'}`);
+  // Only a key that no device has pushed to has no mark, as after a join at the wrong server.
+  return t(link.lastSyncAt && !link.mark ? 'sync.about.empty' : 'sync.about.on');
 }
 
 /** How sync stands and what that means, above the buttons that change it. */

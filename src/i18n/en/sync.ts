@@ -18,6 +18,8 @@ export const sync = {
   'sync.about.erased':
     'That key no longer works. The records on this device are still here, and turning on sync makes a new key for them.',
   'sync.about.on': 'Changes go to every device that has your key.',
+  'sync.about.empty':
+    'This key has no records yet. If you expected some, check the server’s address below.',
   'sync.about.busy': 'You can keep using Sweephand meanwhile.',
 
   'sync.cause.unreachable': 'can’t reach the server',

@@ -20,6 +20,11 @@ export class Phone {
     return this.device.storage.writesUntilKill !== Infinity;
   }
 
+  /** The app runs on with its later writes unsaved, until a kill. */
+  stickDiskAfter(writes: number) {
+    if (!this.isDiskStuck) this.device.storage.writesUntilKill = writes;
+  }
+
   /** Enters the present rows in the account, once they are on disk. */
   noteRows() {
     const rows = this.app.archive.rows();

@@ -33,7 +33,7 @@ export class World {
   async addPhone() {
     const secureBytes = () => Promise.reject(new Error('No phone here may make a key'));
     const randomness = { uuid: this.random.uuid, secureBytes };
-    const services = { syncAddress: 'https://sync.test', randomness };
+    const services = { syncAddress: `https://via-${this.phones.length}.test`, randomness };
     this.phones.push(new Phone(await testDevice({ time: '09:00', services })));
   }
 

@@ -9,5 +9,5 @@ export function withOneOf<Item>(
   items: readonly Item[],
   act: (item: Item) => unknown,
 ) {
-  if (items.length > 0) act(random.pick(items));
+  return items.length > 0 && act(random.pick(items));
 }

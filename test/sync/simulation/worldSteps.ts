@@ -1,12 +1,14 @@
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
+import { settled } from '../../settled';
+import { hostOf } from '../household';
 import type { Call } from '../Network';
 import { withOneOf, type Steps } from './step';
 import type { World } from './World';
 
 const CLOCK_ERRORS = [0, 0, -10 * MINUTE, 2 * HOUR, -DAY, 365 * DAY, -40 * 365 * DAY];
 
-const settleCall = (settle: (call: Call, world: World) => void) => (world: World) =>
+const settleCall = (settle: (call: Call, world: World) => unknown) => (world: World) =>
   withOneOf(world, world.inFlight, (call) => {
     world.inFlight.splice(world.inFlight.indexOf(call), 1);
     settle(call, world);
@@ -29,6 +31,15 @@ function loseReply(call: Call) {
   call.fail();
 }
 
+/** Aims a kill between the writes that a reply sets off, whose order matters most. */
+async function killOnReply(call: Call, { phones, random }: World) {
+  const phone = phones.find(({ device }) => hostOf(device) === call.host);
+  phone?.stickDiskAfter(random.integer(1, 3));
+  call.reply();
+  await settled();
+  await phone?.kill();
+}
+
 export const WORLD_STEPS: Steps = {
   reply: [60, settleCall((call) => call.reply())],
   replyInShortPages: [10, settleCall(replyInShortPages)],
@@ -45,13 +56,9 @@ export const WORLD_STEPS: Steps = {
   passMinutes: [12, (world) => (world.now += world.random.integer(1, 20) * MINUTE)],
   setClockWrong: [2, ({ random }, phone) => (phone.clockErrorMs = random.pick(CLOCK_ERRORS))],
   setServerClockWrong: [1, (world) => (world.serverClockErrorMs = world.random.pick(CLOCK_ERRORS))],
-  stickDisk: [
-    4,
-    ({ random }, phone) => {
-      if (!phone.isDiskStuck) phone.device.storage.writesUntilKill = random.integer(0, 4);
-    },
-  ],
-  kill: [5, (_, phone) => phone.kill()],
+  stickDisk: [2, ({ random }, phone) => phone.stickDiskAfter(random.integer(0, 4))],
+  kill: [3, (_, phone) => phone.kill()],
+  killOnReply: [8, settleCall(killOnReply)],
   backUpPhone: [1, (_, phone) => phone.backUp()],
   restorePhone: [1, ({ random }, phone) => phone.restore({ losesKey: random.pick([true, false]) })],
   damageChunk: [

@@ -36,6 +36,7 @@ test('turning on shows the time of the sync, and the key only when asked', async
 
 test('a failure names its cause and the changes waiting, until Sync now succeeds', async () => {
   const device = await show(await home.syncing());
+  expect(screen.getByText(/^This key has no records yet/)).toBeVisible();
   home.connect(device, OFFLINE);
   act(() => commit(device.app, manyRecords(work, 3)));
   await act(aMoment);
