@@ -9,7 +9,7 @@ import {
   type SessionChanges,
   type SessionFacts,
 } from '@/domain/sessionEdits';
-import { repaired, tombstoneOf, type Moment } from '@/domain/stamps';
+import { tombstoneOf, type Moment } from '@/domain/stamps';
 import type { App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';
 
@@ -46,11 +46,7 @@ export function correctSession(
   session: RunningSession,
   changes: SessionChanges,
 ): Outcome<RunningSession, EditProblem> {
-  const around = surroundingsIn(app);
-  const outcome = correctedSession(session, changes, around);
-  if (!outcome.ok) return outcome;
-  // Another device's timer that this one's start ended would otherwise move with it, or run again.
-  const repairs = outcome.value.actualStart === session.actualStart ? [] : around.log.repairs;
-  commit(app, [...repairs.map((repair) => repaired(repair, around)), outcome.value]);
+  const outcome = correctedSession(session, changes, surroundingsIn(app));
+  if (outcome.ok) commit(app, [outcome.value]);
   return outcome;
 }

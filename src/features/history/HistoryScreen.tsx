@@ -9,16 +9,17 @@ import { SettingsButton } from '@/components/SettingsButton';
 import { searchRecords, type RecordSearch } from '@/domain/recordSearch';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useRecords } from '@/hooks/useRecords';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { t } from '@/i18n/strings';
 import { RecordList } from './RecordList';
+import { RestsWhileCollapsed } from './RestsWhileCollapsed';
 import { SearchPanel } from './SearchPanel';
-import { useLastSeen } from './useLastSeen';
 
 const EVERYTHING: RecordSearch = { text: '' };
 
 export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
-  const finished = useLastSeen(useRecords(({ sessions }) => sessions.finished));
+  const finished = useWhileFocused(useRecords(({ sessions }) => sessions.finished));
   const categories = useRecords((records) => records.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const applied = useDeferredValue(search ?? EVERYTHING);
@@ -56,7 +57,9 @@ export function HistoryScreen(): ReactNode {
         />
       )}
       {found.all.length > 0 ? (
-        <RecordList key={JSON.stringify(applied)} listed={found} finished={finished} />
+        <RestsWhileCollapsed>
+          <RecordList key={JSON.stringify(applied)} listed={found} finished={finished} />
+        </RestsWhileCollapsed>
       ) : (
         <ScrollBody covered={covered}>
           <EmptyState text={t(hasRecords ? 'history.noMatch' : 'history.empty')}>

@@ -12,6 +12,8 @@ import { useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { DayHeading } from './DayHeading';
 import { RecordRow } from './RecordRow';
+import { SizedScrollView } from './SizedScrollView';
+import { LIST_EDGES, tabOrder } from './tabOrder';
 
 /** The list keeps a layout for each item that it is given, so it gets more only near its end. */
 const FIRST_REACH = 200;
@@ -38,16 +40,17 @@ export const RecordList = memo(function RecordList({
     const day = dayOf(fromIso(item.actualStart), zone);
     const isSameDay = (other?: FinishedSession): boolean =>
       other !== undefined && dayOf(fromIso(other.actualStart), zone) === day;
-    const isFirst = !isSameDay(records[index - 1]);
+    const [above, below] = [records[index - 1], records[index + 1]];
+    const isFirst = !isSameDay(above);
     return (
-      <View style={tw`px-4`}>
+      <View style={tw`px-4`} {...tabOrder(above?.id, below?.id)}>
         {isFirst && (
           <DayHeading day={day} totalMs={actualMsDuring(listed, spanOfDays(day, 1, zone))} />
         )}
         <RecordRow
           record={item}
           isFirst={isFirst}
-          isLast={!isSameDay(records[index + 1])}
+          isLast={!isSameDay(below)}
           isOverlapping={clashOf(item, finished) !== undefined}
         />
       </View>
@@ -59,6 +62,9 @@ export const RecordList = memo(function RecordList({
       data={records}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
+      renderScrollComponent={SizedScrollView}
+      ListHeaderComponent={<View id={LIST_EDGES.top} tabIndex={-1} />}
+      ListFooterComponent={<View id={LIST_EDGES.bottom} tabIndex={-1} />}
       onEndReached={() => reach < listed.all.length && setReach(reach * 2)}
       onEndReachedThreshold={SCREENS_AHEAD}
       // Holding the rows in place would leave a new or restored first record out of view.

@@ -35,9 +35,10 @@ export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowPro
   }, [swipedId, translateX]);
 
   function settle(toValue: number, then: () => void): void {
-    // Never instant, so that the click which ends a mouse's swipe still finds the row swiped.
-    const duration = isCalm ? 1 : SETTLE_MS;
-    Animated.timing(translateX, { toValue, duration, useNativeDriver: true }).start(then);
+    const duration = isCalm ? 0 : SETTLE_MS;
+    Animated.timing(translateX, { toValue, duration, useNativeDriver: true }).start();
+    // Never at once, so that the release which ends a swipe is not also taken for a tap.
+    setTimeout(then, duration);
   }
 
   const swipe = Gesture.Pan()
@@ -70,6 +71,7 @@ export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowPro
         )}
         <Animated.View style={[tw`bg-card`, { transform: [{ translateX }] }]}>
           <Touchable
+            id={id}
             aria-label={label}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) =>
