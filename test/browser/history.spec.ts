@@ -1,0 +1,196 @@
+import AxeBuilder from '@axe-core/playwright';
+import { HOUR, toIso } from '@/core/time';
+import { aCategory, aRecord, at, iso } from '../rows';
+import { expect, test } from './fixtures';
+import { finger, mouse } from './pointers';
+
+const work = aCategory('Work', 1);
+const study = aCategory('Study', 2);
+const rows = [
+  work,
+  study,
+  aRecord(work, '2027-01-06T23:30Z', '00:30', { unplanned: true }),
+  aRecord(study, '07:00', '08:05', {
+    plannedEnd: iso('08:00'),
+    firstPlannedEnd: iso('07:30'),
+    note: 'Résumé, second draft',
+  }),
+  aRecord(work, '09:00', '09:40', { note: 'Resume the budget' }),
+];
+
+function hourlyRecords(length) {
+  const ago = (hours) => toIso(at('10:00') - hours * HOUR);
+  const records = Array.from({ length }, (_, hour) =>
+    aRecord(work, ago(hour + 1), ago(hour), { note: `Hour ${hour}` }),
+  );
+  return [work, ...records];
+}
+
+/** The clock runs, since animations and the list's scrolling keep time by it. */
+async function openHistory(app, seed = rows) {
+  await app.open('/history', { rows: seed });
+  await app.page.clock.setSystemTime(at('10:00'));
+}
+
+const listed = (app) => app.button(/planned/);
+
+async function swipe(row, pointer, { x, y = 0 }) {
+  const box = await row.boundingBox();
+  const from = { x: box.x + box.width - 30, y: box.y + box.height / 2 };
+  await pointer.down(from);
+  for (let step = 1; step <= 8; step++)
+    await pointer.move({ x: from.x + (x * step) / 8, y: from.y + (y * step) / 8 });
+  return pointer;
+}
+
+test('records are listed newest first under their start date, with clipped day totals', async ({
+  app,
+  page,
+}) => {
+  await openHistory(app);
+  await expect(page.getByRole('main')).toMatchAriaSnapshot(`
+    - heading "Today"
+    - group "2 hours 15 minutes in all"
+    - button "Work · 09:00–09:40 · 40 minutes · planned 40 minutes · Resume the budget"
+    - button "Study · 07:00–08:05 · 1 hour 5 minutes · planned 1 hour (first 30 minutes) · Résumé, second draft"
+    - heading "Yesterday"
+    - group "30 minutes in all"
+    - button "Work · 23:30–00:30 +1 · 1 hour · not planned"
+  `);
+  await expect(app.text('planned 1 h (first 30 m)')).toBeVisible();
+});
+
+test('records that overlap after a merge are both marked, until one is mended', async ({
+  app,
+  page,
+}) => {
+  await openHistory(app, [...rows, aRecord(study, '09:30', '09:55')]);
+  await expect(app.text('Overlaps another record')).toHaveCount(2);
+  await app.button(/09:30–09:55/).click();
+  await expect(app.text('Overlaps 09:00–09:40 Work')).toBeVisible();
+  await page.getByLabel('Start time').fill('09:40');
+  await app.button('Save').click();
+  await expect(app.button(/09:40–09:55/)).toBeVisible();
+  await expect(app.text('Overlaps another record')).toHaveCount(0);
+});
+
+for (const makePointer of [finger, mouse]) {
+  test(`a swipe by ${makePointer.name} deletes a record, and Undo brings it back`, async ({
+    app,
+    page,
+  }) => {
+    await openHistory(app);
+    const row = app.button(/09:00–09:40/);
+    const place = await row.boundingBox();
+    await (await swipe(row, await makePointer(page), { x: -200 })).up();
+    await expect(app.text('Deleted 40 m of Work')).toBeVisible();
+    await expect(row).toBeHidden();
+    await expect(app.text('1 h 35 m')).toBeVisible();
+
+    await app.button('Undo').click();
+    await expect.poll(() => row.boundingBox()).toEqual(place);
+  });
+}
+
+test('a short, cancelled or slanting swipe deletes nothing', async ({ app, page }) => {
+  await openHistory(app);
+  const row = app.button(/09:00–09:40/);
+  const place = await row.boundingBox();
+  const touch = await finger(page);
+  for (const [by, release] of [
+    [{ x: -40 }, touch.up],
+    [{ x: -200 }, touch.cancel],
+    [{ x: -150, y: 300 }, touch.up],
+  ] as const) {
+    await swipe(row, touch, by);
+    await release();
+    await expect.poll(() => row.boundingBox()).toEqual(place);
+  }
+  await expect(listed(app)).toHaveCount(3);
+});
+
+test('notes are searched without case or accents, within the chosen category', async ({
+  app,
+  page,
+}) => {
+  await openHistory(app);
+  await app.button('Search and filter').click();
+  await page.keyboard.type('RESUME');
+  await expect(listed(app)).toHaveCount(2);
+
+  await app.choice('Work').click();
+  await expect(listed(app)).toHaveText([/Resume the budget/]);
+  await expect(app.text('1 record')).toBeVisible();
+  await expect(page.getByRole('group', { name: '40 minutes in all' })).toBeVisible();
+
+  await page.getByLabel('Search notes').fill('draft');
+  await expect(app.text('No records match.')).toBeVisible();
+  await app.button('Show all records').click();
+  await expect(listed(app)).toHaveCount(3);
+});
+
+test('a long history mounts few rows, and keeps its place behind an open record', async ({
+  app,
+  page,
+}) => {
+  const mounted = page.getByRole('button', { name: /planned/, includeHidden: true });
+  const row = app.button(/Hour 300$/);
+  await openHistory(app, hourlyRecords(3650));
+  await expect(async () => {
+    await listed(app).evaluateAll((all) =>
+      all
+        .reduce((a, b) => (a.getBoundingClientRect().y > b.getBoundingClientRect().y ? a : b))
+        .scrollIntoView({ block: 'center' }),
+    );
+    await expect(row).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  await row.focus();
+  const place = await row.boundingBox();
+  await row.press('Enter');
+  await page.getByLabel('Note').click();
+  expect(await mounted.count()).toBeLessThan(60);
+  await app.button('Close').click();
+  await expect.poll(() => row.boundingBox()).toEqual(place);
+  expect(await mounted.count()).toBeLessThan(60);
+});
+
+test('the Tab key walks through reused rows in order, and out at either end', async ({
+  app,
+  page,
+}) => {
+  const hours = [...Array(40).keys()];
+  async function walk(order, key) {
+    await app.button(new RegExp(`Hour ${order[0]}$`)).focus();
+    for (const hour of order) {
+      await expect(app.button(new RegExp(`Hour ${hour}$`))).toBeFocused();
+      await page.keyboard.press(key);
+    }
+  }
+  await openHistory(app, hourlyRecords(hours.length));
+  await walk(hours, 'Tab');
+  await expect(page.getByRole('tab', { name: 'Dial' })).toBeFocused();
+  await walk(hours.toReversed(), 'Shift+Tab');
+  await expect(app.button('Settings')).toBeFocused();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`History and Session Edit have no serious access fault in ${colorScheme}`, async ({
+    app,
+    page,
+  }) => {
+    const seriousFaults = async () =>
+      (await new AxeBuilder({ page }).analyze()).violations.filter(
+        ({ impact }) => impact === 'serious' || impact === 'critical',
+      );
+    await page.emulateMedia({ colorScheme });
+    await openHistory(app, [...rows, aRecord(study, '09:30', '09:55')]);
+    await app.button('Search and filter').click();
+    expect(await seriousFaults()).toEqual([]);
+
+    await app.button(/09:30–09:55/).click();
+    await page.getByLabel('Finish time').fill('09:00');
+    await app.button('Save').click();
+    expect(await seriousFaults()).toEqual([]);
+  });
+}
