@@ -14,6 +14,7 @@ interface SweepOptions {
   slot?: Slot;
   from?: number;
   by: number;
+  steps?: number;
   pointer?: Pointer;
 }
 
@@ -77,10 +78,9 @@ export class AppDriver {
   }
 
   /** Drags along a ring by so many degrees, and holds on. */
-  async holdSweep({ slot = 1, from = 300, by, pointer }: SweepOptions) {
+  async holdSweep({ slot = 1, from = 300, by, steps = 3, pointer }: SweepOptions) {
     const held = pointer ?? (await mouse(this.page));
     const onDial = await this.dialPoints();
-    const steps = Math.max(3, Math.ceil(Math.abs(by) / 15));
     await held.down(onDial(ringRadius(slot), from));
     for (let step = 1; step <= steps; step++)
       await held.move(onDial(ringRadius(slot), from + (by * step) / steps));
