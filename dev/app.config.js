@@ -6,6 +6,6 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['web'],
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: require.resolve('../assets/favicon.png') },
   extra: { router: { sitemap: false } },
 };
