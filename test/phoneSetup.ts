@@ -1,7 +1,3 @@
-jest.mock('react-native-worklets', () =>
-  jest.requireActual('react-native-worklets/lib/module/mock'),
-);
-
 // Nothing is laid out here, and a list of rows without height would mount them all. This is the
 // working half of the list's own `jestSetup`, whose other half names an export that it lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
