@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { RestoreCard } from './RestoreCard';
+import { RestoreChoice } from './RestoreChoice';
 import { useCanRestore, useSyncLink } from './useSync';
 
 // The page hosts the form, since this component is gone as soon as a category arrives.
@@ -16,7 +16,7 @@ export function FirstLaunchSync(): ReactNode {
   const isPaired = useSyncLink((link) => link.isPaired);
   const canRestore = useCanRestore();
   if (isPaired) return null;
-  if (canRestore) return <RestoreCard onRestore={() => open('restore')} />;
+  if (canRestore) return <RestoreChoice onRestore={() => open('restore')} />;
   return (
     <Touchable onPress={() => open('join')} style={tw`min-h-11 justify-center`}>
       <Text variant="row" color="action" style={tw`text-center`}>

@@ -32,8 +32,9 @@ export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
     if (!key || !address) return;
     if (heldKey && heldKey !== key && !(await askBefore('replace'))) return;
     setStage('joining');
-    if ((await sync.join(address, key)).ok) onClose();
-    else setStage('keyLocked');
+    if (!(await sync.join(address, key)).ok) return setStage('keyLocked');
+    // The page behind has just been redrawn, which is enough for one task.
+    setTimeout(onClose);
   }
 
   return (

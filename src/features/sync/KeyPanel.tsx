@@ -34,13 +34,13 @@ export function KeyPanel({ syncKey }: { readonly syncKey: string }): ReactNode {
           accessible
           role="img"
           aria-label={spokenKey(groups)}
-          style={tw`rounded-control bg-recess p-3`}
+          style={tw`rounded-control bg-recess px-1 py-3`}
         >
           <Text
-            variant="figure"
+            variant="heading"
             weight="semibold"
             selectable
-            style={tw`text-center text-[20px] tracking-[1px]`}
+            style={tw`text-center tracking-[1px]`}
           >
             {[groups.slice(0, 4), groups.slice(4)].map((line) => line.join('\u2002')).join('\n')}
           </Text>

@@ -31,8 +31,13 @@ function explanation(link: SyncLink, { progress, problem }: SyncStatus): string 
   return t(link.lastSyncAt && !link.mark ? 'sync.about.empty' : 'sync.about.on');
 }
 
+interface StatusCardProps {
+  readonly canRestore: boolean;
+  readonly children: ReactNode;
+}
+
 /** How sync stands and what that means, above the buttons that change it. */
-export function StatusCard({ children }: { readonly children: ReactNode }): ReactNode {
+export function StatusCard({ canRestore, children }: StatusCardProps): ReactNode {
   const { tw, colors } = useTheme();
   const link = useSyncLink((state) => state);
   const status = useSyncStatus((state) => state);
@@ -56,7 +61,7 @@ export function StatusCard({ children }: { readonly children: ReactNode }): Reac
         </View>
       </View>
       <Text variant="row" weight="regular" color="soft">
-        {explanation(link, status)}
+        {canRestore ? t('sync.about.restore') : explanation(link, status)}
       </Text>
       {children}
     </Card>

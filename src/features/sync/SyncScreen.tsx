@@ -14,7 +14,7 @@ import { AddressSheet } from './AddressSheet';
 import { EraseButton } from './EraseButton';
 import { JoinSheet } from './JoinSheet';
 import { KeyPanel } from './KeyPanel';
-import { RestoreCard } from './RestoreCard';
+import { RestoreChoice } from './RestoreChoice';
 import { StatusCard } from './StatusCard';
 import { SyncControls } from './SyncControls';
 import { SyncNotices } from './SyncNotices';
@@ -40,13 +40,13 @@ export function SyncScreen(): ReactNode {
     <Screen title={t('sync.title')} leading={<BackButton />}>
       <ScrollBody>
         <View style={tw`gap-3 pt-3`}>
-          {canRestore ? (
-            <RestoreCard onRestore={() => setSheet('restore')} />
-          ) : (
-            <StatusCard>
+          <StatusCard canRestore={canRestore}>
+            {canRestore ? (
+              <RestoreChoice onRestore={() => setSheet('restore')} />
+            ) : (
               <SyncControls onJoin={openJoin} onNeedAddress={() => setSheet('turnOn')} />
-            </StatusCard>
-          )}
+            )}
+          </StatusCard>
           <SyncNotices />
         </View>
 

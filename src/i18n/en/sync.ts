@@ -20,6 +20,7 @@ export const sync = {
   'sync.about.on': 'Changes go to every device that has your key.',
   'sync.about.empty':
     'This key has no records yet. If you expected some, check the server’s address below.',
+  'sync.about.restore': 'Welcome back. This device still has the key to your synced records.',
   'sync.about.busy': 'You can keep using Sweephand meanwhile.',
 
   'sync.cause.unreachable': 'can’t reach the server',
@@ -82,12 +83,10 @@ export const sync = {
     'Your records stay. Your other devices will need the new key before they sync with this one again.',
   'sync.newKey.confirm': 'Make key',
 
-  'sync.restore.greeting': 'Welcome back',
   'sync.restore.title': 'Restore your records',
   'sync.restore.hint': 'Check that this is the server that you used before.',
-  'sync.restore.text': 'This device still has the key to your synced records.',
-  'sync.restore.action': 'Restore',
-  'sync.restore.confirm': 'Restore records',
+  'sync.restore.action': 'Restore your records',
+  'sync.restore.confirm': 'Restore',
   'sync.fresh.action': 'Start fresh',
   'sync.fresh.title': 'Forget your old key?',
   'sync.fresh.text':

@@ -42,10 +42,10 @@ export async function pullAll(device: SyncDevice, api: SyncApi): Promise<Setback
     if (!page.more) return null;
     if (page.next === cursor) return 'serverFault';
 
-    done += page.rows.length;
-    status.setState({ progress: { done } });
     // Or a quick network would pile the whole history up in front of a slow disk.
     await disk.saved();
+    done += page.rows.length;
+    status.setState({ progress: { done } });
   }
 }
 

@@ -77,8 +77,9 @@ test('joining sends nothing until the key and the address are right', async () =
 test('a restored phone asks for its key, and makes another only after asking', async () => {
   const before = await home.syncing({ rows: [work] });
   before.secrets.values.clear();
-  const device = await show(await before.relaunch());
-  await act(aMoment);
+  const device = await before.relaunch();
+  await aMoment();
+  await show(device);
   expect(screen.getByText('Unavailable – this device needs your key')).toBeVisible();
   await tap('Make a new key');
   expect(keyOf(device)).toBe('');
@@ -87,13 +88,13 @@ test('a restored phone asks for its key, and makes another only after asking', a
 });
 
 test.each([
-  ['Restore', 'Restore records', KEY, [work]],
+  ['Restore your records', 'Restore', KEY, [work]],
   ['Start fresh', 'Forget key', '', []],
 ])('after a reinstall, %s does as it says', async (choice, confirmation, key, rows) => {
   home.server.push(KEY, { rows: [work] });
   const device = await home.device();
   device.secrets.values.set('sync.key', KEY);
-  await show(device);
+  await renderDevice(device, '/');
   await tap(choice);
   expect(home.takeCalls()).toEqual([]);
   await tap(confirmation);
