@@ -1,6 +1,8 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const phone = require('../metro.config');
 
-const devRoot = path.dirname(require.resolve('./package.json'));
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [phone.projectRoot];
+config.transformer.getTransformOptions = phone.transformer.getTransformOptions;
 
-module.exports = { ...getDefaultConfig(devRoot), watchFolders: [path.dirname(devRoot)] };
+module.exports = config;

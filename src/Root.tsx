@@ -16,15 +16,14 @@ const ROUTES = require.context('./app', true, /\.tsx$/);
 void SplashScreen.preventAutoHideAsync();
 
 export function Root({ services }: { readonly services: Services }): ReactNode {
-  const { launch, retry } = useLaunch(services);
   const [hasFonts, fontError] = useFonts({ ...TYPEFACE_ASSETS, ...Ionicons.font });
-  const isReady = launch !== null && (hasFonts || fontError !== null);
+  const { launch, retry } = useLaunch(services, hasFonts || fontError !== null);
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
+    if (launch) SplashScreen.hide();
+  }, [launch]);
 
-  if (!isReady) return null;
+  if (!launch) return null;
   return launch.ok ? (
     <AppProvider app={launch.value}>
       <ExpoRoot context={ROUTES} />

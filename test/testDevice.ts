@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import { loadPast } from '@/state/loadPast';
 import { openApp, type OpenApp } from '@/state/openApp';
 import { seedIfEmpty } from '../dev/seedIfEmpty';
 import { MemoryStorage } from './memoryStorage';
@@ -31,6 +32,7 @@ async function launch(
   if (!opened.ok) throw new Error(`The app did not open: ${opened.problem}`);
   const app = opened.value;
   openApps.add(app);
+  await loadPast(app);
   return {
     ...services,
     app,

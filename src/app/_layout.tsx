@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogOutlet } from '@/components/DialogOutlet';
+import { OnceWhole } from '@/components/OnceWhole';
 import { ToastOutlet } from '@/components/ToastOutlet';
 import { TroubleScreen } from '@/components/TroubleScreen';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
@@ -37,6 +38,7 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView style={tw`flex-1 bg-page`}>
       <ThemeProvider value={ROUTER_THEMES[scheme]}>
         <Stack
+          screenLayout={(props) => <OnceWhole {...props} />}
           screenOptions={({ route }) => ({
             headerShown: false,
             animation: isCalm ? 'none' : entranceOf(route.name),

@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Animated, Keyboard, ScrollView, View } from 'react-native';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
 import type { OpenQuestion } from '@/state/questionStore';
-import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Icon } from './Icon';
@@ -21,36 +20,36 @@ export function Dialog({
   const { tw } = useTheme();
   const scale = useEntrance(0.94, 1);
   const tone = isDestructive ? 'alarm' : 'action';
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Backdrop label={title} onDismiss={() => answer(false)}>
-      <Animated.View
-        style={[
-          tw`floating m-auto max-h-[85%] w-[90%] max-w-95 rounded-sheet bg-card`,
-          { transform: [{ scale }] },
-        ]}
-      >
-        <ScrollView contentContainerStyle={tw`gap-2 p-5`}>
-          <View
-            style={tw`h-13 w-13 items-center justify-center self-center rounded-full bg-${tone}-tint`}
-          >
-            <Icon name={icon} size={24} color={tone} />
-          </View>
-          <Text variant="heading" role="heading" aria-level={2} style={tw`text-center`}>
-            {title}
-          </Text>
-          <Text color="soft" style={tw`pb-3 text-center`}>
-            {text}
-          </Text>
-          <ButtonRow>
-            <Button kind="tinted" label={no} onPress={() => answer(false)} />
-            <Button
-              kind={isDestructive ? 'destructive' : 'solid'}
-              label={yes}
-              onPress={() => answer(true)}
-            />
-          </ButtonRow>
-        </ScrollView>
-      </Animated.View>
-    </Backdrop>
+    <Animated.View
+      style={[
+        tw`floating m-auto max-h-[85%] w-[90%] max-w-95 rounded-sheet bg-card`,
+        { transform: [{ scale }] },
+      ]}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-2 p-5`}>
+        <View
+          style={tw`h-13 w-13 items-center justify-center self-center rounded-full bg-${tone}-tint`}
+        >
+          <Icon name={icon} size={24} color={tone} />
+        </View>
+        <Text variant="heading" role="heading" aria-level={2} style={tw`text-center`}>
+          {title}
+        </Text>
+        <Text color="soft" style={tw`pb-3 text-center`}>
+          {text}
+        </Text>
+        <ButtonRow>
+          <Button kind="tinted" label={no} onPress={() => answer(false)} />
+          <Button
+            kind={isDestructive ? 'destructive' : 'solid'}
+            label={yes}
+            onPress={() => answer(true)}
+          />
+        </ButtonRow>
+      </ScrollView>
+    </Animated.View>
   );
 }

@@ -1,23 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
-import { create, useStore } from 'zustand';
-import { questionStore } from '@/state/questionStore';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { dropQuestion, questionStore } from '@/state/questionStore';
+import { Backdrop } from './Backdrop';
 import { Dialog } from './Dialog';
+import { useOpenSheetCount } from './Sheet';
 
-const useOpenSheetCount = create(() => 0);
-
-/**
- * Shows the open question. iOS presents a modal over another only from inside it, so while a
- * sheet is open its outlet takes over from the root's.
- */
-export function DialogOutlet({ isInSheet = false }: { readonly isInSheet?: boolean }): ReactNode {
-  const question = useStore(questionStore, (state) => state.question);
+/** Shows the open question, unless a sheet is open and shows it itself. */
+export function DialogOutlet(): ReactNode {
+  const { question } = useStore(questionStore);
   const isSheetOpen = useOpenSheetCount((count) => count > 0);
-
-  useEffect(() => {
-    if (!isInSheet) return;
-    useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
-  }, [isInSheet]);
-
-  return question && isInSheet === isSheetOpen && <Dialog {...question} />;
+  if (!question || isSheetOpen) return null;
+  return (
+    <Backdrop label={question.title} onDismiss={dropQuestion}>
+      <Dialog {...question} />
+    </Backdrop>
+  );
 }

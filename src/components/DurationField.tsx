@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { clamp, snap } from '@/core/numbers';
+import { clamp } from '@/core/numbers';
 import { MINUTE } from '@/core/time';
 import { MAX_PLAN_MIN, MIN_PLAN_MIN, PLAN_STEP_MIN } from '@/domain/limits';
 import type { DurationDraft } from '@/hooks/useDurationDraft';
@@ -19,6 +19,7 @@ const PRESETS_MIN = [15, 25, 30, 45, 60, 90, 120];
 type DurationFieldProps = DurationDraft['field'] & {
   /** A length to offer among the usual ones. */
   readonly suggestedMin?: number;
+  readonly onSubmit?: () => void;
 };
 
 /** A length that can be typed, stepped or picked. */
@@ -27,20 +28,18 @@ export function DurationField({
   onChangeText,
   problem,
   suggestedMin,
+  onSubmit,
 }: DurationFieldProps): ReactNode {
   const { tw } = useTheme();
   const minutes = readMinutes(text);
   const presets = [...new Set(PRESETS_MIN.concat(suggestedMin ?? []))].sort((a, b) => a - b);
 
   const choose = (chosen: number): void => onChangeText(durationText(chosen * MINUTE));
-  const step = (direction: 1 | -1): void =>
-    choose(
-      clamp(
-        snap(minutes ?? 0, PLAN_STEP_MIN) + direction * PLAN_STEP_MIN,
-        MIN_PLAN_MIN,
-        MAX_PLAN_MIN,
-      ),
-    );
+  function step(direction: 1 | -1): void {
+    const steps =
+      (direction > 0 ? Math.floor : Math.ceil)((minutes ?? 0) / PLAN_STEP_MIN) + direction;
+    choose(clamp(steps * PLAN_STEP_MIN, MIN_PLAN_MIN, MAX_PLAN_MIN));
+  }
 
   return (
     <View style={tw`gap-3`}>
@@ -60,6 +59,7 @@ export function DurationField({
             weight="bold"
             keyboardType="numbers-and-punctuation"
             returnKeyType="done"
+            onSubmitEditing={onSubmit}
             autoCapitalize="none"
             autoCorrect={false}
             selectTextOnFocus

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { PeriodUnit } from '@/domain/period';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface PeriodPagerProps {
-  readonly unit: 'day' | 'week' | 'month';
+  readonly unit: PeriodUnit;
   readonly title: string;
   readonly onStep: (step: 1 | -1) => void;
   /** Given while the period is not today's. */
@@ -28,16 +30,16 @@ export function PeriodPager({ unit, title, onStep, onToday }: PeriodPagerProps):
         label={t(`period.previous.${unit}`)}
         onPress={() => onStep(-1)}
       />
-      <Text
+      <LiveText
         weight="bold"
         role="heading"
         aria-level={2}
-        aria-live="polite"
+
         isTight
         style={tw`flex-1 text-center`}
       >
         {unbroken(title)}
-      </Text>
+      </LiveText>
       {onToday && (
         <Touchable
           aria-label={t('period.backToToday')}

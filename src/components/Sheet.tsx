@@ -1,13 +1,18 @@
-import type { ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create, useStore } from 'zustand';
 import { useEntrance } from '@/hooks/useEntrance';
+import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { askToDiscardChanges } from '@/state/askToDiscardChanges';
+import { dropQuestion, questionStore } from '@/state/questionStore';
 import { Backdrop } from './Backdrop';
-import { DialogOutlet } from './DialogOutlet';
+import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -21,8 +26,9 @@ interface SheetProps {
   readonly children?: ReactNode;
 }
 
-/** The app's one bottom sheet. It is open for as long as it is mounted. */
-export function Sheet({
+export const useOpenSheetCount = create(() => 0);
+
+function OpenSheet({
   title,
   hint,
   hasUnsavedChanges,
@@ -33,18 +39,31 @@ export function Sheet({
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const translateY = useEntrance(32, 0);
+  const isTyping = useIsTyping();
+  // A question takes the sheet's place in its modal. iOS can freeze if two modals close together.
+  const { question } = useStore(questionStore);
+
+  useEffect(() => {
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => useOpenSheetCount.setState((count) => count - 1);
+  }, []);
 
   async function close(): Promise<void> {
     if (!hasUnsavedChanges || (await askToDiscardChanges())) onClose();
   }
 
   return (
-    <Backdrop label={title} onDismiss={close}>
-      <View style={[tw`grow`, { height: top + 24, pointerEvents: 'none' }]} />
+    <Backdrop label={question?.title ?? title} onDismiss={question ? dropQuestion : close}>
+      {question ? (
+        <Dialog {...question} />
+      ) : (
+        <View style={[tw`grow`, { height: top + 24, pointerEvents: 'none' }]} />
+      )}
       <Animated.View
         style={[
           tw`column shrink rounded-t-sheet border-t border-line bg-page`,
-          { paddingBottom: bottom + 16, transform: [{ translateY }] },
+          { paddingBottom: (isTyping ? 0 : bottom) + 16, transform: [{ translateY }] },
+          question && tw`hidden`,
         ]}
       >
         <View style={tw`flex-row gap-2 pb-2 pl-4 pr-2 pt-2`}>
@@ -56,12 +75,14 @@ export function Sheet({
           </View>
           <IconButton icon="close" shape="bare" label={t('common.close')} onPress={close} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`gap-5 px-4 py-1`}>
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer && <View style={tw`gap-2 px-4 pt-4`}>{footer}</View>}
       </Animated.View>
-      <DialogOutlet isInSheet />
     </Backdrop>
   );
+}
+
+/** The app's one bottom sheet. It is open while it is mounted and no other screen covers its own. */
+export function Sheet(props: SheetProps): ReactNode {
+  return useIsFocused() && <OpenSheet {...props} />;
 }

@@ -9,10 +9,12 @@ import { Notice } from './Notice';
 /** Says so on every screen while a save is failing, or until damage has been acknowledged. */
 export function StorageNotice(): ReactNode {
   const { tw } = useTheme();
-  const { saving, hints, archive } = useApp();
+  const { saving, hints, archive, isWhole } = useApp();
   const isFailing = useStore(saving, (state) => state.isFailing);
-  const hasNewDamage = useStore(hints, ({ knownDamage }) =>
-    archive.damaged.some((name) => !knownDamage.includes(name)),
+  const known = useStore(hints, (state) => state.knownDamage);
+  const hasNewDamage = useStore(
+    isWhole,
+    (whole) => whole && archive.damaged.some((name) => !known.includes(name)),
   );
   if (!isFailing && !hasNewDamage) return null;
 

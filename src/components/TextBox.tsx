@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
+
+/** A sheet's window gets focus late on Android, and until then a field raises no keyboard. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
 
 export interface TextBoxProps extends TextInputProps {
   readonly label: string;
@@ -14,12 +17,23 @@ export function TextBox({
   label,
   weight = 'regular',
   isInvalid,
+  autoFocus,
   style,
   ...props
 }: TextBoxProps): ReactNode {
   const { tw, colors } = useTheme();
+  const input = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!autoFocus || !FOCUS_DELAY_MS) return;
+    const timeout = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [autoFocus]);
+
   return (
     <TextInput
+      ref={input}
+      autoFocus={autoFocus && !FOCUS_DELAY_MS}
       aria-label={label}
       aria-invalid={isInvalid}
       placeholderTextColor={colors.soft}

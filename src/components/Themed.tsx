@@ -4,8 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { bestEffort } from '@/core/bestEffort';
 import type { Appearance } from '@/domain/limits';
-import { ThemeContext } from '@/hooks/useTheme';
-import { THEMES } from '@/theme/themes';
+import { SchemeContext } from '@/hooks/useTheme';
+import { PALETTES } from '@/theme/palette';
 
 interface ThemedProps {
   readonly appearance: Appearance;
@@ -16,16 +16,16 @@ interface ThemedProps {
 export function Themed({ appearance, children }: ThemedProps): ReactNode {
   const system = useColorScheme();
   const isDark = (appearance === 'system' ? system : appearance) === 'dark';
-  const theme = isDark ? THEMES.dark : THEMES.light;
+  const scheme = isDark ? 'dark' : 'light';
 
   useEffect(() => {
-    void bestEffort(() => setBackgroundColorAsync(theme.colors.page));
-  }, [theme]);
+    void bestEffort(() => setBackgroundColorAsync(PALETTES[scheme].page));
+  }, [scheme]);
 
   return (
-    <ThemeContext value={theme}>
+    <SchemeContext value={scheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {children}
-    </ThemeContext>
+    </SchemeContext>
   );
 }

@@ -1,6 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Animated } from 'react-native';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { AccessibilityInfo, Animated } from 'react-native';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
 import { hideToast, type ToastMessage } from '@/state/toastStore';
@@ -14,9 +13,9 @@ export function Toast({ message }: { readonly message: ToastMessage }): ReactNod
   const { tw } = useTheme();
   const translateY = useEntrance(12, 0);
   const { text, action } = message;
-  useAnnouncement(text);
 
   useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
     const timeout = setTimeout(hideToast, message.action ? TIME_TO_ACT_MS : TIME_TO_READ_MS);
     return () => clearTimeout(timeout);
   }, [message]);

@@ -2,8 +2,9 @@ import { sum } from '@/core/numbers';
 import type { Envelope } from '@/domain/envelope';
 import type { Row } from '@/domain/rows';
 import { isSameVersion, replaces } from '@/domain/stamps';
-import type { Disk } from './disk';
-import { Shelf, shelvesIn } from './shelf';
+import { shelvesIn } from './chunkNames';
+import type { Disk, Documents } from './disk';
+import { Shelf, type Loaded } from './shelf';
 
 /** Written in this order, so that a kill never leaves a row without the one that it refers to. */
 const KINDS = ['settings', 'category', 'planItem', 'session'] as const;
@@ -28,7 +29,15 @@ export class RowArchive {
 
   constructor(private readonly disk: Disk) {
     this.shelves = new Map(KINDS.map((kind) => [kind, new Shelf<Row>(disk, kind)]));
-    for (const kind of shelvesIn(disk, ASIDE)) this.asideShelf(kind);
+    for (const kind of shelvesIn(ASIDE, disk.names)) this.asideShelf(kind);
+  }
+
+  load(documents: Documents): Loaded<Row> {
+    const loads = [...this.shelves.values()].map((shelf) => shelf.load(documents));
+    return {
+      removed: loads.flatMap(({ removed }) => removed),
+      added: loads.flatMap(({ added }) => added),
+    };
   }
 
   /** The names of the chunks that could not be read. */

@@ -1,38 +1,40 @@
 import { sum } from '@/core/numbers';
 import type { Envelope } from '@/domain/envelope';
 import { supersedes } from '@/domain/stamps';
-import type { Disk } from './disk';
+import { chunkName, chunkNumbers } from './chunkNames';
+import type { Disk, Documents } from './disk';
 import type { StoredDocument } from './documentFormat';
 
 /** Keeps one write near 100 KB, far below the 2 MB that Android can read back. */
 const ROWS_PER_CHUNK = 256;
 
 interface Chunk<Item> {
-  readonly name: string;
+  readonly number: number;
   rows: Item[];
   /** The ids of rows that the server has not acknowledged, stored with the rows themselves. */
   readonly pending: Set<string>;
 }
 
 /** Rows were validated as they arrived, so only the chunk's shape is checked. */
-function readChunk<Item>(name: string, document: StoredDocument = {}): Chunk<Item> | null {
+function readChunk<Item>(number: number, document: StoredDocument): Chunk<Item> | null {
   const { rows, pending } = document;
   const hasId = (row: { id?: unknown } | null): boolean => typeof row?.id === 'string';
   const isWhole = Array.isArray(rows) && Array.isArray(pending) && rows.every(hasId);
-  return isWhole ? { name, rows, pending: new Set(pending) } : null;
+  return isWhole ? { number, rows, pending: new Set(pending) } : null;
 }
+
+const rowsIn = <Item>(chunks: readonly Chunk<Item>[]): Item[] =>
+  ([] as Item[]).concat(...chunks.map((chunk) => chunk.rows));
 
 function setPending({ pending }: Chunk<unknown>, id: string, isPending: boolean): void {
   if (isPending) pending.add(id);
   else pending.delete(id);
 }
 
-const namesOn = (disk: Disk): string[] => [...disk.documents.keys(), ...disk.damaged];
-
-/** The shelves on the disk whose names start with `folder`, by the rest of their names. */
-export function shelvesIn(disk: Disk, folder: string): string[] {
-  const pattern = new RegExp(`^rows/${folder}/(.+)/\\d+$`);
-  return [...new Set(namesOn(disk).flatMap((name) => pattern.exec(name)?.[1] ?? []))];
+/** What reading more chunks did to the rows in hand. */
+export interface Loaded<Item> {
+  readonly removed: Item[];
+  readonly added: Item[];
 }
 
 /** The rows of one kind, in numbered chunks. A row stays in its first chunk for good. */
@@ -41,25 +43,33 @@ export class Shelf<Item extends Envelope> {
   readonly damaged: string[] = [];
   private readonly chunks: Chunk<Item>[] = [];
   private readonly chunkOf = new Map<string, Chunk<Item>>();
-  private readonly prefix: string;
   private nextNumber: number;
 
   constructor(
     private readonly disk: Disk,
-    name: string,
+    private readonly name: string,
     private readonly rowsPerChunk = ROWS_PER_CHUNK,
   ) {
-    this.prefix = `rows/${name}/`;
-    const numbers = namesOn(disk)
-      .filter((stored) => stored.startsWith(this.prefix))
-      .map((stored) => Number(stored.slice(this.prefix.length)))
-      .sort((a, b) => a - b);
-    this.nextNumber = (numbers.at(-1) ?? -1) + 1;
-    for (const number of numbers) this.load(this.prefix + number);
+    this.nextNumber = (chunkNumbers(name, disk.names).at(-1) ?? -1) + 1;
+    this.load(disk.documents);
+  }
+
+  /** Takes in its own chunks among the documents. */
+  load(documents: Documents): Loaded<Item> {
+    const chunks = chunkNumbers(this.name, [...documents.keys()]).flatMap((number) => {
+      const name = chunkName(this.name, number);
+      const chunk = readChunk<Item>(number, documents.get(name) ?? {});
+      if (!chunk) this.damaged.push(name);
+      return chunk ?? [];
+    });
+    this.chunks.push(...chunks);
+    this.chunks.sort((a, b) => a.number - b.number);
+    const removed = chunks.flatMap((chunk) => this.adopt(chunk));
+    return { removed, added: rowsIn(chunks) };
   }
 
   rows(): Item[] {
-    return ([] as Item[]).concat(...this.chunks.map((chunk) => chunk.rows));
+    return rowsIn(this.chunks);
   }
 
   get(id: string): Item | undefined {
@@ -100,8 +110,8 @@ export class Shelf<Item extends Envelope> {
   }
 
   private save(chunks: Iterable<Chunk<Item>>): void {
-    for (const { name, rows, pending } of chunks)
-      this.disk.write(name, { rows, pending: [...pending] });
+    for (const { number, rows, pending } of chunks)
+      this.disk.write(chunkName(this.name, number), { rows, pending: [...pending] });
   }
 
   private place(row: Item): Chunk<Item> {
@@ -112,7 +122,7 @@ export class Shelf<Item extends Envelope> {
     }
     let chunk = this.chunks.at(-1);
     if (!chunk || chunk.rows.length >= this.rowsPerChunk) {
-      chunk = { name: this.prefix + this.nextNumber++, rows: [], pending: new Set() };
+      chunk = { number: this.nextNumber++, rows: [], pending: new Set() };
       this.chunks.push(chunk);
     }
     chunk.rows.push(row);
@@ -120,22 +130,21 @@ export class Shelf<Item extends Envelope> {
     return chunk;
   }
 
-  private load(name: string): void {
-    const chunk = readChunk<Item>(name, this.disk.documents.get(name));
-    if (!chunk) {
-      this.damaged.push(name);
-      return;
+  /**
+   * Notes where each row is, and returns those that it displaces. A row is in two chunks if sync
+   * brought it back while its first chunk was unreadable.
+   */
+  private adopt(chunk: Chunk<Item>): Item[] {
+    const displaced: Item[] = [];
+    for (const row of chunk.rows) {
+      const twin = this.get(row.id);
+      const loser = twin && (supersedes(row, twin) ? this.chunkOf.get(row.id) : chunk);
+      if (loser) loser.rows = loser.rows.filter(({ id }) => id !== row.id);
+      loser?.pending.delete(row.id);
+      if (loser === chunk) continue;
+      this.chunkOf.set(row.id, chunk);
+      if (twin) displaced.push(twin);
     }
-    this.chunks.push(chunk);
-    for (const row of chunk.rows) this.adopt(row, chunk);
-  }
-
-  /** A row is in two chunks if sync brought it back while its first chunk was unreadable. */
-  private adopt(row: Item, chunk: Chunk<Item>): void {
-    const twin = this.get(row.id);
-    const loser = twin && !supersedes(row, twin) ? chunk : this.chunkOf.get(row.id);
-    if (loser) loser.rows = loser.rows.filter(({ id }) => id !== row.id);
-    loser?.pending.delete(row.id);
-    if (loser !== chunk) this.chunkOf.set(row.id, chunk);
+    return displaced;
   }
 }

@@ -12,7 +12,7 @@ export interface Placing<Item> {
 interface Bounds {
   /** The latest time among the items up to each index. */
   readonly latestSoFar: readonly IsoTime[];
-  /** The earliest time among the items from each index on. */
+  /** No item from each index on has an earlier time. */
   readonly earliestToCome: readonly IsoTime[];
 }
 
@@ -30,19 +30,18 @@ function firstPassing<Value>(values: readonly Value[], passes: (value: Value) =>
 
 /** An immutable list in time order that finds any span's items without reading the rest. */
 export class Timeline<Item extends { readonly id: string }> {
-  private bounds?: Bounds;
-
   constructor(
     private readonly placing: Placing<Item>,
     /** Oldest first, with ties going by id. */
     readonly all: readonly Item[] = [],
+    private readonly bounds: Bounds = { latestSoFar: [], earliestToCome: [] },
   ) {}
 
   /** The items that touch the span, oldest first. */
   within(span: Span): Item[] {
     const [start, end] = [toIso(span.start), toIso(span.end)];
     const { earliest, latest } = this.placing;
-    const { latestSoFar, earliestToCome } = (this.bounds ??= this.measure());
+    const { latestSoFar, earliestToCome } = this.bounds;
     return this.all
       .slice(
         firstPassing(latestSoFar, (time) => time > start),
@@ -69,17 +68,28 @@ export class Timeline<Item extends { readonly id: string }> {
       .filter((item) => !gone.has(item))
       .concat(added)
       .sort(compare);
-    return new Timeline(this.placing, this.all.slice(0, cut).concat(tail));
+    return new Timeline(
+      this.placing,
+      this.all.slice(0, cut).concat(tail),
+      this.boundsWith(cut, tail),
+    );
   }
 
-  private measure(): Bounds {
-    const latestSoFar = this.all.map(this.placing.latest);
-    const earliestToCome = this.all.map(this.placing.earliest);
-    latestSoFar.reduce((most, time, index) => (latestSoFar[index] = time > most ? time : most), '');
-    earliestToCome.reduceRight(
-      (least, time, index) => (earliestToCome[index] = time < least ? time : least),
-      '~',
-    );
+  /** The bounds once `tail` has replaced the items from `cut` on. */
+  private boundsWith(cut: number, tail: readonly Item[]): Bounds {
+    const latestSoFar = this.bounds.latestSoFar.slice(0, cut);
+    let latest = latestSoFar.at(-1) ?? '';
+    for (const time of tail.map(this.placing.latest))
+      latestSoFar.push((latest = time > latest ? time : latest));
+
+    const earliestToCome = this.bounds.earliestToCome
+      .slice(0, cut)
+      .concat(tail.map(this.placing.earliest));
+    for (let index = earliestToCome.length - 1; index > 0; index--) {
+      const time = earliestToCome[index] as IsoTime;
+      if (time < (earliestToCome[index - 1] as IsoTime)) earliestToCome[index - 1] = time;
+      else if (index <= cut) break;
+    }
     return { latestSoFar, earliestToCome };
   }
 }

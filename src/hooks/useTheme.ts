@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
-import { THEMES, type Theme } from '@/theme/themes';
+import type { Scheme } from '@/theme/palette';
+import { themeFor, type Theme } from '@/theme/themes';
 
-export const ThemeContext = createContext<Theme>(THEMES.light);
+export const SchemeContext = createContext<Scheme>('light');
 
-export const useTheme = (): Theme => use(ThemeContext);
+export const useTheme = (): Theme => themeFor(use(SchemeContext));

@@ -1,4 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Zone } from '@/core/calendar';
+import { olderChunks } from '@/data/chunkNames';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
 import { changedRecords, NO_RECORDS, type Records } from '@/domain/records';
@@ -32,6 +34,8 @@ export interface App {
   readonly disk: Disk;
   readonly archive: RowArchive;
   readonly records: StoreApi<Records>;
+  /** False until `loadPast` has added the older rows to the records. */
+  readonly isWhole: StoreApi<boolean>;
   readonly clock: ClockStore;
   readonly hints: StoreApi<Hints>;
   readonly saving: StoreApi<Saving>;
@@ -56,9 +60,12 @@ export function createApp(services: Services, disk: Disk, saving: StoreApi<Savin
     archive,
     saving,
     records: createStore(() => changedRecords(NO_RECORDS, [], archive.rows())),
+    isWhole: createStore(() => olderChunks(disk.names).length === 0),
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),
     reminderPermission: createStore<ReminderPermission | null>(() => null),
     moment: () => ({ now: services.clock.now(), newId: services.randomness.uuid }),
   };
 }
+
+export const zoneOf = (app: App): Zone => app.clock.getState().local.zone;

@@ -3,7 +3,9 @@ import { accepted, type Outcome } from '@/core/outcome';
 import { openDisk, type OpenProblem } from '@/data/disk';
 import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
-import { startFollowers } from './followers';
+import { runClock } from './clockStore';
+import { followReminders } from './followReminders';
+import { followTimerSurface } from './followTimerSurface';
 import { startSync, type Sync } from './sync/sync';
 
 /** The stores, with everything that watches them at work. */
@@ -12,7 +14,7 @@ export interface OpenApp extends App {
   close(): void;
 }
 
-/** The whole start-up: reads the device's store, then starts what follows it. */
+/** Reads what the first screen needs, and starts what follows it. `loadPast` reads the rest. */
 export async function openApp(services: Services): Promise<Outcome<OpenApp, OpenProblem>> {
   const saving = createStore<Saving>(() => ({ isFailing: false }));
   const disk = await openDisk(services.storage, (isFailing) => saving.setState({ isFailing }));
@@ -20,6 +22,11 @@ export async function openApp(services: Services): Promise<Outcome<OpenApp, Open
 
   const app = createApp(services, disk.value, saving);
   const sync = startSync(app);
-  const stops = [...startFollowers(app), sync.close];
+  const stops = [
+    runClock(app.clock, services),
+    followReminders(app),
+    followTimerSurface(app),
+    sync.close,
+  ];
   return accepted({ ...app, sync, close: () => stops.forEach((stop) => stop()) });
 }

@@ -19,9 +19,12 @@ export const questionStore = createStore<{ question: OpenQuestion | null }>(() =
   question: null,
 }));
 
-/** Shows a dialog, and resolves after it has closed. A newer question answers an open one with no. */
+/** Answers any open question with no. */
+export const dropQuestion = (): void => questionStore.getState().question?.answer(false);
+
+/** Shows a dialog, and resolves after it has closed. */
 export function ask(question: Question): Promise<boolean> {
-  questionStore.getState().question?.answer(false);
+  dropQuestion();
   return new Promise((resolve) => {
     const answer = (isYes: boolean): void => {
       questionStore.setState({ question: null });

@@ -11,7 +11,7 @@ export interface Theme {
 }
 
 /** One `tw` for each scheme, since a shared one leaves memoised rows in the old colours. */
-function themeFor(scheme: Scheme): Theme {
+function createTheme(scheme: Scheme): Theme {
   const colors = PALETTES[scheme];
   const utilities = {
     column: { width: '100%', maxWidth: 552, alignSelf: 'center' },
@@ -29,7 +29,6 @@ function themeFor(scheme: Scheme): Theme {
   return { scheme, tw, colors, slotColor: (slot) => slotColorIn(scheme, slot) };
 }
 
-export const THEMES: Readonly<Record<Scheme, Theme>> = {
-  light: themeFor('light'),
-  dark: themeFor('dark'),
-};
+const themes: Partial<Record<Scheme, Theme>> = {};
+
+export const themeFor = (scheme: Scheme): Theme => (themes[scheme] ??= createTheme(scheme));

@@ -5,10 +5,12 @@ import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SettingsButton } from '@/components/SettingsButton';
 import { isDue } from '@/domain/planItem';
+import { comingItems } from '@/domain/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useClock, useToday } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
+import { useOutlook } from '@/hooks/useOutlook';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { dayNumberText, weekdayText } from '@/i18n/dates';
@@ -21,11 +23,10 @@ import { SlotChips } from './SlotChips';
 import { StartersCard } from './StartersCard';
 import { StartSheet } from './StartSheet';
 import { createSweepStore } from './sweepGesture';
-import { useComingItems } from './useComingItems';
 import { useDialSize } from './useDialSize';
 import { useShiftOffer } from './useShiftOffer';
 
-const ROOM_BELOW = { starters: 220, shift: 130, chips: 64 };
+const ROOM_BELOW = { starters: 220, shift: 130, chips: 76 };
 
 interface DialScreenProps {
   /** Shown under the starters, for someone whose records exist already. */
@@ -42,7 +43,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const isFirstLaunch =
     !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
   const shift = useShiftOffer();
-  const [nextItem] = useComingItems();
+  const [nextItem] = useOutlook(comingItems);
   const isNextDue = useClock((now) => nextItem && isDue(nextItem, now));
   const size = useDialSize(ROOM_BELOW[isFirstLaunch ? 'starters' : shift ? 'shift' : 'chips']);
   const isNaming = useIsTyping() && isFirstLaunch;

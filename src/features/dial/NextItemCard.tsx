@@ -33,13 +33,16 @@ export function NextItemCard({ item }: { readonly item: PlanItem }): ReactNode {
       >
         <SlotBadge slot={slot} size={26} />
         <View style={tw`flex-1`}>
-          <Text variant="row">{t('dial.next', { name, time })}</Text>
+          <Text variant="row" numberOfLines={canStart ? 1 : undefined}>
+            {canStart ? name : t('dial.next', { name, time })}
+          </Text>
           <DurationText
             variant="small"
             say={(duration) =>
               dotted(
+                canStart && time,
                 duration(item.durationMin * MINUTE),
-                aheadMs >= MINUTE && t('dial.startsIn', { duration: duration(aheadMs) }),
+                !canStart && t('dial.startsIn', { duration: duration(aheadMs) }),
               )
             }
           />

@@ -4,11 +4,12 @@ import { bandPath } from '@/components/arcs';
 import { FaceLayer } from '@/components/FaceLayer';
 import { degreesIn, handAngle, ringRadius } from '@/domain/dial';
 import { planItemSpan } from '@/domain/planTimeline';
+import { comingItems } from '@/domain/restOfDay';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { useOutlook } from '@/hooks/useOutlook';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { BAND_WIDTH } from './Rings';
-import { useComingItems } from './useComingItems';
 
 /** Today's coming plan items on their rings, as far as one turn of the hand reaches. */
 export const PlanOutlines = memo(function PlanOutlines(): ReactNode {
@@ -19,7 +20,7 @@ export const PlanOutlines = memo(function PlanOutlines(): ReactNode {
 
   return (
     <FaceLayer>
-      {useComingItems().map((item) => {
+      {useOutlook(comingItems).map((item) => {
         const slot = byId.get(item.categoryId)?.slot;
         const { start, end } = planItemSpan(item);
         const ahead = degreesIn(start - now);

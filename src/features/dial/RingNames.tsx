@@ -82,7 +82,8 @@ export const RingNames = memo(function RingNames({ size }: { readonly size: numb
     <>
       <FaceLayer>
         {named.filter(canCurve).map((category) => (
-          <CurvedName key={category.id} category={category} />
+          // A phone keeps the glyphs where they were when only their path changes.
+          <CurvedName key={`${category.slot} ${category.name}`} category={category} />
         ))}
       </FaceLayer>
       {named.map(

@@ -19,7 +19,12 @@ export const Rings = memo(function Rings(): ReactNode {
       {SLOTS.map((slot) => {
         const isEmpty = !active[slot];
         return (
-          <G key={slot} fill="none" stroke={isEmpty ? colors.edge : slotColor(slot).fill}>
+          // Made anew once filled, since iOS keeps dashes that are taken away.
+          <G
+            key={`${slot} ${isEmpty}`}
+            fill="none"
+            stroke={isEmpty ? colors.edge : slotColor(slot).fill}
+          >
             <Circle r={ringRadius(slot)} strokeWidth={BAND_WIDTH} strokeOpacity={0.19} />
             <Circle
               r={ringRadius(slot) + BAND_WIDTH / 2}

@@ -59,7 +59,7 @@ export function StartSheet({ firstCategoryId, onClose }: StartSheetProps): React
         </>
       }
     >
-      <DurationField {...duration.field} suggestedMin={lastLengthMin} />
+      <DurationField {...duration.field} suggestedMin={lastLengthMin} onSubmit={start} />
       <CategoryField categoryId={categoryId} onChange={setCategoryId} />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { Slot } from '@/domain/limits';
 import type { SessionPlan } from '@/domain/session';
-import { openTimer } from '@/hooks/navigation';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { startSession } from '@/state/timerActions';
@@ -14,7 +13,6 @@ export function startFromDial(app: App, plan: SessionPlan): void {
   }));
   app.services.playHaptic('success');
   hideToast();
-  openTimer();
 }
 
 export const openSlot = (slot: Slot): void =>

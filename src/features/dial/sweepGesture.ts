@@ -4,7 +4,8 @@ import { DIAL, type Point } from '@/domain/dial';
 import type { Slot } from '@/domain/limits';
 import { aimOf, beginSweep, continueSweep, isOnFace, tappedRing, type Sweep } from '@/domain/sweep';
 
-const TAP = { longestMs: 200, farthest: 2 };
+/** A drag begins past `farthest`. One that only rolls, and sets no length, was still a tap. */
+const TAP = { longestMs: 500, farthest: 2, roll: 8 };
 
 /** The drag under way, or null. It is a store, so that a move renders only what shows it. */
 export type SweepStore = StoreApi<Sweep | null>;
@@ -38,6 +39,12 @@ export function sweepGesture(
 
   // A second finger cancels the drag, and must not count as a tap either.
   let hadSecondFinger = false;
+  let reach = 0;
+
+  function tapAt(touch: Point): void {
+    const slot = tappedRing(onDial(touch));
+    if (slot && !hadSecondFinger) handlers.onTap(slot);
+  }
 
   const drag = Gesture.Pan()
     .withTestId('sweep')
@@ -45,19 +52,24 @@ export function sweepGesture(
     .minDistance(TAP.farthest)
     .onBegin((touch) => {
       hadSecondFinger = false;
+      reach = 0;
       store.setState(isOnFace(onDial(touch)) ? beginSweep(onDial(touch)) : null, true);
     })
     .onTouchesDown(({ numberOfTouches }) => {
       hadSecondFinger = numberOfTouches > 1;
       if (hadSecondFinger) store.setState(null);
     })
-    .onUpdate(moveTo)
+    .onUpdate((touch) => {
+      reach = Math.max(reach, Math.hypot(touch.translationX, touch.translationY));
+      moveTo(touch);
+    })
     // This also fires for a cancelled touch, with `isReleased` false.
     .onEnd((touch, isReleased) => {
       const sweep = isReleased && moveTo(touch);
       if (!sweep) return;
       const { slot, durationMin } = aimOf(sweep);
       if (durationMin) handlers.onRelease(slot, durationMin);
+      else if (reach <= TAP.roll) tapAt(touch);
     })
     .onFinalize(() => store.setState(null));
 
@@ -67,8 +79,7 @@ export function sweepGesture(
     .maxDuration(TAP.longestMs)
     .maxDistance(TAP.farthest)
     .onEnd((touch, isReleased) => {
-      const slot = tappedRing(onDial(touch));
-      if (isReleased && slot && !hadSecondFinger) handlers.onTap(slot);
+      if (isReleased) tapAt(touch);
     });
 
   return Gesture.Race(drag, tap);

@@ -16,7 +16,7 @@ import { TimerReadout } from './TimerReadout';
 import { TimerRing } from './TimerRing';
 
 /** The face shrinks so that Stop shows without scrolling. `others` is the height of the rest. */
-const FACE = { smallest: 200, largest: 460, others: 350 };
+const FACE = { smallest: 200, largest: 460, others: 380 };
 
 interface ActiveTimerProps {
   readonly session: RunningSession;

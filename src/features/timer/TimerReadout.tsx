@@ -11,6 +11,7 @@ import { t } from '@/i18n/strings';
 
 /** As shares of the face's width: the largest type, and the size times letters that still fits. */
 const TYPE = { largest: 0.15, room: 1.36 };
+const SMALLEST_THIN = 40;
 
 interface TimerReadoutProps {
   readonly session: RunningSession;
@@ -22,6 +23,7 @@ export function TimerReadout({ session, faceSize }: TimerReadoutProps): ReactNod
   const { slot } = useCategoryLook(session.categoryId);
   const countdown = useClock((now) => countdownOf(session, now));
   const text = countdownText(countdown);
+  const fontSize = faceSize * Math.min(TYPE.largest, TYPE.room / text.length);
   const soFar = (style: DurationStyle): string =>
     t('timer.soFar', { duration: style(countdown.elapsedMs) });
   return (
@@ -32,10 +34,10 @@ export function TimerReadout({ session, faceSize }: TimerReadoutProps): ReactNod
       style={tw`m-auto items-center`}
     >
       <Text
-        weight={countdown.isOver ? 'regular' : 'thin'}
+        weight={countdown.isOver || fontSize < SMALLEST_THIN ? 'regular' : 'thin'}
         allowFontScaling={false}
         style={{
-          fontSize: faceSize * Math.min(TYPE.largest, TYPE.room / text.length),
+          fontSize,
           color: countdown.isOver ? slotColor(slot).fill : colors.ink,
         }}
       >

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { MINUTE } from '@/core/time';
 import { MemoryStorage } from '@test/memoryStorage';
-import { aCategory, aRunningSession, at, iso } from '@test/rows';
+import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { sampleRows } from '../../../dev/sampleRows';
 import { activateCategory, saveCategory } from '../categoryActions';
+import { loadPast } from '../loadPast';
 import { openApp } from '../openApp';
 import { discardSession, extendSession, startSession, stopSession } from '../timerActions';
 import formatOne from './fixtures/format1.json';
@@ -36,6 +37,45 @@ test('after a read that throws nothing is written, and the retry shows everythin
   expect(device.storage.writes).toEqual([]);
   expect(recordCount(await device.relaunch())).toBe(300);
 });
+
+test('a launch reads only recent rows, and a timer started before the rest arrive is kept', async () => {
+  const device = await testDevice({ rows: history(6000) });
+  const { value: app } = await openApp(device.app.services);
+  const { getState: records } = app.records;
+  expect(recordCount({ records })).toBeLessThanOrEqual(512);
+
+  const session = start({ app, records });
+  device.storage.failsToRead = true;
+  expect(await loadPast(app)).toBe('unreadable');
+  expect(app.isWhole.getState()).toBe(false);
+  await app.disk.saved();
+  app.close();
+
+  const retried = await device.relaunch();
+  expect(recordCount(retried)).toBe(6000);
+  expect(retried.records().sessions.running).toEqual(session);
+});
+
+test.each([
+  ['older', 0, 9],
+  ['newer', 9, 0],
+])(
+  'a row that is in two chunks shows once, with its last edit in the %s',
+  async (_, edited, stale) => {
+    const device = await testDevice({ rows: history(2400) });
+    const twin = aRecord(work, '2020-01-01T09:00Z', '2020-01-01T10:00Z');
+    for (const [number, row] of [
+      [stale, twin],
+      [edited, { ...twin, note: 'Edited', updatedAt: iso('09:00') }],
+    ]) {
+      const key = `sweephand/rows/session/${number}`;
+      const chunk = JSON.parse(device.storage.values.get(key));
+      device.storage.values.set(key, JSON.stringify({ ...chunk, rows: [...chunk.rows, row] }));
+    }
+    const { all } = (await device.relaunch()).records().sessions.finished;
+    expect(all.filter(({ id }) => id === twin.id)).toMatchObject([{ note: 'Edited' }]);
+  },
+);
 
 test('a store from a newer version is not touched', async () => {
   const { app, storage } = await testDevice();

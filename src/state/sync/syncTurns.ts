@@ -1,4 +1,5 @@
 import { SECOND } from '@/core/time';
+import { untilWhole } from '../loadPast';
 import { countWaiting, type SyncDevice } from './syncStores';
 
 const POLL_MS = 30 * SECOND;
@@ -20,7 +21,7 @@ export interface SyncTurns {
  */
 export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTurns {
   const { link, clock, records, archive } = device;
-  let last: Promise<unknown> = Promise.resolve();
+  let last = untilWhole(device);
   let waiting: Promise<void> | null = null;
   let controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;

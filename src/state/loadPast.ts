@@ -1,0 +1,28 @@
+import { olderChunks } from '@/data/chunkNames';
+import type { OpenProblem } from '@/data/disk';
+import { changedRecords } from '@/domain/records';
+import type { App } from './app';
+
+/** Few enough that a drag under way does not stutter. */
+const CHUNKS_AT_A_TIME = 4;
+
+/** Reads the older rows, which the launch leaves out so that ten years open as quickly as none. */
+export async function loadPast({
+  disk,
+  archive,
+  records,
+  isWhole,
+}: App): Promise<OpenProblem | null> {
+  const unread = olderChunks(disk.names);
+  while (unread.length > 0) {
+    const documents = await disk.read(unread.splice(0, CHUNKS_AT_A_TIME));
+    if (!documents.ok) return documents.problem;
+    const { removed, added } = archive.load(documents.value);
+    records.setState((before) => changedRecords(before, removed, added));
+  }
+  isWhole.setState(true);
+  return null;
+}
+
+export const untilWhole = ({ isWhole }: App): Promise<unknown> =>
+  isWhole.getState() ? Promise.resolve() : new Promise((resolve) => isWhole.subscribe(resolve));
