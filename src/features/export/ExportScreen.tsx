@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { BackButton } from '@/components/BackButton';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { LiveText } from '@/components/LiveText';
 import { PeriodPager } from '@/components/PeriodPager';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
@@ -38,9 +39,9 @@ export function ExportScreen(): ReactNode {
             onStep={(step) => setDay(addMonths(day, step))}
             onToday={holdsDay(month, today) ? undefined : () => setDay(today)}
           />
-          <Text color="soft" aria-live="polite" style={tw`text-center`}>
+          <LiveText color="soft" style={tw`text-center`}>
             {count > 0 ? tCount('export.count', count) : t('export.empty')}
-          </Text>
+          </LiveText>
           <Button
             icon="share-outline"
             label={t('export.share')}

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import type { WallTime } from '@/core/calendar';
+import { addDays } from '@/core/days';
 import type { SessionFacts } from '@/domain/sessionEdits';
 import { useApp } from '@/hooks/useApp';
+import { useToday } from '@/hooks/useClock';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { addRecord } from '@/state/recordActions';
@@ -17,11 +19,23 @@ export function RecordAdder({ suggested }: { readonly suggested: SessionFacts })
   const draft = useSessionDraft(suggested);
   const leaveAfter = useLeaveGuard(draft.hasChanges);
   const { start, finish } = draft;
+  const today = useToday();
+  const hasChosenFinishDay = useRef(false);
 
-  // A finish on the start's day goes along with it, so another day needs choosing only once.
+  // Until the finish has a day of its own it follows the start, past midnight if it has to.
+  function finishAfter({ day, minute }: WallTime, picked: WallTime): WallTime {
+    if (hasChosenFinishDay.current) return picked;
+    return { ...picked, day: picked.minute < minute && day < today ? addDays(day, 1) : day };
+  }
+
   function moveStart(time: WallTime): void {
-    if (finish.value.day === start.value.day) finish.onChange({ ...finish.value, day: time.day });
     start.onChange(time);
+    finish.onChange(finishAfter(time, finish.value));
+  }
+
+  function moveFinish(time: WallTime): void {
+    if (time.day !== finish.value.day) hasChosenFinishDay.current = true;
+    finish.onChange(finishAfter(start.value, time));
   }
 
   function save(): boolean {
@@ -35,7 +49,11 @@ export function RecordAdder({ suggested }: { readonly suggested: SessionFacts })
   return (
     <RecordForm
       title={t('record.addTitle')}
-      draft={{ ...draft, start: { ...start, onChange: moveStart } }}
+      draft={{
+        ...draft,
+        start: { ...start, onChange: moveStart },
+        finish: { ...finish, onChange: moveFinish },
+      }}
       footer={<Button label={t('common.save')} onPress={() => leaveAfter(save)} />}
     >
       <LengthsCard standing={suggested} picked={draft.changes} />

@@ -3,10 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
 import { SlotBadge } from '@/components/SlotBadge';
-import { Text } from '@/components/Text';
+import { LiveText } from '@/components/LiveText';
 import { TextBox } from '@/components/TextBox';
 import type { RecordSearch } from '@/domain/recordSearch';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { t, tCount } from '@/i18n/strings';
@@ -25,8 +24,7 @@ export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps):
     (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
   );
   const chosenId = search.categoryId && byId.get(search.categoryId)?.id;
-  const found = foundCount === undefined ? undefined : tCount('history.found', foundCount);
-  useAnnouncement(found);
+  const found = foundCount === undefined ? '' : tCount('history.found', foundCount);
 
   return (
     <View style={tw`gap-2 py-2`}>
@@ -43,9 +41,9 @@ export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps):
           returnKeyType="search"
           style={tw`flex-1`}
         />
-        <Text variant="small" aria-live="polite" isTight style={found ? tw`pl-3` : undefined}>
+        <LiveText variant="small" isTight style={found ? tw`pl-3` : undefined}>
           {found}
-        </Text>
+        </LiveText>
       </View>
       <ScrollView
         horizontal
