@@ -4,10 +4,13 @@ import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { showToast } from '@/state/toastStore';
 import { askBefore } from './keyQuestions';
+import { useSyncStatus } from './useSync';
 
 export function EraseButton(): ReactNode {
   const { sync } = useApp();
   const [isBusy, setIsBusy] = useState(false);
+  const hasKey = useSyncStatus(({ key }) => key !== null);
+  if (!hasKey) return null;
 
   async function erase(): Promise<void> {
     if (!(await askBefore('erase'))) return;

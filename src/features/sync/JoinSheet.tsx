@@ -11,7 +11,7 @@ import { t } from '@/i18n/strings';
 import { AddressField } from './AddressField';
 import { askBefore } from './keyQuestions';
 import { useCheckedText } from './useCheckedText';
-import { useHeldKey, useServerAddress } from './useSync';
+import { useServerAddress, useSyncStatus } from './useSync';
 
 interface JoinSheetProps {
   /** Restoring needs the form too: a key outlives a reinstall, but its server's address does not. */
@@ -21,7 +21,7 @@ interface JoinSheetProps {
 
 export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
   const { sync } = useApp();
-  const heldKey = useHeldKey();
+  const heldKey = useSyncStatus((status) => status.key);
   const isRestoring = purpose === 'restore';
   const keyDraft = useCheckedText(isRestoring && heldKey ? writtenKey(heldKey) : '', checkKey);
   const addressDraft = useCheckedText(useServerAddress() ?? '', checkAddress);

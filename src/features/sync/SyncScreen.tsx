@@ -13,12 +13,12 @@ import { t } from '@/i18n/strings';
 import { AddressSheet } from './AddressSheet';
 import { EraseButton } from './EraseButton';
 import { JoinSheet } from './JoinSheet';
-import { KeyPanel } from './KeyPanel';
+import { KeyGroup } from './KeyGroup';
 import { RestoreChoice } from './RestoreChoice';
 import { StatusCard } from './StatusCard';
 import { SyncControls } from './SyncControls';
 import { SyncNotices } from './SyncNotices';
-import { useCanRestore, useServerAddress, useSyncLink, useSyncStatus } from './useSync';
+import { useCanRestore, useServerAddress, useSyncLink } from './useSync';
 
 type SheetName = 'join' | 'restore' | 'address' | 'turnOn';
 
@@ -26,8 +26,6 @@ export function SyncScreen(): ReactNode {
   const { tw } = useTheme();
   const params = useLocalSearchParams();
   const isPaired = useSyncLink((link) => link.isPaired);
-  const key = useSyncStatus((status) => status.key);
-  const isKeyMissing = useSyncStatus(({ problem }) => problem === 'keyMissing');
   const canRestore = useCanRestore();
   const address = useServerAddress();
 
@@ -50,15 +48,7 @@ export function SyncScreen(): ReactNode {
           <SyncNotices />
         </View>
 
-        {isPaired && !isKeyMissing && (
-          <>
-            <GroupLabel title={t('sync.key.title')} />
-            <RowGroup>
-              {key ? <KeyPanel key={key} syncKey={key} /> : null}
-              <ListRow icon="key-outline" title={t('sync.join.another')} onPress={openJoin} />
-            </RowGroup>
-          </>
-        )}
+        <KeyGroup onJoin={openJoin} />
 
         <GroupLabel title={t('sync.server.title')} />
         <RowGroup>
@@ -72,7 +62,7 @@ export function SyncScreen(): ReactNode {
         <Text variant="small" style={tw`px-1 pb-5 pt-2`}>
           {t('sync.server.about')}
         </Text>
-        {isPaired && key ? <EraseButton /> : null}
+        {isPaired && <EraseButton />}
       </ScrollBody>
       {(sheet === 'join' || sheet === 'restore') && (
         <JoinSheet purpose={sheet} onClose={closeSheet} />

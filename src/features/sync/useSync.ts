@@ -14,16 +14,10 @@ export function useServerAddress(): string | null {
   return addressInUse(chosen, useApp().services);
 }
 
-/** Null until the secret store has answered with a key. */
-export function useHeldKey(): string | null {
+/** Looks for a key that has outlived the records that it went with, as after a reinstall. */
+export function useCanRestore(): boolean {
   const { sync } = useApp();
   useEffect(() => void sync.lookForKey(), [sync]);
-  return useSyncStatus(({ key }) => key);
-}
-
-/** Whether a key has outlived the records that it went with, as after a reinstall. */
-export function useCanRestore(): boolean {
   const isPaired = useSyncLink((link) => link.isPaired);
-  const isChanging = useSyncStatus((status) => status.isChanging);
-  return useHeldKey() !== null && !isPaired && !isChanging;
+  return useSyncStatus(({ key, isChanging }) => key !== null && !isPaired && !isChanging);
 }
