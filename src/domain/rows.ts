@@ -39,8 +39,6 @@ const anySession = live.extend({
   firstPlannedEnd: isoTimeSchema.nullish(),
   /** Added by hand, so its planned times mean nothing. */
   unplanned: z.boolean().nullish(),
-  /** The start of the latest record, where a wrong clock had put that after this session's. */
-  latestKnownStart: isoTimeSchema.nullish(),
 });
 const running = anySession.extend({ state: z.literal('running') });
 const finished = anySession.extend({ state: z.literal('finished'), actualEnd: isoTimeSchema });

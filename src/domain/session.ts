@@ -5,7 +5,6 @@ import {
   MINUTE,
   toIso,
   type Instant,
-  type IsoTime,
   type Span,
 } from '@/core/time';
 import { SHORTEST_RECORD_MS } from './limits';
@@ -64,22 +63,22 @@ export function countdownOf(
   };
 }
 
+/** Stamped `knownUntil`, so that no record starting up to then ends it. */
 export function startedSession(
   { categoryId, durationMin, sourcePlanItemId }: SessionPlan,
   moment: Moment,
-  latestKnownStart?: IsoTime,
+  knownUntil: Instant,
 ): RunningSession {
   const start = toIso(moment.now);
   return {
     kind: 'session',
-    ...newEnvelope(moment),
+    ...newEnvelope({ ...moment, now: knownUntil }),
     categoryId,
     plannedStart: start,
     plannedEnd: toIso(moment.now + durationMin * MINUTE),
     actualStart: start,
     state: 'running',
     ...(sourcePlanItemId && { sourcePlanItemId }),
-    ...(latestKnownStart && latestKnownStart > start && { latestKnownStart }),
   };
 }
 

@@ -1,6 +1,7 @@
-import { fromIso, type IsoTime } from '@/core/time';
+import { fromIso, lengthOf, MINUTE, type Instant, type IsoTime } from '@/core/time';
+import { MAX_PLAN_MIN } from './limits';
 import type { FinishedSession, RunningSession, Session } from './rows';
-import { endedAt, type EndedSession } from './session';
+import { endedAt, plannedSpan, type EndedSession } from './session';
 import { Timeline, type Placing } from './timeline';
 
 /** The sessions as every device shows them: one running at most, whatever a merge left behind. */
@@ -28,16 +29,37 @@ const PLACING: Placing<Session> = {
 const isRunning = (session: Session): session is RunningSession => session.state === 'running';
 const isFinished = (session: Session): session is FinishedSession => session.state === 'finished';
 
-/** A running session ends at the first later start of any running or finished one. */
+const startOf = (session?: Session): Instant => (session ? fromIso(session.actualStart) : Infinity);
+
+/** A start this long after a timer's says nothing of its end: a clock is wrong, or it was forgotten. */
+const REACH_MS = MAX_PLAN_MIN * MINUTE;
+
+/** Now, or the last start that a wrong clock has put within reach of a timer started now. */
+export const knownUntil = ({ finished }: SessionLog, now: Instant): Instant =>
+  Math.max(
+    now,
+    ...finished
+      .within({ start: now, end: now + REACH_MS })
+      .map(startOf)
+      .filter((start) => start < now + REACH_MS),
+  );
+
+/**
+ * A timer ends at the next start within its reach, leaving out the records up to its stamp, which
+ * it was started in spite of. Beyond its reach only a timer ends it, after its planned length.
+ */
 function settle(stored: SessionLog['stored']): SessionLog {
-  const settled = stored.running.all.map((session, index, all) => {
+  const settled = stored.running.all.map((timer, index, all) => {
+    const nextTimer = all[index + 1];
     const nextRecord = stored.finished.firstStartingAfter(
-      later(session.actualStart, session.latestKnownStart),
+      later(timer.actualStart, timer.updatedAt),
     );
-    const laterStarts = [all[index + 1], nextRecord].flatMap((next) => next?.actualStart ?? []);
-    return laterStarts.length > 0
-      ? endedAt(session, fromIso(laterStarts.reduce(earlier)))
-      : session;
+    const next = Math.min(startOf(nextTimer), startOf(nextRecord));
+    // From the earlier of its starts, so that a correction brings no record within reach.
+    const reach = fromIso(earlier(timer.actualStart, timer.plannedStart)) + REACH_MS;
+    if (next < reach) return endedAt(timer, next);
+    const asPlanned = startOf(timer) + lengthOf(plannedSpan(timer));
+    return nextTimer ? endedAt(timer, Math.min(next, asPlanned)) : timer;
   });
   return {
     running: settled.find(isRunning) ?? null,

@@ -8,6 +8,7 @@ import {
   type EndedSession,
   type SessionPlan,
 } from '@/domain/session';
+import { knownUntil } from '@/domain/sessionLog';
 import type { App } from './app';
 import { commit } from './commit';
 
@@ -16,9 +17,10 @@ export const runningSession = (app: App): RunningSession | null =>
 
 /** Null if a session runs already, so that a double tap starts one. */
 export function startSession(app: App, plan: SessionPlan): RunningSession | null {
-  const { running, finished } = app.records.getState().sessions;
-  if (running) return null;
-  const session = startedSession(plan, app.moment(), finished.all.at(-1)?.actualStart);
+  const { sessions } = app.records.getState();
+  if (sessions.running) return null;
+  const moment = app.moment();
+  const session = startedSession(plan, moment, knownUntil(sessions, moment.now));
   commit(app, [session]);
   return session;
 }
