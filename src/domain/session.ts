@@ -67,7 +67,7 @@ export function countdownOf(
 export function startedSession(
   { categoryId, durationMin, sourcePlanItemId }: SessionPlan,
   moment: Moment,
-  knownUntil: Instant,
+  knownUntil: Instant = moment.now,
 ): RunningSession {
   const start = toIso(moment.now);
   return {

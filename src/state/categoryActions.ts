@@ -15,6 +15,9 @@ import { commit, commitWithUndo, type Undo } from './commit';
 
 const catalogIn = (app: App): Catalog => app.records.getState().categories;
 
+/** Sync can replace what a screen holds. */
+const current = (app: App, held: Category): Category => catalogIn(app).byId.get(held.id) ?? held;
+
 /** Adds a category, or changes `existing`. */
 export function saveCategory(
   app: App,
@@ -22,17 +25,17 @@ export function saveCategory(
   existing?: Category,
 ): Outcome<Category, NameProblem> {
   const outcome = existing
-    ? editedCategory(catalogIn(app), existing, draft, app.moment())
+    ? editedCategory(catalogIn(app), current(app, existing), draft, app.moment())
     : addedCategory(catalogIn(app), draft, app.moment());
   if (outcome.ok) commit(app, [outcome.value]);
   return outcome;
 }
 
 export const activateCategory = (app: App, category: Category): void =>
-  commit(app, activatedCategory(catalogIn(app), category, app.moment()));
+  commit(app, activatedCategory(catalogIn(app), current(app, category), app.moment()));
 
 export const archiveCategory = (app: App, category: Category): Undo =>
-  commitWithUndo(app, [archivedCategory(category, app.moment())]);
+  commitWithUndo(app, [archivedCategory(current(app, category), app.moment())]);
 
 export const bringBackCategory = (app: App, category: Category): void =>
-  commit(app, [returnedCategory(catalogIn(app), category, app.moment())]);
+  commit(app, [returnedCategory(catalogIn(app), current(app, category), app.moment())]);

@@ -1,9 +1,11 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { changedRecords, isLive } from '@/domain/records';
 import type { Category, Row, Session } from '@/domain/rows';
-import { repaired, revised, tombstoneOf } from '@/domain/stamps';
+import { isSameVersion, repaired, revised, tombstoneOf } from '@/domain/stamps';
 import type { App } from './app';
 
-export type Undo = () => void;
+/** False if some of the change stays, because a row has changed again since. */
+export type Undo = () => boolean;
 
 /** The one way that rows reach the screen and the disk. Each id may appear once. */
 export function storeRows(app: App, rows: readonly Row[], flags: { isPending: boolean }): void {
@@ -30,30 +32,41 @@ function repairsDueWith({ records, archive }: App, rows: readonly Row[]): Row[] 
 }
 
 /** The row as the user sees it now: a record that a later start ended is stored as running. */
-function shownVersion({ records, archive }: App, row: Row): Row | undefined {
+export function shownVersion({ records, archive }: App, row: Row): Row | undefined {
   const { sessions, categories } = records.getState();
   const repairs = [...sessions.repairs, ...categories.repairs];
   return repairs.find(({ id }) => id === row.id) ?? archive.get(row);
 }
 
+/**
+ * A row made from a version that sync has since replaced would win here and lose on the server.
+ * One that is new only in its stamp would overwrite another device's real change.
+ */
+const isChange = (app: App, row: Row): boolean =>
+  app.archive.isNewer(row) &&
+  !shallow<object>(row, { ...shownVersion(app, row), updatedAt: row.updatedAt, rev: row.rev });
+
 /** Applies a change made on this device. It shows at once and is saved in the background. */
-export function commit(app: App, rows: readonly Row[]): void {
+export function commit(app: App, proposed: readonly Row[]): void {
+  const rows = proposed.filter((row) => isChange(app, row));
   const repairs = repairsDueWith(app, rows).map((row) => repaired(row, app.moment()));
   storeRows(app, [...repairs, ...rows], { isPending: true });
 }
 
 /** Undoing writes each earlier row anew, and deletes those that the change added. */
-export function commitWithUndo(app: App, rows: readonly Row[]): Undo {
-  const earlierRows = rows.map((row) => shownVersion(app, row));
-  commit(app, rows);
+export function commitWithUndo(app: App, proposed: readonly Row[]): Undo {
+  const changes = proposed
+    .filter((row) => isChange(app, row))
+    .map((row) => ({ row, earlier: shownVersion(app, row) }));
+  commit(app, proposed);
   return () => {
     const moment = app.moment();
-    const reverted = rows.flatMap((row, index) => {
-      const current = app.archive.get(row) ?? row;
-      const earlier = earlierRows[index];
-      if (earlier) return revised(current, earlier, moment);
-      return current.deleted ? [] : tombstoneOf(current, moment);
+    const standing = changes.filter(({ row }) => isSameVersion(row, app.archive.get(row)));
+    const reverted = standing.flatMap(({ row, earlier }) => {
+      if (earlier) return revised(row, earlier, moment);
+      return row.deleted ? [] : tombstoneOf(row, moment);
     });
     commit(app, reverted);
+    return standing.length === changes.length;
   };
 }

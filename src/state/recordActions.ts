@@ -1,5 +1,6 @@
 import { accepted, type Outcome } from '@/core/outcome';
 import type { Surroundings } from '@/domain/pickedTimes';
+import { isLive } from '@/domain/records';
 import type { FinishedSession, RunningSession } from '@/domain/rows';
 import {
   addedRecord,
@@ -11,7 +12,8 @@ import {
 } from '@/domain/sessionEdits';
 import { tombstoneOf, type Moment } from '@/domain/stamps';
 import type { App } from './app';
-import { commit, commitWithUndo, type Undo } from './commit';
+import { commit, commitWithUndo, shownVersion, type Undo } from './commit';
+import { runningSession } from './timerActions';
 
 export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
 
@@ -20,6 +22,14 @@ export const surroundingsIn = (app: App): Surroundings & Moment => ({
   log: app.records.getState().sessions,
   zone: app.clock.getState().local.zone,
 });
+
+/** Sync can replace what a screen holds. If it was deleted, saving it brings it back. */
+function currentRecord(app: App, held: FinishedSession): FinishedSession {
+  const row = shownVersion(app, held) ?? held;
+  return isLive(row, 'session') && row.state === 'finished'
+    ? row
+    : { ...held, updatedAt: row.updatedAt };
+}
 
 const save = (app: App, outcome: Outcome<FinishedSession, EditProblem>): SaveOutcome =>
   outcome.ok
@@ -30,7 +40,7 @@ export const editRecord = (
   app: App,
   record: FinishedSession,
   changes: SessionChanges,
-): SaveOutcome => save(app, editedRecord(record, changes, surroundingsIn(app)));
+): SaveOutcome => save(app, editedRecord(currentRecord(app, record), changes, surroundingsIn(app)));
 
 export const addRecord = (
   app: App,
@@ -39,14 +49,16 @@ export const addRecord = (
 ): SaveOutcome => save(app, addedRecord(suggested, changes, surroundingsIn(app)));
 
 export const deleteRecord = (app: App, record: FinishedSession): Undo =>
-  commitWithUndo(app, [tombstoneOf(record, app.moment())]);
+  commitWithUndo(app, [tombstoneOf(currentRecord(app, record), app.moment())]);
 
 export function correctSession(
   app: App,
   session: RunningSession,
   changes: SessionChanges,
 ): Outcome<RunningSession, EditProblem> {
-  const outcome = correctedSession(session, changes, surroundingsIn(app));
+  const running = runningSession(app);
+  const current = running?.id === session.id ? running : session;
+  const outcome = correctedSession(current, changes, surroundingsIn(app));
   if (outcome.ok) commit(app, [outcome.value]);
   return outcome;
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { t } from '@/i18n/strings';
+import type { Undo } from './commit';
 
 export interface ToastMessage {
   readonly text: string;
@@ -12,5 +13,9 @@ export const showToast = (message: ToastMessage): void => toastStore.setState({ 
 
 export const hideToast = (): void => toastStore.setState({ message: null });
 
-export const offerUndo = (text: string, undo: () => void): void =>
-  showToast({ text, action: { label: t('common.undo'), run: undo } });
+export function offerUndo(text: string, undo: Undo): void {
+  function run(): void {
+    if (!undo()) showToast({ text: t('common.notUndone') });
+  }
+  showToast({ text, action: { label: t('common.undo'), run } });
+}

@@ -30,9 +30,10 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
   const existing = useRecords(({ categories }) =>
     target.id ? categories.byId.get(target.id) : undefined,
   );
-  const savedName = existing?.name ?? '';
-  const [name, setName] = useState(savedName);
-  const [slot, setSlot] = useState(target.slot);
+  const saved = { name: existing?.name ?? '', slot: existing?.slot ?? target.slot };
+  // A field that is untouched follows what sync brings.
+  const [name = saved.name, setName] = useState<string>();
+  const [slot = saved.slot, setSlot] = useState<Slot>();
   const [problem, setProblem] = useState<NameProblem>();
 
   function save(): void {
@@ -52,7 +53,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
   return (
     <Sheet
       title={t(existing ? 'categories.editTitle' : 'categories.newTitle')}
-      hasUnsavedChanges={name !== savedName}
+      hasUnsavedChanges={name !== saved.name || slot !== saved.slot}
       onClose={onClose}
       footer={
         <ButtonRow>

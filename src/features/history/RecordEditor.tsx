@@ -18,12 +18,7 @@ import { RecordForm } from './RecordForm';
 import { deleteAndTell } from './recordToasts';
 import { useLeaveGuard } from './useLeaveGuard';
 
-interface RecordEditorProps {
-  readonly record: FinishedSession;
-  readonly onDelete: (record: FinishedSession) => void;
-}
-
-export function RecordEditor({ record, onDelete }: RecordEditorProps): ReactNode {
+export function RecordEditor({ record }: { readonly record: FinishedSession }): ReactNode {
   const app = useApp();
   const local = useLocalClock();
   const facts = { ...record, ...actualSpan(record) };
@@ -43,7 +38,6 @@ export function RecordEditor({ record, onDelete }: RecordEditorProps): ReactNode
   }
 
   function remove(): boolean {
-    onDelete(record);
     deleteAndTell(app, record);
     return true;
   }

@@ -4,7 +4,6 @@ import { Button } from '@/components/Button';
 import { CloseButton } from '@/components/CloseButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import type { FinishedSession } from '@/domain/rows';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
 import { RecordEditor } from './RecordEditor';
@@ -14,11 +13,11 @@ export function RecordScreen(): ReactNode {
   const { id } = useLocalSearchParams();
   const { running, finished } = useRecords((records) => records.sessions);
   const stored = useMemo(() => finished.all.findLast((each) => each.id === id), [finished, id]);
-  // Stays in view while the screen slides away.
-  const [justDeleted, setJustDeleted] = useState<FinishedSession>();
-  const record = stored ?? justDeleted;
+  // A deleted record stays in view: while the screen slides away, or with what was typed into it.
+  const [lastSeen, setLastSeen] = useState(stored);
+  if (stored && stored !== lastSeen) setLastSeen(stored);
 
-  if (record) return <RecordEditor key={record.id} record={record} onDelete={setJustDeleted} />;
+  if (lastSeen && lastSeen.id === id) return <RecordEditor key={lastSeen.id} record={lastSeen} />;
   if (running && running.id === id) return <Redirect href="/timer" />;
   return (
     <Screen title={t('record.missingTitle')} actions={<CloseButton />}>

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/Sheet';
 import { StartNowButton } from '@/components/StartNowButton';
 import { Text } from '@/components/Text';
 import { WallTimeField } from '@/components/WallTimeField';
-import { instantsAt, wallTimeOf } from '@/core/calendar';
+import { instantsAt, wallTimeOf, type WallTime } from '@/core/calendar';
 import { isStarted, type PlanDraft } from '@/domain/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
@@ -20,12 +20,12 @@ import { dotted, t } from '@/i18n/strings';
 import { clockText, spanText } from '@/i18n/times';
 import { deleteAndTell, saveAndTell } from './changeAndTell';
 import { FirstCategoryField } from './FirstCategoryField';
-import { placementSpan, type Placement } from './placement';
+import { placementOf, placementSpan, type Placement } from './placement';
 import { RepeatField } from './RepeatField';
 import { useCategoryChoice } from './useCategoryChoice';
 
 interface PlanItemSheetProps {
-  readonly placement: Placement;
+  readonly opened: Placement;
   readonly lastCategoryId?: string;
   readonly onSaved: (draft: PlanDraft) => void;
   readonly onClose: () => void;
@@ -33,7 +33,7 @@ interface PlanItemSheetProps {
 
 /** Adds an item, or moves, changes, repeats, starts or deletes one. */
 export function PlanItemSheet({
-  placement,
+  opened,
   lastCategoryId,
   onSaved,
   onClose,
@@ -41,21 +41,26 @@ export function PlanItemSheet({
   const app = useApp();
   const local = useLocalClock();
   const today = useToday();
-  const { item } = placement;
+  // A field that is untouched follows what sync brings.
+  const stored = useRecords(
+    ({ plan }) => opened.item && plan.all.findLast(({ id }) => id === opened.item?.id),
+  );
+  const saved = stored ? placementOf(stored) : opened;
+  const { item } = saved;
   const wasStarted = useRecords(({ sessions }) => item !== undefined && isStarted(item, sessions));
 
-  const firstTime = wallTimeOf(placement.start, local.zone);
-  const [time, setTime] = useState(firstTime);
+  const savedTime = wallTimeOf(saved.start, local.zone);
+  const [time = savedTime, setTime] = useState<WallTime>();
   const [weekdays, setWeekdays] = useState<readonly number[]>([]);
   const category = useCategoryChoice(item?.categoryId, lastCategoryId);
-  const duration = useDurationDraft(placement.durationMin);
+  const duration = useDurationDraft(saved.durationMin);
 
   // An untouched start keeps its instant, also in the hour that the clocks repeat.
-  const start = shallow(time, firstTime) ? placement.start : instantsAt(time, local.zone)[0];
+  const start = shallow(time, savedTime) ? saved.start : instantsAt(time, local.zone)[0];
   const isChanged =
     category.isChanged ||
-    start !== placement.start ||
-    duration.minutes !== placement.durationMin ||
+    start !== saved.start ||
+    duration.minutes !== saved.durationMin ||
     weekdays.length > 0;
   const times =
     start !== undefined &&

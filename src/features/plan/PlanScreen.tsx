@@ -102,7 +102,7 @@ export function PlanScreen(): ReactNode {
       </View>
       {edited && (
         <PlanItemSheet
-          placement={edited}
+          opened={edited}
           lastCategoryId={lastCategoryId}
           onSaved={showSaved}
           onClose={() => setEdited(null)}

@@ -20,7 +20,7 @@ interface CategoryChoice {
 export function useCategoryChoice(ownId?: string, lastId?: string): CategoryChoice {
   const app = useApp();
   const { all, active, byId } = useRecords(({ categories }) => categories);
-  const [chosenId, choose] = useState(ownId);
+  const [chosenId = ownId, choose] = useState<string>();
   const [name, setName] = useState('');
   const [problem, setProblem] = useState<NameProblem>();
 
@@ -28,10 +28,11 @@ export function useCategoryChoice(ownId?: string, lastId?: string): CategoryChoi
   const id = chosenId ?? likeliest.find((category) => category && !category.archived)?.id;
 
   function saveNamed(): string | null {
-    const archived = all.find((category) => isSameName(category.name, name));
-    if (archived) {
-      bringBackCategory(app, archived);
-      return archived.id;
+    // A name is asked for only while every category is archived.
+    const namesake = all.find((category) => isSameName(category.name, name));
+    if (namesake) {
+      bringBackCategory(app, namesake);
+      return namesake.id;
     }
     const added = saveCategory(app, { name, slot: 1 });
     if (added.ok) return added.value.id;

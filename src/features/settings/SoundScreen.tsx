@@ -16,6 +16,7 @@ export function SoundScreen(): ReactNode {
   useEffect(() => () => void bestEffort(app.services.sounds.stop), [app]);
 
   function choose(sound: Sound): void {
+    // The tick may stand in for a newer version's sound, which a preview must not replace.
     if (sound !== chosen) changeSettings(app, { soundId: sound });
     playChosenSound(app, 'preview');
   }

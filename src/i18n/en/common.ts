@@ -6,6 +6,7 @@ export const common = {
   'common.back': 'Back',
   'common.delete': 'Delete',
   'common.undo': 'Undo',
+  'common.notUndone': 'What has changed since was not undone',
   'common.notNow': 'Not now',
   'common.gotIt': 'Got it',
   'common.tryAgain': 'Try again',
