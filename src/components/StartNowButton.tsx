@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { isStartable } from '@/domain/planItem';
+import { isStartable } from '@/domain/planKeeping';
 import type { PlanItem } from '@/domain/rows';
-import { openTimer } from '@/hooks/navigation';
 import { startFromPlan } from '@/hooks/startFromPlan';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
@@ -12,20 +11,18 @@ import { Button } from './Button';
 interface StartNowButtonProps {
   readonly item: PlanItem;
   readonly disabled?: boolean;
-  /** Called before the timer opens, so that a sheet can close. */
+  /** Shows the timer. The Dial needs none, as it turns into the timer. */
   readonly onStarted?: () => void;
 }
 
 /** Shows only while the item is due and has not been started. */
 export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProps): ReactNode {
   const app = useApp();
-  const sessions = useRecords((records) => records.sessions);
-  if (!useClock((now) => isStartable(item, sessions, now))) return null;
+  const records = useRecords((all) => all);
+  if (!useClock((now) => isStartable(item, records, now))) return null;
 
   async function start(): Promise<void> {
-    if (!(await startFromPlan(app, item))) return;
-    onStarted?.();
-    openTimer();
+    if (await startFromPlan(app, item)) onStarted?.();
   }
 
   return (

@@ -56,6 +56,9 @@ export function catalogOf(stored: readonly Category[]): Catalog {
   return { all, active, byId, repairs, stored };
 }
 
+/** One id for all the categories that were merged into each other. */
+export const canonicalId = ({ byId }: Catalog, id: string): string => byId.get(id)?.id ?? id;
+
 export function changedCatalog(
   catalog: Catalog,
   removed: readonly Category[],

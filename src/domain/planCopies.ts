@@ -1,8 +1,8 @@
 import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
 import { addDays, weekdayIndex, type Day } from '@/core/days';
-import { fromIso } from '@/core/time';
+import { canonicalId } from './catalog';
 import { draftOf, type PlanDraft } from './planItem';
-import { planItemsDuring } from './planTimeline';
+import { planItemsStartingIn } from './planTimeline';
 import type { Records } from './records';
 import type { PlanItem } from './rows';
 
@@ -20,14 +20,18 @@ export function repeatsOf(draft: PlanDraft, weekdays: readonly number[], zone: Z
     .map((weekday) => daysLater(draft, weekday - own, zone));
 }
 
-/** The items that start in the week before this Monday. */
-export function itemsOfWeekBefore(plan: Records['plan'], monday: Day, zone: Zone): PlanItem[] {
-  const week = spanOfDays(addDays(monday, -7), 7, zone);
-  return planItemsDuring(plan, week).filter((item) => fromIso(item.start) >= week.start);
-}
+/** The items that start in the week before this Monday, except those of archived categories. */
+export const itemsOfWeekBefore = (
+  { plan, categories }: Records,
+  monday: Day,
+  zone: Zone,
+): PlanItem[] =>
+  planItemsStartingIn(plan, spanOfDays(addDays(monday, -7), 7, zone)).filter(
+    (item) => !categories.byId.get(item.categoryId)?.archived,
+  );
 
-export const copiesOfWeekBefore = (plan: Records['plan'], monday: Day, zone: Zone): PlanDraft[] =>
-  itemsOfWeekBefore(plan, monday, zone).map((item) => daysLater(draftOf(item), 7, zone));
+export const copiesOfWeekBefore = (records: Records, monday: Day, zone: Zone): PlanDraft[] =>
+  itemsOfWeekBefore(records, monday, zone).map((item) => daysLater(draftOf(item), 7, zone));
 
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
 export function notYetPlanned(
@@ -35,10 +39,10 @@ export function notYetPlanned(
   { plan, categories }: Records,
 ): PlanDraft[] {
   const likenessOf = ({ categoryId, start, durationMin }: PlanDraft): string =>
-    `${categories.byId.get(categoryId)?.id ?? categoryId} ${start} ${durationMin}`;
+    `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;
   return drafts.filter(
     (draft) =>
-      !planItemsDuring(plan, { start: draft.start, end: draft.start + 1 }).some(
+      !planItemsStartingIn(plan, { start: draft.start, end: draft.start + 1 }).some(
         (item) => likenessOf(draftOf(item)) === likenessOf(draft),
       ),
   );

@@ -17,8 +17,12 @@ export function planItemSpan(item: PlanItem): Span {
   return { start, end: start + item.durationMin * MINUTE };
 }
 
+/** In order of start. `within` alone would miss an item that starts just as the span does. */
+export const planItemsStartingIn = (plan: Timeline<PlanItem>, { start, end }: Span): PlanItem[] =>
+  plan.within({ start: start - 1, end });
+
 /** The items that overlap the span, in order of start. */
-export const planItemsDuring = (plan: Timeline<PlanItem>, span: Span): PlanItem[] =>
-  plan
-    .within({ start: span.start - MAX_PLAN_MIN * MINUTE, end: span.end })
-    .filter((item) => planItemSpan(item).end > span.start);
+export const planItemsDuring = (plan: Timeline<PlanItem>, { start, end }: Span): PlanItem[] =>
+  planItemsStartingIn(plan, { start: start - MAX_PLAN_MIN * MINUTE, end }).filter(
+    (item) => planItemSpan(item).end > start,
+  );

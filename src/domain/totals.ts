@@ -1,5 +1,6 @@
 import { sum } from '@/core/numbers';
 import { floorToMinute, overlapOf, type Span } from '@/core/time';
+import { canonicalId } from './catalog';
 import type { Records } from './records';
 import type { FinishedSession } from './rows';
 import { actualSpan, plannedSpan } from './session';
@@ -44,7 +45,7 @@ export const actualMsDuring = (finished: Timeline<FinishedSession>, span: Span):
 export function totalsDuring({ sessions, categories }: Records, span: Span): Totals {
   const totals = new Map<string, Total>();
   for (const session of sessions.finished.within(span)) {
-    const categoryId = categories.byId.get(session.categoryId)?.id ?? session.categoryId;
+    const categoryId = canonicalId(categories, session.categoryId);
     totals.set(categoryId, plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span)));
   }
   const byCategory = [...totals]

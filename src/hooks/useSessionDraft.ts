@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { wallTimeOf, type WallTime } from '@/core/calendar';
 import type { Instant } from '@/core/time';
+import { canonicalId } from '@/domain/catalog';
 import { isMoved, type Edge } from '@/domain/pickedTimes';
 import type { EditProblem, SessionChanges, SessionFacts } from '@/domain/sessionEdits';
 import { editProblemText } from '@/i18n/editProblemText';
@@ -50,10 +51,7 @@ export function useSessionDraft(facts: SessionFacts): SessionDraft {
   });
 
   return {
-    category: textField(
-      'categoryId',
-      categories.byId.get(facts.categoryId)?.id ?? facts.categoryId,
-    ),
+    category: textField('categoryId', canonicalId(categories, facts.categoryId)),
     start: timeField('start', facts.start),
     finish: timeField('finish', facts.end),
     note: { ...textField('note', facts.note ?? ''), error: errorAt('note') },

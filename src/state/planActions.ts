@@ -60,7 +60,7 @@ export function deletePlanItem(app: App, id: string): Undo | undefined {
 }
 
 export function copyWeekBefore(app: App, monday: Day): Copying {
-  const { plan } = app.records.getState();
-  const copies = newItemsAmong(app, copiesOfWeekBefore(plan, monday, zoneOf(app)));
+  const records = app.records.getState();
+  const copies = newItemsAmong(app, copiesOfWeekBefore(records, monday, zoneOf(app)));
   return { count: copies.length, undo: commitWithUndo(app, copies) };
 }

@@ -11,8 +11,8 @@ const [work, study] = PLAN_CATEGORIES;
 const recordsOf = (rows) => changedRecords(NO_RECORDS, [], [work, study, ...rows]);
 
 test('Berlin’s Monday 22 March 09:00 is copied to 29 March 09:00, which is 07:00Z', () => {
-  const { plan } = recordsOf([aPlanItem(study, '2027-03-22T08:00Z', 90)]);
-  expect(copiesOfWeekBefore(plan, '2027-03-29', 'Europe/Berlin')).toEqual([
+  const records = recordsOf([aPlanItem(study, '2027-03-22T08:00Z', 90)]);
+  expect(copiesOfWeekBefore(records, '2027-03-29', 'Europe/Berlin')).toEqual([
     { categoryId: study.id, start: at('2027-03-29T07:00Z'), durationMin: 90 },
   ]);
 });
@@ -24,11 +24,23 @@ test('an item belongs to the week that it starts in', () => {
     '2027-01-10T22:00Z',
     '2027-01-11T00:00Z',
   ];
-  const { plan } = recordsOf(starts.map((start) => aPlanItem(work, start, 240)));
-  expect(copiesOfWeekBefore(plan, '2027-01-11', 'UTC').map(({ start }) => start)).toEqual([
+  const records = recordsOf(starts.map((start) => aPlanItem(work, start, 240)));
+  expect(copiesOfWeekBefore(records, '2027-01-11', 'UTC').map(({ start }) => start)).toEqual([
     at('2027-01-11T00:00Z'),
     at('2027-01-17T22:00Z'),
   ]);
+});
+
+test('an archived category is not planned again, but one merged into a live one is', () => {
+  const latin = aCategory('Latin', 3, { archived: true });
+  const twin = aCategory('Study', 2, { archived: true, mergedInto: study.id });
+  const records = recordsOf([
+    latin,
+    twin,
+    aPlanItem(latin, '09:00', 60),
+    aPlanItem(twin, '11:00', 60),
+  ]);
+  expect(copiesOfWeekBefore(records, '2027-01-11', 'UTC')).toMatchObject([{ categoryId: twin.id }]);
 });
 
 test('repeats keep the time on the clock, and skip the item’s own day', () => {
@@ -56,7 +68,7 @@ test('a copied week has the same times on the clock, and copying it again adds n
     fc.property(anyPlannedWeek, ({ zone, monday, items }) => {
       const nextMonday = addDays(monday, 7);
       const copy = (records) =>
-        notYetPlanned(copiesOfWeekBefore(records.plan, nextMonday, zone), records).map((draft) =>
+        notYetPlanned(copiesOfWeekBefore(records, nextMonday, zone), records).map((draft) =>
           addedPlanItem(draft, zone, momentAt('10:00')),
         );
       const reading = (weeks) => (item) => [

@@ -12,7 +12,7 @@ import { copyAndTell } from './changeAndTell';
 export function CopyOffer({ monday }: { readonly monday: Day }): ReactNode {
   const app = useApp();
   const { zone } = useLocalClock();
-  const count = useRecords(({ plan }) => itemsOfWeekBefore(plan, monday, zone).length);
+  const count = useRecords((records) => itemsOfWeekBefore(records, monday, zone).length);
   if (count === 0) return null;
   return (
     <Button

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { StartNowButton } from '@/components/StartNowButton';
 import { fromIso } from '@/core/time';
-import { nearestStartable } from '@/domain/planItem';
+import { nearestStartable } from '@/domain/planKeeping';
+import { openTimer } from '@/hooks/navigation';
 import { useClock, useLocalClock } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,12 +22,12 @@ const ABOVE_TOAST = { transform: [{ translateY: -62 }] };
 export function DueCard(): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
-  const { plan, sessions, categories } = useRecords((records) => records);
-  const item = useClock((now) => nearestStartable(plan, sessions, now));
+  const records = useRecords((all) => all);
+  const item = useClock((now) => nearestStartable(records, now));
   const hasToast = useStore(toastStore, ({ message }) => message !== null);
   if (!item) return null;
 
-  const { name } = categoryLook(categories, item.categoryId);
+  const { name } = categoryLook(records.categories, item.categoryId);
   return (
     <Card
       style={[
@@ -42,7 +43,7 @@ export function DueCard(): ReactNode {
       >
         <ItemSummary item={item} times={timeText(fromIso(item.start), local)} isTight />
       </View>
-      <StartNowButton item={item} />
+      <StartNowButton item={item} onStarted={openTimer} />
     </Card>
   );
 }

@@ -9,8 +9,10 @@ import { StartNowButton } from '@/components/StartNowButton';
 import { Text } from '@/components/Text';
 import { WallTimeField } from '@/components/WallTimeField';
 import { instantsAt, wallTimeOf, type WallTime } from '@/core/calendar';
-import { isStarted, type PlanDraft } from '@/domain/planItem';
+import type { PlanDraft } from '@/domain/planItem';
+import { isStarted } from '@/domain/planKeeping';
 import type { PlanItem } from '@/domain/rows';
+import { openTimer } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
@@ -47,7 +49,7 @@ export function PlanItemSheet({
   );
   const saved = stored ? placementOf(stored) : opened;
   const { item } = saved;
-  const wasStarted = useRecords(({ sessions }) => item !== undefined && isStarted(item, sessions));
+  const wasStarted = useRecords((records) => item !== undefined && isStarted(item, records));
 
   const savedTime = wallTimeOf(saved.start, local.zone);
   const [time = savedTime, setTime] = useState<WallTime>();
@@ -86,6 +88,11 @@ export function PlanItemSheet({
     onClose();
   }
 
+  function showTimer(): void {
+    onClose();
+    openTimer();
+  }
+
   function remove(doomed: PlanItem): void {
     deleteAndTell(app, doomed);
     onClose();
@@ -119,7 +126,7 @@ export function PlanItemSheet({
         </>
       }
     >
-      {item && <StartNowButton item={item} disabled={isChanged} onStarted={onClose} />}
+      {item && <StartNowButton item={item} disabled={isChanged} onStarted={showTimer} />}
       {category.id ? (
         <CategoryField categoryId={category.id} onChange={category.choose} />
       ) : (

@@ -41,7 +41,7 @@ export function deleteAndTell(app: App, item: PlanItem): void {
 
 export function copyAndTell(app: App, monday: Day): void {
   const { zone } = app.clock.getState().local;
-  if (itemsOfWeekBefore(app.records.getState().plan, monday, zone).length === 0)
+  if (itemsOfWeekBefore(app.records.getState(), monday, zone).length === 0)
     return showToast({ text: t('plan.nothingToCopy') });
 
   const { count, undo } = copyWeekBefore(app, monday);

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import { isStarted } from '@/domain/planItem';
+import { isStarted } from '@/domain/planKeeping';
 import { planItemsDuring } from '@/domain/planTimeline';
 import type { Records } from '@/domain/records';
 import type { PlanItem } from '@/domain/rows';
@@ -13,7 +13,7 @@ export function useDayPlan(day: Day): { items: PlanItem[]; started: PlanItem[] }
   const span = spanOfDays(day, 1, useLocalClock().zone);
   const items = useRecords(useShallow(({ plan }: Records) => planItemsDuring(plan, span)));
   const started = useRecords(
-    useShallow(({ sessions }: Records) => items.filter((item) => isStarted(item, sessions))),
+    useShallow((records: Records) => items.filter((item) => isStarted(item, records))),
   );
   return { items, started };
 }
