@@ -12,7 +12,7 @@ const LEAD_MS: Record<ReminderId, number> = { remindAtEnd: 0, remindBefore5: 5 *
 export function ringTimeOf(
   id: ReminderId,
   running: RunningSession | null,
-  settings: Settings,
+  settings: Pick<Settings, ReminderId>,
   now: Instant,
 ): Instant | null {
   if (!running || !settings[id]) return null;

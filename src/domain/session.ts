@@ -44,6 +44,10 @@ export const actualSpan = (session: FinishedSession): Span => ({
 export const firstEstimateMs = (session: Session): number =>
   fromIso(session.firstPlannedEnd ?? session.plannedEnd) - fromIso(session.plannedStart);
 
+/** Not after the clock has been set back to before the start. */
+export const isLengthKnown = (session: Session, now: Instant): boolean =>
+  now >= fromIso(session.actualStart);
+
 export const isLongEnough = (session: Session, end: Instant): boolean =>
   end - fromIso(session.actualStart) >= SHORTEST_RECORD_MS;
 

@@ -1,6 +1,6 @@
 import { fromIso } from '@/core/time';
 import type { PlanItem, RunningSession } from '@/domain/rows';
-import { isLongEnough } from '@/domain/session';
+import { isLengthKnown, isLongEnough } from '@/domain/session';
 import { categoryLook } from '@/i18n/categoryLook';
 import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
@@ -28,12 +28,14 @@ function askToStop(app: App, running: RunningSession): Promise<boolean> {
 export async function startFromPlan(app: App, item: PlanItem): Promise<boolean> {
   const running = runningSession(app);
   if (running?.sourcePlanItemId === item.id) return false;
-  // A clock that was set back hides how long the session lasted, and only the timer asks for that.
-  if (running && app.moment().now < fromIso(running.actualStart)) {
+  // Only the timer's own Stop can ask for a length.
+  if (running && !isLengthKnown(running, app.moment().now)) {
     showToast({ text: t('plan.switch.byHand') });
     return true;
   }
   if (running && !(await askToStop(app, running))) return false;
+  // Sync can replace the running session while the question is open.
+  if (runningSession(app)?.id !== running?.id) return startFromPlan(app, item);
 
   hideToast();
   stopAndTell(app);

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { fromIso } from '@/core/time';
+import { isLengthKnown } from '@/domain/session';
 import type { ReminderAnswer } from '@/services/reminderScheduler';
 import type { App } from '@/state/app';
 import { extendSession, runningSession } from '@/state/timerActions';
@@ -11,9 +11,8 @@ function actOn(app: App, { action, sessionId, plannedEnd }: ReminderAnswer): voi
   const running = runningSession(app);
   if (!running) return;
   if (sessionId === running.id) {
-    // After the clock was set back, only the timer's own Stop can ask for the length.
-    const isLengthKnown = app.moment().now >= fromIso(running.actualStart);
-    if (action === 'stop' && isLengthKnown) return stopAndTell(app);
+    // Only the timer's own Stop can ask for a length.
+    if (action === 'stop' && isLengthKnown(running, app.moment().now)) return stopAndTell(app);
     if (action === 'extend' && plannedEnd === running.plannedEnd) extendSession(app);
   }
   openTimer();

@@ -17,16 +17,17 @@ import { askForReminderPermission, readReminderPermission } from './permissionAc
 import { playChosenSound } from './soundActions';
 
 /** All that the reminders depend on. */
-interface Basis {
+interface Basis extends Pick<Settings, ReminderId | 'soundId'> {
   readonly running: RunningSession | null;
   readonly categoryName: string;
-  readonly settings: Settings;
 }
 
 const basisOf = ({ sessions: { running }, categories, settings }: Records): Basis => ({
   running,
   categoryName: running ? categoryLook(categories, running.categoryId).name : '',
-  settings,
+  soundId: settings.soundId,
+  remindAtEnd: settings.remindAtEnd,
+  remindBefore5: settings.remindBefore5,
 });
 
 const messageFor = (id: ReminderId, session: RunningSession, title: string): ReminderMessage => ({
@@ -49,15 +50,16 @@ export function followReminders(app: App): Unsubscribe {
     void askForReminderPermission(app);
   }
 
-  async function renew(id: ReminderId, { running, categoryName, settings }: Basis): Promise<void> {
+  async function renew(id: ReminderId, basis: Basis): Promise<void> {
+    const { running, categoryName, soundId } = basis;
     // Scheduling alone would leave one that is shown, and on iOS a pending one if it failed.
     await bestEffort(() => reminders.cancel(id));
-    const at = ringTimeOf(id, running, settings, clock.now());
+    const at = ringTimeOf(id, running, basis, clock.now());
     if (!running || at === null) return;
 
     notAccepted.add(id);
     const message = messageFor(id, running, categoryName);
-    await reminders.schedule(id, at, soundFor(settings.soundId), message);
+    await reminders.schedule(id, at, soundFor(soundId), message);
     notAccepted.delete(id);
   }
 

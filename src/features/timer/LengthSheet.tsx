@@ -3,6 +3,7 @@ import { Button } from '@/components/Button';
 import { DurationField } from '@/components/DurationField';
 import { Sheet } from '@/components/Sheet';
 import { fromIso, lengthOf, MINUTE } from '@/core/time';
+import { MAX_PLAN_MIN } from '@/domain/limits';
 import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/session';
 import { stopAndTell } from '@/hooks/stopAndTell';
@@ -18,7 +19,9 @@ interface LengthSheetProps {
 /** Stops a session whose length the clock cannot tell. */
 export function LengthSheet({ session, onClose }: LengthSheetProps): ReactNode {
   const app = useApp();
-  const duration = useDurationDraft(lengthOf(plannedSpan(session)) / MINUTE);
+  const duration = useDurationDraft(
+    Math.min(lengthOf(plannedSpan(session)) / MINUTE, MAX_PLAN_MIN),
+  );
 
   function save(): void {
     const minutes = duration.submit();

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { fromIso } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
-import { countdownOf, isForgotten, isLongEnough } from '@/domain/session';
+import { countdownOf, isForgotten, isLengthKnown, isLongEnough } from '@/domain/session';
 import { stopAndTell } from '@/hooks/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
@@ -24,22 +23,22 @@ export function TimerControls({ session }: { readonly session: RunningSession })
   const [isAskingLength, setIsAskingLength] = useState(false);
 
   function stop(): void {
-    // A clock that was set back says nothing about how long the session lasted.
-    if (app.moment().now < fromIso(session.actualStart)) setIsAskingLength(true);
-    else stopAndTell(app);
+    if (isLengthKnown(session, app.moment().now)) stopAndTell(app);
+    else setIsAskingLength(true);
   }
 
   async function discard(): Promise<void> {
     const { now } = app.moment();
+    const duration =
+      isLengthKnown(session, now) && durationText(countdownOf(session, now).elapsedMs);
     const isSure =
-      !isLongEnough(session, now) ||
+      (duration && !isLongEnough(session, now)) ||
       (await ask({
         icon: 'trash-outline',
         title: t('timer.discard.title'),
-        text: t('timer.discard.text', {
-          name,
-          duration: durationText(countdownOf(session, now).elapsedMs),
-        }),
+        text: duration
+          ? t('timer.discard.text', { name, duration })
+          : t('timer.discard.textNoLength', { name }),
         yes: t('timer.discard'),
         no: t('timer.discard.keep'),
         isDestructive: true,

@@ -15,6 +15,7 @@ export const timer = {
   'timer.viewRecord': 'View',
   'timer.discard.title': 'Discard this session?',
   'timer.discard.text': '{duration} of {name} will not be recorded.',
+  'timer.discard.textNoLength': '{name} will not be recorded.',
   'timer.discard.keep': 'Keep going',
   'timer.finishAtPlan': 'Finished at planned end',
   'timer.length.title': 'How long did it last?',

@@ -77,6 +77,15 @@ describe('scheduling', () => {
     ]);
   });
 
+  test('a change of appearance leaves the reminders alone', async () => {
+    const device = await phone();
+    await start(device, 50);
+    const cancel = jest.spyOn(device.reminders, 'cancel');
+    changeSettings(device.app, { appearance: 'dark' });
+    expect(await pendingTimes(device)).toEqual(['10:50']);
+    expect(cancel).not.toHaveBeenCalled();
+  });
+
   test('a relaunch puts back the alarms that a force-stop removed', async () => {
     const device = await phone();
     await start(device, 50);

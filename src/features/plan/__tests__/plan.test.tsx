@@ -115,6 +115,13 @@ test('Start now does not discard a session that began before the clock was set b
   expect(device.records().sessions.running).toEqual(running);
 });
 
+test('Start now under the dial turns the Dial into the timer', async () => {
+  await renderApp('/', { rows });
+  await press('Start now');
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeVisible();
+  expect(screen).toHavePathname('/');
+});
+
 test('a screen reader gets the week as a list', async () => {
   await openPlan();
   const setScreenReader = (isOn) =>
