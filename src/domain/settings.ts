@@ -1,4 +1,5 @@
 import type { SettingsRow } from './rows';
+import { DEFAULT_SOUND } from './sounds';
 import { newEnvelope, revised, type Moment } from './stamps';
 
 export type Settings = Pick<
@@ -9,7 +10,7 @@ export type Settings = Pick<
 /** Untouched defaults are no row, so a new device overwrites nothing when it joins. */
 export const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
-  soundId: 'chime',
+  soundId: DEFAULT_SOUND,
   remindAtEnd: true,
   remindBefore5: false,
 };

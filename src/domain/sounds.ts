@@ -5,6 +5,8 @@ export type AudibleSound = (typeof AUDIBLE_SOUNDS)[number];
 export const SOUNDS = [...AUDIBLE_SOUNDS, 'silent'] as const;
 export type Sound = (typeof SOUNDS)[number];
 
+export const DEFAULT_SOUND: Sound = 'chime';
+
 /** A newer version on another device can choose a sound that this one lacks. */
 export const soundFor = (soundId: string): Sound =>
-  SOUNDS.find((sound) => sound === soundId) ?? 'chime';
+  SOUNDS.find((sound) => sound === soundId) ?? DEFAULT_SOUND;

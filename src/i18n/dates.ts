@@ -1,4 +1,5 @@
 import { daysBetween, utcMidnight, type Day } from '@/core/days';
+import type { Period } from '@/domain/period';
 import { LOCALE, t } from './strings';
 
 /** Making a formatter is slow, so each is made once, at its first use. */
@@ -38,4 +39,15 @@ export function dayTitle(day: Day, today: Day): string {
 export function dateRangeText(first: Day, last: Day, today: Day): string {
   const isOneMonth = first.slice(0, 7) === last.slice(0, 7);
   return `${isOneMonth ? dayNumberText(first) : withoutYear(first)}–${dateText(last, today)}`;
+}
+
+export function periodTitle({ unit, first, last }: Period, today: Day): string {
+  switch (unit) {
+    case 'day':
+      return dayTitle(first, today);
+    case 'week':
+      return dateRangeText(first, last, today);
+    case 'month':
+      return monthText(first);
+  }
 }

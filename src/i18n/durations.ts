@@ -1,5 +1,6 @@
 import { MINUTE } from '@/core/time';
-import type { Countdown } from '@/domain/session';
+import type { Session } from '@/domain/rows';
+import { firstEstimateMs, type Countdown } from '@/domain/session';
 import { t, tCount } from './strings';
 
 export type DurationStyle = (ms: number) => string;
@@ -33,3 +34,9 @@ export function countdownText(
   if (marginMs === 0) return t('countdown.due');
   return t(isOver ? 'countdown.over' : 'countdown.left', { duration: style(marginMs) });
 }
+
+/** "Planned", or after an Extend "Planned (first 30 m)". */
+export const plannedCaption = (session: Session, style: DurationStyle): string =>
+  session.firstPlannedEnd
+    ? t('record.plannedAndFirst', { first: style(firstEstimateMs(session)) })
+    : t('record.planned');

@@ -1,3 +1,4 @@
+import type { WallTime } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
 import type { Catalog } from '@/domain/catalog';
 import type { Occupant } from '@/domain/occupancy';
@@ -14,13 +15,13 @@ export const overlapText = (other: Occupant, catalog: Catalog, local: LocalClock
     name: categoryLook(catalog, other.categoryId).name,
   });
 
+export const skippedTimeText = ({ day, minute }: WallTime, local: LocalClock): string =>
+  t('record.problem.skipped', { time: clockText(minute, local), date: shortDateText(day) });
+
 export function editProblemText(problem: EditProblem, catalog: Catalog, local: LocalClock): string {
   switch (problem.code) {
     case 'skipped':
-      return t('record.problem.skipped', {
-        time: clockText(problem.time.minute, local),
-        date: shortDateText(problem.time.day),
-      });
+      return skippedTimeText(problem.time, local);
     case 'future':
       return t(`record.problem.future.${problem.field}`);
     case 'overlap':

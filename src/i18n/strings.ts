@@ -51,8 +51,11 @@ export const t = <Key extends StringKey>(
 ): string => fill(STRINGS[key], values);
 
 /** Picks `<key>.one` or `<key>.other`, and fills in `{count}`. */
-export const tCount = (key: CountedKey, count: number, values?: Values): string =>
-  fill(STRINGS[`${key}.${count === 1 ? 'one' : 'other'}`], { ...values, count });
+export const tCount = <Key extends CountedKey>(
+  key: Key,
+  count: number,
+  ...[values]: ValuesFor<Exclude<Blanks<Strings[`${Key}.${'one' | 'other'}`]>, 'count'>>
+): string => fill(STRINGS[`${key}.${count === 1 ? 'one' : 'other'}`], { ...values, count });
 
 /** Joins facts as in "Study · 45 m", leaving out those that are absent. */
 export const dotted = (...facts: (string | false | null | undefined)[]): string =>

@@ -15,6 +15,10 @@ export function clockText(minuteOfDay: number, { uses24Hours }: LocalClock): str
   return t(hour < 12 ? 'time.am' : 'time.pm', { time: `${hour % 12 || 12}:${minute}` });
 }
 
+/** "09" or "9 AM". */
+export const hourText = (hour: number, local: LocalClock): string =>
+  clockText(hour * 60, local).replace(':00', '');
+
 export const timeText = (instant: Instant, local: LocalClock): string =>
   clockText(clockMinute(instant, local.zone), local);
 
@@ -29,9 +33,12 @@ export function timeAndDayText(instant: Instant, now: Instant, local: LocalClock
   return `${Math.abs(daysAhead) < 7 ? shortWeekdayText(day) : shortDateText(day)} ${time}`;
 }
 
+export const timeRangeText = ({ start, end }: Span, local: LocalClock): string =>
+  `${timeText(start, local)}–${timeText(end, local)}`;
+
 /** "09:00–09:40", or overnight "23:30–00:30 +1". */
 export function spanText({ start, end }: Span, local: LocalClock): string {
-  const times = `${timeText(start, local)}–${timeText(end, local)}`;
+  const times = timeRangeText({ start, end }, local);
   const nights = daysBetween(dayOf(start, local.zone), dayOf(end, local.zone));
   return nights > 0 ? `${times} +${nights}` : times;
 }

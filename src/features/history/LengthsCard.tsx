@@ -5,11 +5,11 @@ import { Text } from '@/components/Text';
 import { lengthOf, type Span } from '@/core/time';
 import { previewedSpan, type PickedTimes, type StandingSpan } from '@/domain/pickedTimes';
 import type { FinishedSession } from '@/domain/rows';
-import { firstEstimateMs, plannedSpan } from '@/domain/session';
+import { plannedSpan } from '@/domain/session';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
+import { durationText, plannedCaption, spokenDuration, type DurationStyle } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { surroundingsIn } from '@/state/recordActions';
@@ -53,9 +53,7 @@ export function LengthsCard({ standing, picked, record }: LengthsCardProps): Rea
   const actual = previewedSpan(standing, picked, surroundingsIn(useApp()));
   const plan = record && !record.unplanned ? plannedSpan(record) : null;
   const planCaption = (style: DurationStyle): string =>
-    record?.firstPlannedEnd
-      ? t('record.plannedAndFirst', { first: style(firstEstimateMs(record)) })
-      : t(plan ? 'record.planned' : 'record.notPlanned');
+    record && plan ? plannedCaption(record, style) : t('record.notPlanned');
 
   return (
     <Card style={tw`flex-row gap-3 py-3`}>

@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Carrier } from './carrier';
 import { carryGesture } from './carryGesture';
 import { GRID_HEIGHT, GUTTER, type Grid } from './grid';
-import { placementAt, type Placement } from './placement';
+import { itemTimeAt, type ItemTime } from './placement';
 
 const CLAIMED_EVENTS = ['touchmove', 'touchend', 'contextmenu'];
 
@@ -26,7 +26,7 @@ function claimLiftingTouches(surface: unknown, carrier: Carrier): () => void {
 interface CarrySurfaceProps {
   readonly grid: Grid;
   readonly carrier: Carrier;
-  readonly onDrop: (placement: Placement) => void;
+  readonly onDrop: (itemTime: ItemTime) => void;
   readonly children: ReactNode;
 }
 
@@ -45,7 +45,7 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
       carryGesture(carrier, {
         grid,
         hasMouse,
-        placementAt: (point) => placementAt(app, grid, point),
+        itemTimeAt: (point) => itemTimeAt(app, grid, point),
         onDrop,
       }),
     [app, carrier, grid, hasMouse, onDrop],

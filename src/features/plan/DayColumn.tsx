@@ -11,7 +11,7 @@ import { weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import type { Carrier } from './carrier';
 import { frameOf, mostLanesIn, type Grid } from './grid';
-import type { Placement } from './placement';
+import type { ItemTime } from './placement';
 import { PlanBlock } from './PlanBlock';
 import { useDayPlan } from './usePlan';
 
@@ -22,7 +22,7 @@ interface DayColumnProps {
   readonly day: Day;
   readonly grid: Grid;
   readonly carrier: Carrier;
-  readonly onTap: (placement: Placement) => void;
+  readonly onTap: (itemTime: ItemTime) => void;
   readonly onZoom: (day: Day) => void;
 }
 

@@ -16,13 +16,13 @@ import { dayTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { ItemSummary } from './ItemSummary';
-import { placementOf, type Placement } from './placement';
+import { itemTimeOf, type ItemTime } from './placement';
 import { spokenItem, weekdayAndSpanText } from './planWords';
 import { useDayPlan } from './usePlan';
 
 interface DayListProps {
   readonly day: Day;
-  readonly onEdit: (placement: Placement) => void;
+  readonly onEdit: (itemTime: ItemTime) => void;
 }
 
 /** A day's items as rows. One that began the night before says so. */
@@ -47,7 +47,7 @@ export function DayList({ day, onEdit }: DayListProps): ReactNode {
             <View key={item.id} role="listitem">
               <Touchable
                 aria-label={spokenItem(item, { name, isStarted }, local)}
-                onPress={() => onEdit(placementOf(item))}
+                onPress={() => onEdit(itemTimeOf(item))}
                 style={tw`min-h-14 flex-row items-center gap-2 px-3 py-2`}
               >
                 <ItemSummary item={item} times={timesText(span, local)} />

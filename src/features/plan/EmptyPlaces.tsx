@@ -4,11 +4,11 @@ import { tappedStart } from '@/domain/planSnapping';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { spotAt, type Grid } from './grid';
-import { newPlacement, type Placement } from './placement';
+import { newItemTime, type ItemTime } from './placement';
 
 interface EmptyPlacesProps {
   readonly grid: Grid;
-  readonly onTap: (placement: Placement) => void;
+  readonly onTap: (itemTime: ItemTime) => void;
 }
 
 /** Lies under the items and takes the taps that miss them. Without a pointer, + does its job. */
@@ -25,7 +25,7 @@ export function EmptyPlaces({ grid, onTap }: EmptyPlacesProps): ReactNode {
       onPressIn={({ nativeEvent }) => {
         down.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
       }}
-      onPress={() => onTap(newPlacement(tappedStart(spotAt(grid, down.current), zone)))}
+      onPress={() => onTap(newItemTime(tappedStart(spotAt(grid, down.current), zone)))}
     />
   );
 }

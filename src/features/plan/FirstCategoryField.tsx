@@ -6,9 +6,8 @@ import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { isSameName, type NameProblem } from '@/domain/category';
 import { useTheme } from '@/hooks/useTheme';
+import { STARTERS } from '@/i18n/starters';
 import { t } from '@/i18n/strings';
-
-const SUGGESTIONS = [t('starters.work'), t('starters.study'), t('starters.rest')];
 
 export interface FirstCategoryFieldProps {
   readonly name: string;
@@ -34,7 +33,7 @@ export function FirstCategoryField({
         returnKeyType="done"
       />
       <ChipGroup label={t('plan.suggestions')}>
-        {SUGGESTIONS.map((suggestion) => (
+        {STARTERS.map(({ name: suggestion }) => (
           <Chip
             key={suggestion}
             label={suggestion}

@@ -9,7 +9,7 @@ import { categoryLook } from '@/i18n/categoryLook';
 import { BlockLabel } from './BlockLabel';
 import type { Carrier } from './carrier';
 import { frameOf, type Grid } from './grid';
-import { placementSpan } from './placement';
+import { itemTimeSpan } from './placement';
 
 interface HeldBlockProps {
   readonly grid: Grid;
@@ -28,7 +28,7 @@ export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockPro
   const { fill, onFill } = look
     ? slotColor(look.slot)
     : { fill: colors['action-tint'], onFill: colors.action };
-  return stretchesOf(placementSpan(held), zone)
+  return stretchesOf(itemTimeSpan(held), zone)
     .filter(({ day }) => days.includes(day))
     .map(({ day, from, to }, index) => {
       const frame = frameOf({ from, to, left: days.indexOf(day), width: 1 }, columnWidth);

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
 import type { Carrier } from './carrier';
-import { placementSpan } from './placement';
+import { itemTimeSpan } from './placement';
 import { weekdayAndSpanText } from './planWords';
 
 /** The times of what is being carried. It covers its parent, above the grid and clear of the finger. */
@@ -23,7 +23,7 @@ export function HeldLabel({ carrier }: { readonly carrier: Carrier }): ReactNode
     <View testID="held-label" style={tw`absolute inset-0 items-center justify-center bg-page px-4`}>
       <NameAndFacts
         name={held.item ? categoryLook(categories, held.item.categoryId).name : t('plan.newTitle')}
-        facts={weekdayAndSpanText(placementSpan(held), local)}
+        facts={weekdayAndSpanText(itemTimeSpan(held), local)}
         weight="bold"
         isTight
       />

@@ -1,18 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import type { LocalClock } from '@/core/localClock';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { clockText } from '@/i18n/times';
+import { hourText } from '@/i18n/times';
 import { GUTTER, HOUR_HEIGHT } from './grid';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 const LABEL_HEIGHT = 15;
-
-/** "09" or "9 AM". */
-const hourText = (hour: number, local: LocalClock): string =>
-  clockText(hour * 60, local).replace(':00', '');
 
 export const HourRules = memo(function HourRules(): ReactNode {
   const { tw } = useTheme();

@@ -16,7 +16,7 @@ import { spanText } from '@/i18n/times';
 import { BLOCK_WIDTH, BlockLabel } from './BlockLabel';
 import type { Carrier } from './carrier';
 import { frameOf } from './grid';
-import { placementOf, type Placement } from './placement';
+import { itemTimeOf, type ItemTime } from './placement';
 import { spokenItem } from './planWords';
 
 /** The opacity of a past item's colour, as the last two digits of a hex code. */
@@ -29,7 +29,7 @@ interface PlanBlockProps extends Block {
   readonly isPast: boolean;
   readonly isStarted: boolean;
   readonly carrier: Carrier;
-  readonly onTap: (placement: Placement) => void;
+  readonly onTap: (itemTime: ItemTime) => void;
 }
 
 /** A block that is drawn longer than its item says how long that really is. */
@@ -64,7 +64,7 @@ export const PlanBlock = memo(function PlanBlock({
     <Touchable
       aria-label={spokenItem(item, { name, isStarted }, local)}
       absorbsDoubleTap
-      onPress={() => onTap(placementOf(item))}
+      onPress={() => onTap(itemTimeOf(item))}
       style={[
         tw.style('absolute overflow-hidden rounded-small', isLifted && 'opacity-40'),
         frame,

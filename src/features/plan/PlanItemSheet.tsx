@@ -17,17 +17,18 @@ import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { useRecords } from '@/hooks/useRecords';
-import { dateText, dayTitle } from '@/i18n/dates';
+import { dayTitle } from '@/i18n/dates';
+import { skippedTimeText } from '@/i18n/editProblemText';
 import { dotted, t } from '@/i18n/strings';
-import { clockText, spanText } from '@/i18n/times';
+import { spanText } from '@/i18n/times';
 import { deleteAndTell, saveAndTell } from './changeAndTell';
 import { FirstCategoryField } from './FirstCategoryField';
-import { placementOf, placementSpan, type Placement } from './placement';
+import { itemTimeOf, itemTimeSpan, type ItemTime } from './placement';
 import { RepeatField } from './RepeatField';
 import { useCategoryChoice } from './useCategoryChoice';
 
 interface PlanItemSheetProps {
-  readonly opened: Placement;
+  readonly opened: ItemTime;
   readonly lastCategoryId?: string;
   readonly onSaved: (draft: PlanDraft) => void;
   readonly onClose: () => void;
@@ -47,7 +48,7 @@ export function PlanItemSheet({
   const stored = useRecords(
     ({ plan }) => opened.item && plan.all.findLast(({ id }) => id === opened.item?.id),
   );
-  const saved = stored ? placementOf(stored) : opened;
+  const saved = stored ? itemTimeOf(stored) : opened;
   const { item } = saved;
   const wasStarted = useRecords((records) => item !== undefined && isStarted(item, records));
 
@@ -67,7 +68,7 @@ export function PlanItemSheet({
   const times =
     start !== undefined &&
     duration.minutes !== null &&
-    spanText(placementSpan({ start, durationMin: duration.minutes }), local);
+    spanText(itemTimeSpan({ start, durationMin: duration.minutes }), local);
 
   // On a short screen the field at fault can be out of view, so Save names it.
   const faultyField =
@@ -134,14 +135,7 @@ export function PlanItemSheet({
       )}
       <WallTimeField
         label={t('plan.start')}
-        error={
-          start === undefined
-            ? t('record.problem.skipped', {
-                time: clockText(time.minute, local),
-                date: dateText(time.day, today),
-              })
-            : undefined
-        }
+        error={start === undefined ? skippedTimeText(time, local) : undefined}
         value={time}
         onChange={setTime}
       />

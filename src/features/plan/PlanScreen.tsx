@@ -5,20 +5,21 @@ import { PeriodPager } from '@/components/PeriodPager';
 import { Screen } from '@/components/Screen';
 import { instantAt, wallTimeOf } from '@/core/calendar';
 import { addDays, mondayOf } from '@/core/days';
+import { periodAround } from '@/domain/period';
 import type { PlanDraft } from '@/domain/planItem';
 import { nextQuarterHour } from '@/domain/planSnapping';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { DOCK, useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
-import { dateRangeText } from '@/i18n/dates';
+import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Carrier } from './carrier';
 import { copyAndTell } from './changeAndTell';
 import { DueCard } from './DueCard';
 import { heightOf } from './grid';
 import { HeldLabel } from './HeldLabel';
-import { newPlacement, type Placement } from './placement';
+import { newItemTime, type ItemTime } from './placement';
 import { PlanItemSheet } from './PlanItemSheet';
 import { usePrefersList } from './usePrefersList';
 import { useShownDays } from './useShownDays';
@@ -36,7 +37,7 @@ export function PlanScreen(): ReactNode {
   const isThisWeek = monday === mondayOf(today);
 
   const [carrier] = useState(() => new Carrier(app));
-  const [edited, setEdited] = useState<Placement | null>(null);
+  const [edited, setEdited] = useState<ItemTime | null>(null);
   const [lastCategoryId, setLastCategoryId] = useState<string>();
   const [choseList, setChoseList] = useState<boolean>();
   const prefersList = usePrefersList();
@@ -48,7 +49,7 @@ export function PlanScreen(): ReactNode {
       day === today
         ? nextQuarterHour(app.moment().now)
         : instantAt({ day, minute: MORNING_MINUTE }, zone);
-    setEdited(newPlacement(start));
+    setEdited(newItemTime(start));
   }
 
   function showSaved({ categoryId, start }: PlanDraft): void {
@@ -80,7 +81,7 @@ export function PlanScreen(): ReactNode {
       <View style={tw`px-4 pb-2 pt-1`}>
         <PeriodPager
           unit="week"
-          title={dateRangeText(monday, addDays(monday, 6), today)}
+          title={periodTitle(periodAround(monday, 'week'), today)}
           onStep={(step) => goTo(addDays(zoomedDay ?? monday, 7 * step))}
           onToday={isThisWeek ? undefined : () => goTo(today)}
         />

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { Field } from '@/components/Field';
-import { addDays, daysFrom, mondayOf, type Day } from '@/core/days';
+import { daysFrom, type Day } from '@/core/days';
+import { periodAround } from '@/domain/period';
 import { useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { dateRangeText, shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { periodTitle, shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 
 /** The least window in which seven chips of 44 fit in one row. */
@@ -21,7 +22,7 @@ interface RepeatFieldProps {
 export function RepeatField({ day: ownDay, weekdays, onChange }: RepeatFieldProps): ReactNode {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const monday = mondayOf(ownDay);
+  const week = periodAround(ownDay, 'week');
   const cell = width / fontScale >= ONE_ROW_WIDTH ? tw`flex-1 px-0` : tw`min-w-[23%] px-2`;
 
   const toggle = (weekday: number): void =>
@@ -32,9 +33,9 @@ export function RepeatField({ day: ownDay, weekdays, onChange }: RepeatFieldProp
     );
 
   return (
-    <Field label={t('plan.repeat')} aside={dateRangeText(monday, addDays(monday, 6), useToday())}>
+    <Field label={t('plan.repeat')} aside={periodTitle(week, useToday())}>
       <View role="group" aria-label={t('plan.repeat')} style={tw`flex-row flex-wrap gap-1`}>
-        {daysFrom(monday, 7).map((day, weekday) => (
+        {daysFrom(week.first, 7).map((day, weekday) => (
           <Chip
             key={weekday}
             role="checkbox"

@@ -17,7 +17,7 @@ import { GRID_HEIGHT, GUTTER, heightOf, type Grid } from './grid';
 import { HeldBlock } from './HeldBlock';
 import { HourRules } from './HourRules';
 import { NowLine } from './NowLine';
-import type { Placement } from './placement';
+import type { ItemTime } from './placement';
 
 interface WeekGridProps {
   readonly monday: Day;
@@ -25,7 +25,7 @@ interface WeekGridProps {
   readonly zoomedDay: Day | null;
   readonly carrier: Carrier;
   readonly onZoom: (day: Day | null) => void;
-  readonly onEdit: (placement: Placement) => void;
+  readonly onEdit: (itemTime: ItemTime) => void;
 }
 
 export const WeekGrid = memo(function WeekGrid({
@@ -59,15 +59,15 @@ export const WeekGrid = memo(function WeekGrid({
   }
 
   const tap = useCallback(
-    (placement: Placement) => {
-      if (carrier.takeTap()) onEdit(placement);
+    (itemTime: ItemTime) => {
+      if (carrier.takeTap()) onEdit(itemTime);
     },
     [carrier, onEdit],
   );
 
   const drop = useCallback(
-    (placement: Placement) =>
-      placement.item ? moveAndTell(app, placement.item, placement.start) : onEdit(placement),
+    (itemTime: ItemTime) =>
+      itemTime.item ? moveAndTell(app, itemTime.item, itemTime.start) : onEdit(itemTime),
     [app, onEdit],
   );
 

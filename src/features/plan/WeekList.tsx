@@ -5,12 +5,12 @@ import { daysFrom, type Day } from '@/core/days';
 import { t } from '@/i18n/strings';
 import { CopyOffer } from './CopyOffer';
 import { DayList } from './DayList';
-import type { Placement } from './placement';
+import type { ItemTime } from './placement';
 import { useIsWeekEmpty } from './usePlan';
 
 interface WeekListProps {
   readonly monday: Day;
-  readonly onEdit: (placement: Placement) => void;
+  readonly onEdit: (itemTime: ItemTime) => void;
 }
 
 /** The week in reading order, for a screen reader, a keyboard or large text. */

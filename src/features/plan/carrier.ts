@@ -6,7 +6,7 @@ import { draggedStart, type Spot } from '@/domain/planSnapping';
 import type { App } from '@/state/app';
 import { spotAt, type Grid } from './grid';
 import { edgePull, GridScroller } from './gridScroller';
-import type { Placement } from './placement';
+import type { ItemTime } from './placement';
 
 /** A point of the grid, and the same point of the screen. */
 interface Touch extends Point {
@@ -15,7 +15,7 @@ interface Touch extends Point {
 }
 
 interface Grip {
-  readonly lifted: Placement;
+  readonly lifted: ItemTime;
   readonly grid: Grid;
   readonly zone: Zone;
   readonly spot: Spot;
@@ -23,10 +23,10 @@ interface Grip {
   readonly inWindow: (touch: Touch) => Point;
 }
 
-/** Carries one placement over the grid, and scrolls the grid while that is held at an edge. */
+/** Carries one itemTime over the grid, and scrolls the grid while that is held at an edge. */
 export class Carrier {
   /** Where it would land, or null. It changes at each step of the grid, not at each move. */
-  readonly held: StoreApi<Placement | null> = createStore<Placement | null>(() => null);
+  readonly held: StoreApi<ItemTime | null> = createStore<ItemTime | null>(() => null);
   readonly scroller = new GridScroller();
   /** Whether the latest touch has picked something up. */
   hasLifted = false;
@@ -48,9 +48,9 @@ export class Carrier {
   }
 
   /** Picks up whatever lies where the finger came down. */
-  lift(grid: Grid, placementAt: (point: Point) => Placement | null): void {
+  lift(grid: Grid, itemTimeAt: (point: Point) => ItemTime | null): void {
     const { scroller, app, finger: down } = this;
-    const lifted = placementAt(down);
+    const lifted = itemTimeAt(down);
     if (!lifted) return;
 
     const liftY = down.y - scroller.offset;
@@ -83,11 +83,11 @@ export class Carrier {
   }
 
   /** Ends the drag, and gives what was held where it was last shown. */
-  letGo(): Placement | null {
-    const placement = this.held.getState();
+  letGo(): ItemTime | null {
+    const itemTime = this.held.getState();
     this.grip = null;
     this.scroller.stopPulling();
     this.held.setState(null);
-    return placement;
+    return itemTime;
   }
 }

@@ -2,7 +2,7 @@ import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-ges
 import type { Point } from '@/domain/dial';
 import type { Carrier } from './carrier';
 import type { Grid } from './grid';
-import type { Placement } from './placement';
+import type { ItemTime } from './placement';
 
 const LONG_PRESS_MS = 300;
 const MOUSE_SLOP = 5;
@@ -11,29 +11,29 @@ interface CarryOptions {
   readonly grid: Grid;
   /** A mouse does not scroll by dragging, so it need not wait for a long press. */
   readonly hasMouse: boolean;
-  readonly placementAt: (point: Point) => Placement | null;
-  readonly onDrop: (placement: Placement) => void;
+  readonly itemTimeAt: (point: Point) => ItemTime | null;
+  readonly onDrop: (itemTime: ItemTime) => void;
 }
 
 /** One gesture serves the whole grid, so a full week costs no more to set up than an empty one. */
 export function carryGesture(
   carrier: Carrier,
-  { grid, hasMouse, placementAt, onDrop }: CarryOptions,
+  { grid, hasMouse, itemTimeAt, onDrop }: CarryOptions,
 ): ComposedGesture {
   const carrying = (): PanGesture =>
     Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
       .onBegin((touch) => carrier.touch(touch))
-      .onStart(() => carrier.lift(grid, placementAt))
+      .onStart(() => carrier.lift(grid, itemTimeAt))
       .onTouchesDown(({ numberOfTouches }) => {
         if (numberOfTouches > 1) carrier.letGo();
       })
       .onUpdate((touch) => carrier.follow(touch))
       // This also fires for a cancelled touch, with `isReleased` false.
       .onEnd((_, isReleased) => {
-        const placement = carrier.letGo();
-        if (placement && isReleased) onDrop(placement);
+        const itemTime = carrier.letGo();
+        if (itemTime && isReleased) onDrop(itemTime);
       });
 
   return Gesture.Race(

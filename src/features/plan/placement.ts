@@ -11,27 +11,27 @@ import { mostLanesIn, spotAt, type Grid } from './grid';
 const NEW_ITEM_MIN = 60;
 
 /** A time for an item, or for one that is yet to be added. */
-export interface Placement {
+export interface ItemTime {
   readonly start: Instant;
   readonly durationMin: number;
   readonly item?: PlanItem;
 }
 
-export const placementOf = (item: PlanItem): Placement => ({
+export const itemTimeOf = (item: PlanItem): ItemTime => ({
   item,
   start: fromIso(item.start),
   durationMin: item.durationMin,
 });
 
-export const newPlacement = (start: Instant): Placement => ({ start, durationMin: NEW_ITEM_MIN });
+export const newItemTime = (start: Instant): ItemTime => ({ start, durationMin: NEW_ITEM_MIN });
 
-export const placementSpan = ({ start, durationMin }: Placement): Span => ({
+export const itemTimeSpan = ({ start, durationMin }: ItemTime): Span => ({
   start,
   end: start + durationMin * MINUTE,
 });
 
 /** The item that is drawn at a point, or a new one where that is empty. Null on a crowd. */
-export function placementAt(app: App, grid: Grid, point: Point): Placement | null {
+export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null {
   const { zone } = app.clock.getState().local;
   const { day, minute } = spotAt(grid, point);
   const share = (point.x / grid.columnWidth) % 1;
@@ -40,6 +40,6 @@ export function placementAt(app: App, grid: Grid, point: Point): Placement | nul
     ({ from, to, left, width }) =>
       minute >= from && minute < to && share >= left && share < left + width,
   );
-  if (!hit) return newPlacement(tappedStart({ day, minute }, zone));
-  return 'item' in hit ? placementOf(hit.item) : null;
+  if (!hit) return newItemTime(tappedStart({ day, minute }, zone));
+  return 'item' in hit ? itemTimeOf(hit.item) : null;
 }

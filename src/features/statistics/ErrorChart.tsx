@@ -6,9 +6,9 @@ import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/core/days';
 import type { WeekError } from '@/domain/estimates';
 import { useTheme } from '@/hooks/useTheme';
-import { shortDateText } from '@/i18n/dates';
+import { periodTitle, shortDateText } from '@/i18n/dates';
 import { t, tCount } from '@/i18n/strings';
-import { percentText, periodTitle } from './wording';
+import { percentText } from './wording';
 
 const BAR = { width: 18, tallest: 90, shortest: 2, corner: 4 };
 /** Keeps small errors looking small. */

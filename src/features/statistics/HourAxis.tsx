@@ -4,7 +4,7 @@ import { Text } from '@/components/Text';
 import type { LocalClock } from '@/core/localClock';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { clockText } from '@/i18n/times';
+import { hourText } from '@/i18n/times';
 
 /** The outer labels take half a share each, which centres the others on their hours. */
 const MARKS = [
@@ -18,7 +18,7 @@ const MARKS = [
 function markText(hour: number, local: LocalClock): string {
   if (local.uses24Hours) return String(hour);
   // "12 AM" does not fit at the ends on a small phone.
-  return hour % 24 === 0 ? '' : clockText(hour * 60, local).replace(':00', '');
+  return hour % 24 === 0 ? '' : hourText(hour, local);
 }
 
 export function HourAxis(): ReactNode {

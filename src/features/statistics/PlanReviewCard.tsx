@@ -9,9 +9,9 @@ import type { Records } from '@/domain/records';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
-import { periodTitle } from './wording';
 
 interface PlanReviewCardProps {
   readonly records: Records;

@@ -6,9 +6,9 @@ import { PeriodPager } from '@/components/PeriodPager';
 import type { Day } from '@/core/days';
 import { addPeriods, holdsDay, PERIOD_UNITS, periodAround, type PeriodUnit } from '@/domain/period';
 import { useTheme } from '@/hooks/useTheme';
+import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { chooseDate, chooseUnit, followToday } from './useChosenRange';
-import { periodTitle } from './wording';
 
 interface RangePickerProps {
   readonly unit: PeriodUnit;

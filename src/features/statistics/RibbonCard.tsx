@@ -12,11 +12,11 @@ import type { Records } from '@/domain/records';
 import { ribbonOf } from '@/domain/ribbon';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
+import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Ribbon } from './Ribbon';
 import { RibbonList } from './RibbonList';
 import { chooseDate } from './useChosenRange';
-import { periodTitle } from './wording';
 
 interface RibbonCardProps {
   readonly records: Records;

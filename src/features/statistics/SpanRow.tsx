@@ -6,7 +6,7 @@ import { lengthOf, type Span } from '@/core/time';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
-import { timeText } from '@/i18n/times';
+import { timeRangeText } from '@/i18n/times';
 import type { ColorName } from '@/theme/palette';
 
 export interface SpanRowProps {
@@ -21,7 +21,7 @@ export interface SpanRowProps {
 export function SpanRow({ title, color, span, leading, onPress }: SpanRowProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
-  const times = `${timeText(span.start, local)}–${timeText(span.end, local)}`;
+  const times = timeRangeText(span, local);
   const row = {
     'aria-label': `${title}, ${times}, ${spokenDuration(lengthOf(span))}`,
     style: tw`min-h-14 flex-row items-center gap-3 px-4 py-2`,

@@ -1,18 +1,4 @@
-import type { Day } from '@/core/days';
-import type { Period } from '@/domain/period';
-import { dateRangeText, dayTitle, monthText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
-
-export function periodTitle({ unit, first, last }: Period, today: Day): string {
-  switch (unit) {
-    case 'day':
-      return dayTitle(first, today);
-    case 'week':
-      return dateRangeText(first, last, today);
-    case 'month':
-      return monthText(first);
-  }
-}
 
 export const percentText = (percent: number): string => t('estimates.percent', { percent });
 

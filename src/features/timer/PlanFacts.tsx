@@ -4,10 +4,10 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { lengthOf } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
-import { firstEstimateMs, plannedSpan } from '@/domain/session';
+import { plannedSpan } from '@/domain/session';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
+import { durationText, plannedCaption, spokenDuration, type DurationStyle } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
 
@@ -20,12 +20,7 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
   const factsIn = (style: DurationStyle): [label: string, value: string][] => [
     [t('timer.plannedStart'), timeAndDayText(planned.start, now, local)],
     [t('timer.plannedEnd'), timeAndDayText(planned.end, now, local)],
-    [
-      session.firstPlannedEnd
-        ? t('timer.plannedAtFirst', { duration: style(firstEstimateMs(session)) })
-        : t('timer.planned'),
-      style(lengthOf(planned)),
-    ],
+    [plannedCaption(session, style), style(lengthOf(planned))],
   ];
 
   return (

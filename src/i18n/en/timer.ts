@@ -4,8 +4,6 @@ export const timer = {
   'timer.soFar': '{duration} so far',
   'timer.plannedStart': 'Planned start',
   'timer.plannedEnd': 'Planned end',
-  'timer.planned': 'Planned',
-  'timer.plannedAtFirst': 'Planned (first {duration})',
   'timer.stop': 'Stop',
   'timer.extend': 'Extend +15 m',
   'timer.extendSpoken': 'Extend +15 minutes',
