@@ -80,7 +80,8 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
             aria-label={t('ribbon.summary', { days: days.map(spokenDay).join(', ') })}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
-            <RibbonDrawing days={days} categories={categories} showsPlan={showsPlan} />
+            {/* Native SVG keeps the sizes that it worked out from percentages across a rotation. */}
+            <RibbonDrawing key={width} days={days} categories={categories} showsPlan={showsPlan} />
           </View>
         </GestureDetector>
         <HourAxis />
