@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
+const ISO_LENGTH = '2027-01-07T09:00:00.000Z'.length;
+
 /** Any ISO time with a zone, rewritten in the one form that sorts as text. */
 export const isoTimeSchema = z.iso
   .datetime({ offset: true })
-  .transform((time) => new Date(time).toISOString())
-  .pipe(z.string().length(24));
+  .transform((time) =>
+    time.length === ISO_LENGTH && time.endsWith('Z') ? time : new Date(time).toISOString(),
+  )
+  .pipe(z.string().length(ISO_LENGTH));
 
 /** What every row has, and all that the server reads of one. Other fields pass through. */
 export const envelopeSchema = z.looseObject({

@@ -48,5 +48,7 @@ export async function resumeOrPair(device: SyncDevice): Promise<KeyOutcome> {
 
 export async function moveTo(device: SyncDevice, address: string): Promise<void> {
   if (address === addressInUse(device.link.getState().address, device.services)) return;
-  await startOver(device, { address: toSave(address, device), lastSyncAt: null });
+  // Another server may hold namesakes of this device's categories, as after a join at the wrong one.
+  const joining = { broughtIds: [] };
+  await startOver(device, { address: toSave(address, device), lastSyncAt: null, joining });
 }

@@ -26,25 +26,44 @@ function receive(device: SyncDevice, { readable, unreadable }: CheckedRows): voi
   countWaiting(device);
 }
 
+/** A full disk never answers, and must not keep sync from being turned off. */
+function savedOrAborted({ disk }: SyncDevice, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    function end(): void {
+      signal.removeEventListener('abort', end);
+      resolve();
+    }
+    if (signal.aborted) return resolve();
+    signal.addEventListener('abort', end);
+    void disk.saved().then(end);
+  });
+}
+
 /** Fetches and applies every page. Each is saved as its mark, then its rows, then its cursor. */
-export async function pullAll(device: SyncDevice, api: SyncApi): Promise<Setback | null> {
-  const { link, status, disk } = device;
+export async function pullAll(
+  device: SyncDevice,
+  api: SyncApi,
+  signal: AbortSignal,
+): Promise<Setback | null> {
+  const { link, status } = device;
+  let coming = api.pull(link.getState().cursor, link.getState().mark);
   let done = 0;
   for (;;) {
-    const { cursor, mark } = link.getState();
-    const reply = await api.pull(cursor, mark);
+    const reply = await coming;
     if (!reply.ok) return reply.problem;
 
-    const page = reply.value;
-    link.setState({ mark: page.mark ?? null });
-    receive(device, await checkRows(page.rows));
-    link.setState({ cursor: page.next });
-    if (!page.more) return null;
-    if (page.next === cursor) return 'serverFault';
+    const { rows, next, more, mark = null } = reply.value;
+    if (more && next === link.getState().cursor) return 'serverFault';
+    // The next page travels while this one is applied, and this mark shows up a restore in between.
+    if (more) coming = api.pull(next, mark);
+    link.setState({ mark });
+    receive(device, await checkRows(rows));
+    link.setState({ cursor: next });
+    if (!more) return null;
 
     // Or a quick network would pile the whole history up in front of a slow disk.
-    await disk.saved();
-    done += page.rows.length;
+    await savedOrAborted(device, signal);
+    done += rows.length;
     status.setState({ progress: { done } });
   }
 }

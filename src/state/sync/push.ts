@@ -47,7 +47,8 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Setb
       if (!verdict.isStored) {
         const culprit = culpritAmong(rows, verdict.row);
         if (culprit) status.setState({ refusedRows: [...status.getState().refusedRows, culprit] });
-        else size = half;
+        // Also for one row's fault: a full key refuses new rows one by one, and the rest go again.
+        size = half;
         continue;
       }
 

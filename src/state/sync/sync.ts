@@ -28,8 +28,8 @@ export interface Sync extends SyncStores {
 export function startSync(app: App): Sync {
   const { link, status } = createSyncStores(app);
   const device = { ...app, link, status };
-  let loading: Promise<SyncClient> | undefined;
-  const client = (): Promise<SyncClient> => (loading ??= loadClient(device));
+  let loaded: SyncClient | undefined;
+  const client = async (): Promise<SyncClient> => (loaded ??= await loadClient(device));
 
   const turns = startSyncTurns(device, async (signal) => {
     const problem = await client()

@@ -37,9 +37,9 @@ export function createSyncClient(device: SyncDevice): SyncClient {
     link.setState({ joining: null });
   }
 
-  async function exchange(api: SyncApi): Promise<Setback | null> {
+  async function exchange(api: SyncApi, signal: AbortSignal): Promise<Setback | null> {
     if (link.getState().joining) {
-      const setback = await pullAll(device, api);
+      const setback = await pullAll(device, api, signal);
       if (setback) return setback;
       fold();
     }
@@ -47,7 +47,7 @@ export function createSyncClient(device: SyncDevice): SyncClient {
     if (pushSetback === 'reset' || pushSetback === 'erased') return pushSetback;
     // The pull may take as long again to fail.
     if (pushSetback === 'slow') device.status.setState({ problem: pushSetback });
-    return (await pullAll(device, api)) ?? pushSetback;
+    return (await pullAll(device, api, signal)) ?? pushSetback;
   }
 
   return {
@@ -57,10 +57,10 @@ export function createSyncClient(device: SyncDevice): SyncClient {
       const api = await connect(signal);
       if (!api.ok) return api.problem;
 
-      let setback = await exchange(api.value);
+      let setback = await exchange(api.value, signal);
       if (setback === 'reset') {
         await startOver(device);
-        setback = await exchange(api.value);
+        setback = await exchange(api.value, signal);
       }
       if (setback === 'erased') await unpair(device, { wasErased: true });
       else if (setback) return setback === 'reset' ? 'serverFault' : setback;
