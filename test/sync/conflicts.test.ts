@@ -146,6 +146,35 @@ test('a timer left behind by a clock that was ahead does not end a new one', asy
   expect(sessionsOn(a).finished.all).toHaveLength(2);
 });
 
+test('a record from a year ahead that arrives after a Start leaves the timer running', async () => {
+  const { a, b, meet } = await apart();
+  start(b, '2028-01-07T08:00Z');
+  const ahead = stop(b, '2028-01-07T08:30Z');
+  const timer = start(a, '09:00');
+  await meet();
+  expect(sessionsOn(a)).toMatchObject({ running: timer, finished: { all: [ahead] } });
+});
+
+test.each([
+  ['', []],
+  [
+    ', also with a record from a day ahead',
+    [aRecord(work, '2027-01-08T08:00Z', '2027-01-08T09:00Z')],
+  ],
+  [
+    ', also with a record from a year ahead',
+    [aRecord(work, '2028-01-07T08:00Z', '2028-01-07T09:00Z')],
+  ],
+])('a session recorded apart ends the timer that ran before it%s', async (_, rows) => {
+  const { a, b, meet } = await apart(rows);
+  start(a, '09:00');
+  start(b, '09:20', study);
+  stop(b, '10:00');
+  await meet();
+  expect(sessionsOn(a).running).toBeNull();
+  expect(sessionsOn(a).finished.all[0]).toMatchObject({ actualEnd: iso('09:20') });
+});
+
 test('of two categories put on one ring the newer holds it, and archiving it greys the ring', async () => {
   const gym = aCategory('Gym', 1, { isActiveInSlot: false });
   const piano = aCategory('Piano', 1, { isActiveInSlot: false });

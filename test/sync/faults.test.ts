@@ -1,11 +1,13 @@
 import { commit } from '@/state/commit';
 import { editRecord } from '@/state/recordActions';
 import { changeSettings } from '@/state/settingsActions';
-import { aCategory, aRecord, iso, nextId } from '../rows';
+import * as syncClient from '@/state/sync/syncClient';
+import { aCategory, aPlanItem, aRecord, iso, nextId } from '../rows';
 import {
   aMoment,
   createHousehold,
   inOrder,
+  join,
   keyOf,
   linkOf,
   manyRecords,
@@ -92,6 +94,21 @@ describe('a push', () => {
     expect(home.rowsOnServer(a)).toHaveLength(100);
   });
 
+  test('to a full key does not send the same rows over and over, and still carries an edit', async () => {
+    const a = await home.syncing({ rows: [work, record] });
+    home.server.store.maxRowsPerKey = 2;
+    home.takeCalls();
+    commit(
+      a.app,
+      Array.from({ length: 100 }, () => aPlanItem(work, '14:00', 60)),
+    );
+    editRecord(a.app, record, { note: 'Edited' });
+    await aMoment();
+    expect(home.takeCalls('push').flatMap(({ sent }) => sent.rows).length).toBeLessThan(400);
+    expect(statusOf(a).refusedRows).toHaveLength(100);
+    expect(home.rowsOnServer(a)).toMatchObject([work, { note: 'Edited' }]);
+  });
+
   test('that fails does not prevent the pull', async () => {
     const [a, b] = await home.pair();
     commit(a.app, [record]);
@@ -116,6 +133,61 @@ describe('a push', () => {
     expect(home.rowsOnServer(a)).toHaveLength(3);
     expect(statusOf(a)).toMatchObject({ waitingCount: 0, refusedRows: [] });
   });
+});
+
+describe('a pull of several pages', () => {
+  async function longHistory() {
+    const a = await home.syncing({ rows: manyRecords(work, 2500) });
+    home.takeCalls();
+    return { key: keyOf(a), b: await home.device() };
+  }
+
+  test('asks for each page before it applies the one before', async () => {
+    const { key, b } = await longHistory();
+    const heldAtEachCall: number[] = [];
+    home.connect(b, (call) => {
+      heldAtEachCall.push(rowsOn(b).length);
+      call.reply();
+    });
+    await join(b, key);
+    expect(heldAtEachCall).toEqual([0, 0, 1000, 2500]);
+  });
+
+  test('notices a server that is wiped between two of them', async () => {
+    const { key, b } = await longHistory();
+    home.connect(b, (call) => {
+      call.reply();
+      home.server.wipe();
+      home.connect(b, ONLINE);
+    });
+    await join(b, key);
+    expect(home.rowsOnServer(b)).toHaveLength(1000);
+  });
+
+  test('waits for a full disk, but not once sync is turned off', async () => {
+    const { key, b } = await longHistory();
+    home.connect(b, (call) => {
+      b.storage.failsToWrite = true;
+      call.reply();
+    });
+    await join(b, key);
+    expect(home.takeCalls()).toHaveLength(2);
+    void b.app.sync.turnOff();
+    await aMoment();
+    expect([linkOf(b).syncEnabled, home.takeCalls()]).toEqual([false, []]);
+  });
+});
+
+test('a client that failed to load is loaded at the next try', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(syncClient, 'createSyncClient').mockImplementationOnce(() => {
+    throw new Error('Out of memory');
+  });
+  const a = await home.syncing({ rows: [work] });
+  expect(statusOf(a).problem).toBe('unexpected');
+  await seconds(2);
+  expect(home.rowsOnServer(a)).toEqual([work]);
+  expect(warn).toHaveBeenCalledTimes(1);
 });
 
 test('a restored server gets back what it lost, whichever write a kill follows', async () => {

@@ -1,11 +1,13 @@
 import type { Slot } from '@/domain/limits';
 import { saveCategory } from '@/state/categoryActions';
 import { aCategory, aRecord, aSettingsRow, iso } from '../rows';
+import { createStandIn } from '../server/standIn';
 import type { TestDevice } from '../testDevice';
 import {
   addressOf,
   aMoment,
   createHousehold,
+  done,
   join,
   keyOf,
   linkOf,
@@ -68,6 +70,19 @@ test('a joining category gives way on a ring that is taken, and keeps one that i
     expect(namesOn(device)).toEqual(['Work', 'Gym', 'Piano']);
     expect(dialOf(device)).toMatchObject({ 1: { name: 'Work' }, 4: { name: 'Piano' } });
   }
+});
+
+test('a join at the wrong server folds once the address is corrected', async () => {
+  const theirs = [aCategory('Work', 1), aCategory('Thesis', 2)];
+  const a = await home.syncing({ rows: theirs });
+  const b = await home.device({ rows: [own('Work', 1), own('Study', 2)] });
+  const wrong = createStandIn();
+  home.connect(b, (call) => call.reply(wrong[call.name](call.key, call.sent)));
+  await join(b, keyOf(a));
+  await done(b.app.sync.changeAddress(addressOf(a)));
+  await syncInTurn(a);
+  expect(namesOn(a)).toEqual(['Work', 'Thesis', 'Study']);
+  expect(Object.values(dialOf(a))).toEqual(theirs);
 });
 
 test('a join that is cut off pushes nothing, and neither an edit nor a relaunch upsets it', async () => {

@@ -97,10 +97,12 @@ test('a new key gets every row', async () => {
 test('a new address gets every row, and nothing of the old cursor', async () => {
   const a = await home.syncing({ rows });
   home.takeCalls();
+  home.server.wipe();
   await done(a.app.sync.changeAddress('https://elsewhere.test'));
   expect(home.takeCalls().map(({ host, sent }) => [host, sent])).toEqual([
+    ['elsewhere.test', { since: null, mark: null }],
     ['elsewhere.test', { rows }],
-    ['elsewhere.test', { since: null, mark: linkOf(a).mark }],
+    ['elsewhere.test', { since: new Date(0).toISOString(), mark: linkOf(a).mark }],
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { tombstoneOf } from '@/domain/stamps';
 import { storeRows } from '@/state/commit';
 import { press, renderApp, waitUntil } from '@test/renderApp';
@@ -6,6 +7,8 @@ import { aCategory, aPlanItem, aRecord, aRunningSession, iso, momentAt } from '@
 
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);
+
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 
 describe('when sync brings a change', () => {
   const arrive = ({ app }, row) => act(async () => storeRows(app, [row], { isPending: false }));
