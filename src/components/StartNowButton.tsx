@@ -3,8 +3,7 @@ import { isStartable } from '@/domain/planKeeping';
 import type { PlanItem } from '@/domain/rows';
 import { startFromPlan } from '@/hooks/startFromPlan';
 import { useApp } from '@/hooks/useApp';
-import { useClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useOutlook } from '@/hooks/useOutlook';
 import { t } from '@/i18n/strings';
 import { Button } from './Button';
 
@@ -18,8 +17,7 @@ interface StartNowButtonProps {
 /** Shows only while the item is due and has not been started. */
 export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProps): ReactNode {
   const app = useApp();
-  const records = useRecords((all) => all);
-  if (!useClock((now) => isStartable(item, records, now))) return null;
+  if (!useOutlook((records, now) => isStartable(item, records, now))) return null;
 
   async function start(): Promise<void> {
     if (await startFromPlan(app, item)) onStarted?.();

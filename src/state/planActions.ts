@@ -1,4 +1,3 @@
-import type { Zone } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import type { Instant } from '@/core/time';
 import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '@/domain/planCopies';
@@ -6,7 +5,7 @@ import { addedPlanItem, editedPlanItem, movedPlanItem, type PlanDraft } from '@/
 import { isLive } from '@/domain/records';
 import type { PlanItem } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';
-import type { App } from './app';
+import { zoneOf, type App } from './app';
 import { commitWithUndo, type Undo } from './commit';
 
 /** How many copies a change made, and one way to take all of it back. */
@@ -21,8 +20,6 @@ export interface SaveOptions {
   /** The days of its week to repeat it on, with 0 for Monday. */
   readonly weekdays?: readonly number[];
 }
-
-const zoneOf = (app: App): Zone => app.clock.getState().local.zone;
 
 /** Sync can change or delete an item while it is being held or edited. */
 function currentItem(app: App, id: string): PlanItem | undefined {

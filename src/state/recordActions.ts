@@ -11,7 +11,7 @@ import {
   type SessionFacts,
 } from '@/domain/sessionEdits';
 import { tombstoneOf, type Moment } from '@/domain/stamps';
-import type { App } from './app';
+import { zoneOf, type App } from './app';
 import { commit, commitWithUndo, shownVersion, type Undo } from './commit';
 import { runningSession } from './timerActions';
 
@@ -20,7 +20,7 @@ export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditP
 export const surroundingsIn = (app: App): Surroundings & Moment => ({
   ...app.moment(),
   log: app.records.getState().sessions,
-  zone: app.clock.getState().local.zone,
+  zone: zoneOf(app),
 });
 
 /** Sync can replace what a screen holds. If it was deleted, saving it brings it back. */

@@ -3,7 +3,7 @@ import type { Period } from '@/domain/period';
 import { recordsOfPeriod } from '@/domain/recordsOfPeriod';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
-import type { App } from './app';
+import { zoneOf, type App } from './app';
 import { showToast } from './toastStore';
 
 function fileNameOf({ unit, first, last }: Period): string {
@@ -14,7 +14,7 @@ function fileNameOf({ unit, first, last }: Period): string {
 /** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
 export async function shareCsv(app: App, period: Period): Promise<void> {
   const { sessions, categories } = app.records.getState();
-  const { zone } = app.clock.getState().local;
+  const zone = zoneOf(app);
   const records = recordsOfPeriod(sessions, period, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 

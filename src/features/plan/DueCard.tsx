@@ -6,7 +6,8 @@ import { StartNowButton } from '@/components/StartNowButton';
 import { fromIso } from '@/core/time';
 import { nearestStartable } from '@/domain/planKeeping';
 import { openTimer } from '@/hooks/navigation';
-import { useClock, useLocalClock } from '@/hooks/useClock';
+import { useLocalClock } from '@/hooks/useClock';
+import { useOutlook } from '@/hooks/useOutlook';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
@@ -22,12 +23,12 @@ const ABOVE_TOAST = { transform: [{ translateY: -62 }] };
 export function DueCard(): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
-  const records = useRecords((all) => all);
-  const item = useClock((now) => nearestStartable(records, now));
+  const categories = useRecords((records) => records.categories);
+  const item = useOutlook(nearestStartable);
   const hasToast = useStore(toastStore, ({ message }) => message !== null);
   if (!item) return null;
 
-  const { name } = categoryLook(records.categories, item.categoryId);
+  const { name } = categoryLook(categories, item.categoryId);
   return (
     <Card
       style={[

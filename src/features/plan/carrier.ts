@@ -3,7 +3,7 @@ import type { Zone } from '@/core/calendar';
 import { clamp } from '@/core/numbers';
 import type { Point } from '@/domain/dial';
 import { draggedStart, type Spot } from '@/domain/planSnapping';
-import type { App } from '@/state/app';
+import { zoneOf, type App } from '@/state/app';
 import { spotAt, type Grid } from './grid';
 import { edgePull, GridScroller } from './gridScroller';
 import type { ItemTime } from './placement';
@@ -58,7 +58,7 @@ export class Carrier {
       x: down.x + absoluteX - down.absoluteX,
       y: liftY + absoluteY - down.absoluteY,
     });
-    const { zone } = app.clock.getState().local;
+    const zone = zoneOf(app);
     this.grip = { lifted, grid, zone, inWindow, spot: spotAt(grid, down) };
     this.hasLifted = true;
     this.held.setState(lifted, true);

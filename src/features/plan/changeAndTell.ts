@@ -5,7 +5,7 @@ import type { PlanDraft } from '@/domain/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t, tCount } from '@/i18n/strings';
-import type { App } from '@/state/app';
+import { zoneOf, type App } from '@/state/app';
 import {
   copyWeekBefore,
   deletePlanItem,
@@ -40,7 +40,7 @@ export function deleteAndTell(app: App, item: PlanItem): void {
 }
 
 export function copyAndTell(app: App, monday: Day): void {
-  const { zone } = app.clock.getState().local;
+  const zone = zoneOf(app);
   if (itemsOfWeekBefore(app.records.getState(), monday, zone).length === 0)
     return showToast({ text: t('plan.nothingToCopy') });
 

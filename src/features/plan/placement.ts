@@ -5,7 +5,7 @@ import { layOutDay } from '@/domain/planLayout';
 import { tappedStart } from '@/domain/planSnapping';
 import { planItemsDuring } from '@/domain/planTimeline';
 import type { PlanItem } from '@/domain/rows';
-import type { App } from '@/state/app';
+import { zoneOf, type App } from '@/state/app';
 import { mostLanesIn, spotAt, type Grid } from './grid';
 
 const NEW_ITEM_MIN = 60;
@@ -32,7 +32,7 @@ export const itemTimeSpan = ({ start, durationMin }: ItemTime): Span => ({
 
 /** The item that is drawn at a point, or a new one where that is empty. Null on a crowd. */
 export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null {
-  const { zone } = app.clock.getState().local;
+  const zone = zoneOf(app);
   const { day, minute } = spotAt(grid, point);
   const share = (point.x / grid.columnWidth) % 1;
   const items = planItemsDuring(app.records.getState().plan, spanOfDays(day, 1, zone));

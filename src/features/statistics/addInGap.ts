@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { instantAt, spanOfDays, type WallTime } from '@/core/calendar';
 import { toIso, type Instant, type Span } from '@/core/time';
 import { gapsDuring, suggestionIn } from '@/domain/gaps';
-import type { App } from '@/state/app';
+import { zoneOf, type App } from '@/state/app';
 
 export function addInGap(gap: Span, around?: Instant): void {
   const { start, end } = suggestionIn(gap, around);
@@ -11,7 +11,7 @@ export function addInGap(gap: Span, around?: Instant): void {
 
 /** Does nothing for a time that is still to come, or that the running session covers. */
 export function addInGapAt(app: App, time: WallTime): void {
-  const { zone } = app.clock.getState().local;
+  const zone = zoneOf(app);
   const instant = instantAt(time, zone);
   const { sessions } = app.records.getState();
   const gap = gapsDuring(sessions, spanOfDays(time.day, 1, zone), app.moment().now).find(
