@@ -1,0 +1,44 @@
+import { seededRandom } from '../../dev/seededRandom';
+import { at } from '../rows';
+import { expect, test } from './fixtures';
+import { CHANGES } from './walk/changes';
+import { ERRANDS, stray } from './walk/errands';
+import { ACTIONS, Walker } from './walk/Walker';
+
+// The long walk: WALK_ACTIONS=2000 WALK_SEED=2 npx playwright test randomWalk
+const LENGTH = Number(process.env.WALK_ACTIONS ?? 260);
+const SEED = Number(process.env.WALK_SEED ?? 1);
+
+/** The day before the clocks go forward, and two days before a new week. */
+const START = '2027-03-27T18:00Z';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app }, testInfo) => {
+  test.setTimeout(LENGTH * 1000);
+  const random = seededRandom(SEED);
+  const walker = new Walker(app, random, at(START));
+  await app.open('/', { time: START });
+  await walker.tap(/^Use these$/);
+
+  // Errands are dealt like cards, so that a short walk also meets them all.
+  const deck = [];
+  while (walker.trail.length < LENGTH) {
+    if (deck.length === 0) deck.push(...ERRANDS);
+    const [errand] = deck.splice(random.integer(0, deck.length - 1), 1);
+    await errand(walker);
+    if (process.env.DBG)
+      console.log(
+        '#',
+        walker.trail.length,
+        Math.round(performance.now() / 1000),
+        Object.keys(walker.reached).length,
+      );
+    while (!walker.oneIn(3)) await stray(walker);
+  }
+
+  await testInfo.attach('actions', { body: walker.trail.join('\n') });
+  if (process.env.DBG) console.log(walker.trail.join('\n'), walker.reached);
+  const missed = [...ACTIONS, ...Object.keys(CHANGES)].filter((kind) => !walker.reached[kind]);
+  expect(missed, 'kinds of action that the walk never reached').toEqual([]);
+});

@@ -1,0 +1,143 @@
+import { expect } from '@playwright/test';
+import { toIso } from '@/core/time';
+import type { Point } from '@/domain/dial';
+import type { Row } from '@/domain/rows';
+import type { SeededRandom } from '../../../dev/seededRandom';
+import type { AppDriver } from '../AppDriver';
+import { atRest, CONTROLS } from '../front';
+import { storedRows } from '../store';
+import { changesBetween } from './changes';
+import { brokenRules } from './rules';
+
+const LONGEST_TOAST_MS = 7000;
+
+export const ACTIONS = [
+  'tap',
+  'type',
+  'drag the dial',
+  'drag the grid',
+  'swipe',
+  'wait',
+  'leave and return',
+  'reload',
+] as const;
+
+/** Takes one action at a time, and after each holds the stored rows to the rules. */
+export class Walker {
+  readonly trail: string[] = [];
+  /** How often each kind of action and of change has come up. */
+  readonly reached: Record<string, number> = {};
+  rows: Row[] = [];
+
+  constructor(
+    readonly app: AppDriver,
+    readonly random: SeededRandom,
+    public now: number,
+  ) {}
+
+  get running() {
+    return this.rows.find((row) => 'state' in row && row.state === 'running');
+  }
+
+  oneIn(times: number) {
+    return this.random.integer(1, times) === 1;
+  }
+
+  async act(kind: (typeof ACTIONS)[number], detail: string, action: () => Promise<unknown>) {
+    const { page, errors } = this.app;
+    this.trail.push(`${toIso(this.now)} ${new URL(page.url()).pathname} ${kind} ${detail}`);
+    await action();
+    await atRest(page);
+
+    const [before, after] = [this.rows, await storedRows(page)];
+    const isExtend = kind === 'tap' && detail.startsWith('Extend');
+    const faults = [...errors, ...brokenRules({ before, after, now: this.now, isExtend })];
+    if (faults.length > 0) expect(faults, this.trail.slice(-20).join('\n')).toEqual([]);
+    for (const each of [kind, ...changesBetween(before, after)])
+      this.reached[each] = (this.reached[each] ?? 0) + 1;
+    this.rows = after;
+  }
+
+  /** Picks one of the controls in front that have such a name, and scrolls to it. */
+  find(name: RegExp, selector = CONTROLS) {
+    return this.app.page.evaluate(
+      ({ pattern, among, lot }) => {
+        const nameOf = (control: Element) => control.ariaLabel ?? control.textContent;
+        const root = [...document.querySelectorAll('body, [aria-modal=true]')].at(-1);
+        const matches = [...root.querySelectorAll(among)].filter(
+          (each) =>
+            each.checkVisibility() &&
+            !each.closest('[aria-hidden=true], [aria-disabled=true]') &&
+            pattern.test(nameOf(each)),
+        );
+        const control = matches[lot % matches.length];
+        if (!control) return null;
+        control.scrollIntoView({ block: 'center' });
+        const { x, y, width, height } = control.getBoundingClientRect();
+        const { value } = control as HTMLInputElement;
+        return { name: nameOf(control), value, x: x + width / 2, y: y + height / 2 };
+      },
+      { pattern: name, among: selector, lot: this.random.integer(0, 1e6) },
+    );
+  }
+
+  /** Tells whether there was such a control to tap. */
+  async tap(name: RegExp, selector?: string) {
+    if (!name.source.includes('Undo')) await this.outlastToast();
+    const control = await this.find(name, selector);
+    if (control) await this.tapAt(control);
+    return control !== null;
+  }
+
+  async tapAt({ x, y }: Point) {
+    const name = await this.app.page.evaluate(
+      ([left, top, controls]) => {
+        const control = document.elementFromPoint(left, top)?.closest(controls);
+        return control?.ariaLabel ?? control?.textContent ?? `no control at ${left}, ${top}`;
+      },
+      [x, y, CONTROLS] as const,
+    );
+    await this.act('tap', name, () => this.app.page.touchscreen.tap(x, y));
+    // Another tap at the same instant would make a double tap.
+    await this.advance(1000);
+  }
+
+  /** Left to the real clock, a toast would cover a control in one run and be gone in the next. */
+  async outlastToast() {
+    const { page } = this.app;
+    if (await page.evaluate(() => document.querySelector('[role=status] > *') !== null)) {
+      await page.clock.fastForward(LONGEST_TOAST_MS);
+      await atRest(page);
+    }
+  }
+
+  async type(label: string, text: string) {
+    const field = await this.find(new RegExp(`^${label}`), 'input, textarea');
+    if (!field || field.value === text) return;
+    await this.act('type', `${label}: ${text}`, () =>
+      this.app.page.getByRole('textbox', { name: label }).fill(text),
+    );
+  }
+
+  advance(ms: number) {
+    this.now += ms;
+    return this.app.setTime(toIso(this.now));
+  }
+
+  /** Lets time pass, with the app in view or out of it. */
+  wait(ms: number) {
+    const isAway = this.oneIn(2);
+    return this.act(isAway ? 'leave and return' : 'wait', `${ms} ms`, async () => {
+      if (isAway) await this.app.setForeground(false);
+      await this.advance(ms);
+      await (isAway ? this.app.setForeground(true) : this.app.page.clock.fastForward(ms));
+    });
+  }
+
+  reload() {
+    return this.act('reload', '', async () => {
+      await this.app.page.reload();
+      await this.app.page.getByRole('heading').first().waitFor();
+    });
+  }
+}

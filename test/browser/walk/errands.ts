@@ -1,0 +1,151 @@
+import { MINUTE } from '@/core/time';
+import { SLOTS } from '@/domain/limits';
+import { glide } from '../planGrid';
+import { mouse } from '../pointers';
+import { choose, goTo, LENGTHS, NAMES, NOTES, perhapsUndo, submit, typeInstant } from './forms';
+import type { Walker } from './Walker';
+
+const RECORD = / · .*planned/;
+const PLAN_ITEM = /day \d\d:\d\d, /;
+
+const minutes = ({ random }: Walker, least: number, most: number) =>
+  random.integer(least * MINUTE, most * MINUTE);
+
+async function drag({ app }: Walker, from, by) {
+  const pointer = await mouse(app.page);
+  await pointer.down(from);
+  await glide(pointer, from, { x: from.x + by.x, y: from.y + by.y }, 4);
+  await pointer.up();
+}
+
+async function start(walker: Walker) {
+  const { app, random } = walker;
+  await goTo(walker, 'Dial');
+  if (walker.running) return;
+  const sweep = {
+    slot: random.pick(SLOTS),
+    from: random.integer(0, 359),
+    by: random.integer(-10, 120),
+  };
+  await walker.act('drag the dial', JSON.stringify(sweep), () => app.sweep(sweep));
+  if (!(await walker.tap(/^Start…$/))) return;
+  await choose(walker);
+  await submit(walker, () => walker.type('Duration', random.pick(LENGTHS)), /^Start$/);
+}
+
+async function fillRecord(walker: Walker) {
+  const begun = walker.now - minutes(walker, -30, walker.oneIn(2) ? 300 : 5000);
+  await typeInstant(walker, 'Start', begun);
+  await typeInstant(walker, 'Finish', begun + walker.random.pick([-5, 2, 3, 3, 40, 90]) * MINUTE);
+  await walker.type('Note', walker.random.pick(NOTES));
+}
+
+async function fillCategory(walker: Walker) {
+  const { random } = walker;
+  await walker.type('Name', walker.oneIn(2) ? random.pick(NAMES) : `読書 ${random.integer(1, 99)}`);
+  await choose(walker);
+}
+
+async function openCategories(walker: Walker) {
+  await goTo(walker, 'Dial');
+  await walker.tap(/^Categories$/);
+}
+
+/** Things that a person sets out to do, with whatever the screens offer at the time. */
+export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
+  async function timeSomething(walker) {
+    await start(walker);
+    await walker.tap(/^Extend/);
+    await walker.wait(minutes(walker, 3, 300));
+    if (walker.oneIn(2) && (await walker.tap(/^(Pick a time|Finished at)/)))
+      await submit(walker, () =>
+        typeInstant(walker, 'Finish', walker.now - minutes(walker, -30, 300)),
+      );
+    else await walker.tap(/^Stop$/);
+    await walker.tap(/^(Move later|Keep the plan)$/);
+  },
+  async function giveUp(walker) {
+    await start(walker);
+    await walker.wait(minutes(walker, 1, 4));
+    await walker.tap(/^(Stop|Discard)$/);
+    await walker.tap(/^Discard$/);
+  },
+  async function correctTimer(walker) {
+    await start(walker);
+    await walker.wait(minutes(walker, 10, 40));
+    await walker.tap(/change category or start$/);
+    await submit(walker, () => typeInstant(walker, 'Start', walker.now - minutes(walker, -5, 45)));
+  },
+  async function addRecord(walker) {
+    await goTo(walker, 'History');
+    await walker.tap(/^Add a past session$/);
+    await submit(walker, () => fillRecord(walker));
+  },
+  async function editRecord(walker) {
+    await goTo(walker, 'History');
+    if (!(await walker.tap(RECORD))) return;
+    await choose(walker);
+    await submit(walker, () => fillRecord(walker));
+    await perhapsUndo(walker);
+  },
+  async function deleteRecord(walker) {
+    await goTo(walker, 'History');
+    const row = await walker.find(RECORD);
+    if (!row) return;
+    await walker.act('swipe', row.name, () => drag(walker, { ...row, x: 340 }, { x: -280, y: 0 }));
+    await walker.tap(/^Undo$/);
+    if (walker.oneIn(2) && (await walker.tap(RECORD))) await walker.tap(/^Delete$/);
+  },
+  async function planAndStart(walker) {
+    await goTo(walker, 'Plan');
+    await walker.tap(/^Add to plan$/);
+    await typeInstant(walker, 'Start', walker.now + minutes(walker, -12, 14));
+    await walker.tap(/./, '[role=checkbox]');
+    await submit(walker, () => walker.type('Duration', walker.random.pick(LENGTHS)));
+    await walker.tap(/^Start now$/);
+    await walker.tap(/^Stop and start$/);
+  },
+  async function rearrangePlan(walker) {
+    const { random } = walker;
+    await goTo(walker, 'Plan');
+    await walker.tap(/^Show as a grid$/);
+    await walker.tap(/^Copy \d+ item/);
+    const item = await walker.find(PLAN_ITEM);
+    if (!item) return;
+    const by = { x: random.integer(-100, 100), y: random.pick([-90, -40, 40, 90]) };
+    await walker.act('drag the grid', item.name, () => drag(walker, item, by));
+    if (await walker.tap(PLAN_ITEM)) await walker.tap(/^Delete$/);
+    await perhapsUndo(walker);
+  },
+  async function addAndArchiveCategory(walker) {
+    await openCategories(walker);
+    await walker.tap(/^Add category/);
+    await submit(walker, () => fillCategory(walker));
+    if (await walker.tap(/^Edit /)) await walker.tap(/^Archive$/);
+    if (walker.oneIn(2)) await walker.tap(/^(Undo$|Bring back)/);
+  },
+  async function editCategory(walker) {
+    await openCategories(walker);
+    await walker.tap(/^Edit /);
+    await submit(walker, () => fillCategory(walker));
+    await walker.tap(/./, '[role=radio][aria-checked=false]');
+  },
+  async function changeSettings(walker) {
+    await goTo(walker, 'Statistics');
+    await choose(walker);
+    await walker.tap(/^Settings$/);
+    await walker.tap(/./, '[role=switch]');
+    if (await walker.tap(/Appearance|Sound/)) await choose(walker);
+  },
+];
+
+/** Whatever comes to hand, on the screen where an errand ended. Sync has a simulation of its own. */
+export async function stray(walker: Walker) {
+  const { random } = walker;
+  await walker.outlastToast();
+  if (walker.oneIn(8)) return walker.reload();
+  if (walker.oneIn(8)) return walker.wait(minutes(walker, 1, 1500));
+  if (walker.oneIn(4))
+    return walker.tapAt({ x: random.integer(0, 389), y: random.integer(0, 843) });
+  return walker.tap(/^(?!.*Sync)/);
+}

@@ -1,0 +1,70 @@
+import { MINUTE } from '@/core/time';
+import type { Row, Session } from '@/domain/rows';
+
+// The limits are written out, so that a wrong constant in the app cannot agree with itself.
+
+const sessionsIn = (rows: Row[]) => rows.filter((row): row is Session => 'state' in row);
+const minutes = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / MINUTE;
+const lengthOf = (text: string) => [...text].length;
+const repeats = <Item>(items: Item[], keyOf: (item: Item) => unknown) =>
+  items.filter((item, index) => items.findIndex((each) => keyOf(each) === keyOf(item)) < index);
+
+interface Step {
+  before: Row[];
+  after: Row[];
+  now: number;
+  isExtend: boolean;
+}
+
+/** The rules that one action has broken, each with the rows that break it. */
+export function brokenRules({ before, after, now, isExtend }: Step) {
+  const categories = after.filter((row) => 'slot' in row);
+  const planItems = after.filter((row) => 'durationMin' in row);
+  const sessions = sessionsIn(after);
+  const earlier = new Map(sessionsIn(before).map((session) => [session.id, session]));
+  const lived = sessions
+    .filter(({ state }) => state !== 'discarded')
+    .sort((a, b) => minutes(b.actualStart, a.actualStart));
+  const active = categories.filter(({ isActiveInSlot }) => isActiveInSlot);
+
+  const breakers: Record<string, Row[]> = {
+    'no row vanishes': before.filter(({ id }) => !after.some((row) => row.id === id)),
+    'no row is stored twice': repeats(after, ({ id }) => id),
+    'one session runs at most': sessions.filter(({ state }) => state === 'running').slice(1),
+    'a record lasts 3 minutes': lived.filter(
+      (row) => row.state === 'finished' && !(minutes(row.actualStart, row.actualEnd) >= 3),
+    ),
+    'no session is in the future': lived.filter(
+      (row) => Date.parse(row.actualEnd ?? row.actualStart) > now,
+    ),
+    'no sessions overlap': lived
+      .slice(1)
+      .filter((row, index) => !(minutes(lived[index].actualEnd, row.actualStart) >= 0)),
+    'an ended session keeps its state': sessions.filter(
+      ({ id, state }) => ![undefined, 'running', state].includes(earlier.get(id)?.state),
+    ),
+    'only Extend changes planned times, and by 15 minutes': sessions.filter((row) => {
+      const was = earlier.get(row.id);
+      if (!was) return false;
+      return (
+        row.plannedStart !== was.plannedStart ||
+        (row.firstPlannedEnd ?? row.plannedEnd) !== (was.firstPlannedEnd ?? was.plannedEnd) ||
+        minutes(was.plannedEnd, row.plannedEnd) !== (isExtend && was.state === 'running' ? 15 : 0)
+      );
+    }),
+    'a note has 200 characters at most': sessions.filter(({ note }) => lengthOf(note ?? '') > 200),
+    'a slot has one active category at most': repeats(active, ({ slot }) => slot),
+    'an archived category is not active': active.filter(({ archived }) => archived),
+    'a name has 1 to 30 characters': categories.filter(
+      ({ name }) => !name.trim() || lengthOf(name) > 30,
+    ),
+    'no name is used twice': repeats(categories, ({ name }) => name.trim().toLowerCase()),
+    'a plan item lasts 5 to 720 minutes': planItems.filter(
+      ({ durationMin }) => !Number.isInteger(durationMin) || durationMin < 5 || durationMin > 720,
+    ),
+    'each category referred to exists': [...sessions, ...planItems].filter(
+      ({ categoryId }) => !categories.some(({ id }) => id === categoryId),
+    ),
+  };
+  return Object.entries(breakers).filter(([, rows]) => rows.length > 0);
+}
