@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { HOUR, toIso } from '@/core/time';
 import { aCategory, aRecord, at, iso } from '../rows';
 import { expect, test } from './fixtures';
@@ -173,24 +172,3 @@ test('the Tab key walks through reused rows in order, and out at either end', as
   await walk(hours.toReversed(), 'Shift+Tab');
   await expect(app.button('Settings')).toBeFocused();
 });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`History and Session Edit have no serious access fault in ${colorScheme}`, async ({
-    app,
-    page,
-  }) => {
-    const seriousFaults = async () =>
-      (await new AxeBuilder({ page }).analyze()).violations.filter(
-        ({ impact }) => impact === 'serious' || impact === 'critical',
-      );
-    await page.emulateMedia({ colorScheme });
-    await openHistory(app, [...rows, aRecord(study, '09:30', '09:55')]);
-    await app.button('Search and filter').click();
-    expect(await seriousFaults()).toEqual([]);
-
-    await app.button(/09:30–09:55/).click();
-    await page.getByLabel('Finish time').fill('09:00');
-    await app.button('Save').click();
-    expect(await seriousFaults()).toEqual([]);
-  });
-}

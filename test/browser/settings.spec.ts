@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { aCategory, aRunningSession } from '../rows';
 import { expect, test } from './fixtures';
 import { listenTo } from './loudspeaker';
@@ -85,22 +84,3 @@ test('the Categories row counts those in use, and leads to them', async ({ app, 
   await app.button('Categories 2 on the dial, 1 more').click();
   await expect(page).toHaveURL(/\/categories$/);
 });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`axe finds nothing serious on a small ${colorScheme} screen`, async ({ app, page }) => {
-    const seriousFindings = async () =>
-      (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) =>
-        ['serious', 'critical'].includes(impact),
-      );
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize({ width: 320, height: 568 });
-    await app.open('/settings', { rows });
-    expect(await seriousFindings()).toEqual([]);
-    for (const name of ['Appearance', 'Sound', 'Privacy']) {
-      await app.button(new RegExp(`^${name}`)).click();
-      await expect(page.getByRole('heading', { name })).toBeVisible();
-      expect(await seriousFindings()).toEqual([]);
-      await app.button('Back').click();
-    }
-  });
-}

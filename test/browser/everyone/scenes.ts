@@ -1,0 +1,184 @@
+import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/syncKey';
+import { nextId } from '../../rows';
+import { join, turnOn } from '../../sync/syncPage';
+import type { AppDriver } from '../AppDriver';
+import { plant } from '../store';
+import { long, record, rows, withTimer } from './awkwardRows';
+
+/** A button to press, by its name, or anything else to do. */
+type Step = string | RegExp | ((app: AppDriver) => Promise<unknown>);
+
+interface Scene {
+  path: string;
+  rows?: readonly unknown[];
+  time?: string;
+  steps?: Step[];
+  /** Text which proves that the state was reached. */
+  shows: string | RegExp;
+}
+
+const type = (label: string, text: string) => (app: AppDriver) =>
+  app.page.getByRole('textbox', { name: label }).fill(text);
+const tab = (name: Parameters<AppDriver['goToTab']>[0]) => (app: AppDriver) => app.goToTab(name);
+const showPlan = ({ page }: AppDriver) => page.getByRole('switch', { name: 'Show plan' }).click();
+const reload = ({ page }: AppDriver) => page.reload();
+const denyNotifications = ({ page }: AppDriver) => page.context().grantPermissions([]);
+const storeChunk = (text: string) => (app: AppDriver) =>
+  plant(app.page, 'sweephand', 'sweephand/rows/session/9', text);
+
+const KEY = keyFrom(new Uint8Array(KEY_RANDOM_BYTES));
+const keepOldKey = ({ page }: AppDriver) => plant(page, 'sweephand-secrets', 'sync.key', KEY);
+/** The app's own site is no sync server, so syncing with it also shows a failure. */
+const ownSite = ({ page }: AppDriver) => new URL(page.url()).origin;
+const turnOnSync = (app: AppDriver) => turnOn(app, ownSite(app));
+const joinWithKey = (app: AppDriver) => join(app, ownSite(app), KEY);
+const mistypeKey = (app: AppDriver) => join(app, 'not an address', 'A'.repeat(28));
+
+const running = withTimer('09:15', '10:30');
+const forgotten = { path: '/timer', rows: running, time: '2027-01-09T21:55Z' };
+const editor = `/session/${record.id}`;
+
+/** Every screen, sheet and dialog. A scene without `rows` has the awkward ones. */
+export const SCENES: Record<string, Scene> = {
+  'Dial at first launch': { path: '/', rows: [], shows: 'Use these' },
+  'Dial after the other tabs': {
+    path: '/history',
+    steps: [tab('Plan'), tab('Statistics'), tab('Dial')],
+    shows: 'Start now',
+  },
+  'Dial during a drag': {
+    path: '/',
+    steps: [(app) => app.holdSweep({ by: 57.5 })],
+    shows: /usually takes/,
+  },
+  'Dial after a drag on a grey ring': {
+    path: '/',
+    steps: [(app) => app.sweep({ slot: 5, by: 45 })],
+    shows: 'Assign a category to this colour',
+  },
+  'Dial offering to move the plan': {
+    path: '/',
+    rows: running,
+    time: '10:35',
+    steps: ['Stop'],
+    shows: 'Move later',
+  },
+  'Dial with a timer': { path: '/', rows: running, steps: [/^Extend/], shows: /^Runs .* into/ },
+  'start sheet': { path: '/', steps: [`Start ${long.name}`], shows: /usually takes/ },
+
+  'Timer long past its plan': { ...forgotten, shows: 'Pick a time' },
+  'finish sheet': { ...forgotten, steps: ['Pick a time'], shows: 'When did you finish?' },
+  'correction sheet': { ...forgotten, steps: [/change category/], shows: 'Correct this session' },
+  'discard dialog': { ...forgotten, steps: ['Discard'], shows: 'Discard this session?' },
+  'length sheet': { ...forgotten, time: '09:00', steps: ['Stop'], shows: 'How long did it last?' },
+
+  'History when empty': { path: '/history', rows: [], shows: 'Go to the dial' },
+  'History with a timer': { path: '/', rows: running, steps: [tab('History')], shows: 'Today' },
+  'History with no match': {
+    path: '/history',
+    steps: ['Search and filter', type('Search notes', 'zebra')],
+    shows: 'No records match.',
+  },
+  'Session Edit refusing a time': {
+    path: '/history',
+    steps: [/07:00–08:05/, type('Finish time', '08:20'), 'Save'],
+    shows: /^Overlaps 08:00/,
+  },
+  'unsaved changes dialog': {
+    path: editor,
+    steps: [type('Note', 'Chapter 4'), 'Close'],
+    shows: 'Keep editing',
+  },
+  'Add session': { path: '/session/new', shows: 'Save' },
+  'Add session with no category': { path: '/session/new', rows: [], shows: 'Add category' },
+  'a missing record': { path: `/session/${nextId()}`, shows: 'No such record' },
+
+  'Plan when empty': { path: '/plan', steps: ['Next week'], shows: /^Copy \d+ items/ },
+  'Plan as a grid': { path: '/plan', shows: 'Start now' },
+  'Plan of one day': { path: '/plan', steps: [/^Show only Tue/], shows: '1 h' },
+  'Plan as a list': { path: '/plan', steps: ['Show as a list'], shows: /15:00–16:30/ },
+  'plan item sheet': { path: '/plan', steps: [/Thursday 10:10/], shows: 'Edit plan item' },
+  'plan item sheet with no category': {
+    path: '/plan',
+    rows: [],
+    steps: ['Add to plan', 'Save'],
+    shows: 'To save, name a category.',
+  },
+  'dialog over a sheet': {
+    path: '/plan',
+    steps: ['Add to plan', type('Start time', '18:00'), 'Close'],
+    shows: 'Keep editing',
+  },
+  'switch dialog': { path: '/plan', rows: running, steps: ['Start now'], shows: 'Stop and start' },
+
+  'Statistics when empty': { path: '/statistics', rows: [], shows: /^Nothing recorded/ },
+  'Statistics of a week': { path: '/statistics', steps: [showPlan], shows: 'Estimates' },
+  'Statistics of a month, with the list': {
+    path: '/statistics?range=month',
+    steps: [showPlan, 'Show as list'],
+    shows: 'Hide list',
+  },
+
+  'Categories over the Dial': { path: '/', steps: ['Categories'], shows: 'Bring back' },
+  'category sheet refusing a name': {
+    path: '/categories',
+    steps: [`Edit ${long.name}`, type('Name', 'An old job with a lengthy name'), 'Save'],
+    shows: /^An archived category/,
+  },
+
+  'Settings over the Dial': { path: '/', rows: running, steps: ['Settings'], shows: /^Next at/ },
+  'Settings with notifications off': {
+    path: '/settings',
+    steps: [denyNotifications, reload],
+    shows: /^Notifications are off/,
+  },
+  'Appearance over Settings': { path: '/settings', steps: [/^Appearance/], shows: 'Dark' },
+  Sound: { path: '/settings/sound', shows: 'Marimba' },
+  Export: { path: '/settings/export', shows: 'Share as CSV' },
+  Privacy: { path: '/settings/privacy', shows: 'On this device' },
+
+  'Sync when off': { path: '/settings/sync', shows: 'Turn on sync' },
+  'Sync with its key': {
+    path: '/settings/sync',
+    steps: [turnOnSync, 'Show key'],
+    shows: /^Unavailable/,
+  },
+  'address sheet': { path: '/settings/sync', steps: ['Turn on sync'], shows: 'HTTPS only' },
+  'join sheet refusing a key': {
+    path: '/settings/sync',
+    steps: ['Join with a key', mistypeKey],
+    shows: 'That key has a typo',
+  },
+  'erase dialog': { path: '/settings/sync', steps: [turnOnSync, /^Erase/], shows: 'Erase' },
+  'replace key dialog': {
+    path: '/settings/sync',
+    steps: [turnOnSync, 'Join with another key', joinWithKey],
+    shows: 'Replace',
+  },
+  'Dial offering to restore': {
+    path: '/',
+    rows: [],
+    steps: [keepOldKey, reload],
+    shows: 'Restore',
+  },
+  'restore sheet': {
+    path: '/',
+    rows: [],
+    steps: [keepOldKey, reload, 'Restore'],
+    shows: 'Restore records',
+  },
+
+  'notice of damaged records': { path: '/', steps: [storeChunk('{'), reload], shows: 'Got it' },
+  'records of a newer version': {
+    path: '/',
+    steps: [storeChunk('{"format":99}'), reload],
+    shows: 'Update Sweephand',
+  },
+};
+
+export async function stage(app: AppDriver, { path, steps = [], shows, ...options }: Scene) {
+  await app.open(path, { rows, ...options });
+  for (const step of steps)
+    await (typeof step === 'function' ? step(app) : app.button(step).press('Enter'));
+  await app.text(shows).first().waitFor();
+}
