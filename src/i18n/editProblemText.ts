@@ -4,7 +4,7 @@ import type { Catalog } from '@/domain/catalog';
 import type { Occupant } from '@/domain/occupancy';
 import type { EditProblem } from '@/domain/sessionEdits';
 import { categoryLook } from './categoryLook';
-import { shortDateText } from './dates';
+import { dateText } from './dates';
 import { t } from './strings';
 import { clockText, spanText } from './times';
 
@@ -16,7 +16,7 @@ export const overlapText = (other: Occupant, catalog: Catalog, local: LocalClock
   });
 
 export const skippedTimeText = ({ day, minute }: WallTime, local: LocalClock): string =>
-  t('record.problem.skipped', { time: clockText(minute, local), date: shortDateText(day) });
+  t('record.problem.skipped', { time: clockText(minute, local), date: dateText(day, day) });
 
 export function editProblemText(problem: EditProblem, catalog: Catalog, local: LocalClock): string {
   switch (problem.code) {

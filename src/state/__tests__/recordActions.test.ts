@@ -133,7 +133,7 @@ describe('as the clocks change', () => {
     const london = { zone: 'Europe/London', time: '2027-03-29T00:00Z' };
     expect(
       await attempt(editRecord, [record], { start: picked('01:30', '2027-03-28') }, london),
-    ).toBe('start: 01:30 does not exist on 28 Mar: the clocks go forward.');
+    ).toBe('start: 01:30 does not exist on 28 March: the clocks go forward.');
   });
 });
 
