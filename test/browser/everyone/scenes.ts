@@ -159,13 +159,13 @@ export const SCENES: Record<string, Scene> = {
     path: '/',
     rows: [],
     steps: [keepOldKey, reload],
-    shows: 'Restore',
+    shows: 'Start fresh',
   },
   'restore sheet': {
     path: '/',
     rows: [],
-    steps: [keepOldKey, reload, 'Restore'],
-    shows: 'Restore records',
+    steps: [keepOldKey, reload, 'Restore your records'],
+    shows: 'Restore',
   },
 
   'notice of damaged records': { path: '/', steps: [storeChunk('{'), reload], shows: 'Got it' },
