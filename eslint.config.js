@@ -85,6 +85,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          pathGroups: [{ pattern: '@{,test}/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        },
+      ],
       // The compiler checks these, and the lint rules parse every dependency to do so.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
-import { create } from 'zustand';
 import { EmptyState } from '@/components/EmptyState';
 import { Themed } from '@/components/Themed';
 import { Root } from '@/Root';
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
 import { browserServices } from './browserServices';
 import { sampleRows } from './sampleRows';
 import { seedIfEmpty } from './seedIfEmpty';

@@ -23,6 +23,8 @@ export const browserServices = (storeName: string): Services => ({
   sounds: browserSounds,
   timerSurface: noTimerSurface,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  // A browser cannot tell.
+  watchScreenReader: () => () => {},
   playHaptic,
   applyAppearance(appearance) {
     document.documentElement.style.colorScheme =

@@ -1,8 +1,8 @@
+import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { constants as zlib } from 'node:zlib';
 import { answerFailure, refuse } from './failures';
 import { MAX_PUSH_BYTES } from './limits';
 import { refusal } from './refusals';

@@ -81,6 +81,7 @@ export function testServices() {
     sounds: recordingSounds(),
     timerSurface: recordingSurface(),
     playHaptic: (haptic: Haptic) => void haptics.push(haptic),
+    watchScreenReader: () => () => {},
     applyAppearance: () => {},
     DateTimeField: () => null,
   } satisfies Services;

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { isDay } from '@/core/days';
 import { MINUTE, toIso } from '@/core/time';
 import { useTheme } from '@/hooks/useTheme';
 import type { DateTimeFieldProps } from '@/services/dateTimeField';
 import { TYPEFACES } from '@/theme/typefaces';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 interface InputProps {
   readonly type: 'date' | 'time';

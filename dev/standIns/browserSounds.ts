@@ -1,7 +1,7 @@
-import { Asset } from 'expo-asset';
 import type { AudibleSound } from '@/domain/sounds';
 import { SOUND_FILES } from '@/phone/soundFiles';
 import type { SoundPlayer } from '@/services/soundPlayer';
+import { Asset } from 'expo-asset';
 
 const loaded = new Map<AudibleSound, HTMLAudioElement>();
 

@@ -1,5 +1,5 @@
-import { createStore, del, get, getMany, keys, set } from 'idb-keyval';
 import type { KeyValueStorage, SecretStore } from '@/services/storage';
+import { createStore, del, get, getMany, keys, set } from 'idb-keyval';
 
 /** In a browser AsyncStorage is localStorage, which is full after about four years of records. */
 export function indexedDbStorage(name: string): KeyValueStorage {

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
-import { Chip } from './Chip';
+import { CategoryChip } from './CategoryChip';
 import { ChipGroup } from './ChipGroup';
 import { Field } from './Field';
-import { SlotBadge } from './SlotBadge';
 
 interface CategoryFieldProps {
   readonly categoryId: string | undefined;
@@ -23,13 +22,12 @@ export function CategoryField({ categoryId, onChange, error }: CategoryFieldProp
   return (
     <Field label={t('common.category')} error={error}>
       <ChipGroup label={t('common.category')}>
-        {offered.map(({ id, name, slot }) => (
-          <Chip
-            key={id}
-            label={name}
-            leading={<SlotBadge slot={slot} />}
-            isSelected={id === chosenId}
-            onPress={() => onChange(id)}
+        {offered.map((category) => (
+          <CategoryChip
+            key={category.id}
+            category={category}
+            isSelected={category.id === chosenId}
+            onPress={() => onChange(category.id)}
           />
         ))}
       </ChipGroup>

@@ -3,7 +3,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children'> {
+export interface ChipProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
   /** Given, the chip is one choice of a `ChipGroup`. Left out, it is a button. */
   readonly isSelected?: boolean;

@@ -10,7 +10,7 @@ const VIEW_BOX = `${-DIAL.size / 2} ${-DIAL.size / 2} ${DIAL.size} ${DIAL.size}`
 export function FaceLayer({ children }: { readonly children: ReactNode }): ReactNode {
   const { tw } = useTheme();
   return (
-    <View aria-hidden style={[tw`absolute inset-0`, { pointerEvents: 'none' }]}>
+    <View aria-hidden pointerEvents="none" style={tw`absolute inset-0`}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
         {children}
       </Svg>

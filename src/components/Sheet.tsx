@@ -57,7 +57,7 @@ function OpenSheet({
       {question ? (
         <Dialog {...question} />
       ) : (
-        <View style={[tw`grow`, { height: top + 24, pointerEvents: 'none' }]} />
+        <View pointerEvents="none" style={[tw`grow`, { height: top + 24 }]} />
       )}
       <Animated.View
         style={[

@@ -24,13 +24,6 @@ export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProp
   }
 
   return (
-    <Button
-      isCompact
-      icon="play"
-      label={t('plan.startNow')}
-      disabled={disabled}
-      absorbsDoubleTap
-      onPress={start}
-    />
+    <Button isCompact icon="play" label={t('plan.startNow')} disabled={disabled} onPress={start} />
   );
 }

@@ -15,7 +15,7 @@ const VARIANTS = {
   tiny: { classes: 'text-[11px]', weight: 'regular', color: 'soft' },
 } satisfies Record<string, { classes: string; weight: Weight; color: ColorName }>;
 
-const TIGHT_SCALE = 1.25;
+export const TIGHT_SCALE = 1.25;
 
 export interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof VARIANTS;

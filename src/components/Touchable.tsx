@@ -8,14 +8,12 @@ import {
 } from 'react-native';
 import { AppContext } from '@/hooks/useApp';
 import type { Haptic } from '@/services/services';
-import { isStrayTwin } from './doubleTap';
+import { isStrayTwin, type Tap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly onPress: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly haptic?: Haptic;
-  /** Keeps the second half of a double tap from pressing what appears in this control's place. */
-  readonly absorbsDoubleTap?: boolean;
 }
 
 /** Anything that can be tapped. It dims while pressed, and is a button unless given a role. */
@@ -23,7 +21,6 @@ export function Touchable({
   onPress,
   style,
   haptic,
-  absorbsDoubleTap,
   disabled,
   role = 'button',
   ...props
@@ -33,9 +30,9 @@ export function Touchable({
   const controlId = useId();
 
   function press(event?: GestureResponderEvent): void {
-    const { pageX = NaN, pageY = NaN } = event?.nativeEvent ?? {};
+    const { pageX = NaN, pageY = NaN, detail }: Partial<Tap> = event?.nativeEvent ?? {};
     const time = services?.clock.now() ?? NaN;
-    if (isStrayTwin({ controlId, pageX, pageY, time, absorbsDoubleTap })) return;
+    if (isStrayTwin({ controlId, pageX, pageY, time, detail })) return;
     if (haptic) services?.playHaptic(haptic);
     onPress();
   }

@@ -1,24 +1,26 @@
 import type { NativeTouchEvent } from 'react-native';
 import type { Instant } from '@/core/time';
 
-const WINDOW_MS = 400;
+const WINDOW_MS = 350;
 const REACH = 20;
 
-interface Tap extends Pick<NativeTouchEvent, 'pageX' | 'pageY'> {
+export interface Tap extends Pick<NativeTouchEvent, 'pageX' | 'pageY'> {
   readonly controlId: string;
   readonly time: Instant;
-  readonly absorbsDoubleTap?: boolean;
+  /** A browser's own count of the clicks in a row. */
+  readonly detail?: number;
 }
 
 let previous: Tap | undefined;
 
-/** Notes each tap, and tells whether it is the twin of one whose control has since gone. */
+/** Notes each tap, and tells whether it is a double tap's second half on what the first revealed. */
 export function isStrayTwin(tap: Tap): boolean {
   const first = previous;
   previous = tap;
   return (
-    first?.absorbsDoubleTap === true &&
+    first !== undefined &&
     first.controlId !== tap.controlId &&
+    (tap.detail ?? 2) > 1 &&
     Math.abs(tap.time - first.time) < WINDOW_MS &&
     Math.hypot(tap.pageX - first.pageX, tap.pageY - first.pageY) < REACH
   );

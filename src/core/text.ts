@@ -1,4 +1,4 @@
-/** An emoji counts once, as people count it. */
+/** A surrogate pair, such as a simple emoji, counts once. */
 export const countCodePoints = (text: string): number => [...text].length;
 
 /** The same order on every device, whatever its language. */

@@ -59,6 +59,10 @@ export function catalogOf(stored: readonly Category[]): Catalog {
 /** One id for all the categories that were merged into each other. */
 export const canonicalId = ({ byId }: Catalog, id: string): string => byId.get(id)?.id ?? id;
 
+/** The category to offer first: the outermost ring's, or else any that is in use. */
+export const usualCategory = ({ active, all }: Catalog): Category | undefined =>
+  Object.values(active)[0] ?? all.find(({ archived }) => !archived);
+
 export function changedCatalog(
   catalog: Catalog,
   removed: readonly Category[],

@@ -31,7 +31,9 @@ export const itemsOfWeekBefore = (
   );
 
 export const copiesOfWeekBefore = (records: Records, monday: Day, zone: Zone): PlanDraft[] =>
-  itemsOfWeekBefore(records, monday, zone).map((item) => daysLater(draftOf(item), 7, zone));
+  itemsOfWeekBefore(records, monday, zone).map((item) =>
+    daysLater(draftOf({ ...item, start: item.usualStart ?? item.start }), 7, zone),
+  );
 
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
 export function notYetPlanned(

@@ -33,12 +33,16 @@ export const addedPlanItem = (draft: PlanDraft, zone: Zone, moment: Moment): Pla
   ...fieldsOf(draft, zone),
 });
 
-export const editedPlanItem = (
+export function editedPlanItem(
   item: PlanItem,
   draft: PlanDraft,
   zone: Zone,
   moment: Moment,
-): PlanItem => revised(item, { ...item, ...fieldsOf(draft, zone) }, moment);
+): PlanItem {
+  const edited = { ...item, ...fieldsOf(draft, zone) };
+  if (edited.start !== item.start) delete edited.usualStart;
+  return revised(item, edited, moment);
+}
 
 export const movedPlanItem = (
   item: PlanItem,

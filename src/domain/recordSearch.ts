@@ -45,7 +45,7 @@ function noteHas(record: FinishedSession, word: string): boolean {
   return note.includes(word);
 }
 
-/** The records of the category whose note holds every word, whatever the case, accents and order. */
+/** The records of the category whose note and name hold every word, in any case, accents and order. */
 export function searchRecords(
   finished: Timeline<FinishedSession>,
   { text, categoryId }: RecordSearch,
@@ -55,10 +55,11 @@ export function searchRecords(
   const category = categoryId && byId.get(categoryId);
   if (!category && words.length === 0) return finished;
 
+  const names = new Map([...byId].map(([id, { name }]) => [id, folded(name)]));
   const matches = finished.all.filter(
     (record) =>
       (!category || byId.get(record.categoryId) === category) &&
-      words.every((word) => noteHas(record, word)),
+      words.every((word) => noteHas(record, word) || names.get(record.categoryId)?.includes(word)),
   );
   return EMPTY_SESSION_LOG.finished.changed([], matches);
 }

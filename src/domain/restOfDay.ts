@@ -7,10 +7,9 @@ import type { Records } from './records';
 import type { FinishedSession, PlanItem } from './rows';
 import type { Moment } from './stamps';
 
-export type { Stint };
-
 /** After this long, the user has dealt with the overrun some other way. */
 const SHIFT_OFFERED_FOR_MS = 30 * MINUTE;
+const SOON_MS = 120 * MINUTE;
 
 /** How far a stint runs into a plan item, in milliseconds that are whole minutes. */
 export interface Intrusion {
@@ -30,16 +29,22 @@ const untilMidnight = (start: Instant, zone: Zone): Span => ({
   end: spanOfDays(dayOf(start, zone), 1, zone).end,
 });
 
-/** The items that are due now or start later today, and have not been started. */
-export const comingItems = (records: Records, now: Instant, zone: Zone): PlanItem[] => [
-  ...new Set([...startableItems(records, now), ...waitingItems(records, untilMidnight(now, zone))]),
-];
+/** The items not yet started that are due now, start later today, or start soon after midnight. */
+export function comingItems(records: Records, now: Instant, zone: Zone): PlanItem[] {
+  const end = Math.max(untilMidnight(now, zone).end, now + SOON_MS);
+  return [
+    ...new Set([...startableItems(records, now), ...waitingItems(records, { start: now, end })]),
+  ];
+}
 
 export function intrusionOf(records: Records, stint: Stint): Intrusion | null {
   const item = waitingItems(records, stint).find((next) => !fits(stint, next, records.categories));
   const ms = item ? floorToMinute(stint.end - fromIso(item.start)) : 0;
   return item && ms > 0 ? { item, ms } : null;
 }
+
+const itemsFrom = (records: Records, item: PlanItem, zone: Zone): PlanItem[] =>
+  waitingItems(records, untilMidnight(fromIso(item.start), zone));
 
 /** The move that would make room for today's plan again, if a session has just run into it. */
 export function shiftToOffer(records: Records, now: Instant, zone: Zone): Shift | null {
@@ -49,8 +54,11 @@ export function shiftToOffer(records: Records, now: Instant, zone: Zone): Shift 
   if (Math.abs(now - stint.end) > SHIFT_OFFERED_FOR_MS) return null;
 
   const intrusion = intrusionOf(records, stint);
-  const isToday = intrusion && dayOf(fromIso(intrusion.item.start), zone) === dayOf(now, zone);
-  return isToday ? { ...intrusion, session } : null;
+  if (!intrusion) return null;
+  const fitsToday = itemsFrom(records, intrusion.item, zone)
+    .flatMap(({ start }) => [fromIso(start), fromIso(start) + intrusion.ms])
+    .every((start) => dayOf(start, zone) === dayOf(now, zone));
+  return fitsToday ? { ...intrusion, session } : null;
 }
 
 /** The item that was run into and the rest of its day, each later by as much. */
@@ -60,6 +68,8 @@ export function shiftedItems(
   zone: Zone,
   moment: Moment,
 ): PlanItem[] {
-  const rest = waitingItems(records, untilMidnight(fromIso(item.start), zone));
-  return rest.map((later) => movedPlanItem(later, fromIso(later.start) + ms, zone, moment));
+  return itemsFrom(records, item, zone).map((later) => ({
+    ...movedPlanItem(later, fromIso(later.start) + ms, zone, moment),
+    usualStart: later.usualStart ?? later.start,
+  }));
 }

@@ -50,6 +50,8 @@ const planItem = live.extend({
   start: isoTimeSchema,
   durationMin: z.int().min(MIN_PLAN_MIN).max(MAX_PLAN_MIN),
   weekStart: z.iso.date(),
+  /** Its start before an overrun pushed it later, which a copy of the week keeps. */
+  usualStart: isoTimeSchema.nullish(),
 });
 
 const settings = live.extend({

@@ -2,7 +2,7 @@ import { fromIso, lengthOf, MINUTE, type Instant, type IsoTime } from '@/core/ti
 import { MAX_PLAN_MIN } from './limits';
 import type { FinishedSession, RunningSession, Session } from './rows';
 import { endedAt, plannedSpan, type EndedSession } from './session';
-import { Timeline, type Placing } from './timeline';
+import { Timeline, type TimeKeys } from './timeline';
 
 /** The sessions as every device shows them: one running at most, whatever a merge left behind. */
 export interface SessionLog {
@@ -20,7 +20,7 @@ export interface SessionLog {
 const earlier = (a: IsoTime, b: IsoTime): IsoTime => (a < b ? a : b);
 const later = (a: IsoTime, b?: IsoTime | null): IsoTime => (b && b > a ? b : a);
 
-const PLACING: Placing<Session> = {
+const TIME_KEYS: TimeKeys<Session> = {
   start: (session) => session.actualStart,
   earliest: (session) => earlier(session.actualStart, session.plannedStart),
   latest: (session) => later(session.plannedEnd, session.actualEnd),
@@ -70,8 +70,8 @@ function settle(stored: SessionLog['stored']): SessionLog {
 }
 
 export const EMPTY_SESSION_LOG = settle({
-  running: new Timeline<RunningSession>(PLACING),
-  finished: new Timeline<FinishedSession>(PLACING),
+  running: new Timeline<RunningSession>(TIME_KEYS),
+  finished: new Timeline<FinishedSession>(TIME_KEYS),
 });
 
 export function changedSessionLog(

@@ -2,7 +2,7 @@ import { compareText } from '@/core/text';
 import { toIso, type IsoTime, type Span } from '@/core/time';
 
 /** Where an item lies in time. Times stay text, since parsing ten years of them slows the launch. */
-export interface Placing<Item> {
+export interface TimeKeys<Item> {
   /** What the items are ordered by. */
   readonly start: (item: Item) => IsoTime;
   readonly earliest: (item: Item) => IsoTime;
@@ -31,7 +31,7 @@ function firstPassing<Value>(values: readonly Value[], passes: (value: Value) =>
 /** An immutable list in time order that finds any span's items without reading the rest. */
 export class Timeline<Item extends { readonly id: string }> {
   constructor(
-    private readonly placing: Placing<Item>,
+    private readonly keys: TimeKeys<Item>,
     /** Oldest first, with ties going by id. */
     readonly all: readonly Item[] = [],
     private readonly bounds: Bounds = { latestSoFar: [], earliestToCome: [] },
@@ -40,7 +40,7 @@ export class Timeline<Item extends { readonly id: string }> {
   /** The items that touch the span, oldest first. */
   within(span: Span): Item[] {
     const [start, end] = [toIso(span.start), toIso(span.end)];
-    const { earliest, latest } = this.placing;
+    const { earliest, latest } = this.keys;
     const { latestSoFar, earliestToCome } = this.bounds;
     return this.all
       .slice(
@@ -51,12 +51,12 @@ export class Timeline<Item extends { readonly id: string }> {
   }
 
   firstStartingAfter(time: IsoTime): Item | undefined {
-    return this.all[firstPassing(this.all, (item) => this.placing.start(item) > time)];
+    return this.all[firstPassing(this.all, (item) => this.keys.start(item) > time)];
   }
 
   changed(removed: readonly Item[], added: readonly Item[]): Timeline<Item> {
     if (removed.length + added.length === 0) return this;
-    const { start } = this.placing;
+    const { start } = this.keys;
     const compare = (a: Item, b: Item): number =>
       compareText(start(a), start(b)) || compareText(a.id, b.id);
     const gone = new Set(removed);
@@ -68,23 +68,19 @@ export class Timeline<Item extends { readonly id: string }> {
       .filter((item) => !gone.has(item))
       .concat(added)
       .sort(compare);
-    return new Timeline(
-      this.placing,
-      this.all.slice(0, cut).concat(tail),
-      this.boundsWith(cut, tail),
-    );
+    return new Timeline(this.keys, this.all.slice(0, cut).concat(tail), this.boundsWith(cut, tail));
   }
 
   /** The bounds once `tail` has replaced the items from `cut` on. */
   private boundsWith(cut: number, tail: readonly Item[]): Bounds {
     const latestSoFar = this.bounds.latestSoFar.slice(0, cut);
     let latest = latestSoFar.at(-1) ?? '';
-    for (const time of tail.map(this.placing.latest))
+    for (const time of tail.map(this.keys.latest))
       latestSoFar.push((latest = time > latest ? time : latest));
 
     const earliestToCome = this.bounds.earliestToCome
       .slice(0, cut)
-      .concat(tail.map(this.placing.earliest));
+      .concat(tail.map(this.keys.earliest));
     for (let index = earliestToCome.length - 1; index > 0; index--) {
       const time = earliestToCome[index] as IsoTime;
       if (time < (earliestToCome[index - 1] as IsoTime)) earliestToCome[index - 1] = time;

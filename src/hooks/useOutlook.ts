@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Zone } from '@/core/calendar';
-import { together } from '@/core/together';
 import type { Instant } from '@/core/time';
+import { together } from '@/core/together';
 import type { Records } from '@/domain/records';
 import { zoneOf, type App } from '@/state/app';
 import { useApp } from './useApp';

@@ -6,6 +6,7 @@ import { foreground } from './foreground';
 import { playHaptic } from './haptics';
 import { randomness } from './randomness';
 import { reminders } from './reminders';
+import { watchScreenReader } from './screenReader';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { sounds } from './sounds';
@@ -21,6 +22,7 @@ export const phoneServices: Services = {
   reminders,
   sounds,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  watchScreenReader,
   playHaptic,
   applyAppearance,
   DateTimeField,

@@ -47,6 +47,8 @@ export interface Services {
   readonly timerSurface?: TimerSurface;
   /** The sync server that this build suggests. */
   readonly syncAddress?: string;
+  /** Tells whether a screen reader is on, now and whenever that changes. */
+  readonly watchScreenReader: (listener: (isOn: boolean) => void) => Unsubscribe;
   readonly playHaptic: (haptic: Haptic) => void;
   /** Tells the system, so that its pickers and keyboard match the app. */
   readonly applyAppearance: (appearance: Appearance) => void;

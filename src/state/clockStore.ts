@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { LocalClock } from '@/core/localClock';
 import { SECOND, type Instant } from '@/core/time';
 import type { Services, Unsubscribe } from '@/services/services';
@@ -53,4 +53,10 @@ export function runClock(store: ClockStore, { clock, foreground }: Services): Un
 export const onReturnToForeground = (store: ClockStore, listener: () => void): Unsubscribe =>
   store.subscribe((state, previous) => {
     if (state.isInForeground && !previous.isInForeground) listener();
+  });
+
+/** An incoming call takes the foreground without always cancelling a touch. */
+export const onLeaveForeground = (store: ClockStore, listener: () => void): Unsubscribe =>
+  store.subscribe((state, previous) => {
+    if (previous.isInForeground && !state.isInForeground) listener();
   });

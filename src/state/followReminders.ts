@@ -1,5 +1,6 @@
 import { bestEffort } from '@/core/bestEffort';
 import { lengthOf, type Instant } from '@/core/time';
+import { together } from '@/core/together';
 import type { Records } from '@/domain/records';
 import { REMINDER_IDS, ringTimeOf, type ReminderId } from '@/domain/reminders';
 import type { RunningSession } from '@/domain/rows';
@@ -78,11 +79,10 @@ export function followReminders(app: App): Unsubscribe {
     if (times.some((at) => at !== null && at <= now)) playChosenSound(app, 'reminder');
   }
 
-  const subscriptions = [
+  return together(
     keepInStep(app, basisOf, renewAll),
     app.clock.subscribe(({ now }, previous) => {
       if (previous.isInForeground) ringIfLeftToApp(previous.now, now);
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  );
 }

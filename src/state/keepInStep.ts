@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { bestEffort } from '@/core/bestEffort';
+import { together } from '@/core/together';
 import type { Records } from '@/domain/records';
 import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
@@ -33,7 +34,7 @@ export function keepInStep<Selection>(
   }
 
   applyNext();
-  const subscriptions = [
+  return together(
     onReturnToForeground(app.clock, applyNext),
     app.reminderPermission.subscribe((_, previous) => {
       if (previous === 'askable') applyNext();
@@ -41,6 +42,5 @@ export function keepInStep<Selection>(
     app.records.subscribe((records, previous) => {
       if (!shallow(select(records), select(previous))) applyNext();
     }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  );
 }

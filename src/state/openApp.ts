@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { accepted, type Outcome } from '@/core/outcome';
+import { together } from '@/core/together';
 import { openDisk, type OpenProblem } from '@/data/disk';
 import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
@@ -22,11 +23,11 @@ export async function openApp(services: Services): Promise<Outcome<OpenApp, Open
 
   const app = createApp(services, disk.value, saving);
   const sync = startSync(app);
-  const stops = [
+  const close = together(
     runClock(app.clock, services),
     followReminders(app),
     followTimerSurface(app),
     sync.close,
-  ];
-  return accepted({ ...app, sync, close: () => stops.forEach((stop) => stop()) });
+  );
+  return accepted({ ...app, sync, close });
 }

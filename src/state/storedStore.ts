@@ -1,5 +1,5 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Disk } from '@/data/disk';
 
 /** A small store kept as one document. Its writes share the rows' queue, and so their order. */

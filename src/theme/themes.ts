@@ -2,6 +2,9 @@ import { create, plugin, type TailwindFn } from 'twrnc';
 import type { Slot } from '@/domain/limits';
 import { PALETTES, slotColorIn, type Palette, type Scheme, type SlotColor } from './palette';
 
+/** The widest that a screen's content grows. */
+export const COLUMN_WIDTH = 552;
+
 export interface Theme {
   readonly scheme: Scheme;
   /** Knows only the palette's colours: `bg-card`, `border-line`, `text-soft`. */
@@ -14,7 +17,7 @@ export interface Theme {
 function createTheme(scheme: Scheme): Theme {
   const colors = PALETTES[scheme];
   const utilities = {
-    column: { width: '100%', maxWidth: 552, alignSelf: 'center' },
+    column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
     outlined: { backgroundColor: colors.card, borderColor: colors.line, borderWidth: 1.5 },
     floating: { boxShadow: `0 4px 14px ${colors.shadow}` },
     field: 'min-h-12 rounded-control border border-edge bg-card px-3',

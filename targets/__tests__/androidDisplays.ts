@@ -1,11 +1,11 @@
+import { saveCategory } from '@/state/categoryActions';
+import { runningSession, stopSession } from '@/state/timerActions';
+import { PALETTES, slotColorIn } from '@/theme/palette';
 import { settled } from '@test/settled';
 import { android, notificationsStandIn, runWidgetTask } from '@test/widgets/androidStandIn';
 import { openPhone, reopen, STUDY, withTimer } from '@test/widgets/phone';
 import { LONGEST_NAME } from '@test/widgets/timerStates';
 import { nodesOf, textsOf } from '@test/widgets/trees';
-import { saveCategory } from '@/state/categoryActions';
-import { runningSession, stopSession } from '@/state/timerActions';
-import { PALETTES, slotColorIn } from '@/theme/palette';
 import { phoneTimerSurface } from '../phoneTimerSurface';
 
 const IDLE = ['+', 'No timer – tap to plan'];

@@ -1,8 +1,8 @@
+import { extendSession, runningSession, stopSession } from '@/state/timerActions';
 import { at } from '@test/rows';
 import { settled } from '@test/settled';
 import { addActivity, ios } from '@test/widgets/iosStandIn';
 import { openPhone, reopen, start, withTimer } from '@test/widgets/phone';
-import { extendSession, runningSession, stopSession } from '@/state/timerActions';
 
 const entries = () => ios.timeline.map(({ timestamp, props }) => [timestamp, props.phase]);
 const activityIds = () => ios.activities.map(({ id }) => id);

@@ -1,9 +1,9 @@
+import { t } from '@/i18n/strings';
+import { PALETTES, slotColorIn } from '@/theme/palette';
 import { at } from '@test/rows';
 import { aTimerState, LONGEST_NAME, viewAt } from '@test/widgets/timerStates';
 import { modifiersOf, nodesOf, textsOf } from '@test/widgets/trees';
 import { compiledLayout, openWidgetRuntime } from '@test/widgets/widgetRuntime';
-import { t } from '@/i18n/strings';
-import { PALETTES, slotColorIn } from '@/theme/palette';
 
 const IDLE = viewAt('10:00', null);
 const RUNNING = viewAt('10:20');

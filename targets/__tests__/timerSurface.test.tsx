@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
-import { aRunningSession, momentAt } from '@test/rows';
-import { settled } from '@test/settled';
-import { android } from '@test/widgets/androidStandIn';
-import { ios } from '@test/widgets/iosStandIn';
-import { openPhone, reopen, start, STUDY, withTimer } from '@test/widgets/phone';
 import { MINUTE } from '@/core/time';
 import { stoppedSession } from '@/domain/session';
 import { saveCategory } from '@/state/categoryActions';
 import { storeRows } from '@/state/commit';
 import { discardSession, extendSession, runningSession, stopSession } from '@/state/timerActions';
+import { aRunningSession, momentAt } from '@test/rows';
+import { settled } from '@test/settled';
+import { android } from '@test/widgets/androidStandIn';
+import { ios } from '@test/widgets/iosStandIn';
+import { openPhone, reopen, start, STUDY, withTimer } from '@test/widgets/phone';
 
 const lineOf = ({ props }) => props.words?.[props.phase].nameFirst ?? props.title;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { toIso } from '@/core/time';
 import { at, iso } from '@test/rows';
 import { aTimerState, viewAt } from '@test/widgets/timerStates';
-import { toIso } from '@/core/time';
 import { timerViewOf } from '../timerView';
 
 const lineOf = (view) => view.words[view.phase].nameFirst;

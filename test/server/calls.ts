@@ -1,5 +1,5 @@
-import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import { randomBytes, randomUUID } from 'node:crypto';
+import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
 import type { Envelope } from '@/domain/envelope';
 
 export type WireRow = Envelope & Record<string, unknown>;

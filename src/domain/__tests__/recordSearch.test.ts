@@ -22,7 +22,9 @@ test.each([
   ['c++ (', 'C++ (part 2)', true],
   ['.*', 'Anything', false],
   ['chapter 5', 'Chapter 4', false],
-  ['work', null, false],
+  ['draft', null, false],
+  ['work', null, true],
+  ['draft work', 'Draft', true],
   [' ', null, true],
 ])('searching for %j finds the note %j: %s', (text, note, isFound) => {
   const record = aRecord(work, '08:00', '09:00', { note });

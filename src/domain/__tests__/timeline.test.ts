@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { toIso } from '@/core/time';
 import { Timeline } from '../timeline';
 
-const placing = {
+const keys = {
   start: (item) => toIso(item.start),
   earliest: (item) => toIso(item.start - item.before),
   latest: (item) => toIso(item.start + item.after),
@@ -18,7 +18,7 @@ const change = fc.record({ added: fc.array(item), removeEvery: fc.integer({ min:
 test('after any changes it holds the same items in order, and finds what a full scan finds', () => {
   fc.assert(
     fc.property(fc.array(change), fc.nat(130), fc.nat(30), (changes, start, length) => {
-      let timeline = new Timeline(placing);
+      let timeline = new Timeline(keys);
       let items = [];
       for (const { added, removeEvery } of changes) {
         const removed = items.filter((_, index) => index % removeEvery === 1);

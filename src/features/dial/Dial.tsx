@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
+import { onLeaveForeground } from '@/state/clockStore';
 import { Hand } from './Hand';
 import { PlanOutlines } from './PlanOutlines';
 import { RingNames } from './RingNames';
@@ -37,14 +38,7 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
     });
   }, [app, sweeps, size, onTapCategory]);
 
-  // An incoming call takes the foreground without always cancelling the touch.
-  useEffect(
-    () =>
-      app.clock.subscribe(({ isInForeground }) => {
-        if (!isInForeground) sweeps.setState(null);
-      }),
-    [app, sweeps],
-  );
+  useEffect(() => onLeaveForeground(app.clock, () => sweeps.setState(null)), [app, sweeps]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -58,9 +58,10 @@ function StraightName({
   return (
     <View
       aria-hidden
+      pointerEvents="none"
       style={[
         tw`absolute inset-x-0 items-center justify-center`,
-        { top: top * scale, height: DIAL.ringWidth * scale, pointerEvents: 'none' },
+        { top: top * scale, height: DIAL.ringWidth * scale },
       ]}
     >
       <Text

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { SlotBadge } from '@/components/SlotBadge';
+import { CategoryChip } from '@/components/CategoryChip';
+import { usualCategory } from '@/domain/catalog';
 import { SLOTS } from '@/domain/limits';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,29 +16,28 @@ interface SlotChipsProps {
 /** The way to start without a drag: a chip for each ring. */
 export function SlotChips({ onChoose }: SlotChipsProps): ReactNode {
   const { tw } = useTheme();
-  const { all, active } = useRecords(({ categories }) => categories);
-  const anyCategory = all.find(({ archived }) => !archived);
+  const { active } = useRecords(({ categories }) => categories);
+  const anyCategory = useRecords(({ categories }) => usualCategory(categories));
   const cell = tw`min-w-[30%] max-w-[49%] grow`;
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       {SLOTS.map((slot) => {
         const category = active[slot];
-        const badge = <SlotBadge slot={slot} />;
         return category ? (
-          <Chip
+          <CategoryChip
             key={slot}
-            label={category.name}
+            category={category}
             aria-label={t('dial.startCategory', { name: category.name })}
-            leading={badge}
+
             style={cell}
             onPress={() => onChoose(category.id)}
           />
         ) : (
-          <Chip
+          <CategoryChip
             key={slot}
-            label={t('dial.emptySlot')}
+            category={{ name: t('dial.emptySlot'), slot }}
             aria-label={t('dial.emptySlotSpoken', { slot })}
-            leading={badge}
+
             style={[cell, tw`border-dashed border-edge bg-page`]}
             onPress={() => openSlot(slot)}
           />

@@ -55,7 +55,7 @@ export function StartSheet({ firstCategoryId, onClose }: StartSheetProps): React
               <Forecast plan={{ categoryId, durationMin: duration.minutes }} />
             </View>
           )}
-          <Button icon="play" label={t('dial.start')} absorbsDoubleTap onPress={start} />
+          <Button icon="play" label={t('dial.start')} onPress={start} />
         </>
       }
     >

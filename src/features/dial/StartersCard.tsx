@@ -5,20 +5,15 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
 import { SlotBadge } from '@/components/SlotBadge';
-import { Text } from '@/components/Text';
+import { Text, TIGHT_SCALE } from '@/components/Text';
 import { TextBox } from '@/components/TextBox';
 import { checkName, type CategoryDraft, type NameProblem } from '@/domain/category';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
+import { STARTERS } from '@/i18n/starters';
 import { t } from '@/i18n/strings';
 import { saveCategory } from '@/state/categoryActions';
-
-const STARTERS: readonly CategoryDraft[] = [
-  { slot: 1, name: t('starters.work') },
-  { slot: 2, name: t('starters.study') },
-  { slot: 3, name: t('starters.rest') },
-];
 
 interface Fault {
   readonly slot: Slot;
@@ -68,11 +63,11 @@ export function StartersCard(): ReactNode {
               isInvalid={fault?.slot === slot}
               weight="semibold"
               returnKeyType="done"
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={TIGHT_SCALE}
               selectTextOnFocus
               style={tw`pl-8 pr-1`}
             />
-            <View style={[tw`absolute left-2`, { pointerEvents: 'none' }]}>
+            <View pointerEvents="none" style={tw`absolute left-2`}>
               <SlotBadge slot={slot} size={20} />
             </View>
           </View>

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { CloseButton } from '@/components/CloseButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { usualCategory } from '@/domain/catalog';
 import { suggestedSpan } from '@/domain/suggestedSpan';
 import { useApp } from '@/hooks/useApp';
 import { useRecords } from '@/hooks/useRecords';
@@ -15,10 +16,7 @@ export function AddRecordScreen(): ReactNode {
   const app = useApp();
   const { start, end } = useLocalSearchParams();
   const span = useMemo(() => suggestedSpan({ start, end }, surroundingsIn(app)), [app, start, end]);
-  const category = useRecords(
-    ({ categories: { active, all } }) =>
-      Object.values(active)[0] ?? all.find(({ archived }) => !archived),
-  );
+  const category = useRecords(({ categories }) => usualCategory(categories));
 
   if (category) return <RecordAdder suggested={{ ...span, categoryId: category.id }} />;
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { CategoryChip } from '@/components/CategoryChip';
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
-import { SlotBadge } from '@/components/SlotBadge';
 import { LiveText } from '@/components/LiveText';
 import { TextBox } from '@/components/TextBox';
 import type { RecordSearch } from '@/domain/recordSearch';
@@ -57,13 +57,12 @@ export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps):
             isSelected={!chosenId}
             onPress={() => onChange({ text: search.text })}
           />
-          {offered.map(({ id, name, slot }) => (
-            <Chip
-              key={id}
-              label={name}
-              leading={<SlotBadge slot={slot} />}
-              isSelected={id === chosenId}
-              onPress={() => onChange({ ...search, categoryId: id })}
+          {offered.map((category) => (
+            <CategoryChip
+              key={category.id}
+              category={category}
+              isSelected={category.id === chosenId}
+              onPress={() => onChange({ ...search, categoryId: category.id })}
             />
           ))}
         </ChipGroup>

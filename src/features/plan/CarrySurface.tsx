@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
+import { onLeaveForeground } from '@/state/clockStore';
 import type { Carrier } from './carrier';
 import { carryGesture } from './carryGesture';
 import { GRID_HEIGHT, GUTTER, type Grid } from './grid';
@@ -51,14 +52,7 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
     [app, carrier, grid, hasMouse, onDrop],
   );
 
-  // An incoming call takes the foreground without always cancelling the touch.
-  useEffect(
-    () =>
-      app.clock.subscribe(({ isInForeground }) => {
-        if (!isInForeground) carrier.letGo();
-      }),
-    [app, carrier],
-  );
+  useEffect(() => onLeaveForeground(app.clock, () => carrier.letGo()), [app, carrier]);
 
   // A drag does not outlive the columns that it began on.
   useEffect(() => () => void carrier.letGo(), [carrier, grid]);

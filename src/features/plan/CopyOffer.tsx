@@ -19,7 +19,6 @@ export function CopyOffer({ monday }: { readonly monday: Day }): ReactNode {
       isCompact
       icon="copy-outline"
       label={tCount('plan.copyOffer', count)}
-      absorbsDoubleTap
       onPress={() => copyAndTell(app, monday)}
     />
   );

@@ -63,7 +63,6 @@ export const PlanBlock = memo(function PlanBlock({
   return (
     <Touchable
       aria-label={spokenItem(item, { name, isStarted }, local)}
-      absorbsDoubleTap
       onPress={() => onTap(itemTimeOf(item))}
       style={[
         tw.style('absolute overflow-hidden rounded-small', isLifted && 'opacity-40'),

@@ -118,11 +118,10 @@ export function PlanItemSheet({
                 kind="destructive"
                 icon="trash-outline"
                 label={t('common.delete')}
-                absorbsDoubleTap
                 onPress={() => remove(item)}
               />
             )}
-            <Button label={t('common.save')} absorbsDoubleTap onPress={save} />
+            <Button label={t('common.save')} onPress={save} />
           </ButtonRow>
         </>
       }

@@ -1,11 +1,12 @@
 import { memo, useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Card } from '@/components/Card';
 import { clockMinute } from '@/core/calendar';
 import { daysFrom, type Day } from '@/core/days';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { COLUMN_WIDTH } from '@/theme/themes';
 import type { Carrier } from './carrier';
 import { CarrySurface } from './CarrySurface';
 import { moveAndTell } from './changeAndTell';
@@ -18,6 +19,9 @@ import { HeldBlock } from './HeldBlock';
 import { HourRules } from './HourRules';
 import { NowLine } from './NowLine';
 import type { ItemTime } from './placement';
+
+/** The card's margin and outline. */
+const CARD_INSET = 13.5;
 
 interface WeekGridProps {
   readonly monday: Day;
@@ -38,8 +42,8 @@ export const WeekGrid = memo(function WeekGrid({
   const { tw } = useTheme();
   const app = useApp();
   const { scroller } = carrier;
-  const [width, setWidth] = useState(0);
-  const isMeasured = width > 0;
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * CARD_INSET;
+  const [isMeasured, setIsMeasured] = useState(false);
 
   const grid = useMemo((): Grid => {
     const days = zoomedDay ? [zoomedDay] : daysFrom(monday, 7);
@@ -48,14 +52,14 @@ export const WeekGrid = memo(function WeekGrid({
 
   useLayoutEffect(() => {
     const { now, local } = app.clock.getState();
-    if (isMeasured) scroller.focusOn(heightOf(clockMinute(now, local.zone)));
+    scroller.focusOn(heightOf(clockMinute(now, local.zone)));
   }, [app, scroller, isMeasured]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A tab that is out of view measures nothing.
     if (layout.width === 0) return;
     scroller.resize(layout.height);
-    setWidth(layout.width);
+    setIsMeasured(true);
   }
 
   const tap = useCallback(
@@ -85,26 +89,22 @@ export const WeekGrid = memo(function WeekGrid({
         onScroll={({ nativeEvent }) => scroller.noteOffset(nativeEvent.contentOffset.y)}
         onLayout={measure}
       >
-        {isMeasured && (
-          <>
-            <HourRules />
-            <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
-              <EmptyPlaces grid={grid} onTap={tap} />
-              {grid.days.map((day, column) => (
-                <DayColumn
-                  key={column}
-                  day={day}
-                  grid={grid}
-                  carrier={carrier}
-                  onTap={tap}
-                  onZoom={onZoom}
-                />
-              ))}
-              <NowLine grid={grid} />
-              <HeldBlock grid={grid} carrier={carrier} />
-            </CarrySurface>
-          </>
-        )}
+        <HourRules />
+        <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
+          <EmptyPlaces grid={grid} onTap={tap} />
+          {grid.days.map((day, column) => (
+            <DayColumn
+              key={column}
+              day={day}
+              grid={grid}
+              carrier={carrier}
+              onTap={tap}
+              onZoom={onZoom}
+            />
+          ))}
+          <NowLine grid={grid} />
+          <HeldBlock grid={grid} carrier={carrier} />
+        </CarrySurface>
       </ScrollView>
       <EmptyWeekHint monday={monday} />
     </Card>

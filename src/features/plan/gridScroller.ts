@@ -54,7 +54,7 @@ export class GridScroller {
   }
 
   reveal(y: number): void {
-    if (y < this.offset || y + HOUR_HEIGHT / 2 > this.offset + this.height) this.focusOn(y);
+    if (y < this.offset || y + 2 * HOUR_HEIGHT > this.offset + this.height) this.focusOn(y);
   }
 
   /** Scrolls on each frame that `pull` is not 0, until `stopPulling`. */

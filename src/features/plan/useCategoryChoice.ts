@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { usualCategory } from '@/domain/catalog';
 import { isSameName, type NameProblem } from '@/domain/category';
-import { SLOTS } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useRecords } from '@/hooks/useRecords';
 import { bringBackCategory, saveCategory } from '@/state/categoryActions';
@@ -19,17 +19,17 @@ interface CategoryChoice {
 /** The editor's category: the item's own, else the one last planned, else the outermost ring's. */
 export function useCategoryChoice(ownId?: string, lastId?: string): CategoryChoice {
   const app = useApp();
-  const { all, active, byId } = useRecords(({ categories }) => categories);
+  const catalog = useRecords(({ categories }) => categories);
   const [chosenId = ownId, choose] = useState<string>();
   const [name, setName] = useState('');
   const [problem, setProblem] = useState<NameProblem>();
 
-  const likeliest = [byId.get(lastId ?? ''), ...SLOTS.map((slot) => active[slot]), ...all];
-  const id = chosenId ?? likeliest.find((category) => category && !category.archived)?.id;
+  const last = catalog.byId.get(lastId ?? '');
+  const id = chosenId ?? (last && !last.archived ? last : usualCategory(catalog))?.id;
 
   function saveNamed(): string | null {
     // A name is asked for only while every category is archived.
-    const namesake = all.find((category) => isSameName(category.name, name));
+    const namesake = catalog.all.find((category) => isSameName(category.name, name));
     if (namesake) {
       bringBackCategory(app, namesake);
       return namesake.id;

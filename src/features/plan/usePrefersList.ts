@@ -1,17 +1,14 @@
-import { AccessibilityInfo, Platform, useWindowDimensions } from 'react-native';
-import { create } from 'zustand';
+import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useApp } from '@/hooks/useApp';
 
 const LARGE_TEXT_SCALE = 1.5;
 
-const useHasScreenReader = create<boolean>((set) => {
-  // A browser cannot tell, and always answers yes.
-  if (Platform.OS !== 'web') void AccessibilityInfo.isScreenReaderEnabled().then(set);
-  AccessibilityInfo.addEventListener('screenReaderChanged', set);
-  return false;
-});
-
 /** Whether the week should open as a list: the grid's small print neither speaks well nor grows. */
 export function usePrefersList(): boolean {
+  const { watchScreenReader } = useApp().services;
   const { fontScale } = useWindowDimensions();
-  return useHasScreenReader() || fontScale >= LARGE_TEXT_SCALE;
+  const [hasScreenReader, setHasScreenReader] = useState(false);
+  useEffect(() => watchScreenReader(setHasScreenReader), [watchScreenReader]);
+  return hasScreenReader || fontScale >= LARGE_TEXT_SCALE;
 }

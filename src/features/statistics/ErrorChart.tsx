@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
+import { LiveText } from '@/components/LiveText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Day } from '@/core/days';
@@ -89,9 +90,9 @@ export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
           );
         })}
       </View>
-      <Text variant="small" color={picked ? 'ink' : 'soft'} aria-live="polite" style={tw`px-4`}>
+      <LiveText variant="small" color={picked ? 'ink' : 'soft'} style={tw`px-4`}>
         {picked ? weekText(picked, today) : t('estimates.chartHint')}
-      </Text>
+      </LiveText>
     </View>
   );
 }

@@ -45,8 +45,7 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
         .maxDistance(TAP_SLOP)
         .onEnd((touch, isReleased) => {
           const press = { pageX: touch.absoluteX, pageY: touch.absoluteY, time: app.moment().now };
-          if (!isReleased || isStrayTwin({ ...press, controlId: 'ribbon', absorbsDoubleTap: true }))
-            return;
+          if (!isReleased || isStrayTwin({ ...press, controlId: 'ribbon' })) return;
           const { block, time } = ribbonTarget(days, touch, { trackTop, rowHeight, width });
           if (block) openRecord(block.id);
           else if (time) addInGapAt(app, time);

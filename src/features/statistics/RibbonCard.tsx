@@ -72,12 +72,12 @@ export function RibbonCard({ records, unit, date }: RibbonCardProps): ReactNode 
             </Text>
           </Touchable>
           {hasPlan && (
-            <View style={tw`flex-row items-center gap-2`}>
-              <Text variant="row" aria-hidden>
-                {t('ribbon.showPlan')}
-              </Text>
-              <Toggle label={t('ribbon.showPlan')} isOn={wantsPlan} onChange={setWantsPlan} />
-            </View>
+            <Toggle
+              label={t('ribbon.showPlan')}
+              showsLabel
+              isOn={wantsPlan}
+              onChange={setWantsPlan}
+            />
           )}
         </View>
       </Card>

@@ -3,12 +3,19 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { msOverPlan, type Total } from '@/domain/totals';
 import { useTheme } from '@/hooks/useTheme';
+import type { DurationStyle } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
 import { marginText } from './wording';
 
 /** At the usual text size. With larger text the tiles stack. */
 const NARROWEST_TILE = 136;
+
+/** Beside time that was added by hand, it says which sessions the margin is about. */
+function marginOf(total: Total, say: DurationStyle): string {
+  const margin = marginText(msOverPlan(total), say);
+  return total.unplannedMs > 0 ? t('statistics.timedRan', { margin }) : margin;
+}
 
 export function TotalTiles({ total }: { readonly total: Total }): ReactNode {
   const { tw } = useTheme();
@@ -31,7 +38,7 @@ export function TotalTiles({ total }: { readonly total: Total }): ReactNode {
         <Figure
           label={t('statistics.planned')}
           value={(say) => say(plannedMs)}
-          remark={(say) => plannedMs > 0 && marginText(msOverPlan(total), say)}
+          remark={(say) => plannedMs > 0 && marginOf(total, say)}
         />
       </Card>
     </View>

@@ -48,7 +48,7 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
   if (!isOn) {
     return (
       <ButtonRow>
-        <Button label={t('sync.turnOn')} isBusy={isChanging} absorbsDoubleTap onPress={turnOn} />
+        <Button label={t('sync.turnOn')} isBusy={isChanging} onPress={turnOn} />
         {!isPaired && <Button kind="tinted" label={t('sync.join.title')} onPress={onJoin} />}
       </ButtonRow>
     );
@@ -63,7 +63,7 @@ export function SyncControls({ onJoin, onNeedAddress }: SyncControlsProps): Reac
       {isKeyMissing && (
         <Button kind="tinted" label={t('sync.newKey.action')} onPress={makeNewKey} />
       )}
-      <Button kind="quiet" label={t('sync.turnOff')} absorbsDoubleTap onPress={sync.turnOff} />
+      <Button kind="quiet" label={t('sync.turnOff')} onPress={sync.turnOff} />
     </ButtonRow>
   );
 }

@@ -24,7 +24,6 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
             kind="tinted"
             isCompact
             label={t('timer.finishAtPlan')}
-            absorbsDoubleTap
             style={tw`grow px-2`}
             onPress={() => stopAndTell(app, plannedEnd)}
           />

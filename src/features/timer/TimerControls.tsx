@@ -56,7 +56,7 @@ export function TimerControls({ session }: { readonly session: RunningSession })
           aria-label={t('timer.extendSpoken')}
           onPress={() => extendSession(app)}
         />
-        <Button icon="stop" label={t('timer.stop')} absorbsDoubleTap onPress={stop} />
+        <Button icon="stop" label={t('timer.stop')} onPress={stop} />
       </ButtonRow>
       {seemsForgotten && <ForgottenButtons session={session} />}
       <Button

@@ -6,6 +6,7 @@ export const statistics = {
   'statistics.empty': 'Nothing recorded in this range.',
   'statistics.actual': 'Actual',
   'statistics.planned': 'Planned',
+  'statistics.timedRan': 'timed sessions ran {margin}',
   'statistics.over': '{amount} over',
   'statistics.under': '{amount} under',
   'statistics.onPlan': 'on plan',

@@ -2,6 +2,7 @@ import { MINUTE } from '@/core/time';
 import { comingItems, intrusionOf, shiftToOffer } from '@/domain/restOfDay';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
+import { copyWeekBefore, movePlanItem } from '../planActions';
 import { acceptShift } from '../shiftActions';
 
 const work = aCategory('Work', 1);
@@ -53,9 +54,30 @@ test('a shift moves the item that was run into and the rest of today, and Undo m
 });
 
 test.each([
+  ['if an item would leave today', aRecord(work, '10:00', '21:00'), '21:00'],
   ['long after the Stop', aRecord(work, '10:00', '11:20'), '12:00'],
   ['for a session added by hand', aRecord(work, '10:00', '11:20', { unplanned: true }), '11:20'],
   ['for yesterday’s item', aRecord(work, '14:00', '2027-01-08T08:00Z'), '2027-01-08T08:00Z'],
 ])('no shift is offered %s', async (_, record, time) => {
   expect(shiftToOffer(await recordsWith(record), at(time), 'UTC')).toBeNull();
+});
+
+test('late in the evening, an item just after midnight is coming', async () => {
+  const nightShift = aPlanItem(work, '2027-01-08T00:00Z', 480);
+  expect(comingItems(await recordsWith(nightShift), at('23:30'), 'UTC')).toEqual([nightShift]);
+});
+
+test('a copy of the week keeps the timetable from before a shift, but follows a move by hand', async () => {
+  const { app, records } = await testDevice({
+    rows: [work, study, lecture, seminar, aRecord(work, '10:00', '11:37')],
+    time: '11:37',
+  });
+  acceptShift(app, shiftToOffer(records(), at('11:37'), 'UTC'));
+  movePlanItem(app, seminar.id, at('16:00'));
+  copyWeekBefore(app, '2027-01-11');
+  expect(
+    records()
+      .plan.all.slice(2)
+      .map(({ start }) => start),
+  ).toEqual(['2027-01-14T11:00Z', '2027-01-14T16:00Z'].map(iso));
 });

@@ -1,4 +1,6 @@
 import { SECOND } from '@/core/time';
+import { together } from '@/core/together';
+import { onLeaveForeground, onReturnToForeground } from '../clockStore';
 import { untilWhole } from '../loadPast';
 import { countWaiting, type SyncDevice } from './syncStores';
 
@@ -59,16 +61,14 @@ export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTur
     failures = 0;
   }
 
-  const subscriptions = [
+  const unsubscribe = together(
     records.subscribe(() => {
       countWaiting(device);
       if (archive.pendingCount > 0) void request();
     }),
-    clock.subscribe(({ isInForeground }, previous) => {
-      if (!isInForeground) clearTimeout(timer);
-      else if (!previous.isInForeground) void request();
-    }),
-  ];
+    onLeaveForeground(clock, () => clearTimeout(timer)),
+    onReturnToForeground(clock, request),
+  );
   void request();
 
   return {
@@ -80,7 +80,7 @@ export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTur
       return inTurn(work).finally(() => void request());
     },
     close() {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       cutShort();
     },
   };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { watchScreenReader } from '@/phone/screenReader';
 import { press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aPlanItem, aRunningSession, iso } from '@test/rows';
 import { GUTTER, HOUR_HEIGHT } from '../grid';
@@ -123,7 +124,7 @@ test('Start now under the dial turns the Dial into the timer', async () => {
 });
 
 test('a screen reader gets the week as a list', async () => {
-  await openPlan();
+  await renderApp('/plan', { rows, services: { watchScreenReader } });
   const setScreenReader = (isOn) =>
     act(async () => {
       for (const [event, listener] of AccessibilityInfo.addEventListener.mock.calls)
