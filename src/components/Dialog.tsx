@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/useTheme';
 import type { OpenQuestion } from '@/state/questionStore';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { DurationText } from './DurationText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -38,9 +39,9 @@ export function Dialog({
         <Text variant="heading" role="heading" aria-level={2} style={tw`text-center`}>
           {title}
         </Text>
-        <Text color="soft" style={tw`pb-3 text-center`}>
+        <DurationText color="soft" style={tw`pb-3 text-center`}>
           {text}
-        </Text>
+        </DurationText>
         <ButtonRow>
           <Button kind="tinted" label={no} onPress={() => answer(false)} />
           <Button

@@ -7,7 +7,7 @@ import type { DurationDraft } from '@/hooks/useDurationDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
 import { readMinutes } from '@/i18n/readDuration';
-import { t } from '@/i18n/strings';
+import { dotted, t } from '@/i18n/strings';
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import { Field } from './Field';
@@ -52,7 +52,10 @@ export function DurationField({
             onPress={() => step(-1)}
           />
           <TextBox
-            label={t('field.duration')}
+            label={dotted(
+              t('field.duration'),
+              minutes !== null && spokenDuration(minutes * MINUTE),
+            )}
             value={text}
             onChangeText={onChangeText}
             isInvalid={Boolean(problem)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Intrusion } from '@/domain/restOfDay';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { DurationText } from './DurationText';
 
@@ -16,7 +17,8 @@ export function IntrusionLine({ item, ms }: Intrusion): ReactNode {
       numberOfLines={1}
       isTight
       style={tw`text-center`}
-      say={(duration) => t('insights.runsInto', { name, duration: duration(ms) })}
-    />
+    >
+      {t('insights.runsInto', { name, duration: durationText(ms) })}
+    </DurationText>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { DurationText } from './DurationText';
 import { Text, type TextProps } from './Text';
 
 interface NameAndFactsProps extends Omit<TextProps, 'children' | 'style'> {
@@ -16,7 +17,7 @@ export function NameAndFacts({ name, facts, ...text }: NameAndFactsProps): React
       <Text numberOfLines={1} style={tw`shrink`} {...text}>
         {name}
       </Text>
-      <Text style={tw`shrink-0`} {...text}>{` · ${facts}`}</Text>
+      <DurationText style={tw`shrink-0`} {...text}>{` · ${facts}`}</DurationText>
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={isTight ? TIGHT_SCALE : undefined}
       style={[
-        tw.style(preset.classes, `text-${color ?? preset.color} text-left tabular-nums`),
+        tw.style(preset.classes, `text-${color ?? preset.color} min-w-0 text-left tabular-nums`),
         { fontFamily: TYPEFACES[weight ?? preset.weight] },
         style,
       ]}

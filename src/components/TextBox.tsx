@@ -25,7 +25,7 @@ export function TextBox({
   const input = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (!autoFocus || !FOCUS_DELAY_MS) return;
+    if (!autoFocus) return;
     const timeout = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [autoFocus]);
@@ -33,7 +33,6 @@ export function TextBox({
   return (
     <TextInput
       ref={input}
-      autoFocus={autoFocus && !FOCUS_DELAY_MS}
       aria-label={label}
       aria-invalid={isInvalid}
       placeholderTextColor={colors.soft}

@@ -2,7 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
+import { spokenText } from '@/i18n/durations';
 import { hideToast, type ToastMessage } from '@/state/toastStore';
+import { DurationText } from './DurationText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,7 +17,7 @@ export function Toast({ message }: { readonly message: ToastMessage }): ReactNod
   const { text, action } = message;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message.text);
+    AccessibilityInfo.announceForAccessibility(spokenText(message.text));
     const timeout = setTimeout(hideToast, message.action ? TIME_TO_ACT_MS : TIME_TO_READ_MS);
     return () => clearTimeout(timeout);
   }, [message]);
@@ -27,9 +29,9 @@ export function Toast({ message }: { readonly message: ToastMessage }): ReactNod
         { transform: [{ translateY }] },
       ]}
     >
-      <Text variant="row" color="on-toast" style={tw`flex-1 px-4 py-2`}>
+      <DurationText variant="row" color="on-toast" style={tw`flex-1 px-4 py-2`}>
         {text}
-      </Text>
+      </DurationText>
       {action && (
         <Touchable
           haptic="press"

@@ -26,6 +26,12 @@ export const spokenDuration = inHoursAndMinutes(
   (minutes) => tCount('duration.spokenMinutes', minutes),
 );
 
+/** A sentence with its short durations put in words. */
+export const spokenText = (text: string): string =>
+  text.replace(/\b(\d+) ([hm])\b/g, (_, count: string, unit: string) =>
+    tCount(unit === 'h' ? 'duration.spokenHours' : 'duration.spokenMinutes', Number(count)),
+  );
+
 /** "38 m left" or "+12 m over". */
 export function countdownText(
   { isOver, marginMs }: Countdown,

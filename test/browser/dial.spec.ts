@@ -15,8 +15,7 @@ for (const makePointer of [mouse, finger]) {
     await expect(app.text('Deep work · 1 h 30 m · ends 15:37')).toBeVisible();
     await pointer.up();
 
-    await expect(page).toHaveURL(/\/timer$/);
-    await expect(app.text('1 h 30 m left')).toBeVisible();
+    await expect(app.text('1 h 45 m left')).toBeVisible();
     // At 14:07 the hand stands at 63.5°.
     const probes = [63, 64, 108, 109].map((degrees) => pointAt(ringRadius(1), degrees));
     const isInArc = await page
@@ -111,12 +110,28 @@ test('a tap on a ring opens its start sheet, which remembers the last length', a
   await expect(duration).toHaveValue('1 h 15 m');
 });
 
-test('the second half of a double tap on Start does not press Discard, which takes its place', async ({
+test('the second half of a double tap on Start does not press what takes its place', async ({
   app,
 }) => {
   await app.open('/', { rows });
   await app.button('Start Study').click();
   await app.button('Start').dblclick({ delay: 100 });
-  await app.button('Hide timer').click();
+  await app.button(/^Extend/).click();
   await expect(app.text('30 m left')).toBeVisible();
+});
+
+test('a thumb that rolls a little has still tapped the ring', async ({ app, page }) => {
+  await app.open('/', { rows });
+  await app.sweep({ slot: 2, by: -2, pointer: await finger(page) });
+  await expect(app.choice('Study')).toBeChecked();
+});
+
+test('the steppers go to the next five minutes from any typed length', async ({ app, page }) => {
+  await app.open('/', { rows });
+  await app.button('Start Study').click();
+  const duration = page.getByRole('textbox', { name: 'Duration' });
+  await duration.fill('47');
+  await app.button('5 minutes shorter').click();
+  await duration.press('Enter');
+  await expect(app.text('45 m left')).toBeVisible();
 });

@@ -70,11 +70,11 @@ test('after such a Stop the rest of today can move later, with Undo, and the off
   await app.button('Stop').press('Enter');
   await expect(app.text('Move the rest of today 10 m later?')).toBeVisible();
   await app.button('Move later').click();
-  await expect(app.text('Next: Study at 11:10')).toBeVisible();
+  await expect(app.text('11:10 · 1 h')).toBeVisible();
 
   await app.button('Undo').click();
-  await expect(app.text('Next: Study at 11:00')).toBeVisible();
+  await expect(app.text('11:00 · 1 h')).toBeVisible();
   await page.reload();
-  await expect(app.text(/^Next: Study/)).toBeVisible();
+  await expect(app.button('Start now')).toBeVisible();
   await expect(app.button('Move later')).toBeHidden();
 });

@@ -1,5 +1,5 @@
-import { HOUR_HEIGHT } from '@/features/plan/grid';
 import type { Point } from '@/domain/dial';
+import { HOUR_HEIGHT } from '@/features/plan/grid';
 import type { AppDriver } from './AppDriver';
 import type { Pointer } from './pointers';
 

@@ -63,7 +63,6 @@ test('with notifications denied, the session runs and Settings says so', async (
   await expect(page.getByRole('alert')).toBeHidden();
   await app.button('Close').click();
   await app.sweep({ by: 45 });
-  await app.button('Hide timer').click();
   await app.button('Settings').click();
 
   await expect(page.getByRole('alert')).toContainText('Notifications are off');

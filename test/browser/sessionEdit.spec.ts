@@ -139,3 +139,11 @@ test('a forgotten timer is finished at a picked time', async ({ app, page }) => 
   await app.button('View').click();
   await expect(page.getByRole('group', { name: 'Planned · 1 hour · 11:30–12:30' })).toBeVisible();
 });
+
+test('an added night shift ends on the next day without being told', async ({ app, page }) => {
+  await app.open('/session/new', { rows: [aCategory('Ward', 1)] });
+  await page.getByLabel('Start date').fill('2027-01-05');
+  await page.getByLabel('Start time').fill('22:00');
+  await page.getByLabel('Finish time').fill('06:00');
+  await expect(page.getByLabel('Finish date')).toHaveValue('2027-01-06');
+});

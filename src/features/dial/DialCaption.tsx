@@ -49,11 +49,9 @@ function RestingCaption(): ReactNode {
       </Text>
       {!hasSwept && <Hint text={t('dial.hint')} />}
       {hasSwept && recordedMs > 0 && (
-        <DurationText
-          variant="small"
-          isTight
-          say={(duration) => t('dial.recordedToday', { duration: duration(recordedMs) })}
-        />
+        <DurationText variant="small" isTight>
+          {t('dial.recordedToday', { duration: durationText(recordedMs) })}
+        </DurationText>
       )}
     </>
   );

@@ -8,6 +8,7 @@ import { useThisMinute } from '@/hooks/useClock';
 import { useIntrusion } from '@/hooks/useIntrusion';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { useLikelyMinutes } from './useLikelyMinutes';
 
@@ -39,14 +40,13 @@ export function Forecast({ plan, children }: ForecastProps): ReactNode {
           adjustsFontSizeToFit
           isTight
           style={tw`text-center`}
-          say={(duration) =>
-            t('insights.usually', {
-              name,
-              planned: duration(durationMin * MINUTE),
-              likely: duration(likelyMin * MINUTE),
-            })
-          }
-        />
+        >
+          {t('insights.usually', {
+            name,
+            planned: durationText(durationMin * MINUTE),
+            likely: durationText(likelyMin * MINUTE),
+          })}
+        </DurationText>
       )}
       {intrusion && <IntrusionLine {...intrusion} />}
     </>

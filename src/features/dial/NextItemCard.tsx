@@ -14,6 +14,7 @@ import type { PlanItem } from '@/domain/rows';
 import { useClock, useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 
@@ -36,16 +37,13 @@ export function NextItemCard({ item }: { readonly item: PlanItem }): ReactNode {
           <Text variant="row" numberOfLines={canStart ? 1 : undefined}>
             {canStart ? name : t('dial.next', { name, time })}
           </Text>
-          <DurationText
-            variant="small"
-            say={(duration) =>
-              dotted(
-                canStart && time,
-                duration(item.durationMin * MINUTE),
-                !canStart && t('dial.startsIn', { duration: duration(aheadMs) }),
-              )
-            }
-          />
+          <DurationText variant="small">
+            {dotted(
+              canStart && time,
+              durationText(item.durationMin * MINUTE),
+              !canStart && t('dial.startsIn', { duration: durationText(aheadMs) }),
+            )}
+          </DurationText>
         </View>
         {!canStart && <Icon name="chevron-forward" size={18} color="soft" />}
       </Touchable>

@@ -25,14 +25,12 @@ export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
   return (
     <Card style={tw`gap-2 p-3`}>
       <View style={tw`px-1`}>
-        <DurationText
-          variant="row"
-          say={(duration) => t('insights.shift.question', { duration: duration(ms) })}
-        />
-        <DurationText
-          variant="small"
-          say={(duration) => t('insights.ranInto', { name, duration: duration(ms) })}
-        />
+        <DurationText variant="row">
+          {t('insights.shift.question', { duration: durationText(ms) })}
+        </DurationText>
+        <DurationText variant="small">
+          {t('insights.ranInto', { name, duration: durationText(ms) })}
+        </DurationText>
       </View>
       <ButtonRow>
         <Button

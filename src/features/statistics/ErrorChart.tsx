@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { LiveText } from '@/components/LiveText';
 import { Text } from '@/components/Text';
@@ -50,6 +50,7 @@ interface ErrorChartProps {
 export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
   const { tw } = useTheme();
   const [pickedMonday, setPickedMonday] = useState<Day | null>(null);
+  const bars = useRef<ScrollView>(null);
   const picked = weeks.find(({ week }) => week.first === pickedMonday);
   const scale = Math.max(LEAST_SCALE_PERCENT, ...weeks.map(({ percentOff }) => percentOff ?? 0));
 
@@ -58,7 +59,15 @@ export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
       <Text variant="row" style={tw`px-4`}>
         {t('estimates.chart')}
       </Text>
-      <View role="radiogroup" aria-label={t('estimates.chart')} style={tw`flex-row`}>
+      <ScrollView
+        ref={bars}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="radiogroup"
+        aria-label={t('estimates.chart')}
+        contentContainerStyle={tw`grow`}
+        onContentSizeChange={() => bars.current?.scrollToEnd({ animated: false })}
+      >
         {weeks.map((entry) => {
           const { week, percentOff } = entry;
           const isPicked = entry === picked;
@@ -70,7 +79,7 @@ export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
               aria-label={weekText(entry, today)}
               haptic="tick"
               onPress={() => setPickedMonday(isPicked ? null : week.first)}
-              style={tw`flex-1 items-center justify-end gap-1`}
+              style={tw`w-11 grow items-center justify-end gap-1`}
             >
               <Text
                 variant="tiny"
@@ -89,7 +98,7 @@ export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
             </Touchable>
           );
         })}
-      </View>
+      </ScrollView>
       <LiveText variant="small" color={picked ? 'ink' : 'soft'} style={tw`px-4`}>
         {picked ? weekText(picked, today) : t('estimates.chartHint')}
       </LiveText>
