@@ -9,6 +9,7 @@ const LAYERS = [
   'phone',
   'components',
   'hooks',
+  'flows',
   'state',
   'data',
   'services',

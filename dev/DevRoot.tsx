@@ -1,5 +1,5 @@
 import { EmptyState } from '@/components/EmptyState';
-import { Themed } from '@/components/Themed';
+import { Themed } from '@/components/frame/Themed';
 import { Root } from '@/Root';
 import type { ReactNode } from 'react';
 import { create } from 'zustand';

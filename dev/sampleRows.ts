@@ -2,7 +2,7 @@ import { dayOf, instantAt, type Zone } from '@/core/calendar';
 import { addDays, daysFrom, mondayOf, type Day } from '@/core/days';
 import { fromIso, MINUTE, SECOND, toIso, type Instant } from '@/core/time';
 import type { Category, FinishedSession, LiveRow, PlanItem } from '@/domain/rows';
-import { extendedSession, startedSession } from '@/domain/session';
+import { extendedSession, startedSession } from '@/domain/sessions/session';
 import { newEnvelope } from '@/domain/stamps';
 import { seededRandom, type SeededRandom } from './seededRandom';
 

@@ -1,4 +1,4 @@
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { Services } from '@/services/services';
 
 /** Brings one widget, activity or notification in line with the timer. Null means that none runs. */

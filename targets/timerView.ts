@@ -2,7 +2,7 @@ import { dayOf } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
 import { DAY, fromIso, type Instant } from '@/core/time';
 import type { Slot } from '@/domain/limits';
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import { shortDateText } from '@/i18n/dates';
 import { dotted, t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';

@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppProvider } from '@/components/AppProvider';
+import { AppProvider } from '@/components/frame/AppProvider';
 import { questionStore } from '@/state/questionStore';
 import { hideToast } from '@/state/toastStore';
 import { testDevice, type DeviceOptions, type TestDevice } from './testDevice';

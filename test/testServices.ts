@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { Haptic, Services } from '@/services/services';
 import { MemoryStorage } from './memoryStorage';
 import { recordingReminders } from './recordingReminders';

@@ -7,10 +7,10 @@ import {
 } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { DialogOutlet } from '@/components/DialogOutlet';
-import { OnceWhole } from '@/components/OnceWhole';
-import { ToastOutlet } from '@/components/ToastOutlet';
-import { TroubleScreen } from '@/components/TroubleScreen';
+import { OnceWhole } from '@/components/frame/OnceWhole';
+import { TroubleScreen } from '@/components/frame/TroubleScreen';
+import { DialogOutlet } from '@/components/overlays/DialogOutlet';
+import { ToastOutlet } from '@/components/overlays/ToastOutlet';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
 import { useReminderAnswers } from '@/hooks/useReminderAnswers';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
-import { Text } from './Text';
+import { Text } from './text/Text';
 
 interface EmptyStateProps {
   readonly text: string;

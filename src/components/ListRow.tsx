@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
 import type { ColorName } from '@/theme/palette';
+import { Touchable } from './controls/Touchable';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from './text/Text';
 
 interface ListRowProps {
   readonly title: string;

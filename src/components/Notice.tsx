@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
+import { Touchable } from './controls/Touchable';
 import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from './text/Text';
 
 const ICONS = {
   action: 'information-circle-outline',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
-import { Text } from './Text';
+import { Text } from './text/Text';
 
 interface SlotBadgeProps {
   readonly slot: Slot | null;

@@ -31,7 +31,7 @@ function offsetAtUtcMidnight(midnight: Instant, zone: Zone): number {
 }
 
 /** Milliseconds ahead of UTC. Intl is slow, so it is asked once a day unless the clocks change. */
-export function offsetAt(instant: Instant, zone: Zone): number {
+function offsetAt(instant: Instant, zone: Zone): number {
   const midnight = Math.floor(instant / DAY) * DAY;
   const offset = offsetAtUtcMidnight(midnight, zone);
   return offset === offsetAtUtcMidnight(midnight + DAY, zone)
@@ -77,7 +77,7 @@ export function instantAt(wallTime: WallTime, zone: Zone): Instant {
   return instantsAt(wallTime, zone)[0] ?? reading - offsetAt(reading - DAY, zone);
 }
 
-export const startOfDay = (day: Day, zone: Zone): Instant => instantAt({ day, minute: 0 }, zone);
+const startOfDay = (day: Day, zone: Zone): Instant => instantAt({ day, minute: 0 }, zone);
 
 export const spanOfDays = (first: Day, count: number, zone: Zone): Span => ({
   start: startOfDay(first, zone),

@@ -1,7 +1,7 @@
-import { catalogOf, changedCatalog, type Catalog } from './catalog';
-import { EMPTY_PLAN } from './planTimeline';
+import { catalogOf, changedCatalog, type Catalog } from './categories/catalog';
+import { EMPTY_PLAN } from './plan/planTimeline';
 import type { LiveRow, PlanItem, Row } from './rows';
-import { changedSessionLog, EMPTY_SESSION_LOG, type SessionLog } from './sessionLog';
+import { changedSessionLog, EMPTY_SESSION_LOG, type SessionLog } from './sessions/sessionLog';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import type { Timeline } from './timeline';
 

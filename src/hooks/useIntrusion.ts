@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { Stint } from '@/domain/planKeeping';
+import type { Stint } from '@/domain/plan/planKeeping';
+import { intrusionOf, type Intrusion } from '@/domain/plan/restOfDay';
 import type { Records } from '@/domain/records';
-import { intrusionOf, type Intrusion } from '@/domain/restOfDay';
 import { useRecords } from './useRecords';
 
 export const useIntrusion = (stint: Stint): Intrusion | null =>

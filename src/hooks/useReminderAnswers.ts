@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { isLengthKnown } from '@/domain/session';
+import { isLengthKnown } from '@/domain/sessions/session';
+import { openTimer } from '@/flows/navigation';
+import { stopAndTell } from '@/flows/stopAndTell';
 import type { ReminderAnswer } from '@/services/reminderScheduler';
 import type { App } from '@/state/app';
 import { extendSession, runningSession } from '@/state/timerActions';
-import { openTimer } from './navigation';
-import { stopAndTell } from './stopAndTell';
 import { useApp } from './useApp';
 
 function actOn(app: App, { action, sessionId, plannedEnd }: ReminderAnswer): void {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { wallTimeOf, type WallTime } from '@/core/calendar';
 import type { Instant } from '@/core/time';
-import { canonicalId } from '@/domain/catalog';
-import { isMoved, type Edge } from '@/domain/pickedTimes';
-import type { EditProblem, SessionChanges, SessionFacts } from '@/domain/sessionEdits';
+import { canonicalId } from '@/domain/categories/catalog';
+import { isMoved, type Edge } from '@/domain/sessions/pickedTimes';
+import type { EditProblem, SessionChanges, SessionFacts } from '@/domain/sessions/sessionEdits';
 import { editProblemText } from '@/i18n/editProblemText';
 import { useLocalClock } from './useClock';
 import { useRecords } from './useRecords';

@@ -1,4 +1,4 @@
-import type { Catalog } from '@/domain/catalog';
+import type { Catalog } from '@/domain/categories/catalog';
 import type { Slot } from '@/domain/limits';
 import { t } from './strings';
 

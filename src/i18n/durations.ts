@@ -1,6 +1,6 @@
 import { MINUTE } from '@/core/time';
 import type { Session } from '@/domain/rows';
-import { firstEstimateMs, type Countdown } from '@/domain/session';
+import { firstEstimateMs, type Countdown } from '@/domain/sessions/session';
 import { t, tCount } from './strings';
 
 export type DurationStyle = (ms: number) => string;

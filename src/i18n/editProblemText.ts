@@ -1,8 +1,8 @@
 import type { WallTime } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
-import type { Catalog } from '@/domain/catalog';
-import type { Occupant } from '@/domain/occupancy';
-import type { EditProblem } from '@/domain/sessionEdits';
+import type { Catalog } from '@/domain/categories/catalog';
+import type { Occupant } from '@/domain/sessions/occupancy';
+import type { EditProblem } from '@/domain/sessions/sessionEdits';
 import { categoryLook } from './categoryLook';
 import { dateText } from './dates';
 import { t } from './strings';

@@ -1,4 +1,4 @@
-import type { CategoryDraft } from '@/domain/category';
+import type { CategoryDraft } from '@/domain/categories/category';
 import { t } from './strings';
 
 /** The categories suggested to someone who has none. */

@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { FieldError } from '@/components/FieldError';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
+import { FieldError } from '@/components/fields/FieldError';
+import { Text } from '@/components/text/Text';
 import { instantAt, wallTimeOf, type WallTime } from '@/core/calendar';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,4 +1,4 @@
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 
 /** Shows the running timer outside the app. Both calls are safe to repeat, and come one at a time. */
 export interface TimerSurface {

@@ -1,5 +1,5 @@
 import type { Outcome } from '@/core/outcome';
-import type { Catalog } from '@/domain/catalog';
+import type { Catalog } from '@/domain/categories/catalog';
 import {
   activatedCategory,
   addedCategory,
@@ -8,7 +8,7 @@ import {
   returnedCategory,
   type CategoryDraft,
   type NameProblem,
-} from '@/domain/category';
+} from '@/domain/categories/category';
 import type { Category } from '@/domain/rows';
 import type { App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';

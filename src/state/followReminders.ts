@@ -4,7 +4,7 @@ import { together } from '@/core/together';
 import type { Records } from '@/domain/records';
 import { REMINDER_IDS, ringTimeOf, type ReminderId } from '@/domain/reminders';
 import type { RunningSession } from '@/domain/rows';
-import { plannedSpan } from '@/domain/session';
+import { plannedSpan } from '@/domain/sessions/session';
 import type { Settings } from '@/domain/settings';
 import { soundFor } from '@/domain/sounds';
 import { categoryLook } from '@/i18n/categoryLook';

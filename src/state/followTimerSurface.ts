@@ -1,11 +1,11 @@
 import type { Records } from '@/domain/records';
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import { categoryLook } from '@/i18n/categoryLook';
 import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 import { keepInStep } from './keepInStep';
 
-export function sharedTimerStateOf({
+function sharedTimerStateOf({
   sessions: { running },
   categories,
 }: Records): SharedTimerState | null {

@@ -1,7 +1,12 @@
 import type { Day } from '@/core/days';
 import type { Instant } from '@/core/time';
-import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '@/domain/planCopies';
-import { addedPlanItem, editedPlanItem, movedPlanItem, type PlanDraft } from '@/domain/planItem';
+import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '@/domain/plan/planCopies';
+import {
+  addedPlanItem,
+  editedPlanItem,
+  movedPlanItem,
+  type PlanDraft,
+} from '@/domain/plan/planItem';
 import { isLive } from '@/domain/records';
 import type { PlanItem } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';

@@ -1,7 +1,7 @@
 import { accepted, type Outcome } from '@/core/outcome';
-import type { Surroundings } from '@/domain/pickedTimes';
 import { isLive } from '@/domain/records';
 import type { FinishedSession, RunningSession } from '@/domain/rows';
+import type { Surroundings } from '@/domain/sessions/pickedTimes';
 import {
   addedRecord,
   correctedSession,
@@ -9,7 +9,7 @@ import {
   type EditProblem,
   type SessionChanges,
   type SessionFacts,
-} from '@/domain/sessionEdits';
+} from '@/domain/sessions/sessionEdits';
 import { tombstoneOf, type Moment } from '@/domain/stamps';
 import { zoneOf, type App } from './app';
 import { commit, commitWithUndo, shownVersion, type Undo } from './commit';

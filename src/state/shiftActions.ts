@@ -1,4 +1,4 @@
-import { shiftedItems, type Shift } from '@/domain/restOfDay';
+import { shiftedItems, type Shift } from '@/domain/plan/restOfDay';
 import { zoneOf, type App } from './app';
 import { commitWithUndo, type Undo } from './commit';
 

@@ -7,8 +7,8 @@ import {
   stoppedSession,
   type EndedSession,
   type SessionPlan,
-} from '@/domain/session';
-import { knownUntil } from '@/domain/sessionLog';
+} from '@/domain/sessions/session';
+import { knownUntil } from '@/domain/sessions/sessionLog';
 import type { App } from './app';
 import { commit } from './commit';
 

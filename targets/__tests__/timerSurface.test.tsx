@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { MINUTE } from '@/core/time';
-import { stoppedSession } from '@/domain/session';
+import { stoppedSession } from '@/domain/sessions/session';
 import { saveCategory } from '@/state/categoryActions';
 import { storeRows } from '@/state/commit';
 import { discardSession, extendSession, runningSession, stopSession } from '@/state/timerActions';

@@ -4,7 +4,7 @@ import {
   type WidgetRepresentation,
 } from 'react-native-android-widget';
 import { bestEffort } from '@/core/bestEffort';
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { Display, DisplayServices } from '../display';
 import { STORAGE_PREFIX, WIDGET_NAME } from '../names';
 import { timerViewOf } from '../timerView';

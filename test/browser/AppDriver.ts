@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DIAL, pointAt, ringRadius } from '@/domain/dial';
+import { DIAL, pointAt, ringRadius } from '@/domain/dial/geometry';
 import type { Slot } from '@/domain/limits';
 import { at } from '../rows';
 import { mouse, type Pointer } from './pointers';

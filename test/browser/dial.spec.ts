@@ -1,4 +1,4 @@
-import { pointAt, ringRadius } from '@/domain/dial';
+import { pointAt, ringRadius } from '@/domain/dial/geometry';
 import { aCategory } from '../rows';
 import { expect, test } from './fixtures';
 import { finger, mouse } from './pointers';

@@ -1,5 +1,5 @@
-import type { Point } from '@/domain/dial';
-import { HOUR_HEIGHT } from '@/features/plan/grid';
+import type { Point } from '@/domain/dial/geometry';
+import { HOUR_HEIGHT } from '@/features/plan/grid/geometry';
 import type { AppDriver } from './AppDriver';
 import type { Pointer } from './pointers';
 

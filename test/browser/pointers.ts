@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Point } from '@/domain/dial';
+import type { Point } from '@/domain/dial/geometry';
 
 export interface Pointer {
   down(point: Point): Promise<unknown>;

@@ -1,5 +1,5 @@
 import { refused } from '@/core/outcome';
-import { checkKey } from '@/domain/syncKey';
+import { checkKey } from '@/domain/sync/syncKey';
 import { changeSettings } from '@/state/settingsActions';
 import { aCategory, aRecord } from '../rows';
 import {

@@ -1,4 +1,4 @@
-import type { SharedTimerState } from '@/domain/sharedTimerState';
+import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import { timerViewOf } from '../../targets/timerView';
 import { at, iso } from '../rows';
 

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { Dock } from '@/components/Dock';
-import { OnceWhole } from '@/components/OnceWhole';
+import { Dock } from '@/components/frame/Dock';
+import { OnceWhole } from '@/components/frame/OnceWhole';
 
 export default function TabsLayout(): ReactNode {
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { GroupLabel } from '@/components/GroupLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';

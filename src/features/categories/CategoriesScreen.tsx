@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { CloseButton } from '@/components/CloseButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Text } from '@/components/Text';
+import { CloseButton } from '@/components/controls/CloseButton';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
+import { Text } from '@/components/text/Text';
 import { SLOTS } from '@/domain/limits';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';

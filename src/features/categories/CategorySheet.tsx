@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { TextField } from '@/components/fields/TextField';
+import { Sheet } from '@/components/overlays/Sheet';
 import { countCodePoints } from '@/core/text';
-import type { NameProblem } from '@/domain/category';
+import type { NameProblem } from '@/domain/categories/category';
 import { MAX_NAME_LENGTH, type Slot } from '@/domain/limits';
 import type { Category } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ChipGroup } from '@/components/ChipGroup';
-import { Field } from '@/components/Field';
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { Touchable } from '@/components/controls/Touchable';
+import { Field } from '@/components/fields/Field';
 import { SlotBadge } from '@/components/SlotBadge';
-import { Touchable } from '@/components/Touchable';
 import { SLOTS, type Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';

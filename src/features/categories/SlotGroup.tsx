@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { IconButton } from '@/components/controls/IconButton';
+import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/GroupLabel';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SlotBadge } from '@/components/SlotBadge';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Text } from '@/components/text/Text';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useRecords } from '@/hooks/useRecords';

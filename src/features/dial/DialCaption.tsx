@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DurationText } from '@/components/DurationText';
-import { NameAndFacts } from '@/components/NameAndFacts';
-import { Text } from '@/components/Text';
+import { DurationText } from '@/components/text/DurationText';
+import { NameAndFacts } from '@/components/text/NameAndFacts';
+import { Text } from '@/components/text/Text';
 import { spanOfDays } from '@/core/calendar';
 import { MINUTE } from '@/core/time';
-import type { Aim } from '@/domain/sweep';
-import { actualMsDuring } from '@/domain/totals';
+import type { Aim } from '@/domain/dial/sweep';
+import { actualMsDuring } from '@/domain/statistics/totals';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { CategoriesButton } from '@/components/CategoriesButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { SettingsButton } from '@/components/SettingsButton';
-import { isDue } from '@/domain/planItem';
-import { comingItems } from '@/domain/restOfDay';
+import { CategoriesButton } from '@/components/controls/CategoriesButton';
+import { SettingsButton } from '@/components/controls/SettingsButton';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
+import { isDue } from '@/domain/plan/planItem';
+import { comingItems } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useClock, useToday } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { DurationText } from '@/components/DurationText';
-import { IntrusionLine } from '@/components/IntrusionLine';
+import { DurationText } from '@/components/text/DurationText';
+import { IntrusionLine } from '@/components/text/IntrusionLine';
 import { shortened } from '@/core/text';
 import { MINUTE } from '@/core/time';
-import type { SessionPlan } from '@/domain/session';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { useThisMinute } from '@/hooks/useClock';
 import { useIntrusion } from '@/hooks/useIntrusion';
 import { useCategoryLook } from '@/hooks/useRecords';

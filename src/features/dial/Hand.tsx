@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
-import { bandPath } from '@/components/arcs';
-import { FaceLayer } from '@/components/FaceLayer';
-import { DIAL, handAngle, MINUTES_PER_DEGREE, pointAt, ringRadius } from '@/domain/dial';
+import { bandPath } from '@/components/face/arcs';
+import { FaceLayer } from '@/components/face/FaceLayer';
+import { DIAL, handAngle, MINUTES_PER_DEGREE, pointAt, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';

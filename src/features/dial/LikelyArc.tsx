@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { bandPath, type Arc } from '@/components/arcs';
-import { MINUTES_PER_DEGREE } from '@/domain/dial';
-import type { SessionPlan } from '@/domain/session';
+import { bandPath, type Arc } from '@/components/face/arcs';
+import { MINUTES_PER_DEGREE } from '@/domain/dial/geometry';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { useTheme } from '@/hooks/useTheme';
 import { useLikelyMinutes } from './useLikelyMinutes';
 

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { bandPath } from '@/components/arcs';
-import { FaceLayer } from '@/components/FaceLayer';
-import { degreesIn, handAngle, ringRadius } from '@/domain/dial';
-import { planItemSpan } from '@/domain/planTimeline';
-import { comingItems } from '@/domain/restOfDay';
+import { bandPath } from '@/components/face/arcs';
+import { FaceLayer } from '@/components/face/FaceLayer';
+import { degreesIn, handAngle, ringRadius } from '@/domain/dial/geometry';
+import { planItemSpan } from '@/domain/plan/planTimeline';
+import { comingItems } from '@/domain/plan/restOfDay';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useOutlook } from '@/hooks/useOutlook';
 import { useRecords } from '@/hooks/useRecords';

@@ -1,10 +1,10 @@
 import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Defs, Path, Text as SvgText, TextPath } from 'react-native-svg';
-import { FaceLayer } from '@/components/FaceLayer';
-import { Text } from '@/components/Text';
+import { FaceLayer } from '@/components/face/FaceLayer';
+import { Text } from '@/components/text/Text';
 import { shortened } from '@/core/text';
-import { DIAL, ringRadius } from '@/domain/dial';
+import { DIAL, ringRadius } from '@/domain/dial/geometry';
 import type { Category } from '@/domain/rows';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

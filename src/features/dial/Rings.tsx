@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { Circle, G } from 'react-native-svg';
-import { FaceLayer } from '@/components/FaceLayer';
-import { HourMarks } from '@/components/HourMarks';
-import { DIAL, ringRadius } from '@/domain/dial';
+import { FaceLayer } from '@/components/face/FaceLayer';
+import { HourMarks } from '@/components/face/HourMarks';
+import { DIAL, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

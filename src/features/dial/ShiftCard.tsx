@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
-import { DurationText } from '@/components/DurationText';
-import type { Shift } from '@/domain/restOfDay';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { DurationText } from '@/components/text/DurationText';
+import type { Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

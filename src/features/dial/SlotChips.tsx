@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { CategoryChip } from '@/components/CategoryChip';
-import { usualCategory } from '@/domain/catalog';
+import { Button } from '@/components/controls/Button';
+import { CategoryChip } from '@/components/controls/CategoryChip';
+import { usualCategory } from '@/domain/categories/catalog';
 import { SLOTS } from '@/domain/limits';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { CategoryField } from '@/components/CategoryField';
-import { DurationField } from '@/components/DurationField';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/controls/Button';
+import { CategoryField } from '@/components/fields/CategoryField';
+import { DurationField } from '@/components/fields/DurationField';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/text/Text';
 import { MINUTE } from '@/core/time';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { Slot } from '@/domain/limits';
-import type { SessionPlan } from '@/domain/session';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { startSession } from '@/state/timerActions';

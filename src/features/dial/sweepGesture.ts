@@ -1,8 +1,15 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DIAL, type Point } from '@/domain/dial';
+import { DIAL, type Point } from '@/domain/dial/geometry';
+import {
+  aimOf,
+  beginSweep,
+  continueSweep,
+  isOnFace,
+  tappedRing,
+  type Sweep,
+} from '@/domain/dial/sweep';
 import type { Slot } from '@/domain/limits';
-import { aimOf, beginSweep, continueSweep, isOnFace, tappedRing, type Sweep } from '@/domain/sweep';
 
 /** A drag begins past `farthest`. One that only rolls, and sets no length, was still a tap. */
 const TAP = { longestMs: 500, farthest: 2, roll: 8 };

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '@/core/numbers';
-import { DIAL } from '@/domain/dial';
+import { DIAL } from '@/domain/dial/geometry';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useStorageTrouble } from '@/hooks/useStorageTrouble';
 import { CAPTION_HEIGHT } from './DialCaption';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { likelyMinutes, usualPace } from '@/domain/habits';
-import type { SessionPlan } from '@/domain/session';
+import type { SessionPlan } from '@/domain/sessions/session';
+import { likelyMinutes, usualPace } from '@/domain/statistics/habits';
 import { useRecords } from '@/hooks/useRecords';
 
 /** How long this plan usually takes, where that is worth saying. */

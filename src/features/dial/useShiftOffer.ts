@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { shiftToOffer, type Shift } from '@/domain/restOfDay';
+import { shiftToOffer, type Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useOutlook } from '@/hooks/useOutlook';
 

@@ -1,22 +1,22 @@
 import { useState, type ReactNode } from 'react';
-import { BackButton } from '@/components/BackButton';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { LiveText } from '@/components/LiveText';
-import { PeriodPager } from '@/components/PeriodPager';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Text } from '@/components/Text';
+import { BackButton } from '@/components/controls/BackButton';
+import { Button } from '@/components/controls/Button';
+import { PeriodPager } from '@/components/controls/PeriodPager';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
+import { LiveText } from '@/components/text/LiveText';
+import { Text } from '@/components/text/Text';
 import { addMonths } from '@/core/days';
-import { holdsDay, periodAround } from '@/domain/period';
-import { recordsOfPeriod } from '@/domain/recordsOfPeriod';
+import { holdsDay, periodAround } from '@/domain/statistics/period';
+import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
+import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { monthText } from '@/i18n/dates';
 import { t, tCount } from '@/i18n/strings';
-import { shareCsv } from '@/state/shareCsv';
 
 export function ExportScreen(): ReactNode {
   const app = useApp();

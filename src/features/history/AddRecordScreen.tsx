@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { CloseButton } from '@/components/CloseButton';
+import { Button } from '@/components/controls/Button';
+import { CloseButton } from '@/components/controls/CloseButton';
 import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { usualCategory } from '@/domain/catalog';
-import { suggestedSpan } from '@/domain/suggestedSpan';
+import { Screen } from '@/components/frame/Screen';
+import { usualCategory } from '@/domain/categories/catalog';
+import { suggestedSpan } from '@/domain/sessions/suggestedSpan';
 import { useApp } from '@/hooks/useApp';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
 import { surroundingsIn } from '@/state/recordActions';
-import { RecordAdder } from './RecordAdder';
+import { RecordAdder } from './editor/RecordAdder';
 
 export function AddRecordScreen(): ReactNode {
   const app = useApp();

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { SettingsButton } from '@/components/controls/SettingsButton';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { SettingsButton } from '@/components/SettingsButton';
-import { searchRecords, type RecordSearch } from '@/domain/recordSearch';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
+import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useRecords } from '@/hooks/useRecords';
 import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { t } from '@/i18n/strings';
-import { RecordList } from './RecordList';
-import { RestsWhileCollapsed } from './RestsWhileCollapsed';
+import { RecordList } from './list/RecordList';
+import { RestsWhileCollapsed } from './list/RestsWhileCollapsed';
 import { SearchPanel } from './SearchPanel';
 
 const EVERYTHING: RecordSearch = { text: '' };

@@ -1,12 +1,12 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { CloseButton } from '@/components/CloseButton';
+import { Button } from '@/components/controls/Button';
+import { CloseButton } from '@/components/controls/CloseButton';
 import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/frame/Screen';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
-import { RecordEditor } from './RecordEditor';
+import { RecordEditor } from './editor/RecordEditor';
 
 /** Whatever the id in the address stands for: a record, the running timer or nothing. */
 export function RecordScreen(): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { CategoryChip } from '@/components/CategoryChip';
-import { Chip } from '@/components/Chip';
-import { ChipGroup } from '@/components/ChipGroup';
-import { LiveText } from '@/components/LiveText';
-import { TextBox } from '@/components/TextBox';
-import type { RecordSearch } from '@/domain/recordSearch';
+import { CategoryChip } from '@/components/controls/CategoryChip';
+import { Chip } from '@/components/controls/Chip';
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { TextBox } from '@/components/fields/TextBox';
+import { LiveText } from '@/components/text/LiveText';
+import type { RecordSearch } from '@/domain/sessions/recordSearch';
 import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { t, tCount } from '@/i18n/strings';

@@ -1,6 +1,6 @@
 import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
-import { actualSpan } from '@/domain/session';
+import { actualSpan } from '@/domain/sessions/session';
 import { categoryLook } from '@/i18n/categoryLook';
 import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
@@ -17,5 +17,5 @@ export const recordInBrief = (
   duration: durationText(lengthOf(actualSpan(record))),
 });
 
-export const deleteAndTell = (app: App, record: FinishedSession): void =>
+export const deleteRecordAndTell = (app: App, record: FinishedSession): void =>
   offerUndo(t('history.deleted', recordInBrief(app, record)), deleteRecord(app, record));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import type { Day } from '@/core/days';
-import { itemsOfWeekBefore } from '@/domain/planCopies';
+import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SlotBadge } from '@/components/SlotBadge';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { MINUTE } from '@/core/time';
 import type { PlanItem } from '@/domain/rows';
 import { useCategoryLook } from '@/hooks/useRecords';

@@ -1,7 +1,7 @@
 import type { Day } from '@/core/days';
 import { fromIso, type Instant } from '@/core/time';
-import { itemsOfWeekBefore } from '@/domain/planCopies';
-import type { PlanDraft } from '@/domain/planItem';
+import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
+import type { PlanDraft } from '@/domain/plan/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t, tCount } from '@/i18n/strings';
@@ -33,7 +33,7 @@ export function moveAndTell(app: App, item: PlanItem, start: Instant): void {
   );
 }
 
-export function deleteAndTell(app: App, item: PlanItem): void {
+export function deleteItemAndTell(app: App, item: PlanItem): void {
   const { name } = categoryLook(app.records.getState().categories, item.categoryId);
   const undo = deletePlanItem(app, item.id);
   if (undo) offerUndo(t('plan.deleted', { name }), undo);

@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import { isStarted } from '@/domain/planKeeping';
-import { planItemsDuring } from '@/domain/planTimeline';
+import { isStarted } from '@/domain/plan/planKeeping';
+import { planItemsDuring } from '@/domain/plan/planTimeline';
 import type { Records } from '@/domain/records';
 import type { PlanItem } from '@/domain/rows';
 import { useLocalClock } from '@/hooks/useClock';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { BackButton } from '@/components/BackButton';
+import { BackButton } from '@/components/controls/BackButton';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
 import { RowGroup } from '@/components/RowGroup';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 
 interface ChoicePageProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { BackButton } from '@/components/BackButton';
 import { Card } from '@/components/Card';
+import { BackButton } from '@/components/controls/BackButton';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
 import { Icon } from '@/components/Icon';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 

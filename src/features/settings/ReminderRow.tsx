@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { Toggle } from '@/components/controls/Toggle';
 import { ListRow } from '@/components/ListRow';
-import { Toggle } from '@/components/Toggle';
 import { ringTimeOf, type ReminderId } from '@/domain/reminders';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';

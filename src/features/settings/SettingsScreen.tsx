@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { CloseButton } from '@/components/CloseButton';
+import { CloseButton } from '@/components/controls/CloseButton';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
 import { GroupLabel } from '@/components/GroupLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import type { Catalog } from '@/domain/catalog';
+import type { Catalog } from '@/domain/categories/catalog';
 import { soundFor } from '@/domain/sounds';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';

@@ -1,11 +1,11 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { LiveText } from '@/components/LiveText';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
+import { LiveText } from '@/components/text/LiveText';
+import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
-import type { WeekError } from '@/domain/estimates';
+import type { WeekError } from '@/domain/statistics/estimates';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle, shortDateText } from '@/i18n/dates';
 import { t, tCount } from '@/i18n/strings';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
 import { dotted } from '@/i18n/strings';

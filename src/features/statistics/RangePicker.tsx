@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { ChipGroup } from '@/components/ChipGroup';
-import { PeriodPager } from '@/components/PeriodPager';
+import { Chip } from '@/components/controls/Chip';
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { PeriodPager } from '@/components/controls/PeriodPager';
 import type { Day } from '@/core/days';
-import { addPeriods, holdsDay, PERIOD_UNITS, periodAround, type PeriodUnit } from '@/domain/period';
+import {
+  addPeriods,
+  holdsDay,
+  PERIOD_UNITS,
+  periodAround,
+  type PeriodUnit,
+} from '@/domain/statistics/period';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';

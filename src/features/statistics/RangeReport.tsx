@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import type { Day } from '@/core/days';
-import { periodAround, spanOfPeriod, type PeriodUnit } from '@/domain/period';
 import type { Records } from '@/domain/records';
-import { totalsDuring } from '@/domain/totals';
+import { periodAround, spanOfPeriod, type PeriodUnit } from '@/domain/statistics/period';
+import { totalsDuring } from '@/domain/statistics/totals';
 import { useLocalClock } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
 import { CategoryBars } from './CategoryBars';
 import { PlanReviewCard } from './PlanReviewCard';
-import { RibbonCard } from './RibbonCard';
+import { RibbonCard } from './ribbon/RibbonCard';
 import { TotalTiles } from './TotalTiles';
 
 interface RangeReportProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
-import { msOverPlan, type Total } from '@/domain/totals';
+import { msOverPlan, type Total } from '@/domain/statistics/totals';
 import { useTheme } from '@/hooks/useTheme';
 import type { DurationStyle } from '@/i18n/durations';
 import { t } from '@/i18n/strings';

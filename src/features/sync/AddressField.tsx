@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { TextField } from '@/components/TextField';
-import type { AddressProblem } from '@/domain/serverAddress';
+import { TextField } from '@/components/fields/TextField';
+import type { AddressProblem } from '@/domain/sync/serverAddress';
 import { t } from '@/i18n/strings';
 import type { CheckedText } from './useCheckedText';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { checkAddress } from '@/domain/serverAddress';
+import { Button } from '@/components/controls/Button';
+import { Sheet } from '@/components/overlays/Sheet';
+import { checkAddress } from '@/domain/sync/serverAddress';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { addressInUse } from '@/state/sync/syncStores';

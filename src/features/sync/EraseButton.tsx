@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { showToast } from '@/state/toastStore';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
+import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { RestoreChoice } from './RestoreChoice';

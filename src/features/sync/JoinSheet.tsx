@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
-import { checkAddress } from '@/domain/serverAddress';
-import { checkKey, KEY_LENGTH, tidyKey, writtenKey } from '@/domain/syncKey';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/fields/FieldError';
+import { TextField } from '@/components/fields/TextField';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/text/Text';
+import { checkAddress } from '@/domain/sync/serverAddress';
+import { checkKey, KEY_LENGTH, tidyKey, writtenKey } from '@/domain/sync/syncKey';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { AddressField } from './AddressField';

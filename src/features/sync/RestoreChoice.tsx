@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { askBefore, tellIfLocked } from './keyQuestions';

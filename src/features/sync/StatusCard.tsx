@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import type { SyncLink, SyncProblem, SyncStatus } from '@/state/sync/syncStores';

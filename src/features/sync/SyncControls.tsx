@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { useApp } from '@/hooks/useApp';
 import { dotted, t } from '@/i18n/strings';
 import { askBefore, tellIfLocked } from './keyQuestions';

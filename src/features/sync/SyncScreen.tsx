@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { BackButton } from '@/components/BackButton';
+import { BackButton } from '@/components/controls/BackButton';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
 import { GroupLabel } from '@/components/GroupLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { AddressSheet } from './AddressSheet';

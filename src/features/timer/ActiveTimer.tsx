@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
+import { Screen } from '@/components/frame/Screen';
+import { ScrollBody } from '@/components/frame/ScrollBody';
 import { clamp } from '@/core/numbers';
 import type { RunningSession } from '@/domain/rows';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { SlotBadge } from '@/components/SlotBadge';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Text } from '@/components/text/Text';
 import type { RunningSession } from '@/domain/rows';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

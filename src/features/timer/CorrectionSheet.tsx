@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { CategoryField } from '@/components/CategoryField';
-import { Sheet } from '@/components/Sheet';
-import { WallTimeField } from '@/components/WallTimeField';
+import { Button } from '@/components/controls/Button';
+import { CategoryField } from '@/components/fields/CategoryField';
+import { WallTimeField } from '@/components/fields/WallTimeField';
+import { Sheet } from '@/components/overlays/Sheet';
 import type { RunningSession } from '@/domain/rows';
-import { runningFacts } from '@/domain/sessionEdits';
+import { runningFacts } from '@/domain/sessions/sessionEdits';
 import { useApp } from '@/hooks/useApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { WallTimeField } from '@/components/WallTimeField';
-import { pickedSpan } from '@/domain/pickedTimes';
+import { Button } from '@/components/controls/Button';
+import { WallTimeField } from '@/components/fields/WallTimeField';
+import { Sheet } from '@/components/overlays/Sheet';
 import type { RunningSession } from '@/domain/rows';
-import { runningFacts } from '@/domain/sessionEdits';
-import { stopAndTell } from '@/hooks/stopAndTell';
+import { pickedSpan } from '@/domain/sessions/pickedTimes';
+import { runningFacts } from '@/domain/sessions/sessionEdits';
+import { stopAndTell } from '@/flows/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useSessionDraft } from '@/hooks/useSessionDraft';

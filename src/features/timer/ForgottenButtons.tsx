@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { fromIso } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
-import { isLongEnough } from '@/domain/session';
-import { stopAndTell } from '@/hooks/stopAndTell';
+import { isLongEnough } from '@/domain/sessions/session';
+import { stopAndTell } from '@/flows/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';

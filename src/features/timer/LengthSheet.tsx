@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { DurationField } from '@/components/DurationField';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { DurationField } from '@/components/fields/DurationField';
+import { Sheet } from '@/components/overlays/Sheet';
 import { fromIso, lengthOf, MINUTE } from '@/core/time';
 import { MAX_PLAN_MIN } from '@/domain/limits';
 import type { RunningSession } from '@/domain/rows';
-import { plannedSpan } from '@/domain/session';
-import { stopAndTell } from '@/hooks/stopAndTell';
+import { plannedSpan } from '@/domain/sessions/session';
+import { stopAndTell } from '@/flows/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { t } from '@/i18n/strings';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import { lengthOf } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
-import { plannedSpan } from '@/domain/session';
+import { plannedSpan } from '@/domain/sessions/session';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, plannedCaption, spokenDuration, type DurationStyle } from '@/i18n/durations';

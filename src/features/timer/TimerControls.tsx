@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import type { RunningSession } from '@/domain/rows';
-import { countdownOf, isForgotten, isLengthKnown, isLongEnough } from '@/domain/session';
-import { stopAndTell } from '@/hooks/stopAndTell';
+import { countdownOf, isForgotten, isLengthKnown, isLongEnough } from '@/domain/sessions/session';
+import { stopAndTell } from '@/flows/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useRecords';

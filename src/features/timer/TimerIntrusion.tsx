@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { IntrusionLine } from '@/components/IntrusionLine';
+import { IntrusionLine } from '@/components/text/IntrusionLine';
 import { fromIso } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { useThisMinute } from '@/hooks/useClock';

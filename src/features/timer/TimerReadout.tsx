@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/Text';
+import { Text } from '@/components/text/Text';
 import type { RunningSession } from '@/domain/rows';
-import { countdownOf } from '@/domain/session';
+import { countdownOf } from '@/domain/sessions/session';
 import { useClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
-import { bandPath, hatchPath, type Arc } from '@/components/arcs';
-import { FaceLayer } from '@/components/FaceLayer';
-import { HourMarks } from '@/components/HourMarks';
+import { bandPath, hatchPath, type Arc } from '@/components/face/arcs';
+import { FaceLayer } from '@/components/face/FaceLayer';
+import { HourMarks } from '@/components/face/HourMarks';
 import { fromIso, SECOND, type Instant } from '@/core/time';
-import { degreesIn, DIAL, handAngle, pointAt } from '@/domain/dial';
+import { degreesIn, DIAL, handAngle, pointAt } from '@/domain/dial/geometry';
 import type { RunningSession } from '@/domain/rows';
-import { plannedSpan } from '@/domain/session';
+import { plannedSpan } from '@/domain/sessions/session';
 import { useClock, useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/components/IconButton';
-import { goBack } from '@/hooks/navigation';
+import { IconButton } from '@/components/controls/IconButton';
+import { goBack } from '@/flows/navigation';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
 import { ActiveTimer } from './ActiveTimer';

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { CategoriesButton } from '@/components/CategoriesButton';
-import { SettingsButton } from '@/components/SettingsButton';
+import { CategoriesButton } from '@/components/controls/CategoriesButton';
+import { SettingsButton } from '@/components/controls/SettingsButton';
 import type { RunningSession } from '@/domain/rows';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { ActiveTimer } from './ActiveTimer';

@@ -1,4 +1,4 @@
-import { draftOf } from '@/domain/planItem';
+import { draftOf } from '@/domain/plan/planItem';
 import { tombstoneOf } from '@/domain/stamps';
 import { aCategory, aPlanItem, aRecord, aRunningSession, at, iso, momentAt } from '@test/rows';
 import { testDevice } from '@test/testDevice';

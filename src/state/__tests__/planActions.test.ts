@@ -1,4 +1,4 @@
-import { draftOf } from '@/domain/planItem';
+import { draftOf } from '@/domain/plan/planItem';
 import { aCategory, aPlanItem, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '../planActions';

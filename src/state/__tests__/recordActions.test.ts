@@ -1,7 +1,7 @@
 import { wallTimeOf } from '@/core/calendar';
 import { lengthOf, MINUTE } from '@/core/time';
 import { rowSchema } from '@/domain/rows';
-import { actualSpan } from '@/domain/session';
+import { actualSpan } from '@/domain/sessions/session';
 import { editProblemText } from '@/i18n/editProblemText';
 import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@/core/time';
-import { comingItems, intrusionOf, shiftToOffer } from '@/domain/restOfDay';
+import { comingItems, intrusionOf, shiftToOffer } from '@/domain/plan/restOfDay';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import { copyWeekBefore, movePlanItem } from '../planActions';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { wallTimeOf } from '@/core/calendar';
 import { DAY, fromIso, HOUR, lengthOf, MINUTE, toIso } from '@/core/time';
-import { actualSpan, countdownOf, firstEstimateMs } from '@/domain/session';
+import { actualSpan, countdownOf, firstEstimateMs } from '@/domain/sessions/session';
 import { countdownText } from '@/i18n/durations';
 import { timeText } from '@/i18n/times';
 import { recordsOf } from '@test/recordsOf';

@@ -1,5 +1,5 @@
 import { accepted } from '@/core/outcome';
-import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/syncKey';
+import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
 import { holdKey, readHeldKey, type KeyOutcome } from './heldKey';
 import { startOver } from './startOver';
 import { addressInUse, UNPAIRED, type SyncDevice } from './syncStores';

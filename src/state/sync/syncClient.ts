@@ -2,7 +2,7 @@ import { accepted, refused, type Outcome } from '@/core/outcome';
 import { toIso } from '@/core/time';
 import type { Setback } from '@/data/sync/replies';
 import { createSyncApi, type SyncApi } from '@/data/sync/syncApi';
-import { foldedCategories } from '@/domain/fold';
+import { foldedCategories } from '@/domain/sync/fold';
 import { storeRows } from '../commit';
 import { readHeldKey, unpair } from './heldKey';
 import { pullAll, recoverRows } from './pull';

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { IsoTime } from '@/core/time';
 import type { ServerProblem } from '@/data/sync/replies';
 import type { Envelope } from '@/domain/envelope';
-import { checkAddress } from '@/domain/serverAddress';
+import { checkAddress } from '@/domain/sync/serverAddress';
 import type { Services } from '@/services/services';
 import type { App } from '../app';
 import { createStoredStore } from '../storedStore';

@@ -1,4 +1,4 @@
-import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/syncKey';
+import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
 import { nextId } from '../../rows';
 import { join, turnOn } from '../../sync/syncPage';
 import type { AppDriver } from '../AppDriver';

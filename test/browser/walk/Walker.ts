@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { toIso } from '@/core/time';
-import type { Point } from '@/domain/dial';
+import type { Point } from '@/domain/dial/geometry';
 import type { Row } from '@/domain/rows';
 import type { SeededRandom } from '../../../dev/seededRandom';
 import type { AppDriver } from '../AppDriver';

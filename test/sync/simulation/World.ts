@@ -1,4 +1,4 @@
-import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/syncKey';
+import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
 import { seededRandom, type SeededRandom } from '../../../dev/seededRandom';
 import { at } from '../../rows';
 import type { Backup } from '../../server/memoryStore';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { wallTimeOf } from '@/core/calendar';
 import { fromIso, MINUTE } from '@/core/time';
 import { APPEARANCES } from '@/domain/limits';
-import { addedPlanItem, movedPlanItem } from '@/domain/planItem';
+import { addedPlanItem, movedPlanItem } from '@/domain/plan/planItem';
 import { tombstoneOf } from '@/domain/stamps';
 import {
   activateCategory,

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { DIAL, pointAt, ringRadius } from '@/domain/dial';
+import { DIAL, pointAt, ringRadius } from '@/domain/dial/geometry';
 import { press, renderApp, renderDevice, waitUntil } from '@test/renderApp';
 import { aCategory, iso } from '@test/rows';
 

@@ -5,7 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { watchScreenReader } from '@/phone/screenReader';
 import { press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aPlanItem, aRunningSession, iso } from '@test/rows';
-import { GUTTER, HOUR_HEIGHT } from '../grid';
+import { GUTTER, HOUR_HEIGHT } from '../grid/geometry';
 
 const work = aCategory('Work', 1);
 const seminar = aCategory('Seminar', 1, { isActiveInSlot: false });

@@ -6,7 +6,7 @@ import { sharing } from '@/phone/sharing';
 import { commit } from '@/state/commit';
 import { press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aRecord } from '@test/rows';
-import { ribbonLayout } from '../ribbonLayout';
+import { ribbonLayout } from '../ribbon/ribbonLayout';
 
 const study = aCategory('Study', 2);
 const record = aRecord(study, '08:00', '09:00');

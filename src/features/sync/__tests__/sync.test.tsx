@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { keyFrom, keyGroups } from '@/domain/syncKey';
+import { keyFrom, keyGroups } from '@/domain/sync/syncKey';
 import { commit } from '@/state/commit';
 import { press, renderDevice } from '@test/renderApp';
 import { aCategory, aRecord } from '@test/rows';

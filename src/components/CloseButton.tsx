@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-import { goBack } from '@/hooks/navigation';
-import { t } from '@/i18n/strings';
-import { IconButton } from './IconButton';
-
-export function CloseButton(): ReactNode {
-  return <IconButton icon="close" label={t('common.close')} onPress={goBack} />;
-}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PeriodUnit } from '@/domain/statistics/period';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { LiveText } from '../text/LiveText';
+import { Text } from '../text/Text';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+interface PeriodPagerProps {
+  readonly unit: PeriodUnit;
+  readonly title: string;
+  readonly onStep: (step: 1 | -1) => void;
+  /** Given while the period is not today's. */
+  readonly onToday?: () => void;
+}
+
+/** Ties each day to its month, so that a long range breaks at its dash. */
+const unbroken = (title: string): string => title.replace(/(\d) /g, '$1\u00A0');
+
+/** A period's name between two round arrows. */
+export function PeriodPager({ unit, title, onStep, onToday }: PeriodPagerProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`flex-row items-center gap-2`}>
+      <IconButton
+        shape="round"
+        icon="chevron-back"
+        label={t(`period.previous.${unit}`)}
+        onPress={() => onStep(-1)}
+      />
+      <LiveText
+        weight="bold"
+        role="heading"
+        aria-level={2}
+
+        isTight
+        style={tw`flex-1 text-center`}
+      >
+        {unbroken(title)}
+      </LiveText>
+      {onToday && (
+        <Touchable
+          aria-label={t('period.backToToday')}
+          haptic="tick"
+          onPress={onToday}
+          style={tw`min-h-11 min-w-11 justify-center px-1`}
+        >
+          <Text variant="row" color="action" isTight>
+            {t('common.today')}
+          </Text>
+        </Touchable>
+      )}
+      <IconButton
+        shape="round"
+        icon="chevron-forward"
+        label={t(`period.next.${unit}`)}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { isStartable } from '@/domain/plan/planKeeping';
+import type { PlanItem } from '@/domain/rows';
+import { startFromPlan } from '@/flows/startFromPlan';
+import { useApp } from '@/hooks/useApp';
+import { useOutlook } from '@/hooks/useOutlook';
+import { t } from '@/i18n/strings';
+import { Button } from './Button';
+
+interface StartNowButtonProps {
+  readonly item: PlanItem;
+  readonly disabled?: boolean;
+  /** Shows the timer. The Dial needs none, as it turns into the timer. */
+  readonly onStarted?: () => void;
+}
+
+/** Shows only while the item is due and has not been started. */
+export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProps): ReactNode {
+  const app = useApp();
+  if (!useOutlook((records, now) => isStartable(item, records, now))) return null;
+
+  async function start(): Promise<void> {
+    if (await startFromPlan(app, item)) onStarted?.();
+  }
+
+  return (
+    <Button isCompact icon="play" label={t('plan.startNow')} disabled={disabled} onPress={start} />
+  );
+}

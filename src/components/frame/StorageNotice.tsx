@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApp } from '@/hooks/useApp';
+import { useStorageTrouble } from '@/hooks/useStorageTrouble';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { Notice } from '../Notice';
+
+/** Says so on every screen while a save is failing, or until damage has been acknowledged. */
+export function StorageNotice(): ReactNode {
+  const { tw } = useTheme();
+  const { hints, archive } = useApp();
+  const trouble = useStorageTrouble();
+  if (!trouble) return null;
+
+  const acknowledge = (): void => hints.setState({ knownDamage: archive.damaged });
+  return (
+    <View style={tw`px-4 py-1`}>
+      {trouble === 'saving' ? (
+        <Notice tone="alarm" text={t('trouble.saving')} />
+      ) : (
+        <Notice
+          tone="caution"
+          text={t('trouble.damage')}
+          action={{ label: t('common.gotIt'), run: acknowledge }}
+        />
+      )}
+    </View>
+  );
+}

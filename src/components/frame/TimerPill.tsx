@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import type { RunningSession } from '@/domain/rows';
+import { countdownOf } from '@/domain/sessions/session';
+import { openTimer } from '@/flows/navigation';
+import { useClock } from '@/hooks/useClock';
+import { DOCK } from '@/hooks/useDockHeight';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { countdownText, spokenDuration } from '@/i18n/durations';
+import { dotted } from '@/i18n/strings';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../Icon';
+import { NameAndFacts } from '../text/NameAndFacts';
+
+/** Leads back to the running timer from the other tabs. */
+export function TimerPill({ session }: { readonly session: RunningSession }): ReactNode {
+  const { tw } = useTheme();
+  const { name } = useCategoryLook(session.categoryId);
+  const countdown = useClock((now) => countdownOf(session, now));
+  return (
+    <Touchable
+      aria-label={dotted(name, countdownText(countdown, spokenDuration))}
+      haptic="press"
+      onPress={openTimer}
+      style={[
+        tw`floating max-w-full flex-row items-center gap-2 self-center rounded-full bg-action px-4`,
+        { height: DOCK.pill },
+      ]}
+    >
+      <Icon name="timer-outline" color="on-action" />
+      <NameAndFacts
+        name={name}
+        facts={countdownText(countdown)}
+        weight="bold"
+        color="on-action"
+        isTight
+      />
+    </Touchable>
+  );
+}

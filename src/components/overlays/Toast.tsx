@@ -1,0 +1,51 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated } from 'react-native';
+import { useEntrance } from '@/hooks/useEntrance';
+import { useTheme } from '@/hooks/useTheme';
+import { spokenText } from '@/i18n/durations';
+import { hideToast, type ToastMessage } from '@/state/toastStore';
+import { Touchable } from '../controls/Touchable';
+import { DurationText } from '../text/DurationText';
+import { Text } from '../text/Text';
+
+const TIME_TO_READ_MS = 4000;
+const TIME_TO_ACT_MS = 7000;
+
+export function Toast({ message }: { readonly message: ToastMessage }): ReactNode {
+  const { tw } = useTheme();
+  const translateY = useEntrance(12, 0);
+  const { text, action } = message;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(spokenText(message.text));
+    const timeout = setTimeout(hideToast, message.action ? TIME_TO_ACT_MS : TIME_TO_READ_MS);
+    return () => clearTimeout(timeout);
+  }, [message]);
+
+  return (
+    <Animated.View
+      style={[
+        tw`floating min-h-12 flex-row items-center rounded-control bg-toast`,
+        { transform: [{ translateY }] },
+      ]}
+    >
+      <DurationText variant="row" color="on-toast" style={tw`flex-1 px-4 py-2`}>
+        {text}
+      </DurationText>
+      {action && (
+        <Touchable
+          haptic="press"
+          style={tw`min-h-12 justify-center px-4`}
+          onPress={() => {
+            hideToast();
+            action.run();
+          }}
+        >
+          <Text variant="row" weight="heavy" color="toast-action">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import type { Intrusion } from '@/domain/plan/restOfDay';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import { DurationText } from './DurationText';
+
+export function IntrusionLine({ item, ms }: Intrusion): ReactNode {
+  const { tw } = useTheme();
+  const { name } = useCategoryLook(item.categoryId);
+  return (
+    <DurationText
+      variant="small"
+      weight="semibold"
+      color="caution"
+      numberOfLines={1}
+      isTight
+      style={tw`text-center`}
+    >
+      {t('insights.runsInto', { name, duration: durationText(ms) })}
+    </DurationText>
+  );
+}

@@ -1,0 +1,51 @@
+import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
+import { addDays, weekdayIndex, type Day } from '@/core/days';
+import { canonicalId } from '../categories/catalog';
+import type { Records } from '../records';
+import type { PlanItem } from '../rows';
+import { draftOf, type PlanDraft } from './planItem';
+import { planItemsStartingIn } from './planTimeline';
+
+/** The same time on the clock, whatever the clocks do in between. */
+function daysLater(draft: PlanDraft, count: number, zone: Zone): PlanDraft {
+  const { day, minute } = wallTimeOf(draft.start, zone);
+  return { ...draft, start: instantAt({ day: addDays(day, count), minute }, zone) };
+}
+
+/** Copies on other days of the draft's week, with 0 for Monday. */
+export function repeatsOf(draft: PlanDraft, weekdays: readonly number[], zone: Zone): PlanDraft[] {
+  const own = weekdayIndex(wallTimeOf(draft.start, zone).day);
+  return weekdays
+    .filter((weekday) => weekday !== own)
+    .map((weekday) => daysLater(draft, weekday - own, zone));
+}
+
+/** The items that start in the week before this Monday, except those of archived categories. */
+export const itemsOfWeekBefore = (
+  { plan, categories }: Records,
+  monday: Day,
+  zone: Zone,
+): PlanItem[] =>
+  planItemsStartingIn(plan, spanOfDays(addDays(monday, -7), 7, zone)).filter(
+    (item) => !categories.byId.get(item.categoryId)?.archived,
+  );
+
+export const copiesOfWeekBefore = (records: Records, monday: Day, zone: Zone): PlanDraft[] =>
+  itemsOfWeekBefore(records, monday, zone).map((item) =>
+    daysLater(draftOf({ ...item, start: item.usualStart ?? item.start }), 7, zone),
+  );
+
+/** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
+export function notYetPlanned(
+  drafts: readonly PlanDraft[],
+  { plan, categories }: Records,
+): PlanDraft[] {
+  const likenessOf = ({ categoryId, start, durationMin }: PlanDraft): string =>
+    `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;
+  return drafts.filter(
+    (draft) =>
+      !planItemsStartingIn(plan, { start: draft.start, end: draft.start + 1 }).some(
+        (item) => likenessOf(draftOf(item)) === likenessOf(draft),
+      ),
+  );
+}

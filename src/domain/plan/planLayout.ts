@@ -1,0 +1,103 @@
+import { clockRangeOf, MINUTES_PER_DAY, splitByDay, type Zone } from '@/core/calendar';
+import type { Day } from '@/core/days';
+import type { Span } from '@/core/time';
+import type { PlanItem } from '../rows';
+import { planItemSpan } from './planTimeline';
+
+/** A shorter item is drawn this long, so that it can be read and tapped. */
+export const SHORTEST_BLOCK_MIN = 30;
+
+/** In minutes on the clock. */
+export interface Stretch {
+  readonly from: number;
+  readonly to: number;
+}
+
+/** A place in a day's column. `left` and `width` are shares of the column. */
+export interface Place extends Stretch {
+  readonly left: number;
+  readonly width: number;
+}
+
+export interface Block extends Place {
+  readonly item: PlanItem;
+}
+
+/** Stands for overlapping items that the column has no room for. */
+export interface Crowd extends Place {
+  readonly count: number;
+}
+
+interface Piece extends Stretch {
+  readonly item: PlanItem;
+}
+
+/** Where a span is drawn on each day that it touches. */
+export const stretchesOf = (span: Span, zone: Zone): (Stretch & { day: Day })[] =>
+  splitByDay(span, zone).map((piece) => {
+    const { from, to } = clockRangeOf(piece, zone);
+    const top = Math.min(from, MINUTES_PER_DAY - SHORTEST_BLOCK_MIN);
+    return { day: piece.day, from: top, to: Math.max(to, top + SHORTEST_BLOCK_MIN) };
+  });
+
+const overlap = (a: Stretch, b: Stretch): boolean => a.from < b.to && b.from < a.to;
+
+/** The runs of pieces that are joined by overlaps, each with its earliest and longest first. */
+function clustersOf(pieces: readonly Piece[]): (Stretch & { pieces: Piece[] })[] {
+  const clusters: { from: number; to: number; pieces: Piece[] }[] = [];
+  for (const piece of [...pieces].sort((a, b) => a.from - b.from || b.to - a.to)) {
+    const last = clusters.at(-1);
+    if (last && overlap(last, piece)) {
+      last.pieces.push(piece);
+      last.to = Math.max(last.to, piece.to);
+    } else clusters.push({ from: piece.from, to: piece.to, pieces: [piece] });
+  }
+  return clusters;
+}
+
+function lanesOf(cluster: readonly Piece[]): Piece[][] {
+  const lanes: Piece[][] = [];
+  for (const piece of cluster) {
+    const free = lanes.find((lane) => !lane.some((other) => overlap(other, piece)));
+    if (free) free.push(piece);
+    else lanes.push([piece]);
+  }
+  return lanes;
+}
+
+function sideBySide(cluster: readonly Piece[], mostLanes: number): (Block | Crowd)[] {
+  const lanes = lanesOf(cluster);
+  const count = Math.min(lanes.length, mostLanes);
+  const lastLane = clustersOf(lanes.splice(count - 1).flat()).flatMap<
+    Piece | (Stretch & { count: number })
+  >(({ from, to, pieces }) => (pieces.length === 1 ? pieces : { from, to, count: pieces.length }));
+
+  return [...lanes, lastLane].flatMap((lane, index, all) =>
+    lane.map((piece) => {
+      // A piece widens up to the first lane on its right that is taken.
+      const taken = all.findIndex(
+        (others, at) => at > index && others.some((other) => overlap(other, piece)),
+      );
+      return {
+        ...piece,
+        left: index / count,
+        width: ((taken < 0 ? count : taken) - index) / count,
+      };
+    }),
+  );
+}
+
+/** Arranges a day's column so that nothing covers anything else, at most `mostLanes` abreast. */
+export function layOutDay(
+  items: readonly PlanItem[],
+  day: Day,
+  zone: Zone,
+  mostLanes: number,
+): (Block | Crowd)[] {
+  const pieces = items.flatMap((item) =>
+    stretchesOf(planItemSpan(item), zone)
+      .filter((stretch) => stretch.day === day)
+      .map(({ from, to }) => ({ item, from, to })),
+  );
+  return clustersOf(pieces).flatMap((cluster) => sideBySide(cluster.pieces, mostLanes));
+}

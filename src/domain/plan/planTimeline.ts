@@ -1,0 +1,28 @@
+import { fromIso, MINUTE, type Span } from '@/core/time';
+import { MAX_PLAN_MIN } from '../limits';
+import type { PlanItem } from '../rows';
+import { Timeline } from '../timeline';
+
+const startOf = (item: PlanItem): string => item.start;
+
+/** Indexed by start alone, which spares the launch from working out every item's end. */
+export const EMPTY_PLAN = new Timeline<PlanItem>({
+  start: startOf,
+  earliest: startOf,
+  latest: startOf,
+});
+
+export function planItemSpan(item: PlanItem): Span {
+  const start = fromIso(item.start);
+  return { start, end: start + item.durationMin * MINUTE };
+}
+
+/** In order of start. `within` alone would miss an item that starts just as the span does. */
+export const planItemsStartingIn = (plan: Timeline<PlanItem>, { start, end }: Span): PlanItem[] =>
+  plan.within({ start: start - 1, end });
+
+/** The items that overlap the span, in order of start. */
+export const planItemsDuring = (plan: Timeline<PlanItem>, { start, end }: Span): PlanItem[] =>
+  planItemsStartingIn(plan, { start: start - MAX_PLAN_MIN * MINUTE, end }).filter(
+    (item) => planItemSpan(item).end > start,
+  );

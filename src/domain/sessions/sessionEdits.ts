@@ -1,0 +1,111 @@
+import { accepted, refused, type Outcome } from '@/core/outcome';
+import { countCodePoints } from '@/core/text';
+import { fromIso, toIso, type Span } from '@/core/time';
+import { MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from '../limits';
+import type { FinishedSession, RunningSession } from '../rows';
+import { newEnvelope, revised, type Moment } from '../stamps';
+import {
+  isMoved,
+  pickedSpan,
+  pickedStart,
+  type PickedTimes,
+  type StandingSpan,
+  type Surroundings,
+  type TimeProblem,
+} from './pickedTimes';
+import { actualSpan } from './session';
+
+/** What a form shows before anything is changed. */
+export interface SessionFacts extends StandingSpan {
+  readonly categoryId: string;
+  readonly note?: string | null;
+}
+
+/** Only the fields that the user changed, so that the rest keep whatever sync has brought. */
+export interface SessionChanges extends PickedTimes {
+  readonly categoryId?: string;
+  readonly note?: string;
+}
+
+export type EditProblem = TimeProblem | { readonly field: 'note'; readonly code: 'tooLong' };
+
+type Editable = Pick<FinishedSession, 'categoryId' | 'actualStart' | 'actualEnd' | 'note'>;
+
+function editableFields(
+  span: Outcome<Span, TimeProblem>,
+  { categoryId, note: typed }: SessionChanges & { readonly categoryId: string },
+): Outcome<Editable, EditProblem> {
+  if (!span.ok) return span;
+  const note = typed?.trim();
+  if (note && countCodePoints(note) > MAX_NOTE_LENGTH)
+    return refused({ field: 'note', code: 'tooLong' });
+  return accepted({
+    categoryId,
+    actualStart: toIso(span.value.start),
+    actualEnd: toIso(span.value.end),
+    ...(note !== undefined && { note: note || null }),
+  });
+}
+
+/** Times that stay are not checked again, so a new note or category always saves. */
+export function editedRecord(
+  record: FinishedSession,
+  changes: SessionChanges,
+  around: Surroundings & Moment,
+): Outcome<FinishedSession, EditProblem> {
+  const standing = { id: record.id, ...actualSpan(record) };
+  const isRetimed =
+    isMoved(standing.start, changes.start, around.zone) ||
+    isMoved(standing.end, changes.finish, around.zone);
+  const fields = editableFields(
+    isRetimed ? pickedSpan(standing, changes, around) : accepted(standing),
+    { ...changes, categoryId: changes.categoryId ?? record.categoryId },
+  );
+  return fields.ok ? accepted(revised(record, { ...record, ...fields.value }, around)) : fields;
+}
+
+/** A past session, added by hand. Its planned times only fill the fields that every session has. */
+export function addedRecord(
+  suggested: SessionFacts,
+  changes: SessionChanges,
+  around: Surroundings & Moment,
+): Outcome<FinishedSession, EditProblem> {
+  const fields = editableFields(pickedSpan(suggested, changes, around), {
+    ...changes,
+    categoryId: changes.categoryId ?? suggested.categoryId,
+  });
+  if (!fields.ok) return fields;
+  return accepted({
+    kind: 'session',
+    ...newEnvelope(around),
+    ...fields.value,
+    plannedStart: fields.value.actualStart,
+    plannedEnd: fields.value.actualEnd,
+    state: 'finished',
+    unplanned: true,
+  });
+}
+
+/** A running session has no finish yet, so its planned end is offered as one. */
+export function runningFacts({
+  id,
+  categoryId,
+  actualStart,
+  plannedEnd,
+}: RunningSession): SessionFacts {
+  const start = fromIso(actualStart);
+  return { id, categoryId, start, end: Math.max(fromIso(plannedEnd), start + SHORTEST_RECORD_MS) };
+}
+
+export function correctedSession(
+  session: RunningSession,
+  changes: SessionChanges,
+  around: Surroundings & Moment,
+): Outcome<RunningSession, TimeProblem> {
+  const start = pickedStart(session, changes, around);
+  if (!start.ok) return start;
+  const { categoryId = session.categoryId } = changes;
+  return accepted(
+    revised(session, { ...session, categoryId, actualStart: toIso(start.value) }, around),
+  );
+}

@@ -1,0 +1,41 @@
+import { unparse } from 'papaparse';
+import { toLocalIso, type Zone } from '@/core/calendar';
+import { lengthOf, MINUTE, type Span } from '@/core/time';
+import type { FinishedSession } from '../rows';
+import { actualSpan, firstEstimateMs, plannedSpan } from '../sessions/session';
+
+// People's formulas and scripts rely on these names, so they are the same in every language.
+const ACTUAL_COLUMNS = ['actual_start', 'actual_end', 'actual_minutes'];
+const PLAN_COLUMNS = ['planned_start', 'planned_end', 'planned_minutes', 'first_estimate_minutes'];
+
+// Papa Parse's own pattern misses a formula that has a line break in it or a space before it.
+const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+
+/** To two places, so that a column's sum does not lose the seconds. */
+const minutesOf = (ms: number): number => Math.round((100 * ms) / MINUTE) / 100;
+
+/** One row a record. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
+export function csvOf(
+  records: readonly FinishedSession[],
+  nameOf: (categoryId: string) => string,
+  zone: Zone,
+): string {
+  const cellsOf = (span: Span): (string | number)[] => [
+    toLocalIso(span.start, zone),
+    toLocalIso(span.end, zone),
+    minutesOf(lengthOf(span)),
+  ];
+  const data = records.map((record) => [
+    nameOf(record.categoryId),
+    ...cellsOf(actualSpan(record)),
+    ...(record.unplanned
+      ? PLAN_COLUMNS.map(() => null)
+      : [...cellsOf(plannedSpan(record)), minutesOf(firstEstimateMs(record))]),
+    record.note,
+  ]);
+  return unparse(
+    { fields: ['category', ...ACTUAL_COLUMNS, ...PLAN_COLUMNS, 'note'], data },
+    // All text is quoted, since some spreadsheets also split at semicolons and tabs.
+    { escapeFormulae: FORMULA, quotes: (cell) => typeof cell === 'string' },
+  );
+}

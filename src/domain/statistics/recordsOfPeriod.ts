@@ -1,0 +1,18 @@
+import type { Zone } from '@/core/calendar';
+import { toIso } from '@/core/time';
+import type { FinishedSession } from '../rows';
+import type { SessionLog } from '../sessions/sessionLog';
+import { spanOfPeriod, type Period } from './period';
+
+/** The records that start in a period, oldest first, so that each belongs to exactly one. */
+export function recordsOfPeriod(
+  { finished }: SessionLog,
+  period: Period,
+  zone: Zone,
+): FinishedSession[] {
+  const span = spanOfPeriod(period, zone);
+  const [start, end] = [toIso(span.start), toIso(span.end)];
+  return finished
+    .within(span)
+    .filter(({ actualStart }) => actualStart >= start && actualStart < end);
+}

@@ -1,0 +1,44 @@
+import { clockRangeOf, spanOfDays, type DayPiece, type Zone } from '@/core/calendar';
+import { daysFrom, type Day } from '@/core/days';
+import { lengthOf, type Span } from '@/core/time';
+import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
+import type { Records } from '../records';
+import type { FinishedSession, PlanItem } from '../rows';
+import { actualSpan } from '../sessions/session';
+
+/** One day's piece of a record or a plan item. */
+export interface RibbonBlock extends DayPiece {
+  readonly id: string;
+  readonly categoryId: string;
+  /** Minutes on the clock. */
+  readonly from: number;
+  readonly to: number;
+}
+
+export interface RibbonDay {
+  readonly day: Day;
+  /** Both in order of start. */
+  readonly lived: readonly RibbonBlock[];
+  readonly planned: readonly RibbonBlock[];
+}
+
+function ribbonDay({ sessions, plan }: Records, day: Day, zone: Zone): RibbonDay {
+  const whole = spanOfDays(day, 1, zone);
+  function blockOf(
+    { id, categoryId }: FinishedSession | PlanItem,
+    { start, end }: Span,
+  ): RibbonBlock | [] {
+    const piece = { day, start: Math.max(start, whole.start), end: Math.min(end, whole.end) };
+    // A record is also found on a day that only its plan touches.
+    return lengthOf(piece) > 0 ? { id, categoryId, ...piece, ...clockRangeOf(piece, zone) } : [];
+  }
+  return {
+    day,
+    lived: sessions.finished.within(whole).flatMap((record) => blockOf(record, actualSpan(record))),
+    planned: planItemsDuring(plan, whole).flatMap((item) => blockOf(item, planItemSpan(item))),
+  };
+}
+
+/** The seven days from a Monday, with what was recorded and what was planned on each. */
+export const ribbonOf = (records: Records, monday: Day, zone: Zone): RibbonDay[] =>
+  daysFrom(monday, 7).map((day) => ribbonDay(records, day, zone));

@@ -1,0 +1,63 @@
+import { sum } from '@/core/numbers';
+import { floorToMinute, overlapOf, type Span } from '@/core/time';
+import { canonicalId } from '../categories/catalog';
+import type { Records } from '../records';
+import type { FinishedSession } from '../rows';
+import { actualSpan, plannedSpan } from '../sessions/session';
+import type { Timeline } from '../timeline';
+
+export interface Total {
+  readonly actualMs: number;
+  readonly plannedMs: number;
+  /** The part of the actual time that was added by hand. */
+  readonly unplannedMs: number;
+}
+
+export interface CategoryTotal extends Total {
+  readonly categoryId: string;
+}
+
+export interface Totals extends Total {
+  /** Most actual time first. */
+  readonly byCategory: readonly CategoryTotal[];
+}
+
+const NOTHING: Total = { actualMs: 0, plannedMs: 0, unplannedMs: 0 };
+
+const plus = (a: Total, b: Total): Total => ({
+  actualMs: a.actualMs + b.actualMs,
+  plannedMs: a.plannedMs + b.plannedMs,
+  unplannedMs: a.unplannedMs + b.unplannedMs,
+});
+
+function partDuring(session: FinishedSession, span: Span): Total {
+  const actualMs = overlapOf(actualSpan(session), span);
+  return session.unplanned
+    ? { actualMs, plannedMs: 0, unplannedMs: actualMs }
+    : { actualMs, plannedMs: overlapOf(plannedSpan(session), span), unplannedMs: 0 };
+}
+
+/** The recorded time within a span. A session that crosses its edge counts in part. */
+export const actualMsDuring = (finished: Timeline<FinishedSession>, span: Span): number =>
+  sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
+
+/** The actual and planned time of finished sessions, each clipped to the span. */
+export function totalsDuring({ sessions, categories }: Records, span: Span): Totals {
+  const totals = new Map<string, Total>();
+  for (const session of sessions.finished.within(span)) {
+    const categoryId = canonicalId(categories, session.categoryId);
+    totals.set(categoryId, plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span)));
+  }
+  const byCategory = [...totals]
+    .map(([categoryId, total]) => ({ categoryId, ...total }))
+    .filter(({ actualMs, plannedMs }) => actualMs + plannedMs > 0)
+    .sort((a, b) => b.actualMs - a.actualMs);
+  return { ...byCategory.reduce(plus, NOTHING), byCategory };
+}
+
+/**
+ * How far the planned sessions ran over, or under if negative. It compares whole minutes, so that
+ * it agrees with the figures shown beside it.
+ */
+export const msOverPlan = ({ actualMs, plannedMs, unplannedMs }: Total): number =>
+  floorToMinute(actualMs - unplannedMs) - floorToMinute(plannedMs);

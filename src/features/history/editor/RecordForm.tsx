@@ -1,0 +1,74 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CloseButton } from '@/components/controls/CloseButton';
+import { CategoryField } from '@/components/fields/CategoryField';
+import { TextField } from '@/components/fields/TextField';
+import { WallTimeField } from '@/components/fields/WallTimeField';
+import { Screen } from '@/components/frame/Screen';
+import { countCodePoints } from '@/core/text';
+import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useIsTyping } from '@/hooks/useIsTyping';
+import type { SessionDraft } from '@/hooks/useSessionDraft';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+
+interface RecordFormProps {
+  readonly title: string;
+  readonly draft: SessionDraft;
+  /** Buttons, which stay in view while the fields scroll. */
+  readonly footer: ReactNode;
+  /** Shown above the fields. */
+  readonly children: ReactNode;
+}
+
+/** A record's four fields, as a screen. */
+export function RecordForm({ title, draft, footer, children }: RecordFormProps): ReactNode {
+  const { tw } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const isTyping = useIsTyping();
+  const animated = !useCalmMotion();
+  const body = useRef<ScrollView>(null);
+  const timesTop = useRef(0);
+  const { category, note, problem } = draft;
+
+  // The note comes last, so the end of the form shows it above the keyboard, or its error.
+  useEffect(() => {
+    if (problem && problem.field !== 'note')
+      body.current?.scrollTo({ y: timesTop.current, animated });
+    else if (problem || isTyping) body.current?.scrollToEnd({ animated });
+  }, [problem, isTyping, animated]);
+
+  function placeTimes({ nativeEvent }: LayoutChangeEvent): void {
+    timesTop.current = nativeEvent.layout.y;
+  }
+
+  return (
+    <Screen title={title} actions={<CloseButton />}>
+      <ScrollView
+        ref={body}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`gap-5 px-4 py-3`}
+      >
+        {children}
+        <CategoryField categoryId={category.value} onChange={category.onChange} />
+        <View style={tw`gap-5`} onLayout={placeTimes}>
+          <WallTimeField label={t('record.start')} {...draft.start} />
+          <WallTimeField label={t('record.finish')} {...draft.finish} />
+        </View>
+        <TextField
+          label={t('record.note')}
+          aside={`${countCodePoints(note.value.trim())}/${MAX_NOTE_LENGTH}`}
+          error={note.error}
+          value={note.value}
+          onChangeText={note.onChange}
+          multiline
+          textAlignVertical="top"
+          style={tw`min-h-22`}
+        />
+      </ScrollView>
+      <View style={[tw`px-4 pt-2`, { paddingBottom: isTyping ? 8 : bottom + 16 }]}>{footer}</View>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { PlanBar } from '@/components/PlanBar';
+import { SlotBadge } from '@/components/SlotBadge';
+import { Text } from '@/components/text/Text';
+import { HOUR, lengthOf } from '@/core/time';
+import type { FinishedSession } from '@/domain/rows';
+import { actualSpan, firstEstimateMs, plannedSpan } from '@/domain/sessions/session';
+import { openRecord } from '@/flows/navigation';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
+import { dotted, t } from '@/i18n/strings';
+import { spanText } from '@/i18n/times';
+import { deleteRecordAndTell } from '../recordToasts';
+import { SwipeRow } from './SwipeRow';
+
+/** Bars share one scale, so that rows compare at a glance. A longer session fills the width. */
+const BAR_SCALE_MS = 3 * HOUR;
+
+function planText(record: FinishedSession, style: DurationStyle): string {
+  if (record.unplanned) return t('history.notPlanned');
+  const duration = style(lengthOf(plannedSpan(record)));
+  return record.firstPlannedEnd
+    ? t('history.plannedAndFirst', { duration, first: style(firstEstimateMs(record)) })
+    : t('history.planned', { duration });
+}
+
+interface RecordRowProps {
+  readonly record: FinishedSession;
+  /** The rows of a day join up into one card, which the first opens and the last closes. */
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+  readonly isOverlapping: boolean;
+}
+
+export const RecordRow = memo(function RecordRow({
+  record,
+  isFirst,
+  isLast,
+  isOverlapping,
+}: RecordRowProps): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const { name, slot } = useCategoryLook(record.categoryId);
+  const times = spanText(actualSpan(record), useLocalClock());
+  const actualMs = lengthOf(actualSpan(record));
+  const plannedMs = record.unplanned ? null : lengthOf(plannedSpan(record));
+
+  return (
+    <View
+      style={tw.style(
+        'overflow-hidden border-l-[1.5px] border-r-[1.5px] border-line bg-card',
+        isFirst ? 'rounded-t-card border-t-[1.5px]' : 'border-t',
+        isLast && 'rounded-b-card border-b-[1.5px]',
+      )}
+    >
+      <SwipeRow
+        id={record.id}
+        label={dotted(
+          name,
+          times,
+          spokenDuration(actualMs),
+          planText(record, spokenDuration),
+          isOverlapping && t('history.overlapMark'),
+          record.note,
+        )}
+        onPress={() => openRecord(record.id)}
+        onDelete={() => deleteRecordAndTell(app, record)}
+      >
+        <SlotBadge slot={slot} size={28} />
+        <View style={tw`flex-1`}>
+          <View style={tw`flex-row gap-3`}>
+            <Text weight="semibold" numberOfLines={2} style={tw`flex-1`}>
+              {name}
+            </Text>
+            <Text weight="semibold">{durationText(actualMs)}</Text>
+          </View>
+          <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+            <Text variant="small">{times}</Text>
+            <Text variant="small">{planText(record, durationText)}</Text>
+          </View>
+          {record.note ? (
+            <Text variant="small" color="ink" numberOfLines={2}>
+              {record.note}
+            </Text>
+          ) : null}
+          {isOverlapping && (
+            <View style={tw`flex-row items-center gap-1`}>
+              <Icon name="warning-outline" size={14} color="caution" />
+              <Text variant="small" weight="semibold" color="caution" style={tw`shrink`}>
+                {t('history.overlapMark')}
+              </Text>
+            </View>
+          )}
+          <View style={tw`pt-1.5`}>
+            <PlanBar
+              slot={slot}
+              actualMs={actualMs}
+              plannedMs={plannedMs}
+              scaleMs={Math.max(BAR_SCALE_MS, actualMs, plannedMs ?? 0)}
+            />
+          </View>
+        </View>
+      </SwipeRow>
+    </View>
+  );
+});

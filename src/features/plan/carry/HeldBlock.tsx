@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { stretchesOf } from '@/domain/plan/planLayout';
+import { useLocalClock } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { categoryLook } from '@/i18n/categoryLook';
+import { BlockLabel } from '../grid/BlockLabel';
+import { frameOf, type Grid } from '../grid/geometry';
+import { itemTimeSpan } from '../itemTime';
+import type { Carrier } from './carrier';
+
+interface HeldBlockProps {
+  readonly grid: Grid;
+  readonly carrier: Carrier;
+}
+
+/** What is being carried, drawn where it would land. */
+export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockProps): ReactNode {
+  const { tw, colors, slotColor } = useTheme();
+  const { zone } = useLocalClock();
+  const held = useStore(carrier.held);
+  const categories = useRecords((records) => records.categories);
+  if (!held) return null;
+
+  const look = held.item && categoryLook(categories, held.item.categoryId);
+  const { fill, onFill } = look
+    ? slotColor(look.slot)
+    : { fill: colors['action-tint'], onFill: colors.action };
+  return stretchesOf(itemTimeSpan(held), zone)
+    .filter(({ day }) => days.includes(day))
+    .map(({ day, from, to }, index) => {
+      const frame = frameOf({ from, to, left: days.indexOf(day), width: 1 }, columnWidth);
+      return (
+        <View
+          key={index}
+          aria-hidden
+          pointerEvents="none"
+          style={[
+            tw`absolute rounded-small`,
+            frame,
+            {
+              backgroundColor: fill,
+              boxShadow: `0 0 0 1.5px ${colors.ink}, 0 4px 10px ${colors.scrim}`,
+            },
+          ]}
+        >
+          {look && <BlockLabel {...frame} top={0} name={look.name} color={onFill} />}
+        </View>
+      );
+    });
+}

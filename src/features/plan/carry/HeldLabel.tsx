@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { NameAndFacts } from '@/components/text/NameAndFacts';
+import { useLocalClock } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { categoryLook } from '@/i18n/categoryLook';
+import { t } from '@/i18n/strings';
+import { itemTimeSpan } from '../itemTime';
+import { weekdayAndSpanText } from '../planWords';
+import type { Carrier } from './carrier';
+
+/** The times of what is being carried. It covers its parent, above the grid and clear of the finger. */
+export function HeldLabel({ carrier }: { readonly carrier: Carrier }): ReactNode {
+  const { tw } = useTheme();
+  const local = useLocalClock();
+  const held = useStore(carrier.held);
+  const categories = useRecords((records) => records.categories);
+  if (!held) return null;
+
+  return (
+    <View testID="held-label" style={tw`absolute inset-0 items-center justify-center bg-page px-4`}>
+      <NameAndFacts
+        name={held.item ? categoryLook(categories, held.item.categoryId).name : t('plan.newTitle')}
+        facts={weekdayAndSpanText(itemTimeSpan(held), local)}
+        weight="bold"
+        isTight
+      />
+    </View>
+  );
+}

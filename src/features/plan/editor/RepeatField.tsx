@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Chip } from '@/components/controls/Chip';
+import { Field } from '@/components/fields/Field';
+import { daysFrom, type Day } from '@/core/days';
+import { periodAround } from '@/domain/statistics/period';
+import { useToday } from '@/hooks/useClock';
+import { useTheme } from '@/hooks/useTheme';
+import { periodTitle, shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { t } from '@/i18n/strings';
+
+/** The least window in which seven chips of 44 fit in one row. */
+const ONE_ROW_WIDTH = 364;
+
+interface RepeatFieldProps {
+  /** The item's own day, which is always ticked. */
+  readonly day: Day;
+  readonly weekdays: readonly number[];
+  readonly onChange: (weekdays: readonly number[]) => void;
+}
+
+export function RepeatField({ day: ownDay, weekdays, onChange }: RepeatFieldProps): ReactNode {
+  const { tw } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const week = periodAround(ownDay, 'week');
+  const cell = width / fontScale >= ONE_ROW_WIDTH ? tw`flex-1 px-0` : tw`min-w-[23%] px-2`;
+
+  const toggle = (weekday: number): void =>
+    onChange(
+      weekdays.includes(weekday)
+        ? weekdays.filter((other) => other !== weekday)
+        : [...weekdays, weekday],
+    );
+
+  return (
+    <Field label={t('plan.repeat')} aside={periodTitle(week, useToday())}>
+      <View role="group" aria-label={t('plan.repeat')} style={tw`flex-row flex-wrap gap-1`}>
+        {daysFrom(week.first, 7).map((day, weekday) => (
+          <Chip
+            key={weekday}
+            role="checkbox"
+            label={shortWeekdayText(day)}
+            aria-label={weekdayText(day)}
+            isSelected={day === ownDay || weekdays.includes(weekday)}
+            disabled={day === ownDay}
+            style={cell}
+            onPress={() => toggle(weekday)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
+import { Text } from '@/components/text/Text';
+import { clamp } from '@/core/numbers';
+
+const TYPE = {
+  tight: { fontSize: 10, lineHeight: 11, paddingLeft: 2, letterSpacing: -0.2 },
+  usual: { fontSize: 10.5, lineHeight: 11, paddingLeft: 3 },
+  roomy: { fontSize: 13, lineHeight: 15, paddingLeft: 6 },
+} satisfies Record<string, TextStyle>;
+
+const TOP_INSET = 3;
+
+/** The least widths for level text, and for each larger type. */
+export const BLOCK_WIDTH = { level: 30, usual: 42, roomy: 64, wide: 130 };
+
+interface BlockLabelProps {
+  readonly name: string;
+  /** A second line, shown where it fits. */
+  readonly detail?: string;
+  readonly color: string;
+  /** The part of the block that the label may fill. */
+  readonly top: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A word a line and the rest on the last, so that a long word is cut short and not broken in two. */
+function linesOf(name: string, most: number): string[] {
+  const words = name.split(' ');
+  const rest = words.splice(most - 1).join(' ');
+  return rest ? [...words, rest] : words;
+}
+
+/** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
+function SpineLabel({ name, color, top, width, height }: BlockLabelProps): ReactNode {
+  const middle = top + (height - TYPE.usual.lineHeight) / 2;
+  const isTall = height >= BLOCK_WIDTH.level;
+  const placing: TextStyle = isTall
+    ? {
+        width: height,
+        maxWidth: height,
+        left: (width - height) / 2,
+        transform: [{ rotate: '90deg' }],
+      }
+    : { width, paddingLeft: 0, textAlign: 'center' };
+  return (
+    <Text
+      weight="bold"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[TYPE.usual, { position: 'absolute', top: middle, color }, placing]}
+    >
+      {isTall ? name : [...name][0]}
+    </Text>
+  );
+}
+
+/** As much of a name as its block has room for. The list is the view for large text. */
+export function BlockLabel(props: BlockLabelProps): ReactNode {
+  const { name, detail, color, top, width, height } = props;
+  if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} />;
+
+  const type =
+    TYPE[width >= BLOCK_WIDTH.roomy ? 'roomy' : width >= BLOCK_WIDTH.usual ? 'usual' : 'tight'];
+  const room = Math.max(1, Math.floor(height / type.lineHeight));
+  const details = detail && room > 1 ? [detail] : [];
+  const nameLines = linesOf(name, width >= BLOCK_WIDTH.wide ? 1 : room - details.length);
+  const lines = [...nameLines, ...details];
+  const inset = clamp((height - lines.length * type.lineHeight) / 2, 0, TOP_INSET);
+  return lines.map((line, index) => (
+    <Text
+      key={index}
+      weight={index < nameLines.length ? 'bold' : 'regular'}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[type, { color }, index === 0 && { marginTop: top + inset }]}
+    >
+      {line}
+    </Text>
+  ));
+}

@@ -1,0 +1,112 @@
+import { memo, useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { Card } from '@/components/Card';
+import { clockMinute } from '@/core/calendar';
+import { daysFrom, type Day } from '@/core/days';
+import { useApp } from '@/hooks/useApp';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { COLUMN_WIDTH } from '@/theme/themes';
+import type { Carrier } from '../carry/carrier';
+import { CarrySurface } from '../carry/CarrySurface';
+import { HeldBlock } from '../carry/HeldBlock';
+import { moveAndTell } from '../changeAndTell';
+import type { ItemTime } from '../itemTime';
+import { DayColumn } from './DayColumn';
+import { DayHeadings } from './DayHeadings';
+import { EmptyPlaces } from './EmptyPlaces';
+import { EmptyWeekHint } from './EmptyWeekHint';
+import { GRID_HEIGHT, GUTTER, heightOf, type Grid } from './geometry';
+import { HourRules } from './HourRules';
+import { NowLine } from './NowLine';
+
+/** The card's margin and outline. */
+const CARD_INSET = 13.5;
+
+interface WeekGridProps {
+  readonly monday: Day;
+  /** The day that has the grid to itself. */
+  readonly zoomedDay: Day | null;
+  readonly carrier: Carrier;
+  readonly onZoom: (day: Day | null) => void;
+  readonly onEdit: (itemTime: ItemTime) => void;
+}
+
+export const WeekGrid = memo(function WeekGrid({
+  monday,
+  zoomedDay,
+  carrier,
+  onZoom,
+  onEdit,
+}: WeekGridProps): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const { scroller } = carrier;
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * CARD_INSET;
+  const [isMeasured, setIsMeasured] = useState(false);
+
+  const grid = useMemo((): Grid => {
+    const days = zoomedDay ? [zoomedDay] : daysFrom(monday, 7);
+    return { days, columnWidth: (width - GUTTER) / days.length };
+  }, [monday, zoomedDay, width]);
+
+  useLayoutEffect(() => {
+    const { now, local } = app.clock.getState();
+    scroller.focusOn(heightOf(clockMinute(now, local.zone)));
+  }, [app, scroller, isMeasured]);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A tab that is out of view measures nothing.
+    if (layout.width === 0) return;
+    scroller.resize(layout.height);
+    setIsMeasured(true);
+  }
+
+  const tap = useCallback(
+    (itemTime: ItemTime) => {
+      if (carrier.takeTap()) onEdit(itemTime);
+    },
+    [carrier, onEdit],
+  );
+
+  const drop = useCallback(
+    (itemTime: ItemTime) =>
+      itemTime.item ? moveAndTell(app, itemTime.item, itemTime.start) : onEdit(itemTime),
+    [app, onEdit],
+  );
+
+  return (
+    <Card style={tw`mx-3 flex-1 overflow-hidden p-0`}>
+      <DayHeadings monday={monday} zoomedDay={zoomedDay} onZoom={onZoom} />
+      <ScrollView
+        ref={(view) => scroller.attach(view)}
+        role="group"
+        aria-label={t('plan.hours')}
+        tabIndex={0}
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ height: GRID_HEIGHT }}
+        onScroll={({ nativeEvent }) => scroller.noteOffset(nativeEvent.contentOffset.y)}
+        onLayout={measure}
+      >
+        <HourRules />
+        <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
+          <EmptyPlaces grid={grid} onTap={tap} />
+          {grid.days.map((day, column) => (
+            <DayColumn
+              key={column}
+              day={day}
+              grid={grid}
+              carrier={carrier}
+              onTap={tap}
+              onZoom={onZoom}
+            />
+          ))}
+          <NowLine grid={grid} />
+          <HeldBlock grid={grid} carrier={carrier} />
+        </CarrySurface>
+      </ScrollView>
+      <EmptyWeekHint monday={monday} />
+    </Card>
+  );
+});

@@ -1,0 +1,45 @@
+import { spanOfDays } from '@/core/calendar';
+import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
+import type { Point } from '@/domain/dial/geometry';
+import { layOutDay } from '@/domain/plan/planLayout';
+import { tappedStart } from '@/domain/plan/planSnapping';
+import { planItemsDuring } from '@/domain/plan/planTimeline';
+import type { PlanItem } from '@/domain/rows';
+import { zoneOf, type App } from '@/state/app';
+import { mostLanesIn, spotAt, type Grid } from './grid/geometry';
+
+const NEW_ITEM_MIN = 60;
+
+/** A time for an item, or for one that is yet to be added. */
+export interface ItemTime {
+  readonly start: Instant;
+  readonly durationMin: number;
+  readonly item?: PlanItem;
+}
+
+export const itemTimeOf = (item: PlanItem): ItemTime => ({
+  item,
+  start: fromIso(item.start),
+  durationMin: item.durationMin,
+});
+
+export const newItemTime = (start: Instant): ItemTime => ({ start, durationMin: NEW_ITEM_MIN });
+
+export const itemTimeSpan = ({ start, durationMin }: ItemTime): Span => ({
+  start,
+  end: start + durationMin * MINUTE,
+});
+
+/** The item that is drawn at a point, or a new one where that is empty. Null on a crowd. */
+export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null {
+  const zone = zoneOf(app);
+  const { day, minute } = spotAt(grid, point);
+  const share = (point.x / grid.columnWidth) % 1;
+  const items = planItemsDuring(app.records.getState().plan, spanOfDays(day, 1, zone));
+  const hit = layOutDay(items, day, zone, mostLanesIn(grid)).find(
+    ({ from, to, left, width }) =>
+      minute >= from && minute < to && share >= left && share < left + width,
+  );
+  if (!hit) return newItemTime(tappedStart({ day, minute }, zone));
+  return 'item' in hit ? itemTimeOf(hit.item) : null;
+}

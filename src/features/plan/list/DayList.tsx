@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from '@/components/controls/Touchable';
+import { GroupLabel } from '@/components/GroupLabel';
+import { Icon } from '@/components/Icon';
+import { RowGroup } from '@/components/RowGroup';
+import { Text } from '@/components/text/Text';
+import { dayOf } from '@/core/calendar';
+import type { Day } from '@/core/days';
+import { planItemSpan } from '@/domain/plan/planTimeline';
+import { useLocalClock, useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { useTheme } from '@/hooks/useTheme';
+import { categoryLook } from '@/i18n/categoryLook';
+import { dayTitle } from '@/i18n/dates';
+import { t } from '@/i18n/strings';
+import { spanText } from '@/i18n/times';
+import { ItemSummary } from '../ItemSummary';
+import { itemTimeOf, type ItemTime } from '../itemTime';
+import { spokenItem, weekdayAndSpanText } from '../planWords';
+import { useDayPlan } from '../usePlan';
+
+interface DayListProps {
+  readonly day: Day;
+  readonly onEdit: (itemTime: ItemTime) => void;
+}
+
+/** A day's items as rows. One that began the night before says so. */
+export function DayList({ day, onEdit }: DayListProps): ReactNode {
+  const { tw } = useTheme();
+  const local = useLocalClock();
+  const title = dayTitle(day, useToday());
+  const categories = useRecords((records) => records.categories);
+  const { items, started } = useDayPlan(day);
+  if (items.length === 0) return null;
+
+  return (
+    <>
+      <GroupLabel title={title} />
+      <RowGroup role="list" aria-label={title}>
+        {items.map((item) => {
+          const { name } = categoryLook(categories, item.categoryId);
+          const isStarted = started.includes(item);
+          const span = planItemSpan(item);
+          const timesText = dayOf(span.start, local.zone) === day ? spanText : weekdayAndSpanText;
+          return (
+            <View key={item.id} role="listitem">
+              <Touchable
+                aria-label={spokenItem(item, { name, isStarted }, local)}
+                onPress={() => onEdit(itemTimeOf(item))}
+                style={tw`min-h-14 flex-row items-center gap-2 px-3 py-2`}
+              >
+                <ItemSummary item={item} times={timesText(span, local)} />
+                {isStarted && (
+                  <Text variant="small" weight="semibold" color="good" isTight>
+                    {t('plan.started')}
+                  </Text>
+                )}
+                <Icon name="chevron-forward" size={18} color="soft" />
+              </Touchable>
+            </View>
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { memo, type ReactNode } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { ScrollBody } from '@/components/frame/ScrollBody';
+import { daysFrom, type Day } from '@/core/days';
+import { t } from '@/i18n/strings';
+import { CopyOffer } from '../CopyOffer';
+import type { ItemTime } from '../itemTime';
+import { useIsWeekEmpty } from '../usePlan';
+import { DayList } from './DayList';
+
+interface WeekListProps {
+  readonly monday: Day;
+  readonly onEdit: (itemTime: ItemTime) => void;
+}
+
+/** The week in reading order, for a screen reader, a keyboard or large text. */
+export const WeekList = memo(function WeekList({ monday, onEdit }: WeekListProps): ReactNode {
+  const isEmpty = useIsWeekEmpty(monday);
+  return (
+    <ScrollBody key={monday} covered={0}>
+      {isEmpty ? (
+        <EmptyState text={t('plan.emptyList')}>
+          <CopyOffer monday={monday} />
+        </EmptyState>
+      ) : (
+        daysFrom(monday, 7).map((day) => <DayList key={day} day={day} onEdit={onEdit} />)
+      )}
+    </ScrollBody>
+  );
+});

@@ -1,0 +1,33 @@
+import { ribbonOf } from '@/domain/statistics/ribbon';
+import { recordsOf } from '@test/recordsOf';
+import { aCategory, aRecord } from '@test/rows';
+import { ribbonLayout, ribbonTarget, TRACK_HEIGHT } from '../ribbonLayout';
+
+const work = aCategory('Work', 1);
+const brief = aRecord(work, '09:00', '09:03');
+const long = aRecord(work, '11:00', '15:00');
+const days = ribbonOf(recordsOf(brief, long), '2027-01-04', 'UTC');
+
+describe.each([false, true])('with the plan shown: %s', (showsPlan) => {
+  // An hour is 10 points wide.
+  const layout = { ...ribbonLayout(showsPlan), width: 240 };
+  const thursday = 3 * layout.rowHeight + layout.trackTop + TRACK_HEIGHT / 2;
+  const tap = (x, down = 0) => ribbonTarget(days, { x, y: thursday + down }, layout);
+
+  test('a block half a point wide is taken from 22 points away, and no farther', () => {
+    expect(tap(68).block.id).toBe(brief.id);
+    expect(tap(90, 22).block.id).toBe(brief.id);
+    expect(tap(67.5)).toEqual({ time: { day: '2027-01-07', minute: 405 } });
+  });
+
+  test('of two blocks within reach the nearer is taken', () => {
+    expect(tap(99).block.id).toBe(brief.id);
+    expect(tap(102).block.id).toBe(long.id);
+  });
+
+  test('a tap on the next day’s track is that day’s, though a block lies just above', () => {
+    expect(tap(120, layout.rowHeight - TRACK_HEIGHT / 2 + 1)).toEqual({
+      time: { day: '2027-01-08', minute: 720 },
+    });
+  });
+});

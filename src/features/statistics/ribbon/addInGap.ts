@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import { instantAt, spanOfDays, type WallTime } from '@/core/calendar';
+import { toIso, type Instant, type Span } from '@/core/time';
+import { gapsDuring, suggestionIn } from '@/domain/sessions/gaps';
+import { zoneOf, type App } from '@/state/app';
+
+export function addInGap(gap: Span, around?: Instant): void {
+  const { start, end } = suggestionIn(gap, around);
+  router.navigate({ pathname: '/session/new', params: { start: toIso(start), end: toIso(end) } });
+}
+
+/** Does nothing for a time that is still to come, or that the running session covers. */
+export function addInGapAt(app: App, time: WallTime): void {
+  const zone = zoneOf(app);
+  const instant = instantAt(time, zone);
+  const { sessions } = app.records.getState();
+  const gap = gapsDuring(sessions, spanOfDays(time.day, 1, zone), app.moment().now).find(
+    ({ start, end }) => start <= instant && instant < end,
+  );
+  if (gap) addInGap(gap, instant);
+}

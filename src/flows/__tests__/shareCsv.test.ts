@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { parse } from 'papaparse';
+import { csvOf } from '@/domain/statistics/csv';
+import { periodAround } from '@/domain/statistics/period';
+import { hideToast, toastStore } from '@/state/toastStore';
+import { aCategory, aRecord, aRunningSession, iso } from '@test/rows';
+import { testDevice } from '@test/testDevice';
+import { shareCsv } from '../shareCsv';
+
+const study = aCategory('Study', 2);
+const read = (text) => parse(text, { header: true, delimiter: ',', newline: '\r\n' }).data;
+
+async function share(
+  rows,
+  { day = '2027-01-07', unit = 'month', zone = 'UTC', shareText = jest.fn() } = {},
+) {
+  const { app } = await testDevice({
+    rows: [study, ...rows],
+    zone,
+    services: { sharing: { shareText } },
+  });
+  await shareCsv(app, periodAround(day, unit));
+  return shareText.mock.lastCall?.[0];
+}
+
+function cellFor(text) {
+  const [row, ...rest] = read(
+    csvOf([aRecord(study, '08:00', '09:00', { note: text })], () => text, 'UTC'),
+  );
+  expect(rest).toEqual([]);
+  expect(row.category).toBe(row.note);
+  return row.note;
+}
+
+beforeEach(hideToast);
+
+test('each record is a row, with its plan apart, and nothing is claimed about the outcome', async () => {
+  const file = await share([
+    aRecord(study, '07:00', '07:50:20', {
+      plannedEnd: iso('07:45'),
+      firstPlannedEnd: iso('07:30'),
+      note: 'Chapter 4',
+    }),
+    aRecord(study, '08:00', '09:00', { unplanned: true }),
+    aRunningSession(study, '09:30', '10:30'),
+  ]);
+  expect(file.text.split('\r\n')).toEqual([
+    '"category","actual_start","actual_end","actual_minutes","planned_start","planned_end","planned_minutes","first_estimate_minutes","note"',
+    '"Study","2027-01-07T07:00:00+00:00","2027-01-07T07:50:20+00:00",50.33,"2027-01-07T07:00:00+00:00","2027-01-07T07:45:00+00:00",45,30,"Chapter 4"',
+    '"Study","2027-01-07T08:00:00+00:00","2027-01-07T09:00:00+00:00",60,,,,,',
+  ]);
+  expect(toastStore.getState().message).toBeNull();
+});
+
+test.each([
+  ['day', 'sweephand-2027-01-07.csv'],
+  ['week', 'sweephand-2027-01-04-to-2027-01-10.csv'],
+  ['month', 'sweephand-2027-01.csv'],
+])('a %s is named %s', async (unit, name) => {
+  expect(await share([aRecord(study, '08:00', '09:00')], { unit })).toMatchObject({ name });
+});
+
+test('a note with quotes, a comma and a line break, and a category named =1+1, are one text cell each', async () => {
+  const formula = aCategory('=1+1', 1);
+  const note = 'Read "Dune",\nch. 2';
+  const file = await share([formula, aRecord(formula, '08:00', '09:00', { note })]);
+  expect(read(file.text)).toMatchObject([{ category: "'=1+1", note }]);
+});
+
+test.each(['+44 20', '-2+3', '@SUM(A1)', '=1+1\nand more', ' =1+1', '\t=1+1', '\n=1+1', '＝1+1'])(
+  '%j is kept from running as a formula',
+  (text) => expect(cellFor(text)).toBe(`'${text}`),
+);
+
+test.each(['a;=1+1', 'a\t=1+1', 'Café “Zoë”', '日本語 📚', 'לימודים', 'one\r\ntwo', ' padded '])(
+  '%j comes back as typed',
+  (text) => expect(cellFor(text)).toBe(text),
+);
+
+test('any text comes back whole', () => {
+  const unit = fc.constantFrom(...'",;=+-@\'\\ \t\r\naé📚');
+  fc.assert(
+    fc.property(
+      fc.string({ unit }),
+      (text) => void expect([text, `'${text}`]).toContain(cellFor(text)),
+    ),
+  );
+});
+
+test('times carry their offsets as the clocks go back', async () => {
+  const file = await share([aRecord(study, '2027-10-31T00:45Z', '2027-10-31T01:15Z')], {
+    day: '2027-10-31',
+    zone: 'Europe/Berlin',
+  });
+  expect(read(file.text)).toMatchObject([
+    {
+      actual_start: '2027-10-31T02:45:00+02:00',
+      actual_end: '2027-10-31T02:15:00+01:00',
+      actual_minutes: '30',
+    },
+  ]);
+});
+
+test('a record across two months is whole in the first, and not repeated in the second', async () => {
+  const rows = [aRecord(study, '2026-12-31T23:30Z', '2027-01-01T00:30Z')];
+  expect(read((await share(rows, { day: '2026-12-01' })).text)).toMatchObject([
+    { actual_minutes: '60' },
+  ]);
+  expect(await share(rows)).toBeUndefined();
+  expect(toastStore.getState().message.text).toBe('No record starts in this range.');
+});
+
+test('a share sheet that fails to open is reported, and can be tried again', async () => {
+  const shareText = jest.fn().mockRejectedValueOnce(new Error('No activity'));
+  await share([aRecord(study, '08:00', '09:00')], { shareText });
+  const { text, action } = toastStore.getState().message;
+  expect(text).toBe('Sharing didn’t open.');
+  action.run();
+  expect(shareText).toHaveBeenCalledTimes(2);
+});
