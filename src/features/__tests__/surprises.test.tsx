@@ -31,7 +31,7 @@ describe('when sync brings a change', () => {
     await press(/^Work, Thursday 14:00/);
     const theirs = { start: iso('16:00'), categoryId: study.id };
     await arrive(device, { ...item, ...theirs });
-    fireEvent.changeText(screen.getByLabelText('Duration'), '90');
+    fireEvent.changeText(screen.getByLabelText(/^Duration/), '90');
     await press('Save');
     expect(device.records().plan.all).toMatchObject([{ ...theirs, durationMin: 90 }]);
   });

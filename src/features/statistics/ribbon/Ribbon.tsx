@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { isStrayTwin } from '@/components/controls/doubleTap';
 import { Text } from '@/components/text/Text';
@@ -33,6 +33,8 @@ interface RibbonProps extends RibbonDrawingProps {
 export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps): ReactNode {
   const app = useApp();
   const { tw } = useTheme();
+  // A phone keeps a drawing's percentage sizes through a rotation, unless it is made anew.
+  const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(0);
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
 
@@ -80,7 +82,12 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
             {/* Native SVG keeps the sizes that it worked out from percentages across a rotation. */}
-            <RibbonDrawing key={width} days={days} categories={categories} showsPlan={showsPlan} />
+            <RibbonDrawing
+              key={windowWidth}
+              days={days}
+              categories={categories}
+              showsPlan={showsPlan}
+            />
           </View>
         </GestureDetector>
         <HourAxis />
