@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
 import type { ColorName } from '@/theme/palette';
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
@@ -10,7 +10,7 @@ interface SlotBadgeProps {
 }
 
 /** A slot's colour with its digit, so that colour is never the only cue. */
-export function SlotBadge({ slot, size = 22 }: SlotBadgeProps): ReactNode {
+export const SlotBadge = memo(function SlotBadge({ slot, size = 22 }: SlotBadgeProps): ReactNode {
   const { tw, slotColor } = useTheme();
   const { fill, onFill } = slotColor(slot);
   return (
@@ -30,4 +30,4 @@ export function SlotBadge({ slot, size = 22 }: SlotBadgeProps): ReactNode {
       </Text>
     </View>
   );
-}
+});

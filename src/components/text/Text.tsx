@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/theme/palette';
@@ -25,7 +25,7 @@ export interface TextProps extends NativeTextProps {
   readonly isTight?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color,
@@ -46,4 +46,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

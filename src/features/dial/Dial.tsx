@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { FaceLayer } from '@/components/face/FaceLayer';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
@@ -52,7 +53,9 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
         <Rings />
         <PlanOutlines />
         <RingNames size={size} />
-        <Hand sweeps={sweeps} />
+        <FaceLayer>
+          <Hand sweeps={sweeps} />
+        </FaceLayer>
       </View>
     </GestureDetector>
   );

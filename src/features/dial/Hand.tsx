@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { bandPath } from '@/components/face/arcs';
-import { FaceLayer } from '@/components/face/FaceLayer';
 import { DIAL, handAngle, MINUTES_PER_DEGREE, pointAt, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
@@ -31,7 +30,7 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
   const now = pointAt(RIM, from);
 
   return (
-    <FaceLayer>
+    <>
       {aim && (
         <>
           <Circle
@@ -60,6 +59,6 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
       <Line x2={knob.x} y2={knob.y} stroke={color} strokeWidth={6} />
       <Circle r={6.5} fill={colors.card} stroke={color} strokeWidth={6} />
       <Circle cx={knob.x} cy={knob.y} r={13} fill={colors.card} stroke={color} strokeWidth={4.5} />
-    </FaceLayer>
+    </>
   );
 }

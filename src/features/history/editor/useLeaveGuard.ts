@@ -19,6 +19,8 @@ export function useLeaveGuard(hasChanges: boolean): (lastStep: () => boolean) =>
   return (lastStep) => {
     if (isDone.current || !lastStep()) return;
     isDone.current = true;
-    goBack();
+    // The router's own way back waits a render, in which the whole form would be drawn again.
+    if (navigation.canGoBack()) navigation.goBack();
+    else goBack();
   };
 }

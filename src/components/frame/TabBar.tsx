@@ -1,0 +1,54 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { DOCK } from '@/hooks/useDockHeight';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../Icon';
+import { Text } from '../text/Text';
+
+const TABS = [
+  { route: 'index', label: t('tabs.dial'), icon: 'time' },
+  { route: 'history', label: t('tabs.history'), icon: 'list' },
+  { route: 'plan', label: t('tabs.plan'), icon: 'calendar' },
+  { route: 'statistics', label: t('tabs.statistics'), icon: 'stats-chart' },
+] as const;
+
+interface TabBarProps {
+  readonly current: string | undefined;
+  readonly onChoose: (route: string) => void;
+}
+
+export const TabBar = memo(function TabBar({ current, onChoose }: TabBarProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View
+      role="tablist"
+      style={[tw`outlined floating flex-row rounded-card p-1`, { height: DOCK.tabBar }]}
+    >
+      {TABS.map(({ route, label, icon }) => {
+        const isCurrent = route === current;
+        const color = isCurrent ? 'action' : 'soft';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-label={label}
+            aria-selected={isCurrent}
+            haptic="tick"
+            onPress={() => onChoose(route)}
+            style={tw.style(
+              'flex-1 items-center justify-center gap-0.5 rounded-control',
+              isCurrent && 'bg-action-tint',
+            )}
+          >
+            <Icon name={isCurrent ? icon : `${icon}-outline`} size={22} color={color} />
+            <Text variant="tiny" weight={isCurrent ? 'bold' : 'semibold'} color={color} isTight>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+});
