@@ -7,7 +7,7 @@ import {
 } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { OnceWhole } from '@/components/frame/OnceWhole';
+import { RouteFrame } from '@/components/frame/RouteFrame';
 import { TroubleScreen } from '@/components/frame/TroubleScreen';
 import { DialogOutlet } from '@/components/overlays/DialogOutlet';
 import { ToastOutlet } from '@/components/overlays/ToastOutlet';
@@ -38,7 +38,7 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView style={tw`flex-1 bg-page`}>
       <ThemeProvider value={ROUTER_THEMES[scheme]}>
         <Stack
-          screenLayout={(props) => <OnceWhole {...props} />}
+          screenLayout={(props) => <RouteFrame {...props} />}
           screenOptions={({ route }) => ({
             headerShown: false,
             animation: isCalm ? 'none' : entranceOf(route.name),

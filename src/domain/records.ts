@@ -48,3 +48,14 @@ export function changedRecords(
     settings: newSettings ?? (oldSettings ? DEFAULT_SETTINGS : records.settings),
   };
 }
+
+/** Joins the few recent rows to the many older ones, which costs little that way round. */
+export function withPast(recent: Records, past: Records): Records {
+  const { running, finished } = recent.sessions.stored;
+  const { sessions, plan } = changedRecords(
+    past,
+    [],
+    [...running.all, ...finished.all, ...recent.plan.all],
+  );
+  return { ...recent, sessions, plan };
+}

@@ -1,6 +1,6 @@
 import { olderChunks } from '@/data/chunkNames';
 import type { OpenProblem } from '@/data/disk';
-import { changedRecords } from '@/domain/records';
+import { changedRecords, NO_RECORDS, withPast } from '@/domain/records';
 import type { App } from './app';
 
 /** Few enough that a drag under way does not stutter. */
@@ -14,12 +14,15 @@ export async function loadPast({
   isWhole,
 }: App): Promise<OpenProblem | null> {
   const unread = olderChunks(disk.names);
+  let past = NO_RECORDS;
   while (unread.length > 0) {
     const documents = await disk.read(unread.splice(0, CHUNKS_AT_A_TIME));
     if (!documents.ok) return documents.problem;
     const { removed, added } = archive.load(documents.value);
-    records.setState((before) => changedRecords(before, removed, added));
+    past = changedRecords(past, removed, added);
+    if (removed.length > 0) records.setState((recent) => changedRecords(recent, removed, []));
   }
+  if (past !== NO_RECORDS) records.setState((recent) => withPast(recent, past));
   isWhole.setState(true);
   return null;
 }

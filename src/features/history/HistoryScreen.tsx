@@ -9,7 +9,6 @@ import { ScrollBody } from '@/components/frame/ScrollBody';
 import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useRecords } from '@/hooks/useRecords';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { t } from '@/i18n/strings';
 import { RecordList } from './list/RecordList';
 import { RestsWhileCollapsed } from './list/RestsWhileCollapsed';
@@ -19,7 +18,7 @@ const EVERYTHING: RecordSearch = { text: '' };
 
 export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
-  const finished = useWhileFocused(useRecords(({ sessions }) => sessions.finished));
+  const finished = useRecords(({ sessions }) => sessions.finished);
   const categories = useRecords((records) => records.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const applied = useDeferredValue(search ?? EVERYTHING);

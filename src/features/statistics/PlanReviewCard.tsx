@@ -8,7 +8,6 @@ import { spanOfPeriod, type Period } from '@/domain/statistics/period';
 import { PLAN_OUTCOMES, reviewOfPlan } from '@/domain/statistics/planReview';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
@@ -23,7 +22,7 @@ export function PlanReviewCard({ records, week }: PlanReviewCardProps): ReactNod
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const today = useToday();
-  const now = useWhileFocused(useThisMinute());
+  const now = useThisMinute();
   const review = useMemo(
     () => reviewOfPlan(records, spanOfPeriod(week, zone), now),
     [records, week, zone, now],

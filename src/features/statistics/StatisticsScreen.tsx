@@ -9,7 +9,6 @@ import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useRecords } from '@/hooks/useRecords';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { t } from '@/i18n/strings';
 import { Estimates } from './Estimates';
 import { RangePicker } from './RangePicker';
@@ -20,7 +19,7 @@ export function StatisticsScreen(): ReactNode {
   const app = useApp();
   const today = useToday();
   const { unit, date } = useChosenRange(today);
-  const records = useWhileFocused(useRecords((all) => all));
+  const records = useRecords((all) => all);
 
   const actions = (
     <>

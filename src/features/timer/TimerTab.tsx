@@ -6,7 +6,7 @@ import type { RunningSession } from '@/domain/rows';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { ActiveTimer } from './ActiveTimer';
 
-/** What the Dial tab shows while a session runs. Out of view it draws nothing, and so never ticks. */
+/** What the Dial tab shows while a session runs. Under the timer's own screen it draws nothing. */
 export function TimerTab({ session }: { readonly session: RunningSession }): ReactNode {
   const covered = useDockHeight({ hasPill: false });
   const actions = (

@@ -18,8 +18,6 @@ import { LIST_EDGES, tabOrder } from './tabOrder';
 /** The list keeps a layout for each item that it is given, so it gets more only near its end. */
 const FIRST_REACH = 200;
 const SCREENS_AHEAD = 6;
-/** In points. */
-const DRAWN_AHEAD = 250;
 
 interface RecordListProps {
   readonly listed: Timeline<FinishedSession>;
@@ -62,7 +60,6 @@ export const RecordList = memo(function RecordList({
   return (
     <FlashList
       data={records}
-      drawDistance={DRAWN_AHEAD}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
       renderScrollComponent={SizedScrollView}

@@ -15,7 +15,6 @@ import type { RibbonDay } from '@/domain/statistics/ribbon';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
 import { categoryLook } from '@/i18n/categoryLook';
 import { shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -36,7 +35,7 @@ interface RibbonListProps {
 export function RibbonList({ records, days, initialDay, showsPlan }: RibbonListProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
-  const now = useWhileFocused(useThisMinute());
+  const now = useThisMinute();
   const [listedDay, setListedDay] = useState(initialDay);
   const { lived = [], planned = [] } = days.find(({ day }) => day === listedDay) ?? {};
 

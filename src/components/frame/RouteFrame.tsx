@@ -4,22 +4,23 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { StillWhileHidden } from './StillWhileHidden';
 
-const NEED_ONLY_RECENT_ROWS = ['(tabs)', 'index', 'timer'];
+const NEED_ONLY_RECENT_ROWS = ['(tabs)', 'index', 'timer', 'history', 'plan'];
 
-interface OnceWholeProps {
+interface RouteFrameProps {
   readonly route: { readonly name: string };
   readonly children: ReactNode;
 }
 
-/** Holds a screen back for the moment after a launch in which older records are still being read. */
-export function OnceWhole({ route, children }: OnceWholeProps): ReactNode {
+/** Wraps each route. One that needs all the records waits while a launch reads the older ones. */
+export function RouteFrame({ route, children }: RouteFrameProps): ReactNode {
   const { tw, colors } = useTheme();
   const canShow = useStore(
     useApp().isWhole,
     (isWhole) => isWhole || NEED_ONLY_RECENT_ROWS.includes(route.name),
   );
-  if (canShow) return children;
+  if (canShow) return <StillWhileHidden>{children}</StillWhileHidden>;
   return (
     <ActivityIndicator aria-label={t('common.appName')} color={colors.action} style={tw`flex-1`} />
   );
