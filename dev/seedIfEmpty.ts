@@ -11,6 +11,9 @@ export async function seedIfEmpty(
   if ((await storage.keys()).length > 0) return;
   const disk = await openDisk(storage);
   if (!disk.ok) throw new Error(`The store did not open: ${disk.problem}`);
-  new RowArchive(disk.value).put(rowSchema.array().parse(rows), { isPending: true });
+  new RowArchive(disk.value).put(
+    rows.map((row) => rowSchema.parse(row)),
+    { isPending: true },
+  );
   await disk.value.saved();
 }

@@ -16,13 +16,13 @@ const markSchema = z.preprocess(
 );
 const pushSchema = z.compile(z.object({ rows: z.array(z.unknown()), mark: markSchema }));
 const pullSchema = z.object({
-  since: z.preprocess(blankAsMissing, isoTimeSchema.optional()),
+  since: z.preprocess(blankAsMissing, z.optional(isoTimeSchema)),
   mark: markSchema,
 });
 const compiledEnvelope = z.compile(envelopeSchema);
 const rowNameSchema = z.object({ kind: z.string(), id: z.string() });
 
-const explain = ({ issues }: z.ZodError): string =>
+const explain = ({ issues }: z.core.$ZodError): string =>
   issues.map(({ path, message }) => [...path, message].join(': ')).join('; ');
 
 /** The shape alone: the two check characters are the app's business. */

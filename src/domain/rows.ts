@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { countCodePoints } from '@/core/text';
-import { envelopeSchema, isoTimeSchema } from './envelope';
+import { envelopeSchema, isoTimeSchema, type Shaped } from './envelope';
 import {
   APPEARANCES,
   MAX_NAME_LENGTH,
@@ -10,87 +10,93 @@ import {
   SLOTS,
 } from './limits';
 
-const textUpTo = (length: number): z.ZodString =>
-  z.string().refine((text) => countCodePoints(text) <= length);
+const textOf = (least: number, most: number): z.ZodMiniString =>
+  z.string().check(z.refine((text) => text.length >= least && countCodePoints(text) <= most));
 
-const live = z.object({ ...envelopeSchema.shape, deleted: z.literal(false) });
+const live = { ...envelopeSchema.shape, deleted: z.literal(false) };
 
-const category = live.extend({
+const category = {
+  ...live,
   kind: z.literal('category'),
-  name: textUpTo(MAX_NAME_LENGTH).min(1),
+  name: textOf(1, MAX_NAME_LENGTH),
   slot: z.literal(SLOTS),
   isActiveInSlot: z.boolean(),
   archived: z.boolean(),
   createdAt: isoTimeSchema,
   /** Its namesake from another device, which readers use in its place. */
-  mergedInto: z.guid().nullish(),
-});
+  mergedInto: z.nullish(z.guid()),
+};
 
-const anySession = live.extend({
+const anySession = {
+  ...live,
   kind: z.literal('session'),
   categoryId: z.guid(),
   plannedStart: isoTimeSchema,
   plannedEnd: isoTimeSchema,
   actualStart: isoTimeSchema,
-  actualEnd: isoTimeSchema.nullish(),
-  note: textUpTo(MAX_NOTE_LENGTH).nullish(),
-  sourcePlanItemId: z.guid().nullish(),
+  actualEnd: z.nullish(isoTimeSchema),
+  note: z.nullish(textOf(0, MAX_NOTE_LENGTH)),
+  sourcePlanItemId: z.nullish(z.guid()),
   /** The planned end before the first Extend. */
-  firstPlannedEnd: isoTimeSchema.nullish(),
+  firstPlannedEnd: z.nullish(isoTimeSchema),
   /** Added by hand, so its planned times mean nothing. */
-  unplanned: z.boolean().nullish(),
-});
-const running = anySession.extend({ state: z.literal('running') });
-const finished = anySession.extend({ state: z.literal('finished'), actualEnd: isoTimeSchema });
-const discarded = anySession.extend({ state: z.literal('discarded') });
+  unplanned: z.nullish(z.boolean()),
+};
+const running = { ...anySession, state: z.literal('running') };
+const finished = { ...anySession, state: z.literal('finished'), actualEnd: isoTimeSchema };
+const discarded = { ...anySession, state: z.literal('discarded') };
 
-const planItem = live.extend({
+const planItem = {
+  ...live,
   kind: z.literal('planItem'),
   categoryId: z.guid(),
   start: isoTimeSchema,
-  durationMin: z.int().min(MIN_PLAN_MIN).max(MAX_PLAN_MIN),
+  durationMin: z.int().check(z.gte(MIN_PLAN_MIN), z.lte(MAX_PLAN_MIN)),
   weekStart: z.iso.date(),
   /** Its start before an overrun pushed it later, which a copy of the week keeps. */
-  usualStart: isoTimeSchema.nullish(),
-});
+  usualStart: z.nullish(isoTimeSchema),
+};
 
-const settings = live.extend({
+const settings = {
+  ...live,
   kind: z.literal('settings'),
   id: z.literal('settings'),
   appearance: z.enum(APPEARANCES),
   soundId: z.string(),
   remindAtEnd: z.boolean(),
   remindBefore5: z.boolean(),
-});
+};
 
-const tombstone = z.object({
+const tombstone = {
   ...envelopeSchema.shape,
   kind: z.enum(['category', 'session', 'planItem', 'settings']),
   deleted: z.literal(true),
-});
+};
 
-export type Category = z.output<typeof category>;
-export type RunningSession = z.output<typeof running>;
-export type FinishedSession = z.output<typeof finished>;
-export type DiscardedSession = z.output<typeof discarded>;
+export type Category = Shaped<typeof category>;
+export type RunningSession = Shaped<typeof running>;
+export type FinishedSession = Shaped<typeof finished>;
+export type DiscardedSession = Shaped<typeof discarded>;
 export type Session = RunningSession | FinishedSession | DiscardedSession;
-export type PlanItem = z.output<typeof planItem>;
-export type SettingsRow = z.output<typeof settings>;
-export type Tombstone = z.output<typeof tombstone>;
+export type PlanItem = Shaped<typeof planItem>;
+export type SettingsRow = Shaped<typeof settings>;
+export type Tombstone = Shaped<typeof tombstone>;
 export type LiveRow = Category | Session | PlanItem | SettingsRow;
 export type Row = LiveRow | Tombstone;
 
 /** Checks a row from outside. Fields that this version does not know stay as they came. */
-export const rowSchema: z.ZodType<Row> = z.discriminatedUnion('deleted', [
-  tombstone,
+export const rowSchema: z.ZodMiniType<Row> = z.discriminatedUnion('deleted', [
+  z.object(tombstone),
   z.discriminatedUnion('kind', [
-    category.loose(),
+    z.looseObject(category),
     z.discriminatedUnion('state', [
-      running.loose(),
-      finished.loose().refine((session) => session.actualEnd >= session.actualStart),
-      discarded.loose(),
+      z.looseObject(running),
+      z
+        .looseObject(finished)
+        .check(z.refine((session) => session.actualEnd >= session.actualStart)),
+      z.looseObject(discarded),
     ]),
-    planItem.loose(),
-    settings.loose(),
+    z.looseObject(planItem),
+    z.looseObject(settings),
   ]),
 ]);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import type { RowName } from '../rowArchive';
 
@@ -30,11 +30,11 @@ const pageSchema = z.object({
   rows: z.array(z.unknown()),
   next: z.string(),
   more: z.boolean(),
-  mark: z.string().nullish(),
+  mark: z.nullish(z.string()),
 });
 const refusalSchema = z.object({
   code: z.string(),
-  row: z.object({ kind: z.string(), id: z.string() }).optional(),
+  row: z.optional(z.object({ kind: z.string(), id: z.string() })),
 });
 
 export type PulledPage = z.output<typeof pageSchema>;
@@ -49,7 +49,7 @@ function setbackOf({ status, data }: Reply): Setback {
   return status >= 500 ? 'serverFault' : 'notAServer';
 }
 
-function readAs<Body>(schema: z.ZodType<Body>, reply: Reply): Outcome<Body, Setback> {
+function readAs<Body>(schema: z.ZodMiniType<Body>, reply: Reply): Outcome<Body, Setback> {
   const body = reply.status === 200 && schema.safeParse(reply.data).data;
   return body ? accepted(body) : refused(setbackOf(reply));
 }

@@ -1,16 +1,17 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- an import would run at launch. */
+/* eslint-disable @typescript-eslint/no-require-imports -- imports would all load in one task. */
 import { nextTask } from '@/data/sync/inSlices';
-import type { SyncClient } from './syncClient';
+import { createSyncClient, type SyncClient } from './syncClient';
 import type { SyncDevice } from './syncStores';
 
-/** The client's libraries are slow to load, so they wait for a sync and then take a task each. */
+const SLOW_TO_LOAD = [
+  () => require('@/domain/envelope'),
+  () => require('@/domain/rows'),
+  () => require('axios'),
+];
+
+/** The client's libraries wait for a sync, and then take a task each so that the screen keeps up. */
 export async function loadClient(device: SyncDevice): Promise<SyncClient> {
-  await nextTask();
-  require('@/domain/envelope');
-  await nextTask();
-  require('@/data/sync/syncApi');
-  await nextTask();
-  const { createSyncClient }: typeof import('./syncClient') = require('./syncClient');
+  for (const load of SLOW_TO_LOAD) await nextTask().then(load);
   await nextTask();
   return createSyncClient(device);
 }
