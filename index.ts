@@ -1,9 +1,13 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { phoneServices } from '@/phone/phoneServices';
 import { Root } from '@/Root';
 import { phoneTimerSurface } from './targets/phoneTimerSurface';
+
+// The splash stays until the chosen appearance is known, so the other one never flashes.
+void preventAutoHideAsync();
 
 const services = { ...phoneServices, timerSurface: phoneTimerSurface(phoneServices) };
 

@@ -12,9 +12,6 @@ import { TYPEFACE_ASSETS } from '@/theme/typefaces';
 
 const ROUTES = require.context('./app', true, /\.tsx$/);
 
-// The splash stays until the chosen appearance is known, so the other one never flashes.
-void SplashScreen.preventAutoHideAsync();
-
 export function Root({ services }: { readonly services: Services }): ReactNode {
   const [hasFonts, fontError] = useFonts({ ...TYPEFACE_ASSETS, ...Ionicons.font });
   const { launch, retry } = useLaunch(services, hasFonts || fontError !== null);

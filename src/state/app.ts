@@ -22,6 +22,8 @@ export interface Hints {
   readonly knownDamage: readonly string[];
   /** The session whose offer to move the plan has been answered. */
   readonly shiftAnsweredFor?: string;
+  /** The running session, so that a launch can tell whether it has read that yet. */
+  readonly timerId?: string;
 }
 
 export interface Saving {

@@ -20,7 +20,10 @@ export function storeRows(app: App, rows: readonly Row[], flags: { isPending: bo
 function repairsDueWith({ records, archive }: App, rows: readonly Row[]): Row[] {
   const { sessions, categories } = records.getState();
   const runsAfter = (row: Row, { actualStart }: Session): boolean =>
-    isLive(row, 'session') && row.state === 'running' && row.actualStart > actualStart;
+    isLive(row, 'session') &&
+    row.state === 'running' &&
+    row.actualStart > actualStart &&
+    (row.id !== sessions.running?.id || row.actualStart >= sessions.running.actualStart);
   const touchesSlot = (row: Row, { slot }: Category): boolean =>
     [row, archive.get(row)].some((version) => isLive(version, 'category') && version.slot === slot);
   return [

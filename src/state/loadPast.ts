@@ -1,6 +1,7 @@
 import { olderChunks } from '@/data/chunkNames';
 import type { OpenProblem } from '@/data/disk';
 import { changedRecords, NO_RECORDS, withPast } from '@/domain/records';
+import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 
 /** Few enough that a drag under way does not stutter. */
@@ -13,6 +14,7 @@ export async function loadPast({
   records,
   isWhole,
 }: App): Promise<OpenProblem | null> {
+  if (isWhole.getState()) return null;
   const unread = olderChunks(disk.names);
   let past = NO_RECORDS;
   while (unread.length > 0) {
@@ -29,3 +31,14 @@ export async function loadPast({
 
 export const untilWhole = ({ isWhole }: App): Promise<unknown> =>
   isWhole.getState() ? Promise.resolve() : new Promise((resolve) => isWhole.subscribe(resolve));
+
+export const rememberTimer = ({ records, hints }: App): Unsubscribe =>
+  records.subscribe(({ sessions: { running } }) => {
+    if (running?.id !== hints.getState().timerId) hints.setState({ timerId: running?.id });
+  });
+
+/** A first sync can bury the running session in an older chunk, and then the launch must wait. */
+export function isTimerInPast({ hints, archive }: App): boolean {
+  const { timerId } = hints.getState();
+  return timerId !== undefined && !archive.get({ kind: 'session', id: timerId });
+}

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { accepted, type Outcome } from '@/core/outcome';
+import { accepted, refused, type Outcome } from '@/core/outcome';
 import { together } from '@/core/together';
 import { openDisk, type OpenProblem } from '@/data/disk';
 import type { Services } from '@/services/services';
@@ -7,6 +7,7 @@ import { createApp, type App, type Saving } from './app';
 import { runClock } from './clockStore';
 import { followReminders } from './followReminders';
 import { followTimerSurface } from './followTimerSurface';
+import { isTimerInPast, loadPast, rememberTimer } from './loadPast';
 import { startSync, type Sync } from './sync/sync';
 
 /** The stores, with everything that watches them at work. */
@@ -22,9 +23,13 @@ export async function openApp(services: Services): Promise<Outcome<OpenApp, Open
   if (!disk.ok) return disk;
 
   const app = createApp(services, disk.value, saving);
+  const problem = isTimerInPast(app) && (await loadPast(app));
+  if (problem) return refused(problem);
+
   const sync = startSync(app);
   const close = together(
     runClock(app.clock, services),
+    rememberTimer(app),
     followReminders(app),
     followTimerSurface(app),
     sync.close,

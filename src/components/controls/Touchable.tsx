@@ -1,4 +1,4 @@
-import { use, useId, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -7,8 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { AppContext } from '@/hooks/useApp';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import type { Haptic } from '@/services/services';
-import { isStrayTwin, type Tap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly onPress: () => void;
@@ -27,12 +27,10 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   // The screen that reports a failed launch has no app.
   const services = use(AppContext)?.services;
-  const controlId = useId();
+  const isStrayTwin = useDoubleTapGuard();
 
   function press(event?: GestureResponderEvent): void {
-    const { pageX = NaN, pageY = NaN, detail }: Partial<Tap> = event?.nativeEvent ?? {};
-    const time = services?.clock.now() ?? NaN;
-    if (isStrayTwin({ controlId, pageX, pageY, time, detail })) return;
+    if (isStrayTwin(event?.nativeEvent)) return;
     if (haptic) services?.playHaptic(haptic);
     onPress();
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useTheme } from '@/hooks/useTheme';
 
 interface BackdropProps {
@@ -12,6 +13,7 @@ interface BackdropProps {
 /** Dims the app, and keeps focus and the keyboard's room for what it holds. */
 export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactNode {
   const { tw } = useTheme();
+  const isStrayTwin = useDoubleTapGuard();
   return (
     <Modal
       transparent
@@ -23,7 +25,9 @@ export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactNo
       <View
         style={tw`absolute inset-0 bg-scrim`}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onDismiss}
+        onResponderRelease={({ nativeEvent }) => {
+          if (!isStrayTwin(nativeEvent)) onDismiss();
+        }}
       />
       <KeyboardAvoidingView
         behavior="padding"

@@ -1,5 +1,6 @@
 import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
 import { addDays, weekdayIndex, type Day } from '@/core/days';
+import { DAY } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { Records } from '../records';
 import type { PlanItem } from '../rows';
@@ -44,8 +45,10 @@ export function notYetPlanned(
     `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;
   return drafts.filter(
     (draft) =>
-      !planItemsStartingIn(plan, { start: draft.start, end: draft.start + 1 }).some(
-        (item) => likenessOf(draftOf(item)) === likenessOf(draft),
+      !planItemsStartingIn(plan, { start: draft.start, end: draft.start + DAY }).some((item) =>
+        [item.start, item.usualStart ?? item.start].some(
+          (start) => likenessOf(draftOf({ ...item, start })) === likenessOf(draft),
+        ),
       ),
   );
 }

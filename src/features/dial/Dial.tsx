@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { FaceLayer } from '@/components/face/FaceLayer';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { t } from '@/i18n/strings';
 import { onLeaveForeground } from '@/state/clockStore';
 import { Hand } from './Hand';
@@ -21,6 +22,7 @@ interface DialProps {
 
 export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
   const app = useApp();
+  const isStrayTwin = useDoubleTapGuard();
 
   const gesture = useMemo(() => {
     function withCategoryOn(slot: Slot, act: (categoryId: string) => void): void {
@@ -30,14 +32,16 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
     }
     return sweepGesture(sweeps, size, {
       onRingChange: () => app.services.playHaptic('tick'),
-      onTap: (slot) => withCategoryOn(slot, onTapCategory),
+      onTap: (slot, place) => {
+        if (!isStrayTwin(place)) withCategoryOn(slot, onTapCategory);
+      },
       onRelease: (slot, durationMin) =>
         withCategoryOn(slot, (categoryId) => {
           startFromDial(app, { categoryId, durationMin });
           app.hints.setState({ hasSwept: true });
         }),
     });
-  }, [app, sweeps, size, onTapCategory]);
+  }, [app, sweeps, size, onTapCategory, isStrayTwin]);
 
   useEffect(() => onLeaveForeground(app.clock, () => sweeps.setState(null)), [app, sweeps]);
 

@@ -1,4 +1,8 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  type ComposedGesture,
+  type TapGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DIAL, type Point } from '@/domain/dial/geometry';
 import {
@@ -22,7 +26,7 @@ export const createSweepStore = (): SweepStore => createStore<Sweep | null>(() =
 export interface SweepHandlers {
   readonly onRingChange: () => void;
   readonly onRelease: (slot: Slot, durationMin: number) => void;
-  readonly onTap: (slot: Slot) => void;
+  readonly onTap: (slot: Slot, place: { pageX: number; pageY: number }) => void;
 }
 
 export function sweepGesture(
@@ -48,9 +52,10 @@ export function sweepGesture(
   let hadSecondFinger = false;
   let reach = 0;
 
-  function tapAt(touch: Point): void {
+  function tapAt(touch: TapGestureHandlerEventPayload): void {
     const slot = tappedRing(onDial(touch));
-    if (slot && !hadSecondFinger) handlers.onTap(slot);
+    if (slot && !hadSecondFinger)
+      handlers.onTap(slot, { pageX: touch.absoluteX, pageY: touch.absoluteY });
   }
 
   const drag = Gesture.Pan()

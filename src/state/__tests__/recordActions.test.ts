@@ -176,6 +176,15 @@ describe('correcting a running session', () => {
   );
 });
 
+test('an earlier start does not stretch the record of a timer that was left on overnight', async () => {
+  const mine = aRunningSession(study, '08:10', '11:00');
+  const { app, records } = await testDevice({
+    rows: [aRunningSession(work, '2027-01-06T20:00Z', '2027-01-06T20:30Z'), mine],
+  });
+  correctSession(app, mine, { start: picked('07:50') });
+  expect(records().sessions.finished.all.map(minutesOf)).toEqual([30]);
+});
+
 test('a past session is added as unplanned, and the same time is not taken twice', async () => {
   const { app, records } = await testDevice();
   const gap = { categoryId: work.id, start: at('08:00:40'), end: at('09:00') };

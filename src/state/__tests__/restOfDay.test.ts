@@ -81,3 +81,13 @@ test('a copy of the week keeps the timetable from before a shift, but follows a 
       .map(({ start }) => start),
   ).toEqual(['2027-01-14T11:00Z', '2027-01-14T16:00Z'].map(iso));
 });
+
+test('copying again after a shift adds nothing', async () => {
+  const lastWeek = aPlanItem(study, '2026-12-31T11:00Z', 60);
+  const { app, records } = await testDevice({
+    rows: [work, study, lastWeek, lecture, aRecord(work, '10:00', '11:20')],
+    time: '11:20',
+  });
+  acceptShift(app, shiftToOffer(records(), at('11:20'), 'UTC'));
+  expect(copyWeekBefore(app, '2027-01-04').count).toBe(0);
+});

@@ -6,6 +6,7 @@ import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { sampleRows } from '../../../dev/sampleRows';
 import { activateCategory, saveCategory } from '../categoryActions';
+import { storeRows } from '../commit';
 import { loadPast } from '../loadPast';
 import { openApp } from '../openApp';
 import { discardSession, extendSession, startSession, stopSession } from '../timerActions';
@@ -76,6 +77,17 @@ test.each([
     expect(all.filter(({ id }) => id === twin.id)).toMatchObject([{ note: 'Edited' }]);
   },
 );
+
+test('a running session that a first sync has buried is there from the launch on', async () => {
+  const device = await testDevice({ rows: [work] });
+  const session = start(device);
+  storeRows(device.app, history(1000), { isPending: false });
+  await device.app.disk.saved();
+
+  const { value: app } = await openApp(device.app.services);
+  app.close();
+  expect(app.records.getState().sessions.running).toEqual(session);
+});
 
 test('a store from a newer version is not touched', async () => {
   const { app, storage } = await testDevice();

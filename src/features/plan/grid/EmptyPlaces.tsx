@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { tappedStart } from '@/domain/plan/planSnapping';
 import { useLocalClock } from '@/hooks/useClock';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { newItemTime, type ItemTime } from '../itemTime';
 import { spotAt, type Grid } from './geometry';
@@ -15,6 +16,7 @@ interface EmptyPlacesProps {
 export function EmptyPlaces({ grid, onTap }: EmptyPlacesProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
+  const isStrayTwin = useDoubleTapGuard();
   const down = useRef({ x: 0, y: 0 });
   return (
     <Pressable
@@ -25,7 +27,10 @@ export function EmptyPlaces({ grid, onTap }: EmptyPlacesProps): ReactNode {
       onPressIn={({ nativeEvent }) => {
         down.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
       }}
-      onPress={() => onTap(newItemTime(tappedStart(spotAt(grid, down.current), zone)))}
+      onPress={({ nativeEvent }) => {
+        if (!isStrayTwin(nativeEvent))
+          onTap(newItemTime(tappedStart(spotAt(grid, down.current), zone)));
+      }}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { isStrayTwin } from '@/components/controls/doubleTap';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
 import { sum } from '@/core/numbers';
@@ -9,6 +8,7 @@ import { lengthOf } from '@/core/time';
 import type { RibbonDay } from '@/domain/statistics/ribbon';
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useTheme } from '@/hooks/useTheme';
 import { dayNumberText, shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { spokenDuration } from '@/i18n/durations';
@@ -35,6 +35,7 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
   const { tw } = useTheme();
   // A phone keeps a drawing's percentage sizes through a rotation, unless it is made anew.
   const windowWidth = useWindowDimensions().width;
+  const isStrayTwin = useDoubleTapGuard();
   const [width, setWidth] = useState(0);
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
 
@@ -46,13 +47,13 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
         .enabled(width > 0)
         .maxDistance(TAP_SLOP)
         .onEnd((touch, isReleased) => {
-          const press = { pageX: touch.absoluteX, pageY: touch.absoluteY, time: app.moment().now };
-          if (!isReleased || isStrayTwin({ ...press, controlId: 'ribbon' })) return;
+          if (!isReleased || isStrayTwin({ pageX: touch.absoluteX, pageY: touch.absoluteY }))
+            return;
           const { block, time } = ribbonTarget(days, touch, { trackTop, rowHeight, width });
           if (block) openRecord(block.id);
           else if (time) addInGapAt(app, time);
         }),
-    [app, days, trackTop, rowHeight, width],
+    [app, days, trackTop, rowHeight, width, isStrayTwin],
   );
 
   return (

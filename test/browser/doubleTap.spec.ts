@@ -1,0 +1,23 @@
+import { aCategory } from '../rows';
+import { expect, test } from './fixtures';
+
+const rows = [aCategory('Work', 1)];
+
+const openers = {
+  'a button': ['/plan', (app) => app.button(/^Add/).dblclick({ delay: 50 })],
+  'the grid': ['/plan', (app) => app.page.mouse.dblclick(205, 612, { delay: 50 })],
+  'a ring': [
+    '/',
+    (app) => app.page.getByTestId('dial').dblclick({ position: { x: 187, y: 35 }, delay: 50 }),
+  ],
+} as const;
+
+for (const [name, [path, doubleTap]] of Object.entries(openers)) {
+  test(`a double tap on ${name} leaves its sheet open and untouched`, async ({ app, page }) => {
+    await app.open(path, { rows });
+    await doubleTap(app);
+    await expect(page.getByRole('textbox', { name: 'Duration' })).toHaveValue(
+      path === '/' ? '30 m' : '1 h',
+    );
+  });
+}
