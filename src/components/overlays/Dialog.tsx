@@ -26,7 +26,7 @@ export function Dialog({
   return (
     <Animated.View
       style={[
-        tw`floating m-auto max-h-[85%] w-[90%] max-w-95 rounded-sheet bg-card`,
+        tw`outlined floating m-auto max-h-[85%] w-[90%] max-w-95 rounded-sheet`,
         { transform: [{ scale }] },
       ]}
     >

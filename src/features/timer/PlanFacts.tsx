@@ -33,7 +33,7 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       style={tw`flex-row gap-2 px-2 py-3`}
     >
       {factsIn(durationText).map(([label, value]) => (
-        <View key={label} style={tw`shrink grow justify-between`}>
+        <View key={label} style={tw`flex-1`}>
           <Text variant="heading" style={tw`text-center`}>
             {value}
           </Text>
