@@ -4,7 +4,6 @@ import { useTheme } from '@/hooks/useTheme';
 import type { DateTimeFieldProps } from '@/services/dateTimeField';
 import { TYPEFACES } from '@/theme/typefaces';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 interface InputProps {
   readonly type: 'date' | 'time';
@@ -43,28 +42,26 @@ function Input({ type, label, value, onInput }: InputProps): ReactNode {
 }
 
 export function BrowserDateTimeField({
-  dateLabel,
-  timeLabel,
+  mode,
+  label,
   value,
-  onChange,
+  onPick,
 }: DateTimeFieldProps): ReactNode {
-  const { tw } = useTheme();
-  return (
-    <View style={tw`flex-row flex-wrap gap-2`}>
-      <Input
-        type="date"
-        label={dateLabel}
-        value={value.day}
-        onInput={(input) => isDay(input.value) && onChange({ ...value, day: input.value })}
-      />
-      <Input
-        type="time"
-        label={timeLabel}
-        value={toIso(value.minute * MINUTE).slice(11, 16)}
-        onInput={(input) =>
-          input.value && onChange({ ...value, minute: Math.floor(input.valueAsNumber / MINUTE) })
-        }
-      />
-    </View>
+  return mode === 'date' ? (
+    <Input
+      type="date"
+      label={label}
+      value={value.day}
+      onInput={(input) => isDay(input.value) && onPick({ ...value, day: input.value })}
+    />
+  ) : (
+    <Input
+      type="time"
+      label={label}
+      value={toIso(value.minute * MINUTE).slice(11, 16)}
+      onInput={(input) =>
+        input.value && onPick({ ...value, minute: Math.floor(input.valueAsNumber / MINUTE) })
+      }
+    />
   );
 }

@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { FieldError } from '@/components/fields/FieldError';
 import { Text } from '@/components/text/Text';
-import { instantAt, wallTimeOf, type WallTime } from '@/core/calendar';
+import { instantAt, wallTimeOf } from '@/core/calendar';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { shortDateWithYearText } from '@/i18n/dates';
@@ -16,28 +16,21 @@ import type { DateTimeFieldProps } from '@/services/dateTimeField';
 const PICKER_ZONE = 'UTC';
 const MONDAY = 1;
 
-interface HalfProps {
-  readonly mode: 'date' | 'time';
-  readonly label: string;
-  readonly value: WallTime;
-  readonly onPick: (picked: WallTime) => void;
-}
-
 interface PickerOptions {
-  readonly mode: HalfProps['mode'];
+  readonly mode: DateTimeFieldProps['mode'];
   readonly value: Date;
   readonly timeZoneName: string;
   readonly onValueChange: (event: unknown, date: Date) => void;
 }
 
-const pickerOptions = ({ mode, value, onPick }: HalfProps): PickerOptions => ({
+const pickerOptions = ({ mode, value, onPick }: DateTimeFieldProps): PickerOptions => ({
   mode,
   value: new Date(instantAt(value, PICKER_ZONE)),
   timeZoneName: PICKER_ZONE,
   onValueChange: (_, date) => onPick(wallTimeOf(date.getTime(), PICKER_ZONE)),
 });
 
-function InlineHalf(half: HalfProps): ReactNode {
+function InlineHalf(half: DateTimeFieldProps): ReactNode {
   const { scheme } = useTheme();
   return (
     <DateTimePicker
@@ -49,7 +42,7 @@ function InlineHalf(half: HalfProps): ReactNode {
   );
 }
 
-function DialogHalf(half: HalfProps): ReactNode {
+function DialogHalf(half: DateTimeFieldProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
   const [hasFailed, setHasFailed] = useState(false);
@@ -84,29 +77,4 @@ function DialogHalf(half: HalfProps): ReactNode {
   );
 }
 
-const Half = Platform.OS === 'android' ? DialogHalf : InlineHalf;
-
-export function DateTimeField({
-  dateLabel,
-  timeLabel,
-  value,
-  onChange,
-}: DateTimeFieldProps): ReactNode {
-  const { tw } = useTheme();
-  return (
-    <View style={tw`flex-row flex-wrap gap-2`}>
-      <Half
-        mode="date"
-        label={dateLabel}
-        value={value}
-        onPick={({ day }) => onChange({ ...value, day })}
-      />
-      <Half
-        mode="time"
-        label={timeLabel}
-        value={value}
-        onPick={({ minute }) => onChange({ ...value, minute })}
-      />
-    </View>
-  );
-}
+export const DateTimeField = Platform.OS === 'android' ? DialogHalf : InlineHalf;

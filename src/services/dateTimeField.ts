@@ -2,9 +2,10 @@ import type { WallTime } from '@/core/calendar';
 
 /** The field deals in wall times, so the app's own rules decide what a clock change does to one. */
 export interface DateTimeFieldProps {
-  /** What a screen reader calls each half, such as "Start date" and "Start time". */
-  readonly dateLabel: string;
-  readonly timeLabel: string;
+  /** The half of `value` that the field shows, and the half of a pick that counts. */
+  readonly mode: 'date' | 'time';
+  /** What a screen reader calls it, such as "Start date". */
+  readonly label: string;
   readonly value: WallTime;
-  readonly onChange: (value: WallTime) => void;
+  readonly onPick: (picked: WallTime) => void;
 }
