@@ -18,7 +18,7 @@ export interface DeviceOptions {
 
 export type TestDevice = ReturnType<typeof testServices> & {
   app: OpenApp;
-  records(): ReturnType<OpenApp['records']['getState']>;
+  data(): ReturnType<OpenApp['data']['getState']>;
   setTime(time: string): void;
   /** Kills the app, with whatever it had not yet written, and opens it again. */
   relaunch(): Promise<TestDevice>;
@@ -36,7 +36,7 @@ async function launch(
   return {
     ...services,
     app,
-    records: app.records.getState,
+    data: app.data.getState,
     setTime: (time) => void (services.clock.time = at(time)),
     relaunch() {
       app.close();

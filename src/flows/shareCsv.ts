@@ -1,5 +1,5 @@
+import type { Period } from '@/core/period';
 import { csvOf } from '@/domain/statistics/csv';
-import type { Period } from '@/domain/statistics/period';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
@@ -13,7 +13,7 @@ function fileNameOf({ unit, first, last }: Period): string {
 
 /** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
 export async function shareCsv(app: App, period: Period): Promise<void> {
-  const { sessions, categories } = app.records.getState();
+  const { sessions, categories } = app.data.getState();
   const zone = zoneOf(app);
   const records = recordsOfPeriod(sessions, period, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });

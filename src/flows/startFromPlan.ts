@@ -11,7 +11,7 @@ import { hideToast, showToast } from '@/state/toastStore';
 import { stopAndTell } from './stopAndTell';
 
 function askToStop(app: App, running: RunningSession): Promise<boolean> {
-  const { name } = categoryLook(app.records.getState().categories, running.categoryId);
+  const { name } = categoryLook(app.data.getState().categories, running.categoryId);
   const { now } = app.moment();
   return ask({
     icon: 'swap-horizontal',

@@ -14,7 +14,7 @@ export function stopAndTell(app: App, end?: Instant): void {
   if (!session) return;
   if (session.state === 'discarded') return showToast({ text: t('timer.tooShort') });
 
-  const { name } = categoryLook(app.records.getState().categories, session.categoryId);
+  const { name } = categoryLook(app.data.getState().categories, session.categoryId);
   showToast({
     text: t('timer.recorded', { name, duration: durationText(lengthOf(actualSpan(session))) }),
     action: { label: t('timer.viewRecord'), run: () => openRecord(session.id) },

@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
-import type { Stint } from '@/domain/plan/planKeeping';
+import type { ActivitySpan } from '@/domain/plan/planKeeping';
 import { intrusionOf, type Intrusion } from '@/domain/plan/restOfDay';
-import type { Records } from '@/domain/records';
-import { useRecords } from './useRecords';
+import type { UserData } from '@/domain/userData';
+import { useData } from './useData';
 
-export const useIntrusion = (stint: Stint): Intrusion | null =>
-  useRecords(useShallow((records: Records) => intrusionOf(records, stint)));
+export const useIntrusion = (activity: ActivitySpan): Intrusion | null =>
+  useData(useShallow((data: UserData) => intrusionOf(data, activity)));

@@ -6,7 +6,7 @@ import { isMoved, type Edge } from '@/domain/sessions/pickedTimes';
 import type { EditProblem, SessionChanges, SessionFacts } from '@/domain/sessions/sessionEdits';
 import { editProblemText } from '@/i18n/editProblemText';
 import { useLocalClock } from './useClock';
-import { useRecords } from './useRecords';
+import { useData } from './useData';
 
 interface DraftField<Value> {
   readonly value: Value;
@@ -27,7 +27,7 @@ export interface SessionDraft extends Readonly<Record<Edge, DraftField<WallTime>
 /** The state behind a session's fields. One that is untouched, or put back, follows `facts`. */
 export function useSessionDraft(facts: SessionFacts): SessionDraft {
   const local = useLocalClock();
-  const categories = useRecords((records) => records.categories);
+  const categories = useData((data) => data.categories);
   const [changes, setChanges] = useState<SessionChanges>({});
   const [problem, setProblem] = useState<EditProblem>();
 

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import type { App } from '@/state/app';
 import { useApp } from './useApp';
 
-export type ShownStores = Pick<App, 'records' | 'clock'>;
+export type ShownStores = Pick<App, 'data' | 'clock'>;
 
 export const ShownStoresContext = createContext<ShownStores | null>(null);
 

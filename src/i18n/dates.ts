@@ -1,5 +1,5 @@
 import { daysBetween, utcMidnight, type Day } from '@/core/days';
-import type { Period } from '@/domain/statistics/period';
+import type { Period } from '@/core/period';
 import { LOCALE, t } from './strings';
 
 /** Making a formatter is slow, so each is made once, at its first use. */

@@ -3,8 +3,8 @@ import type { Zone } from '@/core/calendar';
 import { olderChunks } from '@/data/chunkNames';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
-import { changedRecords, NO_RECORDS, type Records } from '@/domain/records';
 import type { Moment } from '@/domain/stamps';
+import { changedData, NO_DATA, type UserData } from '@/domain/userData';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
 import { createClockStore, type ClockStore } from './clockStore';
@@ -35,7 +35,7 @@ export interface App {
   readonly services: Services;
   readonly disk: Disk;
   readonly archive: RowArchive;
-  readonly records: StoreApi<Records>;
+  readonly data: StoreApi<UserData>;
   /** False until `loadPast` has added the older rows to the records. */
   readonly isWhole: StoreApi<boolean>;
   readonly clock: ClockStore;
@@ -61,7 +61,7 @@ export function createApp(services: Services, disk: Disk, saving: StoreApi<Savin
     disk,
     archive,
     saving,
-    records: createStore(() => changedRecords(NO_RECORDS, [], archive.rows())),
+    data: createStore(() => changedData(NO_DATA, [], archive.rows())),
     isWhole: createStore(() => olderChunks(disk.names).length === 0),
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),

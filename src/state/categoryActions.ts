@@ -13,7 +13,7 @@ import type { Category } from '@/domain/rows';
 import type { App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';
 
-const catalogIn = (app: App): Catalog => app.records.getState().categories;
+const catalogIn = (app: App): Catalog => app.data.getState().categories;
 
 /** Sync can replace what a screen holds. */
 const current = (app: App, held: Category): Category => catalogIn(app).byId.get(held.id) ?? held;

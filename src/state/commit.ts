@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { changedRecords, isLive } from '@/domain/records';
 import type { Category, Row, Session } from '@/domain/rows';
 import { isSameVersion, repaired, revised, tombstoneOf } from '@/domain/stamps';
+import { changedData, isLive } from '@/domain/userData';
 import type { App } from './app';
 
 /** False if some of the change stays, because a row has changed again since. */
@@ -13,12 +13,12 @@ export function storeRows(app: App, rows: readonly Row[], flags: { isPending: bo
   app.archive.put(rows, flags);
   // Between ticks the clock lags, and a timer started just now would show a minute too many.
   app.clock.setState({ now: app.services.clock.now() });
-  app.records.setState((records) => changedRecords(records, replaced, rows));
+  app.data.setState((data) => changedData(data, replaced, rows));
 }
 
 /** What was put right on reading, and would come undone if these rows changed without it. */
-function repairsDueWith({ records, archive }: App, rows: readonly Row[]): Row[] {
-  const { sessions, categories } = records.getState();
+function repairsDueWith({ data, archive }: App, rows: readonly Row[]): Row[] {
+  const { sessions, categories } = data.getState();
   const runsAfter = (row: Row, { actualStart }: Session): boolean =>
     isLive(row, 'session') &&
     row.state === 'running' &&
@@ -35,8 +35,8 @@ function repairsDueWith({ records, archive }: App, rows: readonly Row[]): Row[] 
 }
 
 /** The row as the user sees it now: a record that a later start ended is stored as running. */
-export function shownVersion({ records, archive }: App, row: Row): Row | undefined {
-  const { sessions, categories } = records.getState();
+export function shownVersion({ data, archive }: App, row: Row): Row | undefined {
+  const { sessions, categories } = data.getState();
   const repairs = [...sessions.repairs, ...categories.repairs];
   return repairs.find(({ id }) => id === row.id) ?? archive.get(row);
 }

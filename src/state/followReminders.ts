@@ -1,12 +1,12 @@
 import { bestEffort } from '@/core/bestEffort';
 import { lengthOf, type Instant } from '@/core/time';
 import { together } from '@/core/together';
-import type { Records } from '@/domain/records';
 import { REMINDER_IDS, ringTimeOf, type ReminderId } from '@/domain/reminders';
 import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/sessions/session';
 import type { Settings } from '@/domain/settings';
 import { soundFor } from '@/domain/sounds';
+import type { UserData } from '@/domain/userData';
 import { categoryLook } from '@/i18n/categoryLook';
 import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
@@ -23,7 +23,7 @@ interface Basis extends Pick<Settings, ReminderId | 'soundId'> {
   readonly categoryName: string;
 }
 
-const basisOf = ({ sessions: { running }, categories, settings }: Records): Basis => ({
+const basisOf = ({ sessions: { running }, categories, settings }: UserData): Basis => ({
   running,
   categoryName: running ? categoryLook(categories, running.categoryId).name : '',
   soundId: settings.soundId,
@@ -72,7 +72,7 @@ export function followReminders(app: App): Unsubscribe {
   }
 
   function ringIfLeftToApp(since: Instant, now: Instant): void {
-    const { sessions, settings } = app.records.getState();
+    const { sessions, settings } = app.data.getState();
     const leftToApp =
       app.reminderPermission.getState() === 'allowed' ? [...notAccepted] : REMINDER_IDS;
     const times = leftToApp.map((id) => ringTimeOf(id, sessions.running, settings, since));

@@ -1,5 +1,5 @@
-import type { Records } from '@/domain/records';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
+import type { UserData } from '@/domain/userData';
 import { categoryLook } from '@/i18n/categoryLook';
 import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
@@ -8,7 +8,7 @@ import { keepInStep } from './keepInStep';
 function sharedTimerStateOf({
   sessions: { running },
   categories,
-}: Records): SharedTimerState | null {
+}: UserData): SharedTimerState | null {
   if (!running) return null;
   const { name, slot } = categoryLook(categories, running.categoryId);
   const { id, plannedEnd, actualStart } = running;

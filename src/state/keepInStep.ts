@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { bestEffort } from '@/core/bestEffort';
 import { together } from '@/core/together';
-import type { Records } from '@/domain/records';
+import type { UserData } from '@/domain/userData';
 import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 import { onReturnToForeground } from './clockStore';
@@ -22,7 +22,7 @@ function afterSaving({ disk, saving }: App): Promise<void> {
  */
 export function keepInStep<Selection>(
   app: App,
-  select: (records: Records) => Selection,
+  select: (data: UserData) => Selection,
   apply: (selection: Selection) => Promise<void>,
 ): Unsubscribe {
   let last = Promise.resolve();
@@ -30,7 +30,7 @@ export function keepInStep<Selection>(
   function applyNext(): void {
     last = last
       .then(() => afterSaving(app))
-      .then(() => bestEffort(() => apply(select(app.records.getState()))));
+      .then(() => bestEffort(() => apply(select(app.data.getState()))));
   }
 
   applyNext();
@@ -39,8 +39,8 @@ export function keepInStep<Selection>(
     app.reminderPermission.subscribe((_, previous) => {
       if (previous === 'askable') applyNext();
     }),
-    app.records.subscribe((records, previous) => {
-      if (!shallow(select(records), select(previous))) applyNext();
+    app.data.subscribe((data, previous) => {
+      if (!shallow(select(data), select(previous))) applyNext();
     }),
   );
 }

@@ -1,6 +1,6 @@
 import { olderChunks } from '@/data/chunkNames';
 import type { OpenProblem } from '@/data/disk';
-import { changedRecords, NO_RECORDS, withPast } from '@/domain/records';
+import { changedData, NO_DATA, withPast } from '@/domain/userData';
 import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 
@@ -8,23 +8,18 @@ import type { App } from './app';
 const CHUNKS_AT_A_TIME = 4;
 
 /** Reads the older rows, which the launch leaves out so that ten years open as quickly as none. */
-export async function loadPast({
-  disk,
-  archive,
-  records,
-  isWhole,
-}: App): Promise<OpenProblem | null> {
+export async function loadPast({ disk, archive, data, isWhole }: App): Promise<OpenProblem | null> {
   if (isWhole.getState()) return null;
   const unread = olderChunks(disk.names);
-  let past = NO_RECORDS;
+  let past = NO_DATA;
   while (unread.length > 0) {
     const documents = await disk.read(unread.splice(0, CHUNKS_AT_A_TIME));
     if (!documents.ok) return documents.problem;
     const { removed, added } = archive.load(documents.value);
-    past = changedRecords(past, removed, added);
-    if (removed.length > 0) records.setState((recent) => changedRecords(recent, removed, []));
+    past = changedData(past, removed, added);
+    if (removed.length > 0) data.setState((recent) => changedData(recent, removed, []));
   }
-  if (past !== NO_RECORDS) records.setState((recent) => withPast(recent, past));
+  if (past !== NO_DATA) data.setState((recent) => withPast(recent, past));
   isWhole.setState(true);
   return null;
 }
@@ -32,8 +27,8 @@ export async function loadPast({
 export const untilWhole = ({ isWhole }: App): Promise<unknown> =>
   isWhole.getState() ? Promise.resolve() : new Promise((resolve) => isWhole.subscribe(resolve));
 
-export const rememberTimer = ({ records, hints }: App): Unsubscribe =>
-  records.subscribe(({ sessions: { running } }) => {
+export const rememberTimer = ({ data, hints }: App): Unsubscribe =>
+  data.subscribe(({ sessions: { running } }) => {
     if (running?.id !== hints.getState().timerId) hints.setState({ timerId: running?.id });
   });
 

@@ -7,9 +7,9 @@ import {
   movedPlanItem,
   type PlanDraft,
 } from '@/domain/plan/planItem';
-import { isLive } from '@/domain/records';
 import type { PlanItem } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';
+import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
 import { commitWithUndo, type Undo } from './commit';
 
@@ -33,7 +33,7 @@ function currentItem(app: App, id: string): PlanItem | undefined {
 }
 
 const newItemsAmong = (app: App, drafts: readonly PlanDraft[]): PlanItem[] =>
-  notYetPlanned(drafts, app.records.getState()).map((draft) =>
+  notYetPlanned(drafts, app.data.getState()).map((draft) =>
     addedPlanItem(draft, zoneOf(app), app.moment()),
   );
 
@@ -62,7 +62,7 @@ export function deletePlanItem(app: App, id: string): Undo | undefined {
 }
 
 export function copyWeekBefore(app: App, monday: Day): Copying {
-  const records = app.records.getState();
-  const copies = newItemsAmong(app, copiesOfWeekBefore(records, monday, zoneOf(app)));
+  const data = app.data.getState();
+  const copies = newItemsAmong(app, copiesOfWeekBefore(data, monday, zoneOf(app)));
   return { count: copies.length, undo: commitWithUndo(app, copies) };
 }

@@ -1,5 +1,4 @@
 import { accepted, type Outcome } from '@/core/outcome';
-import { isLive } from '@/domain/records';
 import type { FinishedSession, RunningSession } from '@/domain/rows';
 import type { Surroundings } from '@/domain/sessions/pickedTimes';
 import {
@@ -11,6 +10,7 @@ import {
   type SessionFacts,
 } from '@/domain/sessions/sessionEdits';
 import { tombstoneOf, type Moment } from '@/domain/stamps';
+import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
 import { commit, commitWithUndo, shownVersion, type Undo } from './commit';
 import { runningSession } from './timerActions';
@@ -19,7 +19,7 @@ export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditP
 
 export const surroundingsIn = (app: App): Surroundings & Moment => ({
   ...app.moment(),
-  log: app.records.getState().sessions,
+  log: app.data.getState().sessions,
   zone: zoneOf(app),
 });
 

@@ -3,7 +3,7 @@ import { soundFor, type Sound } from '@/domain/sounds';
 import type { SoundPurpose } from '@/services/soundPlayer';
 import type { App } from './app';
 
-export const chosenSound = (app: App): Sound => soundFor(app.records.getState().settings.soundId);
+export const chosenSound = (app: App): Sound => soundFor(app.data.getState().settings.soundId);
 
 export function playChosenSound(app: App, purpose: SoundPurpose): void {
   const { sounds } = app.services;

@@ -13,11 +13,11 @@ import type { App } from './app';
 import { commit } from './commit';
 
 export const runningSession = (app: App): RunningSession | null =>
-  app.records.getState().sessions.running;
+  app.data.getState().sessions.running;
 
 /** Null if a session runs already, so that a double tap starts one. */
 export function startSession(app: App, plan: SessionPlan): RunningSession | null {
-  const { sessions } = app.records.getState();
+  const { sessions } = app.data.getState();
   if (sessions.running) return null;
   const moment = app.moment();
   const session = startedSession(plan, moment, knownUntil(sessions, moment.now));

@@ -10,12 +10,12 @@ const home = createHousehold();
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);
 
-const sessionsOn = (device: TestDevice) => device.records().sessions;
-const nameOn = (device: TestDevice) => device.records().categories.byId.get(work.id)?.name;
+const sessionsOn = (device: TestDevice) => device.data().sessions;
+const nameOn = (device: TestDevice) => device.data().categories.byId.get(work.id)?.name;
 
 function rename(device: TestDevice, time: string, name: string) {
   device.setTime(time);
-  saveCategory(device.app, { name, slot: 1 }, device.records().categories.byId.get(work.id));
+  saveCategory(device.app, { name, slot: 1 }, device.data().categories.byId.get(work.id));
 }
 
 function start(device: TestDevice, time: string, { id } = work) {
@@ -183,11 +183,11 @@ test('of two categories put on one ring the newer holds it, and archiving it gre
   b.setTime('10:05');
   activateCategory(b.app, piano);
   await meet();
-  const holder = a.records().categories.active[1];
+  const holder = a.data().categories.active[1];
   expect(holder?.name).toBe('Piano');
   archiveCategory(a.app, holder ?? piano);
   await meet();
-  expect(b.records().categories.active[1]).toBeUndefined();
+  expect(b.data().categories.active[1]).toBeUndefined();
 });
 
 test('a deletion wins a tie and leaves no content, and Undo brings the record back on both', async () => {

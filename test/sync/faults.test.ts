@@ -252,7 +252,7 @@ describe('rows from a newer version', () => {
 
   test('keep their unknown fields through an edit', async () => {
     const a = await receiving();
-    a.records().sessions.finished.all.forEach((own) => editRecord(a.app, own, { note: 'Good' }));
+    a.data().sessions.finished.all.forEach((own) => editRecord(a.app, own, { note: 'Good' }));
     await aMoment();
     expect(home.rowsOnServer(a).at(-1)).toMatchObject({ note: 'Good', mood: { stars: 4 } });
   });
@@ -261,7 +261,7 @@ describe('rows from a newer version', () => {
     const a = await receiving();
     home.server.push(keyOf(a), { rows: [{ ...sixthSlot, slot: 5, updatedAt: iso('10:00') }] });
     await syncInTurn(a);
-    expect([statusOf(a).unreadCount, a.records().categories.active[5]?.name]).toEqual([1, 'Sixth']);
+    expect([statusOf(a).unreadCount, a.data().categories.active[5]?.name]).toEqual([1, 'Sixth']);
   });
 
   test('are taken in by a version that can read them', async () => {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { DialScreen } from '@/features/dial/DialScreen';
 import { FirstLaunchSync } from '@/features/sync/FirstLaunchSync';
 import { TimerTab } from '@/features/timer/TimerTab';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 
 export default function DialRoute(): ReactNode {
-  const running = useRecords(({ sessions }) => sessions.running);
+  const running = useData(({ sessions }) => sessions.running);
   return running ? (
     <TimerTab session={running} />
   ) : (

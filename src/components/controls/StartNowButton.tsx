@@ -3,7 +3,7 @@ import { isStartable } from '@/domain/plan/planKeeping';
 import type { PlanItem } from '@/domain/rows';
 import { startFromPlan } from '@/flows/startFromPlan';
 import { useApp } from '@/hooks/useApp';
-import { useOutlook } from '@/hooks/useOutlook';
+import { useDataNow } from '@/hooks/useDataNow';
 import { t } from '@/i18n/strings';
 import { Button } from './Button';
 
@@ -17,7 +17,7 @@ interface StartNowButtonProps {
 /** Shows only while the item is due and has not been started. */
 export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProps): ReactNode {
   const app = useApp();
-  if (!useOutlook((records, now) => isStartable(item, records, now))) return null;
+  if (!useDataNow((data, now) => isStartable(item, data, now))) return null;
 
   async function start(): Promise<void> {
     if (await startFromPlan(app, item)) onStarted?.();

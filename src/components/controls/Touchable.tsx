@@ -27,10 +27,10 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   // The screen that reports a failed launch has no app.
   const services = use(AppContext)?.services;
-  const isStrayTwin = useDoubleTapGuard();
+  const isAccidentalTap = useDoubleTapGuard();
 
   function press(event?: GestureResponderEvent): void {
-    if (isStrayTwin(event?.nativeEvent)) return;
+    if (isAccidentalTap(event?.nativeEvent)) return;
     if (haptic) services?.playHaptic(haptic);
     onPress();
   }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { CategoryChip } from '../controls/CategoryChip';
 import { ChipGroup } from '../controls/ChipGroup';
@@ -13,7 +13,7 @@ interface CategoryFieldProps {
 
 /** Offers the categories in use, and the one that it opened with even if that is archived. */
 export function CategoryField({ categoryId, onChange, error }: CategoryFieldProps): ReactNode {
-  const { all, byId } = useRecords((records) => records.categories);
+  const { all, byId } = useData((data) => data.categories);
   const chosenId = categoryId && byId.get(categoryId)?.id;
   const [firstId] = useState(chosenId);
   const offered = all

@@ -11,7 +11,7 @@ interface AppProviderProps {
 
 /** Hands the screens their stores and the appearance that the user chose. */
 export function AppProvider({ app, children }: AppProviderProps): ReactNode {
-  const appearance = useStore(app.records, ({ settings }) => settings.appearance);
+  const appearance = useStore(app.data, ({ settings }) => settings.appearance);
 
   useLayoutEffect(() => {
     app.services.applyAppearance(appearance);

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useData } from '@/hooks/useData';
 import { DOCK } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
-import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { TabBar } from './TabBar';
 import { TimerPill } from './TimerPill';
@@ -11,7 +11,7 @@ import { TimerPill } from './TimerPill';
 /** The floating tab bar, with the running timer above it. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { tw } = useTheme();
-  const running = useRecords(({ sessions }) => sessions.running);
+  const running = useData(({ sessions }) => sessions.running);
   const current = state.routes[state.index]?.name;
   const gapBelow = insets.bottom + DOCK.margin;
   if (useIsTyping()) return null;

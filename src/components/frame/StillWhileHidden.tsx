@@ -13,16 +13,16 @@ function follow<State>(source: StoreApi<State>, copy: StoreApi<State>): Unsubscr
 
 /** Gives a screen copies of the stores that follow only while it is in view, so a hidden one is free. */
 export function StillWhileHidden({ children }: { readonly children: ReactNode }): ReactNode {
-  const { records, clock } = useApp();
+  const { data, clock } = useApp();
   const isFocused = useIsFocused();
   const [copies] = useState(() => ({
-    records: createStore(records.getState),
+    data: createStore(data.getState),
     clock: createStore(clock.getState),
   }));
 
   useLayoutEffect(() => {
-    if (isFocused) return together(follow(clock, copies.clock), follow(records, copies.records));
-  }, [isFocused, records, clock, copies]);
+    if (isFocused) return together(follow(clock, copies.clock), follow(data, copies.data));
+  }, [isFocused, data, clock, copies]);
 
   return <ShownStoresContext value={copies}>{children}</ShownStoresContext>;
 }

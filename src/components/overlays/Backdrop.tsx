@@ -13,7 +13,7 @@ interface BackdropProps {
 /** Dims the app, and keeps focus and the keyboard's room for what it holds. */
 export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactNode {
   const { tw } = useTheme();
-  const isStrayTwin = useDoubleTapGuard();
+  const isAccidentalTap = useDoubleTapGuard();
   return (
     <Modal
       transparent
@@ -26,7 +26,7 @@ export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactNo
         style={tw`absolute inset-0 bg-scrim`}
         onStartShouldSetResponder={() => true}
         onResponderRelease={({ nativeEvent }) => {
-          if (!isStrayTwin(nativeEvent)) onDismiss();
+          if (!isAccidentalTap(nativeEvent)) onDismiss();
         }}
       />
       <KeyboardAvoidingView

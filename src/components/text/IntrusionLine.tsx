@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Intrusion } from '@/domain/plan/restOfDay';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';

@@ -12,7 +12,7 @@ export type ServerProblem =
   | 'notAServer';
 
 /** `reset`: the server has lost what it had told this device. `erased`: the key is retired. */
-export type Setback = ServerProblem | 'reset' | 'erased';
+export type SyncFailure = ServerProblem | 'reset' | 'erased';
 
 export interface Reply {
   readonly status: number;
@@ -39,7 +39,7 @@ const refusalSchema = z.object({
 
 export type PulledPage = z.output<typeof pageSchema>;
 
-function setbackOf({ status, data }: Reply): Setback {
+function failureOf({ status, data }: Reply): SyncFailure {
   if (status === 200 && resetSchema.safeParse(data).success) return 'reset';
   // Forgetting the key cannot be undone, so a 410 from just any web server is not enough.
   if (status === 410 && refusalSchema.safeParse(data).success) return 'erased';
@@ -49,20 +49,20 @@ function setbackOf({ status, data }: Reply): Setback {
   return status >= 500 ? 'serverFault' : 'notAServer';
 }
 
-function readAs<Body>(schema: z.ZodMiniType<Body>, reply: Reply): Outcome<Body, Setback> {
+function readAs<Body>(schema: z.ZodMiniType<Body>, reply: Reply): Outcome<Body, SyncFailure> {
   const body = reply.status === 200 && schema.safeParse(reply.data).data;
-  return body ? accepted(body) : refused(setbackOf(reply));
+  return body ? accepted(body) : refused(failureOf(reply));
 }
 
-export function readPushReply(reply: Reply): Outcome<PushVerdict, Setback> {
+export function readPushReply(reply: Reply): Outcome<PushVerdict, SyncFailure> {
   const row = refusalSchema.safeParse(reply.data).data?.row;
   if (row || reply.status === 413) return accepted({ isStored: false, row });
   const stored = readAs(storedSchema, reply);
   return stored.ok ? accepted({ isStored: true, mark: stored.value.mark }) : stored;
 }
 
-export const readPullReply = (reply: Reply): Outcome<PulledPage, Setback> =>
+export const readPullReply = (reply: Reply): Outcome<PulledPage, SyncFailure> =>
   readAs(pageSchema, reply);
 
-export const readEraseReply = (reply: Reply): Outcome<null, Setback> =>
-  reply.status === 204 ? accepted(null) : refused(setbackOf(reply));
+export const readEraseReply = (reply: Reply): Outcome<null, SyncFailure> =>
+  reply.status === 204 ? accepted(null) : refused(failureOf(reply));

@@ -9,23 +9,23 @@ import {
   type PulledPage,
   type PushVerdict,
   type Reply,
-  type Setback,
+  type SyncFailure,
 } from './replies';
 
 export const TIMEOUT_MS = 10 * SECOND;
 
 export interface SyncApi {
-  push(rows: readonly Envelope[], mark: string | null): Promise<Outcome<PushVerdict, Setback>>;
-  pull(since: string | null, mark: string | null): Promise<Outcome<PulledPage, Setback>>;
-  erase(): Promise<Outcome<null, Setback>>;
+  push(rows: readonly Envelope[], mark: string | null): Promise<Outcome<PushVerdict, SyncFailure>>;
+  pull(since: string | null, mark: string | null): Promise<Outcome<PulledPage, SyncFailure>>;
+  erase(): Promise<Outcome<null, SyncFailure>>;
 }
 
 /** Once `signal` aborts, the call under way ends and no other is made. */
 export function createSyncApi(address: string, key: string, signal: AbortSignal): SyncApi {
   async function call<Value>(
     request: AxiosRequestConfig,
-    read: (reply: Reply) => Outcome<Value, Setback>,
-  ): Promise<Outcome<Value, Setback>> {
+    read: (reply: Reply) => Outcome<Value, SyncFailure>,
+  ): Promise<Outcome<Value, SyncFailure>> {
     if (signal.aborted) return refused('unreachable');
     const controller = new AbortController();
     const abort = (): void => controller.abort();

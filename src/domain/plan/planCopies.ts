@@ -2,8 +2,8 @@ import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
 import { addDays, weekdayIndex, type Day } from '@/core/days';
 import { DAY } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
-import type { Records } from '../records';
 import type { PlanItem } from '../rows';
+import type { UserData } from '../userData';
 import { draftOf, type PlanDraft } from './planItem';
 import { planItemsStartingIn } from './planTimeline';
 
@@ -23,7 +23,7 @@ export function repeatsOf(draft: PlanDraft, weekdays: readonly number[], zone: Z
 
 /** The items that start in the week before this Monday, except those of archived categories. */
 export const itemsOfWeekBefore = (
-  { plan, categories }: Records,
+  { plan, categories }: UserData,
   monday: Day,
   zone: Zone,
 ): PlanItem[] =>
@@ -31,15 +31,15 @@ export const itemsOfWeekBefore = (
     (item) => !categories.byId.get(item.categoryId)?.archived,
   );
 
-export const copiesOfWeekBefore = (records: Records, monday: Day, zone: Zone): PlanDraft[] =>
-  itemsOfWeekBefore(records, monday, zone).map((item) =>
+export const copiesOfWeekBefore = (data: UserData, monday: Day, zone: Zone): PlanDraft[] =>
+  itemsOfWeekBefore(data, monday, zone).map((item) =>
     daysLater(draftOf({ ...item, start: item.usualStart ?? item.start }), 7, zone),
   );
 
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
 export function notYetPlanned(
   drafts: readonly PlanDraft[],
-  { plan, categories }: Records,
+  { plan, categories }: UserData,
 ): PlanDraft[] {
   const likenessOf = ({ categoryId, start, durationMin }: PlanDraft): string =>
     `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;

@@ -1,18 +1,18 @@
 import { fromIso, lengthOf, overlapOf, type Instant, type Span } from '@/core/time';
 import { canonicalId, type Catalog } from '../categories/catalog';
-import type { Records } from '../records';
 import type { FinishedSession, PlanItem, RunningSession } from '../rows';
+import type { UserData } from '../userData';
 import { DUE_WITHIN_MS, isDue } from './planItem';
 import { planItemsDuring, planItemSpan, planItemsStartingIn } from './planTimeline';
 
 /** Time spent, or about to be spent, on a category. */
-export interface Stint extends Span {
+export interface ActivitySpan extends Span {
   readonly categoryId: string;
   readonly sourcePlanItemId?: string | null;
 }
 
 /** A running session is taken to last as planned. */
-export const stintOf = (session: RunningSession | FinishedSession): Stint => ({
+export const activitySpanOf = (session: RunningSession | FinishedSession): ActivitySpan => ({
   categoryId: session.categoryId,
   sourcePlanItemId: session.sourcePlanItemId,
   start: fromIso(session.actualStart),
@@ -29,46 +29,49 @@ const widened = ({ start, end }: Span): Span => ({
  * Whether the stint does the item's activity in its time. One that began before the item was due
  * must cover half of it, or it has only run into it.
  */
-export function fits(stint: Stint, item: PlanItem, catalog: Catalog): boolean {
+export function fits(activity: ActivitySpan, item: PlanItem, catalog: Catalog): boolean {
   const planned = planItemSpan(item);
-  const sharedMs = overlapOf(planned, stint);
+  const sharedMs = overlapOf(planned, activity);
   return (
-    canonicalId(catalog, item.categoryId) === canonicalId(catalog, stint.categoryId) &&
-    (stint.start < widened(planned).start ? sharedMs >= lengthOf(planned) / 2 : sharedMs > 0)
+    canonicalId(catalog, item.categoryId) === canonicalId(catalog, activity.categoryId) &&
+    (activity.start < widened(planned).start ? sharedMs >= lengthOf(planned) / 2 : sharedMs > 0)
   );
 }
 
 /** The one item that a stint counts for: its source, or else the one it fits and overlaps most. */
-export function itemKeptBy(stint: Stint, { plan, categories }: Records): PlanItem | undefined {
+export function itemKeptBy(
+  activity: ActivitySpan,
+  { plan, categories }: UserData,
+): PlanItem | undefined {
   // Only items around its time, so one that is moved away from its record can be started again.
-  const nearby = planItemsDuring(plan, widened(stint));
-  const sharedMs = (item: PlanItem): number => overlapOf(planItemSpan(item), stint);
+  const nearby = planItemsDuring(plan, widened(activity));
+  const sharedMs = (item: PlanItem): number => overlapOf(planItemSpan(item), activity);
   return (
-    nearby.find(({ id }) => id === stint.sourcePlanItemId) ??
+    nearby.find(({ id }) => id === activity.sourcePlanItemId) ??
     nearby
-      .filter((item) => fits(stint, item, categories))
+      .filter((item) => fits(activity, item, categories))
       .sort((a, b) => sharedMs(b) - sharedMs(a))[0]
   );
 }
 
-export function isStarted(item: PlanItem, records: Records): boolean {
-  const { running, finished } = records.sessions;
+export function isStarted(item: PlanItem, data: UserData): boolean {
+  const { running, finished } = data.sessions;
   return [running, ...finished.within(widened(planItemSpan(item)))].some(
-    (session) => session && itemKeptBy(stintOf(session), records)?.id === item.id,
+    (session) => session && itemKeptBy(activitySpanOf(session), data)?.id === item.id,
   );
 }
 
-export const isStartable = (item: PlanItem, records: Records, now: Instant): boolean =>
-  isDue(item, now) && !isStarted(item, records);
+export const isStartable = (item: PlanItem, data: UserData, now: Instant): boolean =>
+  isDue(item, now) && !isStarted(item, data);
 
 /** The items that are due and not started, in order of start. */
-export const startableItems = (records: Records, now: Instant): PlanItem[] =>
-  planItemsStartingIn(records.plan, widened({ start: now, end: now })).filter(
-    (item) => !isStarted(item, records),
+export const startableItems = (data: UserData, now: Instant): PlanItem[] =>
+  planItemsStartingIn(data.plan, widened({ start: now, end: now })).filter(
+    (item) => !isStarted(item, data),
   );
 
 /** Of the items that can be started, the one whose start is closest. */
-export function nearestStartable(records: Records, now: Instant): PlanItem | undefined {
+export function nearestStartable(data: UserData, now: Instant): PlanItem | undefined {
   const distanceTo = (item: PlanItem): number => Math.abs(fromIso(item.start) - now);
-  return startableItems(records, now).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
+  return startableItems(data, now).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
 }

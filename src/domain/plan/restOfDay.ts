@@ -1,10 +1,10 @@
 import { dayOf, spanOfDays, type Zone } from '@/core/calendar';
 import { floorToMinute, fromIso, MINUTE, type Instant, type Span } from '@/core/time';
-import type { Records } from '../records';
 import type { FinishedSession, PlanItem } from '../rows';
 import type { Moment } from '../stamps';
+import type { UserData } from '../userData';
 import { movedPlanItem } from './planItem';
-import { fits, isStarted, startableItems, stintOf, type Stint } from './planKeeping';
+import { fits, isStarted, startableItems, activitySpanOf, type ActivitySpan } from './planKeeping';
 import { planItemsStartingIn } from './planTimeline';
 
 /** After this long, the user has dealt with the overrun some other way. */
@@ -21,8 +21,8 @@ export interface Shift extends Intrusion {
   readonly session: FinishedSession;
 }
 
-const waitingItems = (records: Records, span: Span): PlanItem[] =>
-  planItemsStartingIn(records.plan, span).filter((item) => !isStarted(item, records));
+const waitingItems = (data: UserData, span: Span): PlanItem[] =>
+  planItemsStartingIn(data.plan, span).filter((item) => !isStarted(item, data));
 
 const untilMidnight = (start: Instant, zone: Zone): Span => ({
   start,
@@ -30,32 +30,30 @@ const untilMidnight = (start: Instant, zone: Zone): Span => ({
 });
 
 /** The items not yet started that are due now, start later today, or start soon after midnight. */
-export function comingItems(records: Records, now: Instant, zone: Zone): PlanItem[] {
+export function comingItems(data: UserData, now: Instant, zone: Zone): PlanItem[] {
   const end = Math.max(untilMidnight(now, zone).end, now + SOON_MS);
-  return [
-    ...new Set([...startableItems(records, now), ...waitingItems(records, { start: now, end })]),
-  ];
+  return [...new Set([...startableItems(data, now), ...waitingItems(data, { start: now, end })])];
 }
 
-export function intrusionOf(records: Records, stint: Stint): Intrusion | null {
-  const item = waitingItems(records, stint).find((next) => !fits(stint, next, records.categories));
-  const ms = item ? floorToMinute(stint.end - fromIso(item.start)) : 0;
+export function intrusionOf(data: UserData, activity: ActivitySpan): Intrusion | null {
+  const item = waitingItems(data, activity).find((next) => !fits(activity, next, data.categories));
+  const ms = item ? floorToMinute(activity.end - fromIso(item.start)) : 0;
   return item && ms > 0 ? { item, ms } : null;
 }
 
-const itemsFrom = (records: Records, item: PlanItem, zone: Zone): PlanItem[] =>
-  waitingItems(records, untilMidnight(fromIso(item.start), zone));
+const itemsFrom = (data: UserData, item: PlanItem, zone: Zone): PlanItem[] =>
+  waitingItems(data, untilMidnight(fromIso(item.start), zone));
 
 /** The move that would make room for today's plan again, if a session has just run into it. */
-export function shiftToOffer(records: Records, now: Instant, zone: Zone): Shift | null {
-  const session = records.sessions.finished.all.at(-1);
+export function shiftToOffer(data: UserData, now: Instant, zone: Zone): Shift | null {
+  const session = data.sessions.finished.all.at(-1);
   if (!session || session.unplanned) return null;
-  const stint = stintOf(session);
-  if (Math.abs(now - stint.end) > SHIFT_OFFERED_FOR_MS) return null;
+  const activity = activitySpanOf(session);
+  if (Math.abs(now - activity.end) > SHIFT_OFFERED_FOR_MS) return null;
 
-  const intrusion = intrusionOf(records, stint);
+  const intrusion = intrusionOf(data, activity);
   if (!intrusion) return null;
-  const fitsToday = itemsFrom(records, intrusion.item, zone)
+  const fitsToday = itemsFrom(data, intrusion.item, zone)
     .flatMap(({ start }) => [fromIso(start), fromIso(start) + intrusion.ms])
     .every((start) => dayOf(start, zone) === dayOf(now, zone));
   return fitsToday ? { ...intrusion, session } : null;
@@ -63,12 +61,12 @@ export function shiftToOffer(records: Records, now: Instant, zone: Zone): Shift 
 
 /** The item that was run into and the rest of its day, each later by as much. */
 export function shiftedItems(
-  records: Records,
+  data: UserData,
   { item, ms }: Intrusion,
   zone: Zone,
   moment: Moment,
 ): PlanItem[] {
-  return itemsFrom(records, item, zone).map((later) => ({
+  return itemsFrom(data, item, zone).map((later) => ({
     ...movedPlanItem(later, fromIso(later.start) + ms, zone, moment),
     usualStart: later.usualStart ?? later.start,
   }));

@@ -1,10 +1,10 @@
 import type { Zone } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { median } from '@/core/numbers';
-import type { Records } from '../records';
+import { addPeriods, periodAround, type Period } from '@/core/period';
 import type { Category } from '../rows';
+import type { UserData } from '../userData';
 import { paceOf, usualPace, wasEstimated } from './habits';
-import { addPeriods, periodAround, type Period } from './period';
 import { recordsOfPeriod } from './recordsOfPeriod';
 
 const WEEKS_SHOWN = 8;
@@ -23,7 +23,7 @@ export interface WeekError {
 }
 
 /** The categories in use that have enough sessions to tell, in the dial's order. */
-export const categoryDrifts = ({ categories, sessions }: Records): CategoryDrift[] =>
+export const categoryDrifts = ({ categories, sessions }: UserData): CategoryDrift[] =>
   categories.all
     .filter(({ archived }) => !archived)
     .sort((a, b) => a.slot - b.slot)
@@ -33,7 +33,7 @@ export const categoryDrifts = ({ categories, sessions }: Records): CategoryDrift
     });
 
 /** The last eight weeks, ending with today's. */
-export const weeklyErrors = ({ sessions }: Records, today: Day, zone: Zone): WeekError[] =>
+export const weeklyErrors = ({ sessions }: UserData, today: Day, zone: Zone): WeekError[] =>
   Array.from({ length: WEEKS_SHOWN }, (_, index) => {
     const week = periodAround(addPeriods(today, index + 1 - WEEKS_SHOWN, 'week'), 'week');
     const errors = recordsOfPeriod(sessions, week, zone)

@@ -1,8 +1,8 @@
 import { sum } from '@/core/numbers';
 import { DAY, MINUTE, overlapOf, type Instant, type Span } from '@/core/time';
-import { itemKeptBy, stintOf } from '../plan/planKeeping';
+import { itemKeptBy, activitySpanOf } from '../plan/planKeeping';
 import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
-import type { Records } from '../records';
+import type { UserData } from '../userData';
 
 const LATE_AFTER_MS = 15 * MINUTE;
 
@@ -22,16 +22,16 @@ function outcomeOf(item: Span, firstSession: Span | undefined): PlanOutcome {
   return firstSession.start - item.start > LATE_AFTER_MS ? 'late' : 'kept';
 }
 
-export function reviewOfPlan(records: Records, span: Span, now: Instant): PlanReview {
-  const { running, finished } = records.sessions;
-  const items = planItemsDuring(records.plan, span);
+export function reviewOfPlan(data: UserData, span: Span, now: Instant): PlanReview {
+  const { running, finished } = data.sessions;
+  const items = planItemsDuring(data.plan, span);
   // An item and its session can lie on either side of the span's edge.
   const nearby = finished.within({ start: span.start - DAY, end: span.end + DAY });
   const matches = [...nearby, ...(running ? [running] : [])].map((session) => {
     const isRecorded = session.state === 'finished';
-    const stint = stintOf(session);
-    const lived = isRecorded ? stint : { ...stint, end: Math.max(stint.end, now) };
-    return { lived, item: itemKeptBy(lived, records), isRecorded };
+    const activity = activitySpanOf(session);
+    const lived = isRecorded ? activity : { ...activity, end: Math.max(activity.end, now) };
+    return { lived, item: itemKeptBy(lived, data), isRecorded };
   });
 
   const counts = { kept: 0, late: 0, skipped: 0 };

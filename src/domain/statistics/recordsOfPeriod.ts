@@ -1,8 +1,8 @@
 import type { Zone } from '@/core/calendar';
+import { spanOfPeriod, type Period } from '@/core/period';
 import { toIso } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import type { SessionLog } from '../sessions/sessionLog';
-import { spanOfPeriod, type Period } from './period';
 
 /** The records that start in a period, oldest first, so that each belongs to exactly one. */
 export function recordsOfPeriod(

@@ -2,9 +2,9 @@ import { clockRangeOf, spanOfDays, type DayPiece, type Zone } from '@/core/calen
 import { daysFrom, type Day } from '@/core/days';
 import { lengthOf, type Span } from '@/core/time';
 import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
-import type { Records } from '../records';
 import type { FinishedSession, PlanItem } from '../rows';
 import { actualSpan } from '../sessions/session';
+import type { UserData } from '../userData';
 
 /** One day's piece of a record or a plan item. */
 export interface RibbonBlock extends DayPiece {
@@ -22,7 +22,7 @@ export interface RibbonDay {
   readonly planned: readonly RibbonBlock[];
 }
 
-function ribbonDay({ sessions, plan }: Records, day: Day, zone: Zone): RibbonDay {
+function ribbonDay({ sessions, plan }: UserData, day: Day, zone: Zone): RibbonDay {
   const whole = spanOfDays(day, 1, zone);
   function blockOf(
     { id, categoryId }: FinishedSession | PlanItem,
@@ -40,5 +40,5 @@ function ribbonDay({ sessions, plan }: Records, day: Day, zone: Zone): RibbonDay
 }
 
 /** The seven days from a Monday, with what was recorded and what was planned on each. */
-export const ribbonOf = (records: Records, monday: Day, zone: Zone): RibbonDay[] =>
-  daysFrom(monday, 7).map((day) => ribbonDay(records, day, zone));
+export const ribbonOf = (data: UserData, monday: Day, zone: Zone): RibbonDay[] =>
+  daysFrom(monday, 7).map((day) => ribbonDay(data, day, zone));

@@ -1,10 +1,10 @@
 import { sum } from '@/core/numbers';
 import { floorToMinute, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
-import type { Records } from '../records';
 import type { FinishedSession } from '../rows';
 import { actualSpan, plannedSpan } from '../sessions/session';
 import type { Timeline } from '../timeline';
+import type { UserData } from '../userData';
 
 export interface Total {
   readonly actualMs: number;
@@ -42,7 +42,7 @@ export const actualMsDuring = (finished: Timeline<FinishedSession>, span: Span):
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
 
 /** The actual and planned time of finished sessions, each clipped to the span. */
-export function totalsDuring({ sessions, categories }: Records, span: Span): Totals {
+export function totalsDuring({ sessions, categories }: UserData, span: Span): Totals {
   const totals = new Map<string, Total>();
   for (const session of sessions.finished.within(span)) {
     const categoryId = canonicalId(categories, session.categoryId);

@@ -21,7 +21,7 @@ describe('when sync brings a change', () => {
     await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1)));
     await press('Keep editing');
     await press('Save');
-    expect(device.records().categories.all).toMatchObject([{ name: 'Thesis', slot: 3 }]);
+    expect(device.data().categories.all).toMatchObject([{ name: 'Thesis', slot: 3 }]);
   });
 
   test('the plan editor keeps a new start and category', async () => {
@@ -33,7 +33,7 @@ describe('when sync brings a change', () => {
     await arrive(device, { ...item, ...theirs });
     fireEvent.changeText(screen.getByLabelText(/^Duration/), '90');
     await press('Save');
-    expect(device.records().plan.all).toMatchObject([{ ...theirs, durationMin: 90 }]);
+    expect(device.data().plan.all).toMatchObject([{ ...theirs, durationMin: 90 }]);
   });
 
   test('a note that is being typed outlives its record’s deletion', async () => {
@@ -42,9 +42,7 @@ describe('when sync brings a change', () => {
     fireEvent.changeText(screen.getByLabelText('Note'), 'Budget');
     await arrive(device, tombstoneOf(record, momentAt('10:10')));
     await press('Save');
-    expect(device.records().sessions.finished.all).toMatchObject([
-      { id: record.id, note: 'Budget' },
-    ]);
+    expect(device.data().sessions.finished.all).toMatchObject([{ id: record.id, note: 'Budget' }]);
   });
 
   test('Stop and start asks again about a timer that it had not named', async () => {
@@ -60,7 +58,7 @@ describe('when sync brings a change', () => {
     await arrive(device, theirs);
     await press('Stop and start');
     expect(screen.getByText('Stop Study first?')).toBeVisible();
-    expect(device.records().sessions.running).toEqual(theirs);
+    expect(device.data().sessions.running).toEqual(theirs);
   });
 });
 
@@ -73,5 +71,5 @@ test('after the clock is set back, Discard asks, and Stop offers a length that s
   await waitUntil(device, '09:31');
   await press('Stop');
   await press('Save');
-  expect(device.records().sessions.finished.all).toMatchObject([{ actualEnd: iso('22:00') }]);
+  expect(device.data().sessions.finished.all).toMatchObject([{ actualEnd: iso('22:00') }]);
 });

@@ -4,13 +4,13 @@ import { GroupLabel } from '@/components/GroupLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { bringBackCategory } from '@/state/categoryActions';
 
 export function ArchivedGroup(): ReactNode {
   const app = useApp();
-  const archived = useRecords(({ categories }) => categories.all).filter(
+  const archived = useData(({ categories }) => categories.all).filter(
     (category) => category.archived,
   );
   if (archived.length === 0) return null;

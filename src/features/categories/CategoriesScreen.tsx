@@ -5,7 +5,7 @@ import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { Text } from '@/components/text/Text';
 import { SLOTS } from '@/domain/limits';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { ArchivedGroup } from './ArchivedGroup';
 import { CategorySheet, type CategoryTarget } from './CategorySheet';
@@ -14,7 +14,7 @@ import { SlotGroup } from './SlotGroup';
 export function CategoriesScreen(): ReactNode {
   const params = useLocalSearchParams();
   const linkedSlot = SLOTS.find((slot) => String(slot) === params.slot);
-  const hasCandidates = useRecords(({ categories }) =>
+  const hasCandidates = useData(({ categories }) =>
     categories.all.some(({ slot, archived }) => slot === linkedSlot && !archived),
   );
 

@@ -8,7 +8,7 @@ import type { NameProblem } from '@/domain/categories/category';
 import { MAX_NAME_LENGTH, type Slot } from '@/domain/limits';
 import type { Category } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { archiveCategory, saveCategory } from '@/state/categoryActions';
 import { offerUndo } from '@/state/toastStore';
@@ -27,7 +27,7 @@ interface CategorySheetProps {
 
 export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNode {
   const app = useApp();
-  const existing = useRecords(({ categories }) =>
+  const existing = useData(({ categories }) =>
     target.id ? categories.byId.get(target.id) : undefined,
   );
   const saved = { name: existing?.name ?? '', slot: existing?.slot ?? target.slot };

@@ -9,7 +9,7 @@ import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { activateCategory } from '@/state/categoryActions';
@@ -24,7 +24,7 @@ interface SlotGroupProps {
 export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
-  const all = useRecords(({ categories }) => categories.all);
+  const all = useData(({ categories }) => categories.all);
   const members = all.filter((category) => category.slot === slot && !category.archived);
   return (
     <>

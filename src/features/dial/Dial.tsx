@@ -22,18 +22,18 @@ interface DialProps {
 
 export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
   const app = useApp();
-  const isStrayTwin = useDoubleTapGuard();
+  const isAccidentalTap = useDoubleTapGuard();
 
   const gesture = useMemo(() => {
     function withCategoryOn(slot: Slot, act: (categoryId: string) => void): void {
-      const category = app.records.getState().categories.active[slot];
+      const category = app.data.getState().categories.active[slot];
       if (category) act(category.id);
       else explainEmptyRing(slot);
     }
     return sweepGesture(sweeps, size, {
       onRingChange: () => app.services.playHaptic('tick'),
       onTap: (slot, place) => {
-        if (!isStrayTwin(place)) withCategoryOn(slot, onTapCategory);
+        if (!isAccidentalTap(place)) withCategoryOn(slot, onTapCategory);
       },
       onRelease: (slot, durationMin) =>
         withCategoryOn(slot, (categoryId) => {
@@ -41,7 +41,7 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
           app.hints.setState({ hasSwept: true });
         }),
     });
-  }, [app, sweeps, size, onTapCategory, isStrayTwin]);
+  }, [app, sweeps, size, onTapCategory, isAccidentalTap]);
 
   useEffect(() => onLeaveForeground(app.clock, () => sweeps.setState(null)), [app, sweeps]);
 

@@ -10,7 +10,7 @@ import type { Aim } from '@/domain/dial/sweep';
 import { actualMsDuring } from '@/domain/statistics/totals';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
@@ -36,7 +36,7 @@ function RestingCaption(): ReactNode {
   const now = useThisMinute();
   const today = useToday();
   const hasSwept = useStore(useApp().hints, (hints) => hints.hasSwept);
-  const finished = useRecords(({ sessions }) => sessions.finished);
+  const finished = useData(({ sessions }) => sessions.finished);
   const recordedMs = useMemo(
     () => actualMsDuring(finished, spanOfDays(today, 1, local.zone)),
     [finished, today, local],
@@ -60,7 +60,7 @@ function RestingCaption(): ReactNode {
 function AimCaption({ slot, durationMin }: Aim): ReactNode {
   const local = useLocalClock();
   const now = useThisMinute();
-  const category = useRecords(({ categories }) => categories.active[slot]);
+  const category = useData(({ categories }) => categories.active[slot]);
   const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
   const name = category?.name ?? t('common.slot', { slot });
 

@@ -8,10 +8,10 @@ import { isDue } from '@/domain/plan/planItem';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useClock, useToday } from '@/hooks/useClock';
+import { useData } from '@/hooks/useData';
+import { useDataNow } from '@/hooks/useDataNow';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
-import { useOutlook } from '@/hooks/useOutlook';
-import { useRecords } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { dayNumberText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -39,11 +39,11 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const [sweeps] = useState(createSweepStore);
   const [categoryToStart, setCategoryToStart] = useState<string | null>(null);
 
-  const hasCategories = useRecords(({ categories }) => categories.all.length > 0);
+  const hasCategories = useData(({ categories }) => categories.all.length > 0);
   const isFirstLaunch =
     !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
   const shift = useShiftOffer();
-  const [nextItem] = useOutlook(comingItems);
+  const [nextItem] = useDataNow(comingItems);
   const isNextDue = useClock((now) => nextItem && isDue(nextItem, now));
   const size = useDialSize(ROOM_BELOW[isFirstLaunch ? 'starters' : shift ? 'shift' : 'chips']);
   const isNaming = useIsTyping() && isFirstLaunch;

@@ -4,7 +4,7 @@ import { bandPath } from '@/components/face/arcs';
 import { DIAL, handAngle, MINUTES_PER_DEGREE, pointAt, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { LikelyArc } from './LikelyArc';
 import { BAND_WIDTH } from './Rings';
@@ -16,7 +16,7 @@ const RIM = DIAL.outerRing + BAND_WIDTH / 2;
 /** The hour hand. During a drag it points at the planned end, and trails the planned span. */
 export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
   const { colors, slotColor } = useTheme();
-  const active = useRecords(({ categories }) => categories.active);
+  const active = useData(({ categories }) => categories.active);
   const from = handAngle(useThisMinute(), useLocalClock().zone);
   const aim = useAim(sweeps);
 

@@ -12,7 +12,7 @@ import { fromIso, MINUTE } from '@/core/time';
 import { isDue } from '@/domain/plan/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { useClock, useLocalClock, useThisMinute } from '@/hooks/useClock';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';

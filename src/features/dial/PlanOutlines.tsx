@@ -6,21 +6,21 @@ import { degreesIn, handAngle, ringRadius } from '@/domain/dial/geometry';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
-import { useOutlook } from '@/hooks/useOutlook';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
+import { useDataNow } from '@/hooks/useDataNow';
 import { useTheme } from '@/hooks/useTheme';
 import { BAND_WIDTH } from './Rings';
 
 /** Today's coming plan items on their rings, as far as one turn of the hand reaches. */
 export const PlanOutlines = memo(function PlanOutlines(): ReactNode {
   const { slotColor } = useTheme();
-  const byId = useRecords(({ categories }) => categories.byId);
+  const byId = useData(({ categories }) => categories.byId);
   const now = useThisMinute();
   const hand = handAngle(now, useLocalClock().zone);
 
   return (
     <FaceLayer>
-      {useOutlook(comingItems).map((item) => {
+      {useDataNow(comingItems).map((item) => {
         const slot = byId.get(item.categoryId)?.slot;
         const { start, end } = planItemSpan(item);
         const ahead = degreesIn(start - now);

@@ -6,7 +6,7 @@ import { Text } from '@/components/text/Text';
 import { shortened } from '@/core/text';
 import { DIAL, ringRadius } from '@/domain/dial/geometry';
 import type { Category } from '@/domain/rows';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { TYPEFACES } from '@/theme/typefaces';
 
@@ -78,7 +78,7 @@ function StraightName({
 
 /** Each ring's category, written at 12 o'clock. */
 export const RingNames = memo(function RingNames({ size }: { readonly size: number }): ReactNode {
-  const named = Object.values(useRecords(({ categories }) => categories.active));
+  const named = Object.values(useData(({ categories }) => categories.active));
   return (
     <>
       <FaceLayer>

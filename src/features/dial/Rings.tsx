@@ -4,7 +4,7 @@ import { FaceLayer } from '@/components/face/FaceLayer';
 import { HourMarks } from '@/components/face/HourMarks';
 import { DIAL, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 
 /** A ring as drawn, with a gap to its neighbours. */
@@ -12,7 +12,7 @@ export const BAND_WIDTH = DIAL.ringWidth - 3;
 
 export const Rings = memo(function Rings(): ReactNode {
   const { colors, slotColor } = useTheme();
-  const active = useRecords(({ categories }) => categories.active);
+  const active = useData(({ categories }) => categories.active);
   return (
     <FaceLayer>
       <HourMarks />

@@ -6,7 +6,7 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { DurationText } from '@/components/text/DurationText';
 import type { Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';

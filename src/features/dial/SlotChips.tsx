@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/Button';
 import { CategoryChip } from '@/components/controls/CategoryChip';
 import { usualCategory } from '@/domain/categories/catalog';
 import { SLOTS } from '@/domain/limits';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { openSlot } from './startFromDial';
@@ -16,8 +16,8 @@ interface SlotChipsProps {
 /** The way to start without a drag: a chip for each ring. */
 export function SlotChips({ onChoose }: SlotChipsProps): ReactNode {
   const { tw } = useTheme();
-  const { active } = useRecords(({ categories }) => categories);
-  const anyCategory = useRecords(({ categories }) => usualCategory(categories));
+  const { active } = useData(({ categories }) => categories);
+  const anyCategory = useData(({ categories }) => usualCategory(categories));
   const cell = tw`min-w-[30%] max-w-[49%] grow`;
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import { shiftToOffer, type Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
-import { useOutlook } from '@/hooks/useOutlook';
+import { useDataNow } from '@/hooks/useDataNow';
 
 /** The shift on offer, until it has been answered. */
 export function useShiftOffer(): Shift | null {
   const answeredFor = useStore(useApp().hints, (hints) => hints.shiftAnsweredFor);
-  const shift = useOutlook(shiftToOffer);
+  const shift = useDataNow(shiftToOffer);
   return shift?.session.id === answeredFor ? null : shift;
 }

@@ -8,12 +8,12 @@ import { ScrollBody } from '@/components/frame/ScrollBody';
 import { LiveText } from '@/components/text/LiveText';
 import { Text } from '@/components/text/Text';
 import { addMonths } from '@/core/days';
-import { holdsDay, periodAround } from '@/domain/statistics/period';
+import { holdsDay, periodAround } from '@/core/period';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { monthText } from '@/i18n/dates';
 import { t, tCount } from '@/i18n/strings';
@@ -26,7 +26,7 @@ export function ExportScreen(): ReactNode {
   const [day, setDay] = useState(today);
   // A month at a time, since Android fails to share much more text than that.
   const month = periodAround(day, 'month');
-  const count = useRecords(({ sessions }) => recordsOfPeriod(sessions, month, zone).length);
+  const count = useData(({ sessions }) => recordsOfPeriod(sessions, month, zone).length);
 
   return (
     <Screen title={t('export.title')} leading={<BackButton />}>

@@ -7,7 +7,7 @@ import { Screen } from '@/components/frame/Screen';
 import { usualCategory } from '@/domain/categories/catalog';
 import { suggestedSpan } from '@/domain/sessions/suggestedSpan';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { surroundingsIn } from '@/state/recordActions';
 import { RecordAdder } from './editor/RecordAdder';
@@ -16,7 +16,7 @@ export function AddRecordScreen(): ReactNode {
   const app = useApp();
   const { start, end } = useLocalSearchParams();
   const span = useMemo(() => suggestedSpan({ start, end }, surroundingsIn(app)), [app, start, end]);
-  const category = useRecords(({ categories }) => usualCategory(categories));
+  const category = useData(({ categories }) => usualCategory(categories));
 
   if (category) return <RecordAdder suggested={{ ...span, categoryId: category.id }} />;
   return (

@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch';
+import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
-import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
 import { RecordList } from './list/RecordList';
 import { RestsWhileCollapsed } from './list/RestsWhileCollapsed';
@@ -18,8 +18,8 @@ const EVERYTHING: RecordSearch = { text: '' };
 
 export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
-  const finished = useRecords(({ sessions }) => sessions.finished);
-  const categories = useRecords((records) => records.categories);
+  const finished = useData(({ sessions }) => sessions.finished);
+  const categories = useData((data) => data.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const applied = useDeferredValue(search ?? EVERYTHING);
   const found = useMemo(

@@ -4,14 +4,14 @@ import { Button } from '@/components/controls/Button';
 import { CloseButton } from '@/components/controls/CloseButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/frame/Screen';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { RecordEditor } from './editor/RecordEditor';
 
 /** Whatever the id in the address stands for: a record, the running timer or nothing. */
 export function RecordScreen(): ReactNode {
   const { id } = useLocalSearchParams();
-  const { running, finished } = useRecords((records) => records.sessions);
+  const { running, finished } = useData((data) => data.sessions);
   const stored = useMemo(() => finished.all.findLast((each) => each.id === id), [finished, id]);
   // A deleted record stays in view: while the screen slides away, or with what was typed into it.
   const [lastSeen, setLastSeen] = useState(stored);

@@ -6,7 +6,7 @@ import { ChipGroup } from '@/components/controls/ChipGroup';
 import { TextBox } from '@/components/fields/TextBox';
 import { LiveText } from '@/components/text/LiveText';
 import type { RecordSearch } from '@/domain/sessions/recordSearch';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t, tCount } from '@/i18n/strings';
 
@@ -19,7 +19,7 @@ interface SearchPanelProps {
 
 export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps): ReactNode {
   const { tw } = useTheme();
-  const { all, byId } = useRecords((records) => records.categories);
+  const { all, byId } = useData((data) => data.categories);
   const offered = [...all].sort(
     (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
   );

@@ -13,7 +13,7 @@ export const recordInBrief = (
   app: App,
   record: FinishedSession,
 ): { name: string; duration: string } => ({
-  name: categoryLook(app.records.getState().categories, record.categoryId).name,
+  name: categoryLook(app.data.getState().categories, record.categoryId).name,
   duration: durationText(lengthOf(actualSpan(record))),
 });
 

@@ -4,7 +4,7 @@ import type { Day } from '@/core/days';
 import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { tCount } from '@/i18n/strings';
 import { copyAndTell } from './changeAndTell';
 
@@ -12,7 +12,7 @@ import { copyAndTell } from './changeAndTell';
 export function CopyOffer({ monday }: { readonly monday: Day }): ReactNode {
   const app = useApp();
   const { zone } = useLocalClock();
-  const count = useRecords((records) => itemsOfWeekBefore(records, monday, zone).length);
+  const count = useData((data) => itemsOfWeekBefore(data, monday, zone).length);
   if (count === 0) return null;
   return (
     <Button

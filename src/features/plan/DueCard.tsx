@@ -7,8 +7,8 @@ import { fromIso } from '@/core/time';
 import { nearestStartable } from '@/domain/plan/planKeeping';
 import { openTimer } from '@/flows/navigation';
 import { useLocalClock } from '@/hooks/useClock';
-import { useOutlook } from '@/hooks/useOutlook';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
+import { useDataNow } from '@/hooks/useDataNow';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
 import { timeText } from '@/i18n/times';
@@ -23,8 +23,8 @@ const ABOVE_TOAST = { transform: [{ translateY: -62 }] };
 export function DueCard(): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
-  const categories = useRecords((records) => records.categories);
-  const item = useOutlook(nearestStartable);
+  const categories = useData((data) => data.categories);
+  const item = useDataNow(nearestStartable);
   const hasToast = useStore(toastStore, ({ message }) => message !== null);
   if (!item) return null;
 

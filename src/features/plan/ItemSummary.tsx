@@ -4,7 +4,7 @@ import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import { MINUTE } from '@/core/time';
 import type { PlanItem } from '@/domain/rows';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { dotted } from '@/i18n/strings';

@@ -34,14 +34,14 @@ export function moveAndTell(app: App, item: PlanItem, start: Instant): void {
 }
 
 export function deleteItemAndTell(app: App, item: PlanItem): void {
-  const { name } = categoryLook(app.records.getState().categories, item.categoryId);
+  const { name } = categoryLook(app.data.getState().categories, item.categoryId);
   const undo = deletePlanItem(app, item.id);
   if (undo) offerUndo(t('plan.deleted', { name }), undo);
 }
 
 export function copyAndTell(app: App, monday: Day): void {
   const zone = zoneOf(app);
-  if (itemsOfWeekBefore(app.records.getState(), monday, zone).length === 0)
+  if (itemsOfWeekBefore(app.data.getState(), monday, zone).length === 0)
     return showToast({ text: t('plan.nothingToCopy') });
 
   const { count, undo } = copyWeekBefore(app, monday);

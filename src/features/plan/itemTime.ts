@@ -35,7 +35,7 @@ export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null 
   const zone = zoneOf(app);
   const { day, minute } = spotAt(grid, point);
   const share = (point.x / grid.columnWidth) % 1;
-  const items = planItemsDuring(app.records.getState().plan, spanOfDays(day, 1, zone));
+  const items = planItemsDuring(app.data.getState().plan, spanOfDays(day, 1, zone));
   const hit = layOutDay(items, day, zone, mostLanesIn(grid)).find(
     ({ from, to, left, width }) =>
       minute >= from && minute < to && share >= left && share < left + width,

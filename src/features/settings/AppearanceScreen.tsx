@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { APPEARANCES } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { changeSettings } from '@/state/settingsActions';
 import { ChoicePage } from './ChoicePage';
 
 export function AppearanceScreen(): ReactNode {
   const app = useApp();
-  const chosen = useRecords(({ settings }) => settings.appearance);
+  const chosen = useData(({ settings }) => settings.appearance);
   return (
     <ChoicePage title={t('settings.appearance')} hint={t('appearance.hint')}>
       {APPEARANCES.map((appearance) => (

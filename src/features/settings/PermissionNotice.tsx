@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Notice } from '@/components/Notice';
 import { bestEffort } from '@/core/bestEffort';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { askForReminderPermission } from '@/state/permissionActions';
@@ -15,7 +15,7 @@ export function PermissionNotice(): ReactNode {
   const app = useApp();
   const permission = useStore(app.reminderPermission);
   const hasAnswered = useStore(app.hints, (hints) => hints.hasAnsweredPrompt);
-  const isSilent = useRecords(({ settings }) => settings.soundId === 'silent');
+  const isSilent = useData(({ settings }) => settings.soundId === 'silent');
 
   const isRefused = permission === 'blocked' || (permission === 'askable' && hasAnswered);
   const isMuted = permission === 'muted' && !isSilent;

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ListRow';
 import { ringTimeOf, type ReminderId } from '@/domain/reminders';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
 import { changeSettings } from '@/state/settingsActions';
@@ -17,8 +17,8 @@ interface ReminderRowProps {
 
 export function ReminderRow({ id, icon }: ReminderRowProps): ReactNode {
   const app = useApp();
-  const settings = useRecords((records) => records.settings);
-  const running = useRecords(({ sessions }) => sessions.running);
+  const settings = useData((data) => data.settings);
+  const running = useData(({ sessions }) => sessions.running);
   const detail = useClock((now, local) => {
     const at = ringTimeOf(id, running, settings, now);
     return at === null

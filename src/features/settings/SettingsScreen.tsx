@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import type { Catalog } from '@/domain/categories/catalog';
 import { soundFor } from '@/domain/sounds';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
@@ -22,8 +22,8 @@ function catalogSummary({ all, active }: Catalog): string {
 }
 
 export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): ReactNode {
-  const { appearance, soundId } = useRecords(({ settings }) => settings);
-  const catalog = useRecords(({ categories }) => categories);
+  const { appearance, soundId } = useData(({ settings }) => settings);
+  const catalog = useData(({ categories }) => categories);
   return (
     <Screen title={t('common.settings')} actions={<CloseButton />}>
       <ScrollBody>

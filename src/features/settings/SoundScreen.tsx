@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ListRow';
 import { bestEffort } from '@/core/bestEffort';
 import { soundFor, SOUNDS, type Sound } from '@/domain/sounds';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { changeSettings } from '@/state/settingsActions';
 import { playChosenSound } from '@/state/soundActions';
@@ -11,7 +11,7 @@ import { ChoicePage } from './ChoicePage';
 
 export function SoundScreen(): ReactNode {
   const app = useApp();
-  const chosen = useRecords(({ settings }) => soundFor(settings.soundId));
+  const chosen = useData(({ settings }) => soundFor(settings.soundId));
 
   useEffect(() => () => void bestEffort(app.services.sounds.stop), [app]);
 

@@ -4,8 +4,8 @@ import { GroupLabel } from '@/components/GroupLabel';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
-import type { Records } from '@/domain/records';
 import { categoryDrifts, weeklyErrors } from '@/domain/statistics/estimates';
+import type { UserData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -14,16 +14,16 @@ import { ErrorChart } from './ErrorChart';
 import { marginText, percentText } from './wording';
 
 interface EstimatesProps {
-  readonly records: Records;
+  readonly data: UserData;
   readonly today: Day;
 }
 
 /** How good the latest estimates were, whatever range is chosen. Absent until there are any. */
-export const Estimates = memo(function Estimates({ records, today }: EstimatesProps): ReactNode {
+export const Estimates = memo(function Estimates({ data, today }: EstimatesProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
-  const drifts = categoryDrifts(records);
-  const weeks = weeklyErrors(records, today, zone);
+  const drifts = categoryDrifts(data);
+  const weeks = weeklyErrors(data, today, zone);
   const hasChart = weeks.some(({ sessionCount }) => sessionCount > 0);
   if (drifts.length === 0 && !hasChart) return null;
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { GroupLabel } from '@/components/GroupLabel';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/text/Text';
-import type { Records } from '@/domain/records';
-import { spanOfPeriod, type Period } from '@/domain/statistics/period';
+import { spanOfPeriod, type Period } from '@/core/period';
 import { PLAN_OUTCOMES, reviewOfPlan } from '@/domain/statistics/planReview';
+import type { UserData } from '@/domain/userData';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
@@ -13,19 +13,19 @@ import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
 
 interface PlanReviewCardProps {
-  readonly records: Records;
+  readonly data: UserData;
   readonly week: Period;
 }
 
 /** How the ribbon's week went against its plan. A week with no plan has no card. */
-export function PlanReviewCard({ records, week }: PlanReviewCardProps): ReactNode {
+export function PlanReviewCard({ data, week }: PlanReviewCardProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const today = useToday();
   const now = useThisMinute();
   const review = useMemo(
-    () => reviewOfPlan(records, spanOfPeriod(week, zone), now),
-    [records, week, zone, now],
+    () => reviewOfPlan(data, spanOfPeriod(week, zone), now),
+    [data, week, zone, now],
   );
   if (review.scheduledMs === 0) return null;
 

@@ -4,13 +4,7 @@ import { Chip } from '@/components/controls/Chip';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { PeriodPager } from '@/components/controls/PeriodPager';
 import type { Day } from '@/core/days';
-import {
-  addPeriods,
-  holdsDay,
-  PERIOD_UNITS,
-  periodAround,
-  type PeriodUnit,
-} from '@/domain/statistics/period';
+import { addPeriods, holdsDay, PERIOD_UNITS, periodAround, type PeriodUnit } from '@/core/period';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import type { Day } from '@/core/days';
-import type { Records } from '@/domain/records';
-import { periodAround, spanOfPeriod, type PeriodUnit } from '@/domain/statistics/period';
+import { periodAround, spanOfPeriod, type PeriodUnit } from '@/core/period';
 import { totalsDuring } from '@/domain/statistics/totals';
+import type { UserData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
 import { CategoryBars } from './CategoryBars';
@@ -12,26 +12,26 @@ import { RibbonCard } from './ribbon/RibbonCard';
 import { TotalTiles } from './TotalTiles';
 
 interface RangeReportProps {
-  readonly records: Records;
+  readonly data: UserData;
   readonly unit: PeriodUnit;
   readonly date: Day;
 }
 
 /** Everything that depends on the chosen range. */
 export const RangeReport = memo(function RangeReport({
-  records,
+  data,
   unit,
   date,
 }: RangeReportProps): ReactNode {
   const { zone } = useLocalClock();
-  const totals = totalsDuring(records, spanOfPeriod(periodAround(date, unit), zone));
+  const totals = totalsDuring(data, spanOfPeriod(periodAround(date, unit), zone));
   const hasRecords = totals.actualMs > 0;
   return (
     <>
       {hasRecords ? <TotalTiles total={totals} /> : <EmptyState text={t('statistics.empty')} />}
-      <RibbonCard records={records} unit={unit} date={date} />
-      {hasRecords && <CategoryBars totals={totals.byCategory} categories={records.categories} />}
-      <PlanReviewCard records={records} week={periodAround(date, 'week')} />
+      <RibbonCard data={data} unit={unit} date={date} />
+      {hasRecords && <CategoryBars totals={totals.byCategory} categories={data.categories} />}
+      <PlanReviewCard data={data} week={periodAround(date, 'week')} />
     </>
   );
 });

@@ -3,12 +3,12 @@ import { IconButton } from '@/components/controls/IconButton';
 import { SettingsButton } from '@/components/controls/SettingsButton';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
-import { periodAround } from '@/domain/statistics/period';
+import { periodAround } from '@/core/period';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useClock';
+import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
-import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n/strings';
 import { Estimates } from './Estimates';
 import { RangePicker } from './RangePicker';
@@ -19,7 +19,7 @@ export function StatisticsScreen(): ReactNode {
   const app = useApp();
   const today = useToday();
   const { unit, date } = useChosenRange(today);
-  const records = useRecords((all) => all);
+  const data = useData((all) => all);
 
   const actions = (
     <>
@@ -35,8 +35,8 @@ export function StatisticsScreen(): ReactNode {
     <Screen title={t('tabs.statistics')} actions={actions}>
       <ScrollBody covered={useDockHeight()}>
         <RangePicker unit={unit} date={date} today={today} />
-        <RangeReport records={records} unit={unit} date={date} />
-        <Estimates records={records} today={today} />
+        <RangeReport data={data} unit={unit} date={date} />
+        <Estimates data={data} today={today} />
       </ScrollBody>
     </Screen>
   );

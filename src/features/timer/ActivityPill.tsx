@@ -4,7 +4,7 @@ import { Icon } from '@/components/Icon';
 import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import type { RunningSession } from '@/domain/rows';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { CorrectionSheet } from './CorrectionSheet';

@@ -6,7 +6,7 @@ import { countdownOf, isForgotten, isLengthKnown, isLongEnough } from '@/domain/
 import { stopAndTell } from '@/flows/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';

@@ -4,7 +4,7 @@ import { Text } from '@/components/text/Text';
 import type { RunningSession } from '@/domain/rows';
 import { countdownOf } from '@/domain/sessions/session';
 import { useClock } from '@/hooks/useClock';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { countdownText, durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
 import { t } from '@/i18n/strings';

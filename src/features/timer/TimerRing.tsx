@@ -8,7 +8,7 @@ import { degreesIn, DIAL, handAngle, pointAt } from '@/domain/dial/geometry';
 import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/sessions/session';
 import { useClock, useLocalClock } from '@/hooks/useClock';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 
 const RING = { radius: DIAL.outerRing, width: DIAL.ringWidth };

@@ -3,13 +3,13 @@ import { useCallback, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/IconButton';
 import { goBack } from '@/flows/navigation';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { ActiveTimer } from './ActiveTimer';
 
 /** The timer over the whole screen. It closes once no session runs, whatever ended it. */
 export function TimerScreen(): ReactNode {
-  const session = useRecords(({ sessions }) => sessions.running);
+  const session = useData(({ sessions }) => sessions.running);
   const { bottom } = useSafeAreaInsets();
 
   useFocusEffect(

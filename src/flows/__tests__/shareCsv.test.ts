@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
+import { periodAround } from '@/core/period';
 import { csvOf } from '@/domain/statistics/csv';
-import { periodAround } from '@/domain/statistics/period';
 import { hideToast, toastStore } from '@/state/toastStore';
 import { aCategory, aRecord, aRunningSession, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';

@@ -10,15 +10,15 @@ import {
 const work = aCategory('Work', 1);
 
 async function setUp(rows = [work]) {
-  const { app, records } = await testDevice({ rows });
+  const { app, data } = await testDevice({ rows });
   return {
     app,
-    records,
+    data,
     rings: () =>
       Object.fromEntries(
-        Object.values(records().categories.active).map(({ slot, name }) => [slot, name]),
+        Object.values(data().categories.active).map(({ slot, name }) => [slot, name]),
       ),
-    named: (name) => records().categories.all.find((category) => category.name === name),
+    named: (name) => data().categories.all.find((category) => category.name === name),
   };
 }
 
@@ -40,13 +40,10 @@ test('a category that moves takes an empty ring, and not an occupied one', async
 });
 
 test('archiving greys the ring and leaves a running session; Undo and bringing back restore it', async () => {
-  const { app, records, rings, named } = await setUp([
-    work,
-    aRunningSession(work, '09:00', '11:00'),
-  ]);
+  const { app, data, rings, named } = await setUp([work, aRunningSession(work, '09:00', '11:00')]);
   const undo = archiveCategory(app, work);
   expect(rings()).toEqual({});
-  expect(records().sessions.running.categoryId).toBe(work.id);
+  expect(data().sessions.running.categoryId).toBe(work.id);
   undo();
   expect(rings()).toEqual({ 1: 'Work' });
 

@@ -6,7 +6,7 @@ import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '../p
 const study = aCategory('Study', 2);
 const lecture = aPlanItem(study, '09:00', 90);
 const rows = [study, lecture];
-const startsOn = (device) => device.records().plan.all.map(({ start }) => start);
+const startsOn = (device) => device.data().plan.all.map(({ start }) => start);
 
 test('a timetable that is repeated and copied is there after a relaunch', async () => {
   const device = await testDevice({ rows: [study] });
@@ -26,7 +26,7 @@ test('one undo takes back an edit and its repeats', async () => {
   expect([count, startsOn(device).length]).toEqual([2, 3]);
 
   undo();
-  expect(device.records().plan.all).toMatchObject([{ id: lecture.id, start: lecture.start }]);
+  expect(device.data().plan.all).toMatchObject([{ id: lecture.id, start: lecture.start }]);
 });
 
 test('repeating on the same days again adds nothing', async () => {
@@ -48,5 +48,5 @@ test('an item that is deleted meanwhile is not revived by a drop, but its form s
   expect(startsOn(device)).toEqual([]);
 
   savePlanItem(device.app, { ...draftOf(lecture), durationMin: 45 }, { id: lecture.id });
-  expect(device.records().plan.all).toMatchObject([{ durationMin: 45 }]);
+  expect(device.data().plan.all).toMatchObject([{ durationMin: 45 }]);
 });

@@ -15,7 +15,7 @@ const picked = (time: string, day = '2027-01-07') => wallTimeOf(at(`${day}T${tim
 
 /** Runs an action on the first session, and gives what was stored or the message at a field. */
 async function attempt(action, sessions, changes, options = {}) {
-  const { app, records, clock } = await testDevice({
+  const { app, data, clock } = await testDevice({
     rows: [work, study, ...sessions],
     time: '12:00',
     ...options,
@@ -25,7 +25,7 @@ async function attempt(action, sessions, changes, options = {}) {
   if (outcome.ok) return rowSchema.parse(stored);
   expect(stored).toEqual(sessions[0]);
   const { problem } = outcome;
-  return `${problem.field}: ${editProblemText(problem, records().categories, clock.local())}`;
+  return `${problem.field}: ${editProblemText(problem, data().categories, clock.local())}`;
 }
 
 const minutesOf = (record) => lengthOf(actualSpan(record)) / MINUTE;
@@ -166,31 +166,31 @@ describe('correcting a running session', () => {
     'another device’s timer from %s stays ended when the start moves to %s',
     async (other, time, lengths) => {
       const mine = aRunningSession(study, '09:20', '11:00');
-      const { app, records } = await testDevice({
+      const { app, data } = await testDevice({
         rows: [aRunningSession(work, other, '11:00'), mine],
       });
       correctSession(app, mine, { start: picked(time) });
-      expect(records().sessions.running).toMatchObject({ id: mine.id, actualStart: iso(time) });
-      expect(records().sessions.finished.all.map(minutesOf)).toEqual(lengths);
+      expect(data().sessions.running).toMatchObject({ id: mine.id, actualStart: iso(time) });
+      expect(data().sessions.finished.all.map(minutesOf)).toEqual(lengths);
     },
   );
 });
 
 test('an earlier start does not stretch the record of a timer that was left on overnight', async () => {
   const mine = aRunningSession(study, '08:10', '11:00');
-  const { app, records } = await testDevice({
+  const { app, data } = await testDevice({
     rows: [aRunningSession(work, '2027-01-06T20:00Z', '2027-01-06T20:30Z'), mine],
   });
   correctSession(app, mine, { start: picked('07:50') });
-  expect(records().sessions.finished.all.map(minutesOf)).toEqual([30]);
+  expect(data().sessions.finished.all.map(minutesOf)).toEqual([30]);
 });
 
 test('a past session is added as unplanned, and the same time is not taken twice', async () => {
-  const { app, records } = await testDevice();
+  const { app, data } = await testDevice();
   const gap = { categoryId: work.id, start: at('08:00:40'), end: at('09:00') };
   addRecord(app, gap, {});
   expect(addRecord(app, gap, {})).toMatchObject({ problem: { code: 'overlap' } });
-  expect(records().sessions.finished.all.map((row) => rowSchema.parse(row))).toMatchObject([
+  expect(data().sessions.finished.all.map((row) => rowSchema.parse(row))).toMatchObject([
     { actualStart: iso('08:00:40'), actualEnd: iso('09:00'), unplanned: true },
   ]);
 });

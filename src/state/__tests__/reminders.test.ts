@@ -128,8 +128,8 @@ describe('scheduling', () => {
       step('start elsewhere', minutes, startElsewhere),
       step('wait', fc.constantFrom(1, 299, 300, 1200, 3600), wait),
       step('set', settings, ({ app }, change) => changeSettings(app, change)),
-      step('rename', fc.constantFrom('Thesis', '読書'), ({ app, records }, name) =>
-        saveCategory(app, { name, slot: 1 }, records().categories.all[0]),
+      step('rename', fc.constantFrom('Thesis', '読書'), ({ app, data }, name) =>
+        saveCategory(app, { name, slot: 1 }, data().categories.all[0]),
       ),
       step('foreground', fc.boolean(), ({ foreground }, isActive) => foreground.set(isActive)),
       just('extend', ({ app }) => extendSession(app)),
@@ -138,8 +138,8 @@ describe('scheduling', () => {
       just('relaunch', null),
     );
 
-    function calledFor({ records, clock }) {
-      const { sessions, categories, settings: chosen } = records();
+    function calledFor({ data, clock }) {
+      const { sessions, categories, settings: chosen } = data();
       if (!sessions.running) return [];
       const { id: sessionId, plannedEnd } = sessions.running;
       const sound = SOUNDS.includes(chosen.soundId) ? chosen.soundId : 'chime';
@@ -182,7 +182,7 @@ describe.each(['ios', 'android'])('the prompt on %s', (platform) => {
     device = await device.relaunch();
     await start(device, 10);
     expect(device.reminders.prompts).toBe(1);
-    expect(device.records().sessions.running).toMatchObject({ plannedEnd: iso('10:10') });
+    expect(device.data().sessions.running).toMatchObject({ plannedEnd: iso('10:10') });
 
     device = await device.relaunch();
     discardSession(device.app);

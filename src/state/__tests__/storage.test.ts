@@ -14,9 +14,9 @@ import formatOne from './fixtures/format1.json';
 
 const work = aCategory('Work', 1);
 const history = (sessionCount) => sampleRows({ sessionCount, now: at('10:00'), zone: 'UTC' });
-const recordCount = (device) => device.records().sessions.finished.all.length;
-const start = ({ app, records }) =>
-  startSession(app, { categoryId: records().categories.active[1].id, durationMin: 30 });
+const recordCount = (device) => device.data().sessions.finished.all.length;
+const start = ({ app, data }) =>
+  startSession(app, { categoryId: data().categories.active[1].id, durationMin: 30 });
 
 afterEach(() => jest.useRealTimers());
 
@@ -42,10 +42,10 @@ test('after a read that throws nothing is written, and the retry shows everythin
 test('a launch reads only recent rows, and a timer started before the rest arrive is kept', async () => {
   const device = await testDevice({ rows: history(6000) });
   const { value: app } = await openApp(device.app.services);
-  const { getState: records } = app.records;
-  expect(recordCount({ records })).toBeLessThanOrEqual(512);
+  const { getState: data } = app.data;
+  expect(recordCount({ data })).toBeLessThanOrEqual(512);
 
-  const session = start({ app, records });
+  const session = start({ app, data });
   device.storage.failsToRead = true;
   expect(await loadPast(app)).toBe('unreadable');
   expect(app.isWhole.getState()).toBe(false);
@@ -54,7 +54,7 @@ test('a launch reads only recent rows, and a timer started before the rest arriv
 
   const retried = await device.relaunch();
   expect(recordCount(retried)).toBe(6000);
-  expect(retried.records().sessions.running).toEqual(session);
+  expect(retried.data().sessions.running).toEqual(session);
 });
 
 test.each([
@@ -73,7 +73,7 @@ test.each([
       const chunk = JSON.parse(device.storage.values.get(key));
       device.storage.values.set(key, JSON.stringify({ ...chunk, rows: [...chunk.rows, row] }));
     }
-    const { all } = (await device.relaunch()).records().sessions.finished;
+    const { all } = (await device.relaunch()).data().sessions.finished;
     expect(all.filter(({ id }) => id === twin.id)).toMatchObject([{ note: 'Edited' }]);
   },
 );
@@ -86,7 +86,7 @@ test('a running session that a first sync has buried is there from the launch on
 
   const { value: app } = await openApp(device.app.services);
   app.close();
-  expect(app.records.getState().sessions.running).toEqual(session);
+  expect(app.data.getState().sessions.running).toEqual(session);
 });
 
 test('a store from a newer version is not touched', async () => {
@@ -97,10 +97,10 @@ test('a store from a newer version is not touched', async () => {
 });
 
 test('a store in format 1 opens whole', async () => {
-  const { app, records } = await testDevice({
+  const { app, data } = await testDevice({
     services: { storage: new MemoryStorage(Object.entries(formatOne)) },
   });
-  expect(records()).toMatchObject({
+  expect(data()).toMatchObject({
     categories: { active: { 2: { name: 'Study' } } },
     sessions: {
       running: { plannedEnd: iso('10:30') },
@@ -131,7 +131,7 @@ test.each([
     await second.app.disk.saved();
     const third = await second.relaunch();
     expect(recordCount(third)).toBe(256);
-    expect(third.records().sessions.running).not.toBeNull();
+    expect(third.data().sessions.running).not.toBeNull();
     expect(third.storage.values.get('sweephand/rows/session/1')).toBe(damage);
   },
 );
@@ -148,7 +148,7 @@ test('a failed write is shown, holds back later ones, and is tried again', async
   device.storage.failsToWrite = false;
   await jest.advanceTimersByTimeAsync(2000);
   expect(device.app.saving.getState().isFailing).toBe(false);
-  expect((await device.relaunch()).records().sessions.running.plannedEnd).toBe(iso('10:45'));
+  expect((await device.relaunch()).data().sessions.running.plannedEnd).toBe(iso('10:45'));
 });
 
 test('a field from a later version survives an edit and a relaunch', async () => {
@@ -157,7 +157,7 @@ test('a field from a later version survives an edit and a relaunch', async () =>
   });
   stopSession(device.app);
   await device.app.disk.saved();
-  expect((await device.relaunch()).records().sessions.finished.all).toMatchObject([
+  expect((await device.relaunch()).data().sessions.finished.all).toMatchObject([
     { mood: { calm: 3 } },
   ]);
 });
@@ -169,7 +169,7 @@ test('a kill between any two writes leaves the rows as they stood after some act
     extend: ({ app }) => extendSession(app),
     discard: ({ app }) => discardSession(app),
     add: ({ app, clock }) => saveCategory(app, { name: `Task ${clock.time}`, slot: 1 }),
-    activate: ({ app, records }) => activateCategory(app, records().categories.all.at(-1)),
+    activate: ({ app, data }) => activateCategory(app, data().categories.all.at(-1)),
   };
   // The next sessions straddle the end of the first chunk.
   const rows = history(255);

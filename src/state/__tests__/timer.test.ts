@@ -4,7 +4,7 @@ import { DAY, fromIso, HOUR, lengthOf, MINUTE, toIso } from '@/core/time';
 import { actualSpan, countdownOf, firstEstimateMs } from '@/domain/sessions/session';
 import { countdownText } from '@/i18n/durations';
 import { timeText } from '@/i18n/times';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
@@ -33,7 +33,7 @@ test.each([
   const device = await running(30);
   device.setTime(time);
   expect(stopSession(device.app).state).toBe(state);
-  expect(device.records().sessions.finished.all).toHaveLength(state === 'finished' ? 1 : 0);
+  expect(device.data().sessions.finished.all).toHaveLength(state === 'finished' ? 1 : 0);
 });
 
 test.each([
@@ -108,7 +108,7 @@ test.each([
   ['2028-01-07T09:00Z', '09:30'],
 ])('a timer for 09:00–09:30 that meets one from %s ends at %s', (start, end) => {
   const later = aRunningSession(work, start, toIso(at(start) + 30 * MINUTE));
-  const { sessions } = recordsOf(aRunningSession(work, '09:00', '09:30'), later);
+  const { sessions } = dataOf(aRunningSession(work, '09:00', '09:30'), later);
   expect(sessions).toMatchObject({ running: later, finished: { all: [{ actualEnd: iso(end) }] } });
 });
 
@@ -131,7 +131,7 @@ test('whatever the clocks said, a merge leaves one timer at most and no record o
     });
   fc.assert(
     fc.property(fc.array(anySession), (rows) => {
-      const { stored, repairs, finished } = recordsOf(...rows).sessions;
+      const { stored, repairs, finished } = dataOf(...rows).sessions;
       expect(stored.running.all.length - repairs.length).toBeLessThanOrEqual(1);
       expect(finished.all.filter((one) => lengthOf(actualSpan(one)) > 12 * HOUR)).toEqual([]);
     }),
@@ -147,7 +147,7 @@ test('discarding the later of two merged timers does not revive the earlier', as
   const device = await testDevice({ rows });
   discardSession(device.app);
   expect(runningSession(device.app)).toBeNull();
-  expect(device.records().sessions.finished.all).toMatchObject([
+  expect(device.data().sessions.finished.all).toMatchObject([
     { actualStart: iso('09:00'), actualEnd: iso('09:20') },
   ]);
 });
@@ -205,7 +205,7 @@ test('after any run of actions and relaunches, the sessions are those that the r
         plannedEnd: fromIso(plannedEnd),
         end: actualEnd && fromIso(actualEnd),
       });
-      const { running: session, finished } = device.records().sessions;
+      const { running: session, finished } = device.data().sessions;
       expect(session && timesOf(session)).toEqual(current);
       expect(finished.all.map(timesOf)).toEqual(recorded);
     }),

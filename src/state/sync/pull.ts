@@ -1,5 +1,5 @@
 import { checkRows, type CheckedRows } from '@/data/sync/checkRows';
-import type { Setback } from '@/data/sync/replies';
+import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
 import type { Row } from '@/domain/rows';
 import { storeRows } from '../commit';
@@ -44,7 +44,7 @@ export async function pullAll(
   device: SyncDevice,
   api: SyncApi,
   signal: AbortSignal,
-): Promise<Setback | null> {
+): Promise<SyncFailure | null> {
   const { link, status } = device;
   let coming = api.pull(link.getState().cursor, link.getState().mark);
   let done = 0;

@@ -1,6 +1,6 @@
 import type { RowName } from '@/data/rowArchive';
 import { nextTask } from '@/data/sync/inSlices';
-import type { Setback } from '@/data/sync/replies';
+import type { SyncFailure } from '@/data/sync/replies';
 import { TIMEOUT_MS, type SyncApi } from '@/data/sync/syncApi';
 import type { Envelope } from '@/domain/envelope';
 import { countWaiting, type SyncDevice } from './syncStores';
@@ -26,7 +26,7 @@ const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | un
     : rows.find(({ kind, id }) => kind === named?.kind && id === named.id);
 
 /** Makes what sends every pending row. It remembers how large a push the connection can carry. */
-export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Setback | null> {
+export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<SyncFailure | null> {
   const { archive, link, status, services } = device;
   let size = MAX_PUSH_ROWS;
 

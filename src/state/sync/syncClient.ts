@@ -1,6 +1,6 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { toIso } from '@/core/time';
-import type { Setback } from '@/data/sync/replies';
+import type { SyncFailure } from '@/data/sync/replies';
 import { createSyncApi, type SyncApi } from '@/data/sync/syncApi';
 import { foldedCategories } from '@/domain/sync/fold';
 import { storeRows } from '../commit';
@@ -17,7 +17,7 @@ export interface SyncClient {
 }
 
 export function createSyncClient(device: SyncDevice): SyncClient {
-  const { link, records, services } = device;
+  const { link, data, services } = device;
   const pushAll = createPusher(device);
   let hasRecovered = false;
 
@@ -31,13 +31,13 @@ export function createSyncClient(device: SyncDevice): SyncClient {
 
   function fold(): void {
     const broughtIds = link.getState().joining?.broughtIds ?? [];
-    const folded = foldedCategories(records.getState().categories, broughtIds, device.moment());
+    const folded = foldedCategories(data.getState().categories, broughtIds, device.moment());
     // Not `commit`, which would save the other devices' categories as having lost their rings.
     if (folded.length > 0) storeRows(device, folded, { isPending: true });
     link.setState({ joining: null });
   }
 
-  async function exchange(api: SyncApi, signal: AbortSignal): Promise<Setback | null> {
+  async function exchange(api: SyncApi, signal: AbortSignal): Promise<SyncFailure | null> {
     if (link.getState().joining) {
       const setback = await pullAll(device, api, signal);
       if (setback) return setback;

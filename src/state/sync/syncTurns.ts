@@ -22,7 +22,7 @@ export interface SyncTurns {
  * and on a timer while the app is in view. `sync` resolves to whether it succeeded.
  */
 export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTurns {
-  const { link, clock, records, archive } = device;
+  const { link, clock, data, archive } = device;
   let last = untilWhole(device);
   let waiting: Promise<void> | null = null;
   let controller = new AbortController();
@@ -62,7 +62,7 @@ export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTur
   }
 
   const unsubscribe = together(
-    records.subscribe(() => {
+    data.subscribe(() => {
       countWaiting(device);
       if (archive.pendingCount > 0) void request();
     }),

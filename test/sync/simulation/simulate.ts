@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { SECOND } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
-import { isLive } from '@/domain/records';
+import { isLive } from '@/domain/userData';
 import { openApps } from '../../openApps';
 import { settled } from '../../settled';
 import { aMoment, inOrder, linkOf, rowsOn, statusOf } from '../household';
@@ -22,7 +22,7 @@ const asText = (rows: readonly (object | null)[]) =>
   rows.map((row) => JSON.stringify(row, Object.keys(row ?? {}).sort())).join('\n');
 
 function shownOn({ device }: Phone) {
-  const { sessions, categories, plan, settings } = device.records();
+  const { sessions, categories, plan, settings } = device.data();
   return asText([
     sessions.running,
     ...sessions.finished.all,
@@ -33,7 +33,7 @@ function shownOn({ device }: Phone) {
 }
 
 function checkRules({ device }: Phone) {
-  const { sessions, categories } = device.records();
+  const { sessions, categories } = device.data();
   assert.ok(sessions.stored.running.all.length - sessions.repairs.length <= 1, 'Two timers run');
   const slots = categories.all.filter((one) => one.isActiveInSlot).map(({ slot }) => slot);
   assert.equal(new Set(slots).size, slots.length, 'Two categories are active in one slot');

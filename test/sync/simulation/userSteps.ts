@@ -25,8 +25,8 @@ import { withOneOf, type Steps } from './step';
 import type { World } from './World';
 
 const categoriesOn = ({ device }: Phone, { archived = false } = {}) =>
-  device.records().categories.all.filter((category) => category.archived === archived);
-const recordsOn = ({ device }: Phone) => device.records().sessions.finished.all;
+  device.data().categories.all.filter((category) => category.archived === archived);
+const recordsOn = ({ device }: Phone) => device.data().sessions.finished.all;
 
 /** Few names and slots, so that the phones' categories collide. */
 const aDraft = ({ random }: World) => ({
@@ -62,13 +62,13 @@ function correct({ random }: World, { app }: Phone) {
 function archive(world: World, phone: Phone) {
   withOneOf(world, categoriesOn(phone), (category) => {
     phone.undo = archiveCategory(phone.app, category);
-    const heir = category.isActiveInSlot && phone.device.records().categories.active[category.slot];
+    const heir = category.isActiveInSlot && phone.device.data().categories.active[category.slot];
     assert.ok(!heir, 'Archiving did not grey the ring');
   });
 }
 
 function undo(_: World, phone: Phone) {
-  const storedRunning = () => phone.device.records().sessions.stored.running.all;
+  const storedRunning = () => phone.device.data().sessions.stored.running.all;
   const before = storedRunning();
   phone.undo?.();
   phone.undo = undefined;
@@ -130,7 +130,7 @@ export const USER_STEPS: Steps = {
   changePlanItem: [
     1,
     (world, phone) =>
-      withOneOf(world, phone.device.records().plan.all, (item) => {
+      withOneOf(world, phone.device.data().plan.all, (item) => {
         const moment = phone.app.moment();
         const changes = [movedPlanItem(item, world.now, 'UTC', moment), tombstoneOf(item, moment)];
         phone.undo = commitWithUndo(phone.app, [world.random.pick(changes)]);

@@ -3,16 +3,16 @@ import { DateTime } from 'luxon';
 import { addDays } from '@/core/days';
 import { anyPlannedWeek, PLAN_CATEGORIES } from '@test/planArbitraries';
 import { aCategory, aPlanItem, at, momentAt } from '@test/rows';
-import { changedRecords, NO_RECORDS } from '../../records';
+import { changedData, NO_DATA } from '../../userData';
 import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '../planCopies';
 import { addedPlanItem, draftOf } from '../planItem';
 
 const [work, study] = PLAN_CATEGORIES;
-const recordsOf = (rows) => changedRecords(NO_RECORDS, [], [work, study, ...rows]);
+const dataOf = (rows) => changedData(NO_DATA, [], [work, study, ...rows]);
 
 test('Berlin’s Monday 22 March 09:00 is copied to 29 March 09:00, which is 07:00Z', () => {
-  const records = recordsOf([aPlanItem(study, '2027-03-22T08:00Z', 90)]);
-  expect(copiesOfWeekBefore(records, '2027-03-29', 'Europe/Berlin')).toEqual([
+  const data = dataOf([aPlanItem(study, '2027-03-22T08:00Z', 90)]);
+  expect(copiesOfWeekBefore(data, '2027-03-29', 'Europe/Berlin')).toEqual([
     { categoryId: study.id, start: at('2027-03-29T07:00Z'), durationMin: 90 },
   ]);
 });
@@ -24,8 +24,8 @@ test('an item belongs to the week that it starts in', () => {
     '2027-01-10T22:00Z',
     '2027-01-11T00:00Z',
   ];
-  const records = recordsOf(starts.map((start) => aPlanItem(work, start, 240)));
-  expect(copiesOfWeekBefore(records, '2027-01-11', 'UTC').map(({ start }) => start)).toEqual([
+  const data = dataOf(starts.map((start) => aPlanItem(work, start, 240)));
+  expect(copiesOfWeekBefore(data, '2027-01-11', 'UTC').map(({ start }) => start)).toEqual([
     at('2027-01-11T00:00Z'),
     at('2027-01-17T22:00Z'),
   ]);
@@ -34,13 +34,8 @@ test('an item belongs to the week that it starts in', () => {
 test('an archived category is not planned again, but one merged into a live one is', () => {
   const latin = aCategory('Latin', 3, { archived: true });
   const twin = aCategory('Study', 2, { archived: true, mergedInto: study.id });
-  const records = recordsOf([
-    latin,
-    twin,
-    aPlanItem(latin, '09:00', 60),
-    aPlanItem(twin, '11:00', 60),
-  ]);
-  expect(copiesOfWeekBefore(records, '2027-01-11', 'UTC')).toMatchObject([{ categoryId: twin.id }]);
+  const data = dataOf([latin, twin, aPlanItem(latin, '09:00', 60), aPlanItem(twin, '11:00', 60)]);
+  expect(copiesOfWeekBefore(data, '2027-01-11', 'UTC')).toMatchObject([{ categoryId: twin.id }]);
 });
 
 test('repeats keep the time on the clock, and skip the item’s own day', () => {
@@ -53,22 +48,22 @@ test('repeats keep the time on the clock, and skip the item’s own day', () => 
 
 test('a copy is left out only for the same category, start and length, following merges', () => {
   const twin = aCategory('Study', 2, { mergedInto: study.id });
-  const records = recordsOf([twin, aPlanItem(twin, '09:00', 60)]);
+  const data = dataOf([twin, aPlanItem(twin, '09:00', 60)]);
   const [same, ...different] = [
     aPlanItem(study, '09:00', 60),
     aPlanItem(work, '09:00', 60),
     aPlanItem(study, '09:15', 60),
     aPlanItem(study, '09:00', 45),
   ].map(draftOf);
-  expect(notYetPlanned([same, ...different], records)).toEqual(different);
+  expect(notYetPlanned([same, ...different], data)).toEqual(different);
 });
 
 test('a copied week has the same times on the clock, and copying it again adds nothing', () => {
   fc.assert(
     fc.property(anyPlannedWeek, ({ zone, monday, items }) => {
       const nextMonday = addDays(monday, 7);
-      const copy = (records) =>
-        notYetPlanned(copiesOfWeekBefore(records, nextMonday, zone), records).map((draft) =>
+      const copy = (data) =>
+        notYetPlanned(copiesOfWeekBefore(data, nextMonday, zone), data).map((draft) =>
           addedPlanItem(draft, zone, momentAt('10:00')),
         );
       const reading = (weeks) => (item) => [
@@ -77,11 +72,11 @@ test('a copied week has the same times on the clock, and copying it again adds n
         DateTime.fromISO(item.start, { zone }).plus({ weeks }).toISO({ includeOffset: false }),
       ];
 
-      const before = recordsOf(items);
+      const before = dataOf(items);
       const copies = copy(before);
       expect(copies.map(reading(0))).toEqual(before.plan.all.map(reading(1)));
       expect(copies.filter(({ weekStart }) => weekStart !== nextMonday)).toEqual([]);
-      expect(copy(changedRecords(before, [], copies))).toEqual([]);
+      expect(copy(changedData(before, [], copies))).toEqual([]);
     }),
   );
 });

@@ -1,5 +1,5 @@
 import { spanOfDays } from '@/core/calendar';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, aRunningSession, at, iso, momentAt } from '@test/rows';
 import { rowSchema } from '../../rows';
 import { supersedes } from '../../stamps';
@@ -19,7 +19,7 @@ test.each([
   ['10:15:01', false],
 ])('at %s, an item at 10:00 being due is %s', (time, expected) => {
   expect(isDue(item, at(time))).toBe(expected);
-  expect(nearestStartable(recordsOf(item), at(time))).toBe(expected ? item : undefined);
+  expect(nearestStartable(dataOf(item), at(time))).toBe(expected ? item : undefined);
 });
 
 test.each([
@@ -37,14 +37,14 @@ test.each([
   ],
   ['a record from before it was moved', aRecord(study, '07:00', '07:05', fromItem), false],
 ])('whether an item counts as started, given %s', (_, session, expected) => {
-  expect(isStarted(item, recordsOf(item, session))).toBe(expected);
+  expect(isStarted(item, dataOf(item, session))).toBe(expected);
 });
 
 test('of two due items the closer is offered, and the other once that has started', () => {
   const earlier = aPlanItem(study, '09:50', 30);
-  expect(nearestStartable(recordsOf(earlier, item), at('09:58'))).toBe(item);
+  expect(nearestStartable(dataOf(earlier, item), at('09:58'))).toBe(item);
 
-  const started = recordsOf(earlier, item, aRunningSession(study, '09:58', '10:03', fromItem));
+  const started = dataOf(earlier, item, aRunningSession(study, '09:58', '10:03', fromItem));
   expect(nearestStartable(started, at('09:58'))).toBe(earlier);
 });
 
@@ -58,11 +58,11 @@ test.each([
   'Plan, Statistics and the Dial agree on whether %s–%s kept 14:00–15:00',
   (start, end, isKept) => {
     const hour = aPlanItem(study, '14:00', 60);
-    const records = recordsOf(study, hour, aRecord(study, start, end));
+    const data = dataOf(study, hour, aRecord(study, start, end));
     expect([
-      isStarted(hour, records),
-      reviewOfPlan(records, spanOfDays('2027-01-07', 1, 'UTC'), at('16:00')).kept === 1,
-      shiftToOffer(records, at(end), 'UTC') === null,
+      isStarted(hour, data),
+      reviewOfPlan(data, spanOfDays('2027-01-07', 1, 'UTC'), at('16:00')).kept === 1,
+      shiftToOffer(data, at(end), 'UTC') === null,
     ]).toEqual([isKept, isKept, isKept]);
   },
 );

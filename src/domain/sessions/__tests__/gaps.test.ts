@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { spanOfDays } from '@/core/calendar';
 import { DAY, HOUR, lengthOf, overlapOf, toIso } from '@/core/time';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord, aRunningSession, at } from '@test/rows';
 import { SHORTEST_RECORD_MS } from '../../limits';
 import { gapsDuring, suggestionIn } from '../gaps';
@@ -10,7 +10,7 @@ import { actualSpan } from '../session';
 const work = aCategory('Work', 1);
 const today = spanOfDays('2027-01-07', 1, 'UTC');
 const span = (start, end) => ({ start: at(start), end: at(end) });
-const gapsAt = (now, ...rows) => gapsDuring(recordsOf(...rows).sessions, today, now);
+const gapsAt = (now, ...rows) => gapsDuring(dataOf(...rows).sessions, today, now);
 
 test('gaps run between the records up to this minute, without those too short for a record', () => {
   const rows = [

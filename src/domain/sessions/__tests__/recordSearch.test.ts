@@ -1,11 +1,11 @@
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord } from '@test/rows';
 import { searchRecords } from '../recordSearch';
 
 const work = aCategory('Work', 1);
 
 function search(rows, query) {
-  const { sessions, categories } = recordsOf(work, ...rows);
+  const { sessions, categories } = dataOf(work, ...rows);
   return searchRecords(sessions.finished, query, categories).all;
 }
 

@@ -1,6 +1,6 @@
 import { wallTimeOf } from '@/core/calendar';
 import { DAY, HOUR, MINUTE, toIso } from '@/core/time';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aRecord, aRunningSession, nextId } from '@test/rows';
 import { inEveryZone } from '@test/zones';
 import { actualSpan } from '../session';
@@ -20,7 +20,7 @@ const pickedAfter = (reading: string, minutes: number) =>
   wallTimeOf(Date.parse(`${reading}Z`) + minutes * MINUTE, 'UTC');
 
 const around = (sessions, now: number, zone: string) => ({
-  log: recordsOf(...sessions).sessions,
+  log: dataOf(...sessions).sessions,
   now,
   zone,
   newId: nextId,

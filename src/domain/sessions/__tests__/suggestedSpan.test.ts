@@ -1,9 +1,9 @@
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aRecord, aRunningSession, at, iso, nextId } from '@test/rows';
 import { suggestedSpan } from '../suggestedSpan';
 
 const category = { id: nextId() };
-const log = recordsOf(
+const log = dataOf(
   aRecord(category, '09:00', '10:00:40'),
   aRecord(category, '10:30', '11:29'),
   aRunningSession(category, '11:30', '12:30'),

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, toIso } from '@/core/time';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord, aRunningSession, at, momentAt } from '@test/rows';
 import { endedAt, extendedSession } from '../../sessions/session';
 import { categoryDrifts, weeklyErrors } from '../estimates';
@@ -16,11 +16,8 @@ const hoursTaking = (category, minutes, start = '2027-01-05T09:00Z', overrides =
     }),
   );
 const drifts = (...rows) =>
-  categoryDrifts(recordsOf(...rows)).map(({ category, percentOver }) => [
-    category.name,
-    percentOver,
-  ]);
-const weeks = (rows, zone = 'UTC') => weeklyErrors(recordsOf(...rows), '2027-01-07', zone);
+  categoryDrifts(dataOf(...rows)).map(({ category, percentOver }) => [category.name, percentOver]);
+const weeks = (rows, zone = 'UTC') => weeklyErrors(dataOf(...rows), '2027-01-07', zone);
 const thisWeek = (rows) => weeks(rows).at(-1);
 
 test('each category says how far over or under it usually runs, in the dial’s order', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { spanOfDays } from '@/core/calendar';
 import { HOUR, MINUTE, toIso } from '@/core/time';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, aRunningSession, at, nextId } from '@test/rows';
 import { reviewOfPlan } from '../planReview';
 
@@ -9,7 +9,7 @@ const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);
 const week = spanOfDays('2027-01-04', 7, 'UTC');
 const review = (rows, now = '20:00', span = week) =>
-  reviewOfPlan(recordsOf(work, study, ...rows), span, at(now));
+  reviewOfPlan(dataOf(work, study, ...rows), span, at(now));
 const nine = aPlanItem(work, '09:00', 60);
 const NONE = { kept: 0, late: 0, skipped: 0 };
 

@@ -1,12 +1,12 @@
 import { clockText } from '@/i18n/times';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, iso } from '@test/rows';
 import { ribbonOf } from '../ribbon';
 
 const work = aCategory('Work', 1);
 const clock = (minute) => (minute === 1440 ? '24:00' : clockText(minute, { uses24Hours: true }));
 const drawn = (row, monday, zone, lane = 'lived') =>
-  ribbonOf(recordsOf(row), monday, zone).flatMap((day) =>
+  ribbonOf(dataOf(row), monday, zone).flatMap((day) =>
     day[lane].map(({ from, to }) => `${day.day} ${clock(from)}–${clock(to)}`),
   );
 

@@ -1,12 +1,12 @@
 import { dayOf, spanOfDays } from '@/core/calendar';
 import { addDays, daysBetween, daysFrom, mondayOf } from '@/core/days';
 import { sum } from '@/core/numbers';
+import { periodAround, spanOfPeriod } from '@/core/period';
 import { HOUR, lengthOf, MINUTE, toIso } from '@/core/time';
 import { durationText } from '@/i18n/durations';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '@test/rows';
 import { inEveryZone } from '@test/zones';
-import { periodAround, spanOfPeriod } from '../period';
 import { ribbonOf } from '../ribbon';
 import { actualMsDuring, msOverPlan, totalsDuring } from '../totals';
 // Counted independently, with Python's zoneinfo.
@@ -15,20 +15,20 @@ import minutesByDay from './fixtures/minutesByDay.json';
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);
 const totalsOn = (day, ...rows) =>
-  totalsDuring(recordsOf(work, study, ...rows), spanOfDays(day, 1, 'UTC'));
+  totalsDuring(dataOf(work, study, ...rows), spanOfDays(day, 1, 'UTC'));
 const totalsToday = (...rows) => totalsOn('2027-01-07', ...rows);
 
 test.each(minutesByDay)(
   'totals and ribbon give each day its minutes: $name',
   ({ zone, actualStart, actualEnd, minutesByLocalDay }) => {
-    const records = recordsOf(aRecord(work, actualStart, actualEnd));
+    const data = dataOf(aRecord(work, actualStart, actualEnd));
     const days = Object.keys(minutesByLocalDay);
     for (const day of daysFrom(addDays(days[0], -1), days.length + 2)) {
       const ms = (minutesByLocalDay[day] ?? 0) * MINUTE;
       const span = spanOfDays(day, 1, zone);
-      const { lived } = ribbonOf(records, mondayOf(day), zone).find((row) => row.day === day);
-      expect(totalsDuring(records, span)).toMatchObject({ actualMs: ms, plannedMs: ms });
-      expect(actualMsDuring(records.sessions.finished, span)).toBe(ms);
+      const { lived } = ribbonOf(data, mondayOf(day), zone).find((row) => row.day === day);
+      expect(totalsDuring(data, span)).toMatchObject({ actualMs: ms, plannedMs: ms });
+      expect(actualMsDuring(data.sessions.finished, span)).toBe(ms);
       expect(lived.map(lengthOf)).toEqual(ms > 0 ? [ms] : []);
     }
   },
@@ -36,16 +36,16 @@ test.each(minutesByDay)(
 
 test('in every zone, days add up to their week and their month', () => {
   inEveryZone(3, ({ start, end }, { zone }) => {
-    const records = recordsOf(
+    const data = dataOf(
       aRecord(work, toIso(start), toIso(end), { plannedEnd: toIso(start + 12 * HOUR) }),
       aRecord(study, '2026-11-01T00:00Z', '2028-02-01T00:00Z'),
     );
     for (const unit of ['week', 'month'] as const) {
       const period = periodAround(dayOf(start, zone), unit);
       const days = daysFrom(period.first, daysBetween(period.first, period.last) + 1).map((day) =>
-        totalsDuring(records, spanOfDays(day, 1, zone)),
+        totalsDuring(data, spanOfDays(day, 1, zone)),
       );
-      expect(totalsDuring(records, spanOfPeriod(period, zone))).toMatchObject({
+      expect(totalsDuring(data, spanOfPeriod(period, zone))).toMatchObject({
         actualMs: sum(days.map(({ actualMs }) => actualMs)),
         plannedMs: sum(days.map(({ plannedMs }) => plannedMs)),
       });

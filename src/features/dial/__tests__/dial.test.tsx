@@ -39,7 +39,7 @@ test('a newcomer confirms the starters, drags, overruns, relaunches and stops', 
 
   await press('Stop');
   expect(screen.getByText('Recorded 12 m of Study')).toBeVisible();
-  expect(device.records().sessions.finished.all).toMatchObject([
+  expect(device.data().sessions.finished.all).toMatchObject([
     { plannedEnd: iso('10:10'), actualEnd: iso('10:12') },
   ]);
 });
@@ -48,7 +48,7 @@ test('crossing to another ring ticks once and starts that ring’s category', as
   const device = await renderApp('/', { rows });
   await drag(touch(1, 0), touch(2, 45));
   expect(device.haptics).toEqual(['tick', 'success']);
-  expect(device.records().sessions.running).toMatchObject({
+  expect(device.data().sessions.running).toMatchObject({
     categoryId: rows[1].id,
     plannedEnd: iso('11:30'),
   });
@@ -57,7 +57,7 @@ test('crossing to another ring ticks once and starts that ring’s category', as
 test('a cancelled touch starts nothing', async () => {
   const device = await renderApp('/', { rows });
   await drag(touch(1, 0), touch(1, 45), State.CANCELLED);
-  expect(device.records().sessions.running).toBeNull();
+  expect(device.data().sessions.running).toBeNull();
   expect(screen.queryByText('Release to start')).toBeNull();
 });
 

@@ -23,7 +23,7 @@ const openHistory = () =>
 async function openEditor() {
   const device = await openHistory();
   await press(/09:00–10:00/);
-  return () => device.records().sessions.finished.all;
+  return () => device.data().sessions.finished.all;
 }
 
 const androidDialog = (kind: 'Date' | 'Time') =>
@@ -105,13 +105,13 @@ test('going back asks while something is changed, and not once it is put back', 
 });
 
 test('saving keeps what sync changed meanwhile, and a double tap saves once', async () => {
-  const { app, records } = await openHistory();
+  const { app, data } = await openHistory();
   await press(/09:00–10:00/);
   fireEvent.changeText(screen.getByLabelText('Note'), 'Budget');
   const synced = { categoryId: study.id, actualEnd: iso('09:20') };
   await act(async () => storeRows(app, [{ ...record, ...synced }], { isPending: false }));
   await press('Save', 'button', { times: 2 });
-  expect(records().sessions.finished.all).toMatchObject([{ ...synced, note: 'Budget' }]);
+  expect(data().sessions.finished.all).toMatchObject([{ ...synced, note: 'Budget' }]);
   expect(screen).toHavePathname('/history');
 
   await press('Undo');

@@ -7,7 +7,7 @@ import { clashOf } from '@/domain/sessions/occupancy';
 import { actualSpan } from '@/domain/sessions/session';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { overlapText } from '@/i18n/editProblemText';
 import { t } from '@/i18n/strings';
@@ -24,7 +24,7 @@ export function RecordEditor({ record }: { readonly record: FinishedSession }): 
   const facts = { ...record, ...actualSpan(record) };
   const draft = useSessionDraft(facts);
   const leaveAfter = useLeaveGuard(draft.hasChanges);
-  const overlap = useRecords(({ sessions, categories }) => {
+  const overlap = useData(({ sessions, categories }) => {
     const other = clashOf(record, sessions.finished);
     return other && overlapText(other, categories, local);
   });

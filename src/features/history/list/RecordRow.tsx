@@ -10,7 +10,7 @@ import { actualSpan, firstEstimateMs, plannedSpan } from '@/domain/sessions/sess
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';

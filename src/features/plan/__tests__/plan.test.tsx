@@ -55,16 +55,16 @@ test('a drag shows its times, ticks at each step, renders no other item, and can
   expect(screen.getByText(/Fri 11:15–12:45/)).toBeVisible();
   expect(device.haptics).toEqual(['press', 'tick']);
   expect(bystander()).toBe(before);
-  expect(device.records().plan.all[0]).toEqual(item);
+  expect(device.data().plan.all[0]).toEqual(item);
 
   await drag.end();
   expect(screen.getByText('Moved to Friday 11:15')).toBeVisible();
-  expect(device.records().plan.all[1]).toMatchObject({
+  expect(device.data().plan.all[1]).toMatchObject({
     id: item.id,
     start: iso('2027-01-08T11:15Z'),
   });
   await press('Undo');
-  expect(device.records().plan.all[0]).toMatchObject({ id: item.id, start: item.start });
+  expect(device.data().plan.all[0]).toMatchObject({ id: item.id, start: item.start });
 });
 
 test('a cancelled drag moves nothing', async () => {
@@ -72,7 +72,7 @@ test('a cancelled drag moves nothing', async () => {
   const drag = await pickUp(3, 10.5);
   await drag.moveTo(4, 12);
   await drag.end(State.CANCELLED);
-  expect(device.records().plan.all[0]).toEqual(item);
+  expect(device.data().plan.all[0]).toEqual(item);
   expect(screen.queryByText(/Fri 11:30/)).toBeNull();
 });
 
@@ -92,11 +92,11 @@ test('Start now stops a running timer only if told to, and leaves the dial as it
   await press('Start now');
   expect(screen.getByText('It has run for 37 minutes, which will be recorded.')).toBeVisible();
   await press('Keep going');
-  expect(device.records().sessions.running).toEqual(running);
+  expect(device.data().sessions.running).toEqual(running);
 
   await press('Start now');
   await press('Stop and start');
-  const { sessions, categories } = device.records();
+  const { sessions, categories } = device.data();
   expect(sessions.finished.all).toMatchObject([{ id: running.id, actualEnd: iso('10:07') }]);
   expect(sessions.running).toMatchObject({
     categoryId: seminar.id,
@@ -113,7 +113,7 @@ test('Start now does not discard a session that began before the clock was set b
   const device = await openPlan({ rows: [...rows, running] });
   await press('Start now');
   expect(screen.getByText('Stop this timer first')).toBeVisible();
-  expect(device.records().sessions.running).toEqual(running);
+  expect(device.data().sessions.running).toEqual(running);
 });
 
 test('Start now under the dial turns the Dial into the timer', async () => {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { stretchesOf } from '@/domain/plan/planLayout';
 import { useLocalClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
 import { BlockLabel } from '../grid/BlockLabel';
@@ -21,7 +21,7 @@ export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockPro
   const { tw, colors, slotColor } = useTheme();
   const { zone } = useLocalClock();
   const held = useStore(carrier.held);
-  const categories = useRecords((records) => records.categories);
+  const categories = useData((data) => data.categories);
   if (!held) return null;
 
   const look = held.item && categoryLook(categories, held.item.categoryId);

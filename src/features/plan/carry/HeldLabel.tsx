@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { useLocalClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
@@ -16,7 +16,7 @@ export function HeldLabel({ carrier }: { readonly carrier: Carrier }): ReactNode
   const { tw } = useTheme();
   const local = useLocalClock();
   const held = useStore(carrier.held);
-  const categories = useRecords((records) => records.categories);
+  const categories = useData((data) => data.categories);
   if (!held) return null;
 
   return (

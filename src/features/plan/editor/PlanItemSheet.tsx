@@ -15,8 +15,8 @@ import type { PlanItem } from '@/domain/rows';
 import { openTimer } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
+import { useData } from '@/hooks/useData';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
-import { useRecords } from '@/hooks/useRecords';
 import { dayTitle } from '@/i18n/dates';
 import { skippedTimeText } from '@/i18n/editProblemText';
 import { dotted, t } from '@/i18n/strings';
@@ -45,12 +45,12 @@ export function PlanItemSheet({
   const local = useLocalClock();
   const today = useToday();
   // A field that is untouched follows what sync brings.
-  const stored = useRecords(
+  const stored = useData(
     ({ plan }) => opened.item && plan.all.findLast(({ id }) => id === opened.item?.id),
   );
   const saved = stored ? itemTimeOf(stored) : opened;
   const { item } = saved;
-  const wasStarted = useRecords((records) => item !== undefined && isStarted(item, records));
+  const wasStarted = useData((data) => item !== undefined && isStarted(item, data));
 
   const savedTime = wallTimeOf(saved.start, local.zone);
   const [time = savedTime, setTime] = useState<WallTime>();

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { Field } from '@/components/fields/Field';
 import { daysFrom, type Day } from '@/core/days';
-import { periodAround } from '@/domain/statistics/period';
+import { periodAround } from '@/core/period';
 import { useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle, shortWeekdayText, weekdayText } from '@/i18n/dates';

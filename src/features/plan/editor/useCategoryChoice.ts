@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { usualCategory } from '@/domain/categories/catalog';
 import { isSameName, type NameProblem } from '@/domain/categories/category';
 import { useApp } from '@/hooks/useApp';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { bringBackCategory, saveCategory } from '@/state/categoryActions';
 import type { FirstCategoryFieldProps } from './FirstCategoryField';
 
@@ -19,7 +19,7 @@ interface CategoryChoice {
 /** The editor's category: the item's own, else the one last planned, else the outermost ring's. */
 export function useCategoryChoice(ownId?: string, lastId?: string): CategoryChoice {
   const app = useApp();
-  const catalog = useRecords(({ categories }) => categories);
+  const catalog = useData(({ categories }) => categories);
   const [chosenId = ownId, choose] = useState<string>();
   const [name, setName] = useState('');
   const [problem, setProblem] = useState<NameProblem>();

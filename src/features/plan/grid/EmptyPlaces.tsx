@@ -16,7 +16,7 @@ interface EmptyPlacesProps {
 export function EmptyPlaces({ grid, onTap }: EmptyPlacesProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
-  const isStrayTwin = useDoubleTapGuard();
+  const isAccidentalTap = useDoubleTapGuard();
   const down = useRef({ x: 0, y: 0 });
   return (
     <Pressable
@@ -28,7 +28,7 @@ export function EmptyPlaces({ grid, onTap }: EmptyPlacesProps): ReactNode {
         down.current = { x: nativeEvent.locationX, y: nativeEvent.locationY };
       }}
       onPress={({ nativeEvent }) => {
-        if (!isStrayTwin(nativeEvent))
+        if (!isAccidentalTap(nativeEvent))
           onTap(newItemTime(tappedStart(spotAt(grid, down.current), zone)));
       }}
     />

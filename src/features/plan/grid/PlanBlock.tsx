@@ -9,7 +9,7 @@ import { SHORTEST_BLOCK_MIN, type Block } from '@/domain/plan/planLayout';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import type { PlanItem } from '@/domain/rows';
 import { useLocalClock } from '@/hooks/useClock';
-import { useCategoryLook } from '@/hooks/useRecords';
+import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { spanText } from '@/i18n/times';

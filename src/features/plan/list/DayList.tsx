@@ -9,7 +9,7 @@ import { dayOf } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/i18n/categoryLook';
 import { dayTitle } from '@/i18n/dates';
@@ -30,7 +30,7 @@ export function DayList({ day, onEdit }: DayListProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
   const title = dayTitle(day, useToday());
-  const categories = useRecords((records) => records.categories);
+  const categories = useData((data) => data.categories);
   const { items, started } = useDayPlan(day);
   if (items.length === 0) return null;
 

@@ -23,7 +23,7 @@ const happen = (event) =>
 const start = ({ app }) =>
   happen(() => startSession(app, { categoryId: study.id, durationMin: 50 }));
 
-const plannedEndOn = (device) => device.records().sessions.running?.plannedEnd;
+const plannedEndOn = (device) => device.data().sessions.running?.plannedEnd;
 
 async function openSettings() {
   const device = await renderApp('/settings', { rows: [study], services: { reminders } });
@@ -105,7 +105,7 @@ describe('a reminder that has rung', () => {
   test('stops from a cold start, and says what was recorded', async () => {
     await coldStart(() => system.tap(reminder, 'stop'));
     expect(screen.getByText('Recorded 51 m of Study')).toBeOnTheScreen();
-    expect(device.records().sessions.finished.all).toMatchObject([{ actualEnd: iso('10:51') }]);
+    expect(device.data().sessions.finished.all).toMatchObject([{ actualEnd: iso('10:51') }]);
   });
 
   test('leaves a later session alone', async () => {

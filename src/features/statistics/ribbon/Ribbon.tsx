@@ -35,7 +35,7 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
   const { tw } = useTheme();
   // A phone keeps a drawing's percentage sizes through a rotation, unless it is made anew.
   const windowWidth = useWindowDimensions().width;
-  const isStrayTwin = useDoubleTapGuard();
+  const isAccidentalTap = useDoubleTapGuard();
   const [width, setWidth] = useState(0);
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
 
@@ -47,13 +47,13 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
         .enabled(width > 0)
         .maxDistance(TAP_SLOP)
         .onEnd((touch, isReleased) => {
-          if (!isReleased || isStrayTwin({ pageX: touch.absoluteX, pageY: touch.absoluteY }))
+          if (!isReleased || isAccidentalTap({ pageX: touch.absoluteX, pageY: touch.absoluteY }))
             return;
           const { block, time } = ribbonTarget(days, touch, { trackTop, rowHeight, width });
           if (block) openRecord(block.id);
           else if (time) addInGapAt(app, time);
         }),
-    [app, days, trackTop, rowHeight, width, isStrayTwin],
+    [app, days, trackTop, rowHeight, width, isAccidentalTap],
   );
 
   return (

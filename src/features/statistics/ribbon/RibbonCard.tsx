@@ -7,9 +7,9 @@ import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/GroupLabel';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
-import type { Records } from '@/domain/records';
-import { intoAdjacentWeek, periodAround, type PeriodUnit } from '@/domain/statistics/period';
+import { intoAdjacentWeek, periodAround, type PeriodUnit } from '@/core/period';
 import { ribbonOf } from '@/domain/statistics/ribbon';
+import type { UserData } from '@/domain/userData';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
@@ -19,13 +19,13 @@ import { Ribbon } from './Ribbon';
 import { RibbonList } from './RibbonList';
 
 interface RibbonCardProps {
-  readonly records: Records;
+  readonly data: UserData;
   readonly unit: PeriodUnit;
   readonly date: Day;
 }
 
 /** The ribbon of the chosen date's week, with its switch for the plan and its list. */
-export function RibbonCard({ records, unit, date }: RibbonCardProps): ReactNode {
+export function RibbonCard({ data, unit, date }: RibbonCardProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const today = useToday();
@@ -33,7 +33,7 @@ export function RibbonCard({ records, unit, date }: RibbonCardProps): ReactNode 
   const [isListed, setIsListed] = useState(false);
 
   const week = useMemo(() => periodAround(date, 'week'), [date]);
-  const days = useMemo(() => ribbonOf(records, week.first, zone), [records, week.first, zone]);
+  const days = useMemo(() => ribbonOf(data, week.first, zone), [data, week.first, zone]);
   const hasPlan = days.some(({ planned }) => planned.length > 0);
   const showsPlan = hasPlan && wantsPlan;
 
@@ -51,7 +51,7 @@ export function RibbonCard({ records, unit, date }: RibbonCardProps): ReactNode 
         )}
         <Ribbon
           days={days}
-          categories={records.categories}
+          categories={data.categories}
           showsPlan={showsPlan}
           markedDay={unit === 'day' ? date : today}
         />
@@ -82,13 +82,7 @@ export function RibbonCard({ records, unit, date }: RibbonCardProps): ReactNode 
         </View>
       </Card>
       {isListed && (
-        <RibbonList
-          key={date}
-          records={records}
-          days={days}
-          initialDay={date}
-          showsPlan={showsPlan}
-        />
+        <RibbonList key={date} data={data} days={days} initialDay={date} showsPlan={showsPlan} />
       )}
     </>
   );

@@ -9,9 +9,9 @@ import { Text } from '@/components/text/Text';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { lengthOf, MINUTE } from '@/core/time';
-import type { Records } from '@/domain/records';
 import { gapsDuring } from '@/domain/sessions/gaps';
 import type { RibbonDay } from '@/domain/statistics/ribbon';
+import type { UserData } from '@/domain/userData';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,14 +25,14 @@ import { SpanRow, type SpanRowProps } from './SpanRow';
 const SHORTEST_LISTED_GAP_MS = 15 * MINUTE;
 
 interface RibbonListProps {
-  readonly records: Records;
+  readonly data: UserData;
   readonly days: readonly RibbonDay[];
   readonly initialDay: Day;
   readonly showsPlan: boolean;
 }
 
 /** All that the ribbon shows and does, a day at a time, for screen readers and the keyboard. */
-export function RibbonList({ records, days, initialDay, showsPlan }: RibbonListProps): ReactNode {
+export function RibbonList({ data, days, initialDay, showsPlan }: RibbonListProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const now = useThisMinute();
@@ -44,12 +44,12 @@ export function RibbonList({ records, days, initialDay, showsPlan }: RibbonListP
       id: block.id,
       span: block,
       title: t('ribbon.planItem', {
-        name: categoryLook(records.categories, block.categoryId).name,
+        name: categoryLook(data.categories, block.categoryId).name,
       }),
       leading: <Icon name="calendar-outline" size={22} color="soft" />,
     })),
     ...lived.map((block) => {
-      const { name, slot } = categoryLook(records.categories, block.categoryId);
+      const { name, slot } = categoryLook(data.categories, block.categoryId);
       return {
         id: block.id,
         span: block,
@@ -58,7 +58,7 @@ export function RibbonList({ records, days, initialDay, showsPlan }: RibbonListP
         onPress: () => openRecord(block.id),
       };
     }),
-    ...gapsDuring(records.sessions, spanOfDays(listedDay, 1, zone), now)
+    ...gapsDuring(data.sessions, spanOfDays(listedDay, 1, zone), now)
       .filter((gap) => lengthOf(gap) >= SHORTEST_LISTED_GAP_MS)
       .map((gap) => ({
         id: String(gap.start),

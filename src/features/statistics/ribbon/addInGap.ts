@@ -13,7 +13,7 @@ export function addInGap(gap: Span, around?: Instant): void {
 export function addInGapAt(app: App, time: WallTime): void {
   const zone = zoneOf(app);
   const instant = instantAt(time, zone);
-  const { sessions } = app.records.getState();
+  const { sessions } = app.data.getState();
   const gap = gapsDuring(sessions, spanOfDays(time.day, 1, zone), app.moment().now).find(
     ({ start, end }) => start <= instant && instant < end,
   );

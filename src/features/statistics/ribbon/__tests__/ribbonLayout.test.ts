@@ -1,12 +1,12 @@
 import { ribbonOf } from '@/domain/statistics/ribbon';
-import { recordsOf } from '@test/recordsOf';
+import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord } from '@test/rows';
 import { ribbonLayout, ribbonTarget, TRACK_HEIGHT } from '../ribbonLayout';
 
 const work = aCategory('Work', 1);
 const brief = aRecord(work, '09:00', '09:03');
 const long = aRecord(work, '11:00', '15:00');
-const days = ribbonOf(recordsOf(brief, long), '2027-01-04', 'UTC');
+const days = ribbonOf(dataOf(brief, long), '2027-01-04', 'UTC');
 
 describe.each([false, true])('with the plan shown: %s', (showsPlan) => {
   // An hour is 10 points wide.

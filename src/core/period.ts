@@ -1,6 +1,6 @@
-import { spanOfDays, type Zone } from '@/core/calendar';
-import { addDays, addMonths, daysBetween, firstOfMonth, mondayOf, type Day } from '@/core/days';
-import type { Span } from '@/core/time';
+import { spanOfDays, type Zone } from './calendar';
+import { addDays, addMonths, daysBetween, firstOfMonth, mondayOf, type Day } from './days';
+import type { Span } from './time';
 
 export const PERIOD_UNITS = ['day', 'week', 'month'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];

@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS, type Settings } from './settings';
 import type { Timeline } from './timeline';
 
 /** The rows arranged for reading. A part keeps its identity until one of its rows changes. */
-export interface Records {
+export interface UserData {
   readonly categories: Catalog;
   readonly sessions: SessionLog;
   /** Read it with `planItemsDuring`. */
@@ -14,7 +14,7 @@ export interface Records {
   readonly settings: Settings;
 }
 
-export const NO_RECORDS: Records = {
+export const NO_DATA: UserData = {
   categories: catalogOf([]),
   sessions: EMPTY_SESSION_LOG,
   plan: EMPTY_PLAN,
@@ -29,11 +29,11 @@ export const isLive = <Kind extends Row['kind']>(
 ): row is RowOfKind<Kind> => row?.kind === kind && !row.deleted;
 
 /** `removed` holds the very objects that `added` replaces. */
-export function changedRecords(
-  records: Records,
+export function changedData(
+  data: UserData,
   removed: readonly Row[],
   added: readonly Row[],
-): Records {
+): UserData {
   const changesTo = <Kind extends Row['kind']>(
     kind: Kind,
   ): [RowOfKind<Kind>[], RowOfKind<Kind>[]] => [
@@ -42,17 +42,17 @@ export function changedRecords(
   ];
   const [[oldSettings], [newSettings]] = changesTo('settings');
   return {
-    categories: changedCatalog(records.categories, ...changesTo('category')),
-    sessions: changedSessionLog(records.sessions, ...changesTo('session')),
-    plan: records.plan.changed(...changesTo('planItem')),
-    settings: newSettings ?? (oldSettings ? DEFAULT_SETTINGS : records.settings),
+    categories: changedCatalog(data.categories, ...changesTo('category')),
+    sessions: changedSessionLog(data.sessions, ...changesTo('session')),
+    plan: data.plan.changed(...changesTo('planItem')),
+    settings: newSettings ?? (oldSettings ? DEFAULT_SETTINGS : data.settings),
   };
 }
 
 /** Joins the few recent rows to the many older ones, which costs little that way round. */
-export function withPast(recent: Records, past: Records): Records {
+export function withPast(recent: UserData, past: UserData): UserData {
   const { running, finished } = recent.sessions.stored;
-  const { sessions, plan } = changedRecords(
+  const { sessions, plan } = changedData(
     past,
     [],
     [...running.all, ...finished.all, ...recent.plan.all],
