@@ -41,6 +41,7 @@ export default function RootLayout(): ReactNode {
           screenLayout={(props) => <RouteFrame {...props} />}
           screenOptions={({ route }) => ({
             headerShown: false,
+            freezeOnBlur: true,
             animation: isCalm ? 'none' : entranceOf(route.name),
             animationDuration: 240,
           })}

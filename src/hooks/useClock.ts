@@ -5,12 +5,12 @@ import type { Day } from '@/core/days';
 import type { LocalClock } from '@/core/localClock';
 import { floorToMinute, type Instant } from '@/core/time';
 import type { ClockState } from '@/state/clockStore';
-import { useShownStores } from './useShownStores';
+import { useApp } from './useApp';
 
 /** `read` runs each second, and the component renders only when its result shallowly changes. */
 export const useClock = <Reading>(read: (now: Instant, local: LocalClock) => Reading): Reading =>
   useStore(
-    useShownStores().clock,
+    useApp().clock,
     useShallow(({ now, local }: ClockState) => read(now, local)),
   );
 

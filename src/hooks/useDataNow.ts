@@ -5,13 +5,13 @@ import type { Instant } from '@/core/time';
 import { together } from '@/core/together';
 import type { UserData } from '@/domain/userData';
 import type { ClockState } from '@/state/clockStore';
-import { useShownStores } from './useShownStores';
+import { useApp } from './useApp';
 
 /** Reads the data as time passes, and renders only when the result shallowly changes. */
 export function useDataNow<Reading>(
   read: (data: UserData, now: Instant, zone: Zone) => Reading,
 ): Reading {
-  const { data, clock } = useShownStores();
+  const { data, clock } = useApp();
   const select = useShallow(({ now, local }: ClockState) => read(data.getState(), now, local.zone));
   const subscribe = useCallback(
     (onChange: () => void) => together(data.subscribe(onChange), clock.subscribe(onChange)),

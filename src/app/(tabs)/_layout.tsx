@@ -8,7 +8,7 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       tabBar={(props) => <Dock {...props} />}
       screenLayout={(props) => <RouteFrame {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
     />
   );
 }

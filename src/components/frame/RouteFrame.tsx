@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { StillWhileHidden } from './StillWhileHidden';
 
 const NEED_ONLY_RECENT_ROWS = ['(tabs)', 'index', 'timer', 'history', 'plan'];
 
@@ -20,7 +19,7 @@ export function RouteFrame({ route, children }: RouteFrameProps): ReactNode {
     useApp().isWhole,
     (isWhole) => isWhole || NEED_ONLY_RECENT_ROWS.includes(route.name),
   );
-  if (canShow) return <StillWhileHidden>{children}</StillWhileHidden>;
+  if (canShow) return children;
   return (
     <ActivityIndicator aria-label={t('common.appName')} color={colors.action} style={tw`flex-1`} />
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,12 +15,10 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ backdrop, children, ...header }: ScreenProps): ReactNode {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
-  // In a browser, a tab that is out of view would still take the keyboard's focus.
-  const inert = !useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-page`}>
       {backdrop}
-      <View role="main" {...{ inert }} style={[tw`column flex-1`, { paddingTop: top }]}>
+      <View role="main" style={[tw`column flex-1`, { paddingTop: top }]}>
         <ScreenHeader {...header} />
         <StorageNotice />
         {children}

@@ -47,6 +47,7 @@ test('the shown range goes to the system’s share sheet as text', async () => {
 test('the figures rest while out of view, catch up on return, and move on at midnight', async () => {
   const device = await renderApp('/statistics', { rows });
   await press('Dial', 'tab');
+  await waitUntil(device, '10:00:01');
   await act(async () => commit(device.app, [aRecord(study, '09:00', '09:30')]));
   expect(actualTotal()).toHaveTextContent('1 h');
   await press('Statistics', 'tab');
