@@ -75,6 +75,10 @@ const READS_THE_CLOCK = [
     'Take the time from the clock service.',
   ),
 ];
+const WORDS_AT_IMPORT = ban(
+  'CallExpression[callee.name="t"]:not(:function CallExpression)',
+  'This would keep the language that the file loaded in. Call t() inside a function.',
+);
 const TESTS = ['**/__tests__/**', 'test/**'];
 
 module.exports = defineConfig([
@@ -104,12 +108,14 @@ module.exports = defineConfig([
   {
     files: ['src/phone/**', 'targets/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', ...UNSAFE_ON_HERMES] },
+    rules: { 'no-restricted-syntax': ['error', WORDS_AT_IMPORT, ...UNSAFE_ON_HERMES] },
   },
   {
     files: ['src/**'],
     ignores: [...TESTS, 'src/phone/**'],
-    rules: { 'no-restricted-syntax': ['error', ...UNSAFE_ON_HERMES, ...READS_THE_CLOCK] },
+    rules: {
+      'no-restricted-syntax': ['error', WORDS_AT_IMPORT, ...UNSAFE_ON_HERMES, ...READS_THE_CLOCK],
+    },
   },
   {
     files: ['src/{core,domain}/**'],

@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Hermes has no Intl.PluralRules. Each language's table brings its own rules.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';

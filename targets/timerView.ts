@@ -50,7 +50,7 @@ function colorsWith(accentIn: (scheme: Scheme) => SlotColor): AnyView['colors'] 
   return { light: colorsIn('light'), dark: colorsIn('dark') };
 }
 
-const IDLE: TimerView = {
+const idleView = (): TimerView => ({
   running: false,
   title: t('widgets.idle'),
   colors: colorsWith((scheme) => ({
@@ -58,7 +58,7 @@ const IDLE: TimerView = {
     onFill: PALETTES[scheme]['on-action'],
   })),
   url: DIAL_URL,
-};
+});
 
 /** Never "tomorrow" or "yesterday": the text may stand past midnight without a redraw. */
 function lastingTimeText(instant: Instant, now: Instant, local: LocalClock): string {
@@ -73,7 +73,7 @@ export function timerViewOf(
   now: Instant,
   local: LocalClock,
 ): TimerView {
-  if (!state) return IDLE;
+  if (!state) return idleView();
   const { categoryName: name, slot } = state;
   const end = fromIso(state.plannedEnd);
   const wordsFor = (phase: Phase): Words => {

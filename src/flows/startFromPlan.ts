@@ -2,7 +2,6 @@ import { fromIso } from '@/core/time';
 import type { PlanItem, RunningSession } from '@/domain/rows';
 import { isLengthKnown, isLongEnough } from '@/domain/sessions/session';
 import { categoryLook } from '@/i18n/categoryLook';
-import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { ask } from '@/state/questionStore';
@@ -17,7 +16,7 @@ function askToStop(app: App, running: RunningSession): Promise<boolean> {
     icon: 'swap-horizontal',
     title: t('plan.switch.title', { name }),
     text: isLongEnough(running, now)
-      ? t('plan.switch.recorded', { duration: spokenDuration(now - fromIso(running.actualStart)) })
+      ? t('plan.switch.recorded', { duration: now - fromIso(running.actualStart) }).spoken
       : t('plan.switch.tooShort'),
     yes: t('plan.switch.confirm'),
     no: t('timer.discard.keep'),

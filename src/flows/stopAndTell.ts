@@ -1,7 +1,6 @@
 import { lengthOf, type Instant } from '@/core/time';
 import { actualSpan } from '@/domain/sessions/session';
 import { categoryLook } from '@/i18n/categoryLook';
-import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { stopSession } from '@/state/timerActions';
@@ -16,7 +15,7 @@ export function stopAndTell(app: App, end?: Instant): void {
 
   const { name } = categoryLook(app.data.getState().categories, session.categoryId);
   showToast({
-    text: t('timer.recorded', { name, duration: durationText(lengthOf(actualSpan(session))) }),
+    text: t('timer.recorded', { name, duration: lengthOf(actualSpan(session)) }),
     action: { label: t('timer.viewRecord'), run: () => openRecord(session.id) },
   });
 }

@@ -7,7 +7,12 @@ export interface CategoryLook {
   readonly slot: Slot | null;
 }
 
-const NOT_ARRIVED: CategoryLook = { name: t('common.unknownCategory'), slot: null };
+const NOT_ARRIVED: CategoryLook = {
+  get name() {
+    return t('common.unknownCategory');
+  },
+  slot: null,
+};
 
 /** A name and a colour for any id, since sync can bring a session before its category. */
 export const categoryLook = (catalog: Catalog, id: string): CategoryLook =>

@@ -1,13 +1,14 @@
 import { daysBetween, utcMidnight, type Day } from '@/core/days';
 import type { Period } from '@/core/period';
-import { LOCALE, t } from './strings';
+import { t, translator } from './strings';
 
-/** Making a formatter is slow, so each is made once, at its first use. */
+/** Making a formatter is slow, so each is made once for a locale, at its first use. */
 function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  let formatter: Intl.DateTimeFormat | undefined;
+  const formatters: Record<string, Intl.DateTimeFormat> = {};
   return (day) => {
-    formatter ??= new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: 'UTC' });
-    return formatter.format(utcMidnight(day));
+    const { locale } = translator();
+    formatters[locale] ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return formatters[locale].format(utcMidnight(day));
   };
 }
 

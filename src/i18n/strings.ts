@@ -1,62 +1,31 @@
-import { categories } from './en/categories';
-import { common } from './en/common';
-import { dial } from './en/dial';
-import { history } from './en/history';
-import { insights } from './en/insights';
-import { plan } from './en/plan';
-import { reminders } from './en/reminders';
-import { settings } from './en/settings';
-import { statistics } from './en/statistics';
-import { sync } from './en/sync';
-import { timer } from './en/timer';
-import { widgets } from './en/widgets';
+import { createStore } from 'zustand/vanilla';
+import { en } from './en';
+import { isPhrase, shown, spoken, type Words } from './phrase';
+import { createTranslator, type Translate, type Translator } from './translator';
 
-const STRINGS = {
-  ...common,
-  ...dial,
-  ...timer,
-  ...categories,
-  ...history,
-  ...plan,
-  ...statistics,
-  ...insights,
-  ...settings,
-  ...reminders,
-  ...sync,
-  ...widgets,
-};
+/** Null until the language is chosen. */
+export const translatorStore = createStore<Translator | null>(() => null);
 
-/** Dates are written in the table's language. */
-export const LOCALE = 'en-GB';
+let english: Translator | undefined;
 
-type Strings = typeof STRINGS;
-export type StringKey = keyof Strings;
-type CountedKey<Key = StringKey> = Key extends `${infer Stem}.other` ? Stem : never;
+/** The language in use. */
+export const translator = (): Translator =>
+  translatorStore.getState() ?? (english ??= createTranslator('en-GB', en));
 
-type Blanks<Text> = Text extends `${string}{${infer Name}}${infer Rest}`
-  ? Name | Blanks<Rest>
-  : never;
-type Values = Readonly<Record<string, string | number>>;
-type ValuesFor<Name extends string> = [Name] extends [never]
-  ? []
-  : [values: Record<Name, string | number>];
+/** The words for a key, in the language in use. Text with a length in it comes as a `Phrase`. */
+export const t: Translate = (key, ...values) => translator().t(key, ...values);
 
-const fill = (text: string, values: Values = {}): string =>
-  text.replace(/\{(\w+)\}/g, (_, name: string) => String(values[name]));
-
-/** The compiler checks the key, and that each of its blanks gets a value. */
-export const t = <Key extends StringKey>(
-  key: Key,
-  ...[values]: ValuesFor<Blanks<Strings[Key]>>
-): string => fill(STRINGS[key], values);
-
-/** Picks `<key>.one` or `<key>.other`, and fills in `{count}`. */
-export const tCount = <Key extends CountedKey>(
-  key: Key,
-  count: number,
-  ...[values]: ValuesFor<Exclude<Blanks<Strings[`${Key}.${'one' | 'other'}`]>, 'count'>>
-): string => fill(STRINGS[`${key}.${count === 1 ? 'one' : 'other'}`], { ...values, count });
+type Absent = false | null | undefined;
 
 /** Joins facts as in "Study · 45 m", leaving out those that are absent. */
-export const dotted = (...facts: (string | false | null | undefined)[]): string =>
-  facts.filter(Boolean).join(' · ');
+export function dotted(...facts: (string | Absent)[]): string;
+export function dotted(...facts: (Words | Absent)[]): Words;
+export function dotted(...facts: (Words | Absent)[]): Words {
+  const present = facts.filter((fact): fact is Words => Boolean(fact));
+  const text = present.map(shown).join(' · ');
+  return present.some(isPhrase) ? { shown: text, spoken: present.map(spoken).join(' · ') } : text;
+}
+
+/** Joins facts for a screen reader, which pauses at each comma. */
+export const spokenList = (...facts: (Words | Absent)[]): string =>
+  facts.flatMap((fact) => (fact ? spoken(fact) : [])).join(t('common.comma'));

@@ -8,7 +8,6 @@ import type { Settings } from '@/domain/settings';
 import { soundFor } from '@/domain/sounds';
 import type { UserData } from '@/domain/userData';
 import { categoryLook } from '@/i18n/categoryLook';
-import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import type { ReminderMessage } from '@/services/reminderScheduler';
 import type { Unsubscribe } from '@/services/services';
@@ -33,7 +32,7 @@ const basisOf = ({ sessions: { running }, categories, settings }: UserData): Bas
 
 const messageFor = (id: ReminderId, session: RunningSession, title: string): ReminderMessage => ({
   title,
-  body: t(`reminders.${id}`, { duration: spokenDuration(lengthOf(plannedSpan(session))) }),
+  body: t(`reminders.${id}`, { duration: lengthOf(plannedSpan(session)) }).spoken,
   sessionId: session.id,
   plannedEnd: session.plannedEnd,
 });

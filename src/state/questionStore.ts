@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
+import type { Words } from '@/i18n/phrase';
 import type { IconName } from '@/theme/icons';
 
 export interface Question {
   readonly icon: IconName;
   readonly title: string;
-  readonly text: string;
+  readonly text: Words;
   /** Each button is named for what it does. */
   readonly yes: string;
   readonly no: string;

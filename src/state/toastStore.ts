@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
+import type { Words } from '@/i18n/phrase';
 import { t } from '@/i18n/strings';
 import type { Undo } from './commit';
 
 export interface ToastMessage {
-  readonly text: string;
+  readonly text: Words;
   readonly action?: { readonly label: string; readonly run: () => void };
 }
 
@@ -13,7 +14,7 @@ export const showToast = (message: ToastMessage): void => toastStore.setState({ 
 
 export const hideToast = (): void => toastStore.setState({ message: null });
 
-export function offerUndo(text: string, undo: Undo): void {
+export function offerUndo(text: Words, undo: Undo): void {
   function run(): void {
     if (!undo()) showToast({ text: t('common.notUndone') });
   }

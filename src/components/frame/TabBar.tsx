@@ -8,10 +8,10 @@ import { Icon } from '../Icon';
 import { Text } from '../text/Text';
 
 const TABS = [
-  { route: 'index', label: t('tabs.dial'), icon: 'time' },
-  { route: 'history', label: t('tabs.history'), icon: 'list' },
-  { route: 'plan', label: t('tabs.plan'), icon: 'calendar' },
-  { route: 'statistics', label: t('tabs.statistics'), icon: 'stats-chart' },
+  { route: 'index', name: 'tabs.dial', icon: 'time' },
+  { route: 'history', name: 'tabs.history', icon: 'list' },
+  { route: 'plan', name: 'tabs.plan', icon: 'calendar' },
+  { route: 'statistics', name: 'tabs.statistics', icon: 'stats-chart' },
 ] as const;
 
 interface TabBarProps {
@@ -26,7 +26,8 @@ export const TabBar = memo(function TabBar({ current, onChoose }: TabBarProps): 
       role="tablist"
       style={[tw`outlined floating flex-row rounded-card p-1`, { height: DOCK.tabBar }]}
     >
-      {TABS.map(({ route, label, icon }) => {
+      {TABS.map(({ route, name, icon }) => {
+        const label = t(name);
         const isCurrent = route === current;
         const color = isCurrent ? 'action' : 'soft';
         return (

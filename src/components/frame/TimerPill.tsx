@@ -6,7 +6,8 @@ import { useClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { DOCK } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
-import { countdownText, spokenDuration } from '@/i18n/durations';
+import { countdownWords } from '@/i18n/durations';
+import { spoken } from '@/i18n/phrase';
 import { dotted } from '@/i18n/strings';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
@@ -16,10 +17,10 @@ import { NameAndFacts } from '../text/NameAndFacts';
 export function TimerPill({ session }: { readonly session: RunningSession }): ReactNode {
   const { tw } = useTheme();
   const { name } = useCategoryLook(session.categoryId);
-  const countdown = useClock((now) => countdownOf(session, now));
+  const countdown = countdownWords(useClock((now) => countdownOf(session, now)));
   return (
     <Touchable
-      aria-label={dotted(name, countdownText(countdown, spokenDuration))}
+      aria-label={dotted(name, spoken(countdown))}
       haptic="press"
       onPress={openTimer}
       style={[
@@ -28,13 +29,7 @@ export function TimerPill({ session }: { readonly session: RunningSession }): Re
       ]}
     >
       <Icon name="timer-outline" color="on-action" />
-      <NameAndFacts
-        name={name}
-        facts={countdownText(countdown)}
-        weight="bold"
-        color="on-action"
-        isTight
-      />
+      <NameAndFacts name={name} facts={countdown} weight="bold" color="on-action" isTight />
     </Touchable>
   );
 }

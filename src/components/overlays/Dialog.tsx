@@ -6,7 +6,6 @@ import type { OpenQuestion } from '@/state/questionStore';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { Icon } from '../Icon';
-import { DurationText } from '../text/DurationText';
 import { Text } from '../text/Text';
 
 export function Dialog({
@@ -39,9 +38,9 @@ export function Dialog({
         <Text variant="heading" role="heading" aria-level={2} style={tw`text-center`}>
           {title}
         </Text>
-        <DurationText color="soft" style={tw`pb-3 text-center`}>
+        <Text color="soft" style={tw`pb-3 text-center`}>
           {text}
-        </DurationText>
+        </Text>
         <ButtonRow>
           <Button kind="tinted" label={no} onPress={() => answer(false)} />
           <Button

@@ -2,10 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
-import { spokenText } from '@/i18n/durations';
+import { spoken } from '@/i18n/phrase';
 import { hideToast, type ToastMessage } from '@/state/toastStore';
 import { Touchable } from '../controls/Touchable';
-import { DurationText } from '../text/DurationText';
 import { Text } from '../text/Text';
 
 const TIME_TO_READ_MS = 4000;
@@ -17,7 +16,7 @@ export function Toast({ message }: { readonly message: ToastMessage }): ReactNod
   const { text, action } = message;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spokenText(message.text));
+    AccessibilityInfo.announceForAccessibility(spoken(message.text));
     const timeout = setTimeout(hideToast, message.action ? TIME_TO_ACT_MS : TIME_TO_READ_MS);
     return () => clearTimeout(timeout);
   }, [message]);
@@ -29,9 +28,9 @@ export function Toast({ message }: { readonly message: ToastMessage }): ReactNod
         { transform: [{ translateY }] },
       ]}
     >
-      <DurationText variant="row" color="on-toast" style={tw`flex-1 px-4 py-2`}>
+      <Text variant="row" color="on-toast" style={tw`flex-1 px-4 py-2`}>
         {text}
-      </DurationText>
+      </Text>
       {action && (
         <Touchable
           haptic="press"

@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import type { Intrusion } from '@/domain/plan/restOfDay';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
-import { DurationText } from './DurationText';
+import { Text } from './Text';
 
 export function IntrusionLine({ item, ms }: Intrusion): ReactNode {
   const { tw } = useTheme();
   const { name } = useCategoryLook(item.categoryId);
   return (
-    <DurationText
+    <Text
       variant="small"
       weight="semibold"
       color="caution"
@@ -18,7 +17,7 @@ export function IntrusionLine({ item, ms }: Intrusion): ReactNode {
       isTight
       style={tw`text-center`}
     >
-      {t('insights.runsInto', { name, duration: durationText(ms) })}
-    </DurationText>
+      {t('insights.runsInto', { name, duration: ms })}
+    </Text>
   );
 }

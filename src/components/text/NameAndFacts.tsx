@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
-import { DurationText } from './DurationText';
+import { isPhrase, type Words } from '@/i18n/phrase';
 import { Text, type TextProps } from './Text';
 
 interface NameAndFactsProps extends Omit<TextProps, 'children' | 'style'> {
   readonly name: string;
-  readonly facts: string;
+  readonly facts: Words;
 }
+
+const afterDot = (facts: Words): Words =>
+  isPhrase(facts) ? { shown: ` · ${facts.shown}`, spoken: ` · ${facts.spoken}` } : ` · ${facts}`;
 
 /** One line such as "Study · 45 m left". A long name is cut, never the facts. */
 export function NameAndFacts({ name, facts, ...text }: NameAndFactsProps): ReactNode {
@@ -17,7 +20,9 @@ export function NameAndFacts({ name, facts, ...text }: NameAndFactsProps): React
       <Text numberOfLines={1} style={tw`shrink`} {...text}>
         {name}
       </Text>
-      <DurationText style={tw`shrink-0`} {...text}>{` · ${facts}`}</DurationText>
+      <Text style={tw`shrink-0`} {...text}>
+        {afterDot(facts)}
+      </Text>
     </View>
   );
 }

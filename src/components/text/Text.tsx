@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
+import { isPhrase, type Phrase } from '@/i18n/phrase';
 import type { ColorName } from '@/theme/palette';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
 
@@ -17,7 +18,8 @@ const VARIANTS = {
 
 export const TIGHT_SCALE = 1.25;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<NativeTextProps, 'children'> {
+  readonly children?: ReactNode | Phrase;
   readonly variant?: keyof typeof VARIANTS;
   readonly weight?: Weight;
   readonly color?: ColorName;
@@ -31,6 +33,7 @@ export const Text = memo(function Text({
   color,
   isTight,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { tw } = useTheme();
@@ -43,7 +46,11 @@ export const Text = memo(function Text({
         { fontFamily: TYPEFACES[weight ?? preset.weight] },
         style,
       ]}
+      // A browser reads a label only on an element that has a role.
+      {...(isPhrase(children) && { role: 'note', 'aria-label': children.spoken })}
       {...props}
-    />
+    >
+      {isPhrase(children) ? children.shown : children}
+    </NativeText>
   );
 });

@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DurationText } from '@/components/text/DurationText';
 import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { Text } from '@/components/text/Text';
 import { spanOfDays } from '@/core/calendar';
@@ -12,7 +11,7 @@ import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText } from '@/i18n/durations';
+import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeAndDayText, timeText } from '@/i18n/times';
 import { Forecast } from './Forecast';
@@ -49,9 +48,9 @@ function RestingCaption(): ReactNode {
       </Text>
       {!hasSwept && <Hint text={t('dial.hint')} />}
       {hasSwept && recordedMs > 0 && (
-        <DurationText variant="small" isTight>
-          {t('dial.recordedToday', { duration: durationText(recordedMs) })}
-        </DurationText>
+        <Text variant="small" isTight>
+          {t('dial.recordedToday', { duration: recordedMs })}
+        </Text>
       )}
     </>
   );
@@ -80,7 +79,7 @@ function AimCaption({ slot, durationMin }: Aim): ReactNode {
         weight="bold"
         isTight
         name={name}
-        facts={dotted(durationText(durationMin * MINUTE), t('dial.ends', { time }))}
+        facts={dotted(lengthPhrase(durationMin * MINUTE), t('dial.ends', { time }))}
       />
       {category ? (
         <Forecast plan={{ categoryId: category.id, durationMin }}>

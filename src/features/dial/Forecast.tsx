@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { DurationText } from '@/components/text/DurationText';
 import { IntrusionLine } from '@/components/text/IntrusionLine';
+import { Text } from '@/components/text/Text';
 import { shortened } from '@/core/text';
 import { MINUTE } from '@/core/time';
 import type { SessionPlan } from '@/domain/sessions/session';
@@ -8,7 +8,6 @@ import { useThisMinute } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useIntrusion } from '@/hooks/useIntrusion';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { useLikelyMinutes } from './useLikelyMinutes';
 
@@ -34,7 +33,7 @@ export function Forecast({ plan, children }: ForecastProps): ReactNode {
   return (
     <>
       {likelyMin && (
-        <DurationText
+        <Text
           variant="small"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -43,10 +42,10 @@ export function Forecast({ plan, children }: ForecastProps): ReactNode {
         >
           {t('insights.usually', {
             name,
-            planned: durationText(durationMin * MINUTE),
-            likely: durationText(likelyMin * MINUTE),
+            planned: durationMin * MINUTE,
+            likely: likelyMin * MINUTE,
           })}
-        </DurationText>
+        </Text>
       )}
       {intrusion && <IntrusionLine {...intrusion} />}
     </>

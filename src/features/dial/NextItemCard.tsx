@@ -6,7 +6,6 @@ import { StartNowButton } from '@/components/controls/StartNowButton';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { SlotBadge } from '@/components/SlotBadge';
-import { DurationText } from '@/components/text/DurationText';
 import { Text } from '@/components/text/Text';
 import { fromIso, MINUTE } from '@/core/time';
 import { isDue } from '@/domain/plan/planItem';
@@ -14,7 +13,7 @@ import type { PlanItem } from '@/domain/rows';
 import { useClock, useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText } from '@/i18n/durations';
+import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 
@@ -37,13 +36,13 @@ export function NextItemCard({ item }: { readonly item: PlanItem }): ReactNode {
           <Text variant="row" numberOfLines={canStart ? 1 : undefined}>
             {canStart ? name : t('dial.next', { name, time })}
           </Text>
-          <DurationText variant="small">
+          <Text variant="small">
             {dotted(
               canStart && time,
-              durationText(item.durationMin * MINUTE),
-              !canStart && t('dial.startsIn', { duration: durationText(aheadMs) }),
+              lengthPhrase(item.durationMin * MINUTE),
+              !canStart && t('dial.startsIn', { duration: aheadMs }),
             )}
-          </DurationText>
+          </Text>
         </View>
         {!canStart && <Icon name="chevron-forward" size={18} color="soft" />}
       </Touchable>

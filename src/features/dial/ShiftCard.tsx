@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
-import { DurationText } from '@/components/text/DurationText';
+import { Text } from '@/components/text/Text';
 import type { Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { acceptShift, dismissShift } from '@/state/shiftActions';
 import { offerUndo } from '@/state/toastStore';
@@ -20,17 +19,13 @@ export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
   const { item, ms } = shift;
   const { name } = useCategoryLook(item.categoryId);
   const accept = (): void =>
-    offerUndo(t('insights.shift.done', { duration: durationText(ms) }), acceptShift(app, shift));
+    offerUndo(t('insights.shift.done', { duration: ms }), acceptShift(app, shift));
 
   return (
     <Card style={tw`gap-2 p-3`}>
       <View style={tw`px-1`}>
-        <DurationText variant="row">
-          {t('insights.shift.question', { duration: durationText(ms) })}
-        </DurationText>
-        <DurationText variant="small">
-          {t('insights.ranInto', { name, duration: durationText(ms) })}
-        </DurationText>
+        <Text variant="row">{t('insights.shift.question', { duration: ms })}</Text>
+        <Text variant="small">{t('insights.ranInto', { name, duration: ms })}</Text>
       </View>
       <ButtonRow>
         <Button

@@ -11,7 +11,7 @@ import { checkName, type CategoryDraft, type NameProblem } from '@/domain/catego
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
-import { STARTERS } from '@/i18n/starters';
+import { starters } from '@/i18n/starters';
 import { t } from '@/i18n/strings';
 import { saveCategory } from '@/state/categoryActions';
 
@@ -30,7 +30,7 @@ const faultsIn = (drafts: readonly CategoryDraft[]): Fault[] =>
 export function StartersCard(): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
-  const [drafts, setDrafts] = useState(STARTERS);
+  const [drafts, setDrafts] = useState(starters);
   const [fault, setFault] = useState<Fault>();
 
   function rename(slot: Slot, name: string): void {

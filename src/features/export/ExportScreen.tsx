@@ -16,7 +16,7 @@ import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { monthText } from '@/i18n/dates';
-import { t, tCount } from '@/i18n/strings';
+import { t } from '@/i18n/strings';
 
 export function ExportScreen(): ReactNode {
   const app = useApp();
@@ -40,7 +40,7 @@ export function ExportScreen(): ReactNode {
             onToday={holdsDay(month, today) ? undefined : () => setDay(today)}
           />
           <LiveText color="soft" style={tw`text-center`}>
-            {count > 0 ? tCount('export.count', count) : t('export.empty')}
+            {count > 0 ? t('export.count', { count }) : t('export.empty')}
           </LiveText>
           <Button
             icon="share-outline"

@@ -8,7 +8,7 @@ import { LiveText } from '@/components/text/LiveText';
 import type { RecordSearch } from '@/domain/sessions/recordSearch';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { t, tCount } from '@/i18n/strings';
+import { t } from '@/i18n/strings';
 
 interface SearchPanelProps {
   readonly search: RecordSearch;
@@ -24,7 +24,7 @@ export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps):
     (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
   );
   const chosenId = search.categoryId && byId.get(search.categoryId)?.id;
-  const found = foundCount === undefined ? '' : tCount('history.found', foundCount);
+  const found = foundCount === undefined ? '' : t('history.found', { count: foundCount });
 
   return (
     <View style={tw`gap-2 py-2`}>

@@ -2,7 +2,6 @@ import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
 import { actualSpan } from '@/domain/sessions/session';
 import { categoryLook } from '@/i18n/categoryLook';
-import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { deleteRecord } from '@/state/recordActions';
@@ -12,9 +11,9 @@ import { offerUndo } from '@/state/toastStore';
 export const recordInBrief = (
   app: App,
   record: FinishedSession,
-): { name: string; duration: string } => ({
+): { name: string; duration: number } => ({
   name: categoryLook(app.data.getState().categories, record.categoryId).name,
-  duration: durationText(lengthOf(actualSpan(record))),
+  duration: lengthOf(actualSpan(record)),
 });
 
 export const deleteRecordAndTell = (app: App, record: FinishedSession): void =>

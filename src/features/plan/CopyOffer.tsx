@@ -5,7 +5,7 @@ import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
-import { tCount } from '@/i18n/strings';
+import { t } from '@/i18n/strings';
 import { copyAndTell } from './changeAndTell';
 
 /** Fills an empty week in one tap, if the week before has anything. */
@@ -18,7 +18,7 @@ export function CopyOffer({ monday }: { readonly monday: Day }): ReactNode {
     <Button
       isCompact
       icon="copy-outline"
-      label={tCount('plan.copyOffer', count)}
+      label={t('plan.copyOffer', { count })}
       onPress={() => copyAndTell(app, monday)}
     />
   );

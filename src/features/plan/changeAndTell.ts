@@ -4,7 +4,7 @@ import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
 import type { PlanDraft } from '@/domain/plan/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { categoryLook } from '@/i18n/categoryLook';
-import { t, tCount } from '@/i18n/strings';
+import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
 import {
   copyWeekBefore,
@@ -19,7 +19,7 @@ import { weekdayAndTimeText } from './planWords';
 /** One new item is there to be seen, and needs no toast. */
 export function saveAndTell(app: App, draft: PlanDraft, options: SaveOptions): void {
   const { count, undo } = savePlanItem(app, draft, options);
-  if (count > 0) offerUndo(tCount('plan.repeated', count), undo);
+  if (count > 0) offerUndo(t('plan.repeated', { count }), undo);
   else if (options.id) offerUndo(t('plan.changed'), undo);
 }
 
@@ -46,5 +46,5 @@ export function copyAndTell(app: App, monday: Day): void {
 
   const { count, undo } = copyWeekBefore(app, monday);
   if (count === 0) showToast({ text: t('plan.alreadyCopied') });
-  else offerUndo(tCount('plan.copied', count), undo);
+  else offerUndo(t('plan.copied', { count }), undo);
 }

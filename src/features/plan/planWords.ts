@@ -3,7 +3,6 @@ import type { LocalClock } from '@/core/localClock';
 import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import type { PlanItem } from '@/domain/rows';
 import { shortWeekdayText, weekdayText } from '@/i18n/dates';
-import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { spanText, timeText } from '@/i18n/times';
 
@@ -24,7 +23,7 @@ export function spokenItem(
   const spoken = t('plan.itemSpoken', {
     name,
     start: weekdayAndTimeText(fromIso(item.start), local),
-    duration: spokenDuration(item.durationMin * MINUTE),
-  });
+    duration: item.durationMin * MINUTE,
+  }).spoken;
   return isStarted ? t('plan.startedSpoken', { item: spoken }) : spoken;
 }

@@ -9,7 +9,7 @@ import type { CategoryTotal, Total } from '@/domain/statistics/totals';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook, type CategoryLook } from '@/i18n/categoryLook';
 import { durationText, spokenDuration } from '@/i18n/durations';
-import { t } from '@/i18n/strings';
+import { spokenList, t } from '@/i18n/strings';
 import { CategoryLine } from './CategoryLine';
 
 interface CategoryBarProps {
@@ -24,15 +24,15 @@ function CategoryBar({ category, total, scaleMs }: CategoryBarProps): ReactNode 
   const [plan, spokenPlan = plan] =
     plannedMs > 0
       ? [
-          t('statistics.ofPlan', { duration: durationText(plannedMs) }),
-          t('statistics.ofPlanSpoken', { duration: spokenDuration(plannedMs) }),
+          t('statistics.ofPlan', { duration: plannedMs }).shown,
+          t('statistics.ofPlanSpoken', { duration: plannedMs }).spoken,
         ]
       : [t('statistics.notPlanned')];
   return (
     <View
       accessible
       role="listitem"
-      aria-label={`${category.name}, ${spokenDuration(actualMs)}, ${spokenPlan}`}
+      aria-label={spokenList(category.name, spokenDuration(actualMs), spokenPlan)}
       style={tw`gap-1.5`}
     >
       <CategoryLine category={category}>

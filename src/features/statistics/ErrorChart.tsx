@@ -8,7 +8,7 @@ import type { Day } from '@/core/days';
 import type { WeekError } from '@/domain/statistics/estimates';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle, shortDateText } from '@/i18n/dates';
-import { t, tCount } from '@/i18n/strings';
+import { t } from '@/i18n/strings';
 import { percentText } from './wording';
 
 const BAR = { width: 18, tallest: 90, shortest: 2, corner: 4 };
@@ -19,7 +19,7 @@ function weekText({ week, percentOff, sessionCount }: WeekError, today: Day): st
   const dates = periodTitle(week, today);
   return percentOff === null
     ? t('estimates.emptyWeek', { dates })
-    : tCount('estimates.week', sessionCount, { dates, percent: percentOff });
+    : t('estimates.week', { count: sessionCount, dates, percent: percentOff });
 }
 
 function Bar({

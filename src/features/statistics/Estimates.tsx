@@ -8,10 +8,10 @@ import { categoryDrifts, weeklyErrors } from '@/domain/statistics/estimates';
 import type { UserData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { t } from '@/i18n/strings';
+import { spokenList, t } from '@/i18n/strings';
 import { CategoryLine } from './CategoryLine';
 import { ErrorChart } from './ErrorChart';
-import { marginText, percentText } from './wording';
+import { sideOfPlan } from './wording';
 
 interface EstimatesProps {
   readonly data: UserData;
@@ -34,15 +34,15 @@ export const Estimates = memo(function Estimates({ data, today }: EstimatesProps
         {drifts.length > 0 ? (
           <View role="list" aria-label={t('estimates.title')} style={tw`gap-3 p-4`}>
             {drifts.map(({ category, percentOver }) => {
-              const drift = t('estimates.usually', {
-                margin: marginText(percentOver, percentText),
+              const drift = t(`estimates.usually.${sideOfPlan(percentOver)}`, {
+                percent: Math.abs(percentOver),
               });
               return (
                 <View
                   key={category.id}
                   accessible
                   role="listitem"
-                  aria-label={`${category.name}, ${drift}`}
+                  aria-label={spokenList(category.name, drift)}
                 >
                   <CategoryLine category={category}>
                     <Text variant="row" weight="regular" color={percentOver < 0 ? 'soft' : 'ink'}>

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
-import { dotted } from '@/i18n/strings';
+import { shown, spoken, type Words } from '@/i18n/phrase';
+import { dotted, t } from '@/i18n/strings';
 
 interface FigureProps {
   readonly label: string;
-  /** Each is asked twice: for what is shown and for what is spoken. */
-  readonly value: (say: DurationStyle) => string;
-  readonly remark?: (say: DurationStyle) => string | false;
+  readonly value: Words;
+  readonly remark?: Words | false;
   readonly testID?: string;
 }
 
@@ -20,11 +19,11 @@ export function Figure({ label, value, remark, testID }: FigureProps): ReactNode
     <View
       accessible
       role="group"
-      aria-label={dotted(`${label} ${value(spokenDuration)}`, remark?.(spokenDuration))}
+      aria-label={spoken(dotted(t('common.labelled', { label, value }), remark))}
       style={tw`grow`}
     >
       <Text variant="figure" testID={testID}>
-        {value(durationText)}
+        {shown(value)}
       </Text>
       <View style={tw`flex-row flex-wrap gap-x-1.5`}>
         <Text variant="small" weight="semibold" color="ink">
@@ -32,7 +31,7 @@ export function Figure({ label, value, remark, testID }: FigureProps): ReactNode
         </Text>
         {remark && (
           <Text variant="small" style={tw`shrink`}>
-            {remark(durationText)}
+            {shown(remark)}
           </Text>
         )}
       </View>

@@ -9,6 +9,7 @@ import type { UserData } from '@/domain/userData';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
+import { lengthPhrase } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
 
@@ -46,13 +47,13 @@ export function PlanReviewCard({ data, week }: PlanReviewCardProps): ReactNode {
             <Figure
               key={outcome}
               label={t(`planReview.${outcome}`)}
-              value={() => String(review[outcome])}
+              value={String(review[outcome])}
             />
           ))}
         </View>
         <View style={row}>
-          <Figure label={t('planReview.scheduled')} value={(say) => say(review.scheduledMs)} />
-          <Figure label={t('planReview.outside')} value={(say) => say(review.outsideMs)} />
+          <Figure label={t('planReview.scheduled')} value={lengthPhrase(review.scheduledMs)} />
+          <Figure label={t('planReview.outside')} value={lengthPhrase(review.outsideMs)} />
         </View>
       </RowGroup>
     </>

@@ -3,18 +3,20 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { msOverPlan, type Total } from '@/domain/statistics/totals';
 import { useTheme } from '@/hooks/useTheme';
-import type { DurationStyle } from '@/i18n/durations';
+import { lengthPhrase } from '@/i18n/durations';
+import type { Words } from '@/i18n/phrase';
 import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
-import { marginText } from './wording';
+import { sideOfPlan } from './wording';
 
 /** At the usual text size. With larger text the tiles stack. */
 const NARROWEST_TILE = 136;
 
 /** Beside time that was added by hand, it says which sessions the margin is about. */
-function marginOf(total: Total, say: DurationStyle): string {
-  const margin = marginText(msOverPlan(total), say);
-  return total.unplannedMs > 0 ? t('statistics.timedRan', { margin }) : margin;
+function marginOf(total: Total): Words {
+  const over = msOverPlan(total);
+  const subject = total.unplannedMs > 0 ? 'timedRan' : 'margin';
+  return t(`statistics.${subject}.${sideOfPlan(over)}`, { duration: Math.abs(over) });
 }
 
 export function TotalTiles({ total }: { readonly total: Total }): ReactNode {
@@ -28,17 +30,15 @@ export function TotalTiles({ total }: { readonly total: Total }): ReactNode {
         <Figure
           testID="actual-total"
           label={t('statistics.actual')}
-          value={(say) => say(actualMs)}
-          remark={(say) =>
-            unplannedMs > 0 && t('statistics.partNotPlanned', { duration: say(unplannedMs) })
-          }
+          value={lengthPhrase(actualMs)}
+          remark={unplannedMs > 0 && t('statistics.partNotPlanned', { duration: unplannedMs })}
         />
       </Card>
       <Card style={tile}>
         <Figure
           label={t('statistics.planned')}
-          value={(say) => say(plannedMs)}
-          remark={(say) => plannedMs > 0 && marginOf(total, say)}
+          value={lengthPhrase(plannedMs)}
+          remark={plannedMs > 0 && marginOf(total)}
         />
       </Card>
     </View>

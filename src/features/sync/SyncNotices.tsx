@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
-import { countText } from './statusText';
+import { t } from '@/i18n/strings';
 import { useSyncStatus } from './useSync';
 
 /** Owns up to the rows that sync could not carry, in either direction. */
@@ -9,8 +9,10 @@ export function SyncNotices(): ReactNode {
   const unreadCount = useSyncStatus((status) => status.unreadCount);
   return (
     <>
-      {refusedCount > 0 && <Notice tone="caution" text={countText('refused', refusedCount)} />}
-      {unreadCount > 0 && <Notice tone="action" text={countText('unread', unreadCount)} />}
+      {refusedCount > 0 && (
+        <Notice tone="caution" text={t('sync.refused', { count: refusedCount })} />
+      )}
+      {unreadCount > 0 && <Notice tone="action" text={t('sync.unread', { count: unreadCount })} />}
     </>
   );
 }

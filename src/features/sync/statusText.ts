@@ -1,18 +1,11 @@
 import type { LocalClock } from '@/core/localClock';
 import { fromIso, type Instant } from '@/core/time';
-import { dotted, LOCALE, t, tCount } from '@/i18n/strings';
+import { dotted, t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
 import type { SyncLink, SyncStatus } from '@/state/sync/syncStores';
 
-const figureText = (count: number): string => count.toLocaleString(LOCALE);
-
-export const countText = (key: 'waiting' | 'refused' | 'unread', count: number): string =>
-  tCount(`sync.${key}`, count, { figure: figureText(count) });
-
 const progressText = ({ done, total }: NonNullable<SyncStatus['progress']>): string =>
-  total
-    ? t('sync.sending', { done: figureText(done), total: figureText(total) })
-    : t('sync.receiving', { done: figureText(done) });
+  total ? t('sync.sending', { done, total }) : t('sync.receiving', { done });
 
 export interface StatusWords {
   /** "Off", "On" or "Unavailable – can’t reach the server, 3 changes waiting". */
@@ -29,10 +22,15 @@ export function statusWords(
 ): StatusWords {
   if (!syncEnabled) return { headline: t(wasErased ? 'sync.erased' : 'sync.off') };
   if (progress) return { headline: t('sync.on'), detail: progressText(progress) };
-  const waiting = waitingCount > 0 && countText('waiting', waitingCount);
+  const waiting = waitingCount > 0 && t('sync.waiting', { count: waitingCount });
   if (problem) {
-    const cause = [t(`sync.cause.${problem}`), waiting].filter(Boolean).join(', ');
-    return { headline: t('sync.unavailable', { cause }) };
+    const cause = t(`sync.cause.${problem}`);
+    return {
+      headline: t(waiting ? 'sync.unavailableAndWaiting' : 'sync.unavailable', {
+        cause,
+        count: waitingCount,
+      }),
+    };
   }
   const time = lastSyncAt && timeAndDayText(fromIso(lastSyncAt), now, local);
   // Any other change is on its way, and would only flicker here.

@@ -7,8 +7,9 @@ import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/sessions/session';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, plannedCaption, spokenDuration, type DurationStyle } from '@/i18n/durations';
-import { t } from '@/i18n/strings';
+import { lengthPhrase, plannedCaption } from '@/i18n/durations';
+import { shown, type Words } from '@/i18n/phrase';
+import { spokenList, t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
 
 export function PlanFacts({ session }: { readonly session: RunningSession }): ReactNode {
@@ -17,28 +18,28 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
   const now = useThisMinute();
   const planned = plannedSpan(session);
 
-  const factsIn = (style: DurationStyle): [label: string, value: string][] => [
+  const facts: [label: Words, value: Words][] = [
     [t('timer.plannedStart'), timeAndDayText(planned.start, now, local)],
     [t('timer.plannedEnd'), timeAndDayText(planned.end, now, local)],
-    [plannedCaption(session, style), style(lengthOf(planned))],
+    [plannedCaption(session), lengthPhrase(lengthOf(planned))],
   ];
 
   return (
     <Card
       accessible
       role="group"
-      aria-label={factsIn(spokenDuration)
-        .map((fact) => fact.join(' '))
-        .join(', ')}
+      aria-label={spokenList(
+        ...facts.map(([label, value]) => t('common.labelled', { label, value })),
+      )}
       style={tw`flex-row gap-2 px-2 py-3`}
     >
-      {factsIn(durationText).map(([label, value]) => (
-        <View key={label} style={tw`flex-1`}>
+      {facts.map(([label, value]) => (
+        <View key={shown(label)} style={tw`flex-1`}>
           <Text variant="heading" style={tw`text-center`}>
-            {value}
+            {shown(value)}
           </Text>
           <Text variant="small" style={tw`text-center`}>
-            {label}
+            {shown(label)}
           </Text>
         </View>
       ))}

@@ -8,7 +8,6 @@ import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { ask } from '@/state/questionStore';
 import { discardSession, extendSession, runningSession } from '@/state/timerActions';
@@ -29,15 +28,14 @@ export function TimerControls({ session }: { readonly session: RunningSession })
 
   async function discard(): Promise<void> {
     const { now } = app.moment();
-    const duration =
-      isLengthKnown(session, now) && durationText(countdownOf(session, now).elapsedMs);
+    const isKnown = isLengthKnown(session, now);
     const isSure =
-      (duration && !isLongEnough(session, now)) ||
+      (isKnown && !isLongEnough(session, now)) ||
       (await ask({
         icon: 'trash-outline',
         title: t('timer.discard.title'),
-        text: duration
-          ? t('timer.discard.text', { name, duration })
+        text: isKnown
+          ? t('timer.discard.text', { name, duration: countdownOf(session, now).elapsedMs })
           : t('timer.discard.textNoLength', { name }),
         yes: t('timer.discard'),
         no: t('timer.discard.keep'),

@@ -6,8 +6,9 @@ import { countdownOf } from '@/domain/sessions/session';
 import { useClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { countdownText, durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
-import { t } from '@/i18n/strings';
+import { countdownWords } from '@/i18n/durations';
+import { shown } from '@/i18n/phrase';
+import { spokenList, t } from '@/i18n/strings';
 
 /** As shares of the face's width: the largest type, and the size times letters that still fits. */
 const TYPE = { largest: 0.15, room: 1.36 };
@@ -22,15 +23,15 @@ export function TimerReadout({ session, faceSize }: TimerReadoutProps): ReactNod
   const { tw, colors, slotColor } = useTheme();
   const { slot } = useCategoryLook(session.categoryId);
   const countdown = useClock((now) => countdownOf(session, now));
-  const text = countdownText(countdown);
+  const words = countdownWords(countdown);
+  const text = shown(words);
   const fontSize = faceSize * Math.min(TYPE.largest, TYPE.room / text.length);
-  const soFar = (style: DurationStyle): string =>
-    t('timer.soFar', { duration: style(countdown.elapsedMs) });
+  const soFar = t('timer.soFar', { duration: countdown.elapsedMs });
   return (
     <View
       accessible
       role="timer"
-      aria-label={`${countdownText(countdown, spokenDuration)}, ${soFar(spokenDuration)}`}
+      aria-label={spokenList(words, soFar)}
       style={tw`m-auto items-center`}
     >
       <Text
@@ -44,7 +45,7 @@ export function TimerReadout({ session, faceSize }: TimerReadoutProps): ReactNod
         {text}
       </Text>
       <Text variant="label" isTight>
-        {soFar(durationText)}
+        {soFar.shown}
       </Text>
     </View>
   );

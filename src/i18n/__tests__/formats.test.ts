@@ -89,7 +89,7 @@ test('a date names its year only if that is not this one', () => {
 });
 
 test('a name that looks like a blank or a pattern stays as typed', () => {
-  expect(t('timer.recorded', { name: '{duration} $&', duration: '5 m' })).toBe(
+  expect(t('timer.recorded', { name: '{duration} $&', duration: 5 * MINUTE }).shown).toBe(
     'Recorded 5 m of {duration} $&',
   );
 });

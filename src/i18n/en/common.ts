@@ -16,6 +16,8 @@ export const common = {
   'common.unknownCategory': 'Unknown category',
   'common.categories': 'Categories',
   'common.settings': 'Settings',
+  'common.comma': ', ',
+  'common.labelled': '{label, phrase} {value, phrase}',
   'common.slot': 'Colour {slot}',
 
   'tabs.dial': 'Dial',
@@ -25,12 +27,14 @@ export const common = {
 
   'duration.hours': '{hours} h',
   'duration.minutes': '{minutes} m',
+  'duration.both': '{hours} h {minutes} m',
+  'duration.spokenBoth': '{hours} {minutes}',
   'duration.spokenHours.one': '1 hour',
   'duration.spokenHours.other': '{count} hours',
   'duration.spokenMinutes.one': '1 minute',
   'duration.spokenMinutes.other': '{count} minutes',
-  'countdown.left': '{duration} left',
-  'countdown.over': '+{duration} over',
+  'countdown.left': '{duration, length} left',
+  'countdown.over': '+{duration, length} over',
   'countdown.due': 'Time’s up',
 
   'time.am': '{time} AM',

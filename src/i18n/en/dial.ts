@@ -15,8 +15,8 @@ export const dial = {
   'dial.start': 'Start',
   'dial.startEnds': 'Ends {time}',
   'dial.next': 'Next: {name} at {time}',
-  'dial.startsIn': 'in {duration}',
-  'dial.recordedToday': '{duration} recorded today',
+  'dial.startsIn': 'in {duration, length}',
+  'dial.recordedToday': '{duration, length} recorded today',
 
   'starters.title': 'Name your first colours',
   'starters.hint': 'Tap a name to change it. Nothing is saved until you confirm.',

@@ -9,7 +9,7 @@ export const plan = {
   'plan.crowd': '{count} more items on {day}',
   'plan.emptyGrid': 'Tap the grid to plan an activity.',
   'plan.emptyList': 'Nothing planned for this week.',
-  'plan.itemSpoken': '{name}, {start}, {duration}',
+  'plan.itemSpoken': '{name}, {start}, {duration, length}',
   'plan.started': 'Started',
   'plan.startedSpoken': '{item}, started',
 
@@ -38,7 +38,7 @@ export const plan = {
 
   'plan.startNow': 'Start now',
   'plan.switch.title': 'Stop {name} first?',
-  'plan.switch.recorded': 'It has run for {duration}, which will be recorded.',
+  'plan.switch.recorded': 'It has run for {duration, length}, which will be recorded.',
   'plan.switch.tooShort': 'It has run for under 3 minutes, so it will not be recorded.',
   'plan.switch.byHand': 'Stop this timer first',
   'plan.switch.confirm': 'Stop and start',

@@ -1,6 +1,7 @@
 export const reminders = {
-  'reminders.remindAtEnd': 'Time’s up. You planned {duration}, and the timer keeps running.',
-  'reminders.remindBefore5': '5 minutes left of the {duration} you planned.',
+  'reminders.remindAtEnd':
+    'Time’s up. You planned {duration, length}, and the timer keeps running.',
+  'reminders.remindBefore5': '5 minutes left of the {duration, length} you planned.',
   'reminders.channel': 'Reminders: {sound}',
 
   'sound.chime': 'Chime',

@@ -5,10 +5,12 @@ export const sync = {
   'sync.on': 'On',
   'sync.lastSynced': 'Last synced {time}',
   'sync.unavailable': 'Unavailable – {cause}',
+  'sync.unavailableAndWaiting.one': 'Unavailable – {cause}, 1 change waiting',
+  'sync.unavailableAndWaiting.other': 'Unavailable – {cause}, {count, number} changes waiting',
   'sync.waiting.one': '1 change waiting',
-  'sync.waiting.other': '{figure} changes waiting',
-  'sync.sending': 'Sending {done} of {total}',
-  'sync.receiving': 'Receiving, {done} so far',
+  'sync.waiting.other': '{count, number} changes waiting',
+  'sync.sending': 'Sending {done, number} of {total, number}',
+  'sync.receiving': 'Receiving, {done, number} so far',
   'sync.progress': 'Sync progress',
 
   'sync.about.off':
@@ -45,11 +47,11 @@ export const sync = {
   'sync.keyLocked': 'This device’s secure storage didn’t answer. Try again.',
 
   'sync.refused.one': 'The server refused 1 change. It is safe on this device.',
-  'sync.refused.other': 'The server refused {figure} changes. They are safe on this device.',
+  'sync.refused.other': 'The server refused {count, number} changes. They are safe on this device.',
   'sync.unread.one':
     '1 item from another device can’t be shown. It is kept, and updating Sweephand may bring it in.',
   'sync.unread.other':
-    '{figure} items from another device can’t be shown. They are kept, and updating Sweephand may bring them in.',
+    '{count, number} items from another device can’t be shown. They are kept, and updating Sweephand may bring them in.',
 
   'sync.key.title': 'Your key',
   'sync.key.about':

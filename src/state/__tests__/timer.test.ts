@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { wallTimeOf } from '@/core/calendar';
 import { DAY, fromIso, HOUR, lengthOf, MINUTE, toIso } from '@/core/time';
 import { actualSpan, countdownOf, firstEstimateMs } from '@/domain/sessions/session';
-import { countdownText } from '@/i18n/durations';
+import { countdownWords } from '@/i18n/durations';
+import { shown } from '@/i18n/phrase';
 import { timeText } from '@/i18n/times';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
@@ -43,7 +44,9 @@ test.each([
   ['10:12:00', '+2 m over'],
   ['10:12:59', '+2 m over'],
 ])('at %s a ten-minute plan reads "%s"', (time, text) => {
-  expect(countdownText(countdownOf(aRunningSession(work, '10:00', '10:10'), at(time)))).toBe(text);
+  expect(
+    shown(countdownWords(countdownOf(aRunningSession(work, '10:00', '10:10'), at(time)))),
+  ).toBe(text);
 });
 
 test('Extend moves only the planned end, and the first estimate is kept', async () => {
@@ -73,7 +76,7 @@ test('two hours started at 10:00 in Berlin have 30 minutes left at 10:30 in Lond
 
   const { now, local } = device.app.clock.getState();
   const session = runningSession(device.app);
-  expect(countdownText(countdownOf(session, now))).toBe('30 m left');
+  expect(shown(countdownWords(countdownOf(session, now)))).toBe('30 m left');
   expect(timeText(fromIso(session.plannedEnd), local)).toBe('11:00');
 });
 

@@ -9,14 +9,15 @@ import { plannedSpan } from '@/domain/sessions/session';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, plannedCaption, spokenDuration, type DurationStyle } from '@/i18n/durations';
+import { durationText, plannedCaption, spokenDuration } from '@/i18n/durations';
+import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { surroundingsIn } from '@/state/recordActions';
 
 interface LengthProps {
   readonly span: Span | null;
-  readonly caption: (style: DurationStyle) => string;
+  readonly caption: Words;
 }
 
 function Length({ span, caption }: LengthProps): ReactNode {
@@ -27,11 +28,11 @@ function Length({ span, caption }: LengthProps): ReactNode {
     <View
       accessible
       role="group"
-      aria-label={dotted(caption(spokenDuration), span && spokenDuration(lengthOf(span)), times)}
+      aria-label={dotted(spoken(caption), span && spokenDuration(lengthOf(span)), times)}
       style={tw`flex-1`}
     >
       <Text variant="small" weight="semibold">
-        {caption(durationText)}
+        {shown(caption)}
       </Text>
       <Text variant="figure">{span ? durationText(lengthOf(span)) : '–'}</Text>
       {/* A blank keeps the line, so that the fields below do not jump. */}
@@ -52,12 +53,11 @@ export function LengthsCard({ standing, picked, record }: LengthsCardProps): Rea
   const { tw } = useTheme();
   const actual = previewedSpan(standing, picked, surroundingsIn(useApp()));
   const plan = record && !record.unplanned ? plannedSpan(record) : null;
-  const planCaption = (style: DurationStyle): string =>
-    record && plan ? plannedCaption(record, style) : t('record.notPlanned');
+  const planCaption = record && plan ? plannedCaption(record) : t('record.notPlanned');
 
   return (
     <Card style={tw`flex-row gap-3 py-3`}>
-      <Length span={actual} caption={() => t('record.actual')} />
+      <Length span={actual} caption={t('record.actual')} />
       <Length span={plan} caption={planCaption} />
     </Card>
   );

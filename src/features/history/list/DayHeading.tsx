@@ -5,7 +5,7 @@ import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
 import { useToday } from '@/hooks/useClock';
 import { dayTitle } from '@/i18n/dates';
-import { durationText, spokenDuration } from '@/i18n/durations';
+import { durationText } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 
 interface DayHeadingProps {
@@ -14,7 +14,7 @@ interface DayHeadingProps {
 }
 
 export function DayHeading({ day, totalMs }: DayHeadingProps): ReactNode {
-  const spoken = t('history.dayTotal', { duration: spokenDuration(totalMs) });
+  const { spoken } = t('history.dayTotal', { duration: totalMs });
   return (
     <GroupLabel
       title={dayTitle(day, useToday())}

@@ -12,7 +12,8 @@ import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { durationText, spokenDuration, type DurationStyle } from '@/i18n/durations';
+import { durationText, spokenDuration } from '@/i18n/durations';
+import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { deleteRecordAndTell } from '../recordToasts';
@@ -21,11 +22,11 @@ import { SwipeRow } from './SwipeRow';
 /** Bars share one scale, so that rows compare at a glance. A longer session fills the width. */
 const BAR_SCALE_MS = 3 * HOUR;
 
-function planText(record: FinishedSession, style: DurationStyle): string {
+function planWords(record: FinishedSession): Words {
   if (record.unplanned) return t('history.notPlanned');
-  const duration = style(lengthOf(plannedSpan(record)));
+  const duration = lengthOf(plannedSpan(record));
   return record.firstPlannedEnd
-    ? t('history.plannedAndFirst', { duration, first: style(firstEstimateMs(record)) })
+    ? t('history.plannedAndFirst', { duration, first: firstEstimateMs(record) })
     : t('history.planned', { duration });
 }
 
@@ -49,6 +50,7 @@ export const RecordRow = memo(function RecordRow({
   const times = spanText(actualSpan(record), useLocalClock());
   const actualMs = lengthOf(actualSpan(record));
   const plannedMs = record.unplanned ? null : lengthOf(plannedSpan(record));
+  const plan = planWords(record);
 
   return (
     <View
@@ -64,7 +66,7 @@ export const RecordRow = memo(function RecordRow({
           name,
           times,
           spokenDuration(actualMs),
-          planText(record, spokenDuration),
+          spoken(plan),
           isOverlapping && t('history.overlapMark'),
           record.note,
         )}
@@ -81,7 +83,7 @@ export const RecordRow = memo(function RecordRow({
           </View>
           <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
             <Text variant="small">{times}</Text>
-            <Text variant="small">{planText(record, durationText)}</Text>
+            <Text variant="small">{shown(plan)}</Text>
           </View>
           {record.note ? (
             <Text variant="small" color="ink" numberOfLines={2}>

@@ -6,7 +6,7 @@ import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { isSameName, type NameProblem } from '@/domain/categories/category';
 import { useTheme } from '@/hooks/useTheme';
-import { STARTERS } from '@/i18n/starters';
+import { starters } from '@/i18n/starters';
 import { t } from '@/i18n/strings';
 
 export interface FirstCategoryFieldProps {
@@ -33,7 +33,7 @@ export function FirstCategoryField({
         returnKeyType="done"
       />
       <ChipGroup label={t('plan.suggestions')}>
-        {STARTERS.map(({ name: suggestion }) => (
+        {starters().map(({ name: suggestion }) => (
           <Chip
             key={suggestion}
             label={suggestion}

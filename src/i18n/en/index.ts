@@ -1,0 +1,29 @@
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import { categories } from './categories';
+import { common } from './common';
+import { dial } from './dial';
+import { history } from './history';
+import { insights } from './insights';
+import { plan } from './plan';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { statistics } from './statistics';
+import { sync } from './sync';
+import { timer } from './timer';
+import { widgets } from './widgets';
+
+/** English, whose keys and blanks every other language follows. */
+export const en = {
+  ...common,
+  ...dial,
+  ...timer,
+  ...categories,
+  ...history,
+  ...plan,
+  ...statistics,
+  ...insights,
+  ...settings,
+  ...reminders,
+  ...sync,
+  ...widgets,
+};

@@ -1,0 +1,87 @@
+import { createInstance, type i18n } from 'i18next';
+import { MINUTE } from '@/core/time';
+import { shown, spoken, type Phrase, type Words } from './phrase';
+import type { StringKey, Table, ValuesFor, WordsFor } from './table';
+
+/** The compiler checks the key, and that each of its blanks gets the right kind of value. */
+export type Translate = <Key extends StringKey>(
+  key: Key,
+  ...values: ValuesFor<Key>
+) => WordsFor<Key>;
+
+/** One language, as it is written in one region. */
+export interface Translator {
+  /** Such as "en-US". */
+  readonly locale: string;
+  readonly t: Translate;
+  readonly lengthPhrase: (ms: number) => Phrase;
+}
+
+type Values = Readonly<Record<string, unknown>> & { readonly count?: number };
+
+const HAS_TWO_FORMS = /, (?:length|phrase)\}/;
+
+export function createTranslator(locale: string, table: Table): Translator {
+  const entries: Readonly<Record<string, string | undefined>> = table;
+  // A drag and a list ask for the same few lengths again and again.
+  const lengths = new Map<number, Phrase>();
+  let library: i18n | undefined;
+
+  function fill(key: string, values: Values, form = shown): string {
+    library ??= startLibrary(locale, table, lengthPhrase);
+    // As `replace`, no value is taken for an option. Without `nest`, a name "$t(x)" stays a name.
+    return library.t(key, { replace: values, count: values.count, nest: false, form });
+  }
+
+  function translate(key: string, values?: Values): Words {
+    const text = entries[key] ?? entries[`${key}.other`] ?? key;
+    if (!values) return text;
+    if (!HAS_TWO_FORMS.test(text)) return fill(key, values);
+    return { shown: fill(key, values), spoken: fill(key, values, spoken) };
+  }
+
+  function wordLength(hours: number, minutes: number): Phrase {
+    const say = (unit: 'Hours' | 'Minutes', count: number): string =>
+      fill(`duration.spoken${unit}`, { count });
+    if (hours === 0)
+      return { shown: fill('duration.minutes', { minutes }), spoken: say('Minutes', minutes) };
+    if (minutes === 0)
+      return { shown: fill('duration.hours', { hours }), spoken: say('Hours', hours) };
+    return {
+      shown: fill('duration.both', { hours, minutes }),
+      spoken: fill('duration.spokenBoth', {
+        hours: say('Hours', hours),
+        minutes: say('Minutes', minutes),
+      }),
+    };
+  }
+
+  function lengthPhrase(ms: number): Phrase {
+    const minutes = Math.floor(Math.max(0, ms) / MINUTE);
+    const phrase = lengths.get(minutes) ?? wordLength(Math.floor(minutes / 60), minutes % 60);
+    lengths.set(minutes, phrase);
+    return phrase;
+  }
+
+  return { locale, t: translate as Translate, lengthPhrase };
+}
+
+function startLibrary(locale: string, table: Table, lengthPhrase: (ms: number) => Phrase): i18n {
+  // The plural rules are loaded under the bare language.
+  const [language = locale] = locale.split('-');
+  const library = createInstance();
+  void library.init({
+    lng: language,
+    fallbackLng: false,
+    resources: { [language]: { translation: table } },
+    keySeparator: false,
+    nsSeparator: false,
+    pluralSeparator: '.',
+    interpolation: { prefix: '{', suffix: '}', escapeValue: false },
+  });
+  const { formatter } = library.services;
+  formatter?.add('number', (count: number) => count.toLocaleString(locale));
+  formatter?.add('length', (ms: number, _, { form }) => form(lengthPhrase(ms)));
+  formatter?.add('phrase', (words: Words, _, { form }) => form(words));
+  return library;
+}
