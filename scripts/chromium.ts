@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions, ViewportSize } from '@playwright/test';
 import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -27,3 +27,15 @@ export const PHONE = {
   locale: 'en-GB',
   timezoneId: 'Europe/London',
 } satisfies BrowserContextOptions;
+
+export interface SafeAreas {
+  readonly top: number;
+  readonly bottom: number;
+}
+
+const NOTCH_AND_HOME_BAR = { top: 47, bottom: 34 };
+const PLAIN_BARS = { top: 24, bottom: 20 };
+
+/** What the system keeps of a screen this size. The smallest phones and tablets have no notch. */
+export const safeAreasOf = ({ width }: ViewportSize): SafeAreas =>
+  width >= 360 && width < 600 ? NOTCH_AND_HOME_BAR : PLAIN_BARS;

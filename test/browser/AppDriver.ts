@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page, ViewportSize } from '@playwright/test';
 import { DIAL, pointAt, ringRadius } from '@/domain/dial/geometry';
 import type { Slot } from '@/domain/limits';
+import { PHONE, safeAreasOf } from '../../scripts/chromium';
 import { at } from '../rows';
 import { mouse, type Pointer } from './pointers';
 
@@ -21,6 +22,7 @@ interface SweepOptions {
 /** Drives the exported app as a person would: by role and name, and with real pointer events. */
 export class AppDriver {
   readonly errors: string[] = [];
+  private devtools?: CDPSession;
 
   constructor(
     readonly page: Page,
@@ -31,9 +33,23 @@ export class AppDriver {
 
   async open(path = '/', { rows, time = '10:00' }: OpenOptions = {}) {
     await this.setTime(time);
+    await this.resize(this.page.viewportSize() ?? PHONE.viewport);
     if (rows) await this.page.addInitScript(`globalThis.sweephandSeed = ${JSON.stringify(rows)}`);
     await this.page.goto(this.siteUrl + path);
     await this.page.getByRole('heading').first().waitFor();
+  }
+
+  /** Makes the page a screen of this size, with the safe areas that such a screen has. */
+  async resize(viewport: ViewportSize) {
+    this.devtools ??= await this.page.context().newCDPSession(this.page);
+    await this.devtools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: safeAreasOf(viewport),
+    });
+    await this.page.setViewportSize(viewport);
+    // The app learns of new safe areas when a CSS transition of them ends.
+    await this.page.waitForFunction(
+      '!document.getAnimations().some((each) => each instanceof CSSTransition)',
+    );
   }
 
   setTime(time: string) {

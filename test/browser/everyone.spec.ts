@@ -1,6 +1,7 @@
 import { PALETTES } from '@/theme/palette';
 import { USER_TEXTS } from './everyone/awkwardRows';
 import { loadAxe, seriousAxeFindings } from './everyone/axe';
+import { underBars } from './everyone/bars';
 import { tabOrderFaults } from './everyone/focus';
 import { clippings, smallTargets } from './everyone/layout';
 import { SCENES, stage } from './everyone/scenes';
@@ -24,6 +25,7 @@ for (const [name, scene] of Object.entries(SCENES)) {
       await atRest(page);
       note(`small on a ${device}`, await smallTargets(page));
       note(`clipped on a ${device}`, await clippings(page, USER_TEXTS));
+      note(`covered on a ${device}`, await underBars(page));
       note(`not in words on a ${device}`, await unspokenDurations(page));
       note(`axe in ${theme}`, await seriousAxeFindings(page));
     }
@@ -35,7 +37,7 @@ for (const [name, scene] of Object.entries(SCENES)) {
     const [, ...extraScreens] = await page.getByRole('main').allInnerTexts();
     note('a second screen is read out', extraScreens);
 
-    await page.setViewportSize(TABLET);
+    await app.resize(TABLET);
     await page.emulateMedia({ colorScheme: 'dark' });
     await inspect('dark', 'tablet');
     expect(faults).toEqual([]);
