@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
+import { isDue } from '@/domain/plan/planItem';
+import { comingItems } from '@/domain/plan/restOfDay';
+import { useClock } from '@/hooks/useClock';
+import { useDataNow } from '@/hooks/useDataNow';
+import { NextItemCard } from './NextItemCard';
+import { ShiftCard } from './ShiftCard';
+import { useShiftOffer } from './useShiftOffer';
+
+/** The one card under the chips, if there is anything to offer. */
+export function DialCard(): ReactNode {
+  const shift = useShiftOffer();
+  const [item] = useDataNow(comingItems);
+  const isItemDue = useClock((now) => item && isDue(item, now));
+  const itemCard = item && <NextItemCard item={item} />;
+
+  return mostUsefulCard({
+    shift: shift && <ShiftCard shift={shift} />,
+    dueItem: isItemDue && itemCard,
+    nextItem: itemCard,
+  });
+}

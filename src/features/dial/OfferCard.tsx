@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Touchable } from '@/components/controls/Touchable';
+import { Icon } from '@/components/Icon';
+import { SlotBadge } from '@/components/SlotBadge';
+import { Text } from '@/components/text/Text';
+import type { Slot } from '@/domain/limits';
+import { useTheme } from '@/hooks/useTheme';
+import type { Words } from '@/i18n/phrase';
+
+interface OfferCardProps {
+  readonly slot?: Slot | null;
+  readonly title: Words;
+  readonly detail: Words;
+  /** Where a tap on the words leads. */
+  readonly onOpen?: () => void;
+  /** The compact buttons that take up the offer. */
+  readonly children?: ReactNode;
+}
+
+/** The shape of every card under the chips: one row, so that it fits above the tab bar. */
+export function OfferCard({ slot, title, detail, onOpen, children }: OfferCardProps): ReactNode {
+  const { tw } = useTheme();
+  const layout = tw`min-h-15 flex-1 flex-row items-center gap-3 py-1 pl-3 pr-2`;
+  const words = (
+    <>
+      {slot !== undefined && <SlotBadge slot={slot} size={26} />}
+      <View style={tw`flex-1`}>
+        <Text variant="row" numberOfLines={slot && children ? 1 : undefined}>
+          {title}
+        </Text>
+        <Text variant="small">{detail}</Text>
+      </View>
+      {!children && <Icon name="chevron-forward" size={18} color="soft" />}
+    </>
+  );
+  return (
+    <Card style={tw`flex-row items-center p-0 pr-2`}>
+      {onOpen ? (
+        <Touchable onPress={onOpen} style={layout}>
+          {words}
+        </Touchable>
+      ) : (
+        <View style={layout}>{words}</View>
+      )}
+      {children}
+    </Card>
+  );
+}
