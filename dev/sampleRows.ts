@@ -1,9 +1,10 @@
 import { dayOf, instantAt, type Zone } from '@/core/calendar';
 import { addDays, daysFrom, mondayOf, type Day } from '@/core/days';
 import { fromIso, MINUTE, SECOND, toIso, type Instant } from '@/core/time';
+import { stampChange, type Cause } from '@/domain/merge/stampChange';
 import type { Category, FinishedSession, LiveRow, PlanItem } from '@/domain/rows';
 import { extendedSession, startedSession } from '@/domain/sessions/session';
-import { newEnvelope } from '@/domain/stamps';
+import { newRow } from '@/domain/stamps';
 import { seededRandom, type SeededRandom } from './seededRandom';
 
 /** `pace` is the percentage of its plan that a session usually takes. */
@@ -46,6 +47,17 @@ interface Sampler {
     (typeof ACTIVITIES)[number] & { categoryId: string })[];
 }
 
+/** As `commit` would store it. */
+function saved<Live extends LiveRow>(
+  row: Live,
+  now: Instant,
+  random: SeededRandom,
+  change?: { before: LiveRow; cause: Cause },
+): Live {
+  const rev = change?.before.rev ?? random.uuid().slice(-8);
+  return stampChange(change?.before, row, { cause: change?.cause ?? 'hand', now, rev }) ?? row;
+}
+
 function livedDay({ random, zone, routine }: Sampler, day: Day): FinishedSession[] {
   let freeFrom = 0;
   return routine
@@ -56,29 +68,34 @@ function livedDay({ random, zone, routine }: Sampler, day: Day): FinishedSession
       const percent = entry.pace + random.integer(-18, 18);
       freeFrom = start + (entry.durationMin * MINUTE * percent) / 100;
 
-      const moment = { now: start, newId: random.uuid };
-      const started = startedSession(entry, moment);
-      return {
-        ...(percent > 140 ? extendedSession(started, moment) : started),
+      const started = saved(startedSession(entry, random.uuid(), start), start, random);
+      const record: FinishedSession = {
+        ...(percent > 140 ? saved(extendedSession(started), start, random) : started),
         state: 'finished',
         actualEnd: toIso(freeFrom),
-        updatedAt: toIso(freeFrom),
         ...(random.integer(0, 4) === 0 && { note: random.pick(entry.notes) }),
       };
+      return saved(record, freeFrom, random, { before: started, cause: 'stop' });
     });
 }
 
 const plannedDay = ({ random, zone, routine }: Sampler, day: Day, now: Instant): PlanItem[] =>
   routine
     .filter(({ isOnPlan }) => isOnPlan)
-    .map(({ hour, categoryId, durationMin }) => ({
-      kind: 'planItem',
-      ...newEnvelope({ now, newId: random.uuid }),
-      categoryId,
-      start: toIso(instantAt({ day, minute: hour * 60 }, zone)),
-      durationMin,
-      weekStart: mondayOf(day),
-    }));
+    .map(({ hour, categoryId, durationMin }) =>
+      saved(
+        {
+          kind: 'planItem',
+          ...newRow(random.uuid()),
+          categoryId,
+          start: toIso(instantAt({ day, minute: hour * 60 }, zone)),
+          durationMin,
+          weekStart: mondayOf(day),
+        },
+        now,
+        random,
+      ),
+    );
 
 /** A believable history, the same for the same seed, for trying the app and for benchmarks. */
 export function sampleRows({
@@ -90,16 +107,22 @@ export function sampleRows({
 }: SampleOptions): LiveRow[] {
   const random = seededRandom(seed);
   const activities = ACTIVITIES.map((activity) => ({ ...activity, categoryId: random.uuid() }));
-  const categories = activities.map(({ categoryId, name, slot }): Category => ({
-    kind: 'category',
-    ...newEnvelope({ now, newId: random.uuid }),
-    id: categoryId,
-    name,
-    slot,
-    isActiveInSlot: true,
-    archived: false,
-    createdAt: toIso(now),
-  }));
+  const categories = activities.map(({ categoryId, name, slot }): Category =>
+    saved(
+      {
+        kind: 'category',
+        ...newRow(random.uuid()),
+        id: categoryId,
+        name,
+        slot,
+        isActiveInSlot: true,
+        archived: false,
+        createdAt: toIso(now),
+      },
+      now,
+      random,
+    ),
+  );
   const routine = ROUTINE.flatMap((entry) =>
     activities
       .filter(({ slot }) => slot === entry.slot)

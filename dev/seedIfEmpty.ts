@@ -1,6 +1,6 @@
 import { openDisk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
-import { rowSchema } from '@/domain/rows';
+import { rowSchema } from '@/domain/rowSchema';
 import type { KeyValueStorage } from '@/services/storage';
 
 /** Stores the rows as if they had been made on this device. A bad row throws, and stores none. */

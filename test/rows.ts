@@ -19,8 +19,6 @@ export const at = (time: string) => Date.parse(time.includes('T') ? time : `2027
 
 export const iso = (time: string) => new Date(at(time)).toISOString();
 
-export const momentAt = (time: string) => ({ now: at(time), newId: nextId });
-
 const envelope = (updatedAt = '2027-01-01T00:00:00.000Z') => ({
   id: nextId(),
   updatedAt,

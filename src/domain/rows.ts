@@ -1,19 +1,26 @@
 import * as z from 'zod/mini';
 import { countCodePoints } from '@/core/text';
 import { envelopeSchema, isoTimeSchema, type Shaped } from './envelope';
-import {
-  APPEARANCES,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_PLAN_MIN,
-  MIN_PLAN_MIN,
-  SLOTS,
-} from './limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PLAN_MIN, MIN_PLAN_MIN, SLOTS } from './limits';
+import { SETTINGS, type Settings } from './settings';
 
 const textOf = (least: number, most: number): z.ZodMiniString =>
   z.string().check(z.refine((text) => text.length >= least && countCodePoints(text) <= most));
 
-const live = { ...envelopeSchema.shape, deleted: z.literal(false) };
+const age = z.int().check(z.gte(0));
+
+/** Read and written through `stamps.ts`. */
+const stamps = {
+  rev: z.string(),
+  ago: z.optional(z.record(z.string(), age)),
+  rest: z.optional(age),
+  hand: z.optional(age),
+  end: z.optional(z.enum(['app', 'stop'])),
+  reopened: z.optional(z.int()),
+};
+
+const anyRow = { ...envelopeSchema.shape, stamps: z.optional(z.object(stamps)) };
+const live = { ...anyRow, deleted: z.literal(false) };
 
 const category = {
   ...live,
@@ -23,8 +30,10 @@ const category = {
   isActiveInSlot: z.boolean(),
   archived: z.boolean(),
   createdAt: isoTimeSchema,
-  /** Its namesake from another device, which readers use in its place. */
+  /** The category that readers use in its place. */
   mergedInto: z.nullish(z.guid()),
+  /** The name that it was merged for, if the app merged it. */
+  mergedAs: z.nullish(z.string()),
 };
 
 const anySession = {
@@ -57,46 +66,35 @@ const planItem = {
   usualStart: z.nullish(isoTimeSchema),
 };
 
-const settings = {
-  ...live,
-  kind: z.literal('settings'),
-  id: z.literal('settings'),
-  appearance: z.enum(APPEARANCES),
-  soundId: z.string(),
-  remindAtEnd: z.boolean(),
-  remindBefore5: z.boolean(),
-};
+const settings = { ...live, kind: z.literal('settings'), id: z.literal('settings') };
 
-const tombstone = {
-  ...envelopeSchema.shape,
-  kind: z.enum(['category', 'session', 'planItem', 'settings']),
-  deleted: z.literal(true),
-};
+export const tombstoneFields = { ...anyRow, deleted: z.literal(true) };
 
+export type StoredStamps = Shaped<typeof stamps>;
 export type Category = Shaped<typeof category>;
 export type RunningSession = Shaped<typeof running>;
 export type FinishedSession = Shaped<typeof finished>;
 export type DiscardedSession = Shaped<typeof discarded>;
 export type Session = RunningSession | FinishedSession | DiscardedSession;
 export type PlanItem = Shaped<typeof planItem>;
-export type SettingsRow = Shaped<typeof settings>;
-export type Tombstone = Shaped<typeof tombstone>;
+export type SettingsRow = Shaped<typeof settings> & Partial<Settings>;
+export type Tombstone = Shaped<typeof tombstoneFields> & Pick<LiveRow, 'kind'>;
 export type LiveRow = Category | Session | PlanItem | SettingsRow;
 export type Row = LiveRow | Tombstone;
 
-/** Checks a row from outside. Fields that this version does not know stay as they came. */
-export const rowSchema: z.ZodMiniType<Row> = z.discriminatedUnion('deleted', [
-  z.object(tombstone),
-  z.discriminatedUnion('kind', [
-    z.looseObject(category),
-    z.discriminatedUnion('state', [
-      z.looseObject(running),
-      z
-        .looseObject(finished)
-        .check(z.refine((session) => session.actualEnd >= session.actualStart)),
-      z.looseObject(discarded),
-    ]),
-    z.looseObject(planItem),
-    z.looseObject(settings),
-  ]),
+export const categorySchema = z.looseObject(category);
+
+export const sessionSchema = z.discriminatedUnion('state', [
+  z.looseObject(running),
+  z.looseObject(finished).check(z.refine((session) => session.actualEnd >= session.actualStart)),
+  z.looseObject(discarded),
 ]);
+
+export const planItemSchema = z.looseObject(planItem);
+
+export const settingsSchema = z.looseObject({
+  ...settings,
+  ...Object.fromEntries(
+    Object.entries(SETTINGS).map(([name, { schema }]) => [name, z.optional(schema(z))]),
+  ),
+});

@@ -1,25 +1,30 @@
-import type { SettingsRow } from './rows';
+import type * as Zod from 'zod/mini';
+import { APPEARANCES } from './limits';
 import { DEFAULT_SOUND } from './sounds';
-import { newEnvelope, revised, type Moment } from './stamps';
 
-export type Settings = Pick<
-  SettingsRow,
-  'appearance' | 'soundId' | 'remindAtEnd' | 'remindBefore5'
->;
+interface Setting<Value> {
+  /** It is handed zod, because the launch reads the defaults and must not load that. */
+  readonly schema: (z: typeof Zod) => Zod.ZodMiniType<Value>;
+  readonly byDefault: Value;
+}
 
-/** Untouched defaults are no row, so a new device overwrites nothing when it joins. */
-export const DEFAULT_SETTINGS: Settings = {
-  appearance: 'system',
-  soundId: DEFAULT_SOUND,
-  remindAtEnd: true,
-  remindBefore5: false,
+const setting = <Value>(
+  schema: Setting<Value>['schema'],
+  byDefault: NoInfer<Value>,
+): Setting<Value> => ({ schema, byDefault });
+
+/** Every setting that syncs. A line here is all that a new one needs. */
+export const SETTINGS = {
+  appearance: setting((z) => z.enum(APPEARANCES), 'system'),
+  soundId: setting((z) => z.string(), DEFAULT_SOUND),
+  remindAtEnd: setting((z) => z.boolean(), true),
+  remindBefore5: setting((z) => z.boolean(), false),
 };
 
-export const changedSettings = (
-  row: SettingsRow | undefined,
-  change: Partial<Settings>,
-  moment: Moment,
-): SettingsRow =>
-  row
-    ? revised(row, { ...row, ...change }, moment)
-    : { kind: 'settings', ...newEnvelope(moment), id: 'settings', ...DEFAULT_SETTINGS, ...change };
+export type Settings = {
+  readonly [Name in keyof typeof SETTINGS]: (typeof SETTINGS)[Name]['byDefault'];
+};
+
+export const DEFAULT_SETTINGS = Object.fromEntries(
+  Object.entries(SETTINGS).map(([name, { byDefault }]) => [name, byDefault]),
+) as Settings;

@@ -1,66 +1,87 @@
-import { clamp } from '@/core/numbers';
 import { compareText } from '@/core/text';
 import { fromIso, toIso, type Instant } from '@/core/time';
 import type { Envelope } from './envelope';
-import type { LiveRow, Row, Tombstone } from './rows';
+import type { LiveRow, Row, StoredStamps, Tombstone } from './rows';
 
-/** What a rule needs from the world in order to write a row. */
-export interface Moment {
-  readonly now: Instant;
-  readonly newId: () => string;
+/** The stamp of what nobody has changed. Any change is newer. */
+export const NEVER: Instant = 0;
+
+/** The server takes no `updatedAt` before this. */
+export const EARLIEST_STAMP = '2000-01-01T00:00:00.000Z';
+
+/** What a row remembers of its changes. `merge/mergeRow.ts` explains what for. */
+export interface Stamps {
+  /** When each part last changed. */
+  readonly parts: ReadonlyMap<string, Instant>;
+  /** The stamp of every part that is not listed. */
+  readonly rest: Instant;
+  /** The last edit or deletion by hand, or Undo. */
+  readonly hand: Instant;
+  /** What ended a session, where its state does not tell. */
+  readonly end?: StoredStamps['end'];
+  /** How often a session's end has been taken back. */
+  readonly reopened?: number;
 }
 
-type Stamp = Pick<Envelope, 'updatedAt' | 'rev'>;
+export const NO_STAMPS: Stamps = { parts: new Map(), rest: NEVER, hand: NEVER };
 
-const EARLIEST_STAMP = Date.UTC(2000, 0, 1);
-const LATEST_STAMP = Date.UTC(2199, 0, 1);
+export const stampOf = ({ parts, rest }: Stamps, part: string): Instant => parts.get(part) ?? rest;
 
-/**
- * How far each kind of change moves a session's stamp. When two devices change one session
- * unaware of each other, the larger step wins, so a stale timer cannot erase a real record.
- */
-const STEP_MS = { edit: 1, repair: 100, discard: 200, record: 5000 };
-
-const stampAt = (instant: Instant, { newId }: Moment): Stamp => ({
-  updatedAt: toIso(instant),
-  rev: newId().slice(-8),
-});
-
-const believableNow = ({ now }: Moment): Instant => clamp(now, EARLIEST_STAMP, LATEST_STAMP);
-
-function nextStamp(previous: Row, next: Row, moment: Moment): Instant {
-  const last = fromIso(previous.updatedAt);
-  const now = believableNow(moment);
-  if (next.kind !== 'session') return Math.max(now, last + STEP_MS.edit);
-  if (next.deleted || next.state === 'finished') return Math.max(now, last + STEP_MS.record);
-  return last + (next.state === 'running' ? STEP_MS.edit : STEP_MS.discard);
+export function stampsOf({ stamps, rev, updatedAt }: Row): Stamps {
+  const written = fromIso(updatedAt);
+  // Its writer knew nothing of parts, and may have changed any of them.
+  if (stamps?.rev !== rev) return { ...NO_STAMPS, rest: written, hand: written };
+  const stamp = (age?: number): Instant => (age === undefined ? NEVER : written - age);
+  return {
+    parts: new Map(Object.entries(stamps.ago ?? {}).map(([part, age]) => [part, stamp(age)])),
+    rest: stamp(stamps.rest),
+    hand: stamp(stamps.hand),
+    end: stamps.end,
+    reopened: stamps.reopened,
+  };
 }
 
-/** The envelope of a row that did not exist before. */
-export const newEnvelope = (moment: Moment): Stamp & { id: string; deleted: false } => ({
-  id: moment.newId(),
+/** A new version of the row. Stamps are stored as milliseconds before `updatedAt`, which is short. */
+export function withStamps<Version extends Row>(
+  row: Version,
+  { parts, rest, hand, end, reopened }: Stamps,
+  written: Instant,
+  rev: string,
+): Version {
+  const ages = [...parts].flatMap(([part, at]) => (at === rest ? [] : [[part, written - at]]));
+  const stamps: StoredStamps = {
+    rev,
+    ...(ages.length > 0 && { ago: Object.fromEntries(ages) }),
+    ...(rest !== NEVER && { rest: written - rest }),
+    ...(hand !== NEVER && { hand: written - hand }),
+    ...(end && { end }),
+    ...(reopened && { reopened }),
+  };
+  return { ...row, updatedAt: toIso(written), rev, stamps };
+}
+
+const UNSAVED = {
   deleted: false,
-  ...stampAt(believableNow(moment), moment),
+  updatedAt: EARLIEST_STAMP,
+  rev: '',
+  stamps: { rev: '' },
+} as const;
+
+/** What a row begins with. `commit` stamps it. */
+export const newRow = <Id extends string>(id: Id): typeof UNSAVED & { id: Id } => ({
+  id,
+  ...UNSAVED,
 });
 
-/** Stamps `next` so that it replaces `previous` on every device, whatever their clocks say. */
-export const revised = <Next extends Row>(previous: Row, next: Next, moment: Moment): Next => ({
-  ...next,
-  ...stampAt(nextStamp(previous, next, moment), moment),
+export const tombstoneOf = ({ kind, id, updatedAt, rev }: LiveRow): Tombstone => ({
+  kind,
+  id,
+  updatedAt,
+  rev,
+  deleted: true,
 });
 
-/** Stamps what the app worked out by itself, so that anything a person did beats it. */
-export const repaired = <Next extends Row>(row: Next, moment: Moment): Next => ({
-  ...row,
-  ...stampAt(fromIso(row.updatedAt) + STEP_MS.repair, moment),
-});
-
-export function tombstoneOf(row: LiveRow, moment: Moment): Tombstone {
-  const { kind, id, updatedAt, rev } = row;
-  return revised(row, { kind, id, updatedAt, rev, deleted: true }, moment);
-}
-
-/** The conflict rule: the newer wins, then a deletion, then the greater `rev`. */
+/** The server's rule: the newer wins, then a deletion, then the greater `rev`. */
 export const supersedes = (a: Envelope, b: Envelope): boolean =>
   (compareText(a.updatedAt, b.updatedAt) ||
     Number(a.deleted) - Number(b.deleted) ||

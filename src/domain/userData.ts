@@ -45,17 +45,18 @@ export function changedData(
     categories: changedCatalog(data.categories, ...changesTo('category')),
     sessions: changedSessionLog(data.sessions, ...changesTo('session')),
     plan: data.plan.changed(...changesTo('planItem')),
-    settings: newSettings ?? (oldSettings ? DEFAULT_SETTINGS : data.settings),
+    settings:
+      (newSettings ?? oldSettings) ? { ...DEFAULT_SETTINGS, ...newSettings } : data.settings,
   };
 }
 
 /** Joins the few recent rows to the many older ones, which costs little that way round. */
 export function withPast(recent: UserData, past: UserData): UserData {
-  const { running, finished } = recent.sessions.stored;
+  const { timers, finished } = recent.sessions;
   const { sessions, plan } = changedData(
     past,
     [],
-    [...running.all, ...finished.all, ...recent.plan.all],
+    [...timers.all, ...finished.all, ...recent.plan.all],
   );
   return { ...recent, sessions, plan };
 }

@@ -11,7 +11,7 @@ import { stopAndTell } from './stopAndTell';
 
 function askToStop(app: App, running: RunningSession): Promise<boolean> {
   const { name } = categoryLook(app.data.getState().categories, running.categoryId);
-  const { now } = app.moment();
+  const now = app.now();
   return ask({
     icon: 'swap-horizontal',
     title: t('plan.switch.title', { name }),
@@ -28,7 +28,7 @@ export async function startFromPlan(app: App, item: PlanItem): Promise<boolean> 
   const running = runningSession(app);
   if (running?.sourcePlanItemId === item.id) return false;
   // Only the timer's own Stop can ask for a length.
-  if (running && !isLengthKnown(running, app.moment().now)) {
+  if (running && !isLengthKnown(running, app.now())) {
     showToast({ text: t('plan.switch.byHand') });
     return true;
   }

@@ -12,7 +12,7 @@ function actOn(app: App, { action, sessionId, plannedEnd }: ReminderAnswer): voi
   if (!running) return;
   if (sessionId === running.id) {
     // Only the timer's own Stop can ask for a length.
-    if (action === 'stop' && isLengthKnown(running, app.moment().now)) return stopAndTell(app);
+    if (action === 'stop' && isLengthKnown(running, app.now())) return stopAndTell(app);
     if (action === 'extend' && plannedEnd === running.plannedEnd) extendSession(app);
   }
   openTimer();

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Zone } from '@/core/calendar';
+import type { Instant } from '@/core/time';
 import { olderChunks } from '@/data/chunkNames';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
-import type { Moment } from '@/domain/stamps';
 import { changedData, NO_DATA, type UserData } from '@/domain/userData';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
@@ -43,7 +43,8 @@ export interface App {
   readonly saving: StoreApi<Saving>;
   /** As last read from the system, and null until then. */
   readonly reminderPermission: StoreApi<ReminderPermission | null>;
-  moment(): Moment;
+  now(): Instant;
+  newId(): string;
 }
 
 const NO_HINTS: Hints = {
@@ -66,7 +67,8 @@ export function createApp(services: Services, disk: Disk, saving: StoreApi<Savin
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),
     reminderPermission: createStore<ReminderPermission | null>(() => null),
-    moment: () => ({ now: services.clock.now(), newId: services.randomness.uuid }),
+    now: () => services.clock.now(),
+    newId: () => services.randomness.uuid(),
   };
 }
 

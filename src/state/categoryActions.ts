@@ -25,17 +25,19 @@ export function saveCategory(
   existing?: Category,
 ): Outcome<Category, NameProblem> {
   const outcome = existing
-    ? editedCategory(catalogIn(app), current(app, existing), draft, app.moment())
-    : addedCategory(catalogIn(app), draft, app.moment());
+    ? editedCategory(catalogIn(app), current(app, existing), draft)
+    : addedCategory(catalogIn(app), draft, app.newId(), app.now());
   if (outcome.ok) commit(app, [outcome.value]);
   return outcome;
 }
 
-export const activateCategory = (app: App, category: Category): void =>
-  commit(app, activatedCategory(catalogIn(app), current(app, category), app.moment()));
+export function activateCategory(app: App, category: Category): void {
+  commit(app, activatedCategory(catalogIn(app), current(app, category)));
+}
 
 export const archiveCategory = (app: App, category: Category): Undo =>
-  commitWithUndo(app, [archivedCategory(current(app, category), app.moment())]);
+  commitWithUndo(app, [archivedCategory(current(app, category))]);
 
-export const bringBackCategory = (app: App, category: Category): void =>
-  commit(app, [returnedCategory(catalogIn(app), current(app, category), app.moment())]);
+export function bringBackCategory(app: App, category: Category): void {
+  commit(app, [returnedCategory(catalogIn(app), current(app, category))]);
+}

@@ -5,7 +5,7 @@ import { SECOND, type Instant } from '@/core/time';
 import type { Services, Unsubscribe } from '@/services/services';
 
 export interface ClockState {
-  /** For painting only, as it is up to a second old. Actions take the time from `moment`. */
+  /** For painting only, as it is up to a second old. Actions take the time from `app.now`. */
   readonly now: Instant;
   readonly local: LocalClock;
   readonly isInForeground: boolean;

@@ -34,7 +34,7 @@ function currentItem(app: App, id: string): PlanItem | undefined {
 
 const newItemsAmong = (app: App, drafts: readonly PlanDraft[]): PlanItem[] =>
   notYetPlanned(drafts, app.data.getState()).map((draft) =>
-    addedPlanItem(draft, zoneOf(app), app.moment()),
+    addedPlanItem(draft, zoneOf(app), app.newId()),
   );
 
 export function savePlanItem(
@@ -45,20 +45,20 @@ export function savePlanItem(
   const zone = zoneOf(app);
   const existing = id && currentItem(app, id);
   const item = existing
-    ? editedPlanItem(existing, draft, zone, app.moment())
-    : addedPlanItem(draft, zone, app.moment());
+    ? editedPlanItem(existing, draft, zone)
+    : addedPlanItem(draft, zone, app.newId());
   const repeats = newItemsAmong(app, repeatsOf(draft, weekdays, zone));
   return { count: repeats.length, undo: commitWithUndo(app, [item, ...repeats]) };
 }
 
 export function movePlanItem(app: App, id: string, start: Instant): Undo | undefined {
   const item = currentItem(app, id);
-  return item && commitWithUndo(app, [movedPlanItem(item, start, zoneOf(app), app.moment())]);
+  return item && commitWithUndo(app, [movedPlanItem(item, start, zoneOf(app))]);
 }
 
 export function deletePlanItem(app: App, id: string): Undo | undefined {
   const item = currentItem(app, id);
-  return item && commitWithUndo(app, [tombstoneOf(item, app.moment())]);
+  return item && commitWithUndo(app, [tombstoneOf(item)]);
 }
 
 export function copyWeekBefore(app: App, monday: Day): Copying {

@@ -1,5 +1,5 @@
 import { accepted, type Outcome } from '@/core/outcome';
-import type { FinishedSession, RunningSession } from '@/domain/rows';
+import type { FinishedSession, RunningSession, Session } from '@/domain/rows';
 import type { Surroundings } from '@/domain/sessions/pickedTimes';
 import {
   addedRecord,
@@ -9,26 +9,23 @@ import {
   type SessionChanges,
   type SessionFacts,
 } from '@/domain/sessions/sessionEdits';
-import { tombstoneOf, type Moment } from '@/domain/stamps';
+import { tombstoneOf } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
-import { commit, commitWithUndo, shownVersion, type Undo } from './commit';
-import { runningSession } from './timerActions';
+import { commit, commitWithUndo, type Undo } from './commit';
 
 export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
 
-export const surroundingsIn = (app: App): Surroundings & Moment => ({
-  ...app.moment(),
+export const surroundingsIn = (app: App): Surroundings => ({
+  now: app.now(),
   log: app.data.getState().sessions,
   zone: zoneOf(app),
 });
 
-/** Sync can replace what a screen holds. If it was deleted, saving it brings it back. */
-function currentRecord(app: App, held: FinishedSession): FinishedSession {
-  const row = shownVersion(app, held) ?? held;
-  return isLive(row, 'session') && row.state === 'finished'
-    ? row
-    : { ...held, updatedAt: row.updatedAt };
+/** Sync can replace or delete what a screen holds. */
+function storedRecord(app: App, held: Session): FinishedSession | undefined {
+  const row = app.archive.get(held);
+  return isLive(row, 'session') && row.state === 'finished' ? row : undefined;
 }
 
 const save = (app: App, outcome: Outcome<FinishedSession, EditProblem>): SaveOutcome =>
@@ -36,29 +33,35 @@ const save = (app: App, outcome: Outcome<FinishedSession, EditProblem>): SaveOut
     ? accepted({ record: outcome.value, undo: commitWithUndo(app, [outcome.value]) })
     : outcome;
 
-export const editRecord = (
-  app: App,
-  record: FinishedSession,
-  changes: SessionChanges,
-): SaveOutcome => save(app, editedRecord(currentRecord(app, record), changes, surroundingsIn(app)));
+/** Saving a record that was deleted meanwhile brings it back. */
+export function editRecord(app: App, held: FinishedSession, changes: SessionChanges): SaveOutcome {
+  const stored = storedRecord(app, held);
+  const outcome = editedRecord(stored ?? held, changes, surroundingsIn(app));
+  if (outcome.ok && !stored) commit(app, [held]);
+  return save(app, outcome);
+}
 
 export const addRecord = (
   app: App,
   suggested: SessionFacts,
   changes: SessionChanges,
-): SaveOutcome => save(app, addedRecord(suggested, changes, surroundingsIn(app)));
+): SaveOutcome => save(app, addedRecord(suggested, changes, surroundingsIn(app), app.newId()));
 
 export const deleteRecord = (app: App, record: FinishedSession): Undo =>
-  commitWithUndo(app, [tombstoneOf(currentRecord(app, record), app.moment())]);
+  commitWithUndo(app, [tombstoneOf(record)]);
 
+/** If the timer has been stopped meanwhile, this corrects its record. */
 export function correctSession(
   app: App,
-  session: RunningSession,
+  held: RunningSession,
   changes: SessionChanges,
-): Outcome<RunningSession, EditProblem> {
-  const running = runningSession(app);
-  const current = running?.id === session.id ? running : session;
-  const outcome = correctedSession(current, changes, surroundingsIn(app));
+): Outcome<Session, EditProblem> {
+  const stored = app.archive.get(held);
+  if (!isLive(stored, 'session') || stored.state === 'discarded') return accepted(held);
+  const outcome =
+    stored.state === 'running'
+      ? correctedSession(stored, changes, surroundingsIn(app))
+      : editedRecord(stored, changes, surroundingsIn(app));
   if (outcome.ok) commit(app, [outcome.value]);
   return outcome;
 }

@@ -2,13 +2,12 @@ import type { Instant } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import {
   discardedSession,
+  endedAt,
   extendedSession,
   startedSession,
-  stoppedSession,
   type EndedSession,
   type SessionPlan,
 } from '@/domain/sessions/session';
-import { knownUntil } from '@/domain/sessions/sessionLog';
 import type { App } from './app';
 import { commit } from './commit';
 
@@ -17,11 +16,8 @@ export const runningSession = (app: App): RunningSession | null =>
 
 /** Null if a session runs already, so that a double tap starts one. */
 export function startSession(app: App, plan: SessionPlan): RunningSession | null {
-  const { sessions } = app.data.getState();
-  if (sessions.running) return null;
-  const moment = app.moment();
-  const session = startedSession(plan, moment, knownUntil(sessions, moment.now));
-  commit(app, [session]);
+  if (runningSession(app)) return null;
+  const [session] = commit(app, [startedSession(plan, app.newId(), app.now())]);
   return session;
 }
 
@@ -29,18 +25,16 @@ export function startSession(app: App, plan: SessionPlan): RunningSession | null
 export function stopSession(app: App, end?: Instant): EndedSession | null {
   const running = runningSession(app);
   if (!running) return null;
-  const moment = app.moment();
-  const ended = stoppedSession(running, end ?? moment.now, moment);
-  commit(app, [ended]);
+  const [ended] = commit(app, [endedAt(running, end ?? app.now())], 'stop');
   return ended;
 }
 
 export function extendSession(app: App): void {
   const running = runningSession(app);
-  if (running) commit(app, [extendedSession(running, app.moment())]);
+  if (running) commit(app, [extendedSession(running)], 'extend');
 }
 
 export function discardSession(app: App): void {
   const running = runningSession(app);
-  if (running) commit(app, [discardedSession(running, app.moment())]);
+  if (running) commit(app, [discardedSession(running, app.now())], 'discard');
 }

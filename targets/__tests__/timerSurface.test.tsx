@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { MINUTE } from '@/core/time';
-import { stoppedSession } from '@/domain/sessions/session';
+import { endedAt } from '@/domain/sessions/session';
 import { saveCategory } from '@/state/categoryActions';
 import { storeRows } from '@/state/commit';
 import { discardSession, extendSession, runningSession, stopSession } from '@/state/timerActions';
-import { aRunningSession, momentAt } from '@test/rows';
+import { aRunningSession, at } from '@test/rows';
 import { settled } from '@test/settled';
 import { android } from '@test/widgets/androidStandIn';
 import { ios } from '@test/widgets/iosStandIn';
@@ -52,8 +52,7 @@ it.each([
   [
     'a Stop that arrives by sync',
     (app) => {
-      const moment = momentAt('10:20');
-      storeRows(app, [stoppedSession(runningSession(app), moment.now, moment)], {
+      storeRows(app, [endedAt(runningSession(app), at('10:20'))], {
         isPending: false,
       });
     },

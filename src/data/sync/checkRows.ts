@@ -1,5 +1,6 @@
 import { envelopeSchema, type Envelope } from '@/domain/envelope';
-import { rowSchema, type Row } from '@/domain/rows';
+import type { Row } from '@/domain/rows';
+import { rowSchema } from '@/domain/rowSchema';
 import { replaces } from '@/domain/stamps';
 import { inSlices } from './inSlices';
 

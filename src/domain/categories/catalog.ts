@@ -1,23 +1,27 @@
 import { compareText } from '@/core/text';
+import { fromIso, type Instant } from '@/core/time';
 import type { Slot } from '../limits';
 import type { Category } from '../rows';
+import { stampOf, stampsOf } from '../stamps';
 
-/** The categories as every device shows them: one active in a slot at most. */
 export interface Catalog {
   /** Oldest first, archived ones included, without those merged into another. */
   readonly all: readonly Category[];
+  /** Of two that claim one ring, the one that was put on it last. */
   readonly active: Readonly<Partial<Record<Slot, Category>>>;
   /** Follows merges. A category that has not arrived by sync yet is missing. */
   readonly byId: ReadonlyMap<string, Category>;
-  /** Stored as active, but a newer one has the slot. */
-  readonly repairs: readonly Category[];
   readonly stored: readonly Category[];
 }
 
-const oldestBy =
-  (field: 'createdAt' | 'updatedAt') =>
-  (a: Category, b: Category): number =>
-    compareText(a[field], b[field]) || compareText(a.id, b.id);
+const oldestFirst = (a: Category, b: Category): number =>
+  compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
+
+function putOnRingAt(category: Category): Instant {
+  const stamps = stampsOf(category);
+  const changedAt = Math.max(stampOf(stamps, 'isActiveInSlot'), stampOf(stamps, 'slot'));
+  return changedAt || fromIso(category.createdAt);
+}
 
 /** The id at the end of a chain of merges. Two devices can close a loop: its least id stands. */
 function survivorId(id: string, mergedInto: ReadonlyMap<string, string>): string {
@@ -37,23 +41,19 @@ export function catalogOf(stored: readonly Category[]): Catalog {
       mergedInto && ids.has(mergedInto) ? [[id, mergedInto] as const] : [],
     ),
   );
-  const survivors = stored.filter(({ id }) => survivorId(id, merges) === id);
+  const all = stored.filter(({ id }) => survivorId(id, merges) === id).sort(oldestFirst);
 
   const active: Partial<Record<Slot, Category>> = {};
-  for (const category of survivors.sort(oldestBy('updatedAt'))) {
-    if (category.isActiveInSlot && !category.archived) active[category.slot] = category;
-  }
-  const repairs = survivors
-    .filter((category) => category.isActiveInSlot && active[category.slot] !== category)
-    .map((category) => ({ ...category, isActiveInSlot: false }));
+  const claimants = all.filter(({ isActiveInSlot, archived }) => isActiveInSlot && !archived);
+  for (const category of claimants.sort((a, b) => putOnRingAt(a) - putOnRingAt(b)))
+    active[category.slot] = category;
 
-  const byId = new Map([...survivors, ...repairs].map((category) => [category.id, category]));
-  const all = [...byId.values()].sort(oldestBy('createdAt'));
+  const byId = new Map(all.map((category) => [category.id, category]));
   for (const id of merges.keys()) {
     const survivor = byId.get(survivorId(id, merges));
     if (survivor) byId.set(id, survivor);
   }
-  return { all, active, byId, repairs, stored };
+  return { all, active, byId, stored };
 }
 
 /** One id for all the categories that were merged into each other. */

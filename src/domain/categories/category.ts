@@ -1,9 +1,9 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { countCodePoints } from '@/core/text';
-import { toIso } from '@/core/time';
+import { toIso, type Instant } from '@/core/time';
 import { MAX_NAME_LENGTH, type Slot } from '../limits';
 import type { Category } from '../rows';
-import { newEnvelope, revised, type Moment } from '../stamps';
+import { newRow } from '../stamps';
 import type { Catalog } from './catalog';
 
 export interface CategoryDraft {
@@ -15,9 +15,11 @@ export type NameProblem = 'empty' | 'tooLong' | 'taken' | 'takenByArchived';
 
 const tidyName = (typed: string): string => typed.normalize().replace(/\s+/g, ' ').trim();
 
-/** Names that differ only in case, spacing or how an accent was typed are one name. */
-export const isSameName = (a: string, b: string): boolean =>
-  tidyName(a).toLowerCase() === tidyName(b).toLowerCase();
+/** Names that differ only in case, spacing or how an accent was typed share one. So do ß and SS. */
+export const nameKey = (name: string): string =>
+  tidyName(name).toLowerCase().toUpperCase().normalize();
+
+export const isSameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
 
 export function checkName(
   typed: string,
@@ -37,18 +39,19 @@ const takesRing = (catalog: Catalog, slot: Slot): boolean => !catalog.active[slo
 export function addedCategory(
   catalog: Catalog,
   draft: CategoryDraft,
-  moment: Moment,
+  id: string,
+  now: Instant,
 ): Outcome<Category, NameProblem> {
   const name = checkName(draft.name, catalog.all);
   if (!name.ok) return name;
   return accepted({
     kind: 'category',
-    ...newEnvelope(moment),
+    ...newRow(id),
     name: name.value,
     slot: draft.slot,
     isActiveInSlot: takesRing(catalog, draft.slot),
     archived: false,
-    createdAt: toIso(moment.now),
+    createdAt: toIso(now),
   });
 }
 
@@ -56,7 +59,6 @@ export function editedCategory(
   catalog: Catalog,
   category: Category,
   { name: typed, slot }: CategoryDraft,
-  moment: Moment,
 ): Outcome<Category, NameProblem> {
   // Sync can bring a namesake, which must not block an edit that keeps the name.
   const name = checkName(typed, isSameName(typed, category.name) ? [] : catalog.all);
@@ -65,31 +67,27 @@ export function editedCategory(
     slot === category.slot
       ? category.isActiveInSlot
       : !category.archived && takesRing(catalog, slot);
-  return accepted(
-    revised(category, { ...category, name: name.value, slot, isActiveInSlot }, moment),
-  );
+  return accepted({ ...category, name: name.value, slot, isActiveInSlot });
 }
 
-export const archivedCategory = (category: Category, moment: Moment): Category =>
-  revised(category, { ...category, archived: true, isActiveInSlot: false }, moment);
+export const archivedCategory = (category: Category): Category => ({
+  ...category,
+  archived: true,
+  isActiveInSlot: false,
+});
 
-export const returnedCategory = (catalog: Catalog, category: Category, moment: Moment): Category =>
-  revised(
-    category,
-    { ...category, archived: false, isActiveInSlot: takesRing(catalog, category.slot) },
-    moment,
-  );
+export const returnedCategory = (catalog: Catalog, category: Category): Category => ({
+  ...category,
+  archived: false,
+  isActiveInSlot: takesRing(catalog, category.slot),
+});
 
 /** The category, now on its ring, and then the one that it displaces. */
-export function activatedCategory(
-  catalog: Catalog,
-  category: Category,
-  moment: Moment,
-): Category[] {
+export function activatedCategory(catalog: Catalog, category: Category): Category[] {
   const holder = catalog.active[category.slot];
   if (holder?.id === category.id) return [];
   return [
-    revised(category, { ...category, isActiveInSlot: true }, moment),
-    ...(holder ? [revised(holder, { ...holder, isActiveInSlot: false }, moment)] : []),
+    { ...category, isActiveInSlot: true },
+    ...(holder ? [{ ...holder, isActiveInSlot: false }] : []),
   ];
 }

@@ -2,7 +2,7 @@ import { dayOf, type Zone } from '@/core/calendar';
 import { mondayOf } from '@/core/days';
 import { fromIso, MINUTE, toIso, type Instant } from '@/core/time';
 import type { PlanItem } from '../rows';
-import { newEnvelope, revised, type Moment } from '../stamps';
+import { newRow } from '../stamps';
 
 export const DUE_WITHIN_MS = 15 * MINUTE;
 
@@ -27,29 +27,20 @@ const fieldsOf = ({ categoryId, start, durationMin }: PlanDraft, zone: Zone): Pl
   weekStart: mondayOf(dayOf(start, zone)),
 });
 
-export const addedPlanItem = (draft: PlanDraft, zone: Zone, moment: Moment): PlanItem => ({
+export const addedPlanItem = (draft: PlanDraft, zone: Zone, id: string): PlanItem => ({
   kind: 'planItem',
-  ...newEnvelope(moment),
+  ...newRow(id),
   ...fieldsOf(draft, zone),
 });
 
-export function editedPlanItem(
-  item: PlanItem,
-  draft: PlanDraft,
-  zone: Zone,
-  moment: Moment,
-): PlanItem {
+export function editedPlanItem(item: PlanItem, draft: PlanDraft, zone: Zone): PlanItem {
   const edited = { ...item, ...fieldsOf(draft, zone) };
   if (edited.start !== item.start) delete edited.usualStart;
-  return revised(item, edited, moment);
+  return edited;
 }
 
-export const movedPlanItem = (
-  item: PlanItem,
-  start: Instant,
-  zone: Zone,
-  moment: Moment,
-): PlanItem => editedPlanItem(item, { ...draftOf(item), start }, zone, moment);
+export const movedPlanItem = (item: PlanItem, start: Instant, zone: Zone): PlanItem =>
+  editedPlanItem(item, { ...draftOf(item), start }, zone);
 
 /** Within 15 minutes of its start, either side, both ends included. */
 export const isDue = (item: PlanItem, now: Instant): boolean =>

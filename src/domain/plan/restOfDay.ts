@@ -1,7 +1,6 @@
 import { dayOf, spanOfDays, type Zone } from '@/core/calendar';
 import { floorToMinute, fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import type { FinishedSession, PlanItem } from '../rows';
-import type { Moment } from '../stamps';
 import type { UserData } from '../userData';
 import { movedPlanItem } from './planItem';
 import { fits, isStarted, startableItems, activitySpanOf, type ActivitySpan } from './planKeeping';
@@ -60,14 +59,9 @@ export function shiftToOffer(data: UserData, now: Instant, zone: Zone): Shift | 
 }
 
 /** The item that was run into and the rest of its day, each later by as much. */
-export function shiftedItems(
-  data: UserData,
-  { item, ms }: Intrusion,
-  zone: Zone,
-  moment: Moment,
-): PlanItem[] {
+export function shiftedItems(data: UserData, { item, ms }: Intrusion, zone: Zone): PlanItem[] {
   return itemsFrom(data, item, zone).map((later) => ({
-    ...movedPlanItem(later, fromIso(later.start) + ms, zone, moment),
+    ...movedPlanItem(later, fromIso(later.start) + ms, zone),
     usualStart: later.usualStart ?? later.start,
   }));
 }

@@ -9,7 +9,7 @@ import {
 } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../limits';
 import type { DiscardedSession, FinishedSession, RunningSession, Session } from '../rows';
-import { newEnvelope, revised, type Moment } from '../stamps';
+import { newRow } from '../stamps';
 
 const EXTENSION_MS = 15 * MINUTE;
 const FORGOTTEN_AFTER_MS = 30 * MINUTE;
@@ -67,43 +67,39 @@ export function countdownOf(
   };
 }
 
-/** Stamped `knownUntil`, so that no record starting up to then ends it. */
 export function startedSession(
   { categoryId, durationMin, sourcePlanItemId }: SessionPlan,
-  moment: Moment,
-  knownUntil: Instant = moment.now,
+  id: string,
+  now: Instant,
 ): RunningSession {
-  const start = toIso(moment.now);
+  const start = toIso(now);
   return {
     kind: 'session',
-    ...newEnvelope({ ...moment, now: knownUntil }),
+    ...newRow(id),
     categoryId,
     plannedStart: start,
-    plannedEnd: toIso(moment.now + durationMin * MINUTE),
+    plannedEnd: toIso(now + durationMin * MINUTE),
     actualStart: start,
     state: 'running',
     ...(sourcePlanItemId && { sourcePlanItemId }),
   };
 }
 
-export function extendedSession(session: RunningSession, moment: Moment): RunningSession {
+export function extendedSession(session: RunningSession): RunningSession {
   const plannedEnd = toIso(fromIso(session.plannedEnd) + EXTENSION_MS);
   const firstPlannedEnd = session.firstPlannedEnd ?? session.plannedEnd;
-  return revised(session, { ...session, plannedEnd, firstPlannedEnd }, moment);
+  return { ...session, plannedEnd, firstPlannedEnd };
 }
 
-/** The three-minute rule. The result is not stamped. */
+/** The three-minute rule. */
 export const endedAt = (session: RunningSession, end: Instant): EndedSession => ({
   ...session,
   actualEnd: toIso(end),
   state: isLongEnough(session, end) ? 'finished' : 'discarded',
 });
 
-export const stoppedSession = (
-  session: RunningSession,
-  end: Instant,
-  moment: Moment,
-): EndedSession => revised(session, endedAt(session, end), moment);
-
-export const discardedSession = (session: RunningSession, moment: Moment): DiscardedSession =>
-  revised(session, { ...session, actualEnd: toIso(moment.now), state: 'discarded' }, moment);
+export const discardedSession = (session: RunningSession, now: Instant): DiscardedSession => ({
+  ...session,
+  actualEnd: toIso(now),
+  state: 'discarded',
+});

@@ -3,7 +3,7 @@ import { countCodePoints } from '@/core/text';
 import { fromIso, toIso, type Span } from '@/core/time';
 import { MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from '../limits';
 import type { FinishedSession, RunningSession } from '../rows';
-import { newEnvelope, revised, type Moment } from '../stamps';
+import { newRow } from '../stamps';
 import {
   isMoved,
   pickedSpan,
@@ -51,7 +51,7 @@ function editableFields(
 export function editedRecord(
   record: FinishedSession,
   changes: SessionChanges,
-  around: Surroundings & Moment,
+  around: Surroundings,
 ): Outcome<FinishedSession, EditProblem> {
   const standing = { id: record.id, ...actualSpan(record) };
   const isRetimed =
@@ -61,14 +61,15 @@ export function editedRecord(
     isRetimed ? pickedSpan(standing, changes, around) : accepted(standing),
     { ...changes, categoryId: changes.categoryId ?? record.categoryId },
   );
-  return fields.ok ? accepted(revised(record, { ...record, ...fields.value }, around)) : fields;
+  return fields.ok ? accepted({ ...record, ...fields.value }) : fields;
 }
 
 /** A past session, added by hand. Its planned times only fill the fields that every session has. */
 export function addedRecord(
   suggested: SessionFacts,
   changes: SessionChanges,
-  around: Surroundings & Moment,
+  around: Surroundings,
+  id: string,
 ): Outcome<FinishedSession, EditProblem> {
   const fields = editableFields(pickedSpan(suggested, changes, around), {
     ...changes,
@@ -77,7 +78,7 @@ export function addedRecord(
   if (!fields.ok) return fields;
   return accepted({
     kind: 'session',
-    ...newEnvelope(around),
+    ...newRow(id),
     ...fields.value,
     plannedStart: fields.value.actualStart,
     plannedEnd: fields.value.actualEnd,
@@ -100,12 +101,10 @@ export function runningFacts({
 export function correctedSession(
   session: RunningSession,
   changes: SessionChanges,
-  around: Surroundings & Moment,
+  around: Surroundings,
 ): Outcome<RunningSession, TimeProblem> {
   const start = pickedStart(session, changes, around);
   if (!start.ok) return start;
   const { categoryId = session.categoryId } = changes;
-  return accepted(
-    revised(session, { ...session, categoryId, actualStart: toIso(start.value) }, around),
-  );
+  return accepted({ ...session, categoryId, actualStart: toIso(start.value) });
 }

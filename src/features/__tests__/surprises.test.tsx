@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 import { tombstoneOf } from '@/domain/stamps';
 import { storeRows } from '@/state/commit';
 import { press, renderApp, waitUntil } from '@test/renderApp';
-import { aCategory, aPlanItem, aRecord, aRunningSession, iso, momentAt } from '@test/rows';
+import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '@test/rows';
 
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);
@@ -40,7 +40,7 @@ describe('when sync brings a change', () => {
     const record = aRecord(work, '08:00', '09:00');
     const device = await renderApp(`/session/${record.id}`, { rows: [work, record] });
     fireEvent.changeText(screen.getByLabelText('Note'), 'Budget');
-    await arrive(device, tombstoneOf(record, momentAt('10:10')));
+    await arrive(device, tombstoneOf(record));
     await press('Save');
     expect(device.data().sessions.finished.all).toMatchObject([{ id: record.id, note: 'Budget' }]);
   });

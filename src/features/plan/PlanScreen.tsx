@@ -46,9 +46,7 @@ export function PlanScreen(): ReactNode {
   function add(): void {
     const day = zoomedDay ?? (isThisWeek ? today : monday);
     const start =
-      day === today
-        ? nextQuarterHour(app.moment().now)
-        : instantAt({ day, minute: MORNING_MINUTE }, zone);
+      day === today ? nextQuarterHour(app.now()) : instantAt({ day, minute: MORNING_MINUTE }, zone);
     setEdited(newItemTime(start));
   }
 

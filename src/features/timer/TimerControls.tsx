@@ -22,12 +22,12 @@ export function TimerControls({ session }: { readonly session: RunningSession })
   const [isAskingLength, setIsAskingLength] = useState(false);
 
   function stop(): void {
-    if (isLengthKnown(session, app.moment().now)) stopAndTell(app);
+    if (isLengthKnown(session, app.now())) stopAndTell(app);
     else setIsAskingLength(true);
   }
 
   async function discard(): Promise<void> {
-    const { now } = app.moment();
+    const now = app.now();
     const isKnown = isLengthKnown(session, now);
     const isSure =
       (isKnown && !isLongEnough(session, now)) ||

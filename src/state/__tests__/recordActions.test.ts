@@ -1,6 +1,6 @@
 import { wallTimeOf } from '@/core/calendar';
 import { lengthOf, MINUTE } from '@/core/time';
-import { rowSchema } from '@/domain/rows';
+import { rowSchema } from '@/domain/rowSchema';
 import { actualSpan } from '@/domain/sessions/session';
 import { editProblemText } from '@/i18n/editProblemText';
 import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';

@@ -5,7 +5,7 @@ import type { SyncDevice } from './syncStores';
 
 const SLOW_TO_LOAD = [
   () => require('@/domain/envelope'),
-  () => require('@/domain/rows'),
+  () => require('@/domain/rowSchema'),
   () => require('axios'),
 ];
 

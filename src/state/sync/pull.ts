@@ -2,13 +2,8 @@ import { checkRows, type CheckedRows } from '@/data/sync/checkRows';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
 import type { Row } from '@/domain/rows';
-import { storeRows } from '../commit';
+import { mergeRows } from '../mergeRows';
 import { countWaiting, type SyncDevice } from './syncStores';
-
-function storeNewer(device: SyncDevice, rows: readonly Row[], flags: { isPending: boolean }): void {
-  const newer = rows.filter((row) => device.archive.isNewer(row));
-  if (newer.length > 0) storeRows(device, newer, flags);
-}
 
 function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
   const { joining } = link.getState();
@@ -19,10 +14,8 @@ function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
 
 function receive(device: SyncDevice, { readable, unreadable }: CheckedRows): void {
   noteBrought(device, readable);
-  // What the server turns out to have already need not be sent.
-  device.archive.acknowledge(readable);
   device.archive.keepAside(unreadable);
-  storeNewer(device, readable, { isPending: false });
+  mergeRows(device, readable, { isFromServer: true });
   countWaiting(device);
 }
 
@@ -77,5 +70,5 @@ export async function recoverRows(device: SyncDevice): Promise<void> {
 
   // An update of the app may have made these readable.
   const { readable } = await checkRows(archive.unreadRows());
-  storeNewer(device, readable, { isPending: true });
+  mergeRows(device, readable, { isFromServer: false });
 }

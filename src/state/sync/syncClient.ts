@@ -2,8 +2,7 @@ import { accepted, refused, type Outcome } from '@/core/outcome';
 import { toIso } from '@/core/time';
 import type { SyncFailure } from '@/data/sync/replies';
 import { createSyncApi, type SyncApi } from '@/data/sync/syncApi';
-import { foldedCategories } from '@/domain/sync/fold';
-import { storeRows } from '../commit';
+import { reconcile } from '../reconcile';
 import { readHeldKey, unpair } from './heldKey';
 import { pullAll, recoverRows } from './pull';
 import { createPusher } from './push';
@@ -17,7 +16,7 @@ export interface SyncClient {
 }
 
 export function createSyncClient(device: SyncDevice): SyncClient {
-  const { link, data, services } = device;
+  const { link, services } = device;
   const pushAll = createPusher(device);
   let hasRecovered = false;
 
@@ -29,25 +28,25 @@ export function createSyncClient(device: SyncDevice): SyncClient {
     return address ? accepted(createSyncApi(address, key.value, signal)) : refused('noAddress');
   }
 
-  function fold(): void {
-    const broughtIds = link.getState().joining?.broughtIds ?? [];
-    const folded = foldedCategories(data.getState().categories, broughtIds, device.moment());
-    // Not `commit`, which would save the other devices' categories as having lost their rings.
-    if (folded.length > 0) storeRows(device, folded, { isPending: true });
-    link.setState({ joining: null });
+  async function pull(api: SyncApi, signal: AbortSignal): Promise<SyncFailure | null> {
+    const setback = await pullAll(device, api, signal);
+    if (setback) return setback;
+    const { joining } = link.getState();
+    reconcile(device, joining?.broughtIds);
+    if (joining) link.setState({ joining: null });
+    return null;
   }
 
   async function exchange(api: SyncApi, signal: AbortSignal): Promise<SyncFailure | null> {
     if (link.getState().joining) {
-      const setback = await pullAll(device, api, signal);
+      const setback = await pull(api, signal);
       if (setback) return setback;
-      fold();
     }
     const pushSetback = await pushAll(api);
     if (pushSetback === 'reset' || pushSetback === 'erased') return pushSetback;
     // The pull may take as long again to fail.
     if (pushSetback === 'slow') device.status.setState({ problem: pushSetback });
-    return (await pullAll(device, api, signal)) ?? pushSetback;
+    return (await pull(api, signal)) ?? pushSetback;
   }
 
   return {

@@ -68,7 +68,7 @@ function archive(world: World, phone: Phone) {
 }
 
 function undo(_: World, phone: Phone) {
-  const storedRunning = () => phone.device.data().sessions.stored.running.all;
+  const storedRunning = () => phone.device.data().sessions.timers.all;
   const before = storedRunning();
   phone.undo?.();
   phone.undo = undefined;
@@ -124,15 +124,14 @@ export const USER_STEPS: Steps = {
     1,
     ({ now, random }, { app }) => {
       const draft = { categoryId: random.uuid(), start: now, durationMin: 30 };
-      commit(app, [addedPlanItem(draft, 'UTC', app.moment())]);
+      commit(app, [addedPlanItem(draft, 'UTC', app.newId())]);
     },
   ],
   changePlanItem: [
     1,
     (world, phone) =>
       withOneOf(world, phone.device.data().plan.all, (item) => {
-        const moment = phone.app.moment();
-        const changes = [movedPlanItem(item, world.now, 'UTC', moment), tombstoneOf(item, moment)];
+        const changes = [movedPlanItem(item, world.now, 'UTC'), tombstoneOf(item)];
         phone.undo = commitWithUndo(phone.app, [world.random.pick(changes)]);
       }),
   ],

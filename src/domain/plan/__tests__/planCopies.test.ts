@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { addDays } from '@/core/days';
 import { anyPlannedWeek, PLAN_CATEGORIES } from '@test/planArbitraries';
-import { aCategory, aPlanItem, at, momentAt } from '@test/rows';
+import { aCategory, aPlanItem, at, nextId } from '@test/rows';
 import { changedData, NO_DATA } from '../../userData';
 import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '../planCopies';
 import { addedPlanItem, draftOf } from '../planItem';
@@ -64,7 +64,7 @@ test('a copied week has the same times on the clock, and copying it again adds n
       const nextMonday = addDays(monday, 7);
       const copy = (data) =>
         notYetPlanned(copiesOfWeekBefore(data, nextMonday, zone), data).map((draft) =>
-          addedPlanItem(draft, zone, momentAt('10:00')),
+          addedPlanItem(draft, zone, nextId()),
         );
       const reading = (weeks) => (item) => [
         item.categoryId,

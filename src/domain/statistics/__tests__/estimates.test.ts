@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, toIso } from '@/core/time';
 import { dataOf } from '@test/dataOf';
-import { aCategory, aRecord, aRunningSession, at, momentAt } from '@test/rows';
+import { aCategory, aRecord, aRunningSession, at } from '@test/rows';
 import { endedAt, extendedSession } from '../../sessions/session';
 import { categoryDrifts, weeklyErrors } from '../estimates';
 
@@ -92,9 +92,6 @@ test('sessions added by hand do not count', () => {
 });
 
 test('extending four times does not make an estimate look right', () => {
-  const extended = ['09:00', '09:15', '09:30', '09:45'].reduce(
-    (session, time) => extendedSession(session, momentAt(time)),
-    aRunningSession(work, '08:00', '09:00'),
-  );
+  const extended = [1, 2, 3, 4].reduce(extendedSession, aRunningSession(work, '08:00', '09:00'));
   expect(thisWeek([endedAt(extended, at(extended.plannedEnd))]).percentOff).toBe(100);
 });

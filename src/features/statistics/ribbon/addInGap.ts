@@ -14,7 +14,7 @@ export function addInGapAt(app: App, time: WallTime): void {
   const zone = zoneOf(app);
   const instant = instantAt(time, zone);
   const { sessions } = app.data.getState();
-  const gap = gapsDuring(sessions, spanOfDays(time.day, 1, zone), app.moment().now).find(
+  const gap = gapsDuring(sessions, spanOfDays(time.day, 1, zone), app.now()).find(
     ({ start, end }) => start <= instant && instant < end,
   );
   if (gap) addInGap(gap, instant);

@@ -1,0 +1,71 @@
+import { clamp } from '@/core/numbers';
+import { fromIso, type Instant } from '@/core/time';
+import { ROW_KINDS } from '../rowKinds';
+import type { LiveRow, Row, Session } from '../rows';
+import { EARLIEST_STAMP, newRow, NO_STAMPS, stampsOf, withStamps, type Stamps } from '../stamps';
+import { changedParts } from './parts';
+import { END, endBeats } from './sessionEnd';
+
+/** Why rows change, which decides what the change beats on other devices. */
+export type Cause =
+  /** Someone made, edited or deleted it. Only this outweighs a deletion. */
+  | 'hand'
+  /** The timer's buttons, which may be pressed on a timer that has long ended elsewhere. */
+  | 'stop'
+  | 'discard'
+  | 'extend'
+  /** The app worked it out. */
+  | 'app';
+
+export interface Occasion {
+  readonly cause: Cause;
+  readonly now: Instant;
+  readonly rev: string;
+}
+
+const BELIEVABLE = [fromIso(EARLIEST_STAMP), Date.UTC(2199, 0, 1)] as const;
+
+/** What a change is compared with. The first choice of a setting is a change to the defaults. */
+export const versionBefore = ({ kind, id }: Row, stored?: Row): Row | undefined =>
+  stored ??
+  (ROW_KINDS[kind].defaults && ({ kind, ...newRow(id), ...ROW_KINDS[kind].defaults } as Row));
+
+function withEnding(before: Session, after: Session, stamps: Stamps, cause: Cause): Stamps {
+  const isNamed = after.state !== 'running' && (cause === 'stop' || cause === 'app');
+  const ended = { ...stamps, end: isNamed ? cause : undefined };
+  // Undoing a Stop goes down the order of ends, and must still beat that Stop.
+  return endBeats(after, ended, before, stampsOf(before))
+    ? ended
+    : { ...ended, reopened: (stamps.reopened ?? 0) + 1 };
+}
+
+function stampsOfEdit(before: LiveRow, after: LiveRow, at: Instant, cause: Cause): Stamps | null {
+  const changed = changedParts(before, after);
+  if (changed.length === 0) return null;
+  const old = stampsOf(before);
+  const parts = new Map([...old.parts, ...changed.map((part) => [part, at] as const)]);
+  return before.kind === 'session' && after.kind === 'session' && changed.includes(END)
+    ? withEnding(before, after, { ...old, parts }, cause)
+    : { ...old, parts };
+}
+
+function stampsOfChange(before: Row, after: Row, at: Instant, cause: Cause): Stamps | null {
+  if (after.deleted) return before.deleted ? null : NO_STAMPS;
+  // A row that comes back has its parts as old as they were.
+  return before.deleted ? stampsOf(after) : stampsOfEdit(before, after, at, cause);
+}
+
+/** `after` as the version that follows `before`, or null if it changes nothing. */
+export function stampChange<Version extends Row>(
+  before: Row | undefined,
+  after: Version,
+  { cause, now, rev }: Occasion,
+): Version | null {
+  const believableNow = clamp(now, ...BELIEVABLE);
+  if (!before) return withStamps(after, NO_STAMPS, believableNow, rev);
+
+  const at = Math.max(believableNow, fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
+  const stamps = stampsOfChange(before, after, at, cause);
+  const hand = cause === 'hand' ? at : stampsOf(before).hand;
+  return stamps && withStamps(after, { ...stamps, hand }, at, rev);
+}

@@ -1,0 +1,34 @@
+import type * as z from 'zod/mini';
+import { categorySchema, planItemSchema, sessionSchema, settingsSchema } from './rows';
+import type { LiveRow } from './rows';
+import { DEFAULT_SETTINGS } from './settings';
+
+export type Kind = LiveRow['kind'];
+
+interface RowKind<Live> {
+  /** A function, so that zod loads when the first row is checked and not at launch. */
+  readonly schema: () => z.ZodMiniType<Live>;
+  /**
+   * Each field is a part that merges by itself, except these, which only make sense together.
+   * Stored stamps name such a part by its first field, so that one must stay first.
+   */
+  readonly jointParts: readonly (readonly [keyof Live, ...(keyof Live)[]])[];
+  /** What a field reads as while the row lacks it. A kind with defaults has them with no row too. */
+  readonly defaults?: Partial<Live>;
+}
+
+/** In the order of writing, so that a kill never leaves a row without the one that it refers to. */
+export const ROW_KINDS: { readonly [Name in Kind]: RowKind<Extract<LiveRow, { kind: Name }>> } = {
+  settings: { schema: () => settingsSchema, jointParts: [], defaults: DEFAULT_SETTINGS },
+  category: { schema: () => categorySchema, jointParts: [['mergedInto', 'mergedAs']] },
+  planItem: { schema: () => planItemSchema, jointParts: [['start', 'weekStart', 'usualStart']] },
+  session: {
+    schema: () => sessionSchema,
+    jointParts: [
+      ['state', 'actualEnd'],
+      ['plannedEnd', 'firstPlannedEnd'],
+    ],
+  },
+};
+
+export const KINDS = Object.keys(ROW_KINDS) as readonly Kind[];

@@ -1,0 +1,29 @@
+import { mergeRow } from '@/domain/merge/mergeRow';
+import type { Row } from '@/domain/rows';
+import { isSameVersion } from '@/domain/stamps';
+import type { App } from './app';
+import { newRev, storeRows } from './commit';
+
+/**
+ * Merges rows that were written elsewhere into this device's own. Each id may appear once. What
+ * the server does not have yet is flagged to be pushed. Call `reconcile` after the last of them.
+ */
+export function mergeRows(
+  app: App,
+  arrivals: readonly Row[],
+  { isFromServer }: { isFromServer: boolean },
+): void {
+  if (arrivals.length === 0) return;
+  const rev = newRev(app);
+  const [known, taken, toPush]: [Row[], Row[], Row[]] = [[], [], []];
+  for (const arrival of arrivals) {
+    const own = app.archive.get(arrival);
+    const merged = mergeRow(own, arrival, rev);
+    if (isSameVersion(arrival, own)) known.push(arrival);
+    else if (isFromServer && merged === arrival) taken.push(arrival);
+    else if (isFromServer || merged !== own) toPush.push(merged);
+  }
+  if (isFromServer) app.archive.acknowledge(known);
+  storeRows(app, taken, { isPending: false });
+  storeRows(app, toPush, { isPending: true });
+}
