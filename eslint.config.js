@@ -43,7 +43,11 @@ const zones = [
     message: 'What ships works without the dev tooling.',
   },
   { target: './src', from: ['./server', './targets'] },
-  { target: './server', from: './src', except: ['./domain/envelope.ts'] },
+  {
+    target: './server',
+    from: './src',
+    except: ['./domain/envelope.ts', './domain/sync/protocol.ts'],
+  },
 ];
 
 const ban = (selector, message) => ({ selector, message });

@@ -1,10 +1,11 @@
 import { constants as zlib } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { answerFailure, refuse } from './failures';
-import { MAX_PUSH_BYTES } from './limits';
+import { limitConnections } from './fairness/connections';
+import { MAX_CONNECTIONS } from './limits';
 import { refusal } from './refusals';
 import type { Store } from './store';
 import { syncRoutes } from './syncRoutes';
@@ -12,9 +13,12 @@ import { syncRoutes } from './syncRoutes';
 export interface AppOptions {
   readonly corsOrigins: (string | RegExp)[];
   readonly trustedProxies: string[];
-  /** For each address; 0 for no limit. */
+  /** For each known key, and for all other requests of an address; 0 for no limit. */
   readonly requestsPerMinute: number;
 }
+
+/** Longer than the app waits for a reply. */
+const IDLE_MS = 12_000;
 
 export function createApp(store: Store, options: AppOptions): FastifyInstance {
   const app = Fastify({
@@ -22,12 +26,16 @@ export function createApp(store: Store, options: AppOptions): FastifyInstance {
     logger: { level: 'warn' },
     // No entry names a request, so requests need no logger of their own.
     childLoggerFactory: (logger) => logger,
-    bodyLimit: MAX_PUSH_BYTES,
-    requestTimeout: 60_000,
+    http: { headersTimeout: IDLE_MS, connectionsCheckingInterval: 1000 },
+    requestTimeout: 2 * IDLE_MS,
+    connectionTimeout: IDLE_MS,
+    keepAliveTimeout: IDLE_MS,
     trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
     frameworkErrors: answerFailure,
     return503OnClosing: false,
   });
+  limitConnections(app.server, MAX_CONNECTIONS);
+  app.removeAllContentTypeParsers();
   app.setErrorHandler(answerFailure);
   app.setNotFoundHandler((_request, reply) => refuse(reply, refusal('not_found')));
 
@@ -47,7 +55,13 @@ export function createApp(store: Store, options: AppOptions): FastifyInstance {
     });
   }
   if (options.requestsPerMinute > 0) {
-    app.register(rateLimit, { max: options.requestsPerMinute, timeWindow: 60_000 });
+    app.register(rateLimit, {
+      max: options.requestsPerMinute,
+      timeWindow: 60_000,
+      // A stranger may share a household's address: a carrier's, or a proxy's.
+      keyGenerator: ({ caller, ip }) =>
+        caller.isKnown ? caller.key : `at ${normalizeIP(ip ?? '')}`,
+    });
   }
   app.register(compress, {
     encodings: ['gzip'],
@@ -56,8 +70,11 @@ export function createApp(store: Store, options: AppOptions): FastifyInstance {
   });
 
   app.register(syncRoutes, { store });
+
+  // Checks that overlap share one query, since nothing limits their number.
+  let ping: Promise<void> | undefined;
   app.get('/health', { config: { rateLimit: false } }, async () => {
-    await store.ping();
+    await (ping ??= Promise.resolve(store.ping()).finally(() => (ping = undefined)));
     return { ok: true };
   });
   return app;

@@ -7,7 +7,7 @@ const CONNECT_TIMEOUT_MS = 3000;
 const QUERY_TIMEOUT_MS = 6000;
 
 /** Brings the schema up to date. Processes that start together take turns. */
-export async function migrate(connectionString: string): Promise<void> {
+async function migrate(connectionString: string): Promise<void> {
   const client = new Client({ connectionString, connectionTimeoutMillis: 10_000 });
   // A lost connection also fails the query under way, which reports it.
   client.on('error', () => {});
@@ -27,7 +27,7 @@ export async function migrate(connectionString: string): Promise<void> {
   }
 }
 
-export function createPool(connectionString: string): Pool {
+function createPool(connectionString: string): Pool {
   const pool = new Pool({
     connectionString,
     application_name: 'sweephand',
@@ -40,6 +40,13 @@ export function createPool(connectionString: string): Pool {
   // The pool drops an idle connection that breaks, and opens another when it needs one.
   pool.on('error', () => {});
   return pool;
+}
+
+export async function openDatabase(connectionString: string): Promise<Pool> {
+  await migrate(connectionString).catch((error: unknown) => {
+    throw new Error(`the database at DATABASE_URL cannot be used (${causeOf(error)})`);
+  });
+  return createPool(connectionString);
 }
 
 /** A failure in one line, without the values that PostgreSQL puts in an error's other fields. */

@@ -1,12 +1,30 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ServerBusy } from './fairness/shares';
 import { refusal, statusOf, type Refusal } from './refusals';
 import { StoreUnavailable } from './store';
+
+const LINES_PER_MINUTE = 60;
+let logged = { minute: 0, counts: new Map<string, number>() };
+
+/** Only so many lines of one code a minute, or a flood would fill the disk through the log. */
+export function log(
+  reply: FastifyReply,
+  level: 'warn' | 'error',
+  code: string,
+  entry: object,
+): void {
+  const minute = Math.floor(Date.now() / 60_000);
+  if (minute !== logged.minute) logged = { minute, counts: new Map() };
+  const count = (logged.counts.get(code) ?? 0) + 1;
+  logged.counts.set(code, count);
+  if (count <= LINES_PER_MINUTE) reply.log[level](entry, code);
+}
 
 /** Sends a refusal. The log gets the route's pattern and the code: nothing that a client wrote. */
 export function refuse(reply: FastifyReply, refused: Refusal, cause?: string): FastifyReply {
   const status = statusOf(refused);
   const entry = { route: reply.request.routeOptions.url, status, cause };
-  reply.log[status >= 500 ? 'error' : 'warn'](entry, refused.code);
+  log(reply, status >= 500 ? 'error' : 'warn', refused.code, entry);
   return reply.code(status).send(refused);
 }
 
@@ -16,6 +34,7 @@ export function answerFailure(error: FastifyError, _: FastifyRequest, reply: Fas
   // Fastify would hang up on an unread body, and a client still sending it would get no reply.
   reply.removeHeader('Connection');
   if (error instanceof StoreUnavailable) refuse(reply, refusal('unavailable'), message);
+  else if (error instanceof ServerBusy) refuse(reply.header('Retry-After', 1), refusal('busy'));
   else if (statusCode === 413) refuse(reply, refusal('push_too_large'));
   else if (statusCode === 429) refuse(reply, refusal('rate_limited'));
   else if (statusCode < 500) refuse(reply, refusal('bad_request', { detail: message }));

@@ -1,22 +1,23 @@
 import { createApp } from './app';
-import { causeOf, createPool, migrate } from './database';
+import { causeOf, openDatabase } from './database';
 import { createPostgresStore } from './postgresStore';
 import { readSettings } from './settings';
 
+/** No app waits longer for a reply. */
+const SHUTDOWN_MS = 10_000;
+
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
-  await migrate(settings.databaseUrl).catch((error: unknown) => {
-    throw new Error(`the database at DATABASE_URL cannot be used (${causeOf(error)})`);
-  });
-
-  const pool = createPool(settings.databaseUrl);
-  const app = createApp(createPostgresStore(pool), settings);
+  const pool = await openDatabase(settings.databaseUrl);
+  const app = createApp(createPostgresStore(pool, settings), settings);
   app.addHook('onClose', () => pool.end());
   const address = await app.listen({ host: settings.host, port: settings.port });
 
   const toldToStop = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(`Sync server listening at ${address}`);
   await toldToStop;
+  // A push that is cut short is stored whole or not at all, and its device sends it again.
+  setTimeout(() => process.exit(), SHUTDOWN_MS).unref();
   await app.close();
 }
 

@@ -1,9 +1,17 @@
 import { DatabaseError, type Pool } from 'pg';
 import { causeOf } from './database';
-import { MARKS_PER_KEY, MAX_ROWS_PER_KEY, PAGE_ROWS } from './limits';
-import { refusal } from './refusals';
+import {
+  MARKS_PER_KEY,
+  MAX_PAGE_BYTES,
+  MAX_ROWS_PER_KEY,
+  MB,
+  RETIRED_PER_KEY,
+  type Quota,
+} from './limits';
+import { refusal, type Refusal, type RowName } from './refusals';
 import { hashKey, seal, unseal } from './sealing';
 import {
+  firstPage,
   RESET,
   StoreUnavailable,
   type Pull,
@@ -15,14 +23,15 @@ import {
 
 /** The functions are in `migrations/`. */
 const STATEMENTS = {
-  push: 'SELECT * FROM push_rows($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)',
-  pull: 'SELECT * FROM pull_rows($1, $2, $3, $4)',
-  erase: 'SELECT erase_key($1)',
+  push: 'SELECT * FROM push_rows($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)',
+  pull: 'SELECT * FROM pull_rows($1, $2, $3, $4, $5)',
+  erase: 'SELECT erase_key($1, $2)',
+  recognize: "SELECT encode(key_hash, 'hex') AS hash FROM recognize_keys($1)",
   ping: 'SELECT FROM containers LIMIT 0',
 };
 
 const KEY_FULL = 'SW413';
-const TURNED_AWAY = { reset: RESET, retired: refusal('key_retired') };
+const TURNED_AWAY = { reset: RESET, retired: refusal('key_retired'), full: refusal('server_full') };
 
 type Admission<Mark> = { outcome: 'ok'; latest_mark: Mark } | { outcome: keyof typeof TURNED_AWAY };
 type Pushed = [Admission<string>];
@@ -41,49 +50,77 @@ async function call<Rows = void>(
   }
 }
 
-async function push(pool: Pool, key: string, { rows, mark }: Push): Promise<PushResult> {
+function sealPush(key: string, { rows, mark }: Push, quota: Quota): unknown[] {
   const texts = rows.map((row) => row.json);
   const boxes = seal(key, texts);
+  return [
+    hashKey(key),
+    mark,
+    MAX_ROWS_PER_KEY,
+    MARKS_PER_KEY,
+    rows.map((row) => row.kind),
+    rows.map((row) => row.id),
+    rows.map((row) => row.updatedAt),
+    rows.map((row) => row.deleted),
+    rows.map((row) => row.rev),
+    boxes.map((box) => box.length),
+    Buffer.concat(boxes),
+    quota.maxKeys || null,
+    quota.maxKeyMb * MB || null,
+  ];
+}
+
+function keyFull({ detail = '' }: DatabaseError, { maxKeyMb }: Quota): Refusal {
+  const row: RowName & { isOverRows: boolean } = JSON.parse(detail);
+  const limit = row.isOverRows ? `${MAX_ROWS_PER_KEY} rows` : `${maxKeyMb} MB (MAX_KEY_MB)`;
+  return refusal('key_full', { detail: `A key holds at most ${limit}.`, row });
+}
+
+/** Takes the push already sealed, so that its rows are not kept while the query runs. */
+async function push(pool: Pool, sealedPush: unknown[], quota: Quota): Promise<PushResult> {
   try {
-    const [pushed] = await call<Pushed>(pool, 'push', [
-      hashKey(key),
-      mark,
-      MAX_ROWS_PER_KEY,
-      MARKS_PER_KEY,
-      rows.map((row) => row.kind),
-      rows.map((row) => row.id),
-      rows.map((row) => row.updatedAt),
-      rows.map((row) => row.deleted),
-      rows.map((row) => row.rev),
-      boxes.map((box) => box.length),
-      Buffer.concat(boxes),
-    ]);
+    const [pushed] = await call<Pushed>(pool, 'push', sealedPush);
     return pushed.outcome === 'ok' ? { mark: pushed.latest_mark } : TURNED_AWAY[pushed.outcome];
   } catch (error) {
     const cause = error instanceof StoreUnavailable && error.cause;
-    if (!(cause instanceof DatabaseError && cause.code === KEY_FULL)) throw error;
-    return refusal('key_full', { row: rows[Number(cause.detail) - 1] });
+    if (cause instanceof DatabaseError && cause.code === KEY_FULL) return keyFull(cause, quota);
+    throw error;
   }
 }
 
-async function pull(pool: Pool, key: string, { since, mark }: Pull): Promise<PullResult> {
-  const values = [hashKey(key), mark, since, PAGE_ROWS + 1];
-  const [head, ...found] = await call<Pulled>(pool, 'pull', values);
-  if (head.outcome !== 'ok') return TURNED_AWAY[head.outcome];
+async function pull(pool: Pool, key: string, { since, mark, limit }: Pull): Promise<PullResult> {
+  let next = since;
+  let damagedCount = 0;
+  for (;;) {
+    const values = [hashKey(key), mark, next, limit + 1, MAX_PAGE_BYTES];
+    const [head, ...found] = await call<Pulled>(pool, 'pull', values);
+    if (head.outcome !== 'ok') return TURNED_AWAY[head.outcome];
 
-  const page = found.slice(0, PAGE_ROWS);
-  const boxes = page.map((row) => row.sealed);
-  return {
-    rows: unseal(key, boxes),
-    next: Number(page.at(-1)?.stamp ?? since),
-    more: found.length > page.length,
-    mark: head.latest_mark ?? undefined,
-  };
+    const page = firstPage(found, limit, (row) => row.sealed.length);
+    const boxes = page.map((row) => row.sealed);
+    const rows = unseal(key, boxes);
+    const more = found.length > page.length;
+    next = Number(page.at(-1)?.stamp ?? next);
+    damagedCount += page.length - rows.length;
+    // Clients refuse an empty page that promises more, so one of only damaged rows is passed over.
+    if (rows.length > 0 || !more)
+      return { rows, next, more, damagedCount, mark: head.latest_mark ?? undefined };
+  }
 }
 
-export const createPostgresStore = (pool: Pool): Store => ({
-  push: (key, request) => push(pool, key, request),
+async function recognize(pool: Pool, keys: readonly string[]): Promise<string[]> {
+  const found = await call<{ hash: string }[]>(pool, 'recognize', [keys.map(hashKey)]);
+  const hashes = new Set(found.map(({ hash }) => hash));
+  return keys.filter((key) => hashes.has(hashKey(key).toString('hex')));
+}
+
+export const eraseCopy = (pool: Pool, keyHash: Buffer, { maxKeys }: Quota): Promise<void> =>
+  call(pool, 'erase', [keyHash, maxKeys * RETIRED_PER_KEY || null]);
+
+export const createPostgresStore = (pool: Pool, quota: Quota): Store => ({
+  push: (key, request) => push(pool, sealPush(key, request, quota), quota),
   pull: (key, request) => pull(pool, key, request),
-  erase: (key) => call(pool, 'erase', [hashKey(key)]),
+  erase: (key) => eraseCopy(pool, hashKey(key), quota),
+  recognize: (keys) => recognize(pool, keys),
   ping: () => call(pool, 'ping', []),
 });

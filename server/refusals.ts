@@ -1,22 +1,29 @@
-import { MAX_PUSH_BYTES, MAX_PUSH_ROWS, MAX_ROW_BYTES, MAX_ROWS_PER_KEY } from './limits';
+import {
+  KEY_LENGTH,
+  MAX_PUSH_BYTES,
+  MAX_PUSH_ROWS,
+  MAX_ROW_BYTES,
+  REFUSAL_STATUS,
+  type RefusalCode,
+} from '../src/domain/sync/protocol';
+import { MAX_PUSH_VALUES, MB } from './limits';
 
-/** Clients act on these codes, so a code never changes its meaning. */
-const REFUSALS = {
-  bad_request: [400, 'The request is malformed.'],
-  bad_row: [400, 'A row is malformed.'],
-  bad_key: [401, 'The bearer key must be 28 characters of Crockford base32, in capitals.'],
-  not_found: [404, 'There is no such route.'],
-  key_retired: [410, "This key's rows were erased, and the key cannot be used again."],
-  too_many_rows: [413, `A push holds at most ${MAX_PUSH_ROWS} rows.`],
-  push_too_large: [413, `A push holds at most ${MAX_PUSH_BYTES / 1024 ** 2} MB.`],
-  row_too_large: [413, `A row holds at most ${MAX_ROW_BYTES / 1024} KB.`],
-  key_full: [413, `A key holds at most ${MAX_ROWS_PER_KEY} rows.`],
-  rate_limited: [429, 'This address has made too many requests in the last minute.'],
-  server_error: [500, 'The server failed.'],
-  unavailable: [503, 'The database is not answering. Try again shortly.'],
-} as const;
-
-export type RefusalCode = keyof typeof REFUSALS;
+const CAUSES: Record<RefusalCode, string> = {
+  bad_request: 'The request is malformed.',
+  bad_row: 'A row is malformed.',
+  bad_key: `The bearer key must be ${KEY_LENGTH} characters of Crockford base32, in capitals.`,
+  not_found: 'There is no such route.',
+  key_retired: "This key's rows were erased, and the key cannot be used again.",
+  too_many_rows: `A push holds at most ${MAX_PUSH_ROWS} rows.`,
+  push_too_large: `A push holds at most ${MAX_PUSH_BYTES / MB} MB and ${MAX_PUSH_VALUES} values.`,
+  row_too_large: `A row holds at most ${MAX_ROW_BYTES / 1024} KB.`,
+  key_full: 'This key is full.',
+  rate_limited: 'This key or address has made too many requests in the last minute.',
+  busy: 'The server is carrying as much as it can. Try again shortly.',
+  server_error: 'The server failed.',
+  unavailable: 'The database is not answering. Try again shortly.',
+  server_full: 'The server already holds as many keys as it may (MAX_KEYS).',
+};
 
 export interface RowName {
   readonly kind: string;
@@ -35,7 +42,7 @@ export function refusal(
   code: RefusalCode,
   { detail, row }: { detail?: string; row?: RowName } = {},
 ): Refusal {
-  const [, cause] = REFUSALS[code];
+  const cause = CAUSES[code];
   return {
     code,
     message: detail ? `${cause} ${detail}` : cause,
@@ -45,4 +52,4 @@ export function refusal(
 
 export const isRefusal = (value: object): value is Refusal => 'code' in value;
 
-export const statusOf = ({ code }: Refusal): number => REFUSALS[code][0];
+export const statusOf = ({ code }: Refusal): number => REFUSAL_STATUS[code];

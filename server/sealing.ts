@@ -24,15 +24,21 @@ export function seal(key: string, texts: readonly string[]): Buffer[] {
   });
 }
 
-/** Throws if a box was altered, or sealed under another key. */
-export function unseal(key: string, boxes: readonly Buffer[]): Buffer[] {
-  const secret = deriveSecret(key);
-  return boxes.map((box) => {
+function open(secret: Buffer, box: Buffer): Buffer | null {
+  try {
     const nonce = box.subarray(0, NONCE_BYTES);
     const decipher = createDecipheriv(CIPHER, secret, nonce, { authTagLength: TAG_BYTES });
     decipher.setAuthTag(box.subarray(-TAG_BYTES));
     const text = decipher.update(box.subarray(NONCE_BYTES, -TAG_BYTES));
     decipher.final();
     return text;
-  });
+  } catch {
+    return null;
+  }
+}
+
+/** Leaves out any box that was altered, or sealed under another key. */
+export function unseal(key: string, boxes: readonly Buffer[]): Buffer[] {
+  const secret = deriveSecret(key);
+  return boxes.map((box) => open(secret, box)).filter((text) => text !== null);
 }

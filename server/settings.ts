@@ -10,6 +10,8 @@ const commaSeparated = (item: z.ZodType<string, string>): z.ZodType<string[], st
 const wholeNumber = (error: string): z.ZodCoercedNumber =>
   z.coerce.number({ error }).int({ error }).min(0);
 
+const limit = wholeNumber('must be a whole number, or 0 for no limit');
+
 const origin = z
   .url({ protocol: /^https?$/, error: 'must list origins, such as https://app.example.com' })
   .transform((url) => new URL(url).origin);
@@ -25,7 +27,9 @@ const settingsSchema = z
       .regex(/^postgres(ql)?:\/\//),
     HOST: z.string().default('127.0.0.1'),
     PORT: wholeNumber('must be a number from 0 to 65535').max(65535).default(8787),
-    RATE_LIMIT_PER_MINUTE: wholeNumber('must be a whole number, or 0 for no limit').default(600),
+    MAX_KEYS: limit.default(25),
+    MAX_KEY_MB: limit.default(300),
+    RATE_LIMIT_PER_MINUTE: limit.default(600),
     CORS_ORIGINS: commaSeparated(origin),
     TRUSTED_PROXIES: commaSeparated(proxy),
   })
@@ -33,6 +37,8 @@ const settingsSchema = z
     databaseUrl: env.DATABASE_URL,
     host: env.HOST,
     port: env.PORT,
+    maxKeys: env.MAX_KEYS,
+    maxKeyMb: env.MAX_KEY_MB,
     requestsPerMinute: env.RATE_LIMIT_PER_MINUTE,
     corsOrigins: env.CORS_ORIGINS,
     trustedProxies: env.TRUSTED_PROXIES,

@@ -1,4 +1,5 @@
 import type { Envelope } from '../src/domain/envelope';
+import { MAX_PAGE_BYTES } from './limits';
 import type { Refusal } from './refusals';
 
 export interface PushedRow extends Envelope {
@@ -14,6 +15,7 @@ export interface Push {
 export interface Pull {
   /** A server stamp, in milliseconds. */
   readonly since: number;
+  readonly limit: number;
   readonly mark?: string;
 }
 
@@ -24,6 +26,14 @@ export interface Page {
   readonly more: boolean;
   /** Missing until the key's first push. */
   readonly mark?: string;
+  /** Rows that were left out, because they could not be unsealed. */
+  readonly damagedCount: number;
+}
+
+/** As many of the rows as one page holds. */
+export function firstPage<Row>(rows: Row[], limit: number, bytesOf: (row: Row) => number): Row[] {
+  let bytes = 0;
+  return rows.slice(0, limit).filter((row) => (bytes += bytesOf(row)) <= MAX_PAGE_BYTES);
 }
 
 /** The answer to a mark that the server does not know. */
@@ -40,5 +50,7 @@ export interface Store {
   push(key: string, push: Push): Promise<PushResult> | PushResult;
   pull(key: string, pull: Pull): Promise<PullResult> | PullResult;
   erase(key: string): Promise<void> | void;
+  /** Gives those of the keys that have a copy here, and notes that they were used. */
+  recognize(keys: readonly string[]): Promise<string[]> | string[];
   ping(): Promise<void> | void;
 }

@@ -1,6 +1,8 @@
+import { parse as parseJson } from 'secure-json-parse';
 import { z } from 'zod';
 import { envelopeSchema, isoTimeSchema } from '../src/domain/envelope';
-import { MAX_PUSH_ROWS, MAX_ROW_BYTES } from './limits';
+import { MAX_PAGE_ROWS, MAX_PUSH_ROWS, MAX_ROW_BYTES } from '../src/domain/sync/protocol';
+import { MAX_PUSH_VALUES } from './limits';
 import { isRefusal, refusal, type Refusal } from './refusals';
 import type { Page, Pull, Push, PushedRow } from './store';
 
@@ -17,16 +19,14 @@ const markSchema = z.preprocess(
 const pushSchema = z.compile(z.object({ rows: z.array(z.unknown()), mark: markSchema }));
 const pullSchema = z.object({
   since: z.preprocess(blankAsMissing, z.optional(isoTimeSchema)),
+  limit: z.preprocess(blankAsMissing, z.coerce.number().int().min(1).default(MAX_PAGE_ROWS)),
   mark: markSchema,
 });
 const compiledEnvelope = z.compile(envelopeSchema);
-const rowNameSchema = z.object({ kind: z.string(), id: z.string() });
+const rowNameSchema = z.object({ kind: z.string().max(200), id: z.string().max(200) });
 
 const explain = ({ issues }: z.core.$ZodError): string =>
   issues.map(({ path, message }) => [...path, message].join(': ')).join('; ');
-
-/** The shape alone: the two check characters are the app's business. */
-export const isKey = (text: string): boolean => /^[0-9A-HJKMNP-TV-Z]{28}$/.test(text);
 
 function readRow(sent: unknown): PushedRow | Refusal {
   const { data: row, error } = compiledEnvelope.safeParse(sent);
@@ -58,20 +58,47 @@ export function readPush(body: unknown): Push | Refusal {
   return { rows, mark: data.mark };
 }
 
+const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = Buffer.from('"\\,{[');
+
+/** Counts the commas and opening brackets outside strings, which takes no memory. */
+function hasTooManyValues(json: Buffer): boolean {
+  let count = 0;
+  let isInString = false;
+  for (let at = 0; at < json.length && count <= MAX_PUSH_VALUES; at++) {
+    const byte = json[at];
+    if (byte === QUOTE) isInString = !isInString;
+    else if (byte === BACKSLASH) at++;
+    else if (!isInString && (byte === COMMA || byte === BRACE || byte === BRACKET)) count++;
+  }
+  return count > MAX_PUSH_VALUES;
+}
+
+export function readPushBody(json: Buffer = Buffer.alloc(0)): Push | Refusal {
+  if (hasTooManyValues(json)) return refusal('push_too_large');
+  let body: unknown;
+  try {
+    body = parseJson(json);
+  } catch {
+    return refusal('bad_request', { detail: 'The body is not valid JSON.' });
+  }
+  return readPush(body);
+}
+
 export function readPull(query: unknown): Pull | Refusal {
   const { data, error } = pullSchema.safeParse(query);
   if (error) return refusal('bad_request', { detail: explain(error) });
-  return { since: data.since ? Date.parse(data.since) : 0, mark: data.mark };
+  const { since, limit, mark } = data;
+  return { since: since ? Date.parse(since) : 0, limit: Math.min(limit, MAX_PAGE_ROWS), mark };
 }
 
-const COMMA = Buffer.from(',');
+const SEPARATOR = Buffer.from(',');
 
 /** A pull's reply as JSON, with the rows spliced in as they were stored. */
 export function writePage({ rows, next, more, mark }: Page): Buffer {
   const rest = JSON.stringify({ next: new Date(next), more, mark });
   return Buffer.concat([
     Buffer.from('{"rows":['),
-    ...rows.flatMap((row) => [COMMA, row]).slice(1),
+    ...rows.flatMap((row) => [SEPARATOR, row]).slice(1),
     Buffer.from(`],${rest.slice(1)}`),
   ]);
 }

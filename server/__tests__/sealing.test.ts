@@ -17,10 +17,10 @@ it('uses a fresh nonce for every row', () => {
 
 it('opens under no other key, and with no byte changed', () => {
   const [box] = seal(KEY, ['a note']);
-  expect(() => unseal(KEY.replace('0', '1'), [box])).toThrow();
+  expect(unseal(KEY.replace('0', '1'), [box])).toEqual([]);
   for (const at of box.keys()) {
     const altered = box.map((byte, index) => (index === at ? byte ^ 1 : byte));
-    expect(() => unseal(KEY, [altered])).toThrow();
+    expect(unseal(KEY, [altered, box.subarray(0, at), box]).map(String)).toEqual(['a note']);
   }
 });
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { supersedes } from '@/domain/stamps';
-import { MARKS_PER_KEY, MAX_ROWS_PER_KEY, PAGE_ROWS } from '../../server/limits';
+import { MARKS_PER_KEY, MAX_ROWS_PER_KEY } from '../../server/limits';
 import { refusal } from '../../server/refusals';
 import {
+  firstPage,
   RESET,
   type Pull,
   type PullResult,
@@ -29,6 +30,7 @@ const EMPTY: Container = { retired: false, rows: new Map(), marks: [], lastStamp
 export class MemoryStore implements Store {
   /** Lower it to meet `key_full` without half a million rows. */
   maxRowsPerKey = MAX_ROWS_PER_KEY;
+  maxKeys = Infinity;
   private containers = new Map<string, Container>();
 
   constructor(private readonly now: () => number) {}
@@ -37,6 +39,9 @@ export class MemoryStore implements Store {
     const own = this.admit(key, push.mark);
     if (!('rows' in own)) return own;
 
+    if (own === EMPTY && this.recognize([...this.containers.keys()]).length >= this.maxKeys)
+      return refusal('server_full');
+
     const rows = new Map(own.rows);
     let stamp = Math.max(own.lastStamp, this.now());
     for (const row of push.rows) {
@@ -44,7 +49,11 @@ export class MemoryStore implements Store {
       const name = `${row.kind}/${row.id}`;
       const kept = rows.get(name);
       if (kept && !supersedes(row, kept)) continue;
-      if (!kept && rows.size >= this.maxRowsPerKey) return refusal('key_full', { row });
+      if (!kept && rows.size >= this.maxRowsPerKey)
+        return refusal('key_full', {
+          detail: `A key holds at most ${MAX_ROWS_PER_KEY} rows.`,
+          row,
+        });
       rows.delete(name);
       rows.set(name, { ...row, stamp });
     }
@@ -54,22 +63,27 @@ export class MemoryStore implements Store {
     return { mark };
   }
 
-  pull(key: string, { since, mark }: Pull): PullResult {
+  pull(key: string, { since, limit, mark }: Pull): PullResult {
     const own = this.admit(key, mark);
     if (!('rows' in own)) return own;
 
     const waiting = [...own.rows.values()].filter((row) => row.stamp > since);
-    const page = waiting.slice(0, PAGE_ROWS);
+    const page = firstPage(waiting, limit, (row) => Buffer.byteLength(row.json));
     return {
       rows: page.map((row) => Buffer.from(row.json)),
       next: page.at(-1)?.stamp ?? since,
       more: waiting.length > page.length,
       mark: own.marks.at(-1),
+      damagedCount: 0,
     };
   }
 
   erase(key: string): void {
     this.containers.set(key, { ...EMPTY, retired: true });
+  }
+
+  recognize(keys: readonly string[]): string[] {
+    return keys.filter((key) => this.containers.get(key)?.retired === false);
   }
 
   ping(): void {}

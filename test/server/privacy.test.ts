@@ -62,7 +62,7 @@ it('logs refusals and failures, without any key, name or note', async () => {
   await bed.database.cutConnections();
   await held.reply;
   await bed.database.query("UPDATE sealed_rows SET sealed = sealed || '\\x00'::bytea");
-  expect(await api.pull()).toMatchObject({ status: 500, data: { code: 'server_error' } });
+  expect(await api.pull()).toMatchObject({ status: 200, data: { rows: [] } });
   await server.stop();
 
   const [, ...entries] = server.output().trim().split('\n');
@@ -74,7 +74,7 @@ it('logs refusals and failures, without any key, name or note', async () => {
     'bad_request',
     'bad_key',
     'unavailable',
-    'server_error',
+    'rows_damaged',
   ]);
   expectNoSecret(server.output(), key);
 });

@@ -38,7 +38,7 @@ export function startListener(args: string[], env: Record<string, string>): Prom
   });
 }
 
-/** Starts the real server on a free port, with no rate limit. `env` sets any other setting. */
+/** Starts the real server on a free port, with no limit on requests or keys. `env` sets any other setting. */
 export const startServerProcess = (
   databaseUrl: string,
   env: Record<string, string> = {},
@@ -47,6 +47,8 @@ export const startServerProcess = (
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: '0',
+    MAX_KEYS: '0',
+    MAX_KEY_MB: '',
     RATE_LIMIT_PER_MINUTE: '0',
     CORS_ORIGINS: '',
     TRUSTED_PROXIES: '',

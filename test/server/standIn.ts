@@ -1,6 +1,7 @@
 import type { Envelope } from '@/domain/envelope';
+import { hasKeyShape } from '@/domain/sync/protocol';
 import { isRefusal, refusal, statusOf } from '../../server/refusals';
-import { isKey, readPull, readPush, writePage } from '../../server/wire';
+import { readPull, readPush, writePage } from '../../server/wire';
 import { MemoryStore, type Backup } from './memoryStore';
 
 /** The status and the parsed JSON that HTTP would carry. */
@@ -13,7 +14,10 @@ export interface Answer {
 export interface StandIn {
   readonly store: MemoryStore;
   push(key: string, body: unknown): Answer;
-  pull(key: string, query?: { since?: string | null; mark?: string | null }): Answer;
+  pull(
+    key: string,
+    query?: { since?: string | null; mark?: string | null; limit?: number },
+  ): Answer;
   erase(key: string): Answer;
   /** Everything that a key holds, in the order of a pull. */
   rowsOf(key: string): Envelope[];
@@ -33,17 +37,17 @@ export function createStandIn({ now = Date.now }: { now?: () => number } = {}): 
   return {
     store,
     push(key, body) {
-      const push = isKey(key) ? readPush(body) : refusal('bad_key');
+      const push = hasKeyShape(key) ? readPush(body) : refusal('bad_key');
       return answer(isRefusal(push) ? push : store.push(key, push));
     },
     pull(key, query = {}) {
-      const pull = isKey(key) ? readPull(query) : refusal('bad_key');
+      const pull = hasKeyShape(key) ? readPull(query) : refusal('bad_key');
       const result = isRefusal(pull) ? pull : store.pull(key, pull);
       if (!('rows' in result)) return answer(result);
       return { status: 200, body: JSON.parse(writePage(result).toString()) };
     },
     erase(key) {
-      if (!isKey(key)) return answer(refusal('bad_key'));
+      if (!hasKeyShape(key)) return answer(refusal('bad_key'));
       store.erase(key);
       return { status: 204, body: undefined };
     },

@@ -1,18 +1,20 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
+import { hasKeyShape, KEY_ALPHABET, KEY_LENGTH } from './protocol';
 
-/** Crockford's base32, which leaves out the letters that people misread. */
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const BASE = ALPHABET.length;
+const BASE = KEY_ALPHABET.length;
 
 /** The largest prime that two characters hold. It catches any one slip, and any swap of two. */
 const MODULUS = 1021;
 
-export const KEY_RANDOM_BYTES = 26;
-export const KEY_LENGTH = KEY_RANDOM_BYTES + 2;
+/** One for each character but the two check characters at the end. */
+export const KEY_RANDOM_BYTES = KEY_LENGTH - 2;
 
 export type KeyProblem = 'empty' | 'tooShort' | 'tooLong' | 'typo';
 
-/** Read as one number, a whole key leaves 1. */
+/**
+ * Reads the digits as one base-32 number and divides it by `MODULUS`. As in an IBAN, the check
+ * characters are chosen to make the remainder 1, so a key typed with an 8 for a B has another.
+ */
 const remainderOf = (digits: readonly number[]): number =>
   digits.reduce((remainder, digit) => (remainder * BASE + digit) % MODULUS, 0);
 
@@ -20,7 +22,7 @@ export function keyFrom(randomBytes: Uint8Array): string {
   const digits = Array.from(randomBytes, (byte) => byte % BASE);
   const check = (MODULUS + 1 - remainderOf([...digits, 0, 0])) % MODULUS;
   return [...digits, Math.floor(check / BASE), check % BASE]
-    .map((digit) => ALPHABET[digit])
+    .map((digit) => KEY_ALPHABET[digit])
     .join('');
 }
 
@@ -37,8 +39,8 @@ export function checkKey(typed: string): Outcome<string, KeyProblem> {
   const key = tidyKey(typed);
   if (!key) return refused('empty');
   if (key.length !== KEY_LENGTH) return refused(key.length < KEY_LENGTH ? 'tooShort' : 'tooLong');
-  const digits = [...key].map((character) => ALPHABET.indexOf(character));
-  return !digits.includes(-1) && remainderOf(digits) === 1 ? accepted(key) : refused('typo');
+  const digits = [...key].map((character) => KEY_ALPHABET.indexOf(character));
+  return hasKeyShape(key) && remainderOf(digits) === 1 ? accepted(key) : refused('typo');
 }
 
 /** In fours, for reading aloud and copying by eye. */

@@ -3,9 +3,8 @@ import { nextTask } from '@/data/sync/inSlices';
 import type { SyncFailure } from '@/data/sync/replies';
 import { TIMEOUT_MS, type SyncApi } from '@/data/sync/syncApi';
 import type { Envelope } from '@/domain/envelope';
+import { MAX_PUSH_ROWS } from '@/domain/sync/protocol';
 import { countWaiting, type SyncDevice } from './syncStores';
-
-const MAX_PUSH_ROWS = 1000;
 
 /** A push this quick would still be well in time at twice the size. */
 const QUICK_MS = TIMEOUT_MS / 4;
