@@ -65,7 +65,7 @@ function lastingTimeText(instant: Instant, now: Instant, local: LocalClock): str
   const time = timeText(instant, local);
   return Math.abs(instant - now) < DAY
     ? time
-    : `${shortDateText(dayOf(instant, local.zone))} ${time}`;
+    : t('time.onDay', { day: shortDateText(dayOf(instant, local.zone)), time });
 }
 
 export function timerViewOf(

@@ -25,9 +25,28 @@ export const daysBetween = (from: Day, to: Day): number =>
 export const daysFrom = (first: Day, count: number): Day[] =>
   Array.from({ length: count }, (_, index) => addDays(first, index));
 
+export const WEEKDAYS = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
+] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
 /** 0 for Monday to 6 for Sunday. */
 export const weekdayIndex = (day: Day): number => (new Date(utcMidnight(day)).getUTCDay() + 6) % 7;
 
-export const mondayOf = (day: Day): Day => addDays(day, -weekdayIndex(day));
+/** Among the seven days from `first`, the one with this `weekdayIndex`. */
+export const dayInWeek = (first: Day, index: number): Day =>
+  addDays(first, (index - weekdayIndex(first) + 7) % 7);
+
+export const startOfWeek = (day: Day, firstWeekday: Weekday): Day =>
+  dayInWeek(addDays(day, -6), WEEKDAYS.indexOf(firstWeekday));
+
+/** For what is stored, which must not depend on the day that the user's weeks start on. */
+export const mondayOf = (day: Day): Day => startOfWeek(day, 'monday');
 
 export const firstOfMonth = (day: Day): Day => `${day.slice(0, 7)}-01`;

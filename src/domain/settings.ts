@@ -1,4 +1,5 @@
 import type * as Zod from 'zod/mini';
+import { WEEKDAYS } from '@/core/days';
 import { APPEARANCES } from './limits';
 import { DEFAULT_SOUND } from './sounds';
 
@@ -16,6 +17,7 @@ const setting = <Value>(
 /** Every setting that syncs. A line here is all that a new one needs. */
 export const SETTINGS = {
   appearance: setting((z) => z.enum(APPEARANCES), 'system'),
+  firstWeekday: setting((z) => z.enum(WEEKDAYS), 'monday'),
   soundId: setting((z) => z.string(), DEFAULT_SOUND),
   remindAtEnd: setting((z) => z.boolean(), true),
   remindBefore5: setting((z) => z.boolean(), false),

@@ -1,10 +1,10 @@
-import type { Period } from '@/core/period';
+import type { Period } from '@/domain/period';
 import { csvOf } from '@/domain/statistics/csv';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
-import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
 import { showToast } from '@/state/toastStore';
+import { categoryLook } from '@/theme/categoryLook';
 
 function fileNameOf({ unit, first, last }: Period): string {
   const dates = { day: first, week: `${first}-to-${last}`, month: first.slice(0, 7) };

@@ -1,12 +1,12 @@
 import { fromIso } from '@/core/time';
 import type { PlanItem, RunningSession } from '@/domain/rows';
 import { isLengthKnown, isLongEnough } from '@/domain/sessions/session';
-import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { ask } from '@/state/questionStore';
 import { runningSession, startSession } from '@/state/timerActions';
 import { hideToast, showToast } from '@/state/toastStore';
+import { categoryLook } from '@/theme/categoryLook';
 import { stopAndTell } from './stopAndTell';
 
 function askToStop(app: App, running: RunningSession): Promise<boolean> {

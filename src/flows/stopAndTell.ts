@@ -1,10 +1,10 @@
 import { lengthOf, type Instant } from '@/core/time';
 import { actualSpan } from '@/domain/sessions/session';
-import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { stopSession } from '@/state/timerActions';
 import { showToast } from '@/state/toastStore';
+import { categoryLook } from '@/theme/categoryLook';
 import { openRecord } from './navigation';
 
 /** Stops the timer as the user asked, and says what became of the session. */

@@ -1,15 +1,24 @@
-import { daysBetween, utcMidnight, type Day } from '@/core/days';
-import type { Period } from '@/core/period';
+import { addDays, daysBetween, utcMidnight, WEEKDAYS, type Day, type Weekday } from '@/core/days';
+import type { Period } from '@/domain/period';
 import { t, translator } from './strings';
 
 /** Making a formatter is slow, so each is made once for a locale, at its first use. */
-function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+function lazyFormatter(options: Intl.DateTimeFormatOptions): () => Intl.DateTimeFormat {
   const formatters: Record<string, Intl.DateTimeFormat> = {};
-  return (day) => {
+  return () => {
     const { locale } = translator();
-    formatters[locale] ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    return formatters[locale].format(utcMidnight(day));
+    // The app's months are Gregorian, also in a region whose usual calendar is another.
+    return (formatters[locale] ??= new Intl.DateTimeFormat(locale, {
+      ...options,
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    }));
   };
+}
+
+function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const formatter = lazyFormatter(options);
+  return (day) => formatter().format(utcMidnight(day));
 }
 
 export const weekdayText = dayStyle({ weekday: 'long' });
@@ -22,24 +31,60 @@ export const shortDateText = dayStyle({ day: 'numeric', month: 'short' });
 export const shortDateWithYearText = dayStyle({ day: 'numeric', month: 'short', year: 'numeric' });
 export const dayNumberText = (day: Day): string => String(Number(day.slice(8)));
 
-const withoutYear = dayStyle({ day: 'numeric', month: 'long' });
-const withYear = dayStyle({ day: 'numeric', month: 'long', year: 'numeric' });
+const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** "6 January", with the year unless it is today's. */
+const A_MONDAY = '2024-01-01';
+
+/** A weekday as a title, so with a capital in French too. */
+export function weekdayName(weekday: Weekday): string {
+  return capitalised(weekdayText(addDays(A_MONDAY, WEEKDAYS.indexOf(weekday))));
+}
+
+/** "Thursday 7". The order is the table's, since Intl gives an American "7 Thursday". */
+export const weekdayAndNumberText = (day: Day, nameOf = weekdayText): string =>
+  t('date.weekdayAndNumber', { weekday: nameOf(day), number: dayNumberText(day) });
+
+const DATE = { day: 'numeric', month: 'long' } as const;
+const withoutYear = lazyFormatter(DATE);
+const withYear = lazyFormatter({ ...DATE, year: 'numeric' });
+const withWeekday = dayStyle({ ...DATE, weekday: 'long' });
+const withWeekdayAndYear = dayStyle({ ...DATE, weekday: 'long', year: 'numeric' });
+
+const isSameYear = (day: Day, other: Day): boolean => day.slice(0, 4) === other.slice(0, 4);
+
+const dateFormatter = (day: Day, today: Day): Intl.DateTimeFormat =>
+  isSameYear(day, today) ? withoutYear() : withYear();
+
+/** "6 January" or "January 6", with the year unless it is today's. */
 export const dateText = (day: Day, today: Day): string =>
-  day.slice(0, 4) === today.slice(0, 4) ? withoutYear(day) : withYear(day);
+  dateFormatter(day, today).format(utcMidnight(day));
+
+function weekdayAndDateText(day: Day, today: Day): string {
+  const text = withWeekday(day);
+  if (isSameYear(day, today)) return text;
+  // British dates gain a comma with the year alone, which would make History's headings uneven.
+  return text.includes(',') ? withWeekdayAndYear(day) : withWeekdayAndYear(day).replace(',', '');
+}
 
 /** "Today", "Yesterday" or "Wednesday 6 January". */
 export function dayTitle(day: Day, today: Day): string {
   if (day === today) return t('common.today');
   if (daysBetween(day, today) === 1) return t('common.yesterday');
-  return `${weekdayText(day)} ${dateText(day, today)}`;
+  return capitalised(weekdayAndDateText(day, today));
 }
 
-/** "4–10 January" or "28 December–3 January". */
+/** "4–10 January", "January 4–10" or "28 December–3 January". Hermes has no `formatRange`. */
 export function dateRangeText(first: Day, last: Day, today: Day): string {
-  const isOneMonth = first.slice(0, 7) === last.slice(0, 7);
-  return `${isOneMonth ? dayNumberText(first) : withoutYear(first)}–${dateText(last, today)}`;
+  if (first.slice(0, 7) !== last.slice(0, 7))
+    return t('date.range', { first: dateText(first, first), last: dateText(last, today) });
+  return dateFormatter(last, today)
+    .formatToParts(utcMidnight(last))
+    .map(({ type, value }) =>
+      type === 'day'
+        ? t('date.rangeOfNumbers', { first: dayNumberText(first), last: value })
+        : value,
+    )
+    .join('');
 }
 
 export function periodTitle({ unit, first, last }: Period, today: Day): string {

@@ -3,7 +3,7 @@ import type { LocalClock } from '@/core/localClock';
 import type { Catalog } from '@/domain/categories/catalog';
 import type { Occupant } from '@/domain/sessions/occupancy';
 import type { EditProblem } from '@/domain/sessions/sessionEdits';
-import { categoryLook } from './categoryLook';
+import { categoryName } from './categoryName';
 import { dateText } from './dates';
 import { t } from './strings';
 import { clockText, spanText } from './times';
@@ -12,7 +12,7 @@ import { clockText, spanText } from './times';
 export const overlapText = (other: Occupant, catalog: Catalog, local: LocalClock): string =>
   t('record.problem.overlap', {
     times: spanText(other, local),
-    name: categoryLook(catalog, other.categoryId).name,
+    name: categoryName(catalog, other.categoryId),
   });
 
 export const skippedTimeText = ({ day, minute }: WallTime, local: LocalClock): string =>

@@ -5,7 +5,9 @@ import { Touchable } from '@/components/controls/Touchable';
 import { FieldError } from '@/components/fields/FieldError';
 import { Text } from '@/components/text/Text';
 import { instantAt, wallTimeOf } from '@/core/calendar';
+import type { Weekday } from '@/core/days';
 import { useLocalClock } from '@/hooks/useClock';
+import { useFirstWeekday } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { shortDateWithYearText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -14,7 +16,15 @@ import type { DateTimeFieldProps } from '@/services/dateTimeField';
 
 /** Every wall time exists exactly once in UTC, so the picker never shifts or hides one. */
 const PICKER_ZONE = 'UTC';
-const MONDAY = 1;
+const PICKER_WEEKDAYS = {
+  sunday: 0,
+  monday: 1,
+  tuesday: 2,
+  wednesday: 3,
+  thursday: 4,
+  friday: 5,
+  saturday: 6,
+} as const satisfies Record<Weekday, number>;
 
 interface PickerOptions {
   readonly mode: DateTimeFieldProps['mode'];
@@ -45,6 +55,7 @@ function InlineHalf(half: DateTimeFieldProps): ReactNode {
 function DialogHalf(half: DateTimeFieldProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
+  const firstWeekday = useFirstWeekday();
   const [hasFailed, setHasFailed] = useState(false);
   const text =
     half.mode === 'date'
@@ -57,7 +68,7 @@ function DialogHalf(half: DateTimeFieldProps): ReactNode {
     DateTimePickerAndroid.open({
       ...pickerOptions(half),
       is24Hour: local.uses24Hours,
-      firstDayOfWeek: MONDAY,
+      firstDayOfWeek: PICKER_WEEKDAYS[firstWeekday],
       onError: () => setHasFailed(true),
     });
   }

@@ -1,7 +1,7 @@
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { UserData } from '@/domain/userData';
-import { categoryLook } from '@/i18n/categoryLook';
 import type { Unsubscribe } from '@/services/services';
+import { categoryLook } from '@/theme/categoryLook';
 import type { App } from './app';
 import { keepInStep } from './keepInStep';
 

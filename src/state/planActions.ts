@@ -47,7 +47,8 @@ export function savePlanItem(
   const item = existing
     ? editedPlanItem(existing, draft, zone)
     : addedPlanItem(draft, zone, app.newId());
-  const repeats = newItemsAmong(app, repeatsOf(draft, weekdays, zone));
+  const { firstWeekday } = app.data.getState().settings;
+  const repeats = newItemsAmong(app, repeatsOf(draft, weekdays, firstWeekday, zone));
   return { count: repeats.length, undo: commitWithUndo(app, [item, ...repeats]) };
 }
 
@@ -61,8 +62,8 @@ export function deletePlanItem(app: App, id: string): Undo | undefined {
   return item && commitWithUndo(app, [tombstoneOf(item)]);
 }
 
-export function copyWeekBefore(app: App, monday: Day): Copying {
+export function copyWeekBefore(app: App, firstDay: Day): Copying {
   const data = app.data.getState();
-  const copies = newItemsAmong(app, copiesOfWeekBefore(data, monday, zoneOf(app)));
+  const copies = newItemsAmong(app, copiesOfWeekBefore(data, firstDay, zoneOf(app)));
   return { count: copies.length, undo: commitWithUndo(app, copies) };
 }

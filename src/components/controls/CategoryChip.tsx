@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CategoryLook } from '@/i18n/categoryLook';
+import type { CategoryLook } from '@/theme/categoryLook';
 import { SlotBadge } from '../SlotBadge';
 import { Chip, type ChipProps } from './Chip';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { PeriodUnit } from '@/core/period';
+import type { PeriodUnit } from '@/domain/period';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { LiveText } from '../text/LiveText';

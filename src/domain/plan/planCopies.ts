@@ -1,5 +1,5 @@
 import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
-import { addDays, weekdayIndex, type Day } from '@/core/days';
+import { addDays, dayInWeek, daysBetween, startOfWeek, type Day, type Weekday } from '@/core/days';
 import { DAY } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { PlanItem } from '../rows';
@@ -14,25 +14,31 @@ function daysLater(draft: PlanDraft, count: number, zone: Zone): PlanDraft {
 }
 
 /** Copies on other days of the draft's week, with 0 for Monday. */
-export function repeatsOf(draft: PlanDraft, weekdays: readonly number[], zone: Zone): PlanDraft[] {
-  const own = weekdayIndex(wallTimeOf(draft.start, zone).day);
+export function repeatsOf(
+  draft: PlanDraft,
+  weekdays: readonly number[],
+  firstWeekday: Weekday,
+  zone: Zone,
+): PlanDraft[] {
+  const { day } = wallTimeOf(draft.start, zone);
   return weekdays
-    .filter((weekday) => weekday !== own)
-    .map((weekday) => daysLater(draft, weekday - own, zone));
+    .map((weekday) => daysBetween(day, dayInWeek(startOfWeek(day, firstWeekday), weekday)))
+    .filter((count) => count !== 0)
+    .map((count) => daysLater(draft, count, zone));
 }
 
-/** The items that start in the week before this Monday, except those of archived categories. */
+/** The items that start in the seven days before `firstDay`, except those of archived categories. */
 export const itemsOfWeekBefore = (
   { plan, categories }: UserData,
-  monday: Day,
+  firstDay: Day,
   zone: Zone,
 ): PlanItem[] =>
-  planItemsStartingIn(plan, spanOfDays(addDays(monday, -7), 7, zone)).filter(
+  planItemsStartingIn(plan, spanOfDays(addDays(firstDay, -7), 7, zone)).filter(
     (item) => !categories.byId.get(item.categoryId)?.archived,
   );
 
-export const copiesOfWeekBefore = (data: UserData, monday: Day, zone: Zone): PlanDraft[] =>
-  itemsOfWeekBefore(data, monday, zone).map((item) =>
+export const copiesOfWeekBefore = (data: UserData, firstDay: Day, zone: Zone): PlanDraft[] =>
+  itemsOfWeekBefore(data, firstDay, zone).map((item) =>
     daysLater(draftOf({ ...item, start: item.usualStart ?? item.start }), 7, zone),
   );
 

@@ -1,7 +1,7 @@
 import type { Zone } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { median } from '@/core/numbers';
-import { addPeriods, periodAround, type Period } from '@/core/period';
+import { addPeriods, periodAround, type Period } from '../period';
 import type { Category } from '../rows';
 import type { UserData } from '../userData';
 import { paceOf, usualPace, wasEstimated } from './habits';
@@ -33,9 +33,17 @@ export const categoryDrifts = ({ categories, sessions }: UserData): CategoryDrif
     });
 
 /** The last eight weeks, ending with today's. */
-export const weeklyErrors = ({ sessions }: UserData, today: Day, zone: Zone): WeekError[] =>
+export const weeklyErrors = (
+  { sessions, settings }: UserData,
+  today: Day,
+  zone: Zone,
+): WeekError[] =>
   Array.from({ length: WEEKS_SHOWN }, (_, index) => {
-    const week = periodAround(addPeriods(today, index + 1 - WEEKS_SHOWN, 'week'), 'week');
+    const week = periodAround(
+      addPeriods(today, index + 1 - WEEKS_SHOWN, 'week'),
+      'week',
+      settings.firstWeekday,
+    );
     const errors = recordsOfPeriod(sessions, week, zone)
       .filter(wasEstimated)
       .map((session) => Math.abs(paceOf(session) - 1));

@@ -1,6 +1,6 @@
 import type { Zone } from '@/core/calendar';
-import { spanOfPeriod, type Period } from '@/core/period';
 import { toIso } from '@/core/time';
+import { spanOfPeriod, type Period } from '../period';
 import type { FinishedSession } from '../rows';
 import type { SessionLog } from '../sessions/sessionLog';
 

@@ -39,6 +39,6 @@ function ribbonDay({ sessions, plan }: UserData, day: Day, zone: Zone): RibbonDa
   };
 }
 
-/** The seven days from a Monday, with what was recorded and what was planned on each. */
-export const ribbonOf = (data: UserData, monday: Day, zone: Zone): RibbonDay[] =>
-  daysFrom(monday, 7).map((day) => ribbonDay(data, day, zone));
+/** A week's seven days, with what was recorded and what was planned on each. */
+export const ribbonOf = (data: UserData, firstDay: Day, zone: Zone): RibbonDay[] =>
+  daysFrom(firstDay, 7).map((day) => ribbonDay(data, day, zone));

@@ -10,7 +10,7 @@ import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
-import { dayNumberText, weekdayText } from '@/i18n/dates';
+import { weekdayAndNumberText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Dial } from './Dial';
 import { DialCaption } from './DialCaption';
@@ -42,7 +42,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
 
   return (
     <Screen
-      title={isFirstLaunch ? t('common.appName') : `${weekdayText(today)} ${dayNumberText(today)}`}
+      title={isFirstLaunch ? t('common.appName') : weekdayAndNumberText(today)}
       actions={
         <>
           <CategoriesButton />

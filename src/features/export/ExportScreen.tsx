@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/frame/ScrollBody';
 import { LiveText } from '@/components/text/LiveText';
 import { Text } from '@/components/text/Text';
 import { addMonths } from '@/core/days';
-import { holdsDay, periodAround } from '@/core/period';
+import { holdsDay, monthAround } from '@/domain/period';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
@@ -25,7 +25,7 @@ export function ExportScreen(): ReactNode {
   const today = useToday();
   const [day, setDay] = useState(today);
   // A month at a time, since Android fails to share much more text than that.
-  const month = periodAround(day, 'month');
+  const month = monthAround(day);
   const count = useData(({ sessions }) => recordsOfPeriod(sessions, month, zone).length);
 
   return (

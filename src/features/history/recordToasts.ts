@@ -1,11 +1,11 @@
 import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
 import { actualSpan } from '@/domain/sessions/session';
-import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { deleteRecord } from '@/state/recordActions';
 import { offerUndo } from '@/state/toastStore';
+import { categoryLook } from '@/theme/categoryLook';
 
 /** The blanks of a toast such as "Added 45 m of Study". */
 export const recordInBrief = (

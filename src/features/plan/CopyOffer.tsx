@@ -9,17 +9,17 @@ import { t } from '@/i18n/strings';
 import { copyAndTell } from './changeAndTell';
 
 /** Fills an empty week in one tap, if the week before has anything. */
-export function CopyOffer({ monday }: { readonly monday: Day }): ReactNode {
+export function CopyOffer({ firstDay }: { readonly firstDay: Day }): ReactNode {
   const app = useApp();
   const { zone } = useLocalClock();
-  const count = useData((data) => itemsOfWeekBefore(data, monday, zone).length);
+  const count = useData((data) => itemsOfWeekBefore(data, firstDay, zone).length);
   if (count === 0) return null;
   return (
     <Button
       isCompact
       icon="copy-outline"
       label={t('plan.copyOffer', { count })}
-      onPress={() => copyAndTell(app, monday)}
+      onPress={() => copyAndTell(app, firstDay)}
     />
   );
 }

@@ -10,9 +10,9 @@ import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDataNow } from '@/hooks/useDataNow';
 import { useTheme } from '@/hooks/useTheme';
-import { categoryLook } from '@/i18n/categoryLook';
 import { timeText } from '@/i18n/times';
 import { toastStore } from '@/state/toastStore';
+import { categoryLook } from '@/theme/categoryLook';
 import { ItemSummary } from './ItemSummary';
 import { spokenItem } from './planWords';
 

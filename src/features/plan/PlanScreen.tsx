@@ -4,8 +4,8 @@ import { IconButton } from '@/components/controls/IconButton';
 import { PeriodPager } from '@/components/controls/PeriodPager';
 import { Screen } from '@/components/frame/Screen';
 import { instantAt, wallTimeOf } from '@/core/calendar';
-import { addDays, mondayOf } from '@/core/days';
-import { periodAround } from '@/core/period';
+import { addDays } from '@/core/days';
+import { holdsDay } from '@/domain/period';
 import type { PlanDraft } from '@/domain/plan/planItem';
 import { nextQuarterHour } from '@/domain/plan/planSnapping';
 import { useApp } from '@/hooks/useApp';
@@ -33,8 +33,8 @@ export function PlanScreen(): ReactNode {
   const app = useApp();
   const { zone } = useLocalClock();
   const today = useToday();
-  const { monday, zoomedDay, zoom, goTo } = useShownDays(today);
-  const isThisWeek = monday === mondayOf(today);
+  const { week, zoomedDay, zoom, goTo } = useShownDays(today);
+  const isThisWeek = holdsDay(week, today);
 
   const [carrier] = useState(() => new Carrier(app));
   const [edited, setEdited] = useState<ItemTime | null>(null);
@@ -44,7 +44,7 @@ export function PlanScreen(): ReactNode {
   const isList = choseList ?? prefersList;
 
   function add(): void {
-    const day = zoomedDay ?? (isThisWeek ? today : monday);
+    const day = zoomedDay ?? (isThisWeek ? today : week.first);
     const start =
       day === today ? nextQuarterHour(app.now()) : instantAt({ day, minute: MORNING_MINUTE }, zone);
     setEdited(newItemTime(start));
@@ -70,7 +70,7 @@ export function PlanScreen(): ReactNode {
           <IconButton
             icon="copy-outline"
             label={t('plan.copy')}
-            onPress={() => copyAndTell(app, monday)}
+            onPress={() => copyAndTell(app, week.first)}
           />
           <IconButton icon="add" label={t('plan.add')} onPress={add} />
         </>
@@ -79,18 +79,18 @@ export function PlanScreen(): ReactNode {
       <View style={tw`px-4 pb-2 pt-1`}>
         <PeriodPager
           unit="week"
-          title={periodTitle(periodAround(monday, 'week'), today)}
-          onStep={(step) => goTo(addDays(zoomedDay ?? monday, 7 * step))}
+          title={periodTitle(week, today)}
+          onStep={(step) => goTo(addDays(zoomedDay ?? week.first, 7 * step))}
           onToday={isThisWeek ? undefined : () => goTo(today)}
         />
         <HeldLabel carrier={carrier} />
       </View>
       <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
         {isList ? (
-          <WeekList monday={monday} onEdit={setEdited} />
+          <WeekList firstDay={week.first} onEdit={setEdited} />
         ) : (
           <WeekGrid
-            monday={monday}
+            firstDay={week.first}
             zoomedDay={zoomedDay}
             carrier={carrier}
             onZoom={zoom}

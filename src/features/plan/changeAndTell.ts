@@ -3,7 +3,6 @@ import { fromIso, type Instant } from '@/core/time';
 import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
 import type { PlanDraft } from '@/domain/plan/planItem';
 import type { PlanItem } from '@/domain/rows';
-import { categoryLook } from '@/i18n/categoryLook';
 import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
 import {
@@ -14,6 +13,7 @@ import {
   type SaveOptions,
 } from '@/state/planActions';
 import { offerUndo, showToast } from '@/state/toastStore';
+import { categoryLook } from '@/theme/categoryLook';
 import { weekdayAndTimeText } from './planWords';
 
 /** One new item is there to be seen, and needs no toast. */
@@ -39,12 +39,12 @@ export function deleteItemAndTell(app: App, item: PlanItem): void {
   if (undo) offerUndo(t('plan.deleted', { name }), undo);
 }
 
-export function copyAndTell(app: App, monday: Day): void {
+export function copyAndTell(app: App, firstDay: Day): void {
   const zone = zoneOf(app);
-  if (itemsOfWeekBefore(app.data.getState(), monday, zone).length === 0)
+  if (itemsOfWeekBefore(app.data.getState(), firstDay, zone).length === 0)
     return showToast({ text: t('plan.nothingToCopy') });
 
-  const { count, undo } = copyWeekBefore(app, monday);
+  const { count, undo } = copyWeekBefore(app, firstDay);
   if (count === 0) showToast({ text: t('plan.alreadyCopied') });
   else offerUndo(t('plan.copied', { count }), undo);
 }

@@ -8,11 +8,14 @@ import { spanText, timeText } from '@/i18n/times';
 
 /** "Friday 09:15". */
 export const weekdayAndTimeText = (instant: Instant, local: LocalClock): string =>
-  `${weekdayText(dayOf(instant, local.zone))} ${timeText(instant, local)}`;
+  t('time.onDay', { day: weekdayText(dayOf(instant, local.zone)), time: timeText(instant, local) });
 
 /** "Fri 09:15–10:45". */
 export const weekdayAndSpanText = (span: Span, local: LocalClock): string =>
-  `${shortWeekdayText(dayOf(span.start, local.zone))} ${spanText(span, local)}`;
+  t('time.onDay', {
+    day: shortWeekdayText(dayOf(span.start, local.zone)),
+    time: spanText(span, local),
+  });
 
 /** "Study, Friday 09:15, 1 hour 30 minutes". */
 export function spokenItem(

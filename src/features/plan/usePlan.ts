@@ -18,7 +18,7 @@ export function useDayPlan(day: Day): { items: PlanItem[]; started: PlanItem[] }
   return { items, started };
 }
 
-export function useIsWeekEmpty(monday: Day): boolean {
-  const span = spanOfDays(monday, 7, useLocalClock().zone);
+export function useIsWeekEmpty(firstDay: Day): boolean {
+  const span = spanOfDays(firstDay, 7, useLocalClock().zone);
   return useData(({ plan }) => planItemsDuring(plan, span).length === 0);
 }

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
-import { addDays, mondayOf, weekdayIndex, type Day } from '@/core/days';
+import { addDays, dayInWeek, weekdayIndex, type Day } from '@/core/days';
+import { holdsDay, periodAround, type Period } from '@/domain/period';
+import { useFirstWeekday } from '@/hooks/useData';
 
 interface ShownDays {
-  readonly monday: Day;
+  readonly week: Period;
   /** The day that has the grid to itself. Its weekday carries over from week to week. */
   readonly zoomedDay: Day | null;
   readonly zoom: (day: Day | null) => void;
@@ -11,16 +13,19 @@ interface ShownDays {
 
 /** Left on this week, the plan moves on with the calendar. */
 export function useShownDays(today: Day): ShownDays {
-  const [otherMonday, setOtherMonday] = useState<Day | null>(null);
+  const firstWeekday = useFirstWeekday();
+  const [otherDay, setOtherDay] = useState<Day | null>(null);
   const [weekday, setWeekday] = useState<number | null>(null);
-  const monday = otherMonday ?? mondayOf(today);
+  const week = periodAround(otherDay ?? today, 'week', firstWeekday);
   const zoom = useCallback((day: Day | null) => setWeekday(day ? weekdayIndex(day) : null), []);
   return {
-    monday,
-    zoomedDay: weekday === null ? null : addDays(monday, weekday),
+    week,
+    zoomedDay: weekday === null ? null : dayInWeek(week.first, weekday),
     zoom,
     goTo(day) {
-      setOtherMonday(mondayOf(day) === mondayOf(today) ? null : mondayOf(day));
+      const next = periodAround(day, 'week', firstWeekday);
+      // Its middle, so that a change from Monday to Sunday or back keeps most of the week in view.
+      setOtherDay(holdsDay(next, today) ? null : addDays(next.first, 3));
       if (weekday !== null) zoom(day);
     },
   };

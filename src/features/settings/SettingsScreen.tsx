@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import type { Catalog } from '@/domain/categories/catalog';
 import { soundFor } from '@/domain/sounds';
 import { useData } from '@/hooks/useData';
+import { weekdayName } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
@@ -22,7 +23,7 @@ function catalogSummary({ all, active }: Catalog): string {
 }
 
 export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): ReactNode {
-  const { appearance, soundId } = useData(({ settings }) => settings);
+  const { appearance, firstWeekday, soundId } = useData(({ settings }) => settings);
   const catalog = useData(({ categories }) => categories);
   return (
     <Screen title={t('common.settings')} actions={<CloseButton />}>
@@ -34,6 +35,12 @@ export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): Re
             title={t('settings.appearance')}
             detail={t(`appearance.${appearance}`)}
             onPress={() => router.navigate('/settings/appearance')}
+          />
+          <ListRow
+            icon="calendar-outline"
+            title={t('settings.firstWeekday')}
+            detail={weekdayName(firstWeekday)}
+            onPress={() => router.navigate('/settings/week')}
           />
           <ListRow
             icon="color-palette-outline"

@@ -7,9 +7,9 @@ import { Text } from '@/components/text/Text';
 import type { Catalog } from '@/domain/categories/catalog';
 import type { CategoryTotal, Total } from '@/domain/statistics/totals';
 import { useTheme } from '@/hooks/useTheme';
-import { categoryLook, type CategoryLook } from '@/i18n/categoryLook';
 import { durationText, spokenDuration } from '@/i18n/durations';
 import { spokenList, t } from '@/i18n/strings';
+import { categoryLook, type CategoryLook } from '@/theme/categoryLook';
 import { CategoryLine } from './CategoryLine';
 
 interface CategoryBarProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
-import type { CategoryLook } from '@/i18n/categoryLook';
+import type { CategoryLook } from '@/theme/categoryLook';
 
 interface CategoryLineProps {
   readonly category: CategoryLook;

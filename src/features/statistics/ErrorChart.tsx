@@ -49,9 +49,9 @@ interface ErrorChartProps {
 /** A bar a week. A tap picks one out, and a second tap lets it go. */
 export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
   const { tw } = useTheme();
-  const [pickedMonday, setPickedMonday] = useState<Day | null>(null);
+  const [pickedWeek, setPickedWeek] = useState<Day | null>(null);
   const bars = useRef<ScrollView>(null);
-  const picked = weeks.find(({ week }) => week.first === pickedMonday);
+  const picked = weeks.find(({ week }) => week.first === pickedWeek);
   const scale = Math.max(LEAST_SCALE_PERCENT, ...weeks.map(({ percentOff }) => percentOff ?? 0));
 
   return (
@@ -78,7 +78,7 @@ export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
               aria-checked={isPicked}
               aria-label={weekText(entry, today)}
               haptic="tick"
-              onPress={() => setPickedMonday(isPicked ? null : week.first)}
+              onPress={() => setPickedWeek(isPicked ? null : week.first)}
               style={tw`w-11 grow items-center justify-end gap-1`}
             >
               <Text

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GroupLabel } from '@/components/GroupLabel';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/text/Text';
-import { spanOfPeriod, type Period } from '@/core/period';
+import { spanOfPeriod, type Period } from '@/domain/period';
 import { PLAN_OUTCOMES, reviewOfPlan } from '@/domain/statistics/planReview';
 import type { UserData } from '@/domain/userData';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';

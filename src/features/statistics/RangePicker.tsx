@@ -4,7 +4,8 @@ import { Chip } from '@/components/controls/Chip';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { PeriodPager } from '@/components/controls/PeriodPager';
 import type { Day } from '@/core/days';
-import { addPeriods, holdsDay, PERIOD_UNITS, periodAround, type PeriodUnit } from '@/core/period';
+import { addPeriods, holdsDay, PERIOD_UNITS, periodAround, type PeriodUnit } from '@/domain/period';
+import { useFirstWeekday } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -18,7 +19,8 @@ interface RangePickerProps {
 
 export function RangePicker({ unit, date, today }: RangePickerProps): ReactNode {
   const { tw } = useTheme();
-  const current = periodAround(today, unit);
+  const firstWeekday = useFirstWeekday();
+  const current = periodAround(today, unit, firstWeekday);
 
   function stepBy(step: 1 | -1): void {
     const next = addPeriods(date, step, unit);
@@ -41,7 +43,7 @@ export function RangePicker({ unit, date, today }: RangePickerProps): ReactNode 
       </ChipGroup>
       <PeriodPager
         unit={unit}
-        title={periodTitle(periodAround(date, unit), today)}
+        title={periodTitle(periodAround(date, unit, firstWeekday), today)}
         onStep={stepBy}
         onToday={holdsDay(current, date) ? undefined : followToday}
       />

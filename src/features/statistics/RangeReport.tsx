@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import type { Day } from '@/core/days';
-import { periodAround, spanOfPeriod, type PeriodUnit } from '@/core/period';
+import { periodAround, spanOfPeriod, type PeriodUnit } from '@/domain/period';
 import { totalsDuring } from '@/domain/statistics/totals';
 import type { UserData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
+import { useFirstWeekday } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { CategoryBars } from './CategoryBars';
 import { PlanReviewCard } from './PlanReviewCard';
@@ -24,14 +25,15 @@ export const RangeReport = memo(function RangeReport({
   date,
 }: RangeReportProps): ReactNode {
   const { zone } = useLocalClock();
-  const totals = totalsDuring(data, spanOfPeriod(periodAround(date, unit), zone));
+  const firstWeekday = useFirstWeekday();
+  const totals = totalsDuring(data, spanOfPeriod(periodAround(date, unit, firstWeekday), zone));
   const hasRecords = totals.actualMs > 0;
   return (
     <>
       {hasRecords ? <TotalTiles total={totals} /> : <EmptyState text={t('statistics.empty')} />}
       <RibbonCard data={data} unit={unit} date={date} />
       {hasRecords && <CategoryBars totals={totals.byCategory} categories={data.categories} />}
-      <PlanReviewCard data={data} week={periodAround(date, 'week')} />
+      <PlanReviewCard data={data} week={periodAround(date, 'week', firstWeekday)} />
     </>
   );
 });

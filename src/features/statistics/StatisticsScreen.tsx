@@ -3,11 +3,11 @@ import { IconButton } from '@/components/controls/IconButton';
 import { SettingsButton } from '@/components/controls/SettingsButton';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
-import { periodAround } from '@/core/period';
+import { periodAround } from '@/domain/period';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useData, useFirstWeekday } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { Estimates } from './Estimates';
@@ -19,6 +19,7 @@ export function StatisticsScreen(): ReactNode {
   const app = useApp();
   const today = useToday();
   const { unit, date } = useChosenRange(today);
+  const period = periodAround(date, unit, useFirstWeekday());
   const data = useData((all) => all);
 
   const actions = (
@@ -26,7 +27,7 @@ export function StatisticsScreen(): ReactNode {
       <IconButton
         icon="share-outline"
         label={t('export.share')}
-        onPress={() => void shareCsv(app, periodAround(date, unit))}
+        onPress={() => void shareCsv(app, period)}
       />
       <SettingsButton />
     </>

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { isDay, type Day } from '@/core/days';
-import { PERIOD_UNITS, type PeriodUnit } from '@/core/period';
+import { PERIOD_UNITS, type PeriodUnit } from '@/domain/period';
 
 interface ChosenRange {
   readonly unit: PeriodUnit;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
-import { periodAround } from '@/core/period';
+import { periodAround } from '@/domain/period';
 import { csvOf } from '@/domain/statistics/csv';
 import { hideToast, toastStore } from '@/state/toastStore';
 import { aCategory, aRecord, aRunningSession, iso } from '@test/rows';
@@ -19,7 +19,7 @@ async function share(
     zone,
     services: { sharing: { shareText } },
   });
-  await shareCsv(app, periodAround(day, unit));
+  await shareCsv(app, periodAround(day, unit, 'monday'));
   return shareText.mock.lastCall?.[0];
 }
 

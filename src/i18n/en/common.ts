@@ -41,6 +41,13 @@ export const common = {
   'time.pm': '{time} PM',
   'time.tomorrow': '{time} tomorrow',
   'time.yesterday': '{time} yesterday',
+  'time.onDay': '{day} {time}',
+  'time.range': '{start}–{end}',
+  'time.overnight': '{times} +{nights}',
+
+  'date.weekdayAndNumber': '{weekday} {number}',
+  'date.range': '{first}–{last}',
+  'date.rangeOfNumbers': '{first}–{last}',
 
   'period.previous.day': 'Previous day',
   'period.previous.week': 'Previous week',

@@ -9,9 +9,20 @@ export const settings = {
   'appearance.system': 'System',
   'appearance.hint': 'System turns light or dark with your device.',
 
+  'settings.language': 'Language',
+  'settings.language.system': 'System',
+  'settings.language.hint':
+    'System follows your device’s language. The choice is for this device only. Dates and numbers follow its region.',
+
+  'settings.firstWeekday': 'Week starts on',
+  'settings.firstWeekday.hint':
+    'For the week plan and statistics, on all your devices. Nothing that you planned or recorded moves.',
+
   'settings.categories.none': 'None on the dial',
-  'settings.categories.onDial': '{count} on the dial',
-  'settings.categories.more': '{onDial}, {count} more',
+  'settings.categories.onDial.one': '1 on the dial',
+  'settings.categories.onDial.other': '{count} on the dial',
+  'settings.categories.more.one': '{onDial}, 1 more',
+  'settings.categories.more.other': '{onDial}, {count} more',
 
   'settings.sound': 'Sound',
   'settings.sound.hint':

@@ -40,10 +40,9 @@ test('an archived category is not planned again, but one merged into a live one 
 
 test('repeats keep the time on the clock, and skip the item’s own day', () => {
   const wednesday = draftOf(aPlanItem(study, '2027-03-24T08:00Z', 60));
-  expect(repeatsOf(wednesday, [0, 2, 6], 'Europe/Berlin').map(({ start }) => start)).toEqual([
-    at('2027-03-22T08:00Z'),
-    at('2027-03-28T07:00Z'),
-  ]);
+  expect(
+    repeatsOf(wednesday, [0, 2, 6], 'monday', 'Europe/Berlin').map(({ start }) => start),
+  ).toEqual([at('2027-03-22T08:00Z'), at('2027-03-28T07:00Z')]);
 });
 
 test('a copy is left out only for the same category, start and length, following merges', () => {

@@ -1,12 +1,12 @@
 import { dayOf, spanOfDays } from '@/core/calendar';
 import { addDays, daysBetween, daysFrom, mondayOf } from '@/core/days';
 import { sum } from '@/core/numbers';
-import { periodAround, spanOfPeriod } from '@/core/period';
 import { HOUR, lengthOf, MINUTE, toIso } from '@/core/time';
 import { durationText } from '@/i18n/durations';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '@test/rows';
 import { inEveryZone } from '@test/zones';
+import { periodAround, spanOfPeriod } from '../../period';
 import { ribbonOf } from '../ribbon';
 import { actualMsDuring, msOverPlan, totalsDuring } from '../totals';
 // Counted independently, with Python's zoneinfo.
@@ -41,7 +41,7 @@ test('in every zone, days add up to their week and their month', () => {
       aRecord(study, '2026-11-01T00:00Z', '2028-02-01T00:00Z'),
     );
     for (const unit of ['week', 'month'] as const) {
-      const period = periodAround(dayOf(start, zone), unit);
+      const period = periodAround(dayOf(start, zone), unit, 'monday');
       const days = daysFrom(period.first, daysBetween(period.first, period.last) + 1).map((day) =>
         totalsDuring(data, spanOfDays(day, 1, zone)),
       );

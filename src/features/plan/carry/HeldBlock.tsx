@@ -5,7 +5,7 @@ import { stretchesOf } from '@/domain/plan/planLayout';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { categoryLook } from '@/i18n/categoryLook';
+import { categoryLook } from '@/theme/categoryLook';
 import { BlockLabel } from '../grid/BlockLabel';
 import { frameOf, type Grid } from '../grid/geometry';
 import { itemTimeSpan } from '../itemTime';

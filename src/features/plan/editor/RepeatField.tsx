@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { Field } from '@/components/fields/Field';
-import { daysFrom, type Day } from '@/core/days';
-import { periodAround } from '@/core/period';
+import { daysFrom, weekdayIndex, type Day } from '@/core/days';
+import { periodAround } from '@/domain/period';
 import { useToday } from '@/hooks/useClock';
+import { useFirstWeekday } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle, shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -22,7 +23,7 @@ interface RepeatFieldProps {
 export function RepeatField({ day: ownDay, weekdays, onChange }: RepeatFieldProps): ReactNode {
   const { tw } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const week = periodAround(ownDay, 'week');
+  const week = periodAround(ownDay, 'week', useFirstWeekday());
   const cell = width / fontScale >= ONE_ROW_WIDTH ? tw`flex-1 px-0` : tw`min-w-[23%] px-2`;
 
   const toggle = (weekday: number): void =>
@@ -35,16 +36,16 @@ export function RepeatField({ day: ownDay, weekdays, onChange }: RepeatFieldProp
   return (
     <Field label={t('plan.repeat')} aside={periodTitle(week, useToday())}>
       <View role="group" aria-label={t('plan.repeat')} style={tw`flex-row flex-wrap gap-1`}>
-        {daysFrom(week.first, 7).map((day, weekday) => (
+        {daysFrom(week.first, 7).map((day) => (
           <Chip
-            key={weekday}
+            key={weekdayIndex(day)}
             role="checkbox"
             label={shortWeekdayText(day)}
             aria-label={weekdayText(day)}
-            isSelected={day === ownDay || weekdays.includes(weekday)}
+            isSelected={day === ownDay || weekdays.includes(weekdayIndex(day))}
             disabled={day === ownDay}
             style={cell}
-            onPress={() => toggle(weekday)}
+            onPress={() => toggle(weekdayIndex(day))}
           />
         ))}
       </View>

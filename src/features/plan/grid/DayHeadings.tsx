@@ -6,7 +6,7 @@ import { Text } from '@/components/text/Text';
 import { daysFrom, type Day } from '@/core/days';
 import { useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { dayNumberText, shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { dayNumberText, shortWeekdayText, weekdayAndNumberText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { GUTTER } from './geometry';
 
@@ -17,13 +17,13 @@ const LOOKS = {
 } as const;
 
 interface DayHeadingsProps {
-  readonly monday: Day;
+  readonly firstDay: Day;
   readonly zoomedDay: Day | null;
   readonly onZoom: (day: Day | null) => void;
 }
 
 /** The week's days. A tap gives one the grid's whole width, and another gives it back. */
-export function DayHeadings({ monday, zoomedDay, onZoom }: DayHeadingsProps): ReactNode {
+export function DayHeadings({ firstDay, zoomedDay, onZoom }: DayHeadingsProps): ReactNode {
   const { tw } = useTheme();
   const today = useToday();
   return (
@@ -39,12 +39,12 @@ export function DayHeadings({ monday, zoomedDay, onZoom }: DayHeadingsProps): Re
           <Icon name="contract-outline" size={18} color="action" />
         </Touchable>
       )}
-      {daysFrom(monday, 7).map((day, weekday) => {
+      {daysFrom(firstDay, 7).map((day, weekday) => {
         const look = LOOKS[day === zoomedDay ? 'zoomed' : day === today ? 'today' : 'plain'];
         return (
           <Touchable
             key={weekday}
-            aria-label={t('plan.showDay', { day: `${weekdayText(day)} ${dayNumberText(day)}` })}
+            aria-label={t('plan.showDay', { day: weekdayAndNumberText(day) })}
             haptic="tick"
             onPress={() => onZoom(day === zoomedDay ? null : day)}
             style={tw`min-h-11 flex-1 px-0.5 py-1`}

@@ -8,9 +8,9 @@ import { CopyOffer } from '../CopyOffer';
 import { useIsWeekEmpty } from '../usePlan';
 
 /** Floats over a grid with nothing on it, and lets taps through to it. */
-export function EmptyWeekHint({ monday }: { readonly monday: Day }): ReactNode {
+export function EmptyWeekHint({ firstDay }: { readonly firstDay: Day }): ReactNode {
   const { tw } = useTheme();
-  if (!useIsWeekEmpty(monday)) return null;
+  if (!useIsWeekEmpty(firstDay)) return null;
   return (
     <View
       pointerEvents="box-none"
@@ -21,7 +21,7 @@ export function EmptyWeekHint({ monday }: { readonly monday: Day }): ReactNode {
           {t('plan.emptyGrid')}
         </Text>
       </View>
-      <CopyOffer monday={monday} />
+      <CopyOffer firstDay={firstDay} />
     </View>
   );
 }

@@ -24,7 +24,7 @@ import { NowLine } from './NowLine';
 const CARD_INSET = 13.5;
 
 interface WeekGridProps {
-  readonly monday: Day;
+  readonly firstDay: Day;
   /** The day that has the grid to itself. */
   readonly zoomedDay: Day | null;
   readonly carrier: Carrier;
@@ -33,7 +33,7 @@ interface WeekGridProps {
 }
 
 export const WeekGrid = memo(function WeekGrid({
-  monday,
+  firstDay,
   zoomedDay,
   carrier,
   onZoom,
@@ -46,9 +46,9 @@ export const WeekGrid = memo(function WeekGrid({
   const [isMeasured, setIsMeasured] = useState(false);
 
   const grid = useMemo((): Grid => {
-    const days = zoomedDay ? [zoomedDay] : daysFrom(monday, 7);
+    const days = zoomedDay ? [zoomedDay] : daysFrom(firstDay, 7);
     return { days, columnWidth: (width - GUTTER) / days.length };
-  }, [monday, zoomedDay, width]);
+  }, [firstDay, zoomedDay, width]);
 
   useLayoutEffect(() => {
     const { now, local } = app.clock.getState();
@@ -77,7 +77,7 @@ export const WeekGrid = memo(function WeekGrid({
 
   return (
     <Card style={tw`mx-3 flex-1 overflow-hidden p-0`}>
-      <DayHeadings monday={monday} zoomedDay={zoomedDay} onZoom={onZoom} />
+      <DayHeadings firstDay={firstDay} zoomedDay={zoomedDay} onZoom={onZoom} />
       <ScrollView
         ref={(view) => scroller.attach(view)}
         role="group"
@@ -106,7 +106,7 @@ export const WeekGrid = memo(function WeekGrid({
           <HeldBlock grid={grid} carrier={carrier} />
         </CarrySurface>
       </ScrollView>
-      <EmptyWeekHint monday={monday} />
+      <EmptyWeekHint firstDay={firstDay} />
     </Card>
   );
 });

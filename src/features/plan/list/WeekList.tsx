@@ -9,21 +9,21 @@ import { useIsWeekEmpty } from '../usePlan';
 import { DayList } from './DayList';
 
 interface WeekListProps {
-  readonly monday: Day;
+  readonly firstDay: Day;
   readonly onEdit: (itemTime: ItemTime) => void;
 }
 
 /** The week in reading order, for a screen reader, a keyboard or large text. */
-export const WeekList = memo(function WeekList({ monday, onEdit }: WeekListProps): ReactNode {
-  const isEmpty = useIsWeekEmpty(monday);
+export const WeekList = memo(function WeekList({ firstDay, onEdit }: WeekListProps): ReactNode {
+  const isEmpty = useIsWeekEmpty(firstDay);
   return (
-    <ScrollBody key={monday} covered={0}>
+    <ScrollBody key={firstDay} covered={0}>
       {isEmpty ? (
         <EmptyState text={t('plan.emptyList')}>
-          <CopyOffer monday={monday} />
+          <CopyOffer firstDay={firstDay} />
         </EmptyState>
       ) : (
-        daysFrom(monday, 7).map((day) => <DayList key={day} day={day} onEdit={onEdit} />)
+        daysFrom(firstDay, 7).map((day) => <DayList key={day} day={day} onEdit={onEdit} />)
       )}
     </ScrollBody>
   );

@@ -10,9 +10,9 @@ import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useTheme } from '@/hooks/useTheme';
-import { dayNumberText, shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { shortWeekdayText, weekdayAndNumberText, weekdayText } from '@/i18n/dates';
 import { spokenDuration } from '@/i18n/durations';
-import { t } from '@/i18n/strings';
+import { spokenList, t } from '@/i18n/strings';
 import { addInGapAt } from './addInGap';
 import { HourAxis } from './HourAxis';
 import { RibbonDrawing, type RibbonDrawingProps } from './RibbonDrawing';
@@ -23,7 +23,7 @@ const TAP_SLOP = 10;
 
 function spokenDay({ day, lived }: RibbonDay): string {
   const total = lived.length > 0 ? spokenDuration(sum(lived.map(lengthOf))) : t('ribbon.nothing');
-  return `${weekdayText(day)} ${total}`;
+  return t('common.labelled', { label: weekdayText(day), value: total }).spoken;
 }
 
 interface RibbonProps extends RibbonDrawingProps {
@@ -69,7 +69,7 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
               isTight
               {...(day === markedDay && { weight: 'bold', color: 'action' })}
             >
-              {`${shortWeekdayText(day)} ${dayNumberText(day)}`}
+              {weekdayAndNumberText(day, shortWeekdayText)}
             </Text>
           </View>
         ))}
@@ -79,7 +79,7 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
           <View
             accessible
             role="img"
-            aria-label={t('ribbon.summary', { days: days.map(spokenDay).join(', ') })}
+            aria-label={t('ribbon.summary', { days: spokenList(...days.map(spokenDay)) })}
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           >
             {/* Native SVG keeps the sizes that it worked out from percentages across a rotation. */}

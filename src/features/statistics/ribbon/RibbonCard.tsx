@@ -7,10 +7,11 @@ import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/GroupLabel';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
-import { intoAdjacentWeek, periodAround, type PeriodUnit } from '@/core/period';
+import { intoAdjacentWeek, periodAround, type PeriodUnit } from '@/domain/period';
 import { ribbonOf } from '@/domain/statistics/ribbon';
 import type { UserData } from '@/domain/userData';
 import { useLocalClock, useToday } from '@/hooks/useClock';
+import { useFirstWeekday } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -32,7 +33,7 @@ export function RibbonCard({ data, unit, date }: RibbonCardProps): ReactNode {
   const [wantsPlan, setWantsPlan] = useState(false);
   const [isListed, setIsListed] = useState(false);
 
-  const week = useMemo(() => periodAround(date, 'week'), [date]);
+  const week = periodAround(date, 'week', useFirstWeekday());
   const days = useMemo(() => ribbonOf(data, week.first, zone), [data, week.first, zone]);
   const hasPlan = days.some(({ planned }) => planned.length > 0);
   const showsPlan = hasPlan && wantsPlan;
@@ -46,7 +47,7 @@ export function RibbonCard({ data, unit, date }: RibbonCardProps): ReactNode {
             unit="week"
             // The month above names the year.
             title={periodTitle(week, date)}
-            onStep={(step) => chooseDate(intoAdjacentWeek(date, step))}
+            onStep={(step) => chooseDate(intoAdjacentWeek(week, step))}
           />
         )}
         <Ribbon

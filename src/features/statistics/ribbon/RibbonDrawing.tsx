@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY } from '@/core/calendar';
 import type { Catalog } from '@/domain/categories/catalog';
 import type { RibbonBlock, RibbonDay } from '@/domain/statistics/ribbon';
 import { useTheme } from '@/hooks/useTheme';
-import { categoryLook } from '@/i18n/categoryLook';
+import { categoryLook } from '@/theme/categoryLook';
 import { ribbonLayout, TRACK_HEIGHT } from './ribbonLayout';
 
 /** At its true width a three-minute record would be too thin to see. */

@@ -15,9 +15,9 @@ import type { UserData } from '@/domain/userData';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
-import { categoryLook } from '@/i18n/categoryLook';
 import { shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { categoryLook } from '@/theme/categoryLook';
 import { addInGap } from './addInGap';
 import { SpanRow, type SpanRowProps } from './SpanRow';
 

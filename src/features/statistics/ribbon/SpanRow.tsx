@@ -6,6 +6,7 @@ import { lengthOf, type Span } from '@/core/time';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
+import { spokenList } from '@/i18n/strings';
 import { timeRangeText } from '@/i18n/times';
 import type { ColorName } from '@/theme/palette';
 
@@ -23,7 +24,7 @@ export function SpanRow({ title, color, span, leading, onPress }: SpanRowProps):
   const local = useLocalClock();
   const times = timeRangeText(span, local);
   const row = {
-    'aria-label': `${title}, ${times}, ${spokenDuration(lengthOf(span))}`,
+    'aria-label': spokenList(title, times, spokenDuration(lengthOf(span))),
     style: tw`min-h-14 flex-row items-center gap-3 px-4 py-2`,
     children: (
       <>

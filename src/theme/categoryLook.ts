@@ -1,6 +1,6 @@
 import type { Catalog } from '@/domain/categories/catalog';
 import type { Slot } from '@/domain/limits';
-import { t } from './strings';
+import { t } from '@/i18n/strings';
 
 export interface CategoryLook {
   readonly name: string;

@@ -1,0 +1,1 @@
+export { FirstWeekdayScreen as default } from '@/features/settings/FirstWeekdayScreen';
