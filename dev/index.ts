@@ -1,8 +1,10 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 import { DevRoot } from './DevRoot';
+import { claimCarryingTouches } from './page/carrying';
+import { supportKeyboard } from './page/keyboard';
+import './page/page.css';
 
-// Takes a tab that is out of view off the page, as a phone does, so that the Tab key skips it.
-enableScreens();
+supportKeyboard();
+claimCarryingTouches();
 registerRootComponent(DevRoot);

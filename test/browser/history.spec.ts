@@ -33,6 +33,15 @@ async function openHistory(app, seed = rows) {
 
 const listed = (app) => app.button(/planned/);
 
+/** Rows near the view come and go as the list sees fit, so only one that is in view will stay. */
+const scrollDownTo = (app, row) =>
+  expect(async () => {
+    const farthest = (await row.count()) > 0 ? row : listed(app).last();
+    await farthest.evaluateAll(([each]) => each?.scrollIntoView({ block: 'center' }));
+    expect(farthest === row, 'the row has been reached').toBe(true);
+    await expect(row).toBeInViewport({ ratio: 1 });
+  }).toPass({ intervals: [0] });
+
 async function swipe(row, pointer, { x, y = 0 }) {
   const box = await row.boundingBox();
   const from = { x: box.x + box.width - 30, y: box.y + box.height / 2 };
@@ -135,15 +144,7 @@ test('a long history mounts few rows, and keeps its place behind an open record'
   const mounted = page.getByRole('button', { name: /planned/, includeHidden: true });
   const row = app.button(/Hour 300$/);
   await openHistory(app, hourlyRecords(3650));
-  await expect(async () => {
-    await listed(app).evaluateAll((all) =>
-      all
-        .reduce((a, b) => (a.getBoundingClientRect().y > b.getBoundingClientRect().y ? a : b))
-        .scrollIntoView({ block: 'center' }),
-    );
-    await expect(row).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0] });
-
+  await scrollDownTo(app, row);
   await row.focus();
   const place = await row.boundingBox();
   await row.press('Enter');
@@ -154,17 +155,20 @@ test('a long history mounts few rows, and keeps its place behind an open record'
   expect(await mounted.count()).toBeLessThan(60);
 });
 
-test('the Tab key walks through reused rows in order, and out at either end', async ({
+test('the Tab key walks through a long list in order, and out at either end', async ({
   app,
   page,
 }) => {
   const hours = [...Array(40).keys()];
   async function walk(order, key) {
-    await app.button(new RegExp(`Hour ${order[0]}$`)).focus();
-    for (const hour of order) {
-      await expect(app.button(new RegExp(`Hour ${hour}$`))).toBeFocused();
+    const [first, ...rest] = order.map((hour) => app.button(new RegExp(`Hour ${hour}$`)));
+    await first.focus();
+    for (const row of rest) {
+      await expect(row).toBeAttached();
       await page.keyboard.press(key);
+      await expect(row).toBeFocused();
     }
+    await page.keyboard.press(key);
   }
   await openHistory(app, hourlyRecords(hours.length));
   await walk(hours, 'Tab');

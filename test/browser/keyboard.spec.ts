@@ -14,9 +14,8 @@ const field = (page, name) => page.getByRole('textbox', { name });
 /** Gets there by the Tab key alone, and expects to see that it has. */
 async function tabTo(control: Locator) {
   const page = control.page();
-  const element = await control.elementHandle();
   for (let tabs = 0; tabs < MOST_TABS; tabs++) {
-    if (await element.evaluate((each) => each === document.activeElement)) break;
+    if (await control.evaluate((each) => each === document.activeElement)) break;
     await page.keyboard.press('Tab');
   }
   await expect(control).toBeFocused();

@@ -27,18 +27,10 @@ test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app },
     if (deck.length === 0) deck.push(...ERRANDS);
     const [errand] = deck.splice(random.integer(0, deck.length - 1), 1);
     await errand(walker);
-    if (process.env.DBG)
-      console.log(
-        '#',
-        walker.trail.length,
-        Math.round(performance.now() / 1000),
-        Object.keys(walker.reached).length,
-      );
     while (!walker.oneIn(3)) await stray(walker);
   }
 
   await testInfo.attach('actions', { body: walker.trail.join('\n') });
-  if (process.env.DBG) console.log(walker.trail.join('\n'), walker.reached);
   const missed = [...ACTIONS, ...Object.keys(CHANGES)].filter((kind) => !walker.reached[kind]);
   expect(missed, 'kinds of action that the walk never reached').toEqual([]);
 });

@@ -35,17 +35,9 @@ export function Touchable({
     onPress();
   }
 
-  // In a browser Space presses only buttons, though people expect it of switches and choices too.
-  function onKeyDown(event: Pick<KeyboardEvent, 'key' | 'repeat' | 'preventDefault'>): void {
-    if (event.key !== ' ' || role === 'button' || disabled) return;
-    event.preventDefault();
-    if (!event.repeat) press();
-  }
-
   return (
     <Pressable
       role={role}
-      {...{ onKeyDown }}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.5 }]}
       onPress={press}

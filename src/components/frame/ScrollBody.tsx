@@ -24,7 +24,7 @@ export function ScrollBody({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      style={tw.style('flex-1', { scrollPaddingBottom: hidden })}
+      style={tw`flex-1`}
       contentContainerStyle={[tw`px-4`, { paddingBottom: hidden + 16 }, contentContainerStyle]}
       {...props}
     />

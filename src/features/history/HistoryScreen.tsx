@@ -11,7 +11,6 @@ import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { RecordList } from './list/RecordList';
-import { RestsWhileCollapsed } from './list/RestsWhileCollapsed';
 import { SearchPanel } from './SearchPanel';
 
 const EVERYTHING: RecordSearch = { text: '' };
@@ -56,9 +55,7 @@ export function HistoryScreen(): ReactNode {
         />
       )}
       {found.all.length > 0 ? (
-        <RestsWhileCollapsed>
           <RecordList key={JSON.stringify(applied)} listed={found} finished={finished} />
-        </RestsWhileCollapsed>
       ) : (
         <ScrollBody covered={covered}>
           <EmptyState text={t(hasRecords ? 'history.noMatch' : 'history.empty')}>

@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { dayOf, spanOfDays } from '@/core/calendar';
 import { fromIso } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
@@ -12,8 +11,6 @@ import { useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { DayHeading } from './DayHeading';
 import { RecordRow } from './RecordRow';
-import { SizedScrollView } from './SizedScrollView';
-import { LIST_EDGES, tabOrder } from './tabOrder';
 
 /** The list keeps a layout for each item that it is given, so it gets more only near its end. */
 const FIRST_REACH = 200;
@@ -43,7 +40,7 @@ export const RecordList = memo(function RecordList({
     const [above, below] = [records[index - 1], records[index + 1]];
     const isFirst = !isSameDay(above);
     return (
-      <View style={tw`px-4`} {...tabOrder(above?.id, below?.id)}>
+      <View style={tw`px-4`}>
         {isFirst && (
           <DayHeading day={day} totalMs={actualMsDuring(listed, spanOfDays(day, 1, zone))} />
         )}
@@ -58,17 +55,14 @@ export const RecordList = memo(function RecordList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={records}
       keyExtractor={({ id }) => id}
       renderItem={renderItem}
-      renderScrollComponent={SizedScrollView}
-      ListHeaderComponent={<View id={LIST_EDGES.top} tabIndex={-1} />}
-      ListFooterComponent={<View id={LIST_EDGES.bottom} tabIndex={-1} />}
+      initialNumToRender={8}
+      windowSize={5}
       onEndReached={() => reach < listed.all.length && setReach(reach * 2)}
       onEndReachedThreshold={SCREENS_AHEAD}
-      // Holding the rows in place would leave a new or restored first record out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: covered + 16 }}

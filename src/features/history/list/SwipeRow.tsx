@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Touchable } from '@/components/controls/Touchable';
@@ -13,7 +13,6 @@ const SWIPE = { slop: 12, deletes: 110, flick: 800 };
 const SETTLE_MS = 160;
 
 interface SwipeRowProps {
-  /** Of what the row shows now. The list reuses rows, and a reused one must be back in place. */
   readonly id: string;
   readonly label: string;
   readonly onPress: () => void;
@@ -27,12 +26,7 @@ export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowPro
   const { width } = useWindowDimensions();
   const isCalm = useCalmMotion();
   const [translateX] = useState(() => new Animated.Value(0));
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  if (swipedId && swipedId !== id) setSwipedId(null);
-
-  useLayoutEffect(() => {
-    if (!swipedId) translateX.setValue(0);
-  }, [swipedId, translateX]);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function settle(toValue: number, then: () => void): void {
     const duration = isCalm ? 0 : SETTLE_MS;
@@ -47,18 +41,18 @@ export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowPro
     .activeOffsetX(-SWIPE.slop)
     .failOffsetY([-SWIPE.slop, SWIPE.slop])
     .maxPointers(1)
-    .onStart(() => setSwipedId(id))
+    .onStart(() => setIsSwiped(true))
     .onUpdate(({ translationX }) => translateX.setValue(Math.min(0, translationX)))
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const needed = -velocityX > SWIPE.flick ? SWIPE.deletes / 2 : SWIPE.deletes;
       if (isReleased && -translationX >= needed) settle(-width, onDelete);
-      else settle(0, () => setSwipedId(null));
+      else settle(0, () => setIsSwiped(false));
     });
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe}>
       <View collapsable={false}>
-        {swipedId && (
+        {isSwiped && (
           <View
             aria-hidden
             style={tw`absolute inset-0 flex-row items-center justify-end gap-2 bg-alarm-tint px-4`}
@@ -71,14 +65,13 @@ export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowPro
         )}
         <Animated.View style={[tw`bg-card`, { transform: [{ translateX }] }]}>
           <Touchable
-            id={id}
             aria-label={label}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) =>
               nativeEvent.actionName === 'delete' && onDelete()
             }
-            onPress={() => !swipedId && onPress()}
-            style={[tw`flex-row gap-3 px-3.5 pb-3 pt-2.5`, { outlineOffset: -3 }]}
+            onPress={() => !isSwiped && onPress()}
+            style={tw`flex-row gap-3 px-3.5 pb-3 pt-2.5`}
           >
             {children}
           </Touchable>

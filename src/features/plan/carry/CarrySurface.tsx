@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useApp } from '@/hooks/useApp';
@@ -8,21 +8,6 @@ import { GRID_HEIGHT, GUTTER, type Grid } from '../grid/geometry';
 import { itemTimeAt, type ItemTime } from '../itemTime';
 import type { Carrier } from './carrier';
 import { carryGesture } from './carryGesture';
-
-const CLAIMED_EVENTS = ['touchmove', 'touchend', 'contextmenu'];
-
-/**
- * On a phone, a gesture that begins takes its touch from the scroll view. A browser goes on to
- * scroll with that touch, and cancels the gesture, unless each of its events is claimed.
- */
-function claimLiftingTouches(surface: unknown, carrier: Carrier): () => void {
-  const target = surface as Partial<EventTarget> | null;
-  const claim = (event: Event): void => {
-    if (carrier.hasLifted && event.cancelable) event.preventDefault();
-  };
-  CLAIMED_EVENTS.forEach((type) => target?.addEventListener?.(type, claim, { passive: false }));
-  return () => CLAIMED_EVENTS.forEach((type) => target?.removeEventListener?.(type, claim));
-}
 
 interface CarrySurfaceProps {
   readonly grid: Grid;
@@ -36,16 +21,13 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
   const { tw } = useTheme();
   const app = useApp();
   const [hasMouse, setHasMouse] = useState(false);
-  const claimTouches = useCallback(
-    (surface: View | null) => claimLiftingTouches(surface, carrier),
-    [carrier],
-  );
 
   const gesture = useMemo(
     () =>
       carryGesture(carrier, {
         grid,
         hasMouse,
+        setHasMouse,
         itemTimeAt: (point) => itemTimeAt(app, grid, point),
         onDrop,
       }),
@@ -58,12 +40,8 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
   useEffect(() => () => void carrier.letGo(), [carrier, grid]);
 
   return (
-    <View
-      ref={claimTouches}
-      style={{ marginLeft: GUTTER }}
-      onPointerEnter={({ nativeEvent }) => setHasMouse(nativeEvent.pointerType === 'mouse')}
-    >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+    <View style={{ marginLeft: GUTTER }}>
+      <GestureDetector gesture={gesture}>
         <View
           testID="plan-grid"
           collapsable={false}

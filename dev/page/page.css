@@ -1,0 +1,23 @@
+/*
+ * A phone leaves a covered screen its size. The router's `display: none` would take that away, and
+ * a list would lose its place. What is hidden this way is out of the Tab key's reach too.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
+/* A tab that is out of view, which the router only puts behind the others. */
+[aria-hidden='true'] main {
+  content-visibility: hidden;
+}
+
+/* A touch on a gesture's view still scrolls what holds it. Only the dial is never scrolled. */
+[style*='touch-action']:not([data-testid='dial']) {
+  touch-action: pan-y !important;
+}
+
+/* A row fills the card that clips it, so its focus ring goes inside. */
+[style*='touch-action'] button {
+  outline-offset: -3px;
+}
