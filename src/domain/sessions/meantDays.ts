@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY, type WallTime } from '@/core/calendar';
 import { addDays, daysBetween, utcMidnight, type Day } from '@/core/days';
-import { DAY, lengthOf, MINUTE, overlapOf, type Span } from '@/core/time';
+import { lengthOf, MINUTE, overlapOf, type Span } from '@/core/time';
 import type { Edge } from './pickedTimes';
 
 /** A longer way round midnight, as from 11:30 to 11:00, is more likely a slip than a night's work. */
@@ -20,10 +20,11 @@ const spanOf = ({ start, finish }: WallTimes): Span => ({
 
 /** How many midnights lie between two clock times. */
 function nightsBetween(from: number, to: number, standing: WallTimes): number {
-  const nights = daysBetween(standing.start.day, standing.finish.day);
-  if (lengthOf(spanOf(standing)) >= DAY) return nights;
+  const standingMin = lengthOf(spanOf(standing)) / MINUTE;
+  if (standingMin >= MINUTES_PER_DAY) return daysBetween(standing.start.day, standing.finish.day);
   if (to >= from) return 0;
-  return nights > 0 || to + MINUTES_PER_DAY - from <= LONGEST_NIGHT_MIN ? 1 : 0;
+  const isLikely = to + MINUTES_PER_DAY - from <= LONGEST_NIGHT_MIN;
+  return isLikely || standingMin > LONGEST_NIGHT_MIN ? 1 : 0;
 }
 
 /**

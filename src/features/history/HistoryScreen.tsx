@@ -55,7 +55,7 @@ export function HistoryScreen(): ReactNode {
         />
       )}
       {found.all.length > 0 ? (
-          <RecordList key={JSON.stringify(applied)} listed={found} finished={finished} />
+        <RecordList key={JSON.stringify(applied)} listed={found} finished={finished} />
       ) : (
         <ScrollBody covered={covered}>
           <EmptyState text={t(hasRecords ? 'history.noMatch' : 'history.empty')}>

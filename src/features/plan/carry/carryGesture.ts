@@ -1,4 +1,9 @@
-import { Gesture, PointerType, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  PointerType,
+  type ComposedGesture,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import type { Point } from '@/domain/dial/geometry';
 import type { Grid } from '../grid/geometry';
 import type { ItemTime } from '../itemTime';
