@@ -1,5 +1,6 @@
 import type { CDPSession, Page, ViewportSize } from '@playwright/test';
 import { DIAL, pointAt, ringRadius } from '@/domain/dial/geometry';
+import { TAP } from '@/domain/dial/sweep';
 import type { Slot } from '@/domain/limits';
 import { PHONE, safeAreasOf } from '../../scripts/chromium';
 import { at } from '../rows';
@@ -103,7 +104,10 @@ export class AppDriver {
     return held;
   }
 
+  /** Takes a moment over it, as a person does, so that a short drag is no tap. */
   async sweep(options: SweepOptions) {
-    await (await this.holdSweep(options)).up();
+    const held = await this.holdSweep(options);
+    await this.page.clock.fastForward(TAP.longestWithLengthMs);
+    await held.up();
   }
 }

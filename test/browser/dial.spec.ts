@@ -1,5 +1,5 @@
 import { pointAt, ringRadius } from '@/domain/dial/geometry';
-import { aCategory } from '../rows';
+import { aCategory, at } from '../rows';
 import { expect, test } from './fixtures';
 import { finger, mouse } from './pointers';
 
@@ -40,6 +40,7 @@ test('moving inward changes the activity, and the label says when that ends tomo
 const interruptions = {
   'going back past the start': ({ touch, onDial }) => touch.move(onDial(ringRadius(1), 290)),
   'moving to the centre': ({ touch, onDial }) => touch.move(onDial(5, 0)),
+  'moving just inside the inner ring': ({ touch, onDial }) => touch.move(onDial(39, 345)),
   'a second finger': ({ touch, onDial }) =>
     touch.down(onDial(ringRadius(1), 345), onDial(ringRadius(2), 90)),
   'leaving the foreground': async ({ app }) => {
@@ -120,10 +121,59 @@ test('the second half of a double tap on Start does not press what takes its pla
   await expect(app.text('45 m left')).toBeVisible();
 });
 
-test('a thumb that rolls a little has still tapped the ring', async ({ app, page }) => {
-  await app.open('/', { rows });
-  await app.sweep({ slot: 2, by: -2, pointer: await finger(page) });
-  await expect(app.choice('Study')).toBeChecked();
+/** A touch that moves so many points clockwise, and lasts just so long however busy the machine. */
+async function nudge(app, slot, points, heldMs) {
+  const by = ((points / ringRadius(slot)) * 180) / Math.PI;
+  await app.page.clock.pauseAt(at('10:01'));
+  const touch = await app.holdSweep({ slot, by, pointer: await finger(app.page) });
+  await app.page.clock.runFor(heldMs);
+  await touch.up();
+  await app.page.clock.resume();
+}
+
+for (const [slot, points] of [
+  [2, -4],
+  [2, 7],
+  [5, 3],
+  [5, 7],
+]) {
+  test(`a quick tap on ring ${slot} that slips ${points} points opens its start sheet`, async ({
+    app,
+  }) => {
+    await app.open('/', { rows });
+    await nudge(app, slot, points, 200);
+    await expect(app.choice(rows.find((row) => row.slot === slot).name)).toBeChecked();
+  });
+}
+
+for (const [slot, points, shown] of [
+  [1, 7, '5 m left'],
+  [5, 3, '5 m left'],
+  [5, 4.5, '10 m left'],
+] as const) {
+  test(`a deliberate drag of ${points} points on ring ${slot} starts a timer`, async ({ app }) => {
+    await app.open('/', { rows });
+    await nudge(app, slot, points, 300);
+    await expect(app.text(shown)).toBeVisible();
+  });
+}
+
+test.describe('in Berlin', () => {
+  test.use({ timezoneId: 'Europe/Berlin' });
+
+  for (const [clocks, time, label, degrees] of [
+    ['forward', '2027-03-28T00:30Z', 'ends 03:00', 90],
+    ['back', '2027-10-31T00:50Z', 'ends 02:20', 70],
+  ] as const) {
+    test(`the hand and the label agree as clocks go ${clocks}`, async ({ app, page }) => {
+      await app.open('/', { rows, time });
+      await app.holdSweep({ by: 15 });
+      await expect(app.text(`Deep work · 30 m · ${label}`)).toBeVisible();
+      const knob = await page.getByTestId('knob').boundingBox();
+      const { x, y } = (await app.dialPoints())(ringRadius(1), degrees);
+      expect(Math.hypot(knob.x + knob.width / 2 - x, knob.y + knob.height / 2 - y)).toBeLessThan(1);
+    });
+  }
 });
 
 test('the steppers go to the next five minutes from any typed length', async ({ app, page }) => {

@@ -1,12 +1,10 @@
 import { clamp } from '@/core/numbers';
-import { pointAt } from '@/domain/dial/geometry';
+import { pointAt, type Sector } from '@/domain/dial/geometry';
 
-/** A stretch of a ring, in degrees clockwise from 12. */
-export interface Arc {
+/** A stretch of a ring. */
+export interface Arc extends Sector {
   readonly radius: number;
   readonly width: number;
-  readonly from: number;
-  readonly degrees: number;
 }
 
 const HATCH = { everyDegrees: 2, slantDegrees: 7 };

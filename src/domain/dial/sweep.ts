@@ -1,20 +1,29 @@
 import { snap } from '@/core/numbers';
 import { MAX_PLAN_MIN, MIN_PLAN_MIN, PLAN_STEP_MIN, SLOTS, type Slot } from '../limits';
-import { angleOf, DIAL, MINUTES_PER_DEGREE, ringRadius, type Point } from './geometry';
+import {
+  angleOf,
+  DIAL,
+  MINUTES_PER_DEGREE,
+  ringRadius,
+  RINGS,
+  turnBetween,
+  type Point,
+} from './geometry';
 
 /** A ring holds the finger this far past its edge, so that a wobble changes nothing. */
 const RING_GRIP = 7;
-/** Nearer the centre than this, a tiny move would swing the angle wildly. */
-const CENTRE_RADIUS = 24;
 /** Summed steps fall a rounding error short of an exact angle. */
 const TOLERANCE_MIN = 1e-6;
+
+/** A thumb rolls as it taps, and on the inner ring 3 points of that are already five minutes. */
+export const TAP = { farthest: 8, longestMs: 500, longestWithLengthMs: 250 };
 
 /** A drag on the dial, so far. */
 export interface Sweep {
   readonly slot: Slot;
   /** Clockwise travel since the finger came down. It can be negative, or more than a turn. */
   readonly degrees: number;
-  /** The finger's bearing, or null at the centre. */
+  /** The finger's bearing, or null in the blank centre. */
   readonly angle: number | null;
 }
 
@@ -28,13 +37,10 @@ export interface Aim {
 const radiusOf = ({ x, y }: Point): number => Math.hypot(x, y);
 
 const bearingOf = (point: Point): number | null =>
-  radiusOf(point) <= CENTRE_RADIUS ? null : angleOf(point);
+  radiusOf(point) < RINGS.hole ? null : angleOf(point);
 
 const nearestRing = (point: Point): Slot =>
   SLOTS.find((slot) => radiusOf(point) >= ringRadius(slot) - DIAL.ringWidth / 2) ?? 5;
-
-/** The shorter way from one bearing to another, so that 12 o'clock is like any other place. */
-const turnBetween = (from: number, to: number): number => ((to - from + 540) % 360) - 180;
 
 export const isOnFace = (point: Point): boolean => radiusOf(point) <= DIAL.size / 2;
 
@@ -64,3 +70,7 @@ export function aimOf({ slot, degrees, angle }: Sweep): Aim {
     durationMin: cancels ? null : Math.min(MAX_PLAN_MIN, snap(minutes, PLAN_STEP_MIN)),
   };
 }
+
+/** Whether a touch that got `reach` points from where it came down was a tap, whatever it aims at. */
+export const isTap = ({ durationMin }: Aim, reach: number, heldMs: number): boolean =>
+  reach < TAP.farthest && heldMs < (durationMin ? TAP.longestWithLengthMs : TAP.longestMs);

@@ -1,33 +1,42 @@
 import type { ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { bandPath } from '@/components/face/arcs';
-import { DIAL, handAngle, MINUTES_PER_DEGREE, pointAt, ringRadius } from '@/domain/dial/geometry';
+import { MINUTE } from '@/core/time';
+import {
+  BAND_WIDTH,
+  handAngle,
+  pointAt,
+  ringRadius,
+  RINGS,
+  sectorOf,
+} from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { LikelyArc } from './LikelyArc';
-import { BAND_WIDTH } from './Rings';
 import type { SweepStore } from './sweepGesture';
 import { useAim } from './useAim';
-
-const RIM = DIAL.outerRing + BAND_WIDTH / 2;
 
 /** The hour hand. During a drag it points at the planned end, and trails the planned span. */
 export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
   const { colors, slotColor } = useTheme();
   const active = useData(({ categories }) => categories.active);
-  const from = handAngle(useThisMinute(), useLocalClock().zone);
+  const start = useThisMinute();
+  const { zone } = useLocalClock();
   const aim = useAim(sweeps);
 
   const slot = aim?.slot ?? SLOTS.find((candidate) => active[candidate]) ?? 1;
   const category = active[slot];
   const color = category ? slotColor(slot).fill : aim ? colors.edge : colors.action;
-  const degrees = (aim?.durationMin ?? 0) / MINUTES_PER_DEGREE;
+  const { from, degrees } = sectorOf(
+    { start, end: start + (aim?.durationMin ?? 0) * MINUTE },
+    zone,
+  );
   const radius = ringRadius(slot);
   const planned = { radius, width: BAND_WIDTH + 1, from, degrees };
   const knob = pointAt(radius, from + degrees);
-  const now = pointAt(RIM, from);
+  const now = pointAt(RINGS.rim, handAngle(start, zone));
 
   return (
     <>
@@ -49,7 +58,7 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
           {category && aim.durationMin && (
             <LikelyArc
               plan={{ categoryId: category.id, durationMin: aim.durationMin }}
-              planned={planned}
+              band={planned}
               color={color}
             />
           )}
@@ -58,7 +67,15 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
       )}
       <Line x2={knob.x} y2={knob.y} stroke={color} strokeWidth={6} />
       <Circle r={6.5} fill={colors.card} stroke={color} strokeWidth={6} />
-      <Circle cx={knob.x} cy={knob.y} r={13} fill={colors.card} stroke={color} strokeWidth={4.5} />
+      <Circle
+        testID="knob"
+        cx={knob.x}
+        cy={knob.y}
+        r={13}
+        fill={colors.card}
+        stroke={color}
+        strokeWidth={4.5}
+      />
     </>
   );
 }

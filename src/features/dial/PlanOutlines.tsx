@@ -2,14 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { bandPath } from '@/components/face/arcs';
 import { FaceLayer } from '@/components/face/FaceLayer';
-import { degreesIn, handAngle, ringRadius } from '@/domain/dial/geometry';
+import { BAND_WIDTH, degreesIn, handAngle, ringRadius } from '@/domain/dial/geometry';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDataNow } from '@/hooks/useDataNow';
 import { useTheme } from '@/hooks/useTheme';
-import { BAND_WIDTH } from './Rings';
 
 /** Today's coming plan items on their rings, as far as one turn of the hand reaches. */
 export const PlanOutlines = memo(function PlanOutlines(): ReactNode {

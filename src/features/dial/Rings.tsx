@@ -2,13 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { Circle, G } from 'react-native-svg';
 import { FaceLayer } from '@/components/face/FaceLayer';
 import { HourMarks } from '@/components/face/HourMarks';
-import { DIAL, ringRadius } from '@/domain/dial/geometry';
+import { BAND_WIDTH, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-
-/** A ring as drawn, with a gap to its neighbours. */
-export const BAND_WIDTH = DIAL.ringWidth - 3;
 
 export const Rings = memo(function Rings(): ReactNode {
   const { colors, slotColor } = useTheme();

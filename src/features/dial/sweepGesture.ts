@@ -10,13 +10,15 @@ import {
   beginSweep,
   continueSweep,
   isOnFace,
+  isTap,
+  TAP,
   tappedRing,
   type Sweep,
 } from '@/domain/dial/sweep';
 import type { Slot } from '@/domain/limits';
 
-/** A drag begins past `farthest`. One that only rolls, and sets no length, was still a tap. */
-const TAP = { longestMs: 500, farthest: 2, roll: 8 };
+/** The finger has moved once it is this many points from where it came down. */
+const STILL_WITHIN = 2;
 
 /** The drag under way, or null. It is a store, so that a move renders only what shows it. */
 export type SweepStore = StoreApi<Sweep | null>;
@@ -39,7 +41,12 @@ export function sweepGesture(
     y: (y / size - 0.5) * DIAL.size,
   });
 
+  // Android starts a pan's translation anew as it activates, so the reach is measured from here.
+  let down = { x: 0, y: 0, time: 0 };
+  let reach = 0;
+
   function moveTo(touch: Point): Sweep | null {
+    reach = Math.max(reach, Math.hypot(touch.x - down.x, touch.y - down.y));
     const sweep = store.getState();
     if (!sweep) return null;
     const moved = continueSweep(sweep, onDial(touch));
@@ -50,10 +57,9 @@ export function sweepGesture(
 
   // A second finger cancels the drag, and must not count as a tap either.
   let hadSecondFinger = false;
-  let reach = 0;
 
-  function tapAt(touch: TapGestureHandlerEventPayload): void {
-    const slot = tappedRing(onDial(touch));
+  function tapAt(place: Point, touch: TapGestureHandlerEventPayload): void {
+    const slot = tappedRing(onDial(place));
     if (slot && !hadSecondFinger)
       handlers.onTap(slot, { pageX: touch.absoluteX, pageY: touch.absoluteY });
   }
@@ -61,9 +67,10 @@ export function sweepGesture(
   const drag = Gesture.Pan()
     .withTestId('sweep')
     .runOnJS(true)
-    .minDistance(TAP.farthest)
+    .minDistance(STILL_WITHIN)
     .onBegin((touch) => {
       hadSecondFinger = false;
+      down = { x: touch.x, y: touch.y, time: performance.now() };
       reach = 0;
       store.setState(isOnFace(onDial(touch)) ? beginSweep(onDial(touch)) : null, true);
     })
@@ -71,17 +78,14 @@ export function sweepGesture(
       hadSecondFinger = numberOfTouches > 1;
       if (hadSecondFinger) store.setState(null);
     })
-    .onUpdate((touch) => {
-      reach = Math.max(reach, Math.hypot(touch.translationX, touch.translationY));
-      moveTo(touch);
-    })
+    .onUpdate(moveTo)
     // This also fires for a cancelled touch, with `isReleased` false.
     .onEnd((touch, isReleased) => {
       const sweep = isReleased && moveTo(touch);
       if (!sweep) return;
-      const { slot, durationMin } = aimOf(sweep);
-      if (durationMin) handlers.onRelease(slot, durationMin);
-      else if (reach <= TAP.roll) tapAt(touch);
+      const aim = aimOf(sweep);
+      if (isTap(aim, reach, performance.now() - down.time)) tapAt(down, touch);
+      else if (aim.durationMin) handlers.onRelease(aim.slot, aim.durationMin);
     })
     .onFinalize(() => store.setState(null));
 
@@ -89,9 +93,9 @@ export function sweepGesture(
     .withTestId('ring-tap')
     .runOnJS(true)
     .maxDuration(TAP.longestMs)
-    .maxDistance(TAP.farthest)
+    .maxDistance(STILL_WITHIN)
     .onEnd((touch, isReleased) => {
-      if (isReleased) tapAt(touch);
+      if (isReleased) tapAt(touch, touch);
     });
 
   return Gesture.Race(drag, tap);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SLOTS } from '../../limits';
 import { pointAt, ringRadius } from '../geometry';
-import { aimOf, beginSweep, continueSweep, tappedRing } from '../sweep';
+import { aimOf, beginSweep, continueSweep, isTap, tappedRing } from '../sweep';
 
 const aimAfter = ([first, ...rest]) => aimOf(rest.reduce(continueSweep, beginSweep(first)));
 
@@ -35,8 +35,25 @@ test('at the centre a release cancels, and circling there adds nothing', () => {
   expect(aimAfter([...inward, pointAt(52, 170)])).toEqual({ slot: 5, durationMin: 90 });
 });
 
+test('a release cancels anywhere in the hole as drawn, and nowhere on the inner ring', () => {
+  const lengthAt = (radius) => aimAfter([...along(1, 0, 60), pointAt(radius, 60)]).durationMin;
+  expect([0, 28, 40.9, 41.1].map(lengthAt)).toEqual([null, null, null, 120]);
+});
+
+test.each(SLOTS)('on ring %i only its speed tells five minutes from a slipping tap', (slot) => {
+  const aim = aimAfter(along(slot, 0, 2.5));
+  const reach = (ringRadius(slot) * 2.5 * Math.PI) / 180;
+  expect([249, 250].map((heldMs) => isTap(aim, reach, heldMs))).toEqual([true, false]);
+});
+
+test('a quick flick is a drag, and so is a long hold that ends where it began', () => {
+  expect(isTap({ slot: 1, durationMin: 5 }, 8, 60)).toBe(false);
+  const cancelling = { slot: 1, durationMin: null } as const;
+  expect([499, 500].map((heldMs) => isTap(cancelling, 5, heldMs))).toEqual([true, false]);
+});
+
 test('a tap means a ring only on the face and off the centre', () => {
-  expect([10, 52, 127, 180, 200].map((radius) => tappedRing(pointAt(radius, 45)))).toEqual([
+  expect([40, 52, 127, 180, 200].map((radius) => tappedRing(pointAt(radius, 45)))).toEqual([
     null,
     5,
     2,
