@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 
 const IS_IOS = Platform.OS === 'ios';
 
+export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
+
 const freshPhone = () => ({
   pending: new Map(),
   shown: new Map(),
@@ -31,7 +33,7 @@ export const system = {
     return request;
   },
   /** A response goes to the listeners, and also stays readable until it is cleared. */
-  tap(request, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
+  tap(request, actionIdentifier = DEFAULT_ACTION_IDENTIFIER) {
     const response = { actionIdentifier, notification: { request } };
     system.lastResponse = response;
     listeners.forEach((listener) => listener(response));
@@ -53,6 +55,12 @@ export const scheduleNotificationAsync = jest.fn(async (request) => {
   else system.pending.delete(identifier);
   return identifier;
 });
+
+export const getAllScheduledNotificationsAsync = jest.fn(async () => [...system.pending.values()]);
+
+export const getPresentedNotificationsAsync = jest.fn(async () =>
+  [...system.shown.values()].map((request) => ({ request })),
+);
 
 export const cancelScheduledNotificationAsync = jest.fn(async (id) => system.pending.delete(id));
 

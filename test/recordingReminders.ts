@@ -7,9 +7,11 @@ interface Scheduled extends ReminderMessage {
 
 /** A scheduler that lists what is pending, and has either platform's ways. */
 export function recordingReminders(clock: { now(): number }) {
+  const pending = new Map<string, Scheduled>();
   const scheduler = {
     platform: 'ios' as 'ios' | 'android',
-    pending: new Map<string, Scheduled>(),
+    capacity: 64,
+    pending,
     state: 'allowed' as ReminderPermission,
     /** What the user says to the prompt. */
     accepts: true as boolean | Promise<boolean>,
@@ -21,6 +23,7 @@ export function recordingReminders(clock: { now(): number }) {
       else throw new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
     },
     cancel: async (id: string): Promise<void> => void scheduler.pending.delete(id),
+    list: async () => [...pending].map(([id, { at }]) => ({ id, at })),
     permission: async (): Promise<ReminderPermission> => scheduler.state,
     async prompt() {
       scheduler.prompts++;

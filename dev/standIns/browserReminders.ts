@@ -1,6 +1,6 @@
 import { bestEffort } from '@/core/bestEffort';
 import { SECOND, type Instant } from '@/core/time';
-import type { ReminderId } from '@/domain/reminders';
+import type { Unsubscribe } from '@/core/together';
 import type { Sound } from '@/domain/sounds';
 import { foreground } from '@/phone/foreground';
 import type {
@@ -9,7 +9,6 @@ import type {
   ReminderPermission,
   ReminderScheduler,
 } from '@/services/reminderScheduler';
-import type { Unsubscribe } from '@/services/services';
 import { showToast } from '@/state/toastStore';
 import { browserSounds, loadAudio } from './browserSounds';
 
@@ -20,7 +19,8 @@ const PERMISSIONS: Record<NotificationPermission, ReminderPermission> = {
 };
 
 /** What takes each reminder away, whether it is pending or shown. */
-const removers = new Map<ReminderId, () => void>();
+const removers = new Map<string, () => void>();
+const times = new Map<string, Instant>();
 const listeners = new Set<(answer: ReminderAnswer) => void>();
 let reported: ReminderPermission | undefined;
 
@@ -43,7 +43,7 @@ function setAlarm(at: Instant, ring: () => void): Unsubscribe {
   return clear;
 }
 
-function show(id: ReminderId, { title, body }: ReminderMessage): void {
+function show(id: string, { title, body }: ReminderMessage): void {
   const notification = new Notification(title, { body, tag: id, silent: true });
   notification.onclick = () => {
     window.focus();
@@ -52,7 +52,7 @@ function show(id: ReminderId, { title, body }: ReminderMessage): void {
   removers.set(id, () => notification.close());
 }
 
-function deliver(id: ReminderId, sound: Sound, message: ReminderMessage): void {
+function deliver(id: string, sound: Sound, message: ReminderMessage): void {
   if (reported === 'allowed') void bestEffort(() => show(id, message));
   // An app that was told anything else plays the sound itself, but only while it is in view.
   else if (foreground.isActive()) return;
@@ -61,14 +61,22 @@ function deliver(id: ReminderId, sound: Sound, message: ReminderMessage): void {
 
 /** Rings for as long as the tab is open. A browser's notifications have no Stop or Extend. */
 export const browserReminders: ReminderScheduler = {
+  capacity: 64,
+
   async schedule(id, at, sound, message) {
     removers.get(id)?.();
     const clearAlarm = setAlarm(at, () => deliver(id, sound, message));
     removers.set(id, clearAlarm);
+    times.set(id, at);
     if (sound !== 'silent') loadAudio(sound);
   },
 
-  cancel: async (id) => removers.get(id)?.(),
+  async cancel(id) {
+    removers.get(id)?.();
+    times.delete(id);
+  },
+
+  list: async () => [...times].map(([id, at]) => ({ id, at })),
 
   async permission() {
     reported = 'Notification' in window ? PERMISSIONS[Notification.permission] : 'blocked';

@@ -1,5 +1,7 @@
+export type Unsubscribe = () => void;
+
 /** One way to end several subscriptions. */
 export const together =
-  (...stops: (() => void)[]): (() => void) =>
+  (...stops: Unsubscribe[]): Unsubscribe =>
   () =>
     stops.forEach((stop) => stop());

@@ -1,21 +1,76 @@
-import { fromIso, MINUTE, type Instant } from '@/core/time';
+import { fromIso, lengthOf, MINUTE, type Instant, type IsoTime } from '@/core/time';
 import type { RunningSession } from './rows';
+import { plannedSpan } from './sessions/session';
 import type { Settings } from './settings';
 
-/** Each is named after its switch. The one that matters more comes first. */
-export const REMINDER_IDS = ['remindAtEnd', 'remindBefore5'] as const;
-export type ReminderId = (typeof REMINDER_IDS)[number];
+/** What a button on a notification asks for. */
+export type ReminderAction = 'stop' | 'extend';
 
-const LEAD_MS: Record<ReminderId, number> = { remindAtEnd: 0, remindBefore5: 5 * MINUTE };
+/** What its buttons act on, by which a stale or repeated press is known. */
+export interface ReminderSubject {
+  readonly sessionId?: string;
+  readonly plannedEnd?: IsoTime;
+}
 
-/** When a reminder will ring. Null if no session runs, it is switched off, or its time has passed. */
-export function ringTimeOf(
-  id: ReminderId,
-  running: RunningSession | null,
-  settings: Pick<Settings, ReminderId>,
-  now: Instant,
-): Instant | null {
-  if (!running || !settings[id]) return null;
-  const at = fromIso(running.plannedEnd) - LEAD_MS[id];
-  return at > now ? at : null;
+/** Each rings `fromMin` after the planned end, and its words are true until `untilMin` after it. */
+const TIMER_REMINDERS = [
+  { kind: 'remindAtEnd', fromMin: 0, untilMin: Infinity },
+  { kind: 'remindBefore5', fromMin: -5, untilMin: 0 },
+] as const;
+
+/** Each is named after its switch. */
+export type TimerReminderKind = (typeof TIMER_REMINDERS)[number]['kind'];
+
+export interface Reminder {
+  /** Lasts across launches and versions, so that a change replaces what the system holds. */
+  readonly id: string;
+  /** Chooses the words. */
+  readonly kind: TimerReminderKind;
+  readonly at: Instant;
+  /** Once it has rung, it may stay on show until then. */
+  readonly until: Instant;
+  readonly categoryId: string;
+  readonly plannedMs: number;
+  readonly actions: readonly ReminderAction[];
+  readonly subject: ReminderSubject;
+}
+
+/** All that decides which reminders exist. */
+export interface ReminderSources {
+  readonly running: RunningSession | null;
+  readonly settings: Settings;
+}
+
+/** The running timer's, whether or not their time has passed. */
+export function timerReminders({
+  running,
+  settings,
+}: Pick<ReminderSources, 'running' | 'settings'>): Reminder[] {
+  if (!running) return [];
+  const { id: sessionId, categoryId, plannedEnd } = running;
+  const afterEnd = (minutes: number): Instant => fromIso(plannedEnd) + minutes * MINUTE;
+  const switchedOn = TIMER_REMINDERS.filter(({ kind }) => settings[kind]);
+  return switchedOn.map(({ kind, fromMin, untilMin }) => ({
+    id: kind,
+    kind,
+    at: afterEnd(fromMin),
+    until: afterEnd(untilMin),
+    categoryId,
+    plannedMs: lengthOf(plannedSpan(running)),
+    actions: ['stop', 'extend'],
+    subject: { sessionId, plannedEnd },
+  }));
+}
+
+/**
+ * The notifications that should exist now: those that have rung and are still true, and as many of
+ * those to come as the system has room for.
+ */
+export function remindersFor(sources: ReminderSources, now: Instant, capacity: number): Reminder[] {
+  // What comes last here is the first to be left out.
+  const byImportance = [...timerReminders(sources)];
+  return [
+    ...byImportance.filter(({ at }) => at > now).slice(0, capacity),
+    ...byImportance.filter(({ at, until }) => at <= now && now < until),
+  ];
 }

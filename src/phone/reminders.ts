@@ -1,10 +1,10 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { bestEffort } from '@/core/bestEffort';
 import { SECOND, type Instant } from '@/core/time';
-import { t } from '@/i18n/strings';
 import type { ReminderAnswer, ReminderScheduler } from '@/services/reminderScheduler';
 import { clock } from './clock';
+import { registerButtons } from './notificationButtons';
 import {
   channelIdOf,
   channelPermission,
@@ -13,14 +13,16 @@ import {
   VIBRATION_MS,
 } from './reminderChannels';
 
-const BUTTON_SET = 'reminder';
-const BUTTONS = ['stop', 'extend'] as const;
 const SHORTEST_LEAD_MS = 2 * SECOND;
+
+/** Android's notification of the running timer is no reminder, and marks itself so. */
+const isReminder = ({ content }: Notifications.NotificationRequest): boolean =>
+  content.data?.quiet !== true;
 
 // Without a handler that answers at once, nothing shows or sounds while the app is open.
 Notifications.setNotificationHandler({
   async handleNotification({ request }) {
-    const isAlert = request.content.data?.quiet !== true;
+    const isAlert = isReminder(request);
     return {
       shouldShowBanner: isAlert,
       shouldPlaySound: isAlert,
@@ -29,17 +31,6 @@ Notifications.setNotificationHandler({
     };
   },
 });
-
-const registerButtons = (): Promise<unknown> =>
-  Notifications.setNotificationCategoryAsync(
-    BUTTON_SET,
-    BUTTONS.map((identifier) => ({
-      identifier,
-      buttonTitle: t(`timer.${identifier}`),
-      // An app that was killed hears of a press only if the press opens it.
-      options: { opensAppToForeground: true },
-    })),
-  );
 
 /** iOS cuts a date to whole seconds, which would ring early, and refuses one that is then past. */
 const triggerDateFor = (at: Instant): Instant =>
@@ -51,27 +42,34 @@ const textOrNothing = (value: unknown): string | undefined =>
 function answerFrom(response: Notifications.NotificationResponse): ReminderAnswer {
   const { data } = response.notification.request.content;
   return {
-    action: BUTTONS.find((button) => button === response.actionIdentifier) ?? 'open',
+    action:
+      response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER
+        ? 'open'
+        : response.actionIdentifier,
     sessionId: textOrNothing(data?.sessionId),
     plannedEnd: textOrNothing(data?.plannedEnd),
   };
 }
 
 export const reminders: ReminderScheduler = {
-  async schedule(id, at, sound, { title, body, ...subject }) {
+  // iOS drops any past 64. Android throws past 500 alarms, and the widget's count among them.
+  capacity: Platform.OS === 'ios' ? 64 : 400,
+
+  async schedule(id, at, sound, { title, body, buttons, ...subject }) {
     if (at <= clock.now()) return reminders.cancel(id);
-    // Without its channel or its buttons, a reminder still rings.
-    await Promise.all([bestEffort(() => makeChannel(sound)), bestEffort(registerButtons)]);
+    // Without its channel, a reminder still rings.
+    await bestEffort(() => makeChannel(sound));
+    const categoryIdentifier = await registerButtons(buttons);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
-        data: subject,
+        data: { ...subject, at },
         sound: fileNameOf(sound) ?? false,
         // With neither sound nor vibration, Android shows no banner.
         vibrate: VIBRATION_MS,
-        categoryIdentifier: BUTTON_SET,
+        categoryIdentifier,
         interruptionLevel: 'timeSensitive',
         priority: Notifications.AndroidNotificationPriority.HIGH,
       },
@@ -88,6 +86,19 @@ export const reminders: ReminderScheduler = {
       bestEffort(() => Notifications.cancelScheduledNotificationAsync(id)),
       bestEffort(() => Notifications.dismissNotificationAsync(id)),
     ]);
+  },
+
+  async list() {
+    const [pending, shown] = await Promise.all([
+      Notifications.getAllScheduledNotificationsAsync(),
+      Notifications.getPresentedNotificationsAsync(),
+    ]);
+    return [...pending, ...shown.map(({ request }) => request)]
+      .filter(isReminder)
+      .map(({ identifier: id, content: { data } }) => ({
+        id,
+        at: typeof data?.at === 'number' ? data.at : undefined,
+      }));
   },
 
   async permission(sound) {

@@ -1,7 +1,7 @@
-import type { Instant, IsoTime } from '@/core/time';
-import type { ReminderId } from '@/domain/reminders';
+import type { Instant } from '@/core/time';
+import type { Unsubscribe } from '@/core/together';
+import type { ReminderAction, ReminderSubject } from '@/domain/reminders';
 import type { Sound } from '@/domain/sounds';
-import type { Unsubscribe } from './services';
 
 /**
  * What the system does with a reminder. `muted` shows it without its sound. `askable` and `blocked`
@@ -9,27 +9,38 @@ import type { Unsubscribe } from './services';
  */
 export type ReminderPermission = 'allowed' | 'muted' | 'askable' | 'blocked';
 
-/** The plan that a reminder was set for, by which a stale or repeated answer is known. */
-export interface ReminderSubject {
-  readonly sessionId: string;
-  readonly plannedEnd: IsoTime;
+export interface ReminderButton {
+  readonly action: ReminderAction;
+  readonly label: string;
 }
 
 export interface ReminderMessage extends ReminderSubject {
   readonly title: string;
   readonly body: string;
+  /** Android shows the first three. */
+  readonly buttons: readonly ReminderButton[];
 }
 
-/** A tap on any of the app's notifications. Only a reminder has a subject. */
-export interface ReminderAnswer extends Partial<ReminderSubject> {
-  readonly action: 'open' | 'stop' | 'extend';
+/** A press on any of the app's notifications: a button's action, or `open` for the rest of it. */
+export interface ReminderAnswer extends ReminderSubject {
+  readonly action: string;
+}
+
+export interface ListedReminder {
+  readonly id: string;
+  /** Missing from one that version 1.0 scheduled. */
+  readonly at?: Instant;
 }
 
 export interface ReminderScheduler {
+  /** How many may be pending at once. */
+  readonly capacity: number;
   /** Replaces a pending reminder with the same id. */
-  schedule(id: ReminderId, at: Instant, sound: Sound, message: ReminderMessage): Promise<void>;
+  schedule(id: string, at: Instant, sound: Sound, message: ReminderMessage): Promise<void>;
   /** Removes it, whether it is pending or already shown. */
-  cancel(id: ReminderId): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Those pending or shown. After a force-stop, Android lists some that will never ring. */
+  list(): Promise<readonly ListedReminder[]>;
   /** Never prompts. Android lets the user block each sound by itself. */
   permission(sound: Sound): Promise<ReminderPermission>;
   /** Shows the system's prompt, and resolves once that is answered. */

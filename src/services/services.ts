@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { LocalClock } from '@/core/localClock';
 import type { Instant } from '@/core/time';
+import type { Unsubscribe } from '@/core/together';
 import type { Appearance } from '@/domain/limits';
 import type { DateTimeFieldProps } from './dateTimeField';
 import type { ReminderScheduler } from './reminderScheduler';
@@ -8,7 +9,7 @@ import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecretStore } from './storage';
 import type { TimerSurface } from './timerSurface';
 
-export type Unsubscribe = () => void;
+export type { Unsubscribe };
 
 export interface Clock {
   now(): Instant;

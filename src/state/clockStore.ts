@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { LocalClock } from '@/core/localClock';
 import { SECOND, type Instant } from '@/core/time';
-import type { Services, Unsubscribe } from '@/services/services';
+import type { Unsubscribe } from '@/core/together';
+import type { Services } from '@/services/services';
 
 export interface ClockState {
   /** For painting only, as it is up to a second old. Actions take the time from `app.now`. */

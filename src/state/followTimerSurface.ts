@@ -1,6 +1,6 @@
+import type { Unsubscribe } from '@/core/together';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { UserData } from '@/domain/userData';
-import type { Unsubscribe } from '@/services/services';
 import { categoryLook } from '@/theme/categoryLook';
 import type { App } from './app';
 import { keepInStep } from './keepInStep';
@@ -19,5 +19,5 @@ export function followTimerSurface(app: App): Unsubscribe {
   const surface = app.services.timerSurface;
   return keepInStep(app, sharedTimerStateOf, async (state) =>
     state ? surface?.update(state) : surface?.clear(),
-  );
+  ).stop;
 }

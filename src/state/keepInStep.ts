@@ -1,8 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { bestEffort } from '@/core/bestEffort';
-import { together } from '@/core/together';
+import { together, type Unsubscribe } from '@/core/together';
 import type { UserData } from '@/domain/userData';
-import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 import { onReturnToForeground } from './clockStore';
 
@@ -15,32 +14,40 @@ function afterSaving({ disk, saving }: App): Promise<void> {
   });
 }
 
+interface Follower {
+  readonly refresh: () => void;
+  readonly stop: Unsubscribe;
+}
+
 /**
- * Keeps something outside the app in line with the records. `apply` runs at launch, on return to
- * the foreground, after the prompt for notifications and whenever the selection changes: one at a
- * time, and after the change is saved.
+ * Keeps something outside the app in line with the data. `apply` runs one at a time, once the data
+ * is saved: whenever the selection changes, and whenever the outside may have drifted from what it
+ * was told, which is at launch, on return to the foreground and after the prompt for notifications.
  */
 export function keepInStep<Selection>(
   app: App,
   select: (data: UserData) => Selection,
-  apply: (selection: Selection) => Promise<void>,
-): Unsubscribe {
+  apply: (selection: Selection, mayHaveDrifted: boolean) => Promise<void>,
+): Follower {
   let last = Promise.resolve();
 
-  function applyNext(): void {
+  function applyNext(mayHaveDrifted: boolean): void {
     last = last
       .then(() => afterSaving(app))
-      .then(() => bestEffort(() => apply(select(app.data.getState()))));
+      .then(() => bestEffort(() => apply(select(app.data.getState()), mayHaveDrifted)));
   }
+  const refresh = (): void => applyNext(false);
+  const recheck = (): void => applyNext(true);
 
-  applyNext();
-  return together(
-    onReturnToForeground(app.clock, applyNext),
+  recheck();
+  const stop = together(
+    onReturnToForeground(app.clock, recheck),
     app.reminderPermission.subscribe((_, previous) => {
-      if (previous === 'askable') applyNext();
+      if (previous === 'askable') recheck();
     }),
     app.data.subscribe((data, previous) => {
-      if (!shallow(select(data), select(previous))) applyNext();
+      if (!shallow(select(data), select(previous))) refresh();
     }),
   );
+  return { refresh, stop };
 }

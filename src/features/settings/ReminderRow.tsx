@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Toggle } from '@/components/controls/Toggle';
 import { ListRow } from '@/components/ListRow';
-import { ringTimeOf, type ReminderId } from '@/domain/reminders';
+import { timerReminders, type TimerReminderKind } from '@/domain/reminders';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
@@ -11,7 +11,7 @@ import { changeSettings } from '@/state/settingsActions';
 import type { IconName } from '@/theme/icons';
 
 interface ReminderRowProps {
-  readonly id: ReminderId;
+  readonly id: TimerReminderKind;
   readonly icon: IconName;
 }
 
@@ -20,8 +20,8 @@ export function ReminderRow({ id, icon }: ReminderRowProps): ReactNode {
   const settings = useData((data) => data.settings);
   const running = useData(({ sessions }) => sessions.running);
   const detail = useClock((now, local) => {
-    const at = ringTimeOf(id, running, settings, now);
-    return at === null
+    const at = timerReminders({ running, settings }).find(({ kind }) => kind === id)?.at;
+    return at === undefined || at <= now
       ? t(`settings.${id}.detail`)
       : t('settings.nextAt', { time: timeAndDayText(at, now, local) });
   });

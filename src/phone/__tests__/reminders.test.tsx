@@ -13,7 +13,7 @@ jest.mock('expo-notifications', () => jest.requireActual('@test/fakeNotification
 const { system, AndroidImportance } = library;
 const IS_IOS = Platform.OS === 'ios';
 const study = aCategory('Study', 1);
-const message = { title: 'Study', body: 'Time’s up', sessionId: 'one', plannedEnd: 'end' };
+const message = { title: 'Study', body: 'Time’s up', buttons: [], sessionId: 'one' };
 
 const ringTimes = () => [...system.pending.values()].map(({ ringsAt }) => ringsAt).sort();
 
@@ -78,6 +78,42 @@ test('Stop takes away the reminder that is shown and the one that is pending', a
   stopSession(app);
   await settled();
   expect([...system.pending, ...system.shown]).toEqual([]);
+});
+
+describe.each([
+  ['a relaunch', (device) => device.relaunch()],
+  ['a return to the app', ({ foreground }) => [false, true].forEach(foreground.set)],
+])('%s', (_, comeBack) => {
+  test('keeps a ring that is due, which the system has yet to deliver', async () => {
+    jest.setSystemTime(at('10:00:00.200'));
+    const device = await startFiftyMinutes();
+    jest.setSystemTime(at('10:50:00.500'));
+    await comeBack(device);
+    await settled();
+    expect(ringTimes()).toEqual([at('10:50:01')]);
+  });
+
+  test('leaves “Time’s up” on show, and takes “5 minutes left” away', async () => {
+    const device = await startFiftyMinutes();
+    ['remindBefore5', 'remindAtEnd'].forEach(system.deliver);
+    jest.setSystemTime(at('10:55'));
+    await comeBack(device);
+    await settled();
+    expect([...system.pending.keys(), ...system.shown.keys()]).toEqual(['remindAtEnd']);
+  });
+
+  test('removes what another version left, but not the running timer’s own notification', async () => {
+    const device = await startFiftyMinutes();
+    const leave = (identifier, data, trigger) =>
+      library.scheduleNotificationAsync({ identifier, content: { data }, trigger });
+    await leave('pending', {}, { type: 'date', date: at('12:00') });
+    await leave('shown', {}, {});
+    await leave('ongoing', { quiet: true }, {});
+    await comeBack(device);
+    await settled();
+    expect(ringTimes()).toEqual([at('10:45'), at('10:50')]);
+    expect([...system.shown.keys()]).toEqual(['ongoing']);
+  });
 });
 
 test('an Extend that still ends in the past schedules nothing', async () => {

@@ -86,6 +86,30 @@ describe('scheduling', () => {
     expect(cancel).not.toHaveBeenCalled();
   });
 
+  test('switching one reminder on leaves the other as it is', async () => {
+    const device = await phone();
+    await start(device, 50);
+    const [atEnd] = await pending(device);
+    changeSettings(device.app, { remindBefore5: true });
+    expect(await pendingTimes(device)).toEqual(['10:45', '10:50']);
+    expect((await pending(device))[1]).toBe(atEnd);
+  });
+
+  test('with room for one, the end is the one that rings', async () => {
+    const device = await phone({ remindBefore5: true }, { capacity: 1 });
+    await start(device, 50);
+    expect(await pendingTimes(device)).toEqual(['10:50']);
+  });
+
+  test('a relaunch removes those of a session that was stopped just before a kill', async () => {
+    const device = await phone();
+    await start(device, 50);
+    jest.spyOn(device.reminders, 'cancel').mockReturnValueOnce(new Promise(() => {}));
+    stopSession(device.app);
+    expect(await pendingTimes(device)).toEqual(['10:50']);
+    expect(await pendingTimes(await device.relaunch())).toEqual([]);
+  });
+
   test('a relaunch puts back the alarms that a force-stop removed', async () => {
     const device = await phone();
     await start(device, 50);
@@ -250,7 +274,9 @@ describe('the app’s own sound', () => {
 
   test('stands in for the one reminder that the system failed to take', async () => {
     const device = await phone({ remindBefore5: true });
-    jest.spyOn(device.reminders, 'schedule').mockRejectedValueOnce(new Error('Refused'));
+    const { schedule } = device.reminders;
+    device.reminders.schedule = (id, ...rest) =>
+      id === 'remindAtEnd' ? Promise.reject(new Error('Refused')) : schedule(id, ...rest);
     await start(device, 10);
     expect(await pendingTimes(device)).toEqual(['10:05']);
     await tickAt(device, '10:05');
