@@ -1,16 +1,29 @@
 import { createStore } from 'zustand/vanilla';
-import { en } from './en';
+import type { Unsubscribe } from '@/core/together';
+import { languageFor, regionalTag, type DeviceLocale } from './languages';
 import { isPhrase, shown, spoken, type Words } from './phrase';
 import { createTranslator, type Translate, type Translator } from './translator';
 
-/** Null until the language is chosen. */
-export const translatorStore = createStore<Translator | null>(() => null);
+const store = createStore<Translator | null>(() => null);
 
-let english: Translator | undefined;
+/** Puts all words into the chosen language, or with no choice into the device's. */
+export function setLanguage(
+  choice: string | undefined,
+  device: readonly DeviceLocale[],
+): Translator {
+  const language = languageFor(choice, device);
+  const locale = regionalTag(language, device);
+  const current = store.getState();
+  const next = current?.locale === locale ? current : createTranslator(locale, language.table());
+  store.setState(next, true);
+  return next;
+}
 
-/** The language in use. */
-export const translator = (): Translator =>
-  translatorStore.getState() ?? (english ??= createTranslator('en-GB', en));
+/** The language in use, which is English until one is set. */
+export const translator = (): Translator => store.getState() ?? setLanguage(undefined, []);
+
+/** A change of region counts too. */
+export const onLanguageChange: (listener: () => void) => Unsubscribe = store.subscribe;
 
 /** The words for a key, in the language in use. Text with a length in it comes as a `Phrase`. */
 export const t: Translate = (key, ...values) => translator().t(key, ...values);

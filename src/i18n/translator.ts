@@ -29,8 +29,16 @@ export function createTranslator(locale: string, table: Table): Translator {
 
   function fill(key: string, values: Values, form = shown): string {
     library ??= startLibrary(locale, table, lengthPhrase);
+    // Spanish has a form for exact millions, which no table needs to spell out.
+    const defaultValue = entries[`${key}.other`] ?? key;
     // As `replace`, no value is taken for an option. Without `nest`, a name "$t(x)" stays a name.
-    return library.t(key, { replace: values, count: values.count, nest: false, form });
+    return library.t(key, {
+      replace: values,
+      count: values.count,
+      nest: false,
+      defaultValue,
+      form,
+    });
   }
 
   function translate(key: string, values?: Values): Words {

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 import { clamp } from '@/core/numbers';
 import { MINUTE } from '@/core/time';
 import { MAX_PLAN_MIN, MIN_PLAN_MIN, PLAN_STEP_MIN } from '@/domain/limits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DurationDraft } from '@/hooks/useDurationDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
-import { readMinutes } from '@/i18n/readDuration';
+import { canBePlanned, readingsOf } from '@/i18n/readDuration';
 import { dotted, t } from '@/i18n/strings';
 import { Chip } from '../controls/Chip';
 import { ChipGroup } from '../controls/ChipGroup';
 import { IconButton } from '../controls/IconButton';
+import { Text } from '../text/Text';
 import { Field } from './Field';
 import { TextBox } from './TextBox';
 
@@ -24,21 +26,25 @@ type DurationFieldProps = DurationDraft['field'] & {
 
 /** A length that can be typed, stepped or picked. */
 export function DurationField({
-  text,
-  onChangeText,
+  value,
+  onChange,
   problem,
   suggestedMin,
   onSubmit,
 }: DurationFieldProps): ReactNode {
   const { tw } = useTheme();
-  const minutes = readMinutes(text);
+  const isTyped = typeof value === 'string';
+  const readings = isTyped ? readingsOf(value) : [value];
+  const [minutes] = readings.length === 1 ? readings : [];
+  const meanings = readings.length > 1 ? readings.filter(canBePlanned) : [];
+  const question = meanings.length > 0 ? t('field.duration.ambiguous') : undefined;
   const presets = [...new Set(PRESETS_MIN.concat(suggestedMin ?? []))].sort((a, b) => a - b);
+  useAnnouncement(question);
 
-  const choose = (chosen: number): void => onChangeText(durationText(chosen * MINUTE));
   function step(direction: 1 | -1): void {
     const steps =
-      (direction > 0 ? Math.floor : Math.ceil)((minutes ?? 0) / PLAN_STEP_MIN) + direction;
-    choose(clamp(steps * PLAN_STEP_MIN, MIN_PLAN_MIN, MAX_PLAN_MIN));
+      (direction > 0 ? Math.floor : Math.ceil)((readings[0] ?? 0) / PLAN_STEP_MIN) + direction;
+    onChange(clamp(steps * PLAN_STEP_MIN, MIN_PLAN_MIN, MAX_PLAN_MIN));
   }
 
   return (
@@ -54,10 +60,10 @@ export function DurationField({
           <TextBox
             label={dotted(
               t('field.duration'),
-              minutes !== null && spokenDuration(minutes * MINUTE),
+              minutes !== undefined && spokenDuration(minutes * MINUTE),
             )}
-            value={text}
-            onChangeText={onChangeText}
+            value={isTyped ? value : durationText(value * MINUTE)}
+            onChangeText={onChange}
             isInvalid={Boolean(problem)}
             weight="bold"
             keyboardType="numbers-and-punctuation"
@@ -71,14 +77,19 @@ export function DurationField({
           <IconButton icon="add" shape="round" label={t('field.longer')} onPress={() => step(1)} />
         </View>
       </Field>
-      <ChipGroup label={t('field.presets')}>
-        {presets.map((preset) => (
+      {question && !problem && (
+        <Text variant="small" weight="semibold" color="ink">
+          {question}
+        </Text>
+      )}
+      <ChipGroup label={question ?? t('field.presets')}>
+        {(question ? meanings : presets).map((choice) => (
           <Chip
-            key={preset}
-            label={durationText(preset * MINUTE)}
-            aria-label={spokenDuration(preset * MINUTE)}
-            isSelected={preset === minutes}
-            onPress={() => choose(preset)}
+            key={choice}
+            label={durationText(choice * MINUTE)}
+            aria-label={spokenDuration(choice * MINUTE)}
+            isSelected={choice === minutes}
+            onPress={() => onChange(choice)}
           />
         ))}
       </ChipGroup>

@@ -3,7 +3,7 @@ import { MINUTE } from '@/core/time';
 import { at } from '@test/rows';
 import { dateRangeText, dayTitle } from '../dates';
 import { durationText, spokenDuration } from '../durations';
-import { readDuration } from '../readDuration';
+import { readDuration, readingsOf } from '../readDuration';
 import { t } from '../strings';
 import { spanText, timeAndDayText, timeText } from '../times';
 
@@ -27,6 +27,9 @@ test.each([
   '90 Minutes',
   '1:30',
   '01:30',
+  '1:30:00',
+  '1.50 h',
+  '1 hour and a half',
   '1h30',
   '1 H 30 M',
   '1.5',
@@ -46,6 +49,14 @@ test.each([
 ])('%j is refused as %s', (typed, problem) =>
   expect(readDuration(typed)).toEqual({ ok: false, problem }),
 );
+
+test('":30" is half an hour, and "2.00" two hours', () =>
+  expect([':30', '2.00'].map((typed) => readDuration(typed).value)).toEqual([30, 120]));
+
+test('"1.50" may be an hour and a half or 1 h 50 m, so neither is taken', () => {
+  expect(readingsOf('1.50')).toEqual([90, 110]);
+  expect(readDuration('1.50')).toEqual({ ok: false, problem: 'ambiguous' });
+});
 
 test('any length that the app writes, it reads back', () => {
   fc.assert(

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { MINUTE } from '@/core/time';
+import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
+import { dateRangeText, dateText, dayTitle, weekdayAndNumberText, weekdayName } from '../dates';
+import { spokenDuration } from '../durations';
+import { en } from '../en';
+import { readDuration } from '../readDuration';
+import { setLanguage, t } from '../strings';
+
+const withUnits = (code, region, [hours, minutes, and, half]) => ({
+  code,
+  region,
+  name: code,
+  table: jest.fn(() => ({
+    ...en,
+    'duration.typed.hours': hours,
+    'duration.typed.minutes': minutes,
+    'duration.typed.and': and,
+    'duration.typed.half': half,
+  })),
+});
+const GERMAN = withUnits('de', 'DE', ['Std|Stunde|Stunden', 'Min|Minuten', 'und', 'einhalb']);
+const JAPANESE = withUnits('ja', 'JP', ['時間', '分|分間', 'と', '半']);
+const CHINESE = { ...withUnits('zh', 'CN', ['小时', '分|分钟', '零', '半']), script: 'Hans' };
+const TODAY = '2027-01-07';
+
+offerLanguages(MADE_UP, GERMAN, JAPANESE, CHINESE);
+
+const deviceIn = (...tags) =>
+  tags.map((tag) => {
+    const { language, script, region } = new Intl.Locale(tag);
+    return { code: language, script, region };
+  });
+
+test.each([
+  [['de-AT'], undefined, 'de-AT'],
+  [['rm-CH', 'de-CH', 'en-CH'], undefined, 'de-CH'],
+  [['en-US', 'de-US'], undefined, 'en-US'],
+  [['en-US'], 'de', 'de-DE'],
+  [['de-DE'], 'a language since removed', 'de-DE'],
+  [['th-TH'], undefined, 'en-GB'],
+  [['zh-CN'], undefined, 'zh-Hans-CN'],
+  [['zh-Hant-TW', 'ja-TW'], undefined, 'ja-JP'],
+  [[], undefined, 'en-GB'],
+])('a device in %j with the choice %j gets %s', (tags, choice, locale) =>
+  expect(setLanguage(choice, deviceIn(...tags)).locale).toBe(locale),
+);
+
+test('only the table in use is loaded, and only once', () => {
+  jest.clearAllMocks();
+  setLanguage(undefined, deviceIn('ja-JP', 'de-JP'));
+  setLanguage('ja', deviceIn('ja-JP'));
+  expect([GERMAN, JAPANESE, CHINESE].map(({ table }) => table.mock.calls.length)).toEqual([
+    0, 1, 0,
+  ]);
+});
+
+test('an American sees the month first', () => {
+  setLanguage(undefined, deviceIn('en-US'));
+  expect([
+    dateText(TODAY, TODAY),
+    dayTitle('2027-01-05', TODAY),
+    dayTitle('2026-12-31', TODAY),
+    dateRangeText('2027-01-04', '2027-01-10', TODAY),
+    dateRangeText('2026-12-07', '2026-12-13', TODAY),
+    dateRangeText('2026-12-28', '2027-01-03', TODAY),
+    weekdayAndNumberText(TODAY),
+    weekdayName('sunday'),
+  ]).toEqual([
+    'January 7',
+    'Tuesday, January 5',
+    'Thursday, December 31, 2026',
+    'January 4–10',
+    'December 7–13, 2026',
+    'December 28–January 3',
+    'Thursday 7',
+    'Sunday',
+  ]);
+});
+
+test('in Japanese the weekday comes last', () => {
+  setLanguage('ja', []);
+  expect(dayTitle('2026-12-31', TODAY)).toBe('2026年12月31日木曜日');
+});
+
+test.each([
+  ['en-GB', '3,650 changes waiting'],
+  ['en-DE', '3.650 changes waiting'],
+])('numbers follow the region of %s', (tag, text) => {
+  setLanguage(undefined, deviceIn(tag));
+  expect(t('sync.waiting', { count: 3650 })).toBe(text);
+});
+
+test('a language with three plural forms gets each', () => {
+  setLanguage(MADE_UP.code, []);
+  expect([1, 3, 11, 21, 125].map((minutes) => spokenDuration(minutes * MINUTE))).toEqual([
+    '1 тик',
+    '3 тика',
+    '11 тикова',
+    '21 тик',
+    '2 звона и 5 тикова',
+  ]);
+});
+
+test.each([
+  ['de', '1 Std', 60],
+  ['de', '1,5 Std.', 90],
+  ['de', '1 Std. 30 Min.', 90],
+  ['de', '2 stunden und 5 minuten', 125],
+  ['de', '1h30m', 90],
+  ['ja', '1時間30分', 90],
+  ['ja', '１時間３０分', 90],
+  ['ja', '1時間半', 90],
+  ['ja', '４５分間', 45],
+  ['ja', '１：３０', 90],
+  ['zh', '1。5小时', 90],
+])('in %s, %j is %d minutes', (code, typed, value) => {
+  setLanguage(code, []);
+  expect(readDuration(typed)).toEqual({ ok: true, value });
+});
+
+test('a name is shown and spoken as typed, whatever it looks like', () => {
+  const piece = fc.constantFrom(
+    ...['Swim 400 m', '2 h', '{{x}}', '{name}', '{-name}', '{likely, length}', '$t(common.save)'],
+    ...['$&', '$1', '<b>', '&', '/', '{', '}', '$t(', ')', ' '],
+  );
+  fc.assert(
+    fc.property(fc.string({ unit: piece, minLength: 1, maxLength: 4 }), (name) => {
+      expect(t('insights.usually', { name, planned: 30 * MINUTE, likely: 60 * MINUTE })).toEqual({
+        shown: `Your 30 m of ${name} usually takes 1 h`,
+        spoken: `Your 30 minutes of ${name} usually takes 1 hour`,
+      });
+    }),
+    { numRuns: 500 },
+  );
+});
