@@ -23,12 +23,11 @@ export function saveCategory(
   app: App,
   draft: CategoryDraft,
   existing?: Category,
-): Outcome<Category, NameProblem> {
+): Outcome<Category, NameProblem> & { readonly undo: Undo } {
   const outcome = existing
     ? editedCategory(catalogIn(app), current(app, existing), draft)
     : addedCategory(catalogIn(app), draft, app.newId(), app.now());
-  if (outcome.ok) commit(app, [outcome.value]);
-  return outcome;
+  return { ...outcome, undo: commitWithUndo(app, outcome.ok ? [outcome.value] : []) };
 }
 
 export function activateCategory(app: App, category: Category): void {

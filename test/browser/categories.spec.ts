@@ -44,3 +44,33 @@ test('a typed name is not lost without a question', async ({ app, page }) => {
   await app.button('Discard').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a ticked category that moves to a taken colour says that it left the dial, with Undo', async ({
+  app,
+}) => {
+  await app.open('/categories', { rows: [...rows, aCategory('Study', 2)] });
+  await app.button('Edit Work').click();
+  await app.choice('Colour 2').click();
+  await app.button('Save').click();
+  await expect(app.text('Work left the dial, since its new ring is taken.')).toBeVisible();
+  await app.button('Undo').click();
+  await app.button('Close').click();
+  await expect(app.button(/^Start ./)).toHaveText(['1Work', '2Study']);
+});
+
+test('Archive saves a typed name too, and waits for one that it cannot save', async ({
+  app,
+  page,
+}) => {
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await app.open('/categories', { rows });
+  await app.button('Edit Work').click();
+  await name.fill('');
+  await app.button('Archive').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await name.fill('Old job');
+  await app.button('Archive').click();
+  await expect(app.button('Bring back Old job')).toBeVisible();
+  await app.button('Undo').click();
+  await expect(app.choice('Old job')).toBeChecked();
+});

@@ -13,11 +13,21 @@ export interface CategoryDraft {
 
 export type NameProblem = 'empty' | 'tooLong' | 'taken' | 'takenByArchived';
 
-const tidyName = (typed: string): string => typed.normalize().replace(/\s+/g, ' ').trim();
+/** One that is left open would also turn round the times that follow the name. */
+const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
+/** What draws nothing, such as a Hangul filler or Braille's blank. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
-/** Names that differ only in case, spacing or how an accent was typed share one. So do ß and SS. */
+const tidyName = (typed: string): string =>
+  typed
+    .normalize()
+    .replace(DIRECTION_OVERRIDES, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** Names that read alike share one, whatever their case, spacing or way of typing an accent or ß. */
 export const nameKey = (name: string): string =>
-  tidyName(name).toLowerCase().toUpperCase().normalize();
+  tidyName(name.replace(INVISIBLE, '')).toLowerCase().toUpperCase().normalize();
 
 export const isSameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
 
@@ -26,7 +36,7 @@ export function checkName(
   others: readonly { name: string; archived?: boolean }[],
 ): Outcome<string, NameProblem> {
   const name = tidyName(typed);
-  if (!/[^\s\u200B-\u200F\u2060]/.test(name)) return refused('empty');
+  if (!nameKey(name)) return refused('empty');
   if (countCodePoints(name) > MAX_NAME_LENGTH) return refused('tooLong');
   const namesake = others.find((other) => isSameName(other.name, name));
   if (namesake) return refused(namesake.archived ? 'takenByArchived' : 'taken');

@@ -11,6 +11,7 @@ import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { archiveCategory, saveCategory } from '@/state/categoryActions';
+import type { Undo } from '@/state/commit';
 import { offerUndo } from '@/state/toastStore';
 import { SlotField } from './SlotField';
 
@@ -36,19 +37,26 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
   const [slot = saved.slot, setSlot] = useState<Slot>();
   const [problem, setProblem] = useState<NameProblem>();
 
-  function save(): void {
+  function saveAnd(finish: (category: Category, undo: Undo) => void): void {
     const outcome = saveCategory(app, { name, slot }, existing);
-    if (outcome.ok) onClose();
-    else setProblem(outcome.problem);
-  }
-
-  function archive(category: Category): void {
-    offerUndo(
-      t('categories.archivedToast', { name: category.name }),
-      archiveCategory(app, category),
-    );
+    if (!outcome.ok) return setProblem(outcome.problem);
+    finish(outcome.value, outcome.undo);
     onClose();
   }
+
+  const save = (): void =>
+    saveAnd((category, undo) => {
+      if (existing?.isActiveInSlot && !category.isActiveInSlot)
+        offerUndo(t('categories.leftDialToast', { name: category.name }), undo);
+    });
+
+  const archive = (): void =>
+    saveAnd((category) =>
+      offerUndo(
+        t('categories.archivedToast', { name: category.name }),
+        archiveCategory(app, category),
+      ),
+    );
 
   return (
     <Sheet
@@ -62,7 +70,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
               kind="tinted"
               icon="archive-outline"
               label={t('categories.archive')}
-              onPress={() => archive(existing)}
+              onPress={archive}
             />
           )}
           <Button label={t('common.save')} onPress={save} />

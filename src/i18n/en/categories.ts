@@ -15,6 +15,7 @@ export const categories = {
   'categories.colour': 'Colour',
   'categories.archive': 'Archive',
   'categories.archivedToast': 'Archived {name}. Its records stay.',
+  'categories.leftDialToast': '{name} left the dial, since its new ring is taken.',
   'categories.archived': 'Archived',
   'categories.bringBack': 'Bring back',
   'categories.bringBackSpoken': 'Bring back {name}',

@@ -65,6 +65,13 @@ test.each([
   ['😀'.repeat(30), { ok: true }],
   ['😀'.repeat(31), { problem: 'tooLong' }],
   [' \u200B\u00A0', { problem: 'empty' }],
+  ['\u3164', { problem: 'empty' }],
+  ['\u202E', { problem: 'empty' }],
+  ['\0', { problem: 'empty' }],
+  ['\u2800 \u00AD\uFE0F\u{E0020}', { problem: 'empty' }],
+  ['\u202EPiano\0', { ok: true, value: { name: 'Piano' } }],
+  ['👩🏽‍💻', { ok: true, value: { name: '👩🏽‍💻' } }],
+  ['Work\u3164', { problem: 'taken' }],
   [' wORK ', { problem: 'taken' }],
   ['Cafe\u0301', { problem: 'takenByArchived' }],
 ])('the name %j', async (name, outcome) => {
