@@ -36,6 +36,15 @@ const category = {
   mergedAs: z.nullish(z.string()),
 };
 
+const planMinutes = z.int().check(z.gte(MIN_PLAN_MIN), z.lte(MAX_PLAN_MIN));
+
+const nextPhase = {
+  categoryId: z.guid(),
+  durationMin: planMinutes,
+  /** The length to come back with, which a resumed session's own plan would not tell. */
+  backMin: planMinutes,
+};
+
 const anySession = {
   ...live,
   kind: z.literal('session'),
@@ -50,6 +59,10 @@ const anySession = {
   firstPlannedEnd: z.nullish(isoTimeSchema),
   /** Added by hand, so its planned times mean nothing. */
   unplanned: z.nullish(z.boolean()),
+  /** The session that this one resumes. */
+  continuesId: z.nullish(z.guid()),
+  /** What to offer at the planned end. */
+  followedBy: z.nullish(z.looseObject(nextPhase)),
 };
 const running = { ...anySession, state: z.literal('running') };
 const finished = { ...anySession, state: z.literal('finished'), actualEnd: isoTimeSchema };
@@ -60,7 +73,7 @@ const planItem = {
   kind: z.literal('planItem'),
   categoryId: z.guid(),
   start: isoTimeSchema,
-  durationMin: z.int().check(z.gte(MIN_PLAN_MIN), z.lte(MAX_PLAN_MIN)),
+  durationMin: planMinutes,
   weekStart: z.iso.date(),
   /** Its start before an overrun pushed it later, which a copy of the week keeps. */
   usualStart: z.nullish(isoTimeSchema),

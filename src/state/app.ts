@@ -4,6 +4,7 @@ import type { Instant } from '@/core/time';
 import { olderChunks } from '@/data/chunkNames';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
+import type { ClockWatch } from '@/domain/sessions/clockWatch';
 import { changedData, NO_DATA, type UserData } from '@/domain/userData';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
@@ -22,6 +23,7 @@ export interface Hints {
   readonly knownDamage: readonly string[];
   /** The session whose offer to move the plan has been answered. */
   readonly shiftAnsweredFor?: string;
+  readonly clockWatch?: ClockWatch;
   /** The running session, so that a launch can tell whether it has read that yet. */
   readonly timerId?: string;
 }

@@ -8,5 +8,5 @@ export const dismissShift = (app: App, { session }: Shift): void =>
 export function acceptShift(app: App, shift: Shift): Undo {
   const zone = zoneOf(app);
   dismissShift(app, shift);
-  return commitWithUndo(app, shiftedItems(app.data.getState(), shift, zone));
+  return commitWithUndo(app, shiftedItems(app.data.getState(), shift, app.now(), zone));
 }

@@ -1,40 +1,57 @@
 import type { Instant } from '@/core/time';
+import type { Cause } from '@/domain/merge/stampChange';
 import type { RunningSession } from '@/domain/rows';
-import {
-  discardedSession,
-  endedAt,
-  extendedSession,
-  startedSession,
-  type EndedSession,
-  type SessionPlan,
-} from '@/domain/sessions/session';
+import type { EndedSession, SessionPlan } from '@/domain/sessions/session';
+import { outcomeOf, type SessionEvent, type SessionOutcome } from '@/domain/sessions/sessionEvents';
 import type { App } from './app';
 import { commit } from './commit';
+import { clockWatchOf } from './watchClock';
+
+const CAUSES: Record<SessionEvent['type'], Cause> = {
+  start: 'hand',
+  extend: 'extend',
+  stop: 'stop',
+  switch: 'stop',
+  next: 'stop',
+  discard: 'discard',
+};
 
 export const runningSession = (app: App): RunningSession | null =>
   app.data.getState().sessions.running;
 
-/** Null if a session runs already, so that a double tap starts one. */
-export function startSession(app: App, plan: SessionPlan): RunningSession | null {
-  if (runningSession(app)) return null;
-  const [session] = commit(app, [startedSession(plan, app.newId(), app.now())]);
-  return session;
+/** Commits what the event changes, as one change. Screens use `actOnTimer`, which also asks. */
+export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
+  const session = runningSession(app);
+  const outcome = outcomeOf(session, event, {
+    now: app.now(),
+    newId: app.newId,
+    wasClockSetBack: session !== null && clockWatchOf(app, session).setBackMs > 0,
+  });
+  if (outcome.type === 'changed') {
+    const rows = [outcome.running, outcome.ended].filter((row) => row !== undefined);
+    commit(app, rows, CAUSES[event.type]);
+  }
+  return outcome;
 }
 
-/** Ends the running session, now unless told otherwise. Null if none runs. */
-export function stopSession(app: App, end?: Instant): EndedSession | null {
-  const running = runningSession(app);
-  if (!running) return null;
-  const [ended] = commit(app, [endedAt(running, end ?? app.now())], 'stop');
-  return ended;
+export const startSession = (app: App, plan: SessionPlan): RunningSession | null =>
+  sendToTimer(app, { type: 'start', plan }).type === 'changed' ? runningSession(app) : null;
+
+export function stopSession(app: App, end: Instant = app.now()): EndedSession | null {
+  const session = runningSession(app);
+  if (!session) return null;
+  sendToTimer(app, { type: 'stop', sessionId: session.id, end });
+  return app.archive.get(session) as EndedSession;
 }
 
 export function extendSession(app: App): void {
-  const running = runningSession(app);
-  if (running) commit(app, [extendedSession(running)], 'extend');
+  sendToTimer(app, { type: 'extend', sessionId: runningSession(app)?.id ?? '' });
 }
 
 export function discardSession(app: App): void {
-  const running = runningSession(app);
-  if (running) commit(app, [discardedSession(running, app.now())], 'discard');
+  sendToTimer(app, {
+    type: 'discard',
+    sessionId: runningSession(app)?.id ?? '',
+    isConfirmed: true,
+  });
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { isStartable } from '@/domain/plan/planKeeping';
 import type { PlanItem } from '@/domain/rows';
-import { startFromPlan } from '@/flows/startFromPlan';
+import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useDataNow } from '@/hooks/useDataNow';
 import { t } from '@/i18n/strings';
@@ -20,7 +20,9 @@ export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProp
   if (!useDataNow((data, now) => isStartable(item, data, now))) return null;
 
   async function start(): Promise<void> {
-    if (await startFromPlan(app, item)) onStarted?.();
+    const { id: sourcePlanItemId, categoryId, durationMin } = item;
+    const plan = { categoryId, durationMin, sourcePlanItemId };
+    if (await actOnTimer(app, { type: 'start', plan })) onStarted?.();
   }
 
   return (

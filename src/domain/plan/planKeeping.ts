@@ -1,6 +1,7 @@
 import { fromIso, lengthOf, overlapOf, type Instant, type Span } from '@/core/time';
 import { canonicalId, type Catalog } from '../categories/catalog';
 import type { FinishedSession, PlanItem, RunningSession } from '../rows';
+import { occupiedSpan } from '../sessions/occupancy';
 import type { UserData } from '../userData';
 import { DUE_WITHIN_MS, isDue } from './planItem';
 import { planItemsDuring, planItemSpan, planItemsStartingIn } from './planTimeline';
@@ -11,12 +12,13 @@ export interface ActivitySpan extends Span {
   readonly sourcePlanItemId?: string | null;
 }
 
-/** A running session is taken to last as planned. */
-export const activitySpanOf = (session: RunningSession | FinishedSession): ActivitySpan => ({
+export const activitySpanOf = (
+  session: RunningSession | FinishedSession,
+  now: Instant,
+): ActivitySpan => ({
   categoryId: session.categoryId,
   sourcePlanItemId: session.sourcePlanItemId,
-  start: fromIso(session.actualStart),
-  end: fromIso(session.actualEnd ?? session.plannedEnd),
+  ...occupiedSpan(session, now),
 });
 
 /** Takes in all that can be due at either end. */
@@ -54,20 +56,20 @@ export function itemKeptBy(
   );
 }
 
-export function isStarted(item: PlanItem, data: UserData): boolean {
+export function isStarted(item: PlanItem, data: UserData, now: Instant): boolean {
   const { running, finished } = data.sessions;
   return [running, ...finished.within(widened(planItemSpan(item)))].some(
-    (session) => session && itemKeptBy(activitySpanOf(session), data)?.id === item.id,
+    (session) => session && itemKeptBy(activitySpanOf(session, now), data)?.id === item.id,
   );
 }
 
 export const isStartable = (item: PlanItem, data: UserData, now: Instant): boolean =>
-  isDue(item, now) && !isStarted(item, data);
+  isDue(item, now) && !isStarted(item, data, now);
 
 /** The items that are due and not started, in order of start. */
 export const startableItems = (data: UserData, now: Instant): PlanItem[] =>
   planItemsStartingIn(data.plan, widened({ start: now, end: now })).filter(
-    (item) => !isStarted(item, data),
+    (item) => !isStarted(item, data, now),
   );
 
 /** Of the items that can be started, the one whose start is closest. */

@@ -20,8 +20,8 @@ export interface Shift extends Intrusion {
   readonly session: FinishedSession;
 }
 
-const waitingItems = (data: UserData, span: Span): PlanItem[] =>
-  planItemsStartingIn(data.plan, span).filter((item) => !isStarted(item, data));
+const waitingItems = (data: UserData, span: Span, now: Instant): PlanItem[] =>
+  planItemsStartingIn(data.plan, span).filter((item) => !isStarted(item, data, now));
 
 const untilMidnight = (start: Instant, zone: Zone): Span => ({
   start,
@@ -31,36 +31,49 @@ const untilMidnight = (start: Instant, zone: Zone): Span => ({
 /** The items not yet started that are due now, start later today, or start soon after midnight. */
 export function comingItems(data: UserData, now: Instant, zone: Zone): PlanItem[] {
   const end = Math.max(untilMidnight(now, zone).end, now + SOON_MS);
-  return [...new Set([...startableItems(data, now), ...waitingItems(data, { start: now, end })])];
+  return [
+    ...new Set([...startableItems(data, now), ...waitingItems(data, { start: now, end }, now)]),
+  ];
 }
 
-export function intrusionOf(data: UserData, activity: ActivitySpan): Intrusion | null {
-  const item = waitingItems(data, activity).find((next) => !fits(activity, next, data.categories));
+export function intrusionOf(
+  data: UserData,
+  activity: ActivitySpan,
+  now: Instant,
+): Intrusion | null {
+  const item = waitingItems(data, activity, now).find(
+    (next) => !fits(activity, next, data.categories),
+  );
   const ms = item ? floorToMinute(activity.end - fromIso(item.start)) : 0;
   return item && ms > 0 ? { item, ms } : null;
 }
 
-const itemsFrom = (data: UserData, item: PlanItem, zone: Zone): PlanItem[] =>
-  waitingItems(data, untilMidnight(fromIso(item.start), zone));
+const itemsFrom = (data: UserData, item: PlanItem, now: Instant, zone: Zone): PlanItem[] =>
+  waitingItems(data, untilMidnight(fromIso(item.start), zone), now);
 
 /** The move that would make room for today's plan again, if a session has just run into it. */
 export function shiftToOffer(data: UserData, now: Instant, zone: Zone): Shift | null {
   const session = data.sessions.finished.all.at(-1);
   if (!session || session.unplanned) return null;
-  const activity = activitySpanOf(session);
+  const activity = activitySpanOf(session, now);
   if (Math.abs(now - activity.end) > SHIFT_OFFERED_FOR_MS) return null;
 
-  const intrusion = intrusionOf(data, activity);
+  const intrusion = intrusionOf(data, activity, now);
   if (!intrusion) return null;
-  const fitsToday = itemsFrom(data, intrusion.item, zone)
+  const fitsToday = itemsFrom(data, intrusion.item, now, zone)
     .flatMap(({ start }) => [fromIso(start), fromIso(start) + intrusion.ms])
     .every((start) => dayOf(start, zone) === dayOf(now, zone));
   return fitsToday ? { ...intrusion, session } : null;
 }
 
 /** The item that was run into and the rest of its day, each later by as much. */
-export function shiftedItems(data: UserData, { item, ms }: Intrusion, zone: Zone): PlanItem[] {
-  return itemsFrom(data, item, zone).map((later) => ({
+export function shiftedItems(
+  data: UserData,
+  { item, ms }: Intrusion,
+  now: Instant,
+  zone: Zone,
+): PlanItem[] {
+  return itemsFrom(data, item, now, zone).map((later) => ({
     ...movedPlanItem(later, fromIso(later.start) + ms, zone),
     usualStart: later.usualStart ?? later.start,
   }));

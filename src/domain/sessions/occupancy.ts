@@ -1,5 +1,5 @@
 import { fromIso, overlapOf, type Instant, type Span } from '@/core/time';
-import type { FinishedSession } from '../rows';
+import type { FinishedSession, RunningSession } from '../rows';
 import type { Timeline } from '../timeline';
 import { actualSpan } from './session';
 import type { SessionLog } from './sessionLog';
@@ -10,18 +10,24 @@ export interface Occupant extends Span {
   readonly categoryId: string;
 }
 
+/** The time that a session occupies. A running one lasts as planned, or until now once it is over. */
+export const occupiedSpan = (session: RunningSession | FinishedSession, now: Instant): Span =>
+  session.state === 'finished'
+    ? actualSpan(session)
+    : { start: fromIso(session.actualStart), end: Math.max(fromIso(session.plannedEnd), now) };
+
 const recordsDuring = (finished: Timeline<FinishedSession>, span: Span): Occupant[] =>
   finished
     .within(span)
     .map((record) => ({ id: record.id, categoryId: record.categoryId, ...actualSpan(record) }))
     .filter((occupant) => overlapOf(occupant, span) > 0);
 
-/** The sessions that share time with the span, earliest first. A running one lasts until now. */
+/** The sessions that have shared time with the span, earliest first: a running one's so far. */
 export function occupantsOf(span: Span, log: SessionLog, now: Instant): Occupant[] {
   const records = recordsDuring(log.finished, span);
   if (!log.running) return records;
-  const { id, categoryId, actualStart } = log.running;
-  const timer = { id, categoryId, start: fromIso(actualStart), end: now };
+  const { id, categoryId } = log.running;
+  const timer = { id, categoryId, ...occupiedSpan(log.running, now), end: now };
   return overlapOf(timer, span) > 0
     ? [...records, timer].sort((a, b) => a.start - b.start)
     : records;

@@ -14,10 +14,13 @@ import { newRow } from '../stamps';
 const EXTENSION_MS = 15 * MINUTE;
 const FORGOTTEN_AFTER_MS = 30 * MINUTE;
 
-export interface SessionPlan {
-  readonly categoryId: string;
+export interface SessionPlan extends Pick<
+  Session,
+  'categoryId' | 'note' | 'sourcePlanItemId' | 'continuesId' | 'followedBy'
+> {
   readonly durationMin: number;
-  readonly sourcePlanItemId?: string;
+  /** For a start that was forgotten. The plan runs from then too. */
+  readonly start?: Instant;
 }
 
 export type EndedSession = FinishedSession | DiscardedSession;
@@ -44,10 +47,6 @@ export const actualSpan = (session: FinishedSession): Span => ({
 export const firstEstimateMs = (session: Session): number =>
   fromIso(session.firstPlannedEnd ?? session.plannedEnd) - fromIso(session.plannedStart);
 
-/** Not after the clock has been set back to before the start. */
-export const isLengthKnown = (session: Session, now: Instant): boolean =>
-  now >= fromIso(session.actualStart);
-
 export const isLongEnough = (session: Session, end: Instant): boolean =>
   end - fromIso(session.actualStart) >= SHORTEST_RECORD_MS;
 
@@ -67,29 +66,42 @@ export function countdownOf(
   };
 }
 
-export function startedSession(
-  { categoryId, durationMin, sourcePlanItemId }: SessionPlan,
-  id: string,
-  now: Instant,
-): RunningSession {
-  const start = toIso(now);
+export function startedSession(plan: SessionPlan, id: string, now: Instant): RunningSession {
+  const { categoryId, durationMin, start = now, sourcePlanItemId, continuesId, followedBy } = plan;
+  const note = plan.note?.trim();
   return {
     kind: 'session',
     ...newRow(id),
     categoryId,
-    plannedStart: start,
-    plannedEnd: toIso(now + durationMin * MINUTE),
-    actualStart: start,
+    plannedStart: toIso(start),
+    plannedEnd: toIso(start + Math.round(durationMin * MINUTE)),
+    actualStart: toIso(start),
     state: 'running',
+    ...(note && { note }),
     ...(sourcePlanItemId && { sourcePlanItemId }),
+    ...(continuesId && { continuesId }),
+    ...(followedBy && { followedBy }),
   };
 }
 
-export function extendedSession(session: RunningSession): RunningSession {
-  const plannedEnd = toIso(fromIso(session.plannedEnd) + EXTENSION_MS);
-  const firstPlannedEnd = session.firstPlannedEnd ?? session.plannedEnd;
-  return { ...session, plannedEnd, firstPlannedEnd };
+/** What the session names as following it, which in turn names the way back. */
+export function nextPhaseOf({ categoryId, followedBy: next }: Session): SessionPlan | null {
+  if (!next) return null;
+  return {
+    categoryId: next.categoryId,
+    durationMin: next.durationMin,
+    followedBy: { categoryId, durationMin: next.backMin, backMin: next.durationMin },
+  };
 }
+
+export const extendedSession = (
+  session: RunningSession,
+  from: Instant = fromIso(session.plannedEnd),
+): RunningSession => ({
+  ...session,
+  plannedEnd: toIso(from + EXTENSION_MS),
+  firstPlannedEnd: session.firstPlannedEnd ?? session.plannedEnd,
+});
 
 /** The three-minute rule. */
 export const endedAt = (session: RunningSession, end: Instant): EndedSession => ({

@@ -28,10 +28,8 @@ export function reviewOfPlan(data: UserData, span: Span, now: Instant): PlanRevi
   // An item and its session can lie on either side of the span's edge.
   const nearby = finished.within({ start: span.start - DAY, end: span.end + DAY });
   const matches = [...nearby, ...(running ? [running] : [])].map((session) => {
-    const isRecorded = session.state === 'finished';
-    const activity = activitySpanOf(session);
-    const lived = isRecorded ? activity : { ...activity, end: Math.max(activity.end, now) };
-    return { lived, item: itemKeptBy(lived, data), isRecorded };
+    const lived = activitySpanOf(session, now);
+    return { lived, item: itemKeptBy(lived, data), isRecorded: session.state === 'finished' };
   });
 
   const counts = { kept: 0, late: 0, skipped: 0 };

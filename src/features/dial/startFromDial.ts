@@ -1,18 +1,16 @@
 import { router } from 'expo-router';
 import type { Slot } from '@/domain/limits';
 import type { SessionPlan } from '@/domain/sessions/session';
+import { actOnTimer } from '@/flows/timerFlow';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
-import { startSession } from '@/state/timerActions';
-import { hideToast, showToast } from '@/state/toastStore';
+import { showToast } from '@/state/toastStore';
 
 export function startFromDial(app: App, plan: SessionPlan): void {
-  if (!startSession(app, plan)) return;
+  void actOnTimer(app, { type: 'start', plan });
   app.hints.setState(({ lastLengthMin }) => ({
     lastLengthMin: { ...lastLengthMin, [plan.categoryId]: plan.durationMin },
   }));
-  app.services.playHaptic('success');
-  hideToast();
 }
 
 export const openSlot = (slot: Slot): void =>

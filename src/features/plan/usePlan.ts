@@ -7,14 +7,13 @@ import type { PlanItem } from '@/domain/rows';
 import type { UserData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
+import { useDataNow } from '@/hooks/useDataNow';
 
 /** The items on a day, and those of them that were started. Other days' changes render nothing. */
 export function useDayPlan(day: Day): { items: PlanItem[]; started: PlanItem[] } {
   const span = spanOfDays(day, 1, useLocalClock().zone);
   const items = useData(useShallow(({ plan }: UserData) => planItemsDuring(plan, span)));
-  const started = useData(
-    useShallow((data: UserData) => items.filter((item) => isStarted(item, data))),
-  );
+  const started = useDataNow((data, now) => items.filter((item) => isStarted(item, data, now)));
   return { items, started };
 }
 

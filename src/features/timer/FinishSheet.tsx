@@ -1,35 +1,44 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { WallTimeField } from '@/components/fields/WallTimeField';
 import { Sheet } from '@/components/overlays/Sheet';
+import type { Instant } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { pickedSpan } from '@/domain/sessions/pickedTimes';
 import { runningFacts } from '@/domain/sessions/sessionEdits';
-import { stopAndTell } from '@/flows/stopAndTell';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
 import { surroundingsIn } from '@/state/recordActions';
+import { EndChoices } from './EndChoices';
 
 interface FinishSheetProps {
   readonly session: RunningSession;
+  /** Whether it opens on the ways to end, of which picking a time is one. */
+  readonly offersChoices?: boolean;
+  readonly onEnd: (end: Instant) => void;
   readonly onClose: () => void;
 }
 
-/** Stops a forgotten timer at the time when the session really ended. */
-export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
+/** Asks when a forgotten timer's session really ended. */
+export function FinishSheet({
+  session,
+  offersChoices,
+  onEnd,
+  onClose,
+}: FinishSheetProps): ReactNode {
   const app = useApp();
   const facts = runningFacts(session);
   const draft = useSessionDraft(facts);
+  const [isPicking, setIsPicking] = useState(!offersChoices);
   const time = useClock((now, local) => timeAndDayText(facts.start, now, local));
 
   function save(): void {
     const span = pickedSpan(facts, draft.changes, surroundingsIn(app));
-    if (!span.ok) return draft.refuse(span.problem);
-    onClose();
-    stopAndTell(app, span.value.end);
+    if (span.ok) onEnd(span.value.end);
+    else draft.refuse(span.problem);
   }
 
   return (
@@ -38,13 +47,17 @@ export function FinishSheet({ session, onClose }: FinishSheetProps): ReactNode {
       hint={t('correction.finishHint', { time })}
       hasUnsavedChanges={draft.hasChanges}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      footer={isPicking && <Button label={t('common.save')} onPress={save} />}
     >
-      <WallTimeField
-        label={t('record.finish')}
-        {...draft.finish}
-        error={draft.finish.error ?? draft.start.error}
-      />
+      {isPicking ? (
+        <WallTimeField
+          label={t('record.finish')}
+          {...draft.finish}
+          error={draft.finish.error ?? draft.start.error}
+        />
+      ) : (
+        <EndChoices session={session} onEnd={onEnd} onPick={() => setIsPicking(true)} />
+      )}
     </Sheet>
   );
 }

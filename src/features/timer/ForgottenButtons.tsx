@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
-import { fromIso } from '@/core/time';
+import { fromIso, type Instant } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { isLongEnough } from '@/domain/sessions/session';
-import { stopAndTell } from '@/flows/stopAndTell';
+import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -16,6 +16,8 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
   const app = useApp();
   const [isPicking, setIsPicking] = useState(false);
   const plannedEnd = fromIso(session.plannedEnd);
+  const stopAt = (end: Instant): void =>
+    void actOnTimer(app, { type: 'stop', sessionId: session.id, end });
   return (
     <>
       <View style={tw`flex-row flex-wrap gap-2`}>
@@ -25,7 +27,7 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
             isCompact
             label={t('timer.finishAtPlan')}
             style={tw`grow px-2`}
-            onPress={() => stopAndTell(app, plannedEnd)}
+            onPress={() => stopAt(plannedEnd)}
           />
         )}
         <Button
@@ -36,7 +38,9 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
           onPress={() => setIsPicking(true)}
         />
       </View>
-      {isPicking && <FinishSheet session={session} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <FinishSheet session={session} onEnd={stopAt} onClose={() => setIsPicking(false)} />
+      )}
     </>
   );
 }

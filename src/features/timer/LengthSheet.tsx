@@ -1,41 +1,42 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { DurationField } from '@/components/fields/DurationField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { fromIso, lengthOf, MINUTE } from '@/core/time';
-import { MAX_PLAN_MIN } from '@/domain/limits';
+import { fromIso, MINUTE, type Instant } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
-import { plannedSpan } from '@/domain/sessions/session';
-import { stopAndTell } from '@/flows/stopAndTell';
+import { likelyLengthMin } from '@/domain/sessions/clockWatch';
 import { useApp } from '@/hooks/useApp';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { t } from '@/i18n/strings';
+import { clockWatchOf } from '@/state/watchClock';
 
 interface LengthSheetProps {
   readonly session: RunningSession;
+  /** Whether another session waits to start. */
+  readonly isSwitching: boolean;
+  readonly onEnd: (end: Instant) => void;
   readonly onClose: () => void;
 }
 
-/** Stops a session whose length the clock cannot tell. */
-export function LengthSheet({ session, onClose }: LengthSheetProps): ReactNode {
+/** Asks for the length of a session during which the clock was set back. */
+export function LengthSheet({ session, isSwitching, onEnd, onClose }: LengthSheetProps): ReactNode {
   const app = useApp();
-  const duration = useDurationDraft(
-    Math.min(lengthOf(plannedSpan(session)) / MINUTE, MAX_PLAN_MIN),
-  );
+  const [likelyMin] = useState(() => likelyLengthMin(session, clockWatchOf(app, session)));
+  const duration = useDurationDraft(likelyMin);
 
   function save(): void {
     const minutes = duration.submit();
-    if (minutes) stopAndTell(app, fromIso(session.actualStart) + minutes * MINUTE);
+    if (minutes) onEnd(fromIso(session.actualStart) + minutes * MINUTE);
   }
 
   return (
     <Sheet
-      title={t('timer.length.title')}
+      title={t(isSwitching ? 'plan.switch.byHand' : 'timer.length.title')}
       hint={t('timer.length.hint')}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <DurationField {...duration.field} />
+      <DurationField {...duration.field} suggestedMin={likelyMin} onSubmit={save} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { IntrusionLine } from '@/components/text/IntrusionLine';
-import { fromIso } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
+import { occupiedSpan } from '@/domain/sessions/occupancy';
 import { useThisMinute } from '@/hooks/useClock';
 import { useIntrusion } from '@/hooks/useIntrusion';
 
@@ -9,8 +9,7 @@ import { useIntrusion } from '@/hooks/useIntrusion';
 export function TimerIntrusion({ session }: { readonly session: RunningSession }): ReactNode {
   const intrusion = useIntrusion({
     categoryId: session.categoryId,
-    start: fromIso(session.actualStart),
-    end: Math.max(useThisMinute(), fromIso(session.plannedEnd)),
+    ...occupiedSpan(session, useThisMinute()),
   });
   return intrusion && <IntrusionLine {...intrusion} />;
 }

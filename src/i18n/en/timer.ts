@@ -16,6 +16,8 @@ export const timer = {
   'timer.discard.textNoLength': '{name} will not be recorded.',
   'timer.discard.keep': 'Keep going',
   'timer.finishAtPlan': 'Finished at planned end',
+  'timer.wasToEnd': 'It was planned to end at {time}.',
+  'timer.recordAll': 'Record all {duration, length}',
   'timer.length.title': 'How long did it last?',
-  'timer.length.hint': 'The clock now reads earlier than when this session began.',
+  'timer.length.hint': 'The clock was set back, so it can’t tell this session’s length.',
 } as const;

@@ -37,7 +37,11 @@ test.each([
   ],
 ])('what %s runs into', async (_, category, start, end, intrusion) => {
   expect(
-    intrusionOf(await dataWith(), { categoryId: category.id, start: at(start), end: at(end) }),
+    intrusionOf(
+      await dataWith(),
+      { categoryId: category.id, start: at(start), end: at(end) },
+      at(start),
+    ),
   ).toEqual(intrusion);
 });
 

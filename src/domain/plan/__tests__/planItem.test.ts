@@ -36,7 +36,7 @@ test.each([
   ],
   ['a record from before it was moved', aRecord(study, '07:00', '07:05', fromItem), false],
 ])('whether an item counts as started, given %s', (_, session, expected) => {
-  expect(isStarted(item, dataOf(item, session))).toBe(expected);
+  expect(isStarted(item, dataOf(item, session), at('10:20'))).toBe(expected);
 });
 
 test('of two due items the closer is offered, and the other once that has started', () => {
@@ -59,7 +59,7 @@ test.each([
     const hour = aPlanItem(study, '14:00', 60);
     const data = dataOf(study, hour, aRecord(study, start, end));
     expect([
-      isStarted(hour, data),
+      isStarted(hour, data, at('16:00')),
       reviewOfPlan(data, spanOfDays('2027-01-07', 1, 'UTC'), at('16:00')).kept === 1,
       shiftToOffer(data, at(end), 'UTC') === null,
     ]).toEqual([isKept, isKept, isKept]);

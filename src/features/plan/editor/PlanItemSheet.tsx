@@ -16,6 +16,7 @@ import { openTimer } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
+import { useDataNow } from '@/hooks/useDataNow';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { dayTitle } from '@/i18n/dates';
 import { skippedTimeText } from '@/i18n/editProblemText';
@@ -50,7 +51,7 @@ export function PlanItemSheet({
   );
   const saved = stored ? itemTimeOf(stored) : opened;
   const { item } = saved;
-  const wasStarted = useData((data) => item !== undefined && isStarted(item, data));
+  const wasStarted = useDataNow((data, now) => item !== undefined && isStarted(item, data, now));
 
   const savedTime = wallTimeOf(saved.start, local.zone);
   const [time = savedTime, setTime] = useState<WallTime>();

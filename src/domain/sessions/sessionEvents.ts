@@ -1,0 +1,160 @@
+import { fromIso, HOUR, SECOND, type Instant, type IsoTime } from '@/core/time';
+import type { RunningSession } from '../rows';
+import {
+  discardedSession,
+  endedAt,
+  extendedSession,
+  isLongEnough,
+  nextPhaseOf,
+  startedSession,
+  type EndedSession,
+  type SessionPlan,
+} from './session';
+
+/** A Stop this far past the planned end more likely finds a forgotten timer than a long session. */
+const DOUBTFUL_OVERRUN_MS = 3 * HOUR;
+const REPEAT_WITHIN_MS = 10 * SECOND;
+
+/** Sync can replace the running session under any button, so an event names the one that it saw. */
+interface About {
+  readonly sessionId: string;
+}
+
+/** `next` switches to the phase that the session names as following it. */
+export type EndingEvent = About & {
+  /** The answer to an `EndQuestion`. Left out, the session ends now. */
+  readonly end?: Instant;
+} & ({ readonly type: 'stop' | 'next' } | { readonly type: 'switch'; readonly plan: SessionPlan });
+
+interface ExtendEvent extends About {
+  readonly type: 'extend';
+  /** The end that a notification or a link showed, so that a press reported twice extends once. */
+  readonly plannedEnd?: IsoTime;
+  readonly isFromNow?: boolean;
+}
+
+export type SessionEvent =
+  | { readonly type: 'start'; readonly plan: SessionPlan }
+  | ExtendEvent
+  | EndingEvent
+  | (About & { readonly type: 'discard'; readonly isConfirmed?: boolean });
+
+export interface SessionChange {
+  readonly type: 'changed';
+  readonly ended?: EndedSession;
+  readonly running?: RunningSession;
+}
+
+/** The clock cannot be taken for the session's end. Send the event again, with an `end`. */
+export interface EndQuestion {
+  readonly type: 'askLength' | 'askWhichEnd';
+  readonly event: EndingEvent;
+}
+
+/** A yes sends `event`. */
+export interface Confirmation {
+  readonly type: 'askToSwitch' | 'askToDiscard';
+  readonly event: SessionEvent;
+  readonly categoryId: string;
+  /** Null if the clock cannot tell. */
+  readonly elapsedMs: number | null;
+}
+
+export type SessionOutcome =
+  | SessionChange
+  | EndQuestion
+  | Confirmation
+  /** The event has been acted on already, or its session no longer runs. */
+  | { readonly type: 'stale' };
+
+export interface EventContext {
+  readonly now: Instant;
+  readonly newId: () => string;
+  /** Whether this device has seen its clock go back while the session ran. */
+  readonly wasClockSetBack: boolean;
+}
+
+const STALE = { type: 'stale' } as const;
+
+function elapsedMsOf(session: RunningSession, context: EventContext): number | null {
+  const elapsedMs = context.now - fromIso(session.actualStart);
+  return elapsedMs < 0 || context.wasClockSetBack ? null : elapsedMs;
+}
+
+function endQuestionFor(
+  session: RunningSession,
+  event: EndingEvent,
+  context: EventContext,
+): EndQuestion | null {
+  if (event.end !== undefined) return null;
+  if (elapsedMsOf(session, context) === null) return { type: 'askLength', event };
+  const overrunMs = context.now - fromIso(session.plannedEnd);
+  return overrunMs >= DOUBTFUL_OVERRUN_MS ? { type: 'askWhichEnd', event } : null;
+}
+
+/** A double tap on Start, or Start now for the plan item that is running. */
+const isRepeat = (session: RunningSession, plan: SessionPlan, now: Instant): boolean =>
+  plan.sourcePlanItemId
+    ? plan.sourcePlanItemId === session.sourcePlanItemId
+    : plan.categoryId === session.categoryId &&
+      Math.abs((plan.start ?? now) - fromIso(session.plannedStart)) < REPEAT_WITHIN_MS;
+
+function outcomeOfStart(
+  session: RunningSession | null,
+  plan: SessionPlan,
+  context: EventContext,
+): SessionOutcome {
+  if (!session)
+    return { type: 'changed', running: startedSession(plan, context.newId(), context.now) };
+  if (isRepeat(session, plan, context.now)) return STALE;
+  const { id: sessionId, categoryId } = session;
+  const event = { type: 'switch', sessionId, plan } as const;
+  const elapsedMs = elapsedMsOf(session, context);
+  return (
+    endQuestionFor(session, event, context) ?? { type: 'askToSwitch', event, categoryId, elapsedMs }
+  );
+}
+
+function outcomeOfEnding(
+  session: RunningSession,
+  event: EndingEvent,
+  context: EventContext,
+): SessionOutcome {
+  const { now, newId } = context;
+  const plan = event.type === 'switch' ? event.plan : event.type === 'next' && nextPhaseOf(session);
+  if (event.type === 'next' && !plan) return STALE;
+  return (
+    endQuestionFor(session, event, context) ?? {
+      type: 'changed',
+      ended: endedAt(session, event.end ?? now),
+      running: plan ? startedSession({ ...plan, start: now }, newId(), now) : undefined,
+    }
+  );
+}
+
+/** What an event does to the timer, wherever it comes from. `session` is the running one, if any. */
+export function outcomeOf(
+  session: RunningSession | null,
+  event: SessionEvent,
+  context: EventContext,
+): SessionOutcome {
+  if (event.type === 'start') return outcomeOfStart(session, event.plan, context);
+  if (session?.id !== event.sessionId) return STALE;
+
+  switch (event.type) {
+    case 'extend': {
+      if (event.plannedEnd && event.plannedEnd !== session.plannedEnd) return STALE;
+      const from = Math.max(fromIso(session.plannedEnd), event.isFromNow ? context.now : 0);
+      return { type: 'changed', running: extendedSession(session, from) };
+    }
+    case 'discard': {
+      const elapsedMs = elapsedMsOf(session, context);
+      if (event.isConfirmed || (elapsedMs !== null && !isLongEnough(session, context.now)))
+        return { type: 'changed', ended: discardedSession(session, context.now) };
+      const confirmed = { ...event, isConfirmed: true };
+      return { type: 'askToDiscard', event: confirmed, categoryId: session.categoryId, elapsedMs };
+    }
+    default:
+      return outcomeOfEnding(session, event, context);
+  }
+}
