@@ -85,7 +85,7 @@ test('a join at the wrong server folds once the address is corrected', async () 
   expect(Object.values(dialOf(a))).toEqual(theirs);
 });
 
-test('a join that is cut off pushes nothing, and neither an edit nor a relaunch upsets it', async () => {
+test('a join that is cut off pushes no category, and neither an edit nor a relaunch upsets it', async () => {
   const work = aCategory('Work', 1);
   const a = await home.syncing({ rows: [work, ...manyRecords(work, 1100)] });
   let b = await home.device({ rows: [own('Work', 1)] });

@@ -21,7 +21,7 @@ test.each([
 
   server.setFault(fault);
   await a.app.sync.turnOn();
-  commit(a.app, rows);
+  const saved = commit(a.app, rows);
   await a.app.sync.syncNow();
   expect(statusOf(a)).toMatchObject({ problem, waitingCount: 2 });
 
@@ -29,5 +29,5 @@ test.each([
   await a.app.sync.syncNow();
   await b.app.sync.join(server.url, keyOf(a));
   await b.app.sync.syncNow();
-  expect(rowsOn(b)).toEqual(rows);
+  expect(rowsOn(b)).toEqual(saved);
 });

@@ -2,6 +2,7 @@ import { envelopeSchema, type Envelope } from '@/domain/envelope';
 import type { Row } from '@/domain/rows';
 import { rowSchema } from '@/domain/rowSchema';
 import { replaces } from '@/domain/stamps';
+import type { Foreground } from '@/services/services';
 import { inSlices } from './inSlices';
 
 const ROWS_PER_SLICE = 200;
@@ -14,7 +15,10 @@ export interface CheckedRows {
 }
 
 /** What lacks even an envelope is left out: the server stores no such row. */
-export async function checkRows(arrivals: readonly unknown[]): Promise<CheckedRows> {
+export async function checkRows(
+  foreground: Foreground,
+  arrivals: readonly unknown[],
+): Promise<CheckedRows> {
   const readable = new Map<string, Row>();
   const unreadable: Envelope[] = [];
 
@@ -29,6 +33,6 @@ export async function checkRows(arrivals: readonly unknown[]): Promise<CheckedRo
     }
   }
 
-  await inSlices(arrivals, ROWS_PER_SLICE, (slice) => slice.forEach(check));
+  await inSlices(foreground, arrivals, ROWS_PER_SLICE, (slice) => slice.forEach(check));
   return { readable: [...readable.values()], unreadable };
 }

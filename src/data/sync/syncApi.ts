@@ -16,7 +16,11 @@ export const TIMEOUT_MS = 10 * SECOND;
 
 export interface SyncApi {
   push(rows: readonly Envelope[], mark: string | null): Promise<Outcome<PushVerdict, SyncFailure>>;
-  pull(since: string | null, mark: string | null): Promise<Outcome<PulledPage, SyncFailure>>;
+  pull(
+    since: string | null,
+    mark: string | null,
+    limit: number,
+  ): Promise<Outcome<PulledPage, SyncFailure>>;
   erase(): Promise<Outcome<null, SyncFailure>>;
 }
 
@@ -53,7 +57,10 @@ export function createSyncApi(address: string, key: string, signal: AbortSignal)
         { method: 'POST', url: '/sync/push', data: { rows, mark: mark ?? undefined } },
         readPushReply,
       ),
-    pull: (since, mark) => call({ url: '/sync/pull', params: { since, mark } }, readPullReply),
+    pull: (since, mark, limit) =>
+      call({ url: '/sync/pull', params: { since, mark, limit } }, (reply) =>
+        readPullReply(reply, since),
+      ),
     erase: () => call({ method: 'DELETE', url: '/sync' }, readEraseReply),
   };
 }

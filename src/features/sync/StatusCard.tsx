@@ -9,10 +9,11 @@ import type { SyncLink, SyncProblem, SyncStatus } from '@/state/sync/syncStores'
 import { useStatusLine } from './useStatusLine';
 import { useSyncLink, useSyncStatus } from './useSync';
 
-const ADVICE: Partial<Record<SyncProblem, 'address' | 'key'>> = {
+const ADVICE: Partial<Record<SyncProblem, 'address' | 'key' | 'full'>> = {
   keyMissing: 'key',
   keyRefused: 'address',
   notAServer: 'address',
+  serverFull: 'full',
   noAddress: 'address',
 };
 

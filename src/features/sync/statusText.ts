@@ -23,6 +23,9 @@ export function statusWords(
   if (!syncEnabled) return { headline: t(wasErased ? 'sync.erased' : 'sync.off') };
   if (progress) return { headline: t('sync.on'), detail: progressText(progress) };
   const waiting = waitingCount > 0 && t('sync.waiting', { count: waitingCount });
+  const lastSynced = lastSyncAt
+    ? t('sync.lastSynced', { time: timeAndDayText(fromIso(lastSyncAt), now, local) })
+    : undefined;
   if (problem) {
     const cause = t(`sync.cause.${problem}`);
     return {
@@ -30,13 +33,13 @@ export function statusWords(
         cause,
         count: waitingCount,
       }),
+      detail: lastSynced,
     };
   }
-  const time = lastSyncAt && timeAndDayText(fromIso(lastSyncAt), now, local);
   // Any other change is on its way, and would only flicker here.
-  const isBehind = !time || refusedRows.length > 0;
+  const isBehind = !lastSynced || refusedRows.length > 0;
   return {
     headline: t('sync.on'),
-    detail: dotted(time && t('sync.lastSynced', { time }), isBehind && waiting),
+    detail: dotted(lastSynced, isBehind && waiting),
   };
 }

@@ -30,6 +30,7 @@ export const sync = {
   'sync.cause.busy': 'the server is busy',
   'sync.cause.serverFault': 'the server has a problem',
   'sync.cause.keyRefused': 'the server refused the key',
+  'sync.cause.serverFull': 'the server has no room for another key',
   'sync.cause.notAServer': 'no sync server answers at this address',
   'sync.cause.keyMissing': 'this device needs your key',
   'sync.cause.keyLocked': 'the key can’t be read just now',
@@ -38,6 +39,8 @@ export const sync = {
 
   'sync.advice.wait': 'Everything is safe on this device, and Sweephand keeps trying.',
   'sync.advice.address': 'Everything is safe on this device. Check the server’s address below.',
+  'sync.advice.full':
+    'Everything is safe on this device. Ask whoever runs the server to make room, or choose another server below.',
   'sync.advice.key':
     'Your records are here but their key is not, as happens on a restored phone. Enter it to carry on.',
 

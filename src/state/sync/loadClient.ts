@@ -11,7 +11,8 @@ const SLOW_TO_LOAD = [
 
 /** The client's libraries wait for a sync, and then take a task each so that the screen keeps up. */
 export async function loadClient(device: SyncDevice): Promise<SyncClient> {
-  for (const load of SLOW_TO_LOAD) await nextTask().then(load);
-  await nextTask();
+  const { foreground } = device.services;
+  for (const load of SLOW_TO_LOAD) await nextTask(foreground).then(load);
+  await nextTask(foreground);
   return createSyncClient(device);
 }

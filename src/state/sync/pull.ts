@@ -1,9 +1,14 @@
+import { SECOND } from '@/core/time';
 import { checkRows, type CheckedRows } from '@/data/sync/checkRows';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
 import type { Row } from '@/domain/rows';
+import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
 import { mergeRows } from '../mergeRows';
+import { BatchSize } from './batchSize';
 import { countWaiting, type SyncDevice } from './syncStores';
+
+const LONG_PULL = { ms: 5 * SECOND, pages: 20 };
 
 function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
   const { joining } = link.getState();
@@ -32,43 +37,63 @@ function savedOrAborted({ disk }: SyncDevice, signal: AbortSignal): Promise<void
   });
 }
 
-/** Fetches and applies every page. Each is saved as its mark, then its rows, then its cursor. */
-export async function pullAll(
-  device: SyncDevice,
-  api: SyncApi,
-  signal: AbortSignal,
-): Promise<SyncFailure | null> {
-  const { link, status } = device;
-  let coming = api.pull(link.getState().cursor, link.getState().mark);
-  let done = 0;
-  for (;;) {
-    const reply = await coming;
-    if (!reply.ok) return reply.problem;
+/** `unfinished`: there is more to come, once any waiting changes have had their turn. */
+export type PullEnd = SyncFailure | 'unfinished' | null;
 
-    const { rows, next, more, mark = null } = reply.value;
-    if (more && next === link.getState().cursor) return 'serverFault';
-    // The next page travels while this one is applied, and this mark shows up a restore in between.
-    if (more) coming = api.pull(next, mark);
-    link.setState({ mark });
-    receive(device, await checkRows(rows));
-    link.setState({ cursor: next });
-    if (!more) return null;
+export type Puller = (api: SyncApi, signal: AbortSignal) => Promise<PullEnd>;
 
-    // Or a quick network would pile the whole history up in front of a slow disk.
-    await savedOrAborted(device, signal);
-    done += rows.length;
-    status.setState({ progress: { done } });
+/** Makes what fetches and applies pages. Each is saved as its mark, its rows, then its cursor. */
+export function createPuller(device: SyncDevice): Puller {
+  const { link, status, archive, services } = device;
+  const size = new BatchSize(MAX_PAGE_ROWS);
+  let receivedCount = 0;
+
+  async function fetchPage(
+    api: SyncApi,
+    since: string | null,
+    mark: string | null,
+  ): ReturnType<SyncApi['pull']> {
+    const askedAt = device.now();
+    const reply = await api.pull(since, mark, size.rows);
+    if (!reply.ok && reply.problem === 'slow') size.halve();
+    if (reply.ok && reply.value.more) size.growIfQuick(device.now() - askedAt);
+    return reply;
   }
+
+  return async (api, signal) => {
+    const startedAt = device.now();
+    let coming = fetchPage(api, link.getState().cursor, link.getState().mark);
+    for (let pageCount = 1; ; pageCount++) {
+      const reply = await coming;
+      if (!reply.ok) return reply.problem;
+
+      const { rows, next, more, mark = null } = reply.value;
+      const hasRunLong = pageCount >= LONG_PULL.pages || device.now() - startedAt >= LONG_PULL.ms;
+      const givesWay = hasRunLong && archive.pendingCount > 0;
+      // The next page travels while this one is applied, and this mark shows up a restore in between.
+      if (more && !givesWay) coming = fetchPage(api, next, mark);
+      link.setState({ mark });
+      receive(device, await checkRows(services.foreground, rows));
+      link.setState({ cursor: next });
+      receivedCount = more ? receivedCount + rows.length : 0;
+      if (!more) return null;
+
+      // Or a quick network would pile the whole history up in front of a slow disk.
+      await savedOrAborted(device, signal);
+      status.setState({ progress: { done: receivedCount } });
+      if (givesWay) return 'unfinished';
+    }
+  };
 }
 
 /** Wins back what this device has pulled before and does not show. */
 export async function recoverRows(device: SyncDevice): Promise<void> {
-  const { archive, link } = device;
+  const { archive, link, services } = device;
   const { refetchedDamage } = link.getState();
   if (archive.damaged.some((name) => !refetchedDamage.includes(name)))
     link.setState({ cursor: null, refetchedDamage: archive.damaged });
 
   // An update of the app may have made these readable.
-  const { readable } = await checkRows(archive.unreadRows());
+  const { readable } = await checkRows(services.foreground, archive.unreadRows());
   mergeRows(device, readable, { isFromServer: false });
 }

@@ -1,19 +1,19 @@
 import type { RowName } from '@/data/rowArchive';
 import { nextTask } from '@/data/sync/inSlices';
 import type { SyncFailure } from '@/data/sync/replies';
-import { TIMEOUT_MS, type SyncApi } from '@/data/sync/syncApi';
+import type { SyncApi } from '@/data/sync/syncApi';
 import type { Envelope } from '@/domain/envelope';
 import { MAX_PUSH_ROWS } from '@/domain/sync/protocol';
+import { BatchSize } from './batchSize';
 import { countWaiting, type SyncDevice } from './syncStores';
 
-/** A push this quick would still be well in time at twice the size. */
-const QUICK_MS = TIMEOUT_MS / 4;
-
-function nextBatch({ archive, status }: SyncDevice, size: number): Envelope[] {
+function nextBatch({ archive, link, status }: SyncDevice, size: number): Envelope[] {
   const refusedRows = new Set(status.getState().refusedRows);
+  // Sent before the join is complete, this device's categories would take the others' rings.
+  const heldKind = link.getState().joining && 'category';
   const batch: Envelope[] = [];
   for (const row of archive.pendingRows()) {
-    if (!refusedRows.has(row)) batch.push(row);
+    if (row.kind !== heldKind && !refusedRows.has(row)) batch.push(row);
     if (batch.length === size) break;
   }
   return batch;
@@ -27,18 +27,17 @@ const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | un
 /** Makes what sends every pending row. It remembers how large a push the connection can carry. */
 export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<SyncFailure | null> {
   const { archive, link, status, services } = device;
-  let size = MAX_PUSH_ROWS;
+  const size = new BatchSize(MAX_PUSH_ROWS);
 
   return async (api) => {
     let done = 0;
     for (;;) {
-      const rows = nextBatch(device, size);
+      const rows = nextBatch(device, size.rows);
       if (rows.length === 0) return null;
-      const half = Math.ceil(rows.length / 2);
       const sentAt = services.clock.now();
       const reply = await api.push(rows, link.getState().mark);
       if (!reply.ok) {
-        if (reply.problem === 'slow') size = half;
+        if (reply.problem === 'slow') size.halve(rows.length);
         return reply.problem;
       }
 
@@ -47,7 +46,7 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
         const culprit = culpritAmong(rows, verdict.row);
         if (culprit) status.setState({ refusedRows: [...status.getState().refusedRows, culprit] });
         // Also for one row's fault: a full key refuses new rows one by one, and the rest go again.
-        size = half;
+        size.halve(rows.length);
         continue;
       }
 
@@ -56,11 +55,11 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
       archive.acknowledge(rows);
       countWaiting(device);
       done += rows.length;
-      if (rows.length < size) continue;
+      if (rows.length < size.rows) continue;
 
-      if (services.clock.now() - sentAt < QUICK_MS) size = Math.min(MAX_PUSH_ROWS, size * 2);
+      size.growIfQuick(services.clock.now() - sentAt);
       status.setState({ progress: { done, total: done + archive.pendingCount } });
-      await nextTask();
+      await nextTask(services.foreground);
     }
   };
 }

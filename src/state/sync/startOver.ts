@@ -8,9 +8,9 @@ const ROWS_PER_SLICE = 1000;
  * kill in between the server asks for this again.
  */
 export async function startOver(device: SyncDevice, change?: Partial<SyncLink>): Promise<void> {
-  const { archive, link, status } = device;
+  const { archive, link, status, services } = device;
   const rows = archive.unreadRows().concat(archive.rows());
-  await inSlices(rows, ROWS_PER_SLICE, (slice) => archive.flagPending(slice));
+  await inSlices(services.foreground, rows, ROWS_PER_SLICE, (slice) => archive.flagPending(slice));
   link.setState({ mark: null, cursor: null, ...change });
   status.setState({ refusedRows: [] });
   countWaiting(device);

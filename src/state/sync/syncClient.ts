@@ -4,7 +4,7 @@ import type { SyncFailure } from '@/data/sync/replies';
 import { createSyncApi, type SyncApi } from '@/data/sync/syncApi';
 import { reconcile } from '../reconcile';
 import { readHeldKey, unpair } from './heldKey';
-import { pullAll, recoverRows } from './pull';
+import { createPuller, recoverRows, type PullEnd } from './pull';
 import { createPusher } from './push';
 import { startOver } from './startOver';
 import { addressInUse, type SyncDevice, type SyncProblem } from './syncStores';
@@ -15,8 +15,12 @@ export interface SyncClient {
   erase(signal: AbortSignal): Promise<SyncProblem | null>;
 }
 
+const endsExchange = (end: PullEnd): end is 'reset' | 'erased' =>
+  end === 'reset' || end === 'erased';
+
 export function createSyncClient(device: SyncDevice): SyncClient {
   const { link, services } = device;
+  const pullPages = createPuller(device);
   const pushAll = createPusher(device);
   let hasRecovered = false;
 
@@ -28,25 +32,26 @@ export function createSyncClient(device: SyncDevice): SyncClient {
     return address ? accepted(createSyncApi(address, key.value, signal)) : refused('noAddress');
   }
 
-  async function pull(api: SyncApi, signal: AbortSignal): Promise<SyncFailure | null> {
-    const setback = await pullAll(device, api, signal);
-    if (setback) return setback;
+  async function pull(api: SyncApi, signal: AbortSignal): Promise<PullEnd> {
+    const end = await pullPages(api, signal);
+    if (end) return end;
     const { joining } = link.getState();
     reconcile(device, joining?.broughtIds);
     if (joining) link.setState({ joining: null });
     return null;
   }
 
+  /** Pulls first, so that what it pushes is already merged. The push goes whatever the pull does. */
   async function exchange(api: SyncApi, signal: AbortSignal): Promise<SyncFailure | null> {
-    if (link.getState().joining) {
-      const setback = await pull(api, signal);
-      if (setback) return setback;
+    for (;;) {
+      const pullEnd = await pull(api, signal);
+      if (endsExchange(pullEnd)) return pullEnd;
+      // The push may take as long again to fail.
+      if (pullEnd === 'slow') device.status.setState({ problem: pullEnd });
+      const pushFailure = await pushAll(api);
+      if (endsExchange(pushFailure)) return pushFailure;
+      if (pullEnd !== 'unfinished') return pullEnd ?? pushFailure;
     }
-    const pushSetback = await pushAll(api);
-    if (pushSetback === 'reset' || pushSetback === 'erased') return pushSetback;
-    // The pull may take as long again to fail.
-    if (pushSetback === 'slow') device.status.setState({ problem: pushSetback });
-    return (await pull(api, signal)) ?? pushSetback;
   }
 
   return {
@@ -56,13 +61,13 @@ export function createSyncClient(device: SyncDevice): SyncClient {
       const api = await connect(signal);
       if (!api.ok) return api.problem;
 
-      let setback = await exchange(api.value, signal);
-      if (setback === 'reset') {
+      let failure = await exchange(api.value, signal);
+      if (failure === 'reset') {
         await startOver(device);
-        setback = await exchange(api.value, signal);
+        failure = await exchange(api.value, signal);
       }
-      if (setback === 'erased') await unpair(device, { wasErased: true });
-      else if (setback) return setback === 'reset' ? 'serverFault' : setback;
+      if (failure === 'erased') await unpair(device, { wasErased: true });
+      else if (failure) return failure === 'reset' ? 'serverFault' : failure;
       else link.setState({ lastSyncAt: toIso(services.clock.now()) });
       return null;
     },
