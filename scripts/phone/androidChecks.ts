@@ -56,6 +56,9 @@ export async function androidChecks(project: string): Promise<Checks> {
       assert.equal(application.$['android:dataExtractionRules'], undefined);
     },
 
+    'lays out left to right in every language': () =>
+      assert.match(read('res/values/strings.xml'), /"ExpoLocalization_supportsRTL"[^>]*>false</),
+
     'lets the records grow to 128 MB': () =>
       assert.match(
         readFileSync(join(project, 'gradle.properties'), 'utf8'),

@@ -24,6 +24,15 @@ export function iosChecks(project: string): Checks {
   const xcodeProject = read('Sweephand.xcodeproj/project.pbxproj');
 
   return {
+    'starts in a scene, as a build with Xcode 27 must': () => {
+      assert.ok(info.UIApplicationSceneManifest, 'Info.plist has no scene manifest.');
+      assertHolds(JSON.stringify(info.UIApplicationSceneManifest), ['EXExpoAppSceneDelegate']);
+      assertHolds(read('Sweephand/AppDelegate.swift'), ['ExpoReactNativeFactoryProvider']);
+    },
+
+    'lays out left to right in every language': () =>
+      assert.equal(info.ExpoLocalization_supportsRTL, false),
+
     'is entitled to time-sensitive reminders and its App Group, and not to push': () =>
       assert.deepEqual(readPlist('Sweephand/Sweephand.entitlements'), {
         'com.apple.developer.usernotifications.time-sensitive': true,
