@@ -43,10 +43,13 @@ describe('its switches', () => {
     ['lostReply', 1],
   ] as const)('give no answer for %s, and store %d rows', async (fault, stored) => {
     const api = callerAt(server.url);
-    api.http.defaults.timeout = 500;
     server.setFault(fault);
-    await expect(api.push([wireRow()])).rejects.toThrow('timeout');
-    await until(() => server.requests.length > 0);
+    const unanswered = expect(api.push([wireRow()])).rejects.toMatchObject({ code: 'ECONNRESET' });
+    await until(
+      () => server.requests.length > 0 && server.standIn.rowsOf(api.key).length >= stored,
+    );
+    await server.stop();
+    await unanswered;
     expect(server.standIn.rowsOf(api.key)).toHaveLength(stored);
   });
 });
