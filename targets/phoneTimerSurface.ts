@@ -12,7 +12,9 @@ function iosDisplays(services: DisplayServices): Display[] {
   if (!requireOptionalNativeModule('ExpoWidgets')) return [];
   const { widgets } = require('./ios/widgets') as typeof import('./ios/widgets');
   const { liveActivity } = require('./ios/liveActivity') as typeof import('./ios/liveActivity');
-  return [widgets(services), liveActivity(services)];
+  // On iOS 17 expo-widgets reads a missing `isActivityFullscreen`, which takes the widgets down too.
+  const canShowActivity = parseInt(String(Platform.Version), 10) >= 18;
+  return canShowActivity ? [widgets(services), liveActivity(services)] : [widgets(services)];
 }
 
 function androidDisplays(services: DisplayServices): Display[] {

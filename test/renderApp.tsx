@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { AppProvider } from '@/components/frame/AppProvider';
 import { questionStore } from '@/state/questionStore';
 import { hideToast } from '@/state/toastStore';
@@ -27,6 +28,8 @@ export const press = (name: string | RegExp, role = 'button', { times = 1 } = {}
     const control = screen.getByRole(role, { name });
     for (let count = 0; count < times; count++) fireEvent.press(control);
   });
+
+export const goToTab = (name: string) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');
 
 /** Moves the device's clock, and lets the app's next tick notice. */
 export async function waitUntil(device: TestDevice, time: string) {

@@ -12,6 +12,7 @@ import { TroubleScreen } from '@/components/frame/TroubleScreen';
 import { DialogOutlet } from '@/components/overlays/DialogOutlet';
 import { ToastOutlet } from '@/components/overlays/ToastOutlet';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { ScreenKeyContext, watchTransitions } from '@/hooks/useHasSlidIn';
 import { useReminderAnswers } from '@/hooks/useReminderAnswers';
 import { useTheme } from '@/hooks/useTheme';
 import { PALETTES } from '@/theme/palette';
@@ -38,7 +39,12 @@ export default function RootLayout(): ReactNode {
     <GestureHandlerRootView style={tw`flex-1 bg-page`}>
       <ThemeProvider value={ROUTER_THEMES[scheme]}>
         <Stack
-          screenLayout={(props) => <RouteFrame {...props} />}
+          screenLayout={(props) => (
+            <ScreenKeyContext value={props.route.key}>
+              <RouteFrame {...props} />
+            </ScreenKeyContext>
+          )}
+          screenListeners={watchTransitions}
           screenOptions={({ route }) => ({
             headerShown: false,
             freezeOnBlur: true,

@@ -43,6 +43,12 @@ describe('the Live Activity', () => {
     expect(ios.activities).toMatchObject([{ id, staleDate: at('11:05') }]);
   });
 
+  it('is not started on iOS 17, where it would crash the widgets', async () => {
+    await withTimer({ version: '17.7.1' });
+    expect(ios.activities).toEqual([]);
+    expect(ios.timeline[0].props.title).toBe('Study');
+  });
+
   it('is found again after a relaunch, and any second one ends', async () => {
     const phone = await withTimer();
     const before = activityIds();

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const freshInstall = () => ({
   layouts: {},
   timeline: [],
@@ -73,7 +75,8 @@ export function addActivity(props = '{}', url?, staleDate?) {
 }
 
 /** Stands in for the native half of expo-widgets, so that its JavaScript half runs for real. */
-export function resetIos({ hasWidgets = true } = {}) {
+export function resetIos({ hasWidgets = true, version = '18.0' } = {}) {
+  if (Platform.OS === 'ios') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
   Object.assign(ios, freshInstall());
   globalThis.expo.modules.ExpoWidgets = hasWidgets ? { Widget, LiveActivityFactory } : undefined;
 }

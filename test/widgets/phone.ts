@@ -12,8 +12,8 @@ jest.mock('expo-notifications', () => jest.requireActual('./androidStandIn').not
 export const STUDY = aCategory('Study', 2);
 
 /** The real stores joined to the real surface, on stand-ins for the system behind it. */
-export async function openPhone({ rows = [], hasWidgets = true } = {}) {
-  resetIos({ hasWidgets });
+export async function openPhone({ rows = [], hasWidgets = true, version } = {}) {
+  resetIos({ hasWidgets, version });
   resetAndroid({ hasWidgets });
   const { clock, foreground, storage } = testServices();
   const system = { clock, foreground, storage };

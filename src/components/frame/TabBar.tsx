@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { DOCK } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -13,6 +13,9 @@ const TABS = [
   { route: 'plan', name: 'tabs.plan', icon: 'calendar' },
   { route: 'statistics', name: 'tabs.statistics', icon: 'stats-chart' },
 ] as const;
+
+/** React Native gives "tab" no trait on iOS, so VoiceOver would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
   readonly current: string | undefined;
@@ -33,7 +36,7 @@ export const TabBar = memo(function TabBar({ current, onChoose }: TabBarProps): 
         return (
           <Touchable
             key={route}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isCurrent}
             haptic="tick"

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create, useStore } from 'zustand';
 import { askToDiscardChanges } from '@/flows/askToDiscardChanges';
 import { useEntrance } from '@/hooks/useEntrance';
+import { useHasSlidIn } from '@/hooks/useHasSlidIn';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -84,5 +85,6 @@ function OpenSheet({
 
 /** The app's one bottom sheet. It is open while it is mounted and no other screen covers its own. */
 export function Sheet(props: SheetProps): ReactNode {
-  return useIsFocused() && <OpenSheet {...props} />;
+  const hasSlidIn = useHasSlidIn();
+  return useIsFocused() && hasSlidIn && <OpenSheet {...props} />;
 }

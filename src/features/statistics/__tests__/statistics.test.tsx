@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { sharing } from '@/phone/sharing';
 import { commit } from '@/state/commit';
-import { press, renderApp, waitUntil } from '@test/renderApp';
+import { goToTab, press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aRecord } from '@test/rows';
 import { ribbonLayout } from '../ribbon/ribbonLayout';
 
@@ -46,11 +46,11 @@ test('the shown range goes to the system’s share sheet as text', async () => {
 
 test('the figures rest while out of view, catch up on return, and move on at midnight', async () => {
   const device = await renderApp('/statistics', { rows });
-  await press('Dial', 'tab');
+  await goToTab('Dial');
   await waitUntil(device, '10:00:01');
   await act(async () => commit(device.app, [aRecord(study, '09:00', '09:30')]));
   expect(actualTotal()).toHaveTextContent('1 h');
-  await press('Statistics', 'tab');
+  await goToTab('Statistics');
   expect(actualTotal()).toHaveTextContent('1 h 30 m');
 
   await waitUntil(device, '2027-01-11T00:00Z');
