@@ -3,7 +3,7 @@ import { HOUR_HEIGHT } from '@/features/plan/grid/geometry';
 import type { AppDriver } from './AppDriver';
 import type { Pointer } from './pointers';
 
-/** Maps a weekday, with 0 for Monday, and an hour to the page, as the grid is scrolled now. */
+/** Maps a day of the week, with 0 for its first, and an hour to the page, as the grid is scrolled now. */
 export async function gridPoints({ page }: AppDriver) {
   const box = await page.getByTestId('plan-grid').boundingBox();
   if (!box) throw new Error('The grid is not showing.');

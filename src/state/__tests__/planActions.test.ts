@@ -1,5 +1,5 @@
 import { draftOf } from '@/domain/plan/planItem';
-import { aCategory, aPlanItem, at, iso } from '@test/rows';
+import { aCategory, aPlanItem, aSettingsRow, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '../planActions';
 
@@ -17,6 +17,15 @@ test('a timetable that is repeated and copied is there after a relaunch', async 
   expect(startsOn(await device.relaunch())).toEqual(
     ['04', '07', '11', '14'].map((date) => iso(`2027-01-${date}T09:00Z`)),
   );
+});
+
+test('with weeks from Sunday, a repeat takes the Sunday before, and weekStart stays a Monday', async () => {
+  const device = await testDevice({ rows: [study, aSettingsRow({ firstWeekday: 'sunday' })] });
+  savePlanItem(device.app, draftOf(lecture), { weekdays: [6] });
+  expect(device.data().plan.all).toMatchObject([
+    { start: iso('2027-01-03T09:00Z'), weekStart: '2026-12-28' },
+    { start: iso('2027-01-07T09:00Z'), weekStart: '2027-01-04' },
+  ]);
 });
 
 test('one undo takes back an edit and its repeats', async () => {
