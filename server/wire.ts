@@ -33,10 +33,11 @@ function readRow(sent: unknown): PushedRow | Refusal {
   if (error) {
     return refusal('bad_row', { detail: explain(error), row: rowNameSchema.safeParse(sent).data });
   }
-  const { kind, id, updatedAt, deleted, rev } = row;
+  const { kind, id, updatedAt, deleted, rev, stamps } = row;
   let json: string;
   try {
-    json = JSON.stringify(deleted ? { kind, id, updatedAt, deleted, rev } : row);
+    // A deletion keeps its stamps, by which a device tells whether an edit came after it.
+    json = JSON.stringify(deleted ? { kind, id, updatedAt, deleted, rev, stamps } : row);
   } catch {
     return refusal('bad_row', { detail: 'It is nested too deeply.', row });
   }

@@ -1,6 +1,11 @@
 import type { Day } from '@/core/days';
 import type { Instant } from '@/core/time';
-import { copiesOfWeekBefore, notYetPlanned, repeatsOf } from '@/domain/plan/planCopies';
+import {
+  copiesOfWeekBefore,
+  notYetPlanned,
+  repeatsOf,
+  type PlanCopy,
+} from '@/domain/plan/planCopies';
 import {
   addedPlanItem,
   editedPlanItem,
@@ -32,10 +37,11 @@ function currentItem(app: App, id: string): PlanItem | undefined {
   return isLive(row, 'planItem') ? row : undefined;
 }
 
-const newItemsAmong = (app: App, drafts: readonly PlanDraft[]): PlanItem[] =>
-  notYetPlanned(drafts, app.data.getState()).map((draft) =>
-    addedPlanItem(draft, zoneOf(app), app.newId()),
-  );
+/** A copy that has been made before stays as it is, however it has been changed since. */
+const newItemsAmong = (app: App, copies: readonly PlanCopy[]): PlanItem[] =>
+  notYetPlanned(copies, app.data.getState())
+    .filter(({ id }) => !currentItem(app, id))
+    .map((copy) => addedPlanItem(copy, zoneOf(app), copy.id));
 
 export function savePlanItem(
   app: App,
@@ -48,7 +54,7 @@ export function savePlanItem(
     ? editedPlanItem(existing, draft, zone)
     : addedPlanItem(draft, zone, app.newId());
   const { firstWeekday } = app.data.getState().settings;
-  const repeats = newItemsAmong(app, repeatsOf(draft, weekdays, firstWeekday, zone));
+  const repeats = newItemsAmong(app, repeatsOf(item, weekdays, firstWeekday, zone));
   return { count: repeats.length, undo: commitWithUndo(app, [item, ...repeats]) };
 }
 

@@ -1,30 +1,42 @@
 import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
 import { addDays, dayInWeek, daysBetween, startOfWeek, type Day, type Weekday } from '@/core/days';
-import { DAY } from '@/core/time';
+import { DAY, fromIso } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
+import { derivedId } from '../derivedId';
 import type { PlanItem } from '../rows';
 import type { UserData } from '../userData';
 import { draftOf, type PlanDraft } from './planItem';
 import { planItemsStartingIn } from './planTimeline';
 
-/** The same time on the clock, whatever the clocks do in between. */
-function daysLater(draft: PlanDraft, count: number, zone: Zone): PlanDraft {
-  const { day, minute } = wallTimeOf(draft.start, zone);
-  return { ...draft, start: instantAt({ day: addDays(day, count), minute }, zone) };
+export interface PlanCopy extends PlanDraft {
+  /** The same on every device that copies this item to this day. */
+  readonly id: string;
 }
 
-/** Copies on other days of the draft's week, with 0 for Monday. */
+/** The same time on the clock, whatever the clocks do in between. */
+function daysLater(item: PlanItem, count: number, zone: Zone): PlanCopy {
+  const draft = draftOf({ ...item, start: item.usualStart ?? item.start });
+  const usual = wallTimeOf(draft.start, zone);
+  const day = addDays(usual.day, count);
+  return {
+    ...draft,
+    id: derivedId('copy', item.id, day),
+    start: instantAt({ ...usual, day }, zone),
+  };
+}
+
+/** Copies on other days of the item's week, with 0 for Monday. */
 export function repeatsOf(
-  draft: PlanDraft,
+  item: PlanItem,
   weekdays: readonly number[],
   firstWeekday: Weekday,
   zone: Zone,
-): PlanDraft[] {
-  const { day } = wallTimeOf(draft.start, zone);
+): PlanCopy[] {
+  const { day } = wallTimeOf(fromIso(item.start), zone);
   return weekdays
     .map((weekday) => daysBetween(day, dayInWeek(startOfWeek(day, firstWeekday), weekday)))
     .filter((count) => count !== 0)
-    .map((count) => daysLater(draft, count, zone));
+    .map((count) => daysLater(item, count, zone));
 }
 
 /** The items that start in the seven days before `firstDay`, except those of archived categories. */
@@ -37,16 +49,14 @@ export const itemsOfWeekBefore = (
     (item) => !categories.byId.get(item.categoryId)?.archived,
   );
 
-export const copiesOfWeekBefore = (data: UserData, firstDay: Day, zone: Zone): PlanDraft[] =>
-  itemsOfWeekBefore(data, firstDay, zone).map((item) =>
-    daysLater(draftOf({ ...item, start: item.usualStart ?? item.start }), 7, zone),
-  );
+export const copiesOfWeekBefore = (data: UserData, firstDay: Day, zone: Zone): PlanCopy[] =>
+  itemsOfWeekBefore(data, firstDay, zone).map((item) => daysLater(item, 7, zone));
 
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
 export function notYetPlanned(
-  drafts: readonly PlanDraft[],
+  drafts: readonly PlanCopy[],
   { plan, categories }: UserData,
-): PlanDraft[] {
+): PlanCopy[] {
   const likenessOf = ({ categoryId, start, durationMin }: PlanDraft): string =>
     `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;
   return drafts.filter(

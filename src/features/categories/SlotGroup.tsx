@@ -24,7 +24,7 @@ interface SlotGroupProps {
 export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
-  const all = useData(({ categories }) => categories.all);
+  const { all, active } = useData(({ categories }) => categories);
   const members = all.filter((category) => category.slot === slot && !category.archived);
   return (
     <>
@@ -34,7 +34,7 @@ export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
           <ListRow
             key={category.id}
             title={category.name}
-            isSelected={category.isActiveInSlot}
+            isSelected={category === active[slot]}
             onPress={() => activateCategory(app, category)}
             control={
               <IconButton

@@ -75,9 +75,13 @@ describe('editing a record', () => {
       { actualEnd: iso('11:30:20') },
     ],
     ['a note of 200 emoji', { note: ` ${'🎓'.repeat(200)}\n` }, { note: '🎓'.repeat(200) }],
-    ['a blank note', { note: ' ' }, { note: null }],
   ])('%s is saved', async (_, changes, fields) => {
     expect(await attempt(editRecord, day, changes)).toMatchObject(fields);
+  });
+
+  test('a blank note removes the note', async () => {
+    const noted = [{ ...day[0], note: 'Budget' }];
+    expect(await attempt(editRecord, noted, { note: ' ' })).toMatchObject({ note: null });
   });
 
   test('an untouched time keeps its seconds, and a changed one loses them', async () => {
@@ -199,7 +203,11 @@ test('a deleted record keeps no content, and Undo writes all of it anew', async 
   const record = aRecord(work, '08:00', '09:00', { note: 'Private' });
   const { app } = await testDevice({ rows: [record] });
   const undo = deleteRecord(app, record);
-  const stamp = { rev: expect.any(String), updatedAt: expect.any(String) };
+  const stamp = {
+    rev: expect.any(String),
+    updatedAt: expect.any(String),
+    stamps: expect.any(Object),
+  };
   expect(app.archive.get(record)).toEqual({
     kind: 'session',
     id: record.id,

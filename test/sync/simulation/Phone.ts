@@ -1,16 +1,22 @@
 import type { Row } from '@/domain/rows';
 import type { Undo } from '@/state/commit';
 import type { TestDevice } from '../../testDevice';
+import type { Diary, Entry } from './Diary';
 
-/** A simulated device, with an account of every version of a row that it has saved. */
+/** A simulated device, with an account of what its user did that it has saved. */
 export class Phone {
-  /** By `rev`. Only damage and an old backup excuse the loss of one. */
-  saved = new Map<string, Row>();
+  /** Only damage and an old backup excuse the loss of one. */
+  saved = new Set<Entry>();
   undo?: Undo;
   clockErrorMs = 0;
-  private backup?: { values: Map<string, string>; saved: Map<string, Row> };
+  private backup?: { values: Map<string, string>; saved: Set<Entry> };
 
-  constructor(public device: TestDevice) {}
+  constructor(
+    public device: TestDevice,
+    private readonly diary: Diary,
+  ) {
+    this.watchRecords();
+  }
 
   get app() {
     return this.device.app;
@@ -25,20 +31,19 @@ export class Phone {
     if (!this.isDiskStuck) this.device.storage.writesUntilKill = writes;
   }
 
-  /** Enters the present rows in the account, once they are on disk. */
-  noteRows() {
-    const rows = this.app.archive.rows();
-    void this.app.disk.saved().then(() => rows.forEach((row) => this.saved.set(row.rev, row)));
+  /** Enters them in the account, once they are on disk. */
+  promise(entries: readonly Entry[]) {
+    void this.app.disk.saved().then(() => entries.forEach((entry) => this.saved.add(entry)));
   }
 
   async kill() {
     this.undo = undefined;
     this.device = await this.device.relaunch();
-    this.noteRows();
+    this.watchRecords();
   }
 
   backUp() {
-    this.backup = { values: new Map(this.device.storage.values), saved: new Map(this.saved) };
+    this.backup = { values: new Map(this.device.storage.values), saved: new Set(this.saved) };
   }
 
   async restore({ losesKey }: { losesKey: boolean }) {
@@ -46,7 +51,7 @@ export class Phone {
     const { storage, secrets } = this.device;
     storage.values.clear();
     this.backup.values.forEach((value, name) => storage.values.set(name, value));
-    this.saved = new Map(this.backup.saved);
+    this.saved = new Set(this.backup.saved);
     if (losesKey) secrets.values.clear();
     await this.kill();
   }
@@ -54,7 +59,12 @@ export class Phone {
   async damage(kind: Row['kind']) {
     const { values } = this.device.storage;
     for (const name of values.keys()) if (name.includes(`/${kind}/`)) values.set(name, '{"form');
-    for (const [rev, row] of this.saved) if (row.kind === kind) this.saved.delete(rev);
+    for (const entry of this.saved) if (entry.kind === kind) this.saved.delete(entry);
     await this.kill();
+  }
+
+  private watchRecords() {
+    const { app, data } = this.device;
+    app.data.subscribe(() => this.diary.noteFinishes(data().sessions.finished.all));
   }
 }

@@ -1,0 +1,41 @@
+import { canonicalId, type Catalog } from '../categories/catalog';
+import type { FinishedSession, PlanItem } from '../rows';
+import { changedParts, type Part } from './parts';
+
+/** A record that was timed and a copy that was typed or imported differ in these, and are one. */
+const PLAN_OF_A_RECORD: readonly Part[] = [
+  'plannedStart',
+  'plannedEnd',
+  'sourcePlanItemId',
+  'unplanned',
+];
+
+type Timed = FinishedSession | PlanItem;
+
+const areOne = (a: Timed, b: Timed, catalog: Catalog): boolean =>
+  canonicalId(catalog, a.categoryId) === canonicalId(catalog, b.categoryId) &&
+  changedParts(a, b).every((part) => part === 'categoryId' || PLAN_OF_A_RECORD.includes(part));
+
+const startOf = (row?: Timed): string | undefined =>
+  row?.kind === 'session' ? row.actualStart : row?.start;
+
+const isUnplanned = (row: Timed): boolean => row.kind === 'session' && Boolean(row.unplanned);
+
+/**
+ * Takes rows in order of start and id, and returns those that repeat another. The one that stays
+ * is the first that has a plan, on every device.
+ */
+export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Timed[] {
+  const duplicates: Timed[] = [];
+  for (let from = 0, to = 1; from < rows.length; from = to++) {
+    while (startOf(rows[to]) === startOf(rows[from])) to++;
+    if (to - from === 1) continue;
+    const peers = rows
+      .slice(from, to)
+      .sort((a, b) => Number(isUnplanned(a)) - Number(isUnplanned(b)));
+    duplicates.push(
+      ...peers.filter((row) => peers.find((peer) => areOne(peer, row, catalog)) !== row),
+    );
+  }
+  return duplicates;
+}

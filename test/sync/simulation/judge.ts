@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { MINUTE } from '@/core/time';
+import type { LiveRow, Row } from '@/domain/rows';
+import { EXISTS, partsOf, valueOf, type Diary, type Entry } from './Diary';
+
+export interface Trial {
+  readonly diary: Diary;
+  /** What its phone saved and never lost to damage or an old backup. The rest may be gone. */
+  readonly promised: ReadonlySet<Entry>;
+  /** With wrong clocks nobody can tell which of two changes made apart was the later. */
+  readonly hasTrueClocks: boolean;
+}
+
+const WEIGHT = { made: 0, unmade: 0, extend: 1, discard: 1, stop: 2, edit: 3 };
+
+const plain = ({ value }: Entry): string => JSON.parse(value)[0];
+
+const couldBeLater = ({ hasTrueClocks }: Trial, a: Entry, b: Entry) =>
+  !hasTrueClocks || a.time > b.time;
+
+function rightlyBeats(trial: Trial, winner: Entry, loser: Entry) {
+  if (winner.how !== loser.how) return WEIGHT[winner.how] > WEIGHT[loser.how];
+  const shown = trial.diary
+    .about(loser, loser.part)
+    .filter(({ value, time }) => value === loser.replaced && time < loser.time);
+  if (shown.length === 1 && shown[0] === winner) return false;
+  return winner.how === 'stop'
+    ? couldBeLater(trial, loser, winner)
+    : couldBeLater(trial, winner, loser);
+}
+
+/** Whether any of these values was also given to another row. */
+const isShared = ({ diary }: Trial, entries: readonly Entry[]) =>
+  entries.some(({ id, part, value }) =>
+    diary.entries.some(
+      (other) =>
+        other.id !== id && other.part === part && other.value.toLowerCase() === value.toLowerCase(),
+    ),
+  );
+
+const hadTwin = (trial: Trial, row: Row) => isShared(trial, trial.diary.about(row, 'when'));
+
+/** Where changes to different things could not all stand, and the app had to settle it. */
+function mayBeSettled(trial: Trial, row: LiveRow, part: string) {
+  const { diary } = trial;
+  if (row.kind === 'category' && part !== 'name') {
+    const lostItsRing = part === 'isActiveInSlot' && !row.isActiveInSlot;
+    return lostItsRing || isShared(trial, diary.about(row, 'name'));
+  }
+  const finish = Date.parse(diary.earliestFinish.get(row.id) ?? '');
+  return (
+    (part === 'actualStart' || part === 'end') &&
+    diary.about(row, 'actualStart').some((start) => finish - Date.parse(plain(start)) < 3 * MINUTE)
+  );
+}
+
+function judgeExistence(trial: Trial, row: Row) {
+  const entries = trial.diary.about(row, EXISTS);
+  const outcome = row.deleted ? 'no' : 'yes';
+  const causes = entries.filter(({ value }) => value === outcome);
+  if (row.deleted && hadTwin(trial, row)) return;
+  assert.ok(causes.length > 0, `A ${row.kind} is gone that nobody deleted`);
+  for (const loser of entries) {
+    if (loser.value === outcome || loser.how !== 'edit' || !trial.promised.has(loser)) continue;
+    assert.ok(
+      causes.some((one) => (row.deleted || one.how === 'edit') && couldBeLater(trial, one, loser)),
+      row.deleted ? 'A deletion beat a later edit' : `A deleted ${row.kind} came back`,
+    );
+  }
+}
+
+function judgePart(trial: Trial, row: LiveRow, part: string) {
+  const entries = trial.diary.about(row, part);
+  const standing = entries.filter(({ value }) => value === valueOf(row, part));
+  const deletions = trial.diary.about(row, EXISTS).filter(({ value }) => value === 'no');
+  for (const lost of entries) {
+    if (standing.includes(lost) || !trial.promised.has(lost)) continue;
+    const isOvertakenTimer = part === 'end' && plain(lost) === 'running';
+    assert.ok(
+      isOvertakenTimer ||
+        standing.some((winner) => rightlyBeats(trial, winner, lost)) ||
+        deletions.some((deletion) => lost.how !== 'edit' || couldBeLater(trial, deletion, lost)) ||
+        mayBeSettled(trial, row, part) ||
+        hadTwin(trial, row),
+      `A ${row.kind} lost its ${part}`,
+    );
+  }
+}
+
+/** Each value entered must be there, unless a change to that part or a deletion rightly beat it. */
+export function judge(trial: Trial, rows: readonly Row[]) {
+  const ids = new Set(rows.map(({ id }) => id));
+  for (const { kind, id } of trial.promised) assert.ok(ids.has(id), `A saved ${kind} was lost`);
+
+  for (const row of rows) {
+    judgeExistence(trial, row);
+    if (row.deleted) continue;
+    const entered = trial.diary.entries.filter(({ id }) => id === row.id);
+    for (const part of new Set([...partsOf(row), ...entered.map((entry) => entry.part)]))
+      if (part !== EXISTS) judgePart(trial, row, part);
+
+    if (row.kind === 'category' && row.mergedInto) {
+      const naming = entered.filter(({ value }) => value === valueOf(row, 'name'));
+      assert.ok(isShared(trial, naming), 'A category was merged that has no namesake');
+    }
+    if (row.kind === 'session' && row.state === 'finished') {
+      const length = Date.parse(row.actualEnd) - Date.parse(row.actualStart);
+      assert.ok(length >= 3 * MINUTE, 'A record is under three minutes');
+    }
+  }
+}
