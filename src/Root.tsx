@@ -14,7 +14,7 @@ const ROUTES = require.context('./app', true, /\.tsx$/);
 
 export function Root({ services }: { readonly services: Services }): ReactNode {
   const [hasFonts, fontError] = useFonts({ ...TYPEFACE_ASSETS, ...Ionicons.font });
-  const { launch, retry } = useLaunch(services, hasFonts || fontError !== null);
+  const { launch, retry, skipUnreadable } = useLaunch(services, hasFonts || fontError !== null);
 
   useEffect(() => {
     if (launch) SplashScreen.hide();
@@ -27,7 +27,7 @@ export function Root({ services }: { readonly services: Services }): ReactNode {
     </AppProvider>
   ) : (
     <Themed appearance="system">
-      <TroubleScreen trouble={launch.problem} onRetry={retry} />
+      <TroubleScreen trouble={launch.problem} onRetry={retry} onSkip={skipUnreadable} />
     </Themed>
   );
 }

@@ -6,6 +6,8 @@ const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 export class MemoryStorage implements KeyValueStorage {
   readonly values: Map<string, string>;
   readonly writes: { key: string; bytes: number }[] = [];
+  /** A read that includes one of these throws. */
+  readonly unreadableKeys = new Set<string>();
   failsToRead = false;
   failsToWrite = false;
   /** After this many more writes the app is as good as killed: no write returns. */
@@ -21,7 +23,8 @@ export class MemoryStorage implements KeyValueStorage {
 
   async read(keys: readonly string[]) {
     const values = keys.map((key) => this.values.get(key) ?? null);
-    if (this.failsToRead) throw new Error('The disk did not answer');
+    if (this.failsToRead || keys.some((key) => this.unreadableKeys.has(key)))
+      throw new Error('The disk did not answer');
     if (values.some((value) => Buffer.byteLength(value ?? '') > ANDROID_READ_LIMIT))
       throw new Error('Row too big to fit into CursorWindow');
     return values;

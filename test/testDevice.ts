@@ -1,5 +1,4 @@
 import type { Services } from '@/services/services';
-import { loadPast } from '@/state/loadPast';
 import { openApp, type OpenApp } from '@/state/openApp';
 import { seedIfEmpty } from '../dev/seedIfEmpty';
 import { MemoryStorage } from './memoryStorage';
@@ -32,7 +31,7 @@ async function launch(
   if (!opened.ok) throw new Error(`The app did not open: ${opened.problem}`);
   const app = opened.value;
   openApps.add(app);
-  await loadPast(app);
+  await app.load();
   return {
     ...services,
     app,
@@ -48,6 +47,14 @@ async function launch(
       );
     },
   };
+}
+
+/** An app on a copy of the storage, with only what the launch itself loads. */
+export async function justLaunched({ values }: MemoryStorage): Promise<OpenApp> {
+  const opened = await openApp({ ...testServices(), storage: new MemoryStorage(values) });
+  if (!opened.ok) throw new Error(`The app did not open: ${opened.problem}`);
+  openApps.add(opened.value);
+  return opened.value;
 }
 
 /** The real stores and actions on in-memory services. */

@@ -1,28 +1,15 @@
-/** These grow for years. A row that the Dial needs is nearly always in their last two chunks. */
-const LONG_SHELVES = ['session', 'planItem'];
-const RECENT_CHUNKS = 2;
+const CHUNK_NAME = /^rows\/(.+)\/(\d+)$/;
 
-const prefixOf = (shelf: string): string => `rows/${shelf}/`;
+export const chunkName = (table: string, number: number): string => `rows/${table}/${number}`;
 
-export const chunkName = (shelf: string, number: number): string => prefixOf(shelf) + number;
+export const isChunkName = (name: string): boolean => CHUNK_NAME.test(name);
 
-/** The numbers of a shelf's chunks among these document names, lowest first. */
-export const chunkNumbers = (shelf: string, names: readonly string[]): number[] =>
-  names
-    .filter((name) => name.startsWith(prefixOf(shelf)))
-    .map((name) => Number(name.slice(prefixOf(shelf).length)))
-    .sort((a, b) => a - b);
-
-/** The shelves whose names start with `folder`, by the rest of their names. */
-export function shelvesIn(folder: string, names: readonly string[]): string[] {
-  const pattern = new RegExp(`^${prefixOf(folder)}(.+)/\\d+$`);
-  return [...new Set(names.flatMap((name) => pattern.exec(name)?.[1] ?? []))];
+/** The numbers of the chunks among these document names, by table. */
+export function chunksByTable(names: readonly string[]): Map<string, Set<number>> {
+  const tables = new Map<string, Set<number>>();
+  for (const name of names) {
+    const [, table, number] = CHUNK_NAME.exec(name) ?? [];
+    if (table) tables.set(table, (tables.get(table) ?? new Set<number>()).add(Number(number)));
+  }
+  return tables;
 }
-
-/** The chunks that can wait until the first screen shows, oldest first. */
-export const olderChunks = (names: readonly string[]): string[] =>
-  LONG_SHELVES.flatMap((shelf) =>
-    chunkNumbers(shelf, names)
-      .slice(0, -RECENT_CHUNKS)
-      .map((number) => chunkName(shelf, number)),
-  );

@@ -2,35 +2,55 @@ import type { KeyValueStorage } from '@/services/storage';
 
 const RETRY_MS = 2000;
 
-export interface WriteQueue {
-  add(key: string, value: string): void;
+/** Called at its turn, so that a large change is not turned into text all at once. */
+type Encode = () => string;
+
+/** The storage as it will be once every write has gone through. */
+export interface WriteQueue extends Pick<KeyValueStorage, 'keys' | 'read'> {
+  add(key: string, encode: Encode): void;
   /** Resolves once everything added so far is on disk. */
   saved(): Promise<void>;
+  onAttempt?: (hasFailed: boolean) => void;
 }
 
 /** Writes in order. A write that fails is tried again, and holds back those behind it. */
-export function createWriteQueue(
-  storage: KeyValueStorage,
-  onAttempt: (hasFailed: boolean) => void,
-): WriteQueue {
+function createWriteQueue(storage: KeyValueStorage): WriteQueue {
+  const unsaved = new Map<string, Encode>();
   let last = Promise.resolve();
 
-  async function writeUntilStored(key: string, value: string): Promise<void> {
+  async function writeUntilStored(key: string, encode: Encode): Promise<void> {
     for (;;) {
       try {
-        await storage.write(key, value);
-        return onAttempt(false);
+        await storage.write(key, encode());
+        if (unsaved.get(key) === encode) unsaved.delete(key);
+        return queue.onAttempt?.(false);
       } catch {
-        onAttempt(true);
+        queue.onAttempt?.(true);
         await new Promise((resume) => setTimeout(resume, RETRY_MS));
       }
     }
   }
 
-  return {
-    add(key, value) {
-      last = last.then(() => writeUntilStored(key, value));
+  const queue: WriteQueue = {
+    keys: async () => [...new Set([...unsaved.keys(), ...(await storage.keys())])],
+    async read(keys) {
+      const waiting = keys.map((key) => unsaved.get(key));
+      return (await storage.read(keys)).map((stored, index) => waiting[index]?.() ?? stored);
+    },
+    add(key, encode) {
+      unsaved.set(key, encode);
+      last = last.then(() => writeUntilStored(key, encode));
     },
     saved: () => last,
   };
+  return queue;
+}
+
+const queues = new WeakMap<KeyValueStorage, WriteQueue>();
+
+/** One for each storage: Android can close and reopen the app while a full disk holds writes back. */
+export function writeQueueOf(storage: KeyValueStorage): WriteQueue {
+  const queue = queues.get(storage) ?? createWriteQueue(storage);
+  queues.set(storage, queue);
+  return queue;
 }

@@ -28,8 +28,13 @@ function firstPassing<Value>(values: readonly Value[], passes: (value: Value) =>
   return low;
 }
 
+export interface SpanLookup<Item> {
+  /** The items that touch the span, oldest first. */
+  within(span: Span): Item[];
+}
+
 /** An immutable list in time order that finds any span's items without reading the rest. */
-export class Timeline<Item extends { readonly id: string }> {
+export class Timeline<Item extends { readonly id: string }> implements SpanLookup<Item> {
   constructor(
     private readonly keys: TimeKeys<Item>,
     /** Oldest first, with ties going by id. */
@@ -37,7 +42,6 @@ export class Timeline<Item extends { readonly id: string }> {
     private readonly bounds: Bounds = { latestSoFar: [], earliestToCome: [] },
   ) {}
 
-  /** The items that touch the span, oldest first. */
   within(span: Span): Item[] {
     const [start, end] = [toIso(span.start), toIso(span.end)];
     const { earliest, latest } = this.keys;

@@ -1,9 +1,9 @@
 import { catalogOf, changedCatalog, type Catalog } from './categories/catalog';
 import { EMPTY_PLAN } from './plan/planTimeline';
-import type { LiveRow, PlanItem, Row } from './rows';
+import type { FinishedSession, LiveRow, PlanItem, Row } from './rows';
 import { changedSessionLog, EMPTY_SESSION_LOG, type SessionLog } from './sessions/sessionLog';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
-import type { Timeline } from './timeline';
+import type { SpanLookup, Timeline } from './timeline';
 
 /** The rows arranged for reading. A part keeps its identity until one of its rows changes. */
 export interface UserData {
@@ -12,6 +12,16 @@ export interface UserData {
   /** Read it with `planItemsDuring`. */
   readonly plan: Timeline<PlanItem>;
   readonly settings: Settings;
+}
+
+/** What is whole for one span of time. It has no lists, which would pass a part off as everything. */
+export interface SpanData extends Pick<UserData, 'categories' | 'settings'> {
+  readonly sessions: SpanSessions;
+  readonly plan: SpanLookup<PlanItem>;
+}
+
+export interface SpanSessions extends Pick<SessionLog, 'running'> {
+  readonly finished: SpanLookup<FinishedSession>;
 }
 
 export const NO_DATA: UserData = {
@@ -48,15 +58,4 @@ export function changedData(
     settings:
       (newSettings ?? oldSettings) ? { ...DEFAULT_SETTINGS, ...newSettings } : data.settings,
   };
-}
-
-/** Joins the few recent rows to the many older ones, which costs little that way round. */
-export function withPast(recent: UserData, past: UserData): UserData {
-  const { timers, finished } = recent.sessions;
-  const { sessions, plan } = changedData(
-    past,
-    [],
-    [...timers.all, ...finished.all, ...recent.plan.all],
-  );
-  return { ...recent, sessions, plan };
 }

@@ -1,24 +1,28 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { refused } from '@/core/outcome';
 import type { Services } from '@/services/services';
-import { loadPast } from '@/state/loadPast';
 import { openApp } from '@/state/openApp';
 import { dropQuestion } from '@/state/questionStore';
 import { hideToast } from '@/state/toastStore';
 
 type Launch = Awaited<ReturnType<typeof openApp>>;
 
-/** Opens the app's stores. `launch` is null until there is something to show, and `canShow`. */
-export function useLaunch(
-  services: Services,
-  canShow: boolean,
-): { launch: Launch | null; retry: () => void } {
+interface Launching {
+  /** Null until there is something to show, and `canShow`. */
+  readonly launch: Launch | null;
+  readonly retry: () => void;
+  /** Opens without what cannot be read. Offered once a retry has failed too. */
+  readonly skipUnreadable?: () => void;
+}
+
+/** Opens the app's stores, and loads the rest of the rows behind the first screen. */
+export function useLaunch(services: Services, canShow: boolean): Launching {
   const [opened, setOpened] = useState<Launch | null>(null);
-  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
+  const [retried, setRetried] = useState<{ skipsUnreadable: boolean }>();
   const launch = canShow ? opened : null;
 
   useEffect(() => {
-    const opening = openApp(services);
+    const opening = openApp(services, retried);
     void opening.then(setOpened);
     return () => {
       // Android can remake the screens while these live on, with actions bound to the closed app.
@@ -26,12 +30,17 @@ export function useLaunch(
       dropQuestion();
       void opening.then((outcome) => outcome.ok && outcome.value.close());
     };
-  }, [services, attempt]);
+  }, [services, retried]);
 
   useEffect(() => {
     if (launch?.ok)
-      void loadPast(launch.value).then((problem) => problem && setOpened(refused(problem)));
+      void launch.value.load().then((problem) => problem && setOpened(refused(problem)));
   }, [launch]);
 
-  return { launch, retry };
+  const canSkip = retried && launch?.ok === false && launch.problem === 'partlyUnreadable';
+  return {
+    launch,
+    retry: () => setRetried({ skipsUnreadable: false }),
+    skipUnreadable: canSkip ? () => setRetried({ skipsUnreadable: true }) : undefined,
+  };
 }

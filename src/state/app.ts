@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Zone } from '@/core/calendar';
 import type { Instant } from '@/core/time';
-import { olderChunks } from '@/data/chunkNames';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
+import { nothingLoaded, type PartialData } from '@/domain/partialData';
 import type { ClockWatch } from '@/domain/sessions/clockWatch';
-import { changedData, NO_DATA, type UserData } from '@/domain/userData';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
 import { createClockStore, type ClockStore } from './clockStore';
+import { createLoader, type Load } from './loadData';
 import { createStoredStore } from './storedStore';
 
 /** What this device remembers about how it has been used. It never syncs. */
@@ -24,8 +24,6 @@ export interface Hints {
   /** The session whose offer to move the plan has been answered. */
   readonly shiftAnsweredFor?: string;
   readonly clockWatch?: ClockWatch;
-  /** The running session, so that a launch can tell whether it has read that yet. */
-  readonly timerId?: string;
 }
 
 export interface Saving {
@@ -37,9 +35,8 @@ export interface App {
   readonly services: Services;
   readonly disk: Disk;
   readonly archive: RowArchive;
-  readonly data: StoreApi<UserData>;
-  /** False until `loadPast` has added the older rows to the records. */
-  readonly isWhole: StoreApi<boolean>;
+  readonly data: StoreApi<PartialData>;
+  readonly load: Load;
   readonly clock: ClockStore;
   readonly hints: StoreApi<Hints>;
   readonly saving: StoreApi<Saving>;
@@ -59,13 +56,14 @@ const NO_HINTS: Hints = {
 
 export function createApp(services: Services, disk: Disk, saving: StoreApi<Saving>): App {
   const archive = new RowArchive(disk);
+  const data = createStore(() => nothingLoaded(archive.unloadedChunks().map(({ span }) => span)));
   return {
     services,
     disk,
     archive,
     saving,
-    data: createStore(() => changedData(NO_DATA, [], archive.rows())),
-    isWhole: createStore(() => olderChunks(disk.names).length === 0),
+    data,
+    load: createLoader({ disk, archive, data }),
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),
     reminderPermission: createStore<ReminderPermission | null>(() => null),

@@ -1,7 +1,6 @@
 import { stampChange, versionBefore, type Cause } from '@/domain/merge/stampChange';
 import { undoChange, type Change } from '@/domain/merge/undoChange';
 import type { Row } from '@/domain/rows';
-import { changedData } from '@/domain/userData';
 import type { App } from './app';
 
 /** False if some of the change stays, because it has been changed again since. */
@@ -16,7 +15,7 @@ export function storeRows(app: App, rows: readonly Row[], flags: { isPending: bo
   app.archive.put(rows, flags);
   // Between ticks the clock lags, and a timer started just now would show a minute too many.
   app.clock.setState({ now: app.now() });
-  app.data.setState((data) => changedData(data, replaced, rows));
+  app.data.setState((data) => data.changed(replaced, rows));
 }
 
 function applyChanges(app: App, rows: readonly Row[], cause: Cause): Change[] {

@@ -1,13 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { together } from '@/core/together';
-import { openDisk, type OpenProblem } from '@/data/disk';
+import { openDisk, type DiskOptions, type OpenProblem } from '@/data/disk';
+import { clearJournal, interruptedRows } from '@/data/journal';
+import { daysAround } from '@/domain/partialData';
 import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
 import { runClock } from './clockStore';
+import { storeRows } from './commit';
 import { followReminders } from './followReminders';
 import { followTimerSurface } from './followTimerSurface';
-import { isTimerInPast, loadPast, rememberTimer } from './loadPast';
 import { startSync, type Sync } from './sync/sync';
 
 /** The stores, with everything that watches them at work. */
@@ -16,20 +18,37 @@ export interface OpenApp extends App {
   close(): void;
 }
 
-/** Reads what the first screen needs, and starts what follows it. `loadPast` reads the rest. */
-export async function openApp(services: Services): Promise<Outcome<OpenApp, OpenProblem>> {
+async function loadForLaunch(app: App): Promise<OpenProblem | null> {
+  const interrupted = interruptedRows(app.disk);
+  if (interrupted.length === 0) return app.load(daysAround(app.services.clock.now()));
+
+  // A kill cut a change short, and its rows can be in any chunk.
+  const problem = await app.load();
+  if (problem) return problem;
+  storeRows(app, interrupted, { isPending: true });
+  clearJournal(app.disk);
+  return null;
+}
+
+/** Loads what the first screen needs, and starts what follows it. `app.load()` brings the rest. */
+export async function openApp(
+  services: Services,
+  { skipsUnreadable }: Pick<DiskOptions, 'skipsUnreadable'> = {},
+): Promise<Outcome<OpenApp, OpenProblem>> {
   const saving = createStore<Saving>(() => ({ isFailing: false }));
-  const disk = await openDisk(services.storage, (isFailing) => saving.setState({ isFailing }));
+  const disk = await openDisk(services.storage, {
+    skipsUnreadable,
+    onWriteAttempt: (isFailing) => saving.setState({ isFailing }),
+  });
   if (!disk.ok) return disk;
 
   const app = createApp(services, disk.value, saving);
-  const problem = isTimerInPast(app) && (await loadPast(app));
+  const problem = await loadForLaunch(app);
   if (problem) return refused(problem);
 
   const sync = startSync(app);
   const close = together(
     runClock(app.clock, services),
-    rememberTimer(app),
     followReminders(app),
     followTimerSurface(app),
     sync.close,

@@ -16,8 +16,8 @@ interface RouteFrameProps {
 export function RouteFrame({ route, children }: RouteFrameProps): ReactNode {
   const { tw, colors } = useTheme();
   const canShow = useStore(
-    useApp().isWhole,
-    (isWhole) => isWhole || NEED_ONLY_RECENT_ROWS.includes(route.name),
+    useApp().data,
+    ({ all }) => all !== undefined || NEED_ONLY_RECENT_ROWS.includes(route.name),
   );
   if (canShow) return children;
   return (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useApp } from '@/hooks/useApp';
@@ -9,20 +10,31 @@ import { Notice } from '../Notice';
 /** Says so on every screen while a save is failing, or until damage has been acknowledged. */
 export function StorageNotice(): ReactNode {
   const { tw } = useTheme();
-  const { hints, archive } = useApp();
+  const { hints, archive, sync } = useApp();
   const trouble = useStorageTrouble();
   if (!trouble) return null;
 
   const acknowledge = (): void => hints.setState({ knownDamage: archive.damaged });
+  function openSync(): void {
+    sync.link.setState({ wasDamaged: false });
+    router.navigate('/settings/sync');
+  }
+
   return (
     <View style={tw`px-4 py-1`}>
-      {trouble === 'saving' ? (
-        <Notice tone="alarm" text={t('trouble.saving')} />
-      ) : (
+      {trouble === 'saving' && <Notice tone="alarm" text={t('trouble.saving')} />}
+      {trouble === 'damage' && (
         <Notice
           tone="caution"
           text={t('trouble.damage')}
           action={{ label: t('common.gotIt'), run: acknowledge }}
+        />
+      )}
+      {trouble === 'syncDamage' && (
+        <Notice
+          tone="caution"
+          text={t('trouble.syncDamage')}
+          action={{ label: t('trouble.syncDamage.action'), run: openSync }}
         />
       )}
     </View>

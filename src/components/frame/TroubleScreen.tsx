@@ -10,10 +10,11 @@ import { Text } from '../text/Text';
 interface TroubleScreenProps {
   readonly trouble: OpenProblem | 'crash';
   readonly onRetry: () => void;
+  readonly onSkip?: () => void;
 }
 
 /** Stands in for the whole app when that cannot be shown. */
-export function TroubleScreen({ trouble, onRetry }: TroubleScreenProps): ReactNode {
+export function TroubleScreen({ trouble, onRetry, onSkip }: TroubleScreenProps): ReactNode {
   const { tw } = useTheme();
   return (
     <ScrollView
@@ -29,6 +30,14 @@ export function TroubleScreen({ trouble, onRetry }: TroubleScreenProps): ReactNo
         {t(`trouble.${trouble}.text`)}
       </Text>
       <Button label={t('common.tryAgain')} onPress={onRetry} style={tw`px-8`} />
+      {onSkip && (
+        <>
+          <Button kind="tinted" label={t('trouble.skip')} onPress={onSkip} />
+          <Text variant="small" style={tw`text-center`}>
+            {t('trouble.skip.hint')}
+          </Text>
+        </>
+      )}
     </ScrollView>
   );
 }

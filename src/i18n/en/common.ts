@@ -9,6 +9,7 @@ export const common = {
   'common.notUndone': 'What has changed since was not undone',
   'common.notNow': 'Not now',
   'common.gotIt': 'Got it',
+  'common.loading': 'Loading',
   'common.tryAgain': 'Try again',
   'common.today': 'Today',
   'common.yesterday': 'Yesterday',
@@ -85,6 +86,11 @@ export const common = {
 
   'trouble.unreadable.title': 'Your records didn’t open',
   'trouble.unreadable.text': 'The device’s storage could not be read. Nothing has been changed.',
+  'trouble.partlyUnreadable.title': 'Some records didn’t open',
+  'trouble.partlyUnreadable.text':
+    'Part of the device’s storage could not be read. Nothing has been changed.',
+  'trouble.skip': 'Go on with the rest',
+  'trouble.skip.hint': 'That part is left as it is. If you use sync, it brings those records back.',
   'trouble.newerFormat.title': 'Update Sweephand',
   'trouble.newerFormat.text':
     'Your records were saved by a newer version. They are safe, and will open once you update.',
@@ -92,6 +98,9 @@ export const common = {
   'trouble.crash.text': 'Your records and any running timer are safe.',
   'trouble.saving':
     'Your latest changes aren’t saved yet. Free some storage and keep Sweephand open: it keeps trying.',
+  'trouble.syncDamage':
+    'Sync is off, because its settings on this device were damaged. Your records are safe.',
+  'trouble.syncDamage.action': 'Set up sync again',
   'trouble.damage':
     'Some records on this device are damaged and can’t be shown. The rest are fine. If you use sync, it brings them back.',
 } as const;

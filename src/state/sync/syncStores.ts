@@ -17,6 +17,8 @@ export interface SyncLink {
   readonly isPaired: boolean;
   /** Sync went off by itself, because the server's copy had been erased. */
   readonly wasErased: boolean;
+  /** Sync went off by itself, because what was saved here could not be read. */
+  readonly wasDamaged: boolean;
   /** The server's last `next`. */
   readonly cursor: string | null;
   /** The server's last mark, by which it notices that it has lost something. */
@@ -57,6 +59,7 @@ export const UNPAIRED = {
   lastSyncAt: null,
   isPaired: false,
   wasErased: false,
+  wasDamaged: false,
   cursor: null,
   mark: null,
   joining: null,
@@ -65,6 +68,7 @@ export const UNPAIRED = {
 export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
   link: createStoredStore<SyncLink>(disk, 'sync', {
     ...UNPAIRED,
+    wasDamaged: disk.documents.get('sync') === null,
     address: null,
     refetchedDamage: [],
   }),

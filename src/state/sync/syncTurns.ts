@@ -1,7 +1,7 @@
 import { SECOND } from '@/core/time';
 import { together } from '@/core/together';
 import { onLeaveForeground, onReturnToForeground } from '../clockStore';
-import { untilWhole } from '../loadPast';
+import { untilWhole } from '../loadData';
 import { countWaiting, type SyncDevice } from './syncStores';
 
 const POLL_MS = 30 * SECOND;
@@ -23,7 +23,7 @@ export interface SyncTurns {
  */
 export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTurns {
   const { link, clock, data, archive } = device;
-  let last = untilWhole(device);
+  let last: Promise<unknown> = untilWhole(device);
   let waiting: Promise<void> | null = null;
   let controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
