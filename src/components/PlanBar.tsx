@@ -21,6 +21,8 @@ interface PlanBarProps {
   readonly plannedMs: number | null;
   /** The part of the actual time that had no plan, and so is never overrun. */
   readonly unplannedMs?: number;
+  /** For one record, whose overrun goes by the clock. A total's is what exceeds the plan. */
+  readonly overrunMs?: number;
   /** The time that the full width stands for. */
   readonly scaleMs: number;
   /** Up to 12. */
@@ -35,6 +37,7 @@ export function PlanBar({
   actualMs,
   plannedMs,
   unplannedMs = 0,
+  overrunMs,
   scaleMs,
   height = 6,
   marksPlan,
@@ -43,7 +46,7 @@ export function PlanBar({
   const { fill } = slotColor(slot);
   const planMs = plannedMs ?? actualMs;
   const wholeMs = Math.max(actualMs, planMs, 1);
-  const pastPlanMs = Math.max(0, actualMs - planMs);
+  const pastPlanMs = plannedMs === null ? 0 : (overrunMs ?? Math.max(0, actualMs - planMs));
   const solid = (ms: number): ReactNode =>
     ms > 0 && <View style={{ width: share(ms, wholeMs), backgroundColor: fill }} />;
   return (
@@ -56,7 +59,7 @@ export function PlanBar({
       >
         {solid(actualMs - pastPlanMs)}
         {pastPlanMs > unplannedMs && (
-          <View style={tw`flex-1 overflow-hidden`}>
+          <View style={[tw`overflow-hidden`, { width: share(pastPlanMs - unplannedMs, wholeMs) }]}>
             <Svg width={HATCH.width} height={height}>
               <Path d={HATCH_PATH} stroke={fill} strokeWidth={2} />
             </Svg>

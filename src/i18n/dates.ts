@@ -25,6 +25,8 @@ export const weekdayText = dayStyle({ weekday: 'long' });
 export const shortWeekdayText = dayStyle({ weekday: 'short' });
 /** "January 2027". */
 export const monthText = dayStyle({ month: 'long', year: 'numeric' });
+export const shortMonthText = dayStyle({ month: 'short' });
+export const yearText = dayStyle({ year: 'numeric' });
 /** "7 Jan". */
 export const shortDateText = dayStyle({ day: 'numeric', month: 'short' });
 /** "7 Jan 2027". */
@@ -59,7 +61,8 @@ const dateFormatter = (day: Day, today: Day): Intl.DateTimeFormat =>
 export const dateText = (day: Day, today: Day): string =>
   dateFormatter(day, today).format(utcMidnight(day));
 
-function weekdayAndDateText(day: Day, today: Day): string {
+/** "Wednesday 6 January", with the year unless it is today's. */
+export function weekdayAndDateText(day: Day, today: Day): string {
   const text = withWeekday(day);
   if (isSameYear(day, today)) return text;
   // British dates gain a comma with the year alone, which would make History's headings uneven.

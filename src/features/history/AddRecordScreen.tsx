@@ -14,9 +14,11 @@ import { RecordAdder } from './editor/RecordAdder';
 
 export function AddRecordScreen(): ReactNode {
   const app = useApp();
-  const { start, end } = useLocalSearchParams();
+  const { start, end, category: linked } = useLocalSearchParams();
   const span = useMemo(() => suggestedSpan({ start, end }, surroundingsIn(app)), [app, start, end]);
-  const category = useData(({ categories }) => usualCategory(categories));
+  const category = useData(
+    ({ categories }) => categories.byId.get(String(linked)) ?? usualCategory(categories),
+  );
 
   if (category) return <RecordAdder suggested={{ ...span, categoryId: category.id }} />;
   return (

@@ -1,71 +1,116 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { CalendarSheet } from '@/components/calendar/CalendarSheet';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { SettingsButton } from '@/components/controls/SettingsButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
+import { instantAt } from '@/core/calendar';
+import type { Day } from '@/core/days';
 import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch';
+import { openNewRecord } from '@/flows/navigation';
+import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
+import { DayPager } from './DayPager';
 import { RecordList } from './list/RecordList';
 import { SearchPanel } from './SearchPanel';
 
 const EVERYTHING: RecordSearch = { text: '' };
+const NOON = 12 * 60;
+
+interface Jump {
+  /** Left out for today. */
+  readonly day?: Day;
+  /** So that a second jump to the same day returns to the top too. */
+  readonly number: number;
+}
 
 export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
-  const finished = useData(({ sessions }) => sessions.finished);
+  const today = useToday();
+  const { zone } = useLocalClock();
+  const log = useData(({ sessions }) => sessions);
   const categories = useData((data) => data.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
+  const [jump, setJump] = useState<Jump>({ number: 0 });
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
   const applied = useDeferredValue(search ?? EVERYTHING);
-  const found = useMemo(
-    () => searchRecords(finished, applied, categories),
-    [finished, applied, categories],
+  const listed = useMemo(
+    () => searchRecords(log.finished, applied, categories),
+    [log.finished, applied, categories],
   );
-  const hasRecords = finished.all.length > 0;
+  const found = listed === log.finished ? undefined : listed;
+  const hasRecords = log.finished.all.length > 0;
+
+  function jumpTo(day: Day): void {
+    setJump({ day: day < today ? day : undefined, number: jump.number + 1 });
+    setIsChoosingDay(false);
+  }
+
+  function changeSearch(next: RecordSearch | null): void {
+    setSearch(next);
+    // What a search counts must all be in the list.
+    if (jump.day) jumpTo(today);
+  }
+
+  const add = (): void =>
+    openNewRecord({
+      categoryId: search?.categoryId,
+      end: jump.day ? instantAt({ day: jump.day, minute: NOON }, zone) : undefined,
+    });
 
   const actions = (
     <>
+      {hasRecords && (
+        <IconButton
+          icon="calendar-outline"
+          label={t('history.jump')}
+          onPress={() => setIsChoosingDay(true)}
+        />
+      )}
       {(hasRecords || search) && (
         <IconButton
           icon={search ? 'close' : 'search'}
           label={t(search ? 'history.closeSearch' : 'history.search')}
-          onPress={() => setSearch(search ? null : EVERYTHING)}
+          onPress={() => changeSearch(search ? null : EVERYTHING)}
         />
       )}
-      <IconButton
-        icon="add"
-        label={t('history.add')}
-        onPress={() => router.navigate('/session/new')}
-      />
-      <SettingsButton />
+      <IconButton icon="add" label={t('history.add')} onPress={add} />
     </>
   );
 
   return (
     <Screen title={t('tabs.history')} actions={actions}>
-      {search && (
-        <SearchPanel
-          search={search}
-          onChange={setSearch}
-          foundCount={found === finished ? undefined : found.all.length}
+      {search && <SearchPanel search={search} onChange={changeSearch} found={found?.all} />}
+      {jump.day && <DayPager day={jump.day} onChange={jumpTo} />}
+      {listed.all.length > 0 ? (
+        <RecordList
+          key={JSON.stringify([applied, jump])}
+          log={log}
+          found={found}
+          lastDay={jump.day}
         />
-      )}
-      {found.all.length > 0 ? (
-        <RecordList key={JSON.stringify(applied)} listed={found} finished={finished} />
       ) : (
         <ScrollBody covered={covered}>
           <EmptyState text={t(hasRecords ? 'history.noMatch' : 'history.empty')}>
             <Button
               kind="tinted"
               label={t(hasRecords ? 'history.showAll' : 'history.toDial')}
-              onPress={() => (hasRecords ? setSearch(null) : router.navigate('/'))}
+              onPress={() => (hasRecords ? changeSearch(null) : router.navigate('/'))}
             />
           </EmptyState>
         </ScrollBody>
+      )}
+      {isChoosingDay && (
+        <CalendarSheet
+          title={t('history.jump')}
+          chosen={{ first: jump.day ?? today, last: jump.day ?? today }}
+          onPick={jumpTo}
+          onClose={() => setIsChoosingDay(false)}
+        />
       )}
     </Screen>
   );

@@ -4,31 +4,31 @@ import { CategoryChip } from '@/components/controls/CategoryChip';
 import { Chip } from '@/components/controls/Chip';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { TextBox } from '@/components/fields/TextBox';
-import { LiveText } from '@/components/text/LiveText';
+import type { FinishedSession } from '@/domain/rows';
 import type { RecordSearch } from '@/domain/sessions/recordSearch';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { FoundTotal } from './FoundTotal';
 
 interface SearchPanelProps {
   readonly search: RecordSearch;
   readonly onChange: (search: RecordSearch) => void;
   /** Left out while nothing narrows the list. */
-  readonly foundCount?: number;
+  readonly found?: readonly FinishedSession[];
 }
 
-export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps): ReactNode {
+export function SearchPanel({ search, onChange, found }: SearchPanelProps): ReactNode {
   const { tw } = useTheme();
   const { all, byId } = useData((data) => data.categories);
   const offered = [...all].sort(
     (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
   );
   const chosenId = search.categoryId && byId.get(search.categoryId)?.id;
-  const found = foundCount === undefined ? '' : t('history.found', { count: foundCount });
 
   return (
     <View style={tw`gap-2 py-2`}>
-      <View style={tw`flex-row items-center px-4`}>
+      <View style={tw`px-4`}>
         <TextBox
           label={t('history.searchNotes')}
           placeholder={t('history.searchNotes')}
@@ -39,11 +39,7 @@ export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps):
           autoCorrect={false}
           clearButtonMode="while-editing"
           returnKeyType="search"
-          style={tw`flex-1`}
         />
-        <LiveText variant="small" isTight style={found ? tw`pl-3` : undefined}>
-          {found}
-        </LiveText>
       </View>
       <ScrollView
         horizontal
@@ -67,6 +63,7 @@ export function SearchPanel({ search, onChange, foundCount }: SearchPanelProps):
           ))}
         </ChipGroup>
       </ScrollView>
+      <FoundTotal found={found} />
     </View>
   );
 }

@@ -3,8 +3,9 @@ import type { FinishedSession } from '@/domain/rows';
 import { actualSpan } from '@/domain/sessions/session';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
+import type { Undo } from '@/state/commit';
 import { deleteRecord } from '@/state/recordActions';
-import { offerUndo } from '@/state/toastStore';
+import { offerUndo, toastStore, type ToastMessage } from '@/state/toastStore';
 import { categoryLook } from '@/theme/categoryLook';
 
 /** The blanks of a toast such as "Added 45 m of Study". */
@@ -16,5 +17,16 @@ export const recordInBrief = (
   duration: lengthOf(actualSpan(record)),
 });
 
-export const deleteRecordAndTell = (app: App, record: FinishedSession): void =>
-  offerUndo(t('history.deleted', recordInBrief(app, record)), deleteRecord(app, record));
+let last: { readonly toast: ToastMessage | null; readonly undos: readonly Undo[] } | undefined;
+
+/** A deletion made while the last one's toast still shows joins it, and one Undo brings all back. */
+export function deleteRecordAndTell(app: App, record: FinishedSession): void {
+  const earlier = last?.toast === toastStore.getState().message ? last.undos : [];
+  const undos = [...earlier, deleteRecord(app, record)];
+  const text =
+    undos.length === 1
+      ? t('history.deleted', recordInBrief(app, record))
+      : t('history.deletedSeveral', { count: undos.length });
+  offerUndo(text, () => undos.map((undo) => undo()).every(Boolean));
+  last = { toast: toastStore.getState().message, undos };
+}

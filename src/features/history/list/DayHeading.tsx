@@ -14,7 +14,7 @@ interface DayHeadingProps {
 }
 
 export function DayHeading({ day, totalMs }: DayHeadingProps): ReactNode {
-  const { spoken } = t('history.dayTotal', { duration: totalMs });
+  const { spoken } = t('history.total', { duration: totalMs });
   return (
     <GroupLabel
       title={dayTitle(day, useToday())}

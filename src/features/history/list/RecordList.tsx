@@ -1,71 +1,97 @@
-import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
-import { dayOf, spanOfDays } from '@/core/calendar';
-import { fromIso } from '@/core/time';
-import type { FinishedSession } from '@/domain/rows';
+import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { Text } from '@/components/text/Text';
+import type { Day } from '@/core/days';
+import { lengthOf } from '@/core/time';
+import { historyLines, type HistoryLine, type HistorySource } from '@/domain/sessions/historyLines';
 import { clashOf } from '@/domain/sessions/occupancy';
-import { actualMsDuring } from '@/domain/statistics/totals';
-import type { Timeline } from '@/domain/timeline';
 import { useLocalClock } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { CarryOverRow } from './CarryOverRow';
 import { DayHeading } from './DayHeading';
+import { GapRow } from './GapRow';
 import { RecordRow } from './RecordRow';
 
-/** The list keeps a layout for each item that it is given, so it gets more only near its end. */
-const FIRST_REACH = 200;
-const SCREENS_AHEAD = 6;
+/** Each change works the lines out again, so there are only as many as scrolling has called for. */
+const FIRST_LINES = 80;
+const LINES_ON_A_SCREEN = 12;
+/** The one in view, and two on either side. */
+const SCREENS_MOUNTED = 5;
 
-interface RecordListProps {
-  readonly listed: Timeline<FinishedSession>;
-  /** Every record, since one that a search hides can still overlap one that it shows. */
-  readonly finished: Timeline<FinishedSession>;
+function keyOf(line: HistoryLine): string {
+  if (line.kind === 'heading') return line.day;
+  if (line.kind === 'gap') return String(line.start);
+  return line.kind === 'record' ? line.record.id : `${line.record.id} ${line.start}`;
 }
 
-/** Newest first. A row finds its place in its day from its neighbours, so nothing is grouped ahead. */
+const isRow = (line?: HistoryLine): boolean => line !== undefined && line.kind !== 'heading';
+
+interface RecordListProps extends Omit<HistorySource, 'zone'> {
+  /** The day that a jump has put at the top. */
+  readonly lastDay?: Day;
+}
+
 export const RecordList = memo(function RecordList({
-  listed,
-  finished,
+  log,
+  found,
+  lastDay,
 }: RecordListProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const covered = useDockHeight();
-  const [reach, setReach] = useState(FIRST_REACH);
-  const records = useMemo(() => listed.all.slice(-reach).reverse(), [listed, reach]);
+  const [count, setCount] = useState(FIRST_LINES);
+  const lines = useMemo(
+    () => historyLines({ log, found, zone }, count, { last: lastDay }),
+    [log, found, zone, count, lastDay],
+  );
 
-  function renderItem({ item, index }: ListRenderItemInfo<FinishedSession>): ReactElement {
-    const day = dayOf(fromIso(item.actualStart), zone);
-    const isSameDay = (other?: FinishedSession): boolean =>
-      other !== undefined && dayOf(fromIso(other.actualStart), zone) === day;
-    const [above, below] = [records[index - 1], records[index + 1]];
-    const isFirst = !isSameDay(above);
-    return (
-      <View style={tw`px-4`}>
-        {isFirst && (
-          <DayHeading day={day} totalMs={actualMsDuring(listed, spanOfDays(day, 1, zone))} />
-        )}
-        <RecordRow
-          record={item}
-          isFirst={isFirst}
-          isLast={!isSameDay(below)}
-          isOverlapping={clashOf(item, finished) !== undefined}
-        />
-      </View>
-    );
-  }
+  const renderLine = useCallback(
+    ({ item: line, index }: ListRenderItemInfo<HistoryLine>): ReactElement => {
+      const place = { isFirst: !isRow(lines[index - 1]), isLast: !isRow(lines[index + 1]) };
+      switch (line.kind) {
+        case 'heading':
+          return <DayHeading day={line.day} totalMs={line.totalMs} />;
+        case 'gap':
+          return <GapRow start={line.start} end={line.end} />;
+        case 'carryOver':
+          return <CarryOverRow record={line.record} start={line.start} end={line.end} {...place} />;
+        case 'record':
+          return (
+            <RecordRow
+              record={line.record}
+              onThisDayMs={lengthOf(line)}
+              isOverlapping={clashOf(line.record, log.finished) !== undefined}
+              {...place}
+            />
+          );
+      }
+    },
+    [lines, log],
+  );
 
+  const [top] = lines;
+  const isLastDayEmpty = lastDay && (!top || keyOf(top) !== lastDay);
   return (
     <FlatList
-      data={records}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      initialNumToRender={8}
-      windowSize={5}
-      onEndReached={() => reach < listed.all.length && setReach(reach * 2)}
-      onEndReachedThreshold={SCREENS_AHEAD}
+      data={lines}
+      keyExtractor={keyOf}
+      renderItem={renderLine}
+      ListHeaderComponent={
+        isLastDayEmpty ? (
+          <Text color="soft" style={tw`pb-2 pt-6 text-center`}>
+            {t(found ? 'history.noMatchThatDay' : 'history.emptyDay')}
+          </Text>
+        ) : null
+      }
+      initialNumToRender={LINES_ON_A_SCREEN}
+      windowSize={SCREENS_MOUNTED}
+      onEndReached={() => lines.length >= count && setCount(lines.length * 2)}
+      onEndReachedThreshold={SCREENS_MOUNTED}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: covered + 16 }}
+      contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
     />
   );
 });

@@ -6,6 +6,7 @@ import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import { HOUR, lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
+import { overrunMs } from '@/domain/sessions/historyLines';
 import { actualSpan, firstEstimateMs, plannedSpan } from '@/domain/sessions/session';
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
@@ -17,6 +18,7 @@ import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { deleteRecordAndTell } from '../recordToasts';
+import { RowFrame, type RowPlace } from './RowFrame';
 import { SwipeRow } from './SwipeRow';
 
 /** Bars share one scale, so that rows compare at a glance. A longer session fills the width. */
@@ -30,19 +32,18 @@ function planWords(record: FinishedSession): Words {
     : t('history.planned', { duration });
 }
 
-interface RecordRowProps {
+interface RecordRowProps extends RowPlace {
   readonly record: FinishedSession;
-  /** The rows of a day join up into one card, which the first opens and the last closes. */
-  readonly isFirst: boolean;
-  readonly isLast: boolean;
+  /** Less than its length if it runs past midnight. */
+  readonly onThisDayMs: number;
   readonly isOverlapping: boolean;
 }
 
 export const RecordRow = memo(function RecordRow({
   record,
-  isFirst,
-  isLast,
+  onThisDayMs,
   isOverlapping,
+  ...place
 }: RecordRowProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
@@ -51,15 +52,10 @@ export const RecordRow = memo(function RecordRow({
   const actualMs = lengthOf(actualSpan(record));
   const plannedMs = record.unplanned ? null : lengthOf(plannedSpan(record));
   const plan = planWords(record);
+  const share = onThisDayMs < actualMs && t('history.onThisDay', { duration: onThisDayMs });
 
   return (
-    <View
-      style={tw.style(
-        'overflow-hidden border-l-[1.5px] border-r-[1.5px] border-line bg-card',
-        isFirst ? 'rounded-t-card border-t-[1.5px]' : 'border-t',
-        isLast && 'rounded-b-card border-b-[1.5px]',
-      )}
-    >
+    <RowFrame {...place}>
       <SwipeRow
         id={record.id}
         label={dotted(
@@ -67,6 +63,7 @@ export const RecordRow = memo(function RecordRow({
           times,
           spokenDuration(actualMs),
           spoken(plan),
+          share && share.spoken,
           isOverlapping && t('history.overlapMark'),
           record.note,
         )}
@@ -82,7 +79,9 @@ export const RecordRow = memo(function RecordRow({
             <Text weight="semibold">{durationText(actualMs)}</Text>
           </View>
           <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-            <Text variant="small">{times}</Text>
+            <Text variant="small" style={tw`shrink`}>
+              {dotted(times, share && share.shown)}
+            </Text>
             <Text variant="small">{shown(plan)}</Text>
           </View>
           {record.note ? (
@@ -103,11 +102,12 @@ export const RecordRow = memo(function RecordRow({
               slot={slot}
               actualMs={actualMs}
               plannedMs={plannedMs}
+              overrunMs={overrunMs(record)}
               scaleMs={Math.max(BAR_SCALE_MS, actualMs, plannedMs ?? 0)}
             />
           </View>
         </View>
       </SwipeRow>
-    </View>
+    </RowFrame>
   );
 });

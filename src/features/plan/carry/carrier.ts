@@ -28,8 +28,6 @@ export class Carrier {
   /** Where it would land, or null. It changes at each step of the grid, not at each move. */
   readonly held: StoreApi<ItemTime | null> = createStore<ItemTime | null>(() => null);
   readonly scroller = new GridScroller();
-  /** Whether the latest touch has picked something up. */
-  hasLifted = false;
   private grip: Grip | null = null;
   private finger: Touch = { x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
 
@@ -37,14 +35,6 @@ export class Carrier {
 
   touch(finger: Touch): void {
     this.finger = finger;
-    this.hasLifted = false;
-  }
-
-  /** A browser ends a mouse's drag with a click, which is no tap. */
-  takeTap(): boolean {
-    const isTap = !this.hasLifted;
-    this.hasLifted = false;
-    return isTap;
   }
 
   /** Picks up whatever lies where the finger came down. */
@@ -60,7 +50,6 @@ export class Carrier {
     });
     const zone = zoneOf(app);
     this.grip = { lifted, grid, zone, inWindow, spot: spotAt(grid, down) };
-    this.hasLifted = true;
     this.held.setState(lifted, true);
     app.services.playHaptic('press');
     scroller.startPulling(

@@ -56,18 +56,9 @@ export const WeekGrid = memo(function WeekGrid({
   }, [app, scroller, isMeasured]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A tab that is out of view measures nothing.
-    if (layout.width === 0) return;
     scroller.resize(layout.height);
     setIsMeasured(true);
   }
-
-  const tap = useCallback(
-    (itemTime: ItemTime) => {
-      if (carrier.takeTap()) onEdit(itemTime);
-    },
-    [carrier, onEdit],
-  );
 
   const drop = useCallback(
     (itemTime: ItemTime) =>
@@ -91,14 +82,14 @@ export const WeekGrid = memo(function WeekGrid({
       >
         <HourRules />
         <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
-          <EmptyPlaces grid={grid} onTap={tap} />
+          <EmptyPlaces grid={grid} onTap={onEdit} />
           {grid.days.map((day, column) => (
             <DayColumn
               key={column}
               day={day}
               grid={grid}
               carrier={carrier}
-              onTap={tap}
+              onTap={onEdit}
               onZoom={onZoom}
             />
           ))}

@@ -75,7 +75,7 @@ export function Ribbon({ days, categories, showsPlan, markedDay }: RibbonProps):
         ))}
       </View>
       <View style={tw`flex-1`}>
-        <GestureDetector gesture={tap} touchAction="pan-y">
+        <GestureDetector gesture={tap}>
           <View
             accessible
             role="img"

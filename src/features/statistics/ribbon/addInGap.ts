@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { instantAt, spanOfDays, type WallTime } from '@/core/calendar';
-import { toIso, type Instant, type Span } from '@/core/time';
+import type { Instant, Span } from '@/core/time';
 import { gapsDuring, suggestionIn } from '@/domain/sessions/gaps';
+import { openNewRecord } from '@/flows/navigation';
 import { zoneOf, type App } from '@/state/app';
 
-export function addInGap(gap: Span, around?: Instant): void {
-  const { start, end } = suggestionIn(gap, around);
-  router.navigate({ pathname: '/session/new', params: { start: toIso(start), end: toIso(end) } });
-}
+export const addInGap = (gap: Span, around?: Instant): void =>
+  openNewRecord(suggestionIn(gap, around));
 
 /** Does nothing for a time that is still to come, or that the running session covers. */
 export function addInGapAt(app: App, time: WallTime): void {

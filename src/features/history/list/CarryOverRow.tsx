@@ -1,0 +1,42 @@
+import { memo, type ReactNode } from 'react';
+import { SlotBadge } from '@/components/SlotBadge';
+import { lengthOf, type Span } from '@/core/time';
+import type { FinishedSession } from '@/domain/rows';
+import { actualSpan } from '@/domain/sessions/session';
+import { openRecord } from '@/flows/navigation';
+import { useLocalClock } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useData';
+import { lengthPhrase } from '@/i18n/durations';
+import { t } from '@/i18n/strings';
+import { timeText } from '@/i18n/times';
+import { BriefRow } from './BriefRow';
+import { RowFrame, type RowPlace } from './RowFrame';
+
+interface CarryOverRowProps extends RowPlace, Span {
+  readonly record: FinishedSession;
+}
+
+/** What a record from an earlier day adds to this day's total. */
+export const CarryOverRow = memo(function CarryOverRow({
+  record,
+  start,
+  end,
+  ...place
+}: CarryOverRowProps): ReactNode {
+  const { name, slot } = useCategoryLook(record.categoryId);
+  const time = timeText(end, useLocalClock());
+  return (
+    <RowFrame {...place}>
+      <BriefRow
+        leading={<SlotBadge slot={slot} />}
+        text={
+          end < actualSpan(record).end
+            ? t('history.carriedAllDay', { name })
+            : t('history.carriedUntil', { name, time })
+        }
+        length={lengthPhrase(lengthOf({ start, end }))}
+        onPress={() => openRecord(record.id)}
+      />
+    </RowFrame>
+  );
+});
