@@ -25,6 +25,8 @@ const LIGHT = {
   'toast-action': '#9CCBF0',
   'timer-top': '#E6EFEE',
   'timer-bottom': '#F7FAFA',
+  /** Laid over the dial, from the last Stop to now. */
+  shade: 'rgba(18, 49, 47, 0.09)',
   scrim: 'rgba(8, 9, 24, 0.55)',
   shadow: 'rgba(27, 29, 77, 0.07)',
 };
@@ -54,6 +56,7 @@ const DARK: Palette = {
   'toast-action': '#235783',
   'timer-top': '#17303A',
   'timer-bottom': '#0B1517',
+  shade: 'rgba(228, 238, 238, 0.11)',
   scrim: 'rgba(8, 9, 24, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.35)',
 };
@@ -80,3 +83,9 @@ const SLOT_COLORS: Readonly<Record<Slot, Record<Scheme, SlotColor>>> = {
 /** Grey for null, which stands for a category that has not arrived by sync. */
 export const slotColorIn = (scheme: Scheme, slot: Slot | null): SlotColor =>
   slot ? SLOT_COLORS[slot][scheme] : { fill: PALETTES[scheme].soft, onFill: PALETTES[scheme].card };
+
+/** The dial's rings, under their slot's arcs. A mere tint of those would turn grey on a dark page. */
+export const RING_COLORS: Readonly<Record<Scheme, Record<Slot, string>>> = {
+  light: { 1: '#D5E7F6', 2: '#EBE1CD', 3: '#CBE3D9', 4: '#F5E0E5', 5: '#E0D8EB' },
+  dark: { 1: '#173B63', 2: '#503206', 3: '#033F33', 4: '#5C2537', 5: '#39296B' },
+};

@@ -1,5 +1,5 @@
 import { clamp } from '@/core/numbers';
-import { pointAt, type Sector } from '@/domain/dial/geometry';
+import { degreesAlong, pointAt, type Sector } from '@/domain/dial/geometry';
 
 /** A stretch of a ring. */
 export interface Arc extends Sector {
@@ -7,7 +7,8 @@ export interface Arc extends Sector {
   readonly width: number;
 }
 
-const HATCH = { everyDegrees: 2, slantDegrees: 7 };
+/** Points from one stroke to the next, and how far a stroke leans for each point that it rises. */
+const HATCH = { spacing: 5.3, lean: 0.75 };
 
 function at(radius: number, degrees: number): string {
   const { x, y } = pointAt(radius, degrees);
@@ -30,7 +31,8 @@ export function bandPath({ radius, width, from, degrees }: Arc): string {
 
 /** Slanted strokes that fill the arc. They are plain lines, since iOS ignores a pattern's rotation. */
 export function hatchPath({ radius, width, from, degrees }: Arc): string {
-  const { everyDegrees, slantDegrees } = HATCH;
+  const everyDegrees = degreesAlong(radius, HATCH.spacing);
+  const slantDegrees = degreesAlong(radius, width * HATCH.lean);
   const reach = Math.min(degrees, 360);
   let path = '';
   for (let foot = everyDegrees / 2 - slantDegrees; foot < reach; foot += everyDegrees) {

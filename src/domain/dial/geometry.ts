@@ -18,6 +18,10 @@ export const MINUTES_PER_DEGREE = 2;
 
 export const degreesIn = (ms: number): number => ms / MINUTE / MINUTES_PER_DEGREE;
 
+/** The turn that covers so many points of a circle. */
+export const degreesAlong = (radius: number, points: number): number =>
+  ((points / radius) * 180) / Math.PI;
+
 /** The radius of the middle of a slot's ring. */
 export const ringRadius = (slot: Slot): number => DIAL.outerRing - (slot - 1) * DIAL.ringWidth;
 

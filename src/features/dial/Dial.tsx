@@ -5,14 +5,12 @@ import { FaceLayer } from '@/components/face/FaceLayer';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
-import { t } from '@/i18n/strings';
 import { onLeaveForeground } from '@/state/clockStore';
 import { Hand } from './Hand';
-import { PlanOutlines } from './PlanOutlines';
-import { RingNames } from './RingNames';
 import { Rings } from './Rings';
 import { explainEmptyRing, startFromDial } from './startFromDial';
 import { sweepGesture, type SweepStore } from './sweepGesture';
+import { Today } from './Today';
 
 interface DialProps {
   readonly size: number;
@@ -47,16 +45,9 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        testID="dial"
-        accessible
-        role="img"
-        aria-label={t('dial.face')}
-        style={{ width: size, height: size, alignSelf: 'center' }}
-      >
+      <View testID="dial" style={{ width: size, height: size, alignSelf: 'center' }}>
         <Rings />
-        <PlanOutlines />
-        <RingNames size={size} />
+        <Today size={size} sweeps={sweeps} />
         <FaceLayer>
           <Hand sweeps={sweeps} />
         </FaceLayer>

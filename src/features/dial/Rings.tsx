@@ -6,28 +6,22 @@ import { BAND_WIDTH, ringRadius } from '@/domain/dial/geometry';
 import { SLOTS } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
+import { RING_COLORS } from '@/theme/palette';
 
 export const Rings = memo(function Rings(): ReactNode {
-  const { colors, slotColor } = useTheme();
+  const { colors, scheme } = useTheme();
   const active = useData(({ categories }) => categories.active);
   return (
     <FaceLayer>
       <HourMarks />
       {SLOTS.map((slot) => {
-        const isEmpty = !active[slot];
-        return (
-          // Made anew once filled, since iOS keeps dashes that are taken away.
-          <G
-            key={`${slot} ${isEmpty}`}
-            fill="none"
-            stroke={isEmpty ? colors.edge : slotColor(slot).fill}
-          >
-            <Circle r={ringRadius(slot)} strokeWidth={BAND_WIDTH} strokeOpacity={0.19} />
-            <Circle
-              r={ringRadius(slot) + BAND_WIDTH / 2}
-              strokeOpacity={isEmpty ? 0.6 : 0.9}
-              strokeDasharray={isEmpty ? [3, 4] : undefined}
-            />
+        const band = { r: ringRadius(slot), fill: 'none', strokeWidth: BAND_WIDTH };
+        return active[slot] ? (
+          <Circle key={slot} {...band} stroke={RING_COLORS[scheme][slot]} />
+        ) : (
+          <G key={slot} fill="none" stroke={colors.edge}>
+            <Circle {...band} strokeOpacity={0.19} />
+            <Circle r={band.r + BAND_WIDTH / 2} strokeOpacity={0.6} strokeDasharray={[3, 4]} />
           </G>
         );
       })}

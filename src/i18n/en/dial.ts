@@ -1,5 +1,8 @@
 export const dial = {
   'dial.face': 'Clock dial. The buttons below it start a timer without a drag.',
+  'dial.arcSpoken': '{name} from {start} to {end}',
+  'dial.recordsSpoken': 'Last recorded: {list}.',
+  'dial.planSpoken': 'Planned next: {list}.',
   'dial.hint': 'Drag clockwise along a ring, then let go',
   'dial.ends': 'ends {time}',
   'dial.dragOn': 'drag clockwise',

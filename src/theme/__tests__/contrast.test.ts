@@ -1,11 +1,13 @@
 import { SLOTS } from '@/domain/limits';
-import { PALETTES, slotColorIn } from '../palette';
+import { PALETTES, RING_COLORS, slotColorIn } from '../palette';
+
+const channels = (hex) => [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16) / 255);
 
 /** WCAG's relative luminance. */
 function luminance(hex) {
-  const [red, green, blue] = [1, 3, 5]
-    .map((index) => parseInt(hex.slice(index, index + 2), 16) / 255)
-    .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
+  const [red, green, blue] = channels(hex).map((channel) =>
+    channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
@@ -29,6 +31,7 @@ describe.each(['light', 'dark'])('%s', (scheme) => {
       ['on-action', 'action'],
     ].map((names) => names.map((name) => colors[name]));
     pairs.push(...slots.map(({ fill, onFill }) => [onFill, fill]));
+    pairs.push(...eachOn([colors.ink], Object.values(RING_COLORS[scheme])));
     expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([]);
   });
 
@@ -40,3 +43,15 @@ describe.each(['light', 'dark'])('%s', (scheme) => {
     expect(pairs.filter((pair) => contrast(pair) < 3)).toEqual([]);
   });
 });
+
+test.each(SLOTS)(
+  'dark ring %i has a clear hue, and stands apart from the page and its arcs',
+  (slot) => {
+    const ring = RING_COLORS.dark[slot];
+    const { fill } = slotColorIn('dark', slot);
+    const saturation = 1 - Math.min(...channels(ring)) / Math.max(...channels(ring));
+    expect(saturation).toBeGreaterThan(0.5);
+    expect(contrast([ring, PALETTES.dark.page])).toBeGreaterThan(1.4);
+    expect(contrast([ring, fill])).toBeGreaterThan(3);
+  },
+);

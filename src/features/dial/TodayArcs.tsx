@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Line, Path } from 'react-native-svg';
+import { bandPath, hatchPath, type Arc } from '@/components/face/arcs';
+import { FaceLayer } from '@/components/face/FaceLayer';
+import type { Face, FaceArc } from '@/domain/dial/face';
+import { BAND_WIDTH, pointAt, ringRadius, RINGS } from '@/domain/dial/geometry';
+import { SLOTS, type Slot } from '@/domain/limits';
+import { useTheme } from '@/hooks/useTheme';
+
+const ALL_RINGS = { radius: (RINGS.hole + RINGS.rim) / 2, width: RINGS.rim - RINGS.hole };
+
+interface RingArcsProps {
+  readonly slot: Slot;
+  readonly arcs: readonly FaceArc[];
+}
+
+/** A ring's records share one path, so a busy day costs no more views than a quiet one. */
+function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
+  const { fill } = useTheme().slotColor(slot);
+  const ofKind = (kind: FaceArc['kind'], width: number): Arc[] =>
+    arcs
+      .filter((arc) => arc.slot === slot && arc.kind === kind)
+      .map((arc) => ({ ...arc, radius: ringRadius(slot), width }));
+  const solid = ofKind('record', BAND_WIDTH).map(bandPath).join('');
+  const hatched = ofKind('overrun', BAND_WIDTH - 1)
+    .map(hatchPath)
+    .join('');
+
+  return (
+    <>
+      {solid ? <Path testID="record-arcs" d={solid} fill={fill} /> : null}
+      {hatched ? <Path testID="overrun-arcs" d={hatched} stroke={fill} strokeWidth={2.2} /> : null}
+      {ofKind('plan', BAND_WIDTH - 4).map((outline, index) => (
+        <Path
+          key={index}
+          testID="plan-outline"
+          d={bandPath(outline)}
+          fill="none"
+          stroke={fill}
+          strokeWidth={1.6}
+          strokeDasharray={[4, 3]}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Records solid, overrun hatched, the plan outlined, and the time since the last Stop shaded. */
+export function TodayArcs({ arcs, sinceStop, seam }: Face): ReactNode {
+  const { colors } = useTheme();
+  if (arcs.length === 0) return null;
+  const seamEnd = seam !== null && pointAt(RINGS.rim + 1, seam);
+  return (
+    <FaceLayer>
+      {sinceStop && (
+        <Path
+          testID="since-stop"
+          d={bandPath({ ...ALL_RINGS, ...sinceStop })}
+          fill={colors.shade}
+        />
+      )}
+      {SLOTS.map((slot) => (
+        <RingArcs key={slot} slot={slot} arcs={arcs} />
+      ))}
+      {seamEnd && (
+        <Line testID="seam" x2={seamEnd.x} y2={seamEnd.y} stroke={colors.page} strokeWidth={5} />
+      )}
+    </FaceLayer>
+  );
+}
