@@ -1,6 +1,6 @@
 import { instantsAt, wallTimeOf, type WallTime, type Zone } from '@/core/calendar';
 import { accepted, refused, type Outcome } from '@/core/outcome';
-import { fromIso, lengthOf, MINUTE, type Instant, type Span } from '@/core/time';
+import { floorToMinute, fromIso, lengthOf, MINUTE, type Instant, type Span } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../limits';
 import type { RunningSession } from '../rows';
 import { occupantsOf, type Occupant } from './occupancy';
@@ -45,14 +45,28 @@ export function isMoved(instant: Instant, picked: WallTime | undefined, zone: Zo
 const othersDuring = (span: Span, { id }: StandingSpan, { log, now }: Surroundings): Occupant[] =>
   occupantsOf(span, log, now).filter((other) => other.id !== id);
 
-/** A picker has no seconds, so a minute in which a neighbour ends or begins means that very edge. */
-function snapped(field: Edge, at: Instant, standing: StandingSpan, around: Surroundings): Instant {
-  const minute = { start: at, end: at + MINUTE };
-  const edges = othersDuring(minute, standing, around)
-    .map((other) => (field === 'start' ? other.end : other.start))
-    .filter((edge) => edge >= minute.start && edge < minute.end);
-  if (edges.length === 0) return at;
-  return field === 'start' ? Math.max(...edges) : Math.min(...edges);
+/** The instant, moved within its minute where that keeps it off a neighbour or out of the future. */
+function fitted(field: Edge, at: Instant, standing: StandingSpan, around: Surroundings): Instant {
+  const minute = { start: floorToMinute(at), end: floorToMinute(at) + MINUTE };
+  const isInMinute = (edge: Instant): boolean => floorToMinute(edge) === minute.start;
+  const others = othersDuring(minute, standing, around);
+  return field === 'start'
+    ? Math.max(at, ...others.map(({ end }) => end).filter(isInMinute))
+    : Math.min(at, ...[around.now, ...others.map(({ start }) => start)].filter(isInMinute));
+}
+
+/**
+ * A picker has no seconds, so a changed end takes the other's: from 22:00:21 to a picked 23:30 is
+ * the 1 h 30 m that the two fields say.
+ */
+function withSeconds(minutes: Span, standing: StandingSpan, around: Surroundings): Span {
+  const isEndKept = minutes.end === standing.end;
+  const start =
+    minutes.start === standing.start
+      ? standing.start
+      : fitted('start', minutes.start + (isEndKept ? standing.end % MINUTE : 0), standing, around);
+  if (isEndKept) return { start, end: standing.end };
+  return { start, end: fitted('finish', minutes.end + (start % MINUTE), standing, around) };
 }
 
 /** What a field can mean: two instants as the clocks go back, the nearer to its old value first. */
@@ -64,9 +78,7 @@ function readingsOf(
 ): Outcome<[Instant, ...Instant[]], TimeProblem> {
   const old = field === 'start' ? standing.start : standing.end;
   if (!time || !isMoved(old, time, around.zone)) return accepted([old]);
-  const [nearer, ...farther] = instantsAt(time, around.zone)
-    .sort((a, b) => Math.abs(a - old) - Math.abs(b - old))
-    .map((instant) => snapped(field, instant, standing, around));
+  const [nearer, ...farther] = instantsAt(time, around.zone).sort((a, b) => Math.abs(a - old) - Math.abs(b - old));
   if (nearer === undefined) return refused({ field, code: 'skipped', time });
   if (nearer < EARLIEST_START) return refused({ field, code: 'ancient' });
   return accepted([nearer, ...farther]);
@@ -100,10 +112,10 @@ function meantSpan(
   if (!ends.ok) return ends;
 
   const touched = picked.start && !picked.finish ? 'start' : 'finish';
-  const judge = (span: Span): Verdict => ({
-    span,
-    problem: problemWith(span, touched, standing, around),
-  });
+  function judge(minutes: Span): Verdict {
+    const span = withSeconds(minutes, standing, around);
+    return { span, problem: problemWith(span, touched, standing, around) };
+  }
   // The farther reading serves where the nearer cannot be meant, never to pad a short record.
   const meant = starts.value
     .flatMap((start) => ends.value.map((end) => judge({ start, end })))
@@ -142,8 +154,9 @@ export function pickedStart(
   const starts = readingsOf('start', standing, picked, around);
   if (!starts.ok) return starts;
 
-  function check(start: Instant): Outcome<Instant, TimeProblem> {
-    if (start === standing.start) return accepted(start);
+  function check(minute: Instant): Outcome<Instant, TimeProblem> {
+    if (minute === standing.start) return accepted(minute);
+    const start = fitted('start', minute, standing, around);
     if (start > around.now) return refused({ field: 'start', code: 'future' });
     const [other] = othersDuring({ start, end: around.now }, standing, around);
     return other ? refused({ field: 'start', code: 'overlap', other }) : accepted(start);

@@ -31,19 +31,26 @@ export type EditProblem = TimeProblem | { readonly field: 'note'; readonly code:
 
 type Editable = Pick<FinishedSession, 'categoryId' | 'actualStart' | 'actualEnd' | 'note'>;
 
+/** A note as it is stored: trimmed, and null if that leaves nothing. */
+export function checkedNote(typed: string): Outcome<string | null, EditProblem> {
+  const note = typed.trim();
+  return countCodePoints(note) > MAX_NOTE_LENGTH
+    ? refused({ field: 'note', code: 'tooLong' })
+    : accepted(note || null);
+}
+
 function editableFields(
   span: Outcome<Span, TimeProblem>,
   { categoryId, note: typed }: SessionChanges & { readonly categoryId: string },
 ): Outcome<Editable, EditProblem> {
   if (!span.ok) return span;
-  const note = typed?.trim();
-  if (note && countCodePoints(note) > MAX_NOTE_LENGTH)
-    return refused({ field: 'note', code: 'tooLong' });
+  const note = checkedNote(typed ?? '');
+  if (!note.ok) return note;
   return accepted({
     categoryId,
     actualStart: toIso(span.value.start),
     actualEnd: toIso(span.value.end),
-    ...(note !== undefined && { note: note || null }),
+    ...(typed !== undefined && { note: note.value }),
   });
 }
 
@@ -102,9 +109,15 @@ export function correctedSession(
   session: RunningSession,
   changes: SessionChanges,
   around: Surroundings,
-): Outcome<RunningSession, TimeProblem> {
+): Outcome<RunningSession, EditProblem> {
   const start = pickedStart(session, changes, around);
   if (!start.ok) return start;
-  const { categoryId = session.categoryId } = changes;
-  return accepted({ ...session, categoryId, actualStart: toIso(start.value) });
+  const note = checkedNote(changes.note ?? '');
+  if (!note.ok) return note;
+  return accepted({
+    ...session,
+    categoryId: changes.categoryId ?? session.categoryId,
+    actualStart: toIso(start.value),
+    ...(changes.note !== undefined && { note: note.value }),
+  });
 }

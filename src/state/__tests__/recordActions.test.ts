@@ -72,7 +72,7 @@ describe('editing a record', () => {
     [
       'a finish in the minute that the timer began',
       { finish: picked('11:30') },
-      { actualEnd: iso('11:30:20') },
+      { actualEnd: iso('11:30') },
     ],
     ['a note of 200 emoji', { note: ` ${'🎓'.repeat(200)}\n` }, { note: '🎓'.repeat(200) }],
   ])('%s is saved', async (_, changes, fields) => {
@@ -84,14 +84,30 @@ describe('editing a record', () => {
     expect(await attempt(editRecord, noted, { note: ' ' })).toMatchObject({ note: null });
   });
 
-  test('an untouched time keeps its seconds, and a changed one loses them', async () => {
-    const changes = { start: picked('09:00'), finish: picked('09:45') };
-    expect(
-      await attempt(editRecord, [aRecord(work, '09:00:17', '09:30:52')], changes),
-    ).toMatchObject({
-      actualStart: iso('09:00:17'),
-      actualEnd: iso('09:45'),
+  test.each([
+    [{ start: picked('09:00'), finish: picked('09:45') }, '09:00:17', '09:45:17'],
+    [{ finish: picked('09:03') }, '09:00:17', '09:03:17'],
+    [{ start: picked('09:27') }, '09:27:52', '09:30:52'],
+    [{ start: picked('09:10'), finish: picked('09:20') }, '09:10', '09:20'],
+    [{ start: picked('08:30'), finish: picked('09:20') }, '08:30:40', '09:20:40'],
+    [{ finish: picked('10:00') }, '09:00:17', '10:00:05'],
+  ])('an untouched time stays, and a changed one takes the other’s seconds where they fit: %#', async (changes, start, end) => {
+    const records = [
+      aRecord(work, '09:00:17', '09:30:52'),
+      aRecord(study, '08:00', '08:30:40'),
+      aRecord(study, '10:00:05', '10:30'),
+    ];
+    expect(await attempt(editRecord, records, changes)).toMatchObject({
+      actualStart: iso(start),
+      actualEnd: iso(end),
     });
+  });
+
+  test('a finish in this very minute is not put in the future by the start’s seconds', async () => {
+    const records = [aRecord(work, '11:00:50', '11:30')];
+    expect(
+      await attempt(editRecord, records, { finish: picked('12:00') }, { time: '12:00:10' }),
+    ).toMatchObject({ actualEnd: iso('12:00:10') });
   });
 
   test('a note or category saves even on a record that overlaps and lies in the future', async () => {
