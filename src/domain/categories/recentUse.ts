@@ -10,9 +10,9 @@ export interface CategoryUse {
   readonly lastLengthMin: number | null;
 }
 
-/** Nobody chose a length for a record that was added by hand. */
+/** Nobody chose a length for a record that was added by hand, or for what a Resume had left. */
 const chosenLengthMin = (session: Session): number | null =>
-  session.unplanned ? null : Math.round(firstEstimateMs(session) / MINUTE);
+  session.unplanned || session.continuesId ? null : Math.round(firstEstimateMs(session) / MINUTE);
 
 /** Every category that is not archived: the last used first, then those never used, oldest first. */
 export function categoriesByRecentUse(

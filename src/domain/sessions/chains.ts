@@ -5,15 +5,13 @@ import { actualSpan, firstEstimateMs, plannedSpan } from './session';
 
 /** A session and those that resumed it. One that was never resumed is a chain by itself. */
 export interface Chain {
-  /** It made the estimate, so the chain counts where and as what this one does. */
+  /** The one that made the estimate. */
   readonly first: FinishedSession;
   readonly actualMs: number;
-  readonly firstEstimateMs: number;
 }
 
-export interface ChainLink {
+interface Link {
   readonly chain: Chain;
-  /** The record's share of the chain's plan. The shares add up to the plan, counted once. */
   readonly plannedMs: number;
 }
 
@@ -23,11 +21,10 @@ const actualMsOf = (record: FinishedSession): number => lengthOf(actualSpan(reco
 function linksOf(
   first: FinishedSession,
   records: readonly FinishedSession[],
-): [id: string, ChainLink][] {
-  const estimateMs = firstEstimateMs(first);
-  const chain = { first, actualMs: sum(records.map(actualMsOf)), firstEstimateMs: estimateMs };
+): [id: string, Link][] {
+  const chain = { first, actualMs: sum(records.map(actualMsOf)) };
   const extensions = records.map((one) => lengthOf(plannedSpan(one)) - firstEstimateMs(one));
-  let leftMs = estimateMs + sum(extensions);
+  let leftMs = firstEstimateMs(first) + sum(extensions);
   return records.map((record) => {
     const plannedMs = record === records.at(-1) ? leftMs : Math.min(leftMs, actualMsOf(record));
     leftMs -= plannedMs;
@@ -35,7 +32,7 @@ function linksOf(
   });
 }
 
-function linksAmong(records: readonly FinishedSession[]): ReadonlyMap<string, ChainLink> {
+function linksAmong(records: readonly FinishedSession[]): ReadonlyMap<string, Link> {
   const continued = new Set(records.filter((one) => one.continuesId).map((one) => one.continuesId));
   if (continued.size === 0) return new Map();
   const linked = records.filter(({ id, continuesId }) => continuesId || continued.has(id));
@@ -52,26 +49,24 @@ function linksAmong(records: readonly FinishedSession[]): ReadonlyMap<string, Ch
   return new Map([...chains].flatMap(([first, members]) => linksOf(first, members)));
 }
 
-const linksByList = new WeakMap<readonly FinishedSession[], ReadonlyMap<string, ChainLink>>();
+const linksByList = new WeakMap<readonly FinishedSession[], ReadonlyMap<string, Link>>();
 
-/**
- * A record's place in its chain of resumed sessions. `records` is a timeline's `all`, whose links
- * are worked out once. A link to a record that is not among them, such as a deleted one, is none.
- */
-export function chainLinkOf(
-  record: FinishedSession,
-  records: readonly FinishedSession[],
-): ChainLink {
+/** Worked out once for each list. A link to a record that is not in it, as once deleted, is none. */
+function linkOf({ id }: FinishedSession, records: readonly FinishedSession[]): Link | undefined {
   let links = linksByList.get(records);
   if (!links) linksByList.set(records, (links = linksAmong(records)));
-  return (
-    links.get(record.id) ?? {
-      chain: {
-        first: record,
-        actualMs: actualMsOf(record),
-        firstEstimateMs: firstEstimateMs(record),
-      },
-      plannedMs: lengthOf(plannedSpan(record)),
-    }
-  );
+  return links.get(id);
 }
+
+/**
+ * The planned time that a record adds to a total: its own plan, or its share of its chain's, so
+ * that a chain's plan counts once. `records` is its timeline's `all`.
+ */
+export const plannedShareMs = (
+  record: FinishedSession,
+  records: readonly FinishedSession[],
+): number => linkOf(record, records)?.plannedMs ?? lengthOf(plannedSpan(record));
+
+/** The record's chain, which is one session to the estimates. */
+export const chainOf = (record: FinishedSession, records: readonly FinishedSession[]): Chain =>
+  linkOf(record, records)?.chain ?? { first: record, actualMs: actualMsOf(record) };

@@ -78,7 +78,9 @@ function readingsOf(
 ): Outcome<[Instant, ...Instant[]], TimeProblem> {
   const old = field === 'start' ? standing.start : standing.end;
   if (!time || !isMoved(old, time, around.zone)) return accepted([old]);
-  const [nearer, ...farther] = instantsAt(time, around.zone).sort((a, b) => Math.abs(a - old) - Math.abs(b - old));
+  const [nearer, ...farther] = instantsAt(time, around.zone).sort(
+    (a, b) => Math.abs(a - old) - Math.abs(b - old),
+  );
   if (nearer === undefined) return refused({ field, code: 'skipped', time });
   if (nearer < EARLIEST_START) return refused({ field, code: 'ancient' });
   return accepted([nearer, ...farther]);

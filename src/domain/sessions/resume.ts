@@ -3,6 +3,7 @@ import { canonicalId } from '../categories/catalog';
 import { MIN_PLAN_MIN } from '../limits';
 import type { FinishedSession, Session } from '../rows';
 import type { UserData } from '../userData';
+import { gapsDuring } from './gaps';
 import type { SessionPlan } from './session';
 
 const OFFERED_FOR_MS = 3 * HOUR;
@@ -40,15 +41,16 @@ export function resumableRecords(
 }
 
 /**
- * The one to offer first: the latest, unless a switch cut short one with more left. After a call
- * that interrupted Work and itself ended early, that is Work.
+ * The one to offer first: the latest, unless one with more left led up to it without a break. So
+ * after a call that interrupted Work, and itself ended early, it is Work.
  */
 export function recordToResume(data: UserData, now: Instant): FinishedSession | undefined {
-  const wasSwitchedFrom = ({ actualStart, actualEnd }: FinishedSession): boolean =>
-    data.sessions.finished.firstStartingAfter(actualStart)?.actualStart === actualEnd;
-  return resumableRecords(data, now)
-    .filter((record, index) => index === 0 || wasSwitchedFrom(record))
-    .sort((a, b) => leftMsOf(b) - leftMsOf(a))[0];
+  const [latest, ...earlier] = resumableRecords(data, now);
+  if (!latest) return undefined;
+  const end = fromIso(latest.actualStart);
+  const ledUp = ({ actualEnd }: FinishedSession): boolean =>
+    gapsDuring(data.sessions, { start: fromIso(actualEnd), end }, now).length === 0;
+  return [latest, ...earlier.filter(ledUp)].sort((a, b) => leftMsOf(b) - leftMsOf(a))[0];
 }
 
 /** What is left is kept to the millisecond, so that a chain stopped on time adds up to its plan. */

@@ -4,7 +4,7 @@ import { median } from '@/core/numbers';
 import { addPeriods, periodAround, type Period } from '../period';
 import type { Category } from '../rows';
 import type { UserData } from '../userData';
-import { paceOf, usualPace, wasEstimated } from './habits';
+import { paceOf, usualPace } from './habits';
 import { recordsOfPeriod } from './recordsOfPeriod';
 
 const WEEKS_SHOWN = 8;
@@ -45,8 +45,8 @@ export const weeklyErrors = (
       settings.firstWeekday,
     );
     const errors = recordsOfPeriod(sessions, week, zone)
-      .filter(wasEstimated)
-      .map((session) => Math.abs(paceOf(session) - 1));
+      .flatMap((record) => paceOf(record, sessions.finished.all) ?? [])
+      .map((pace) => Math.abs(pace - 1));
     return {
       week,
       sessionCount: errors.length,

@@ -1,19 +1,25 @@
 import { median, snap } from '@/core/numbers';
-import { lengthOf } from '@/core/time';
 import type { Catalog } from '../categories/catalog';
 import { PLAN_STEP_MIN } from '../limits';
 import type { FinishedSession } from '../rows';
-import { actualSpan, firstEstimateMs } from '../sessions/session';
+import { chainOf } from '../sessions/chains';
+import { firstEstimateMs } from '../sessions/session';
 
 const SESSIONS = { fewest: 5, most: 20 };
 
-/** Whether the session began with an estimate, unlike one added by hand. */
-export const wasEstimated = (session: FinishedSession): boolean =>
-  !session.unplanned && firstEstimateMs(session) > 0;
-
-/** Actual time over the first estimate, so that extending never makes an estimate look right. */
-export const paceOf = (session: FinishedSession): number =>
-  lengthOf(actualSpan(session)) / firstEstimateMs(session);
+/**
+ * Actual time over the first estimate, so that extending never makes an estimate look right. Null
+ * for a record that made no estimate: one added by hand, or one that resumed another and counts
+ * as part of that.
+ */
+export function paceOf(
+  record: FinishedSession,
+  records: readonly FinishedSession[],
+): number | null {
+  const { first, actualMs } = chainOf(record, records);
+  const estimateMs = firstEstimateMs(record);
+  return first === record && !record.unplanned && estimateMs > 0 ? actualMs / estimateMs : null;
+}
 
 /**
  * The median pace of a category's last 20 estimated sessions, which one forgotten timer cannot
@@ -28,8 +34,9 @@ export function usualPace(
   const paces: number[] = [];
   for (let index = sessions.length - 1; index >= 0 && paces.length < SESSIONS.most; index--) {
     const session = sessions[index] as FinishedSession;
-    if (categories.byId.get(session.categoryId) === category && wasEstimated(session))
-      paces.push(paceOf(session));
+    if (categories.byId.get(session.categoryId) !== category) continue;
+    const pace = paceOf(session, sessions);
+    if (pace !== null) paces.push(pace);
   }
   return category && paces.length >= SESSIONS.fewest ? median(paces) : null;
 }

@@ -91,17 +91,20 @@ describe('editing a record', () => {
     [{ start: picked('09:10'), finish: picked('09:20') }, '09:10', '09:20'],
     [{ start: picked('08:30'), finish: picked('09:20') }, '08:30:40', '09:20:40'],
     [{ finish: picked('10:00') }, '09:00:17', '10:00:05'],
-  ])('an untouched time stays, and a changed one takes the other’s seconds where they fit: %#', async (changes, start, end) => {
-    const records = [
-      aRecord(work, '09:00:17', '09:30:52'),
-      aRecord(study, '08:00', '08:30:40'),
-      aRecord(study, '10:00:05', '10:30'),
-    ];
-    expect(await attempt(editRecord, records, changes)).toMatchObject({
-      actualStart: iso(start),
-      actualEnd: iso(end),
-    });
-  });
+  ])(
+    'an untouched time stays, and a changed one takes the other’s seconds where they fit: %#',
+    async (changes, start, end) => {
+      const records = [
+        aRecord(work, '09:00:17', '09:30:52'),
+        aRecord(study, '08:00', '08:30:40'),
+        aRecord(study, '10:00:05', '10:30'),
+      ];
+      expect(await attempt(editRecord, records, changes)).toMatchObject({
+        actualStart: iso(start),
+        actualEnd: iso(end),
+      });
+    },
+  );
 
   test('a finish in this very minute is not put in the future by the start’s seconds', async () => {
     const records = [aRecord(work, '11:00:50', '11:30')];

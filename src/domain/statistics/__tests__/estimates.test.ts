@@ -92,6 +92,9 @@ test('sessions added by hand do not count', () => {
 });
 
 test('extending four times does not make an estimate look right', () => {
-  const extended = [1, 2, 3, 4].reduce(extendedSession, aRunningSession(work, '08:00', '09:00'));
+  const extended = [1, 2, 3, 4].reduce(
+    (session) => extendedSession(session),
+    aRunningSession(work, '08:00', '09:00'),
+  );
   expect(thisWeek([endedAt(extended, at(extended.plannedEnd))]).percentOff).toBe(100);
 });

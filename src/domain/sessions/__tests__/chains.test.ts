@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import { sum } from '@/core/numbers';
+import { DAY, HOUR, MINUTE } from '@/core/time';
+import { dataOf } from '@test/dataOf';
+import { aCategory, aRecord, at, iso, nextId } from '@test/rows';
+import { weeklyErrors } from '../../statistics/estimates';
+import { paceOf } from '../../statistics/habits';
+import { totalsDuring } from '../../statistics/totals';
+import { plannedShareMs } from '../chains';
+import { leftMsOf, resumedPlan } from '../resume';
+import { endedAt, extendedSession, startedSession } from '../session';
+
+const work = aCategory('Work', 1);
+const first = aRecord(work, '09:00', '09:37', { plannedEnd: iso('11:00') });
+const resumed = (start, end, plannedEnd = end, more = {}) =>
+  aRecord(work, start, end, { plannedEnd: iso(plannedEnd), continuesId: first.id, ...more });
+
+function minutesOn(day, ...rows) {
+  const start = at('00:00') + day * DAY;
+  const { actualMs, plannedMs } = totalsDuring(dataOf(work, ...rows), { start, end: start + DAY });
+  return `${actualMs / MINUTE} of ${plannedMs / MINUTE}`;
+}
+
+test.each([
+  ['not resumed', [first], '37 of 120'],
+  ['resumed and stopped on time', [first, resumed('09:57', '11:20')], '120 of 120'],
+  ['resumed and stopped early again', [first, resumed('09:57', '10:17', '11:20')], '57 of 120'],
+  [
+    'resumed and extended',
+    [first, resumed('09:57', '11:35', '11:35', { firstPlannedEnd: iso('11:20') })],
+    '135 of 135',
+  ],
+  ['resumed, with the first part deleted', [resumed('09:57', '11:20')], '83 of 83'],
+  [
+    'resumed on two devices apart',
+    [first, resumed('09:57', '10:07', '11:20'), resumed('10:07', '11:20', '11:30')],
+    '120 of 120',
+  ],
+])('2 h of Work, stopped after 37 m and %s', (_, rows, reading) => {
+  expect(minutesOn(0, ...rows)).toBe(reading);
+});
+
+test('resumed after midnight, each day has the plan for the time spent on it', () => {
+  const evening = aRecord(work, '23:00', '23:37', { plannedEnd: iso('2027-01-08T01:00Z') });
+  const night = aRecord(work, '2027-01-08T00:10Z', '2027-01-08T01:33Z', {
+    continuesId: evening.id,
+  });
+  expect([0, 1].map((day) => minutesOn(day, evening, night))).toEqual(['37 of 37', '83 of 83']);
+});
+
+test('a chain is one session in the estimates', () => {
+  const data = dataOf(work, first, resumed('09:57', '11:50', '11:20'));
+  expect(weeklyErrors(data, '2027-01-07', 'UTC').at(-1)).toMatchObject({
+    sessionCount: 1,
+    percentOff: 25,
+  });
+});
+
+test('records that name each other in a loop are still counted', () => {
+  const second = resumed('09:57', '11:20');
+  expect(minutesOn(0, { ...first, continuesId: second.id }, second)).toMatch(/^120 of \d+$/);
+});
+
+test('however often it is interrupted and extended, a plan counts once and makes one estimate', () => {
+  const aPart = fc.record({
+    lengthMs: fc.integer({ min: 3 * MINUTE, max: HOUR }),
+    breakMs: fc.nat(3 * HOUR),
+    isExtended: fc.boolean(),
+  });
+  const someParts = fc.array(aPart, { minLength: 1 });
+  fc.assert(
+    fc.property(fc.integer({ min: 5, max: 720 }), someParts, (durationMin, parts) => {
+      const records = [];
+      let [now, plannedMs] = [at('06:00'), durationMin * MINUTE];
+      for (const { lengthMs, breakMs, isExtended } of parts) {
+        const last = records.at(-1);
+        if (last && leftMsOf(last) < 5 * MINUTE) break;
+        const plan = last ? resumedPlan(last) : { categoryId: work.id, durationMin };
+        const session = startedSession(plan, nextId(), now);
+        records.push(endedAt(isExtended ? extendedSession(session) : session, now + lengthMs));
+        now += lengthMs + breakMs;
+        if (isExtended) plannedMs += 15 * MINUTE;
+      }
+      expect(sum(records.map((record) => plannedShareMs(record, records)))).toBe(plannedMs);
+      expect(records.filter((record) => paceOf(record, records) !== null)).toEqual([records[0]]);
+    }),
+  );
+});
