@@ -27,6 +27,16 @@ describe('the rate limit', () => {
     expect((await app.inject('/health')).statusCode).toBe(200);
   });
 
+  it('counts a key in use by itself, apart from strangers at its address', async () => {
+    const { app, pull } = appWith({ RATE_LIMIT_PER_MINUTE: '2' });
+    const headers = { authorization: `Bearer ${anyKey()}` };
+    await app.inject({ method: 'POST', url: '/sync/push', headers, body: { rows: [] } });
+    const statuses = [];
+    for (const sent of [{}, {}, headers, headers, headers])
+      statuses.push((await pull(sent)).statusCode);
+    expect(statuses).toEqual([200, 429, 200, 200, 429]);
+  });
+
   it.each([
     ['ignores X-Forwarded-For by default', '', [200, 429, 429]],
     ['believes only what a trusted proxy added to it', '127.0.0.0/8', [200, 200, 429]],

@@ -7,6 +7,7 @@ export type WireRow = Envelope & Record<string, unknown>;
 export interface Cursor {
   readonly since?: string;
   readonly mark?: string;
+  readonly limit?: number;
 }
 
 /** The bare routes for one key. No status throws. */

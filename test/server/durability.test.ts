@@ -132,3 +132,18 @@ it('forgets the oldest marks, which costs a long-offline device only a full sync
   await api.push([shared, offline]);
   expect(await api.pullAll()).toEqual([shared, meanwhile, offline]);
 });
+
+it('leaves out and logs a row with a flipped bit, also where it is all of its page', async () => {
+  const server = await bed.start();
+  const api = callerAt(server.url);
+  const [damaged, ...rest] = wireRows(3);
+  await api.push([damaged, ...rest]);
+  await bed.database.query(
+    'UPDATE sealed_rows SET sealed = set_bit(sealed, 200, 1 - get_bit(sealed, 200)) WHERE id = $1',
+    [damaged.id],
+  );
+
+  expect(await api.pullAll()).toEqual(rest);
+  expect((await api.pull({ limit: 1 })).data).toMatchObject({ rows: [rest[0]], more: true });
+  await until(() => server.output().includes('rows_damaged'));
+});

@@ -44,6 +44,16 @@ export function describeLimits(subject: () => Subject) {
       expect((await pushText(text.padEnd(4 * 2 ** 20))).status).toBe(200);
     });
 
+    it('count no comma or bracket in a text as a value', async () => {
+      const rows = wireRows(100, { note: '\\", {}, [], '.repeat(800) + '\\' });
+      expect((await api.push(rows)).status).toBe(200);
+      expectRefusal(await api.push(wireRows(100, { list: Array(2000).fill(0) })), [
+        413,
+        'push_too_large',
+        '150000 values',
+      ]);
+    });
+
     it('stop at 16 KB a row, counted in bytes', async () => {
       const [fits, large] = [rowOfBytes(16_384), rowOfBytes(16_385)];
       expectRefusal(await api.push([fits, large]), [413, 'row_too_large', '16 KB', large]);
@@ -116,13 +126,17 @@ export function describeLimits(subject: () => Subject) {
       expectRefusal(reply, [400, 'bad_request', 'Media Type']);
     });
 
-    it.each(['since=yesterday', 'since=2027-01-04', 'mark=a&mark=b', 'mark=%00'])(
-      'refuse the query %s',
-      async (query) => {
-        const reply = await api.http.get(`/sync/pull?${query}`);
-        expectRefusal(reply, [400, 'bad_request', query.replace(/=.*/, '')]);
-      },
-    );
+    it.each([
+      'since=yesterday',
+      'since=2027-01-04',
+      'mark=a&mark=b',
+      'mark=%00',
+      'limit=0',
+      'limit=1.5',
+    ])('refuse the query %s', async (query) => {
+      const reply = await api.http.get(`/sync/pull?${query}`);
+      expectRefusal(reply, [400, 'bad_request', query.replace(/=.*/, '')]);
+    });
 
     it('refuse an unknown or broken path', async () => {
       expectRefusal(await api.http.get('/sync/push'), [404, 'not_found', 'route']);

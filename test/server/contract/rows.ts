@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { supersedes } from '@/domain/stamps';
 import { callerAt, wireRow, wireRows, type Caller, type Cursor, type WireRow } from '../calls';
+import { largeRows } from '../rawRequests';
 import type { Subject } from './subjects';
 
 const EARLIER = '2027-01-04T08:59:59.999Z';
@@ -137,6 +138,24 @@ export function describeRows(subject: () => Subject) {
       await api.push([row]);
       const { mark } = (await api.push([{ ...row, updatedAt: EARLIER }])).data;
       expect((await api.pull({ since: next })).data).toEqual({ rows: [], next, more: false, mark });
+    });
+
+    it('takes a smaller limit, and no larger one', async () => {
+      const rows = wireRows(1001);
+      await api.push(rows.slice(0, 1000));
+      await api.push(rows.slice(1000));
+      const { data } = await api.pull({ limit: 2 });
+      expect(data).toMatchObject({ rows: rows.slice(0, 2), more: true });
+      expect((await api.pull({ since: data.next, limit: 1 })).data.rows).toEqual([rows[2]]);
+      expect((await api.pull({ limit: 5000 })).data.rows).toHaveLength(1000);
+    });
+
+    it('ends a page at 1 MB, and loses no row', async () => {
+      const rows = largeRows(150);
+      await api.push(rows);
+      const { data } = await api.pull();
+      expect([data.rows.length, data.more]).toEqual([64, true]);
+      expect(await api.pullAll()).toEqual(rows);
     });
 
     it('pages by 1,000 compressed rows that no cache keeps', async () => {
