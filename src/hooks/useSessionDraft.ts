@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { wallTimeOf, type WallTime } from '@/core/calendar';
-import type { Instant } from '@/core/time';
 import { canonicalId } from '@/domain/categories/catalog';
+import { meantTimes, withChoice, type TimeChoices } from '@/domain/sessions/meantDays';
 import { isMoved, type Edge } from '@/domain/sessions/pickedTimes';
 import type { EditProblem, SessionChanges, SessionFacts } from '@/domain/sessions/sessionEdits';
 import { editProblemText } from '@/i18n/editProblemText';
-import { useLocalClock } from './useClock';
+import { useLocalClock, useThisMinute } from './useClock';
 import { useData } from './useData';
 
 interface DraftField<Value> {
@@ -28,32 +28,43 @@ export interface SessionDraft extends Readonly<Record<Edge, DraftField<WallTime>
 export function useSessionDraft(facts: SessionFacts): SessionDraft {
   const local = useLocalClock();
   const categories = useData((data) => data.categories);
-  const [changes, setChanges] = useState<SessionChanges>({});
+  const [texts, setTexts] = useState<Pick<SessionChanges, 'categoryId' | 'note'>>({});
+  const [choices, setChoices] = useState<TimeChoices>({});
   const [problem, setProblem] = useState<EditProblem>();
 
-  function change(fields: SessionChanges): void {
-    setChanges((earlier) => ({ ...earlier, ...fields }));
-    setProblem(undefined);
-  }
+  const { zone } = local;
+  const standing = { start: wallTimeOf(facts.start, zone), finish: wallTimeOf(facts.end, zone) };
+  const times = meantTimes(standing, choices, wallTimeOf(useThisMinute(), zone));
+  const changes = {
+    ...texts,
+    ...(isMoved(facts.start, times.start, zone) && { start: times.start }),
+    ...(isMoved(facts.end, times.finish, zone) && { finish: times.finish }),
+  };
 
   const errorAt = (field: EditProblem['field']): string | undefined =>
     problem?.field === field ? editProblemText(problem, categories, local) : undefined;
 
-  const timeField = (field: Edge, saved: Instant): DraftField<WallTime> => ({
-    value: changes[field] ?? wallTimeOf(saved, local.zone),
-    onChange: (time) => change({ [field]: isMoved(saved, time, local.zone) ? time : undefined }),
+  const timeField = (field: Edge): DraftField<WallTime> => ({
+    value: times[field],
+    onChange(time) {
+      setChoices((earlier) => withChoice(earlier, times, field, time));
+      setProblem(undefined);
+    },
     error: errorAt(field),
   });
 
   const textField = (field: 'categoryId' | 'note', saved: string): DraftField<string> => ({
-    value: changes[field] ?? saved,
-    onChange: (text) => change({ [field]: text === saved ? undefined : text }),
+    value: texts[field] ?? saved,
+    onChange(text) {
+      setTexts((earlier) => ({ ...earlier, [field]: text === saved ? undefined : text }));
+      setProblem(undefined);
+    },
   });
 
   return {
     category: textField('categoryId', canonicalId(categories, facts.categoryId)),
-    start: timeField('start', facts.start),
-    finish: timeField('finish', facts.end),
+    start: timeField('start'),
+    finish: timeField('finish'),
     note: { ...textField('note', facts.note ?? ''), error: errorAt('note') },
     changes,
     hasChanges: Object.values(changes).some((value) => value !== undefined),

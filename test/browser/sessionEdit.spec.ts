@@ -39,7 +39,8 @@ test('all four fields are saved, and the plan stays', async ({ app, page }) => {
   await expect(app.text('1 h 45 m')).toBeVisible();
   await app.button('Save').click();
 
-  const row = 'Work · 23:15–01:00 +1 · 1 hour 45 minutes · planned 1 hour · <b>Night</b> shift';
+  const row =
+    'Work · 23:15–01:00 +1 · 1 hour 45 minutes · planned 1 hour · 45 minutes on this day · <b>Night</b> shift';
   await expect(app.button(row)).toBeVisible();
   await app.button('Undo').click();
   await expect(app.button(/^Study · 09:00–10:00/)).toBeVisible();

@@ -1,7 +1,7 @@
 import { dayOf, spanOfDays, type Zone } from '@/core/calendar';
 import { addDays, type Day } from '@/core/days';
 import { sum } from '@/core/numbers';
-import { fromIso, lengthOf, overlapOf, toIso, type Span } from '@/core/time';
+import { fromIso, lengthOf, toIso, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import type { Timeline } from '../timeline';
 import { gapsDuring } from './gaps';
@@ -39,10 +39,6 @@ interface DayLimits {
   readonly first?: Day;
   readonly last?: Day;
 }
-
-/** The part of a record that lies past its planned end, whatever became of its start. */
-export const overrunMs = (record: FinishedSession): number =>
-  overlapOf(actualSpan(record), { start: fromIso(record.plannedEnd), end: Infinity });
 
 function recordLinesOf(listed: Timeline<FinishedSession>, day: Span): RecordLine[] {
   return listed.within(day).flatMap((record) => {

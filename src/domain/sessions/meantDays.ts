@@ -34,7 +34,7 @@ function nightsBetween(from: number, to: number, standing: WallTimes): number {
 export function meantTimes(standing: WallTimes, chosen: TimeChoices, now: WallTime): WallTimes {
   const start = { ...standing.start, ...chosen.start };
   const finish = { ...standing.finish, ...chosen.finish };
-  if (chosen.finish?.day) return { start, finish };
+  if (chosen.finish?.day || (!chosen.start && !chosen.finish)) return { start, finish };
 
   const nights = nightsBetween(start.minute, finish.minute, standing);
   const startingOn = (day: Day): WallTimes => ({
@@ -61,10 +61,11 @@ export function withChoice(
   { day, minute }: WallTime,
 ): TimeChoices {
   const isNewDay = day !== shown[edge].day;
-  if (!isNewDay && minute === shown[edge].minute) return chosen;
+  const isNewMinute = minute !== shown[edge].minute;
+  if (!isNewDay && !isNewMinute) return chosen;
   return {
     ...chosen,
     ...(isNewDay && { start: { ...chosen.start, day: shown.start.day } }),
-    [edge]: { ...chosen[edge], minute, ...(isNewDay && { day }) },
+    [edge]: { ...chosen[edge], ...(isNewDay && { day }), ...(isNewMinute && { minute }) },
   };
 }

@@ -3,6 +3,7 @@ import {
   floorToMinute,
   fromIso,
   MINUTE,
+  overlapOf,
   toIso,
   type Instant,
   type Span,
@@ -42,6 +43,10 @@ export const actualSpan = (session: FinishedSession): Span => ({
   start: fromIso(session.actualStart),
   end: fromIso(session.actualEnd),
 });
+
+/** The part of a record that lies past its planned end, whatever became of its start. */
+export const overrunMs = (record: FinishedSession): number =>
+  overlapOf(actualSpan(record), { start: fromIso(record.plannedEnd), end: Infinity });
 
 /** The planned length before any Extend. */
 export const firstEstimateMs = (session: Session): number =>
