@@ -25,6 +25,12 @@ export const lengthOf = (span: Span): number => span.end - span.start;
 export const overlapOf = (a: Span, b: Span): number =>
   Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 
+/** The shortest span that holds both. */
+export const enclosing = (a: Span, b: Span): Span => ({
+  start: Math.min(a.start, b.start),
+  end: Math.max(a.end, b.end),
+});
+
 export const floorToMinute = (ms: number): number => Math.floor(ms / MINUTE) * MINUTE;
 
 export const ceilToMinute = (ms: number): number => Math.ceil(ms / MINUTE) * MINUTE;

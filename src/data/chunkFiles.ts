@@ -1,4 +1,4 @@
-import type { Span } from '@/core/time';
+import { enclosing, type Span } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
 import { ALL_TIME } from '@/domain/rowTimes';
 import { documentOf, type Chunk } from './chunk';
@@ -8,11 +8,6 @@ import type { Disk } from './disk';
 
 const covers = (outer: Span | undefined, inner: Span): boolean =>
   outer !== undefined && outer.start <= inner.start && outer.end >= inner.end;
-
-const around = (a: Span, b: Span): Span => ({
-  start: Math.min(a.start, b.start),
-  end: Math.max(a.end, b.end),
-});
 
 /** One table's chunks on disk: which there are, and writing them in step with the index. */
 export class ChunkFiles {
@@ -58,7 +53,7 @@ export class ChunkFiles {
     if (loaded.some(({ number, span }) => !covers(this.spans[number], span))) {
       for (const chunk of loaded) {
         const { number, span } = chunk;
-        this.spans[number] = existing.has(chunk) ? around(this.spanOf(number), span) : span;
+        this.spans[number] = existing.has(chunk) ? enclosing(this.spanOf(number), span) : span;
       }
       this.index.save(this.table, this.spans);
     }

@@ -1,8 +1,9 @@
-import type { Period } from '@/domain/period';
+import { spanOfPeriod, type Period } from '@/domain/period';
 import { csvOf } from '@/domain/statistics/csv';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
+import { withDataDuring } from '@/state/loadData';
 import { showToast } from '@/state/toastStore';
 import { categoryLook } from '@/theme/categoryLook';
 
@@ -13,8 +14,9 @@ function fileNameOf({ unit, first, last }: Period): string {
 
 /** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
 export async function shareCsv(app: App, period: Period): Promise<void> {
-  const { sessions, categories } = app.data.getState();
   const zone = zoneOf(app);
+  const span = spanOfPeriod(period, zone);
+  const { sessions, categories } = await withDataDuring(app, span, (data) => data);
   const records = recordsOfPeriod(sessions, period, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 import type { Weekday } from '@/core/days';
-import type { UserData } from '@/domain/userData';
+import type { PartialData } from '@/domain/partialData';
 import { categoryLook, type CategoryLook } from '@/theme/categoryLook';
 import { useApp } from './useApp';
 
-/** Select something that the data holds, and derive the rest with `useMemo`. */
-export const useData = <Selection>(select: (data: UserData) => Selection): Selection =>
+/** Select from the categories, the settings or the timer, and derive the rest with `useMemo`. */
+export const useData = <Selection>(select: (data: PartialData) => Selection): Selection =>
   useStore(useApp().data, select);
 
 export const useFirstWeekday = (): Weekday => useData(({ settings }) => settings.firstWeekday);

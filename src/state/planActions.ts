@@ -17,6 +17,7 @@ import { tombstoneOf } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
 import { commitWithUndo, type Undo } from './commit';
+import type { LoadedApp } from './loadData';
 
 /** How many copies a change made, and one way to take all of it back. */
 export interface Copying {
@@ -38,13 +39,13 @@ function currentItem(app: App, id: string): PlanItem | undefined {
 }
 
 /** A copy that has been made before stays as it is, however it has been changed since. */
-const newItemsAmong = (app: App, copies: readonly PlanCopy[]): PlanItem[] =>
-  notYetPlanned(copies, app.data.getState())
+const newItemsAmong = (app: LoadedApp, copies: readonly PlanCopy[]): PlanItem[] =>
+  notYetPlanned(copies, app.data.getState().all)
     .filter(({ id }) => !currentItem(app, id))
     .map((copy) => addedPlanItem(copy, zoneOf(app), copy.id));
 
 export function savePlanItem(
-  app: App,
+  app: LoadedApp,
   draft: PlanDraft,
   { id, weekdays = [] }: SaveOptions = {},
 ): Copying {
@@ -68,8 +69,8 @@ export function deletePlanItem(app: App, id: string): Undo | undefined {
   return item && commitWithUndo(app, [tombstoneOf(item)]);
 }
 
-export function copyWeekBefore(app: App, firstDay: Day): Copying {
-  const data = app.data.getState();
+export function copyWeekBefore(app: LoadedApp, firstDay: Day): Copying {
+  const data = app.data.getState().all;
   const copies = newItemsAmong(app, copiesOfWeekBefore(data, firstDay, zoneOf(app)));
   return { count: copies.length, undo: commitWithUndo(app, copies) };
 }

@@ -5,7 +5,7 @@ import type { Slot } from '../limits';
 import { planItemSpan } from '../plan/planTimeline';
 import type { FinishedSession, PlanItem } from '../rows';
 import { actualSpan, plannedSpan } from '../sessions/session';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 import { degreesIn, handAngle, sectorOf, turnBetween, type Sector } from './geometry';
 
 const LONGEST_PAST_MS = 8 * HOUR;
@@ -34,7 +34,7 @@ export interface FaceRows {
 }
 
 /** The records of the last 8 hours. A night shift runs on over midnight, but last evening is gone. */
-export function recordsOnFace({ sessions }: UserData, now: Instant, zone: Zone): FinishedSession[] {
+export function recordsOnFace({ sessions }: SpanData, now: Instant, zone: Zone): FinishedSession[] {
   const past = { start: now - LONGEST_PAST_MS, end: now };
   const records = sessions.finished
     .within(past)

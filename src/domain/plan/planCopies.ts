@@ -4,7 +4,7 @@ import { DAY, fromIso } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import { derivedId } from '../derivedId';
 import type { PlanItem } from '../rows';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 import { draftOf, type PlanDraft } from './planItem';
 import { planItemsStartingIn } from './planTimeline';
 
@@ -41,7 +41,7 @@ export function repeatsOf(
 
 /** The items that start in the seven days before `firstDay`, except those of archived categories. */
 export const itemsOfWeekBefore = (
-  { plan, categories }: UserData,
+  { plan, categories }: SpanData,
   firstDay: Day,
   zone: Zone,
 ): PlanItem[] =>
@@ -49,13 +49,13 @@ export const itemsOfWeekBefore = (
     (item) => !categories.byId.get(item.categoryId)?.archived,
   );
 
-export const copiesOfWeekBefore = (data: UserData, firstDay: Day, zone: Zone): PlanCopy[] =>
+export const copiesOfWeekBefore = (data: SpanData, firstDay: Day, zone: Zone): PlanCopy[] =>
   itemsOfWeekBefore(data, firstDay, zone).map((item) => daysLater(item, 7, zone));
 
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
 export function notYetPlanned(
   drafts: readonly PlanCopy[],
-  { plan, categories }: UserData,
+  { plan, categories }: SpanData,
 ): PlanCopy[] {
   const likenessOf = ({ categoryId, start, durationMin }: PlanDraft): string =>
     `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;

@@ -2,7 +2,7 @@ import { fromIso, lengthOf, overlapOf, type Instant, type Span } from '@/core/ti
 import { canonicalId, type Catalog } from '../categories/catalog';
 import type { FinishedSession, PlanItem, RunningSession } from '../rows';
 import { occupiedSpan } from '../sessions/occupancy';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 import { DUE_WITHIN_MS, isDue } from './planItem';
 import { planItemsDuring, planItemSpan, planItemsStartingIn } from './planTimeline';
 
@@ -43,7 +43,7 @@ export function fits(activity: ActivitySpan, item: PlanItem, catalog: Catalog): 
 /** The one item that a stint counts for: its source, or else the one it fits and overlaps most. */
 export function itemKeptBy(
   activity: ActivitySpan,
-  { plan, categories }: UserData,
+  { plan, categories }: SpanData,
 ): PlanItem | undefined {
   // Only items around its time, so one that is moved away from its record can be started again.
   const nearby = planItemsDuring(plan, widened(activity));
@@ -56,24 +56,24 @@ export function itemKeptBy(
   );
 }
 
-export function isStarted(item: PlanItem, data: UserData, now: Instant): boolean {
+export function isStarted(item: PlanItem, data: SpanData, now: Instant): boolean {
   const { running, finished } = data.sessions;
   return [running, ...finished.within(widened(planItemSpan(item)))].some(
     (session) => session && itemKeptBy(activitySpanOf(session, now), data)?.id === item.id,
   );
 }
 
-export const isStartable = (item: PlanItem, data: UserData, now: Instant): boolean =>
+export const isStartable = (item: PlanItem, data: SpanData, now: Instant): boolean =>
   isDue(item, now) && !isStarted(item, data, now);
 
 /** The items that are due and not started, in order of start. */
-export const startableItems = (data: UserData, now: Instant): PlanItem[] =>
+export const startableItems = (data: SpanData, now: Instant): PlanItem[] =>
   planItemsStartingIn(data.plan, widened({ start: now, end: now })).filter(
     (item) => !isStarted(item, data, now),
   );
 
 /** Of the items that can be started, the one whose start is closest. */
-export function nearestStartable(data: UserData, now: Instant): PlanItem | undefined {
+export function nearestStartable(data: SpanData, now: Instant): PlanItem | undefined {
   const distanceTo = (item: PlanItem): number => Math.abs(fromIso(item.start) - now);
   return startableItems(data, now).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
 }

@@ -1,7 +1,7 @@
 import { fromIso, MINUTE, type Span } from '@/core/time';
 import { MAX_PLAN_MIN } from '../limits';
 import type { PlanItem } from '../rows';
-import { Timeline } from '../timeline';
+import { Timeline, type SpanLookup } from '../timeline';
 
 const startOf = (item: PlanItem): string => item.start;
 
@@ -18,11 +18,11 @@ export function planItemSpan(item: PlanItem): Span {
 }
 
 /** In order of start. `within` alone would miss an item that starts just as the span does. */
-export const planItemsStartingIn = (plan: Timeline<PlanItem>, { start, end }: Span): PlanItem[] =>
+export const planItemsStartingIn = (plan: SpanLookup<PlanItem>, { start, end }: Span): PlanItem[] =>
   plan.within({ start: start - 1, end });
 
 /** The items that overlap the span, in order of start. */
-export const planItemsDuring = (plan: Timeline<PlanItem>, { start, end }: Span): PlanItem[] =>
+export const planItemsDuring = (plan: SpanLookup<PlanItem>, { start, end }: Span): PlanItem[] =>
   planItemsStartingIn(plan, { start: start - MAX_PLAN_MIN * MINUTE, end }).filter(
     (item) => planItemSpan(item).end > start,
   );

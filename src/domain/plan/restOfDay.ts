@@ -1,7 +1,7 @@
 import { dayOf, spanOfDays, type Zone } from '@/core/calendar';
 import { floorToMinute, fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import type { FinishedSession, PlanItem } from '../rows';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 import { movedPlanItem } from './planItem';
 import { fits, isStarted, startableItems, activitySpanOf, type ActivitySpan } from './planKeeping';
 import { planItemsStartingIn } from './planTimeline';
@@ -20,7 +20,7 @@ export interface Shift extends Intrusion {
   readonly session: FinishedSession;
 }
 
-const waitingItems = (data: UserData, span: Span, now: Instant): PlanItem[] =>
+const waitingItems = (data: SpanData, span: Span, now: Instant): PlanItem[] =>
   planItemsStartingIn(data.plan, span).filter((item) => !isStarted(item, data, now));
 
 const untilMidnight = (start: Instant, zone: Zone): Span => ({
@@ -29,7 +29,7 @@ const untilMidnight = (start: Instant, zone: Zone): Span => ({
 });
 
 /** The items not yet started that are due now, start later today, or start soon after midnight. */
-export function comingItems(data: UserData, now: Instant, zone: Zone): PlanItem[] {
+export function comingItems(data: SpanData, now: Instant, zone: Zone): PlanItem[] {
   const end = Math.max(untilMidnight(now, zone).end, now + SOON_MS);
   return [
     ...new Set([...startableItems(data, now), ...waitingItems(data, { start: now, end }, now)]),
@@ -37,7 +37,7 @@ export function comingItems(data: UserData, now: Instant, zone: Zone): PlanItem[
 }
 
 export function intrusionOf(
-  data: UserData,
+  data: SpanData,
   activity: ActivitySpan,
   now: Instant,
 ): Intrusion | null {
@@ -48,12 +48,13 @@ export function intrusionOf(
   return item && ms > 0 ? { item, ms } : null;
 }
 
-const itemsFrom = (data: UserData, item: PlanItem, now: Instant, zone: Zone): PlanItem[] =>
+const itemsFrom = (data: SpanData, item: PlanItem, now: Instant, zone: Zone): PlanItem[] =>
   waitingItems(data, untilMidnight(fromIso(item.start), zone), now);
 
 /** The move that would make room for today's plan again, if a session has just run into it. */
-export function shiftToOffer(data: UserData, now: Instant, zone: Zone): Shift | null {
-  const session = data.sessions.finished.all.at(-1);
+export function shiftToOffer(data: SpanData, now: Instant, zone: Zone): Shift | null {
+  const lately = { start: now - SHIFT_OFFERED_FOR_MS - 1, end: now + SHIFT_OFFERED_FOR_MS };
+  const session = data.sessions.finished.within(lately).at(-1);
   if (!session || session.unplanned) return null;
   const activity = activitySpanOf(session, now);
   if (Math.abs(now - activity.end) > SHIFT_OFFERED_FOR_MS) return null;
@@ -68,7 +69,7 @@ export function shiftToOffer(data: UserData, now: Instant, zone: Zone): Shift | 
 
 /** The item that was run into and the rest of its day, each later by as much. */
 export function shiftedItems(
-  data: UserData,
+  data: SpanData,
   { item, ms }: Intrusion,
   now: Instant,
   zone: Zone,

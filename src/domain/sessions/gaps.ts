@@ -1,13 +1,13 @@
 import { clamp, snap } from '@/core/numbers';
 import { floorToMinute, HOUR, lengthOf, MINUTE, type Instant, type Span } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../limits';
+import type { SpanSessions } from '../userData';
 import { occupantsOf } from './occupancy';
-import type { SessionLog } from './sessionLog';
 
 const SUGGESTION = { wholeUpToMs: 2 * HOUR, lengthMs: HOUR, stepMs: 15 * MINUTE };
 
 /** The stretches of a span where a record could be added: past, unrecorded and long enough. */
-export function gapsDuring(sessions: SessionLog, span: Span, now: Instant): Span[] {
+export function gapsDuring(sessions: SpanSessions, span: Span, now: Instant): Span[] {
   const end = Math.min(span.end, floorToMinute(now));
   const gaps: Span[] = [];
   let { start } = span;

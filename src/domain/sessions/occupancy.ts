@@ -1,8 +1,8 @@
 import { fromIso, overlapOf, type Instant, type Span } from '@/core/time';
 import type { FinishedSession, RunningSession } from '../rows';
-import type { Timeline } from '../timeline';
+import type { SpanLookup } from '../timeline';
+import type { SpanSessions } from '../userData';
 import { actualSpan } from './session';
-import type { SessionLog } from './sessionLog';
 
 /** The time that one session takes up. */
 export interface Occupant extends Span {
@@ -16,14 +16,14 @@ export const occupiedSpan = (session: RunningSession | FinishedSession, now: Ins
     ? actualSpan(session)
     : { start: fromIso(session.actualStart), end: Math.max(fromIso(session.plannedEnd), now) };
 
-const recordsDuring = (finished: Timeline<FinishedSession>, span: Span): Occupant[] =>
+const recordsDuring = (finished: SpanLookup<FinishedSession>, span: Span): Occupant[] =>
   finished
     .within(span)
     .map((record) => ({ id: record.id, categoryId: record.categoryId, ...actualSpan(record) }))
     .filter((occupant) => overlapOf(occupant, span) > 0);
 
 /** The sessions that have shared time with the span, earliest first: a running one's so far. */
-export function occupantsOf(span: Span, log: SessionLog, now: Instant): Occupant[] {
+export function occupantsOf(span: Span, log: SpanSessions, now: Instant): Occupant[] {
   const records = recordsDuring(log.finished, span);
   if (!log.running) return records;
   const { id, categoryId } = log.running;
@@ -36,6 +36,6 @@ export function occupantsOf(span: Span, log: SessionLog, now: Instant): Occupant
 /** The earliest record that shares time with this one, as a merge of two devices can leave. */
 export const clashOf = (
   record: FinishedSession,
-  finished: Timeline<FinishedSession>,
+  finished: SpanLookup<FinishedSession>,
 ): Occupant | undefined =>
   recordsDuring(finished, actualSpan(record)).find(({ id }) => id !== record.id);

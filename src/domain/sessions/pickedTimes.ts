@@ -3,8 +3,8 @@ import { accepted, refused, type Outcome } from '@/core/outcome';
 import { floorToMinute, fromIso, lengthOf, MINUTE, type Instant, type Span } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../limits';
 import type { RunningSession } from '../rows';
+import type { SpanSessions } from '../userData';
 import { occupantsOf, type Occupant } from './occupancy';
-import type { SessionLog } from './sessionLog';
 
 /** Anything earlier is a slip in the year. */
 export const EARLIEST_START = Date.UTC(2000, 0, 1);
@@ -22,7 +22,7 @@ export type TimeProblem = { readonly field: Edge } & (
 
 /** What a session's times have to fit in with. */
 export interface Surroundings {
-  readonly log: SessionLog;
+  readonly log: SpanSessions;
   readonly now: Instant;
   readonly zone: Zone;
 }

@@ -2,7 +2,7 @@ import { sum } from '@/core/numbers';
 import { DAY, MINUTE, overlapOf, type Instant, type Span } from '@/core/time';
 import { itemKeptBy, activitySpanOf } from '../plan/planKeeping';
 import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 
 const LATE_AFTER_MS = 15 * MINUTE;
 
@@ -22,7 +22,7 @@ function outcomeOf(item: Span, firstSession: Span | undefined): PlanOutcome {
   return firstSession.start - item.start > LATE_AFTER_MS ? 'late' : 'kept';
 }
 
-export function reviewOfPlan(data: UserData, span: Span, now: Instant): PlanReview {
+export function reviewOfPlan(data: SpanData, span: Span, now: Instant): PlanReview {
   const { running, finished } = data.sessions;
   const items = planItemsDuring(data.plan, span);
   // An item and its session can lie on either side of the span's edge.

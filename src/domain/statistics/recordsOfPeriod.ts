@@ -2,11 +2,11 @@ import type { Zone } from '@/core/calendar';
 import { toIso } from '@/core/time';
 import { spanOfPeriod, type Period } from '../period';
 import type { FinishedSession } from '../rows';
-import type { SessionLog } from '../sessions/sessionLog';
+import type { SpanSessions } from '../userData';
 
 /** The records that start in a period, oldest first, so that each belongs to exactly one. */
 export function recordsOfPeriod(
-  { finished }: SessionLog,
+  { finished }: SpanSessions,
   period: Period,
   zone: Zone,
 ): FinishedSession[] {

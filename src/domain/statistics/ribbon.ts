@@ -4,7 +4,7 @@ import { lengthOf, type Span } from '@/core/time';
 import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
 import type { FinishedSession, PlanItem } from '../rows';
 import { actualSpan } from '../sessions/session';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 
 /** One day's piece of a record or a plan item. */
 export interface RibbonBlock extends DayPiece {
@@ -22,7 +22,7 @@ export interface RibbonDay {
   readonly planned: readonly RibbonBlock[];
 }
 
-function ribbonDay({ sessions, plan }: UserData, day: Day, zone: Zone): RibbonDay {
+function ribbonDay({ sessions, plan }: SpanData, day: Day, zone: Zone): RibbonDay {
   const whole = spanOfDays(day, 1, zone);
   function blockOf(
     { id, categoryId }: FinishedSession | PlanItem,
@@ -40,5 +40,5 @@ function ribbonDay({ sessions, plan }: UserData, day: Day, zone: Zone): RibbonDa
 }
 
 /** A week's seven days, with what was recorded and what was planned on each. */
-export const ribbonOf = (data: UserData, firstDay: Day, zone: Zone): RibbonDay[] =>
+export const ribbonOf = (data: SpanData, firstDay: Day, zone: Zone): RibbonDay[] =>
   daysFrom(firstDay, 7).map((day) => ribbonDay(data, day, zone));

@@ -1,11 +1,10 @@
 import { sum } from '@/core/numbers';
-import { floorToMinute, fromIso, overlapOf, type Span } from '@/core/time';
+import { floorToMinute, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
-import { plannedShareMs } from '../sessions/chains';
-import { actualSpan } from '../sessions/session';
+import { actualSpan, plannedSpan } from '../sessions/session';
 import type { Timeline } from '../timeline';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 
 export interface Total {
   readonly actualMs: number;
@@ -31,16 +30,11 @@ const plus = (a: Total, b: Total): Total => ({
   unplannedMs: a.unplannedMs + b.unplannedMs,
 });
 
-function partDuring(
-  session: FinishedSession,
-  span: Span,
-  records: readonly FinishedSession[],
-): Total {
+function partDuring(session: FinishedSession, span: Span): Total {
   const actualMs = overlapOf(actualSpan(session), span);
-  if (session.unplanned) return { actualMs, plannedMs: 0, unplannedMs: actualMs };
-  const start = fromIso(session.plannedStart);
-  const end = start + plannedShareMs(session, records);
-  return { actualMs, plannedMs: overlapOf({ start, end }, span), unplannedMs: 0 };
+  return session.unplanned
+    ? { actualMs, plannedMs: 0, unplannedMs: actualMs }
+    : { actualMs, plannedMs: overlapOf(plannedSpan(session), span), unplannedMs: 0 };
 }
 
 /** The recorded time within a span. A session that crosses its edge counts in part. */
@@ -48,14 +42,11 @@ export const actualMsDuring = (finished: Timeline<FinishedSession>, span: Span):
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
 
 /** The actual and planned time of finished sessions, each clipped to the span. */
-export function totalsDuring({ sessions, categories }: UserData, span: Span): Totals {
+export function totalsDuring({ sessions, categories }: SpanData, span: Span): Totals {
   const totals = new Map<string, Total>();
   for (const session of sessions.finished.within(span)) {
     const categoryId = canonicalId(categories, session.categoryId);
-    totals.set(
-      categoryId,
-      plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span, sessions.finished.all)),
-    );
+    totals.set(categoryId, plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span)));
   }
   const byCategory = [...totals]
     .map(([categoryId, total]) => ({ categoryId, ...total }))

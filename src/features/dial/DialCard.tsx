@@ -11,7 +11,7 @@ import { useShiftOffer } from './useShiftOffer';
 /** The one card under the chips, if there is anything to offer. */
 export function DialCard(): ReactNode {
   const shift = useShiftOffer();
-  const [item] = useDataNow(comingItems);
+  const [item] = useDataNow(comingItems) ?? [];
   const isItemDue = useClock((now) => item && isDue(item, now));
   const itemCard = item && <NextItemCard item={item} />;
 

@@ -5,6 +5,7 @@ import type { Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
+import { whenLoaded } from '@/state/loadData';
 import { acceptShift, dismissShift } from '@/state/shiftActions';
 import { offerUndo } from '@/state/toastStore';
 import { OfferCard } from './OfferCard';
@@ -14,8 +15,11 @@ export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
   const app = useApp();
   const { item, ms } = shift;
   const { name } = useCategoryLook(item.categoryId);
-  const accept = (): void =>
-    offerUndo(t('insights.shift.done', { duration: ms }), acceptShift(app, shift));
+  const accept = async (): Promise<void> =>
+    offerUndo(
+      t('insights.shift.done', { duration: ms }),
+      acceptShift(await whenLoaded(app), shift),
+    );
 
   return (
     <OfferCard

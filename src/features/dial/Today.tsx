@@ -35,8 +35,8 @@ export const Today = memo(function Today({ size, sweeps }: TodayProps): ReactNod
   const now = useThisMinute();
   const local = useLocalClock();
   const rows = {
-    records: useDataNow(recordsOnFace),
-    items: useDataNow(comingItems),
+    records: useDataNow(recordsOnFace) ?? [],
+    items: useDataNow(comingItems) ?? [],
     categories: useData(({ categories }) => categories),
   };
   const face = faceOf(rows, now, local.zone);

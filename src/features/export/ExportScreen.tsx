@@ -8,12 +8,12 @@ import { ScrollBody } from '@/components/frame/ScrollBody';
 import { LiveText } from '@/components/text/LiveText';
 import { Text } from '@/components/text/Text';
 import { addMonths } from '@/core/days';
-import { holdsDay, monthAround } from '@/domain/period';
+import { holdsDay, monthAround, spanOfPeriod } from '@/domain/period';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { monthText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -26,7 +26,10 @@ export function ExportScreen(): ReactNode {
   const [day, setDay] = useState(today);
   // A month at a time, since Android fails to share much more text than that.
   const month = monthAround(day);
-  const count = useData(({ sessions }) => recordsOfPeriod(sessions, month, zone).length);
+  const count = useDataDuring(
+    spanOfPeriod(month, zone),
+    ({ sessions }) => recordsOfPeriod(sessions, month, zone).length,
+  );
 
   return (
     <Screen title={t('export.title')} leading={<BackButton />}>
@@ -40,7 +43,9 @@ export function ExportScreen(): ReactNode {
             onToday={holdsDay(month, today) ? undefined : () => setDay(today)}
           />
           <LiveText color="soft" style={tw`text-center`}>
-            {count > 0 ? t('export.count', { count }) : t('export.empty')}
+            {count
+              ? t('export.count', { count })
+              : t(count === 0 ? 'export.empty' : 'common.loading')}
           </LiveText>
           <Button
             icon="share-outline"

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
-import type { Day } from '@/core/days';
+import { spanOfDays } from '@/core/calendar';
+import { addDays, type Day } from '@/core/days';
 import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useDataDuring } from '@/hooks/useDataDuring';
 import { t } from '@/i18n/strings';
 import { copyAndTell } from './changeAndTell';
 
@@ -12,8 +13,9 @@ import { copyAndTell } from './changeAndTell';
 export function CopyOffer({ firstDay }: { readonly firstDay: Day }): ReactNode {
   const app = useApp();
   const { zone } = useLocalClock();
-  const count = useData((data) => itemsOfWeekBefore(data, firstDay, zone).length);
-  if (count === 0) return null;
+  const weekBefore = spanOfDays(addDays(firstDay, -7), 7, zone);
+  const count = useDataDuring(weekBefore, (data) => itemsOfWeekBefore(data, firstDay, zone).length);
+  if (!count) return null;
   return (
     <Button
       isCompact

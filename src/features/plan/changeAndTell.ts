@@ -5,6 +5,7 @@ import type { PlanDraft } from '@/domain/plan/planItem';
 import type { PlanItem } from '@/domain/rows';
 import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
+import { whenLoaded } from '@/state/loadData';
 import {
   copyWeekBefore,
   deletePlanItem,
@@ -17,8 +18,8 @@ import { categoryLook } from '@/theme/categoryLook';
 import { weekdayAndTimeText } from './planWords';
 
 /** One new item is there to be seen, and needs no toast. */
-export function saveAndTell(app: App, draft: PlanDraft, options: SaveOptions): void {
-  const { count, undo } = savePlanItem(app, draft, options);
+export async function saveAndTell(app: App, draft: PlanDraft, options: SaveOptions): Promise<void> {
+  const { count, undo } = savePlanItem(await whenLoaded(app), draft, options);
   if (count > 0) offerUndo(t('plan.repeated', { count }), undo);
   else if (options.id) offerUndo(t('plan.changed'), undo);
 }
@@ -39,12 +40,12 @@ export function deleteItemAndTell(app: App, item: PlanItem): void {
   if (undo) offerUndo(t('plan.deleted', { name }), undo);
 }
 
-export function copyAndTell(app: App, firstDay: Day): void {
-  const zone = zoneOf(app);
-  if (itemsOfWeekBefore(app.data.getState(), firstDay, zone).length === 0)
+export async function copyAndTell(app: App, firstDay: Day): Promise<void> {
+  const loaded = await whenLoaded(app);
+  if (itemsOfWeekBefore(loaded.data.getState().all, firstDay, zoneOf(app)).length === 0)
     return showToast({ text: t('plan.nothingToCopy') });
 
-  const { count, undo } = copyWeekBefore(app, firstDay);
+  const { count, undo } = copyWeekBefore(loaded, firstDay);
   if (count === 0) showToast({ text: t('plan.alreadyCopied') });
   else offerUndo(t('plan.copied', { count }), undo);
 }

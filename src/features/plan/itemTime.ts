@@ -30,12 +30,15 @@ export const itemTimeSpan = ({ start, durationMin }: ItemTime): Span => ({
   end: start + durationMin * MINUTE,
 });
 
-/** The item that is drawn at a point, or a new one where that is empty. Null on a crowd. */
+/** The item drawn at a point, or a new one where there is none. Null on a crowd or while loading. */
 export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null {
   const zone = zoneOf(app);
   const { day, minute } = spotAt(grid, point);
   const share = (point.x / grid.columnWidth) % 1;
-  const items = planItemsDuring(app.data.getState().plan, spanOfDays(day, 1, zone));
+  const span = spanOfDays(day, 1, zone);
+  const data = app.data.getState().during(span);
+  if (!data) return null;
+  const items = planItemsDuring(data.plan, span);
   const hit = layOutDay(items, day, zone, mostLanesIn(grid)).find(
     ({ from, to, left, width }) =>
       minute >= from && minute < to && share >= left && share < left + width,

@@ -4,20 +4,28 @@ import type { Day } from '@/core/days';
 import { isStarted } from '@/domain/plan/planKeeping';
 import { planItemsDuring } from '@/domain/plan/planTimeline';
 import type { PlanItem } from '@/domain/rows';
-import type { UserData } from '@/domain/userData';
+import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useDataDuring } from '@/hooks/useDataDuring';
 import { useDataNow } from '@/hooks/useDataNow';
 
 /** The items on a day, and those of them that were started. Other days' changes render nothing. */
 export function useDayPlan(day: Day): { items: PlanItem[]; started: PlanItem[] } {
   const span = spanOfDays(day, 1, useLocalClock().zone);
-  const items = useData(useShallow(({ plan }: UserData) => planItemsDuring(plan, span)));
-  const started = useDataNow((data, now) => items.filter((item) => isStarted(item, data, now)));
-  return { items, started };
+  const items =
+    useDataDuring(
+      span,
+      useShallow(({ plan }: SpanData) => planItemsDuring(plan, span)),
+    ) ?? [];
+  const started = useDataNow(
+    (data, now) => items.filter((item) => isStarted(item, data, now)),
+    span,
+  );
+  return { items, started: started ?? [] };
 }
 
-export function useIsWeekEmpty(firstDay: Day): boolean {
+/** Undefined while the week is loading. */
+export function useIsWeekEmpty(firstDay: Day): boolean | undefined {
   const span = spanOfDays(firstDay, 7, useLocalClock().zone);
-  return useData(({ plan }) => planItemsDuring(plan, span).length === 0);
+  return useDataDuring(span, ({ plan }) => planItemsDuring(plan, span).length === 0);
 }

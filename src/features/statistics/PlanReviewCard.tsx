@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/text/Text';
 import { spanOfPeriod, type Period } from '@/domain/period';
 import { PLAN_OUTCOMES, reviewOfPlan } from '@/domain/statistics/planReview';
-import type { UserData } from '@/domain/userData';
+import type { SpanData } from '@/domain/userData';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
@@ -14,7 +14,7 @@ import { t } from '@/i18n/strings';
 import { Figure } from './Figure';
 
 interface PlanReviewCardProps {
-  readonly data: UserData;
+  readonly data: SpanData;
   readonly week: Period;
 }
 

@@ -7,7 +7,8 @@ import { periodAround } from '@/domain/period';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useClock';
-import { useData, useFirstWeekday } from '@/hooks/useData';
+import { useFirstWeekday } from '@/hooks/useData';
+import { useAllData } from '@/hooks/useDataDuring';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { Estimates } from './Estimates';
@@ -20,7 +21,7 @@ export function StatisticsScreen(): ReactNode {
   const today = useToday();
   const { unit, date } = useChosenRange(today);
   const period = periodAround(date, unit, useFirstWeekday());
-  const data = useData((all) => all);
+  const data = useAllData((all) => all);
 
   const actions = (
     <>
@@ -36,8 +37,8 @@ export function StatisticsScreen(): ReactNode {
     <Screen title={t('tabs.statistics')} actions={actions}>
       <ScrollBody covered={useDockHeight()}>
         <RangePicker unit={unit} date={date} today={today} />
-        <RangeReport data={data} unit={unit} date={date} />
-        <Estimates data={data} today={today} />
+        <RangeReport unit={unit} date={date} />
+        {data && <Estimates data={data} today={today} />}
       </ScrollBody>
     </Screen>
   );

@@ -15,7 +15,7 @@ import type { PlanItem } from '@/domain/rows';
 import { openTimer } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useAllData } from '@/hooks/useDataDuring';
 import { useDataNow } from '@/hooks/useDataNow';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { dayTitle } from '@/i18n/dates';
@@ -46,12 +46,15 @@ export function PlanItemSheet({
   const local = useLocalClock();
   const today = useToday();
   // A field that is untouched follows what sync brings.
-  const stored = useData(
-    ({ plan }) => opened.item && plan.all.findLast(({ id }) => id === opened.item?.id),
+  const stored = useAllData(
+    ({ plan }) => (opened.item && plan.all.findLast(({ id }) => id === opened.item?.id)) ?? null,
   );
   const saved = stored ? itemTimeOf(stored) : opened;
   const { item } = saved;
-  const wasStarted = useDataNow((data, now) => item !== undefined && isStarted(item, data, now));
+  const wasStarted = useDataNow(
+    (data, now) => item !== undefined && isStarted(item, data, now),
+    itemTimeSpan(saved),
+  );
 
   const savedTime = wallTimeOf(saved.start, local.zone);
   const [time = savedTime, setTime] = useState<WallTime>();
@@ -85,7 +88,7 @@ export function PlanItemSheet({
     if (categoryId === null) return;
 
     const draft = { categoryId, start, durationMin };
-    saveAndTell(app, draft, { id: item?.id, weekdays });
+    void saveAndTell(app, draft, { id: item?.id, weekdays });
     onSaved(draft);
     onClose();
   }

@@ -9,7 +9,7 @@ import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
 import { intoAdjacentWeek, periodAround, type PeriodUnit } from '@/domain/period';
 import { ribbonOf } from '@/domain/statistics/ribbon';
-import type { UserData } from '@/domain/userData';
+import type { SpanData } from '@/domain/userData';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
@@ -20,7 +20,7 @@ import { Ribbon } from './Ribbon';
 import { RibbonList } from './RibbonList';
 
 interface RibbonCardProps {
-  readonly data: UserData;
+  readonly data: SpanData;
   readonly unit: PeriodUnit;
   readonly date: Day;
 }

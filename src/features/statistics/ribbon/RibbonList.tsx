@@ -11,7 +11,7 @@ import type { Day } from '@/core/days';
 import { lengthOf, MINUTE } from '@/core/time';
 import { gapsDuring } from '@/domain/sessions/gaps';
 import type { RibbonDay } from '@/domain/statistics/ribbon';
-import type { UserData } from '@/domain/userData';
+import type { SpanData } from '@/domain/userData';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,7 +25,7 @@ import { SpanRow, type SpanRowProps } from './SpanRow';
 const SHORTEST_LISTED_GAP_MS = 15 * MINUTE;
 
 interface RibbonListProps {
-  readonly data: UserData;
+  readonly data: SpanData;
   readonly days: readonly RibbonDay[];
   readonly initialDay: Day;
   readonly showsPlan: boolean;
