@@ -2,6 +2,7 @@ import { dayOf } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
 import { DAY, fromIso, type Instant } from '@/core/time';
 import type { Slot } from '@/domain/limits';
+import { linkTo } from '@/domain/outsideRequests';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import { shortDateText } from '@/i18n/dates';
 import { dotted, t } from '@/i18n/strings';
@@ -20,7 +21,15 @@ interface Words {
   readonly timeFirst: string;
 }
 
-export type ViewColors = Pick<Palette, 'card' | 'ink' | 'soft'> & SlotColor;
+export interface ViewButton {
+  readonly action: 'stop' | 'extend';
+  readonly label: string;
+  readonly spoken: string;
+  /** A widget's own kind of button is lost while the app sleeps, and a link wakes it. */
+  readonly url: string;
+}
+
+export type ViewColors = Pick<Palette, 'card' | 'line' | 'ink' | 'soft'> & SlotColor;
 
 interface AnyView {
   /** The category's name, or when idle the invitation to plan. */
@@ -35,6 +44,8 @@ export interface RunningView extends AnyView {
   readonly start: Instant;
   readonly end: Instant;
   readonly phase: Phase;
+  readonly stop: ViewButton;
+  readonly extend: ViewButton;
   /** Both phases, since the Live Activity passes the planned end with the app asleep. */
   readonly words: Readonly<Record<Phase, Words>>;
 }
@@ -74,8 +85,8 @@ export function timerViewOf(
   local: LocalClock,
 ): TimerView {
   if (!state) return idleView();
-  const { categoryName: name, slot } = state;
-  const end = fromIso(state.plannedEnd);
+  const { categoryName: name, slot, sessionId, plannedEnd } = state;
+  const end = fromIso(plannedEnd);
   const wordsFor = (phase: Phase): Words => {
     const time = t(`widgets.time.${phase}`, { time: lastingTimeText(end, now, local) });
     return { time, nameFirst: dotted(name, time), timeFirst: dotted(time, name) };
@@ -88,6 +99,18 @@ export function timerViewOf(
     start: Math.min(fromIso(state.actualStart), end),
     end,
     phase: now < end ? 'planned' : 'over',
+    stop: {
+      action: 'stop',
+      label: t('timer.stop'),
+      spoken: t('timer.stop'),
+      url: linkTo({ action: 'stop', sessionId }),
+    },
+    extend: {
+      action: 'extend',
+      label: t('timer.extend'),
+      spoken: t('timer.extendSpoken'),
+      url: linkTo({ action: 'extend', sessionId, plannedEnd }),
+    },
     words: { planned: wordsFor('planned'), over: wordsFor('over') },
     colors: colorsWith((scheme) => slotColorIn(scheme, slot)),
     url: DIAL_URL,

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 const IS_IOS = Platform.OS === 'ios';
 
-export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
+const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
 
 const freshPhone = () => ({
   pending: new Map(),

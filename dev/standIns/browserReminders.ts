@@ -1,10 +1,10 @@
 import { bestEffort } from '@/core/bestEffort';
 import { SECOND, type Instant } from '@/core/time';
 import type { Unsubscribe } from '@/core/together';
+import type { OutsideRequest } from '@/domain/outsideRequests';
 import type { Sound } from '@/domain/sounds';
 import { foreground } from '@/phone/foreground';
 import type {
-  ReminderAnswer,
   ReminderMessage,
   ReminderPermission,
   ReminderScheduler,
@@ -21,7 +21,7 @@ const PERMISSIONS: Record<NotificationPermission, ReminderPermission> = {
 /** What takes each reminder away, whether it is pending or shown. */
 const removers = new Map<string, () => void>();
 const times = new Map<string, Instant>();
-const listeners = new Set<(answer: ReminderAnswer) => void>();
+const listeners = new Set<(answer: OutsideRequest) => void>();
 let reported: ReminderPermission | undefined;
 
 /** The timeout is on time in a hidden tab. The interval notices sleep and a changed clock. */
@@ -47,7 +47,7 @@ function show(id: string, { title, body }: ReminderMessage): void {
   const notification = new Notification(title, { body, tag: id, silent: true });
   notification.onclick = () => {
     window.focus();
-    listeners.forEach((listener) => listener({ action: 'open' }));
+    listeners.forEach((listener) => listener({}));
   };
   removers.set(id, () => notification.close());
 }

@@ -56,6 +56,12 @@ export async function androidChecks(project: string): Promise<Checks> {
       assert.equal(application.$['android:dataExtractionRules'], undefined);
     },
 
+    'opens a quick action as a link, whether or not the app is open': () =>
+      assertHolds(read('java/app/sweephand/MainActivity.kt'), [
+        'setIntent(asLink(intent))',
+        'super.onNewIntent(asLink(intent))',
+      ]),
+
     'lays out left to right in every language': () =>
       assert.match(read('res/values/strings.xml'), /"ExpoLocalization_supportsRTL"[^>]*>false</),
 

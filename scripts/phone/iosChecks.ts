@@ -30,6 +30,9 @@ export function iosChecks(project: string): Checks {
       assertHolds(read('Sweephand/AppDelegate.swift'), ['ExpoReactNativeFactoryProvider']);
     },
 
+    'opens a quick action as a link': () =>
+      assertHolds(read('Sweephand/AppDelegate.swift'), ['URL(string: shortcutItem.type)']),
+
     'lays out left to right in every language': () =>
       assert.equal(info.ExpoLocalization_supportsRTL, false),
 

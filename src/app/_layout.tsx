@@ -13,7 +13,7 @@ import { DialogOutlet } from '@/components/overlays/DialogOutlet';
 import { ToastOutlet } from '@/components/overlays/ToastOutlet';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
 import { ScreenKeyContext, watchTransitions } from '@/hooks/useHasSlidIn';
-import { useReminderAnswers } from '@/hooks/useReminderAnswers';
+import { useOutsideRequests } from '@/hooks/useOutsideRequests';
 import { useTheme } from '@/hooks/useTheme';
 import { PALETTES } from '@/theme/palette';
 
@@ -34,7 +34,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 export default function RootLayout(): ReactNode {
   const { tw, scheme } = useTheme();
   const isCalm = useCalmMotion();
-  useReminderAnswers();
+  useOutsideRequests();
   return (
     <GestureHandlerRootView style={tw`flex-1 bg-page`}>
       <ThemeProvider value={ROUTER_THEMES[scheme]}>

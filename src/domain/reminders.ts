@@ -1,16 +1,11 @@
-import { fromIso, lengthOf, MINUTE, type Instant, type IsoTime } from '@/core/time';
+import { fromIso, lengthOf, MINUTE, type Instant } from '@/core/time';
+import type { RequestSubject } from './outsideRequests';
 import type { RunningSession } from './rows';
 import { plannedSpan } from './sessions/session';
 import type { Settings } from './settings';
 
 /** What a button on a notification asks for. */
 export type ReminderAction = 'stop' | 'extend';
-
-/** What its buttons act on, by which a stale or repeated press is known. */
-export interface ReminderSubject {
-  readonly sessionId?: string;
-  readonly plannedEnd?: IsoTime;
-}
 
 /** Each rings `fromMin` after the planned end, and its words are true until `untilMin` after it. */
 const TIMER_REMINDERS = [
@@ -32,7 +27,7 @@ export interface Reminder {
   readonly categoryId: string;
   readonly plannedMs: number;
   readonly actions: readonly ReminderAction[];
-  readonly subject: ReminderSubject;
+  readonly subject: RequestSubject;
 }
 
 /** All that decides which reminders exist. */

@@ -4,6 +4,8 @@ import { clock } from './clock';
 import { DateTimeField } from './DateTimeField';
 import { foreground } from './foreground';
 import { playHaptic } from './haptics';
+import { watchLinks } from './links';
+import { offerQuickActions } from './quickActions';
 import { randomness } from './randomness';
 import { reminders } from './reminders';
 import { watchScreenReader } from './screenReader';
@@ -22,6 +24,8 @@ export const phoneServices: Services = {
   reminders,
   sounds,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  offerQuickActions,
+  watchLinks,
   watchScreenReader,
   playHaptic,
   applyAppearance,

@@ -2,7 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { bestEffort } from '@/core/bestEffort';
 import { SECOND, type Instant } from '@/core/time';
-import type { ReminderAnswer, ReminderScheduler } from '@/services/reminderScheduler';
+import type { OutsideRequest } from '@/domain/outsideRequests';
+import type { ReminderScheduler } from '@/services/reminderScheduler';
 import { clock } from './clock';
 import { registerButtons } from './notificationButtons';
 import {
@@ -36,19 +37,10 @@ Notifications.setNotificationHandler({
 const triggerDateFor = (at: Instant): Instant =>
   Math.max(Math.ceil(at / SECOND) * SECOND, clock.now() + SHORTEST_LEAD_MS);
 
-const textOrNothing = (value: unknown): string | undefined =>
-  typeof value === 'string' ? value : undefined;
-
-function answerFrom(response: Notifications.NotificationResponse): ReminderAnswer {
-  const { data } = response.notification.request.content;
-  return {
-    action:
-      response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER
-        ? 'open'
-        : response.actionIdentifier,
-    sessionId: textOrNothing(data?.sessionId),
-    plannedEnd: textOrNothing(data?.plannedEnd),
-  };
+function answerFrom(response: Notifications.NotificationResponse): OutsideRequest {
+  const fields = Object.entries(response.notification.request.content.data ?? {});
+  const subject = Object.fromEntries(fields.filter(([, value]) => typeof value === 'string'));
+  return { ...subject, action: response.actionIdentifier };
 }
 
 export const reminders: ReminderScheduler = {

@@ -1,6 +1,7 @@
 import type { Instant } from '@/core/time';
 import type { Unsubscribe } from '@/core/together';
-import type { ReminderAction, ReminderSubject } from '@/domain/reminders';
+import type { OutsideRequest, RequestSubject } from '@/domain/outsideRequests';
+import type { ReminderAction } from '@/domain/reminders';
 import type { Sound } from '@/domain/sounds';
 
 /**
@@ -14,16 +15,11 @@ export interface ReminderButton {
   readonly label: string;
 }
 
-export interface ReminderMessage extends ReminderSubject {
+export interface ReminderMessage extends RequestSubject {
   readonly title: string;
   readonly body: string;
   /** Android shows the first three. */
   readonly buttons: readonly ReminderButton[];
-}
-
-/** A press on any of the app's notifications: a button's action, or `open` for the rest of it. */
-export interface ReminderAnswer extends ReminderSubject {
-  readonly action: string;
 }
 
 export interface ListedReminder {
@@ -46,6 +42,6 @@ export interface ReminderScheduler {
   /** Shows the system's prompt, and resolves once that is answered. */
   prompt(sound: Sound): Promise<void>;
   openSystemSettings(): Promise<void>;
-  /** Also reports the answer that launched the app. One answer may be reported twice. */
-  onAnswer(listener: (answer: ReminderAnswer) => void): Unsubscribe;
+  /** A press on any notification, also one that launched the app. It may be reported twice. */
+  onAnswer(listener: (answer: OutsideRequest) => void): Unsubscribe;
 }

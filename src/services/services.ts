@@ -3,7 +3,9 @@ import type { LocalClock } from '@/core/localClock';
 import type { Instant } from '@/core/time';
 import type { Unsubscribe } from '@/core/together';
 import type { Appearance } from '@/domain/limits';
+import type { OutsideRequest } from '@/domain/outsideRequests';
 import type { DateTimeFieldProps } from './dateTimeField';
+import type { OfferQuickActions } from './quickActions';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecretStore } from './storage';
@@ -46,6 +48,9 @@ export interface Services {
   readonly reminders: ReminderScheduler;
   readonly sounds: SoundPlayer;
   readonly timerSurface?: TimerSurface;
+  readonly offerQuickActions?: OfferQuickActions;
+  /** Reports each link that asks for something, also the one that launched the app. */
+  readonly watchLinks?: (listener: (request: OutsideRequest) => void) => Unsubscribe;
   /** The sync server that this build suggests. */
   readonly syncAddress?: string;
   /** Tells whether a screen reader is on, now and whenever that changes. */

@@ -1,6 +1,7 @@
+import { requestIn } from '@/domain/outsideRequests';
 import { t } from '@/i18n/strings';
 import { PALETTES, slotColorIn } from '@/theme/palette';
-import { at } from '@test/rows';
+import { at, iso } from '@test/rows';
 import { aTimerState, LONGEST_NAME, viewAt } from '@test/widgets/timerStates';
 import { modifiersOf, nodesOf, textsOf } from '@test/widgets/trees';
 import { compiledLayout, openWidgetRuntime } from '@test/widgets/widgetRuntime';
@@ -12,6 +13,18 @@ const LONG = viewAt('10:20', aTimerState({ categoryName: LONGEST_NAME }));
 
 const symbolsOf = (tree) => nodesOf(tree).flatMap(({ props }) => props.systemName ?? []);
 const barOf = (tree) => nodesOf(tree).find(({ type }) => type === 'ProgressView');
+
+const linksOf = (tree) =>
+  nodesOf(tree)
+    .filter(({ type }) => type === 'LinkView')
+    .map((link) => [
+      modifiersOf(link, 'accessibilityLabel')[0].label,
+      requestIn(link.props.destination),
+    ]);
+const LINKS = [
+  ['Stop', { action: 'stop', sessionId: 'session' }],
+  ['Extend +15 minutes', { action: 'extend', sessionId: 'session', plannedEnd: iso('10:50') }],
+];
 
 let run;
 beforeAll(() => {
@@ -51,9 +64,16 @@ describe('the widget', () => {
   });
 
   describe.each([...HOME_SCREEN, 'accessoryRectangular'])('%s', (family) => {
+    const buttons = family === 'systemMedium' ? ['Stop', 'Extend +15 m'] : [];
+
     it('shows the colour’s digit, the category, a ticking count and the planned end', () => {
       expect(symbolsOf(draw(family, RUNNING))).toEqual(['2.circle.fill']);
-      expect(textsOf(draw(family, RUNNING))).toEqual(['Study', 'timer(10:50)', 'ends 10:50']);
+      expect(textsOf(draw(family, RUNNING))).toEqual([
+        'Study',
+        'timer(10:50)',
+        'ends 10:50',
+        ...buttons,
+      ]);
     });
 
     it('counts the overrun', () => {
@@ -62,6 +82,7 @@ describe('the widget', () => {
         '+',
         'timer(10:50)',
         'over since 10:50',
+        ...buttons,
       ]);
     });
 
@@ -69,7 +90,7 @@ describe('the widget', () => {
       const tree = draw(family, LONG);
       const name = nodesOf(tree).find(({ props }) => props.text?.length === 30);
       expect(modifiersOf(name, 'lineLimit')[0].limit).toBeLessThanOrEqual(2);
-      expect(textsOf(tree)).toEqual([LONGEST_NAME, 'timer(10:50)', 'ends 10:50']);
+      expect(textsOf(tree)).toEqual([LONGEST_NAME, 'timer(10:50)', 'ends 10:50', ...buttons]);
     });
   });
 
@@ -91,6 +112,11 @@ describe('the widget', () => {
 
   it.each(LOCK_SCREEN)('leaves the colours of %s to the Lock Screen', (family) => {
     expect(JSON.stringify(draw(family, OVER))).not.toContain('#');
+  });
+
+  it('has links to stop and extend its session at the medium size', () => {
+    expect(linksOf(draw('systemMedium', RUNNING))).toEqual(LINKS);
+    expect(linksOf(draw('systemMedium', IDLE))).toEqual([]);
   });
 
   it('drains a ring in the circle, and then counts up', () => {
@@ -121,14 +147,14 @@ describe('the Live Activity', () => {
   it('counts down on the card and in every form of the island', () => {
     const forms = draw(RUNNING);
     expect(textsIn(forms)).toEqual({
-      banner: 'Study timer(10:50) ends 10:50',
+      banner: 'Study timer(10:50) ends 10:50 Stop Extend +15 m',
       bannerSmall: 'Study timer(10:50)',
       compactLeading: '',
       compactTrailing: 'timer(10:50)',
       minimal: 'timer(10:50)',
       expandedLeading: '',
       expandedCenter: 'Study',
-      expandedBottom: 'timer(10:50) ends 10:50',
+      expandedBottom: 'timer(10:50) ends 10:50 Stop Extend +15 m',
     });
     expect(symbolsOf(forms.compactLeading)).toEqual(['2.circle.fill']);
     expect(symbolsOf(forms.expandedLeading)).toEqual(['2.circle.fill']);
@@ -139,10 +165,10 @@ describe('the Live Activity', () => {
     ['when started in the overrun', OVER, { isStale: false }],
   ])('counts up %s', (_, props, environment) => {
     expect(textsIn(draw(props, environment))).toMatchObject({
-      banner: 'Study + timer(10:50) over since 10:50',
+      banner: 'Study + timer(10:50) over since 10:50 Stop Extend +15 m',
       compactTrailing: '+ timer(10:50)',
       minimal: '+ timer(10:50)',
-      expandedBottom: '+ timer(10:50) over since 10:50',
+      expandedBottom: '+ timer(10:50) over since 10:50 Stop Extend +15 m',
     });
   });
 
@@ -154,6 +180,11 @@ describe('the Live Activity', () => {
     for (const tree of [forms.banner, forms.compactLeading, forms.minimal, forms.expandedBottom]) {
       expect(JSON.stringify(tree)).toContain(slotColorIn('dark', 2).fill);
     }
+  });
+
+  it('has links to stop and extend its session, on the card and the expanded island', () => {
+    const { banner, expandedBottom } = draw(RUNNING);
+    expect([banner, expandedBottom].map(linksOf)).toEqual([LINKS, LINKS]);
   });
 
   it('keeps a 30-character name to one line', () => {

@@ -5,6 +5,7 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import { t } from '@/i18n/strings';
+import { registerButtons } from '@/phone/notificationButtons';
 import type { Display, DisplayServices } from '../display';
 import { timerViewOf } from '../timerView';
 
@@ -18,7 +19,7 @@ const CHANNEL_ID = 'running_timer_v1';
 export function ongoingNotification({ clock }: DisplayServices): Display {
   return async (state) => {
     const view = timerViewOf(state, clock.now(), clock.local());
-    if (!view.running) return dismissNotificationAsync(NOTIFICATION_ID);
+    if (!state || !view.running) return dismissNotificationAsync(NOTIFICATION_ID);
 
     await setNotificationChannelAsync(CHANNEL_ID, {
       name: t('widgets.channel'),
@@ -38,7 +39,8 @@ export function ongoingNotification({ clock }: DisplayServices): Display {
         sticky: true,
         autoDismiss: false,
         // The app's notification handler lists a quiet one with no banner or sound.
-        data: { quiet: true },
+        data: { quiet: true, sessionId: state.sessionId, plannedEnd: state.plannedEnd },
+        categoryIdentifier: await registerButtons([view.stop, view.extend]),
       },
       // A trigger with only a channel shows at once.
       trigger: { channelId: CHANNEL_ID },

@@ -1,15 +1,15 @@
-import { HStack, Image, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import { HStack, Image, Link, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   accessibilityElement,
   accessibilityHidden,
   accessibilityLabel,
   activityBackgroundTint,
   background,
+  cornerRadius,
   font,
   foregroundStyle,
   frame,
   labelsHidden,
-  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   monospacedDigit,
@@ -18,7 +18,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { RunningView } from '../timerView';
+import type { RunningView, ViewButton } from '../timerView';
 
 /** The extension passes empty props when it cannot read the stored ones. */
 type Props = RunningView | { readonly running?: false };
@@ -73,20 +73,45 @@ export const liveActivityLayout = (
     </HStack>
   );
 
+  const button = (link: ViewButton, width: number, ground: string, ink: string): ReactElement => (
+    <Link destination={link.url} modifiers={[accessibilityLabel(link.spoken)]}>
+      <Text
+        modifiers={[
+          font({ size: 14, weight: 'semibold' }),
+          foregroundStyle(ink),
+          lineLimit(1),
+          minimumScaleFactor(0.6),
+          padding({ horizontal: 8 }),
+          frame({ width, height: 44 }),
+          background(ground),
+          cornerRadius(22),
+        ]}
+      >
+        {link.label}
+      </Text>
+    </Link>
+  );
+
+  // iOS cuts a card off at 160 points, so the buttons stand beside the count and not under it.
   const progress = (size: number): ReactElement => (
     <VStack spacing={6}>
-      <HStack alignment="firstTextBaseline">
-        {count(size, 220)}
-        <Spacer />
-        <Text
-          modifiers={[
-            font({ textStyle: 'subheadline' }),
-            foregroundStyle(colors.soft),
-            layoutPriority(1),
-          ]}
-        >
-          {view.words[phase].time}
-        </Text>
+      <HStack spacing={8}>
+        <VStack alignment="leading" spacing={0}>
+          {count(size, 220)}
+          <Text
+            modifiers={[
+              font({ textStyle: 'subheadline' }),
+              foregroundStyle(colors.soft),
+              lineLimit(1),
+              minimumScaleFactor(0.6),
+            ]}
+          >
+            {view.words[phase].time}
+          </Text>
+        </VStack>
+        <Spacer minLength={0} />
+        {button(view.stop, 64, colors.fill, colors.onFill)}
+        {button(view.extend, 108, colors.line, colors.ink)}
       </HStack>
       <ProgressView
         timerInterval={plan}
@@ -116,13 +141,13 @@ export const liveActivityLayout = (
   );
 
   return {
-    banner: card(16, progress(40)),
+    banner: card(16, progress(36)),
     bannerSmall: card(8, count(28, 160)),
     compactLeading: badge,
     compactTrailing: count(15, 56),
     minimal: count(11, 32),
     expandedLeading: <HStack modifiers={[padding({ leading: 8 })]}>{badge}</HStack>,
     expandedCenter: name,
-    expandedBottom: <VStack modifiers={[padding({ horizontal: 8 })]}>{progress(34)}</VStack>,
+    expandedBottom: <VStack modifiers={[padding({ horizontal: 8 })]}>{progress(32)}</VStack>,
   };
 };

@@ -1,8 +1,10 @@
 import {
   AccessoryWidgetBackground,
+  Capsule,
   HStack,
   Image,
   Label,
+  Link,
   ProgressView,
   Spacer,
   Text,
@@ -21,6 +23,7 @@ import {
   minimumScaleFactor,
   monospacedDigit,
   multilineTextAlignment,
+  opacity,
   padding,
   progressViewStyle,
   tint,
@@ -28,7 +31,7 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { RunningView, TimerView } from '../timerView';
+import type { RunningView, TimerView, ViewButton } from '../timerView';
 
 /** iOS draws a placeholder with empty props. */
 type Props = TimerView | Partial<Record<keyof TimerView, undefined>>;
@@ -81,6 +84,26 @@ export const widgetLayout = (props: Props, environment: WidgetEnvironment): Reac
     );
   };
 
+  // Its ground is faint, since a tinted Home Screen would paint a solid one in the text's colour.
+  const button = (link: ViewButton): ReactElement => (
+    <Link destination={link.url} modifiers={[accessibilityLabel(link.spoken)]}>
+      <ZStack modifiers={[frame({ width: 112, height: 44 })]}>
+        <Capsule modifiers={[foregroundStyle(colors.fill), opacity(0.2)]} />
+        <Text
+          modifiers={[
+            font({ size: 14, weight: 'semibold' }),
+            foregroundStyle(colors.ink),
+            lineLimit(1),
+            minimumScaleFactor(0.6),
+            padding({ horizontal: 8 }),
+          ]}
+        >
+          {link.label}
+        </Text>
+      </ZStack>
+    </Link>
+  );
+
   const running = (view: RunningView): ReactElement => {
     const isOver = view.phase === 'over';
     const words = view.words[view.phase];
@@ -110,8 +133,8 @@ export const widgetLayout = (props: Props, environment: WidgetEnvironment): Reac
       );
     }
 
-    const homeScreenDigits = family === 'systemSmall' ? 32 : 46;
-    return (
+    const homeScreenDigits = family === 'systemSmall' ? 32 : 40;
+    const facts = (
       <VStack alignment="leading" spacing={onHomeScreen ? 4 : 0}>
         <HStack alignment="firstTextBaseline" spacing={5}>
           {badge(onHomeScreen ? 17 : 13)}
@@ -147,6 +170,16 @@ export const widgetLayout = (props: Props, environment: WidgetEnvironment): Reac
           {words.time}
         </Text>
       </VStack>
+    );
+    if (family !== 'systemMedium') return facts;
+    return (
+      <HStack spacing={12}>
+        {facts}
+        <VStack spacing={8}>
+          {button(view.stop)}
+          {button(view.extend)}
+        </VStack>
+      </HStack>
     );
   };
 

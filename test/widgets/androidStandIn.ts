@@ -20,6 +20,7 @@ const nativeWidget = {
 export const notificationsStandIn = {
   AndroidImportance: { DEFAULT: 5 },
   setNotificationChannelAsync: async (id, channel) => void android.channels.set(id, channel),
+  setNotificationCategoryAsync: async () => {},
   async scheduleNotificationAsync({ identifier, content, trigger }) {
     const channel = android.channels.get(trigger.channelId);
     android.notifications.set(identifier ?? Symbol('new id'), { content, trigger, channel });
