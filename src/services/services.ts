@@ -11,8 +11,6 @@ import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecretStore } from './storage';
 import type { TimerSurface } from './timerSurface';
 
-export type { Unsubscribe };
-
 export interface Clock {
   now(): Instant;
   local(): LocalClock;

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { bestEffort } from '@/core/bestEffort';
 import { together, type Unsubscribe } from '@/core/together';
-import type { UserData } from '@/domain/userData';
+import type { PartialData } from '@/domain/partialData';
 import type { App } from './app';
 import { onReturnToForeground } from './clockStore';
 
@@ -26,7 +26,7 @@ interface Follower {
  */
 export function keepInStep<Selection>(
   app: App,
-  select: (data: UserData) => Selection,
+  select: (data: PartialData) => Selection,
   apply: (selection: Selection, mayHaveDrifted: boolean) => Promise<void>,
 ): Follower {
   let last = Promise.resolve();

@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
 import { runClock } from './clockStore';
 import { storeRows } from './commit';
+import { followQuickActions } from './followQuickActions';
 import { followReminders } from './followReminders';
 import { followTimerSurface } from './followTimerSurface';
 import { startSync, type Sync } from './sync/sync';
@@ -51,6 +52,7 @@ export async function openApp(
     runClock(app.clock, services),
     followReminders(app),
     followTimerSurface(app),
+    followQuickActions(app),
     sync.close,
   );
   return accepted({ ...app, sync, close });

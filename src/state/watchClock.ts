@@ -1,6 +1,6 @@
+import type { Unsubscribe } from '@/core/together';
 import type { RunningSession } from '@/domain/rows';
 import { watchedClock, type ClockWatch } from '@/domain/sessions/clockWatch';
-import type { Unsubscribe } from '@/services/services';
 import type { App } from './app';
 
 /** Up to this instant, since a reminder's Stop can come before the next tick. */
