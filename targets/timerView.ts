@@ -55,8 +55,8 @@ export type TimerView = RunningView | (AnyView & { readonly running: false });
 
 function colorsWith(accentIn: (scheme: Scheme) => SlotColor): AnyView['colors'] {
   const colorsIn = (scheme: Scheme): ViewColors => {
-    const { card, ink, soft } = PALETTES[scheme];
-    return { card, ink, soft, ...accentIn(scheme) };
+    const { card, line, ink, soft } = PALETTES[scheme];
+    return { card, line, ink, soft, ...accentIn(scheme) };
   };
   return { light: colorsIn('light'), dark: colorsIn('dark') };
 }

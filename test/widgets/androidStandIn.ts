@@ -11,7 +11,7 @@ export const android = {
   notifications: new Map(),
 };
 
-const nativeWidget = {
+export const nativeWidget = {
   getWidgetInfo: async (name) => (name === WIDGET_NAME ? [PLACED] : []),
   drawWidgetById: (trees) => void (android.tile = trees),
 };
