@@ -10,6 +10,7 @@ import type { Services } from '@/services/services';
 import { createClockStore, type ClockStore } from './clockStore';
 import { createLoader, type Load } from './loadData';
 import { createStoredStore } from './storedStore';
+import type { TypedNotes } from './typedNotes';
 
 /** What this device remembers about how it has been used. It never syncs. */
 export interface Hints {
@@ -23,6 +24,8 @@ export interface Hints {
   readonly knownDamage: readonly string[];
   /** The session whose offer to move the plan has been answered. */
   readonly shiftAnsweredFor?: string;
+  /** The timer that one from another device has ended, until the user has heard of that. */
+  readonly lostTimerId?: string;
   readonly clockWatch?: ClockWatch;
 }
 
@@ -39,6 +42,7 @@ export interface App {
   readonly load: Load;
   readonly clock: ClockStore;
   readonly hints: StoreApi<Hints>;
+  readonly typedNotes: StoreApi<TypedNotes>;
   readonly saving: StoreApi<Saving>;
   /** As last read from the system, and null until then. */
   readonly reminderPermission: StoreApi<ReminderPermission | null>;
@@ -66,6 +70,7 @@ export function createApp(services: Services, disk: Disk, saving: StoreApi<Savin
     load: createLoader({ disk, archive, data }),
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),
+    typedNotes: createStoredStore<TypedNotes>(disk, 'typedNotes', { notes: [] }),
     reminderPermission: createStore<ReminderPermission | null>(() => null),
     now: () => services.clock.now(),
     newId: () => services.randomness.uuid(),

@@ -3,6 +3,7 @@ import type { Row } from '@/domain/rows';
 import { isSameVersion } from '@/domain/stamps';
 import type { App } from './app';
 import { newRev, storeRows } from './commit';
+import { noteIfLost } from './lostTimer';
 
 /**
  * Merges rows that were written elsewhere into this device's own. Each id may appear once. What
@@ -23,7 +24,9 @@ export function mergeRows(
     else if (isFromServer && merged === arrival) taken.push(arrival);
     else if (isFromServer || merged !== own) toPush.push(merged);
   }
+  const { running } = app.data.getState().sessions;
   if (isFromServer) app.archive.acknowledge(known);
   storeRows(app, taken, { isPending: false });
   storeRows(app, toPush, { isPending: true });
+  noteIfLost(app, running);
 }

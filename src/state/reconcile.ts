@@ -1,13 +1,21 @@
 import { duplicatesAmong } from '@/domain/merge/duplicates';
 import { settledCategories } from '@/domain/merge/settleCategories';
-import { overtakenTimers } from '@/domain/merge/settleTimers';
+import { cutToNow, overtakenTimers } from '@/domain/merge/settleTimers';
 import { tombstoneOf } from '@/domain/stamps';
 import type { App } from './app';
 import { commit } from './commit';
+import { lostTimer } from './lostTimer';
 
-/** The launch does this too, since a kill can come between a pull and its `reconcile`. */
-export function endOvertakenTimers(app: App): void {
-  commit(app, overtakenTimers(app.data.getState().sessions.timers.all, app.now()), 'app');
+/**
+ * Leaves one timer running, and one category of each name and on each ring. The launch does this
+ * too, since a kill can come between a pull and its `reconcile`.
+ */
+export function reconcileDial(app: App, establishedIds: readonly string[] = []): void {
+  const { categories, sessions } = app.data.getState();
+  commit(app, settledCategories(categories, establishedIds), 'app');
+  commit(app, overtakenTimers(sessions.timers.all, app.now()), 'app');
+  const lost = lostTimer(app);
+  if (lost) commit(app, [cutToNow(lost, app.now())], 'app');
 }
 
 function removeDuplicates(app: App): void {
@@ -22,8 +30,7 @@ function removeDuplicates(app: App): void {
  * Puts right what spans several rows, after a complete pull, a restore or an import. At a join,
  * the categories that were there before keep their rings.
  */
-export function reconcile(app: App, establishedIds: readonly string[] = []): void {
-  commit(app, settledCategories(app.data.getState().categories, establishedIds), 'app');
-  endOvertakenTimers(app);
+export function reconcile(app: App, establishedIds?: readonly string[]): void {
+  reconcileDial(app, establishedIds);
   removeDuplicates(app);
 }

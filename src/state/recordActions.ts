@@ -1,5 +1,5 @@
 import { accepted, type Outcome } from '@/core/outcome';
-import type { FinishedSession, RunningSession, Session } from '@/domain/rows';
+import type { FinishedSession, RunningSession, Session, Tombstone } from '@/domain/rows';
 import type { Surroundings } from '@/domain/sessions/pickedTimes';
 import {
   addedRecord,
@@ -13,6 +13,7 @@ import { tombstoneOf } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';
+import { keepTypedNote, typedNoteOn } from './typedNotes';
 
 export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
 
@@ -28,9 +29,22 @@ function storedRecord(app: App, held: Session): FinishedSession | undefined {
   return isLive(row, 'session') && row.state === 'finished' ? row : undefined;
 }
 
+/** Also keeps what was typed, in case sync replaces it. A deletion forgets that. */
+function commitRecord(app: App, row: FinishedSession | Tombstone): Undo {
+  const note = row.deleted ? undefined : row.note;
+  if (!row.deleted && note === storedRecord(app, row)?.note) return commitWithUndo(app, [row]);
+  const typedBefore = typedNoteOn(app, row.id);
+  const undo = commitWithUndo(app, [row]);
+  keepTypedNote(app, { id: row.id, note });
+  return () => {
+    keepTypedNote(app, typedBefore);
+    return undo();
+  };
+}
+
 const save = (app: App, outcome: Outcome<FinishedSession, EditProblem>): SaveOutcome =>
   outcome.ok
-    ? accepted({ record: outcome.value, undo: commitWithUndo(app, [outcome.value]) })
+    ? accepted({ record: outcome.value, undo: commitRecord(app, outcome.value) })
     : outcome;
 
 /** Saving a record that was deleted meanwhile brings it back. */
@@ -48,7 +62,7 @@ export const addRecord = (
 ): SaveOutcome => save(app, addedRecord(suggested, changes, surroundingsIn(app), app.newId()));
 
 export const deleteRecord = (app: App, record: FinishedSession): Undo =>
-  commitWithUndo(app, [tombstoneOf(record)]);
+  commitRecord(app, tombstoneOf(record));
 
 /** If the timer has been stopped meanwhile, this corrects its record. */
 export function correctSession(

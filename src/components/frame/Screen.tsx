@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLostTimer } from '@/hooks/useLostTimer';
 import { useTheme } from '@/hooks/useTheme';
+import { LostTimerNotice } from './LostTimerNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageNotice } from './StorageNotice';
 
@@ -15,12 +17,14 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ backdrop, children, ...header }: ScreenProps): ReactNode {
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
+  const lostTimer = useLostTimer();
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-page`}>
       {backdrop}
       <View role="main" style={[tw`column flex-1`, { paddingTop: top }]}>
         <ScreenHeader {...header} />
         <StorageNotice />
+        {lostTimer && <LostTimerNotice session={lostTimer} />}
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -8,10 +8,10 @@ type Step = (catalog: Catalog) => Category[];
 /** A new phone's starters must not push what has been in use for months off the dial. */
 function givenWay({ all }: Catalog, establishedIds: readonly string[]): Category[] {
   const isEstablished = ({ id }: Category): boolean => establishedIds.includes(id);
-  const { active } = catalogOf(all.filter(isEstablished));
+  const dial = Object.values(catalogOf(all.filter(isEstablished)).active);
   return all
-    .filter((category) => category.isActiveInSlot && active[category.slot])
-    .filter((category) => !isEstablished(category))
+    .filter((category) => category.isActiveInSlot && !isEstablished(category))
+    .filter(({ slot, name }) => dial.some((one) => one.slot === slot || isSameName(one.name, name)))
     .map((category) => ({ ...category, isActiveInSlot: false }));
 }
 

@@ -30,9 +30,14 @@ export const versionBefore = ({ kind, id }: Row, stored?: Row): Row | undefined 
   stored ??
   (ROW_KINDS[kind].defaults && ({ kind, ...newRow(id), ...ROW_KINDS[kind].defaults } as Row));
 
+/** A Stop under three minutes counts as a Discard, so that it erases no record made elsewhere. */
+function endOf({ state }: Session, cause: Cause): Stamps['end'] {
+  if (cause === 'app' && state !== 'running') return cause;
+  return cause === 'stop' && state === 'finished' ? cause : undefined;
+}
+
 function withEnding(before: Session, after: Session, stamps: Stamps, cause: Cause): Stamps {
-  const isNamed = after.state !== 'running' && (cause === 'stop' || cause === 'app');
-  const ended = { ...stamps, end: isNamed ? cause : undefined };
+  const ended = { ...stamps, end: endOf(after, cause) };
   // Undoing a Stop goes down the order of ends, and must still beat that Stop.
   return endBeats(after, ended, before, stampsOf(before))
     ? ended

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '@/core/numbers';
 import { DIAL } from '@/domain/dial/geometry';
 import { useDockHeight } from '@/hooks/useDockHeight';
+import { useLostTimer } from '@/hooks/useLostTimer';
 import { useStorageTrouble } from '@/hooks/useStorageTrouble';
 import { CAPTION_HEIGHT } from './DialCaption';
 
@@ -18,7 +19,8 @@ export function useDialSize(roomBelow: number): number {
   const { width, height } = useWindowDimensions();
   const taken =
     useSafeAreaInsets().top + HEADER_HEIGHT + CAPTION_HEIGHT + useDockHeight({ hasPill: false });
-  const room = height - taken - (useStorageTrouble() ? NOTICE_HEIGHT : 0);
+  const notices = [useStorageTrouble(), useLostTimer()].filter(Boolean);
+  const room = height - taken - notices.length * NOTICE_HEIGHT;
   // Past a phone's size, the dial grows only once everything under it shows.
   const tallest = Math.min(room - roomBelow, Math.max(DIAL.size, room - ALL_BELOW));
   return clamp(Math.min(width - 2 * SIDE_MARGIN, tallest), SMALLEST, LARGEST);

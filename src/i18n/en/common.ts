@@ -9,6 +9,7 @@ export const common = {
   'common.notUndone': 'What has changed since was not undone',
   'common.notNow': 'Not now',
   'common.gotIt': 'Got it',
+  'common.dismiss': 'Dismiss',
   'common.loading': 'Loading',
   'common.tryAgain': 'Try again',
   'common.today': 'Today',

@@ -118,4 +118,11 @@ export const sync = {
   'sync.erase.confirm': 'Erase',
   'sync.erase.done': 'The server’s copy is erased',
   'sync.erase.failed': 'Couldn’t erase – {cause}',
+
+  'sync.lostTimer': 'Another device started a timer, so {name} was stopped: {times}.',
+  'sync.lostTimer.tooShort':
+    'Another device started a timer, so {name} was stopped. Under 3 minutes – not recorded.',
+  'sync.lostTimer.view': 'View the record',
+  'sync.replacedNote': 'Another device replaced the note that you typed here: “{note}”',
+  'sync.replacedNote.add': 'Add it back',
 } as const;

@@ -41,8 +41,13 @@ export const partsOf = (row: object) =>
 function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time: number): Entry[] {
   const { kind, id } = after;
   const entry = (part: string, value: string, how: Entry['how'], replaced?: string): Entry => ({
-    ...{ kind, id, time },
-    ...{ part, value, how, replaced },
+    kind,
+    id,
+    part,
+    value,
+    replaced,
+    how,
+    time,
   });
   if (after.deleted) return [entry(EXISTS, 'no', gesture === 'undo' ? 'unmade' : 'edit')];
 
@@ -51,7 +56,8 @@ function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time:
     const values = [...partsOf(after)].map((part) => entry(part, valueOf(after, part), 'made'));
     return [entry(EXISTS, 'yes', before ? 'edit' : 'made'), ...values];
   }
-  const how = gesture === 'undo' ? 'edit' : gesture;
+  const isTooShort = gesture === 'stop' && after.kind === 'session' && after.state === 'discarded';
+  const how = gesture === 'undo' ? 'edit' : isTooShort ? 'discard' : gesture;
   const values = [...partsOf({ ...before, ...after })]
     .map((part) => entry(part, valueOf(after, part), how, valueOf(before, part)))
     .filter(({ value, replaced }) => value !== replaced);

@@ -16,6 +16,7 @@ import { offerUndo } from '@/state/toastStore';
 import { deleteRecordAndTell } from '../recordToasts';
 import { LengthsCard } from './LengthsCard';
 import { RecordForm } from './RecordForm';
+import { ReplacedNote } from './ReplacedNote';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export function RecordEditor({ record }: { readonly record: FinishedSession }): ReactNode {
@@ -60,6 +61,7 @@ export function RecordEditor({ record }: { readonly record: FinishedSession }): 
     >
       <LengthsCard standing={facts} picked={draft.changes} record={record} />
       {overlap && !draft.problem && <Notice tone="caution" text={overlap} />}
+      <ReplacedNote record={record} field={draft.note} />
     </RecordForm>
   );
 }

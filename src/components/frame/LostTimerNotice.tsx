@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { actualSpan, type EndedSession } from '@/domain/sessions/session';
+import { openRecord } from '@/flows/navigation';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useData';
+import { useTheme } from '@/hooks/useTheme';
+import { t } from '@/i18n/strings';
+import { spanText } from '@/i18n/times';
+import { dismissLostTimer } from '@/state/lostTimer';
+import { Notice } from '../Notice';
+
+/** Stays until it is dismissed, since a sync can come while nobody is looking. */
+export function LostTimerNotice({ session }: { readonly session: EndedSession }): ReactNode {
+  const { tw } = useTheme();
+  const app = useApp();
+  const local = useLocalClock();
+  const { name } = useCategoryLook(session.categoryId);
+  const dismiss = (): void => dismissLostTimer(app);
+
+  function view(): void {
+    dismiss();
+    openRecord(session.id);
+  }
+
+  return (
+    <View style={tw`px-4 py-1`}>
+      {session.state === 'finished' ? (
+        <Notice
+          tone="action"
+          text={t('sync.lostTimer', { name, times: spanText(actualSpan(session), local) })}
+          action={{ label: t('sync.lostTimer.view'), run: view }}
+          onDismiss={dismiss}
+        />
+      ) : (
+        <Notice tone="action" text={t('sync.lostTimer.tooShort', { name })} onDismiss={dismiss} />
+      )}
+    </View>
+  );
+}
