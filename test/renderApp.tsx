@@ -29,7 +29,12 @@ export const press = (name: string | RegExp, role = 'button', { times = 1 } = {}
     for (let count = 0; count < times; count++) fireEvent.press(control);
   });
 
-export const goToTab = (name: string) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+export const pressTab = (name: string) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+
+export async function goToTab(name: string) {
+  await pressTab(name);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
 
 /** Moves the device's clock, and lets the app's next tick notice. */
 export async function waitUntil(device: TestDevice, time: string) {

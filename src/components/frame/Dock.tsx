@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useData } from '@/hooks/useData';
 import { DOCK } from '@/hooks/useDockHeight';
@@ -8,12 +8,28 @@ import { useTheme } from '@/hooks/useTheme';
 import { TabBar } from './TabBar';
 import { TimerPill } from './TimerPill';
 
+/**
+ * react-native-screens 4.26 ends a tab's freeze with a timer, and a tab that is left before that
+ * stays on top of the others (its issue 4518). So a switch queues behind the waiting timers.
+ */
+function useTabSwitch(navigate: (route: string) => void): (route: string) => void {
+  const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
+  return useCallback(
+    (route) => {
+      clearTimeout(waiting.current);
+      waiting.current = setTimeout(() => navigate(route));
+    },
+    [navigate],
+  );
+}
+
 /** The floating tab bar, with the running timer above it. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { tw } = useTheme();
   const running = useData(({ sessions }) => sessions.running);
   const current = state.routes[state.index]?.name;
   const gapBelow = insets.bottom + DOCK.margin;
+  const switchTab = useTabSwitch(navigation.navigate);
   if (useIsTyping()) return null;
 
   return (
@@ -30,7 +46,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
         style={[tw`absolute inset-x-0 bottom-0 bg-page`, { height: gapBelow + DOCK.tabBar / 2 }]}
       />
       {running && current !== 'index' && <TimerPill session={running} />}
-      <TabBar current={current} onChoose={navigation.navigate} />
+      <TabBar current={current} onChoose={switchTab} />
     </View>
   );
 }
