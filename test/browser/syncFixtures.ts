@@ -2,7 +2,7 @@ import { PHONE } from '../../scripts/chromium';
 import { createScratchDatabase } from '../server/scratchDatabase';
 import { startServerProcess } from '../server/serverProcess';
 import { AppDriver } from './AppDriver';
-import { test as base } from './fixtures';
+import { test as base, expect } from './fixtures';
 
 /** Adds the real server, on a scratch database, and a second browser. */
 export const test = base.extend<{ other: AppDriver }, { serverUrl: string }>({
