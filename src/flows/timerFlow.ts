@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { lengthOf } from '@/core/time';
+import { lengthOf, MINUTE } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '@/domain/limits';
-import { actualSpan, type EndedSession } from '@/domain/sessions/session';
+import type { RunningSession } from '@/domain/rows';
+import { actualSpan, firstEstimateMs, type EndedSession } from '@/domain/sessions/session';
 import type { Confirmation, EndQuestion, SessionEvent } from '@/domain/sessions/sessionEvents';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
@@ -45,6 +46,15 @@ function questionFor(app: App, { type, categoryId, elapsedMs: duration }: Confir
   };
 }
 
+function noteStart(app: App, session: RunningSession): void {
+  app.services.playHaptic('success');
+  hideToast();
+  if (session.continuesId) return;
+  app.hints.setState(({ lastLengthMin }) => ({
+    lastLengthMin: { ...lastLengthMin, [session.categoryId]: firstEstimateMs(session) / MINUTE },
+  }));
+}
+
 function tellOfEnd(app: App, session: EndedSession): void {
   if (session.state === 'discarded') return showToast({ text: t('timer.tooShort') });
   const name = nameOf(app, session.categoryId);
@@ -73,10 +83,7 @@ export async function actOnTimer(app: App, event: SessionEvent): Promise<boolean
       return actOnTimer(app, runningSession(app)?.id === before?.id ? outcome.event : event);
     case 'changed':
       dropEndQuestion();
-      if (outcome.running && outcome.running.id !== before?.id) {
-        app.services.playHaptic('success');
-        hideToast();
-      }
+      if (outcome.running && outcome.running.id !== before?.id) noteStart(app, outcome.running);
       if (outcome.ended && event.type !== 'discard') tellOfEnd(app, outcome.ended);
   }
   return runningSession(app) !== null;

@@ -12,6 +12,7 @@ import { followQuickActions } from './followQuickActions';
 import { followReminders } from './followReminders';
 import { followTimerSurface } from './followTimerSurface';
 import { startSync, type Sync } from './sync/sync';
+import { watchClock } from './watchClock';
 
 /** The stores, with everything that watches them at work. */
 export interface OpenApp extends App {
@@ -50,6 +51,7 @@ export async function openApp(
   const sync = startSync(app);
   const close = together(
     runClock(app.clock, services),
+    watchClock(app),
     followReminders(app),
     followTimerSurface(app),
     followQuickActions(app),

@@ -26,7 +26,7 @@ for (const [permission, arrange] of Object.entries(PERMISSIONS)) {
       await arrange(page);
       await app.open('/', { rows });
       await app.sweep({ by: 5 });
-      await reach(app, '10:09:59', '1 m left');
+      await reach(app, '10:09:59', '1 s left');
     });
 
     test('a 10-minute plan sounds once, at 10 minutes, and runs on to 12', async ({

@@ -11,6 +11,7 @@ const KINDS = {
   solid: { fill: 'bg-action', color: 'on-action' },
   tinted: { fill: 'bg-action-tint', color: 'action' },
   quiet: { fill: '', color: 'soft' },
+  link: { fill: '', color: 'action' },
   destructive: { fill: 'bg-alarm-tint', color: 'alarm' },
 } satisfies Record<string, { fill: string; color: ColorName }>;
 

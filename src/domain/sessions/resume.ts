@@ -2,7 +2,7 @@ import { fromIso, HOUR, MINUTE, type Instant } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import { MIN_PLAN_MIN } from '../limits';
 import type { FinishedSession, Session } from '../rows';
-import type { UserData } from '../userData';
+import type { SpanData } from '../userData';
 import { gapsDuring } from './gaps';
 import type { SessionPlan } from './session';
 
@@ -20,7 +20,7 @@ const hasPlanLeft = (record: FinishedSession): boolean =>
 
 /** The records that can be resumed, latest first. */
 export function resumableRecords(
-  { sessions, categories }: UserData,
+  { sessions, categories }: SpanData,
   now: Instant,
 ): FinishedSession[] {
   const since = now - OFFERED_FOR_MS;
@@ -44,7 +44,7 @@ export function resumableRecords(
  * The one to offer first: the latest, unless one with more left led up to it without a break. So
  * after a call that interrupted Work, and itself ended early, it is Work.
  */
-export function recordToResume(data: UserData, now: Instant): FinishedSession | undefined {
+export function recordToResume(data: SpanData, now: Instant): FinishedSession | undefined {
   const [latest, ...earlier] = resumableRecords(data, now);
   if (!latest) return undefined;
   const end = fromIso(latest.actualStart);

@@ -3,6 +3,7 @@ import {
   floorToMinute,
   fromIso,
   MINUTE,
+  SECOND,
   overlapOf,
   toIso,
   type Instant,
@@ -12,8 +13,7 @@ import { SHORTEST_RECORD_MS } from '../limits';
 import type { DiscardedSession, FinishedSession, RunningSession, Session } from '../rows';
 import { newRow } from '../stamps';
 
-const EXTENSION_MS = 15 * MINUTE;
-const FORGOTTEN_AFTER_MS = 30 * MINUTE;
+export const EXTENSION_MS = 15 * MINUTE;
 
 export interface SessionPlan extends Pick<
   Session,
@@ -55,9 +55,6 @@ export const firstEstimateMs = (session: Session): number =>
 export const isLongEnough = (session: Session, end: Instant): boolean =>
   end - fromIso(session.actualStart) >= SHORTEST_RECORD_MS;
 
-export const isForgotten = (session: RunningSession, now: Instant): boolean =>
-  now - fromIso(session.plannedEnd) >= FORGOTTEN_AFTER_MS;
-
 export function countdownOf(
   session: Pick<Session, 'plannedEnd' | 'actualStart'>,
   now: Instant,
@@ -69,6 +66,21 @@ export function countdownOf(
     marginMs: isOver ? floorToMinute(now - end) : ceilToMinute(end - now),
     elapsedMs: floorToMinute(Math.max(0, now - fromIso(session.actualStart))),
   };
+}
+
+/** The seconds left, rounded up, during the plan's last minute. Null at any other time. */
+export function lastSecondsOf(session: Session, now: Instant): number | null {
+  const seconds = Math.ceil((fromIso(session.plannedEnd) - now) / SECOND);
+  return seconds > 0 && seconds < 60 ? seconds : null;
+}
+
+/** 0 at the start, 1 at the planned end, and 2 once it is over by as much again. */
+export function progressOf(session: Session, now: Instant): number {
+  const { start: plannedStart, end } = plannedSpan(session);
+  const actualStart = fromIso(session.actualStart);
+  // A correction can put the start after the planned end.
+  const start = actualStart < end ? actualStart : plannedStart;
+  return Math.max(0, now - start) / Math.max(1, end - start);
 }
 
 export function startedSession(plan: SessionPlan, id: string, now: Instant): RunningSession {

@@ -23,9 +23,9 @@ interface ForecastProps {
 /** What a session started now would probably take, and what it would run into. */
 export function Forecast({ plan, children }: ForecastProps): ReactNode {
   const { tw } = useTheme();
-  const { categoryId, durationMin } = plan;
+  const now = useThisMinute();
+  const { categoryId, durationMin, start = now } = plan;
   const name = shortened(useCategoryLook(categoryId).name, NAME_ROOM);
-  const start = useThisMinute();
   const likelyMin = useLikelyMinutes(plan);
   const intrusion = useIntrusion({ categoryId, start, end: start + durationMin * MINUTE });
   if (!likelyMin && !intrusion) return children;

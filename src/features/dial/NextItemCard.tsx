@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StartNowButton } from '@/components/controls/StartNowButton';
+import { OfferCard } from '@/components/OfferCard';
 import { fromIso, MINUTE } from '@/core/time';
 import { isDue } from '@/domain/plan/planItem';
 import type { PlanItem } from '@/domain/rows';
@@ -9,7 +10,6 @@ import { useCategoryLook } from '@/hooks/useData';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
-import { OfferCard } from './OfferCard';
 
 export function NextItemCard({ item }: { readonly item: PlanItem }): ReactNode {
   const { name, slot } = useCategoryLook(item.categoryId);

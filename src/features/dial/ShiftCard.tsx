@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
+import { OfferCard } from '@/components/OfferCard';
 import type { Shift } from '@/domain/plan/restOfDay';
 import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useData';
@@ -8,7 +9,6 @@ import { t } from '@/i18n/strings';
 import { whenLoaded } from '@/state/loadData';
 import { acceptShift, dismissShift } from '@/state/shiftActions';
 import { offerUndo } from '@/state/toastStore';
-import { OfferCard } from './OfferCard';
 
 /** Offers to move today's plan after an overrun. It is a card, so it never stands before a drag. */
 export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {

@@ -3,20 +3,20 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
-import { clamp } from '@/core/numbers';
 import type { RunningSession } from '@/domain/rows';
+import { overrunOffers } from '@/domain/sessions/overrunOffers';
+import { useClock } from '@/hooks/useClock';
+import { useNoticesHeight } from '@/hooks/useNoticesHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { ActivityPill } from './ActivityPill';
 import { PlanFacts } from './PlanFacts';
 import { TimerBackdrop } from './TimerBackdrop';
 import { TimerControls } from './TimerControls';
+import { TimerFace } from './TimerFace';
 import { TimerIntrusion } from './TimerIntrusion';
-import { TimerReadout } from './TimerReadout';
-import { TimerRing } from './TimerRing';
-
-/** The face shrinks so that Stop shows without scrolling. `others` is the height of the rest. */
-const FACE = { smallest: 200, largest: 460, others: 380 };
+import { timerLayout } from './timerLayout';
+import { TimerNote } from './TimerNote';
 
 interface ActiveTimerProps {
   readonly session: RunningSession;
@@ -29,22 +29,30 @@ interface ActiveTimerProps {
 export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): ReactNode {
   const { tw } = useTheme();
   const { width, height } = useWindowDimensions();
-  const room = height - useSafeAreaInsets().top - covered - FACE.others;
-  const faceSize = clamp(Math.min(width - 32, room), FACE.smallest, FACE.largest);
+  const offers = useClock((now) => overrunOffers(session, now));
+  const taken = useSafeAreaInsets().top + useNoticesHeight() + covered;
+  const layout = timerLayout(width, height - taken, offers);
+  const facts = <PlanFacts session={session} />;
 
   return (
     <Screen title={t('timer.title')} actions={actions} backdrop={<TimerBackdrop />}>
-      <ScrollBody key={session.id} covered={covered} contentContainerStyle={tw`grow gap-2`}>
-        <View style={tw`grow items-center justify-evenly gap-2`}>
+      <ScrollBody covered={covered}>
+        <View
+          key={session.id}
+          style={tw.style('items-center justify-center', !layout.isNoteBelow && 'flex-row gap-3')}
+        >
           <ActivityPill session={session} />
-          <View style={{ width: faceSize, height: faceSize }}>
-            <TimerRing session={session} />
-            <TimerReadout session={session} faceSize={faceSize} />
-          </View>
+          <TimerNote session={session} />
         </View>
-        <TimerIntrusion session={session} />
-        <PlanFacts session={session} />
-        <TimerControls session={session} />
+        <TimerFace session={session} size={layout.faceSize} height={layout.faceHeight} />
+        <View style={tw`min-h-6`}>
+          <TimerIntrusion session={session} />
+        </View>
+        <View style={tw`gap-2`}>
+          {!layout.areFactsLast && facts}
+          <TimerControls session={session} offers={offers} />
+          {layout.areFactsLast && facts}
+        </View>
       </ScrollBody>
     </Screen>
   );

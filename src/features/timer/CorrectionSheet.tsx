@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
+import { ChipGroup } from '@/components/controls/ChipGroup';
+import { EarlierStartChip } from '@/components/controls/EarlierStartChip';
 import { CategoryField } from '@/components/fields/CategoryField';
 import { WallTimeField } from '@/components/fields/WallTimeField';
 import { Sheet } from '@/components/overlays/Sheet';
+import { wallTimeOf } from '@/core/calendar';
 import type { RunningSession } from '@/domain/rows';
+import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
+import { isMoved } from '@/domain/sessions/pickedTimes';
 import { runningFacts } from '@/domain/sessions/sessionEdits';
 import { useApp } from '@/hooks/useApp';
+import { useLocalClock } from '@/hooks/useClock';
+import { useDataDuring } from '@/hooks/useDataDuring';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
+import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/recordActions';
 
@@ -17,8 +26,13 @@ interface CorrectionSheetProps {
 
 /** For a timer that was started late, or on the wrong ring. */
 export function CorrectionSheet({ session, onClose }: CorrectionSheetProps): ReactNode {
+  const { tw } = useTheme();
   const app = useApp();
-  const draft = useSessionDraft(runningFacts(session));
+  const { zone } = useLocalClock();
+  const facts = runningFacts(session);
+  const draft = useSessionDraft(facts);
+  const lastStop = useDataDuring(facts, ({ sessions }) => lastStopBefore(sessions, facts.start));
+  const offers = lastStop === undefined ? [] : earlierStarts(facts.start, lastStop);
 
   function save(): void {
     if (!draft.hasChanges) return onClose();
@@ -35,7 +49,21 @@ export function CorrectionSheet({ session, onClose }: CorrectionSheetProps): Rea
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <WallTimeField label={t('record.start')} {...draft.start} />
+      <View style={tw`gap-3`}>
+        <WallTimeField label={t('record.start')} {...draft.start} />
+        {offers.length > 0 && (
+          <ChipGroup label={t('start.earlier')}>
+            {offers.map((offer) => (
+              <EarlierStartChip
+                key={offer.back}
+                {...offer}
+                isSelected={!isMoved(offer.start, draft.start.value, zone)}
+                onPress={() => draft.start.onChange(wallTimeOf(offer.start, zone))}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </View>
       <CategoryField categoryId={draft.category.value} onChange={draft.category.onChange} />
     </Sheet>
   );

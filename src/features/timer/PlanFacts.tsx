@@ -6,6 +6,7 @@ import { lengthOf } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/sessions/session';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { usePlanWords } from '@/hooks/usePlanWords';
 import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase, plannedCaption } from '@/i18n/durations';
 import { shown, type Words } from '@/i18n/phrase';
@@ -17,11 +18,12 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
   const local = useLocalClock();
   const now = useThisMinute();
   const planned = plannedSpan(session);
+  const next = usePlanWords('then.plan', session.followedBy);
 
   const facts: [label: Words, value: Words][] = [
     [t('timer.plannedStart'), timeAndDayText(planned.start, now, local)],
     [t('timer.plannedEnd'), timeAndDayText(planned.end, now, local)],
-    [plannedCaption(session), lengthPhrase(lengthOf(planned))],
+    next ? [t('then.label'), next] : [plannedCaption(session), lengthPhrase(lengthOf(planned))],
   ];
 
   return (
@@ -31,7 +33,7 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       aria-label={spokenList(
         ...facts.map(([label, value]) => t('common.labelled', { label, value })),
       )}
-      style={tw`flex-row gap-2 px-2 py-3`}
+      style={tw`flex-row gap-2 px-2 py-2.5`}
     >
       {facts.map(([label, value]) => (
         <View key={shown(label)} style={tw`flex-1`}>

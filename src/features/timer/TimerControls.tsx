@@ -1,25 +1,50 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import type { RunningSession } from '@/domain/rows';
-import { isForgotten } from '@/domain/sessions/session';
+import type { OverrunOffers } from '@/domain/sessions/overrunOffers';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
-import { useClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { EndQuestionSheet } from './EndQuestionSheet';
 import { ForgottenButtons } from './ForgottenButtons';
+import { NextPhaseButton } from './NextPhaseButton';
+import { SwitchSheet } from './SwitchSheet';
 
-export function TimerControls({ session }: { readonly session: RunningSession }): ReactNode {
+interface TimerControlsProps {
+  readonly session: RunningSession;
+  readonly offers: OverrunOffers;
+}
+
+/** What an overrun adds goes on top, so that Stop stays where the thumb expects it. */
+export function TimerControls({ session, offers }: TimerControlsProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
-  const seemsForgotten = useClock((now) => isForgotten(session, now));
-  const send = (type: 'extend' | 'stop' | 'discard'): void =>
-    void actOnTimer(app, { type, sessionId: session.id });
+  const sessionId = session.id;
+  // An id, so that the sheet closes if sync replaces the session under it.
+  const [switchingFrom, setSwitchingFrom] = useState<string>();
+  const send = (type: 'next' | 'extend' | 'stop' | 'discard'): void =>
+    void actOnTimer(app, { type, sessionId });
 
   return (
-    <>
+    <View style={tw`gap-2`}>
+      {(offers.nextPhase || offers.fromNow) && (
+        <ButtonRow>
+          {offers.fromNow && (
+            <Button
+              kind="tinted"
+              isCompact
+              label={t('timer.fromNow')}
+              aria-label={t('timer.fromNowSpoken')}
+              onPress={() => void actOnTimer(app, { type: 'extend', sessionId, isFromNow: true })}
+            />
+          )}
+          {offers.nextPhase && <NextPhaseButton session={session} onPress={() => send('next')} />}
+        </ButtonRow>
+      )}
+      {offers.earlierEnd && <ForgottenButtons key={sessionId} session={session} />}
       <ButtonRow>
         <Button
           kind="tinted"
@@ -27,17 +52,27 @@ export function TimerControls({ session }: { readonly session: RunningSession })
           aria-label={t('timer.extendSpoken')}
           onPress={() => send('extend')}
         />
-        <Button icon="stop" label={t('timer.stop')} onPress={() => send('stop')} />
+        <Button
+          kind={offers.nextPhase ? 'tinted' : 'solid'}
+          icon="stop"
+          label={t('timer.stop')}
+          onPress={() => send('stop')}
+        />
       </ButtonRow>
-      {seemsForgotten && <ForgottenButtons session={session} />}
-      <Button
-        kind="quiet"
-        isCompact
-        label={t('timer.discard')}
-        style={tw`self-center px-8`}
-        onPress={() => send('discard')}
-      />
+      <ButtonRow>
+        <Button kind="quiet" isCompact label={t('timer.discard')} onPress={() => send('discard')} />
+        <Button
+          kind="link"
+          isCompact
+          icon="swap-horizontal"
+          label={t('switch.open')}
+          onPress={() => setSwitchingFrom(sessionId)}
+        />
+      </ButtonRow>
+      {switchingFrom === sessionId && (
+        <SwitchSheet session={session} onClose={() => setSwitchingFrom(undefined)} />
+      )}
       <EndQuestionSheet session={session} />
-    </>
+    </View>
   );
 }

@@ -7,6 +7,9 @@ import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { ActiveTimer } from './ActiveTimer';
 
+/** So that the toast after a switch covers no button. */
+const TOAST_ROOM = 44;
+
 /** The timer over the whole screen. It closes once no session runs, whatever ended it. */
 export function TimerScreen(): ReactNode {
   const session = useData(({ sessions }) => sessions.running);
@@ -19,5 +22,5 @@ export function TimerScreen(): ReactNode {
   );
 
   const hide = <IconButton icon="chevron-down" label={t('timer.hide')} onPress={goBack} />;
-  return session && <ActiveTimer session={session} actions={hide} covered={bottom} />;
+  return session && <ActiveTimer session={session} actions={hide} covered={bottom + TOAST_ROOM} />;
 }

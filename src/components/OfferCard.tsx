@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Touchable } from '@/components/controls/Touchable';
-import { Icon } from '@/components/Icon';
-import { SlotBadge } from '@/components/SlotBadge';
-import { Text } from '@/components/text/Text';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
 import type { Words } from '@/i18n/phrase';
+import { Card } from './Card';
+import { Touchable } from './controls/Touchable';
+import { Icon } from './Icon';
+import { SlotBadge } from './SlotBadge';
+import { Text } from './text/Text';
 
 interface OfferCardProps {
   readonly slot?: Slot | null;

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/controls/Button';
+import { LinkButton } from '@/components/controls/LinkButton';
+import { NoteField } from '@/components/fields/NoteField';
+import { Sheet } from '@/components/overlays/Sheet';
+import type { RunningSession } from '@/domain/rows';
+import { runningFacts } from '@/domain/sessions/sessionEdits';
+import { useApp } from '@/hooks/useApp';
+import { useCategoryLook } from '@/hooks/useData';
+import { useSessionDraft } from '@/hooks/useSessionDraft';
+import { t } from '@/i18n/strings';
+import { correctSession } from '@/state/recordActions';
+
+interface NoteSheetProps {
+  readonly session: RunningSession;
+  readonly onClose: () => void;
+}
+
+function NoteSheet({ session, onClose }: NoteSheetProps): ReactNode {
+  const app = useApp();
+  const { name } = useCategoryLook(session.categoryId);
+  const draft = useSessionDraft({ ...runningFacts(session), note: session.note });
+
+  function save(note: string | undefined): void {
+    const outcome = correctSession(app, session, { note });
+    if (outcome.ok) onClose();
+    else draft.refuse(outcome.problem);
+  }
+
+  return (
+    <Sheet
+      title={name}
+      hasUnsavedChanges={draft.hasChanges}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={() => save(draft.changes.note)} />}
+    >
+      <NoteField categoryId={session.categoryId} {...draft.note} onPick={save} />
+    </Sheet>
+  );
+}
+
+/** Shows the running session's note, and leads to writing it. */
+export function TimerNote({ session }: { readonly session: RunningSession }): ReactNode {
+  const [isWriting, setIsWriting] = useState(false);
+  const { note } = session;
+  return (
+    <>
+      <LinkButton
+        icon="create-outline"
+        label={note || t('note.add')}
+        aria-label={note ? t('note.change', { note }) : t('note.add')}
+        onPress={() => setIsWriting(true)}
+      />
+      {isWriting && <NoteSheet session={session} onClose={() => setIsWriting(false)} />}
+    </>
+  );
+}
