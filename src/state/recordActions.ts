@@ -1,6 +1,7 @@
 import { accepted, type Outcome } from '@/core/outcome';
 import type { FinishedSession, RunningSession, Session, Tombstone } from '@/domain/rows';
 import type { Surroundings } from '@/domain/sessions/pickedTimes';
+import { actualSpan } from '@/domain/sessions/session';
 import {
   addedRecord,
   correctedSession,
@@ -9,6 +10,7 @@ import {
   type SessionChanges,
   type SessionFacts,
 } from '@/domain/sessions/sessionEdits';
+import { canSplitAt, shortenedNeighbours, splitInTwo, type Split } from '@/domain/sessions/split';
 import { tombstoneOf } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
@@ -30,11 +32,16 @@ function storedRecord(app: App, held: Session): FinishedSession | undefined {
 }
 
 /** Also keeps what was typed, in case sync replaces it. A deletion forgets that. */
-function commitRecord(app: App, row: FinishedSession | Tombstone): Undo {
+function commitRecord(
+  app: App,
+  row: FinishedSession | Tombstone,
+  others: readonly FinishedSession[] = [],
+): Undo {
+  const rows = [row, ...others];
   const note = row.deleted ? undefined : row.note;
-  if (!row.deleted && note === storedRecord(app, row)?.note) return commitWithUndo(app, [row]);
+  if (!row.deleted && note === storedRecord(app, row)?.note) return commitWithUndo(app, rows);
   const typedBefore = typedNoteOn(app, row.id);
-  const undo = commitWithUndo(app, [row]);
+  const undo = commitWithUndo(app, rows);
   keepTypedNote(app, { id: row.id, note });
   return () => {
     keepTypedNote(app, typedBefore);
@@ -42,24 +49,49 @@ function commitRecord(app: App, row: FinishedSession | Tombstone): Undo {
   };
 }
 
-const save = (app: App, outcome: Outcome<FinishedSession, EditProblem>): SaveOutcome =>
-  outcome.ok
-    ? accepted({ record: outcome.value, undo: commitRecord(app, outcome.value) })
-    : outcome;
+function save(
+  app: App,
+  outcome: Outcome<FinishedSession, EditProblem>,
+  { wayOut }: SessionChanges,
+): SaveOutcome {
+  if (!outcome.ok) return outcome;
+  const record = outcome.value;
+  const neighbours =
+    wayOut === 'shortenNeighbours'
+      ? shortenedNeighbours(record, surroundingsIn(app), app.newId)
+      : [];
+  return accepted({ record, undo: commitRecord(app, record, neighbours) });
+}
 
 /** Saving a record that was deleted meanwhile brings it back. */
 export function editRecord(app: App, held: FinishedSession, changes: SessionChanges): SaveOutcome {
   const stored = storedRecord(app, held);
   const outcome = editedRecord(stored ?? held, changes, surroundingsIn(app));
   if (outcome.ok && !stored) commit(app, [held]);
-  return save(app, outcome);
+  return save(app, outcome, changes);
 }
 
 export const addRecord = (
   app: App,
   suggested: SessionFacts,
   changes: SessionChanges,
-): SaveOutcome => save(app, addedRecord(suggested, changes, surroundingsIn(app), app.newId()));
+): SaveOutcome =>
+  save(app, addedRecord(suggested, changes, surroundingsIn(app), app.newId()), changes);
+
+/** Saves the changes and splits the result, as one step. Null if sync has left no room for either. */
+export function splitRecord(
+  app: App,
+  held: FinishedSession,
+  changes: SessionChanges,
+  split: Split,
+): Undo | null {
+  const stored = storedRecord(app, held);
+  const edited = editedRecord(stored ?? held, changes, surroundingsIn(app));
+  if (!edited.ok || !canSplitAt(actualSpan(edited.value), split.at)) return null;
+  if (!stored) commit(app, [held]);
+  const [first, second] = splitInTwo(edited.value, split, app.newId());
+  return commitRecord(app, first, [second]);
+}
 
 export const deleteRecord = (app: App, record: FinishedSession): Undo =>
   commitRecord(app, tombstoneOf(record));

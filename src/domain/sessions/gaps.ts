@@ -6,16 +6,21 @@ import { occupantsOf } from './occupancy';
 
 const SUGGESTION = { wholeUpToMs: 2 * HOUR, lengthMs: HOUR, stepMs: 15 * MINUTE };
 
-/** The stretches of a span where a record could be added: past, unrecorded and long enough. */
-export function gapsDuring(sessions: SpanSessions, span: Span, now: Instant): Span[] {
-  const end = Math.min(span.end, floorToMinute(now));
-  const gaps: Span[] = [];
+/** The stretches of a span that others leave, if long enough for a record. `taken` is in order. */
+export function freeSpansOf(span: Span, taken: readonly Span[]): Span[] {
+  const free: Span[] = [];
   let { start } = span;
-  for (const occupant of occupantsOf({ start, end }, sessions, now)) {
-    gaps.push({ start, end: occupant.start });
-    start = Math.max(start, occupant.end);
+  for (const other of taken) {
+    free.push({ start, end: other.start });
+    start = Math.max(start, other.end);
   }
-  return [...gaps, { start, end }].filter((gap) => lengthOf(gap) >= SHORTEST_RECORD_MS);
+  return [...free, { start, end: span.end }].filter((each) => lengthOf(each) >= SHORTEST_RECORD_MS);
+}
+
+/** The stretches of a span where a record could be added: past, unrecorded and long enough. */
+export function gapsDuring(sessions: SpanSessions, { start, end }: Span, now: Instant): Span[] {
+  const past = { start, end: Math.min(end, floorToMinute(now)) };
+  return freeSpansOf(past, occupantsOf(past, sessions, now));
 }
 
 /** What to offer as a new record: all of a short gap, or the hour around a time in a long one. */

@@ -1,12 +1,11 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { countCodePoints } from '@/core/text';
-import { fromIso, toIso, type Span } from '@/core/time';
+import { DAY, fromIso, lengthOf, toIso, type Span } from '@/core/time';
 import { MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from '../limits';
 import type { FinishedSession, RunningSession } from '../rows';
 import { newRow } from '../stamps';
 import {
   isMoved,
-  pickedSpan,
   pickedStart,
   type PickedTimes,
   type StandingSpan,
@@ -14,6 +13,7 @@ import {
   type TimeProblem,
 } from './pickedTimes';
 import { actualSpan } from './session';
+import { spanByWayOut, type WayOut } from './waysOut';
 
 /** What a form shows before anything is changed. */
 export interface SessionFacts extends StandingSpan {
@@ -25,11 +25,22 @@ export interface SessionFacts extends StandingSpan {
 export interface SessionChanges extends PickedTimes {
   readonly categoryId?: string;
   readonly note?: string;
+  /** Without one, an overlap is refused. */
+  readonly wayOut?: WayOut;
 }
 
 export type EditProblem = TimeProblem | { readonly field: 'note'; readonly code: 'tooLong' };
 
 type Editable = Pick<FinishedSession, 'categoryId' | 'actualStart' | 'actualEnd' | 'note'>;
+
+export const actualTimes = ({ start, end }: Span): Pick<Editable, 'actualStart' | 'actualEnd'> => ({
+  actualStart: toIso(start),
+  actualEnd: toIso(end),
+});
+
+/** Most likely a slip in a date, so the user is asked first. */
+export const growsPastADay = (standing: StandingSpan, span: Span): boolean =>
+  lengthOf(span) > Math.max(DAY, standing.id ? lengthOf(standing) : 0);
 
 /** A note as it is stored: trimmed, and null if that leaves nothing. */
 export function checkedNote(typed: string): Outcome<string | null, EditProblem> {
@@ -48,8 +59,7 @@ function editableFields(
   if (!note.ok) return note;
   return accepted({
     categoryId,
-    actualStart: toIso(span.value.start),
-    actualEnd: toIso(span.value.end),
+    ...actualTimes(span.value),
     ...(typed !== undefined && { note: note.value }),
   });
 }
@@ -62,36 +72,39 @@ export function editedRecord(
 ): Outcome<FinishedSession, EditProblem> {
   const standing = { id: record.id, ...actualSpan(record) };
   const isRetimed =
+    changes.wayOut ||
     isMoved(standing.start, changes.start, around.zone) ||
     isMoved(standing.end, changes.finish, around.zone);
   const fields = editableFields(
-    isRetimed ? pickedSpan(standing, changes, around) : accepted(standing),
+    isRetimed ? spanByWayOut(standing, changes, around) : accepted(standing),
     { ...changes, categoryId: changes.categoryId ?? record.categoryId },
   );
   return fields.ok ? accepted({ ...record, ...fields.value }) : fields;
 }
 
-/** A past session, added by hand. Its planned times only fill the fields that every session has. */
+/** Its planned times only fill the fields that every session has. */
+export const unplannedRecord = (id: string, fields: Editable): FinishedSession => ({
+  kind: 'session',
+  ...newRow(id),
+  ...fields,
+  plannedStart: fields.actualStart,
+  plannedEnd: fields.actualEnd,
+  state: 'finished',
+  unplanned: true,
+});
+
+/** A past session, added by hand. */
 export function addedRecord(
   suggested: SessionFacts,
   changes: SessionChanges,
   around: Surroundings,
   id: string,
 ): Outcome<FinishedSession, EditProblem> {
-  const fields = editableFields(pickedSpan(suggested, changes, around), {
+  const fields = editableFields(spanByWayOut(suggested, changes, around), {
     ...changes,
     categoryId: changes.categoryId ?? suggested.categoryId,
   });
-  if (!fields.ok) return fields;
-  return accepted({
-    kind: 'session',
-    ...newRow(id),
-    ...fields.value,
-    plannedStart: fields.value.actualStart,
-    plannedEnd: fields.value.actualEnd,
-    state: 'finished',
-    unplanned: true,
-  });
+  return fields.ok ? accepted(unplannedRecord(id, fields.value)) : fields;
 }
 
 /** A running session has no finish yet, so its planned end is offered as one. */

@@ -50,7 +50,7 @@ test('the picker changes only its own half of a field, and an untouched field ke
   await press('Save');
   expect(screen).toHavePathname('/history');
   expect(stored()).toMatchObject([
-    { actualStart: iso('2027-01-06T22:30Z'), actualEnd: record.actualEnd },
+    { actualStart: iso('2027-01-06T22:30:42Z'), actualEnd: record.actualEnd },
   ]);
 });
 

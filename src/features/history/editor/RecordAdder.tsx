@@ -2,35 +2,30 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import type { SessionFacts } from '@/domain/sessions/sessionEdits';
 import { useApp } from '@/hooks/useApp';
-import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { addRecord } from '@/state/recordActions';
 import { offerUndo } from '@/state/toastStore';
 import { recordInBrief } from '../recordToasts';
 import { LengthsCard } from './LengthsCard';
 import { RecordForm } from './RecordForm';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useRecordForm } from './useRecordForm';
 
 export function RecordAdder({ suggested }: { readonly suggested: SessionFacts }): ReactNode {
   const app = useApp();
-  const draft = useSessionDraft(suggested);
-  const leaveAfter = useLeaveGuard(draft.hasChanges);
-
-  function save(): boolean {
-    const outcome = addRecord(app, suggested, draft.changes);
-    if (outcome.ok)
-      offerUndo(t('record.added', recordInBrief(app, outcome.value.record)), outcome.value.undo);
-    else draft.refuse(outcome.problem);
-    return outcome.ok;
-  }
+  const form = useRecordForm(suggested, (changes) => {
+    const outcome = addRecord(app, suggested, changes);
+    if (!outcome.ok) return outcome.problem;
+    offerUndo(t('record.added', recordInBrief(app, outcome.value.record)), outcome.value.undo);
+    return null;
+  });
 
   return (
     <RecordForm
       title={t('record.addTitle')}
-      draft={draft}
-      footer={<Button label={t('common.save')} onPress={() => leaveAfter(save)} />}
+      form={form}
+      footer={<Button label={t('common.save')} onPress={() => form.save()} />}
     >
-      <LengthsCard standing={suggested} picked={draft.changes} />
+      <LengthsCard standing={suggested} picked={form.draft.changes} />
     </RecordForm>
   );
 }

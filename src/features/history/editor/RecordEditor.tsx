@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
-import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Notice } from '@/components/Notice';
 import type { FinishedSession } from '@/domain/rows';
 import { clashOf } from '@/domain/sessions/occupancy';
@@ -8,35 +8,35 @@ import { actualSpan } from '@/domain/sessions/session';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
-import { useSessionDraft } from '@/hooks/useSessionDraft';
+import { useTheme } from '@/hooks/useTheme';
 import { overlapText } from '@/i18n/editProblemText';
 import { t } from '@/i18n/strings';
 import { editRecord } from '@/state/recordActions';
 import { offerUndo } from '@/state/toastStore';
 import { deleteRecordAndTell } from '../recordToasts';
 import { LengthsCard } from './LengthsCard';
+import { OverlapChoices } from './OverlapChoices';
 import { RecordForm } from './RecordForm';
 import { ReplacedNote } from './ReplacedNote';
-import { useLeaveGuard } from './useLeaveGuard';
+import { SplitButton } from './SplitButton';
+import { useRecordForm } from './useRecordForm';
 
 export function RecordEditor({ record }: { readonly record: FinishedSession }): ReactNode {
+  const { tw } = useTheme();
   const app = useApp();
   const local = useLocalClock();
-  const facts = { ...record, ...actualSpan(record) };
-  const draft = useSessionDraft(facts);
-  const leaveAfter = useLeaveGuard(draft.hasChanges);
+  const form = useRecordForm({ ...record, ...actualSpan(record) }, (changes) => {
+    if (Object.values(changes).every((change) => change === undefined)) return null;
+    const outcome = editRecord(app, record, changes);
+    if (!outcome.ok) return outcome.problem;
+    offerUndo(t('record.saved'), outcome.value.undo);
+    return null;
+  });
+  const { facts, draft } = form;
   const overlap = useData(({ sessions, categories }) => {
     const other = clashOf(record, sessions.finished);
     return other && overlapText(other, categories, local);
   });
-
-  function save(): boolean {
-    if (!draft.hasChanges) return true;
-    const outcome = editRecord(app, record, draft.changes);
-    if (outcome.ok) offerUndo(t('record.saved'), outcome.value.undo);
-    else draft.refuse(outcome.problem);
-    return outcome.ok;
-  }
 
   function remove(): boolean {
     deleteRecordAndTell(app, record);
@@ -46,21 +46,29 @@ export function RecordEditor({ record }: { readonly record: FinishedSession }): 
   return (
     <RecordForm
       title={t('record.editTitle')}
-      draft={draft}
+      form={form}
       footer={
-        <ButtonRow>
+        <View style={tw`flex-row flex-wrap gap-2`}>
           <Button
             kind="destructive"
-            icon="trash-outline"
             label={t('common.delete')}
-            onPress={() => leaveAfter(remove)}
+            onPress={() => form.leaveAfter(remove)}
+            style={tw`grow`}
           />
-          <Button label={t('common.save')} onPress={() => leaveAfter(save)} />
-        </ButtonRow>
+          <View style={tw`grow`}>
+            <SplitButton record={record} form={form} />
+          </View>
+          <Button label={t('common.save')} onPress={() => form.save()} style={tw`grow-4`} />
+        </View>
       }
     >
       <LengthsCard standing={facts} picked={draft.changes} record={record} />
-      {overlap && !draft.problem && <Notice tone="caution" text={overlap} />}
+      {overlap && !draft.problem && (
+        <>
+          <Notice tone="caution" text={overlap} />
+          <OverlapChoices form={form} />
+        </>
+      )}
       <ReplacedNote record={record} field={draft.note} />
     </RecordForm>
   );

@@ -10,13 +10,14 @@ import { countCodePoints } from '@/core/text';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { useCalmMotion } from '@/hooks/useCalmMotion';
 import { useIsTyping } from '@/hooks/useIsTyping';
-import type { SessionDraft } from '@/hooks/useSessionDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { OverlapChoices } from './OverlapChoices';
+import type { RecordFormState } from './useRecordForm';
 
 interface RecordFormProps {
   readonly title: string;
-  readonly draft: SessionDraft;
+  readonly form: RecordFormState;
   /** Buttons, which stay in view while the fields scroll. */
   readonly footer: ReactNode;
   /** Shown above the fields. */
@@ -24,14 +25,15 @@ interface RecordFormProps {
 }
 
 /** A record's four fields, as a screen. */
-export function RecordForm({ title, draft, footer, children }: RecordFormProps): ReactNode {
+export function RecordForm({ title, form, footer, children }: RecordFormProps): ReactNode {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isTyping = useIsTyping();
   const animated = !useCalmMotion();
   const body = useRef<ScrollView>(null);
   const timesTop = useRef(0);
-  const { category, note, problem } = draft;
+  const { category, start, finish, note, problem } = form.draft;
+  const overlapAt = problem?.code === 'overlap' && problem.field;
 
   // The note comes last, so the end of the form shows it above the keyboard, or its error.
   useEffect(() => {
@@ -54,8 +56,10 @@ export function RecordForm({ title, draft, footer, children }: RecordFormProps):
         {children}
         <CategoryField categoryId={category.value} onChange={category.onChange} />
         <View style={tw`gap-5`} onLayout={placeTimes}>
-          <WallTimeField label={t('record.start')} {...draft.start} />
-          <WallTimeField label={t('record.finish')} {...draft.finish} />
+          <WallTimeField label={t('record.start')} {...start} />
+          {overlapAt === 'start' && <OverlapChoices form={form} />}
+          <WallTimeField label={t('record.finish')} {...finish} />
+          {overlapAt === 'finish' && <OverlapChoices form={form} />}
         </View>
         <TextField
           label={t('record.note')}
