@@ -30,6 +30,7 @@ export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
   if (outcome.type === 'changed') {
     const rows = [outcome.running, outcome.ended].filter((row) => row !== undefined);
     commit(app, rows, CAUSES[event.type]);
+    if (!app.hints.getState().hasSwept) app.hints.setState({ hasSwept: true });
   }
   return outcome;
 }

@@ -4,6 +4,8 @@ import { PALETTES, slotColorIn, type Palette, type Scheme, type SlotColor } from
 
 /** The widest that a screen's content grows. */
 export const COLUMN_WIDTH = 552;
+/** The same for a screen with two panes. */
+export const WIDE_COLUMN_WIDTH = 920;
 
 export interface Theme {
   readonly scheme: Scheme;

@@ -1,5 +1,8 @@
+import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
 import { PALETTES } from '@/theme/palette';
+import { expectInSight } from './everyone/bars';
 import { expect, test } from './fixtures';
+import { plant } from './store';
 
 test('a fresh install shows five grey rings and an empty History', async ({ app, page }) => {
   await app.open();
@@ -24,6 +27,53 @@ test('the starters can be renamed or left out, and a clash saves none of them', 
   await app.button('Use these').click();
   await expect(app.button(/^Start \w/)).toHaveText([/Thesis/, /Study/]);
 });
+
+test('a drag before the starters are confirmed leads to “Use these”, and keeps a typed name', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await page.getByLabel('Name for colour 1').fill('Deep work');
+  await app.sweep({ by: 45 });
+  await expectInSight(app.text('Tap “Use these” first, then drag.'));
+  await expect(page.getByRole('status')).toBeEmpty();
+  await app.button('Use these').click();
+  await app.holdSweep({ by: 45 });
+  await expect(app.text('Deep work · 1 h 30 m · ends 11:30')).toBeVisible();
+});
+
+for (const width of [320, 390]) {
+  test(`a renamed starter shows whole at ${width} wide`, async ({ app, page }) => {
+    await app.resize({ width, height: 700 });
+    await app.open();
+    const boxes = page.getByRole('textbox');
+    for (const name of ['Deep work', 'Wohnungsbaugenossenschaft']) {
+      await boxes.first().fill(name);
+      await expect
+        .poll(() => boxes.evaluateAll((all) => all.map((box) => box.scrollWidth - box.clientWidth)))
+        .toEqual([0, 0, 0]);
+    }
+  });
+}
+
+for (const [width, height] of [
+  [375, 667],
+  [390, 844],
+]) {
+  test(`Join, and after a reinstall Restore, are in view at ${width} × ${height}`, async ({
+    app,
+    page,
+  }) => {
+    await app.resize({ width, height });
+    await app.open();
+    await expectInSight(app.button(/join/i));
+
+    await plant(page, 'sweephand-secrets', 'sync.key', keyFrom(new Uint8Array(KEY_RANDOM_BYTES)));
+    await page.reload();
+    await expectInSight(app.button('Restore your records'));
+    await expectInSight(app.button('Start fresh'));
+  });
+}
 
 test('"Not now" leaves every ring empty, with a way to fill it', async ({ app }) => {
   await app.open();

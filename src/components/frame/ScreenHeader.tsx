@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { Text } from '../text/Text';
 
+export const HEADER_HEIGHT = 60;
+
 export interface ScreenHeaderProps {
   readonly title: string;
   /** Icon buttons, before and after the title. */

@@ -3,21 +3,33 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useData } from '@/hooks/useData';
 import { DOCK, useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { toastStore } from '@/state/toastStore';
+import { HEADER_HEIGHT } from '../frame/ScreenHeader';
 import { Toast } from './Toast';
 
-/** Holds the toast above the tab bar or a form's buttons, and below the timer's Stop. */
+/**
+ * Holds the toast above the tab bar or a form's buttons. The Dial tab has its card or the timer's
+ * buttons there, so its toast lies over the dial's caption or the timer's title.
+ */
 export function ToastOutlet(): ReactNode {
   const { tw } = useTheme();
   const message = useStore(toastStore, (state) => state.message);
   const [screen, tab]: string[] = useSegments();
   const dockHeight = useDockHeight({ hasPill: screen === '(tabs)' && tab !== undefined });
-  const homeBar = useSafeAreaInsets().bottom;
+  const { top: notch, bottom: homeBar } = useSafeAreaInsets();
+  const isIdle = useData(({ sessions }) => sessions.running === null);
+  const isOnDial = screen === '(tabs)' && tab === undefined;
+  const top = notch + (isIdle ? HEADER_HEIGHT : DOCK.gap);
   const bottom = (screen === 'timer' ? homeBar : dockHeight) + DOCK.gap;
   return (
-    <View role="status" pointerEvents="box-none" style={[tw`column absolute px-3`, { bottom }]}>
+    <View
+      role="status"
+      pointerEvents="box-none"
+      style={[tw`column absolute px-3`, isOnDial ? { top } : { bottom }]}
+    >
       {message && <Toast message={message} />}
     </View>
   );

@@ -43,6 +43,10 @@ export function checkName(
   return accepted(name);
 }
 
+/** Those that could go on a slot's ring. */
+export const categoriesOfSlot = ({ all }: Catalog, slot: Slot): Category[] =>
+  all.filter((category) => category.slot === slot && !category.archived);
+
 /** A category that enters a slot takes the ring only if no other holds it. */
 const takesRing = (catalog: Catalog, slot: Slot): boolean => !catalog.active[slot];
 

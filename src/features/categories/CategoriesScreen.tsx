@@ -4,6 +4,7 @@ import { CloseButton } from '@/components/controls/CloseButton';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { Text } from '@/components/text/Text';
+import { categoriesOfSlot } from '@/domain/categories/category';
 import { SLOTS } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
@@ -14,8 +15,8 @@ import { SlotGroup } from './SlotGroup';
 export function CategoriesScreen(): ReactNode {
   const params = useLocalSearchParams();
   const linkedSlot = SLOTS.find((slot) => String(slot) === params.slot);
-  const hasCandidates = useData(({ categories }) =>
-    categories.all.some(({ slot, archived }) => slot === linkedSlot && !archived),
+  const hasCandidates = useData(
+    ({ categories }) => linkedSlot && categoriesOfSlot(categories, linkedSlot).length > 0,
   );
 
   // A link from a grey ring leads to what fills it: its categories to tick, or else a new one.

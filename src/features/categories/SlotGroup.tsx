@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
+import { categoriesOfSlot } from '@/domain/categories/category';
 import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
@@ -24,17 +25,16 @@ interface SlotGroupProps {
 export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
-  const { all, active } = useData(({ categories }) => categories);
-  const members = all.filter((category) => category.slot === slot && !category.archived);
+  const catalog = useData(({ categories }) => categories);
   return (
     <>
       <GroupLabel title={t(`categories.ring.${slot}`)} leading={<SlotBadge slot={slot} />} />
       <RowGroup role="radiogroup" aria-label={t(`categories.ring.${slot}`)}>
-        {members.map((category) => (
+        {categoriesOfSlot(catalog, slot).map((category) => (
           <ListRow
             key={category.id}
             title={category.name}
-            isSelected={category === active[slot]}
+            isSelected={category === catalog.active[slot]}
             onPress={() => activateCategory(app, category)}
             control={
               <IconButton

@@ -6,9 +6,10 @@ import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { onLeaveForeground } from '@/state/clockStore';
+import { hideToast } from '@/state/toastStore';
 import { Hand } from './Hand';
 import { Rings } from './Rings';
-import { explainEmptyRing, startFromDial } from './startFromDial';
+import { startFromDial } from './startFromDial';
 import { sweepGesture, type SweepStore } from './sweepGesture';
 import { Today } from './Today';
 
@@ -16,9 +17,10 @@ interface DialProps {
   readonly size: number;
   readonly sweeps: SweepStore;
   readonly onTapCategory: (categoryId: string) => void;
+  readonly onEmptyRing: (slot: Slot) => void;
 }
 
-export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
+export function Dial({ size, sweeps, onTapCategory, onEmptyRing }: DialProps): ReactNode {
   const app = useApp();
   const isAccidentalTap = useDoubleTapGuard();
 
@@ -26,7 +28,7 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
     function withCategoryOn(slot: Slot, act: (categoryId: string) => void): void {
       const category = app.data.getState().categories.active[slot];
       if (category) act(category.id);
-      else explainEmptyRing(slot);
+      else onEmptyRing(slot);
     }
     return sweepGesture(sweeps, size, {
       onRingChange: () => app.services.playHaptic('tick'),
@@ -34,14 +36,13 @@ export function Dial({ size, sweeps, onTapCategory }: DialProps): ReactNode {
         if (!isAccidentalTap(place)) withCategoryOn(slot, onTapCategory);
       },
       onRelease: (slot, durationMin) =>
-        withCategoryOn(slot, (categoryId) => {
-          startFromDial(app, { categoryId, durationMin });
-          app.hints.setState({ hasSwept: true });
-        }),
+        withCategoryOn(slot, (categoryId) => startFromDial(app, { categoryId, durationMin })),
     });
-  }, [app, sweeps, size, onTapCategory, isAccidentalTap]);
+  }, [app, sweeps, size, onTapCategory, onEmptyRing, isAccidentalTap]);
 
   useEffect(() => onLeaveForeground(app.clock, () => sweeps.setState(null)), [app, sweeps]);
+  // A toast lies where the live label goes.
+  useEffect(() => sweeps.subscribe((sweep, before) => sweep && !before && hideToast()), [sweeps]);
 
   return (
     <GestureDetector gesture={gesture}>

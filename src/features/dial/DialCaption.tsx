@@ -46,8 +46,8 @@ function RestingCaption(): ReactNode {
       <Text variant="heading" isTight>
         {timeText(now, local)}
       </Text>
-      {!hasSwept && <Hint text={t('dial.hint')} />}
-      {hasSwept && recordedMs > 0 && (
+      {!hasSwept && recordedMs === 0 && <Hint text={t('dial.hint')} />}
+      {recordedMs > 0 && (
         <Text variant="small" isTight>
           {t('dial.recordedToday', { duration: recordedMs })}
         </Text>

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { CategoriesButton } from '@/components/controls/CategoriesButton';
 import { SettingsButton } from '@/components/controls/SettingsButton';
@@ -17,11 +18,11 @@ import { DialCaption } from './DialCaption';
 import { DialCard } from './DialCard';
 import { SlotChips } from './SlotChips';
 import { StartersCard } from './StartersCard';
+import { explainEmptyRing } from './startFromDial';
 import { StartSheet } from './StartSheet';
 import { createSweepStore } from './sweepGesture';
-import { useDialSize } from './useDialSize';
-
-const ROOM_BELOW = { starters: 220, chips: 76 };
+import { TodayLists } from './TodayLists';
+import { useDialLayout } from './useDialLayout';
 
 interface DialScreenProps {
   /** Shown under the starters, for someone whose records exist already. */
@@ -33,16 +34,19 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const today = useToday();
   const [sweeps] = useState(createSweepStore);
   const [categoryToStart, setCategoryToStart] = useState<string | null>(null);
+  const [hasTriedRing, setHasTriedRing] = useState(false);
 
   const hasCategories = useData(({ categories }) => categories.all.length > 0);
   const isFirstLaunch =
     !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
-  const size = useDialSize(ROOM_BELOW[isFirstLaunch ? 'starters' : 'chips']);
+  const { size, listsWidth, isShort } = useDialLayout(isFirstLaunch);
+  const dockHeight = useDockHeight({ hasPill: false });
   const isNaming = useIsTyping() && isFirstLaunch;
 
   return (
     <Screen
       title={isFirstLaunch ? t('common.appName') : weekdayAndNumberText(today)}
+      isWide={listsWidth > 0}
       actions={
         <>
           <CategoriesButton />
@@ -50,20 +54,41 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
         </>
       }
     >
-      {!isNaming && (
-        <>
-          <DialCaption sweeps={sweeps} />
-          <Dial size={size} sweeps={sweeps} onTapCategory={setCategoryToStart} />
-        </>
-      )}
-      <ScrollBody
-        covered={useDockHeight({ hasPill: false })}
-        contentContainerStyle={tw`gap-3 pt-2`}
-      >
-        {isFirstLaunch ? <StartersCard /> : <SlotChips onChoose={setCategoryToStart} />}
-        {isFirstLaunch && firstLaunchOffer}
-        <DialCard />
-      </ScrollBody>
+      <View style={tw`flex-1 flex-row`}>
+        <View style={tw`flex-1`}>
+          {!isNaming && (
+            <>
+              <DialCaption sweeps={sweeps} />
+              <Dial
+                size={size}
+                sweeps={sweeps}
+                onTapCategory={setCategoryToStart}
+                onEmptyRing={isFirstLaunch ? () => setHasTriedRing(true) : explainEmptyRing}
+              />
+            </>
+          )}
+          <ScrollBody covered={dockHeight} contentContainerStyle={tw`gap-2 pt-2`}>
+            {isFirstLaunch ? (
+              <>
+                <StartersCard isNeeded={hasTriedRing} />
+                {firstLaunchOffer}
+              </>
+            ) : (
+              <>
+                <SlotChips isOneRow={isShort} onChoose={setCategoryToStart} />
+                <DialCard />
+              </>
+            )}
+          </ScrollBody>
+        </View>
+        {listsWidth > 0 && (
+          <View style={{ width: listsWidth }}>
+            <ScrollBody covered={dockHeight}>
+              <TodayLists />
+            </ScrollBody>
+          </View>
+        )}
+      </View>
       {categoryToStart && (
         <StartSheet firstCategoryId={categoryToStart} onClose={() => setCategoryToStart(null)} />
       )}

@@ -6,6 +6,8 @@ export const categories = {
   'categories.ring.3': 'Middle ring',
   'categories.ring.4': 'Fourth ring',
   'categories.ring.5': 'Inner ring',
+  'categories.more': 'More',
+  'categories.fewer': 'Fewer',
   'categories.add': 'Add category',
   'categories.addTo': 'Add category to colour {slot}',
   'categories.edit': 'Edit {name}',

@@ -1,0 +1,43 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
+import { clamp } from '@/core/numbers';
+import { useDockHeight } from '@/hooks/useDockHeight';
+import { useLostTimer } from '@/hooks/useLostTimer';
+import { useStorageTrouble } from '@/hooks/useStorageTrouble';
+import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
+import { CAPTION_HEIGHT } from './DialCaption';
+
+/** Under `usable` a finger cannot pick a ring, which matters only once the rings have names. */
+const SIZE = { smallest: 140, usable: 240, comfortable: 300, largest: 520 };
+/** The height of what stands under the dial. The chips keep room for a card, shown or not. */
+const BELOW = { starters: 240, twoRows: 182, oneRow: 130 };
+const SIDE_MARGIN = 8;
+const NOTICE_HEIGHT = 130;
+const LISTS = { fromWidth: 700, share: 0.4 };
+
+interface DialLayout {
+  readonly size: number;
+  /** There is room for only one row of chips. */
+  readonly isShort: boolean;
+  /** Of today's lists beside the dial. Zero on a phone. */
+  readonly listsWidth: number;
+}
+
+/** The dial is as wide as the screen allows. It cannot scroll, so it shrinks for what is under it. */
+export function useDialLayout(isFirstLaunch: boolean): DialLayout {
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, WIDE_COLUMN_WIDTH);
+  const listsWidth = width >= LISTS.fromWidth && !isFirstLaunch ? width * LISTS.share : 0;
+
+  const taken =
+    useSafeAreaInsets().top + HEADER_HEIGHT + CAPTION_HEIGHT + useDockHeight({ hasPill: false });
+  const notices = [useStorageTrouble(), useLostTimer()].filter(Boolean).length;
+  const room = window.height - taken - notices * NOTICE_HEIGHT;
+  const isShort = room - BELOW.twoRows < SIZE.comfortable;
+  const below = BELOW[isFirstLaunch ? 'starters' : isShort ? 'oneRow' : 'twoRows'];
+
+  const fitting = Math.min(width - listsWidth - 2 * SIDE_MARGIN, room - below);
+  const least = isFirstLaunch || notices > 0 ? SIZE.smallest : SIZE.usable;
+  return { size: clamp(fitting, least, SIZE.largest), isShort, listsWidth };
+}
