@@ -60,7 +60,7 @@ function linkOf({ id }: FinishedSession, records: readonly FinishedSession[]): L
 
 /**
  * The planned time that a record adds to a total: its own plan, or its share of its chain's, so
- * that a chain's plan counts once. `records` is its timeline's `all`.
+ * that a chain's plan counts once. `records` holds at least the days around it.
  */
 export const plannedShareMs = (
   record: FinishedSession,

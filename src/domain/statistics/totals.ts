@@ -1,8 +1,9 @@
 import { sum } from '@/core/numbers';
-import { floorToMinute, overlapOf, type Span } from '@/core/time';
+import { DAY, floorToMinute, fromIso, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
-import { actualSpan, plannedSpan } from '../sessions/session';
+import { plannedShareMs } from '../sessions/chains';
+import { actualSpan } from '../sessions/session';
 import type { Timeline } from '../timeline';
 import type { SpanData } from '../userData';
 
@@ -30,11 +31,16 @@ const plus = (a: Total, b: Total): Total => ({
   unplannedMs: a.unplannedMs + b.unplannedMs,
 });
 
-function partDuring(session: FinishedSession, span: Span): Total {
+function partDuring(
+  session: FinishedSession,
+  span: Span,
+  records: readonly FinishedSession[],
+): Total {
   const actualMs = overlapOf(actualSpan(session), span);
-  return session.unplanned
-    ? { actualMs, plannedMs: 0, unplannedMs: actualMs }
-    : { actualMs, plannedMs: overlapOf(plannedSpan(session), span), unplannedMs: 0 };
+  if (session.unplanned) return { actualMs, plannedMs: 0, unplannedMs: actualMs };
+  const start = fromIso(session.plannedStart);
+  const end = start + plannedShareMs(session, records);
+  return { actualMs, plannedMs: overlapOf({ start, end }, span), unplannedMs: 0 };
 }
 
 /** The recorded time within a span. A session that crosses its edge counts in part. */
@@ -43,10 +49,15 @@ export const actualMsDuring = (finished: Timeline<FinishedSession>, span: Span):
 
 /** The actual and planned time of finished sessions, each clipped to the span. */
 export function totalsDuring({ sessions, categories }: SpanData, span: Span): Totals {
+  // A resumed session shares its plan with records on the other side of midnight.
+  const nearby = sessions.finished.within({ start: span.start - DAY, end: span.end + DAY });
   const totals = new Map<string, Total>();
   for (const session of sessions.finished.within(span)) {
     const categoryId = canonicalId(categories, session.categoryId);
-    totals.set(categoryId, plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span)));
+    totals.set(
+      categoryId,
+      plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span, nearby)),
+    );
   }
   const byCategory = [...totals]
     .map(([categoryId, total]) => ({ categoryId, ...total }))
