@@ -21,11 +21,15 @@ const startOf = (row?: Timed): string | undefined =>
 
 const isUnplanned = (row: Timed): boolean => row.kind === 'session' && Boolean(row.unplanned);
 
+/** Most pulls bring nothing, and need not walk ten years again. */
+const foundCleanWith = new WeakMap<readonly Timed[], Catalog>();
+
 /**
  * Takes rows in order of start and id, and returns those that repeat another. The one that stays
  * is the first that has a plan, on every device.
  */
 export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Timed[] {
+  if (foundCleanWith.get(rows) === catalog) return [];
   const duplicates: Timed[] = [];
   for (let from = 0, to = 1; from < rows.length; from = to++) {
     while (startOf(rows[to]) === startOf(rows[from])) to++;
@@ -37,5 +41,6 @@ export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Timed
       ...peers.filter((row) => peers.find((peer) => areOne(peer, row, catalog)) !== row),
     );
   }
+  if (duplicates.length === 0) foundCleanWith.set(rows, catalog);
   return duplicates;
 }
