@@ -18,17 +18,19 @@ export function storeRows(app: App, rows: readonly Row[], flags: { isPending: bo
   app.data.setState((data) => data.changed(replaced, rows));
 }
 
-function applyChanges(app: App, rows: readonly Row[], cause: Cause): Change[] {
+function changesOf(app: App, rows: readonly Row[], cause: Cause): Change[] {
   if (rows.length === 0) return [];
   const occasion = { cause, now: app.now(), rev: newRev(app) };
-  const changes = rows.flatMap((row) => {
+  return rows.flatMap((row) => {
     const before = versionBefore(row, app.archive.get(row));
     const after = stampChange(before, row, occasion);
     return after ? { before, after } : [];
   });
-  const stamped = changes.map(({ after }) => after);
-  storeRows(app, stamped, { isPending: true });
-  return changes;
+}
+
+function storeChanges(app: App, changes: readonly Change[]): void {
+  const rows = changes.map(({ after }) => after);
+  storeRows(app, rows, { isPending: true });
 }
 
 /**
@@ -41,21 +43,22 @@ export function commit<const Rows extends readonly Row[]>(
   rows: Rows,
   cause: Cause = 'hand',
 ): Rows {
-  applyChanges(app, rows, cause);
+  storeChanges(app, changesOf(app, rows, cause));
   return rows.map((row) => app.archive.get(row) ?? row) as readonly Row[] as Rows;
 }
 
 export function commitWithUndo(app: App, rows: readonly Row[], cause: Cause = 'hand'): Undo {
-  const changes = applyChanges(app, rows, cause);
+  const changes = changesOf(app, rows, cause);
+  storeChanges(app, changes);
   return () => {
     const reversals = changes.map((change) =>
       undoChange(change, app.archive.get(change.after) ?? change.after),
     );
     const restored = reversals.flatMap(({ row }) => (row.deleted ? [] : row));
     const withdrawn = reversals.flatMap(({ row }) => (row.deleted ? row : []));
-    applyChanges(app, restored, 'hand');
     // Not as a deletion by hand, which would beat the same week copied later on another device.
-    applyChanges(app, withdrawn, 'app');
+    const deletions = changesOf(app, withdrawn, 'app');
+    storeChanges(app, [...changesOf(app, restored, 'hand'), ...deletions]);
     return reversals.every(({ isWhole }) => isWhole);
   };
 }

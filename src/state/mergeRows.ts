@@ -19,10 +19,12 @@ export function mergeRows(
   const [known, taken, toPush]: [Row[], Row[], Row[]] = [[], [], []];
   for (const arrival of arrivals) {
     const own = app.archive.get(arrival);
-    const merged = mergeRow(own, arrival, rev);
-    if (isSameVersion(arrival, own)) known.push(arrival);
-    else if (isFromServer && merged === arrival) taken.push(arrival);
-    else if (isFromServer || merged !== own) toPush.push(merged);
+    // Ties go to the side that the server has, and against a backup that is this device's own.
+    const [other, onServer] = isFromServer ? [own, arrival] : [arrival, own];
+    const merged = onServer ? mergeRow(other, onServer, rev) : arrival;
+    if (merged !== onServer) toPush.push(merged);
+    else if (isSameVersion(merged, own)) known.push(merged);
+    else taken.push(merged);
   }
   const { running } = app.data.getState().sessions;
   if (isFromServer) app.archive.acknowledge(known);

@@ -9,7 +9,8 @@ import {
   saveCategory,
 } from '../categoryActions';
 import { storeRows } from '../commit';
-import { movePlanItem, savePlanItem } from '../planActions';
+import { mergeRows } from '../mergeRows';
+import { deletePlanItem, movePlanItem, savePlanItem } from '../planActions';
 import { correctSession, deleteRecord, editRecord } from '../recordActions';
 import { changeSettings } from '../settingsActions';
 import { offerUndo, toastStore } from '../toastStore';
@@ -76,6 +77,19 @@ describe('after sync has replaced what a screen holds', () => {
     correctSession(app, timer, toEmail);
     expect(app.archive.get(timer)).toMatchObject({ ...toEmail, actualEnd: iso('09:50') });
   });
+});
+
+test('rows from a backup fill in what is missing, and take back nothing done since', async () => {
+  const app = await openApp();
+  const missing = aRecord(work, '06:00', '07:00');
+  const backup = [...app.archive.rows(), missing];
+  editRecord(app, record, { note: 'Since' });
+  deletePlanItem(app, item.id);
+  const since = app.archive.rows();
+  app.archive.acknowledge(since);
+  mergeRows(app, backup, { isFromServer: false });
+  expect(app.archive.rows()).toEqual([...since, missing]);
+  expect([...app.archive.pendingRows()]).toEqual([missing]);
 });
 
 describe('Undo', () => {
