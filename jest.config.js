@@ -1,6 +1,11 @@
 const shared = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    // The phone presets would get its ES module, which they do not transform.
+    '^uuid$': require.resolve('uuid'),
+  },
 };
 
 const inNode = (displayName, folders) => ({
