@@ -1,6 +1,7 @@
 import { spanOfPeriod, type Period } from '@/domain/period';
 import { csvOf } from '@/domain/statistics/csv';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
+import type { SpanData } from '@/domain/userData';
 import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
 import { withDataDuring } from '@/state/loadData';
@@ -12,11 +13,8 @@ function fileNameOf({ unit, first, last }: Period): string {
   return `sweephand-${dates[unit]}.csv`;
 }
 
-/** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
-export async function shareCsv(app: App, period: Period): Promise<void> {
+async function share(app: App, period: Period, { sessions, categories }: SpanData): Promise<void> {
   const zone = zoneOf(app);
-  const span = spanOfPeriod(period, zone);
-  const { sessions, categories } = await withDataDuring(app, span, (data) => data);
   const records = recordsOfPeriod(sessions, period, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 
@@ -29,4 +27,9 @@ export async function shareCsv(app: App, period: Period): Promise<void> {
       action: { label: t('common.tryAgain'), run: () => void shareCsv(app, period) },
     });
   }
+}
+
+/** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
+export async function shareCsv(app: App, period: Period): Promise<void> {
+  await withDataDuring(app, spanOfPeriod(period, zoneOf(app)), (data) => share(app, period, data));
 }

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/core/together';
+import type { PartialData } from '@/domain/partialData';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
-import type { UserData } from '@/domain/userData';
 import { categoryLook } from '@/theme/categoryLook';
 import type { App } from './app';
 import { keepInStep } from './keepInStep';
@@ -8,7 +8,7 @@ import { keepInStep } from './keepInStep';
 function sharedTimerStateOf({
   sessions: { running },
   categories,
-}: UserData): SharedTimerState | null {
+}: PartialData): SharedTimerState | null {
   if (!running) return null;
   const { name, slot } = categoryLook(categories, running.categoryId);
   const { id, plannedEnd, actualStart } = running;

@@ -101,10 +101,12 @@ export function withAllData<Result>(app: App, act: (data: UserData) => Result): 
 /** An app that has every row, as it then always will. An action that cannot wait asks for this. */
 export type LoadedApp = { readonly data: { getState(): PartialData & { all: UserData } } } & App;
 
+export const isLoaded = (app: App): app is LoadedApp => app.data.getState().all !== undefined;
+
 export const whenLoaded = (app: App): Promise<LoadedApp> =>
   withAllData(app, () => app as LoadedApp);
 
 /** Waits for everything to be loaded, without hurrying that ahead of the first screen. */
 export async function untilWhole(app: App): Promise<void> {
-  while (!app.data.getState().all) await nextChange(app);
+  while (!isLoaded(app)) await nextChange(app);
 }

@@ -5,7 +5,8 @@ import { addDays, daysFrom, startOfWeek, type Day } from '@/core/days';
 import { holdsDay, monthAround, spanOfPeriod } from '@/domain/period';
 import { actualSpan } from '@/domain/sessions/session';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { useData, useFirstWeekday } from '@/hooks/useData';
+import { useFirstWeekday } from '@/hooks/useData';
+import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { dayNumberText, shortWeekdayText, weekdayAndDateText } from '@/i18n/dates';
 import { spokenList, t } from '@/i18n/strings';
@@ -76,7 +77,7 @@ export function DaysOfMonth({ month, chosen, onPick }: DaysOfMonthProps): ReactN
   const period = monthAround(month);
   const first = startOfWeek(period.first, useFirstWeekday());
   const span = spanOfPeriod(period, zone);
-  const finished = useData(({ sessions }) => sessions.finished);
+  const finished = useDataDuring(span, ({ sessions }) => sessions.finished);
   const pieces = finished?.within(span).flatMap((record) => splitByDay(actualSpan(record), zone));
   const recorded = new Set(pieces?.map(({ day }) => day));
 

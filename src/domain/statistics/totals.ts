@@ -4,7 +4,7 @@ import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
 import { plannedShareMs } from '../sessions/chains';
 import { actualSpan } from '../sessions/session';
-import type { Timeline } from '../timeline';
+import type { SpanLookup } from '../timeline';
 import type { SpanData } from '../userData';
 
 export interface Total {
@@ -44,7 +44,7 @@ function partDuring(
 }
 
 /** The recorded time within a span. A session that crosses its edge counts in part. */
-export const actualMsDuring = (finished: Timeline<FinishedSession>, span: Span): number =>
+export const actualMsDuring = (finished: SpanLookup<FinishedSession>, span: Span): number =>
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
 
 /** The actual and planned time of finished sessions, each clipped to the span. */

@@ -10,6 +10,7 @@ import { actualMsDuring } from '@/domain/statistics/totals';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
+import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
@@ -35,9 +36,12 @@ function RestingCaption(): ReactNode {
   const now = useThisMinute();
   const today = useToday();
   const hasSwept = useStore(useApp().hints, (hints) => hints.hasSwept);
-  const finished = useData(({ sessions }) => sessions.finished);
+  const finished = useDataDuring(
+    spanOfDays(today, 1, local.zone),
+    ({ sessions }) => sessions.finished,
+  );
   const recordedMs = useMemo(
-    () => actualMsDuring(finished, spanOfDays(today, 1, local.zone)),
+    () => (finished ? actualMsDuring(finished, spanOfDays(today, 1, local.zone)) : 0),
     [finished, today, local],
   );
 

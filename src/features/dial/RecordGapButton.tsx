@@ -7,6 +7,7 @@ import { useClock, useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook, useData } from '@/hooks/useData';
 import { editProblemText } from '@/i18n/editProblemText';
 import { t } from '@/i18n/strings';
+import { whenLoaded } from '@/state/loadData';
 import { addRecord } from '@/state/recordActions';
 import { offerUndo, showToast } from '@/state/toastStore';
 import type { StartDraft } from './useStartDraft';
@@ -27,11 +28,15 @@ export function RecordGapButton({ draft, start, onClose }: RecordGapButtonProps)
   const duration = useClock((now) => floorToMinute(now - start));
   if (duration < SHORTEST_RECORD_MS) return null;
 
-  function record(): void {
+  async function record(): Promise<void> {
     if (draft.note.error) return;
     onClose();
     const note = draft.note.value ?? undefined;
-    const outcome = addRecord(app, { categoryId, start, end: app.now() }, { note });
+    const outcome = addRecord(
+      await whenLoaded(app),
+      { categoryId, start, end: app.now() },
+      { note },
+    );
     if (outcome.ok) offerUndo(t('record.added', { name, duration }), outcome.value.undo);
     else showToast({ text: editProblemText(outcome.problem, categories, local) });
   }

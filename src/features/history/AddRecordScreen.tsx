@@ -6,14 +6,14 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/frame/Screen';
 import { usualCategory } from '@/domain/categories/catalog';
 import { suggestedSpan } from '@/domain/sessions/suggestedSpan';
-import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
 import { surroundingsIn } from '@/state/recordActions';
 import { RecordAdder } from './editor/RecordAdder';
 
 export function AddRecordScreen(): ReactNode {
-  const app = useApp();
+  const app = useLoadedApp();
   const { start, end, category: linked } = useLocalSearchParams();
   const span = useMemo(() => suggestedSpan({ start, end }, surroundingsIn(app)), [app, start, end]);
   const category = useData(

@@ -6,12 +6,14 @@ import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
+import { Loading } from '@/components/Loading';
 import { instantAt } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch';
 import { openNewRecord } from '@/flows/navigation';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
+import { useAllData } from '@/hooks/useDataDuring';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { DayPager } from './DayPager';
@@ -32,18 +34,19 @@ export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
   const today = useToday();
   const { zone } = useLocalClock();
-  const log = useData(({ sessions }) => sessions);
+  const log = useAllData(({ sessions }) => sessions);
   const categories = useData((data) => data.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const [jump, setJump] = useState<Jump>({ number: 0 });
   const [isChoosingDay, setIsChoosingDay] = useState(false);
   const applied = useDeferredValue(search ?? EVERYTHING);
+  const finished = log?.finished;
   const listed = useMemo(
-    () => searchRecords(log.finished, applied, categories),
-    [log.finished, applied, categories],
+    () => finished && searchRecords(finished, applied, categories),
+    [finished, applied, categories],
   );
-  const found = listed === log.finished ? undefined : listed;
-  const hasRecords = log.finished.all.length > 0;
+  const found = listed === finished ? undefined : listed;
+  const hasRecords = Boolean(finished?.all.length);
 
   function jumpTo(day: Day): void {
     setJump({ day: day < today ? day : undefined, number: jump.number + 1 });
@@ -86,7 +89,9 @@ export function HistoryScreen(): ReactNode {
     <Screen title={t('tabs.history')} actions={actions}>
       {search && <SearchPanel search={search} onChange={changeSearch} found={found?.all} />}
       {jump.day && <DayPager day={jump.day} onChange={jumpTo} />}
-      {listed.all.length > 0 ? (
+      {!log || !listed ? (
+        <Loading />
+      ) : listed.all.length > 0 ? (
         <RecordList
           key={JSON.stringify([applied, jump])}
           log={log}

@@ -6,8 +6,8 @@ import type { Instant } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { pickedSpan } from '@/domain/sessions/pickedTimes';
 import { runningFacts } from '@/domain/sessions/sessionEdits';
-import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
@@ -29,7 +29,7 @@ export function FinishSheet({
   onEnd,
   onClose,
 }: FinishSheetProps): ReactNode {
-  const app = useApp();
+  const app = useLoadedApp();
   const facts = runningFacts(session);
   const draft = useSessionDraft(facts);
   const [isPicking, setIsPicking] = useState(!offersChoices);

@@ -5,8 +5,8 @@ import { NoteField } from '@/components/fields/NoteField';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { RunningSession } from '@/domain/rows';
 import { runningFacts } from '@/domain/sessions/sessionEdits';
-import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useData';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/recordActions';
@@ -17,7 +17,7 @@ interface NoteSheetProps {
 }
 
 function NoteSheet({ session, onClose }: NoteSheetProps): ReactNode {
-  const app = useApp();
+  const app = useLoadedApp();
   const { name } = useCategoryLook(session.categoryId);
   const draft = useSessionDraft({ ...runningFacts(session), note: session.note });
 

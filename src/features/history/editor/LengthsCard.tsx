@@ -3,7 +3,7 @@ import { Card } from '@/components/Card';
 import type { FinishedSession } from '@/domain/rows';
 import { previewedSpan, type PickedTimes, type StandingSpan } from '@/domain/sessions/pickedTimes';
 import { plannedSpan } from '@/domain/sessions/session';
-import { useApp } from '@/hooks/useApp';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useTheme } from '@/hooks/useTheme';
 import { plannedCaption } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
@@ -20,7 +20,7 @@ interface LengthsCardProps {
 /** The length that the fields add up to, beside the plan, which no edit changes. */
 export function LengthsCard({ standing, picked, record }: LengthsCardProps): ReactNode {
   const { tw } = useTheme();
-  const actual = previewedSpan(standing, picked, surroundingsIn(useApp()));
+  const actual = previewedSpan(standing, picked, surroundingsIn(useLoadedApp()));
   const plan = record && !record.unplanned ? plannedSpan(record) : null;
   const planCaption = record && plan ? plannedCaption(record) : t('record.notPlanned');
 

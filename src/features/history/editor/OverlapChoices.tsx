@@ -5,9 +5,9 @@ import type { LocalClock } from '@/core/localClock';
 import type { Span } from '@/core/time';
 import type { Catalog } from '@/domain/categories/catalog';
 import { waysOutOf, type Shortening } from '@/domain/sessions/waysOut';
-import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
@@ -36,7 +36,7 @@ export function OverlapChoices({ form }: { readonly form: RecordFormState }): Re
   const { tw } = useTheme();
   const local = useLocalClock();
   const categories = useData((data) => data.categories);
-  const ways = waysOutOf(form.facts, form.draft.changes, surroundingsIn(useApp()));
+  const ways = waysOutOf(form.facts, form.draft.changes, surroundingsIn(useLoadedApp()));
   if (!ways || (!ways.moveEdge && !ways.shortenNeighbours)) return null;
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import type { SessionFacts } from '@/domain/sessions/sessionEdits';
-import { useApp } from '@/hooks/useApp';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
 import { addRecord } from '@/state/recordActions';
 import { offerUndo } from '@/state/toastStore';
@@ -11,7 +11,7 @@ import { RecordForm } from './RecordForm';
 import { useRecordForm } from './useRecordForm';
 
 export function RecordAdder({ suggested }: { readonly suggested: SessionFacts }): ReactNode {
-  const app = useApp();
+  const app = useLoadedApp();
   const form = useRecordForm(suggested, (changes) => {
     const outcome = addRecord(app, suggested, changes);
     if (!outcome.ok) return outcome.problem;

@@ -5,9 +5,9 @@ import { Notice } from '@/components/Notice';
 import type { FinishedSession } from '@/domain/rows';
 import { clashOf } from '@/domain/sessions/occupancy';
 import { actualSpan } from '@/domain/sessions/session';
-import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useAllData } from '@/hooks/useDataDuring';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useTheme } from '@/hooks/useTheme';
 import { overlapText } from '@/i18n/editProblemText';
 import { t } from '@/i18n/strings';
@@ -23,7 +23,7 @@ import { useRecordForm } from './useRecordForm';
 
 export function RecordEditor({ record }: { readonly record: FinishedSession }): ReactNode {
   const { tw } = useTheme();
-  const app = useApp();
+  const app = useLoadedApp();
   const local = useLocalClock();
   const form = useRecordForm({ ...record, ...actualSpan(record) }, (changes) => {
     if (Object.values(changes).every((change) => change === undefined)) return null;
@@ -33,9 +33,9 @@ export function RecordEditor({ record }: { readonly record: FinishedSession }): 
     return null;
   });
   const { facts, draft } = form;
-  const overlap = useData(({ sessions, categories }) => {
+  const overlap = useAllData(({ sessions, categories }) => {
     const other = clashOf(record, sessions.finished);
-    return other && overlapText(other, categories, local);
+    return other ? overlapText(other, categories, local) : null;
   });
 
   function remove(): boolean {

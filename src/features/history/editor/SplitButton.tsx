@@ -4,8 +4,8 @@ import type { FinishedSession } from '@/domain/rows';
 import { actualSpan } from '@/domain/sessions/session';
 import { editedRecord } from '@/domain/sessions/sessionEdits';
 import { canSplit, type Split } from '@/domain/sessions/split';
-import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 import { splitRecord, surroundingsIn } from '@/state/recordActions';
@@ -20,7 +20,7 @@ interface SplitButtonProps {
 
 /** Splits the record as the form shows it, so that what was typed is saved too. */
 export function SplitButton({ record, form: { draft, leaveAfter } }: SplitButtonProps): ReactNode {
-  const app = useApp();
+  const app = useLoadedApp();
   const local = useLocalClock();
   const [isOpen, setIsOpen] = useState(false);
   const edited = editedRecord(record, draft.changes, surroundingsIn(app));

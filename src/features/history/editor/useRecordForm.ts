@@ -8,7 +8,7 @@ import {
   type SessionFacts,
 } from '@/domain/sessions/sessionEdits';
 import { spanByWayOut, type WayOut } from '@/domain/sessions/waysOut';
-import { useApp } from '@/hooks/useApp';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft, type SessionDraft } from '@/hooks/useSessionDraft';
 import { dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
@@ -43,7 +43,7 @@ export function useRecordForm(
   facts: SessionFacts,
   write: (changes: SessionChanges) => EditProblem | null,
 ): RecordFormState {
-  const app = useApp();
+  const app = useLoadedApp();
   const draft = useSessionDraft(facts);
   const leaveAfter = useLeaveGuard(draft.hasChanges);
 

@@ -11,8 +11,10 @@ export const addInGap = (gap: Span, around?: Instant): void =>
 export function addInGapAt(app: App, time: WallTime): void {
   const zone = zoneOf(app);
   const instant = instantAt(time, zone);
-  const { sessions } = app.data.getState();
-  const gap = gapsDuring(sessions, spanOfDays(time.day, 1, zone), app.now()).find(
+  const day = spanOfDays(time.day, 1, zone);
+  const data = app.data.getState().during(day);
+  if (!data) return;
+  const gap = gapsDuring(data.sessions, day, app.now()).find(
     ({ start, end }) => start <= instant && instant < end,
   );
   if (gap) addInGap(gap, instant);
