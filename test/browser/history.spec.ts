@@ -103,6 +103,43 @@ for (const makePointer of [finger, mouse]) {
   });
 }
 
+test('two rows swiped away in a row come back with one Undo', async ({ app, page }) => {
+  await openHistory(app);
+  await expect(listed(app)).toHaveCount(3);
+  // With timers paused, a slow machine cannot outlast the first toast.
+  await page.clock.pauseAt(at('10:05'));
+  for (const left of [2, 1]) {
+    await (await swipe(listed(app).first(), await mouse(page), { x: -200 })).up();
+    await page.clock.runFor(1000);
+    await expect(listed(app)).toHaveCount(left);
+  }
+  await expect(app.text('Deleted 2 records')).toBeVisible();
+  await app.button('Undo').click();
+  await page.clock.resume();
+  await expect(listed(app)).toHaveCount(3);
+});
+
+test('only the time past the planned end is hatched, however the start was corrected', async ({
+  app,
+}) => {
+  await openHistory(app, [
+    work,
+    aRecord(work, '06:30', '08:00', { plannedStart: iso('07:00') }),
+    aRecord(work, '08:20', '09:10', { plannedStart: iso('08:00'), plannedEnd: iso('09:00') }),
+  ]);
+  await expect(app.button(/08:20–09:10/).locator('svg')).toHaveCount(1);
+  await expect(app.button(/06:30–08:00/).locator('svg')).toHaveCount(0);
+});
+
+test('filtered to a category, + offers that one', async ({ app }) => {
+  await openHistory(app);
+  await app.button('Search and filter').click();
+  await app.choice('Study').click();
+  await app.button('Add a past session').click();
+  await app.button('Save').click();
+  await expect(app.text('Added 20 m of Study')).toBeVisible();
+});
+
 test('a short, cancelled or slanting swipe deletes nothing', async ({ app, page }) => {
   await openHistory(app);
   const row = app.button(/09:00–09:40/);
