@@ -2,8 +2,10 @@ import { duplicatesAmong } from '@/domain/merge/duplicates';
 import { settledCategories } from '@/domain/merge/settleCategories';
 import { cutToNow, overtakenTimers } from '@/domain/merge/settleTimers';
 import { tombstoneOf } from '@/domain/stamps';
+import type { UserData } from '@/domain/userData';
 import type { App } from './app';
 import { commit } from './commit';
+import { withAllData } from './loadData';
 import { lostTimer } from './lostTimer';
 
 /**
@@ -18,8 +20,7 @@ export function reconcileDial(app: App, establishedIds: readonly string[] = []):
   if (lost) commit(app, [cutToNow(lost, app.now())], 'app');
 }
 
-function removeDuplicates(app: App): void {
-  const { categories, sessions, plan } = app.data.getState();
+function removeDuplicates(app: App, { categories, sessions, plan }: UserData): void {
   const duplicates = [sessions.finished, plan].flatMap(({ all }) =>
     duplicatesAmong(all, categories),
   );
@@ -32,5 +33,5 @@ function removeDuplicates(app: App): void {
  */
 export function reconcile(app: App, establishedIds?: readonly string[]): void {
   reconcileDial(app, establishedIds);
-  removeDuplicates(app);
+  void withAllData(app, (data) => removeDuplicates(app, data));
 }
