@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const shared = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {
@@ -18,6 +20,10 @@ const onPhone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The entry's plural rules ship only as ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@formatjs|'),
+  ),
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneSetup.ts'],
   testMatch: ['<rootDir>/{src,targets,test}/**/*.test.tsx'],
 });
