@@ -64,6 +64,8 @@ export async function launch(link?: string) {
   async function happen(event) {
     await library.act(async () => void event());
     await library.act(settled);
+    // A gesture takes its new callbacks in a task of its own.
+    await library.act(() => jest.advanceTimersByTimeAsync(0));
   }
   function makeScreens() {
     library.render(createElement(Main));

@@ -33,10 +33,18 @@ const asyncStorage = {
   multiRemove: (keys, done) => done(keys.forEach((key) => phone.storage.delete(key))),
 };
 
+const nothing = async () => {};
+
 const EXPO_MODULES = {
   ExponentConstants: { manifest: appJson.expo, executionEnvironment: 'bare' },
   ExpoAudio: { AudioPlayer: class {}, AudioRecorder: class {} },
   ExpoCrypto: { randomUUID, getRandomValues: randomFillSync },
+  ExpoHaptics: {
+    impactAsync: nothing,
+    notificationAsync: nothing,
+    performHapticsAsync: nothing,
+    selectionAsync: nothing,
+  },
   ExpoLocalization: {
     getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
     getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
@@ -49,7 +57,7 @@ const EXPO_MODULES = {
   ExpoSplashScreen: {
     preventAutoHideAsync: async () => true,
     internalPreventAutoHideAsync: async () => true,
-    internalMaybeHideAsync: async () => {},
+    internalMaybeHideAsync: nothing,
     hide: () => void (phone.isSplashShown = false),
   },
   // These take the same arguments as the library's functions do.
@@ -85,9 +93,11 @@ export function startProcess(launchLink = null) {
       Object.assign(new core.NativeModule(), members, { __expo_module_name__: name }),
     ]),
   );
+  // The preset poses as Expo Go, which has no widgets.
+  modules.ExpoGo = null;
   for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
     const fromPreset = core[lookUp];
-    core[lookUp] = (name) => modules[name] ?? fromPreset(name);
+    core[lookUp] = (name) => (name in modules ? modules[name] : fromPreset(name));
   }
   globalThis.expo.modules.ExpoQuickActions = {
     setItems: async (items) => void (phone.quickActions = items),
