@@ -1,4 +1,4 @@
-import { aCategory } from '../rows';
+import { aCategory, aRecord } from '../rows';
 import { expect, test } from './fixtures';
 
 const rows = [aCategory('Work', 1)];
@@ -73,4 +73,26 @@ test('Archive saves a typed name too, and waits for one that it cannot save', as
   await expect(app.button('Bring back Old job')).toBeVisible();
   await app.button('Undo').click();
   await expect(app.choice('Old job')).toBeChecked();
+});
+
+test('with 12 categories a form shows the recent ones and the chosen one, and the rest under More', async ({
+  app,
+}) => {
+  const clients = [...'ABCDEFGHIJK'].map((letter) =>
+    aCategory(`Client ${letter}`, 2, { isActiveInSlot: false }),
+  );
+  const records = [0, 10, 8, 6, 4, 2].map((client, hour) =>
+    aRecord(clients[client], `0${hour}:00`, `0${hour}:30`),
+  );
+  const choices = app.choice(/^(Work|Client .)$/);
+  await app.open('/', { rows: [...rows, ...clients, ...records] });
+  await app.button('Start Work').click();
+  await expect(choices).toHaveText([/Work$/, /C$/, /E$/, /G$/, /I$/, /K$/]);
+
+  await app.button('More').click();
+  await expect(choices).toHaveCount(12);
+  await app.choice('Client B').click();
+  await app.button('Fewer').click();
+  await expect(choices).toHaveCount(7);
+  await expect(app.choice('Client B')).toBeChecked();
 });

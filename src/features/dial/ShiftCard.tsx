@@ -23,8 +23,8 @@ export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
 
   return (
     <OfferCard
-      title={t('insights.shift.question', { duration: ms })}
-      detail={t('insights.ranInto', { name, duration: ms })}
+      title={t('insights.ranInto', { name, duration: ms })}
+      detail={t('insights.shift.question', { duration: ms })}
     >
       <Button kind="tinted" isCompact label={t('insights.shift.accept')} onPress={accept} />
       <IconButton

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DIAL, pointAt, ringRadius } from '@/domain/dial/geometry';
@@ -71,4 +71,16 @@ test('a double tap on Start, and then on Stop, acts once', async () => {
   expect(device.app.archive.rows().filter(({ kind }) => kind === 'session')).toHaveLength(1);
   expect(screen.getByText('Recorded 20 m of Study')).toBeVisible();
   expect(screen).toHavePathname('/');
+});
+
+test('a screen reader changes a ring’s category by an action of its chip', async () => {
+  const email = aCategory('Email', 1, { isActiveInSlot: false });
+  await renderApp('/', { rows: [...rows, email] });
+  const chip = screen.getByRole('button', { name: 'Start Deep work' });
+  const [{ name: actionName, label }] = chip.props.accessibilityActions;
+  expect(label).toBe('Change this ring’s category');
+
+  await act(async () => fireEvent(chip, 'accessibilityAction', { nativeEvent: { actionName } }));
+  await press('Email', 'radio');
+  expect(screen.getByRole('button', { name: 'Start Email' })).toBeVisible();
 });
