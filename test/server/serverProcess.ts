@@ -12,9 +12,9 @@ export interface ServerProcess {
 }
 
 /** Runs Node until it prints "listening at <url>". Rejects with its output if it exits first. */
-export function startListener(args: string[], env: Record<string, string>): Promise<ServerProcess> {
+export function startListener(args: string[], env: Record<string, string>, cwd = join(__dirname, '../..')): Promise<ServerProcess> {
   const child = spawn(process.execPath, args, {
-    cwd: join(__dirname, '../..'),
+    cwd,
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -42,6 +42,7 @@ export function startListener(args: string[], env: Record<string, string>): Prom
 export const startServerProcess = (
   databaseUrl: string,
   env: Record<string, string> = {},
+  cwd?: string,
 ): Promise<ServerProcess> =>
   startListener(['--import', 'tsx', 'server/main.ts'], {
     DATABASE_URL: databaseUrl,
@@ -53,4 +54,4 @@ export const startServerProcess = (
     CORS_ORIGINS: '',
     TRUSTED_PROXIES: '',
     ...env,
-  });
+  }, cwd);
