@@ -12,7 +12,11 @@ export interface ServerProcess {
 }
 
 /** Runs Node until it prints "listening at <url>". Rejects with its output if it exits first. */
-export function startListener(args: string[], env: Record<string, string>, cwd = join(__dirname, '../..')): Promise<ServerProcess> {
+export function startListener(
+  args: string[],
+  env: Record<string, string>,
+  cwd = join(__dirname, '../..'),
+): Promise<ServerProcess> {
   const child = spawn(process.execPath, args, {
     cwd,
     env: { ...process.env, ...env },
@@ -44,14 +48,18 @@ export const startServerProcess = (
   env: Record<string, string> = {},
   cwd?: string,
 ): Promise<ServerProcess> =>
-  startListener(['--import', 'tsx', 'server/main.ts'], {
-    DATABASE_URL: databaseUrl,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    MAX_KEYS: '0',
-    MAX_KEY_MB: '',
-    RATE_LIMIT_PER_MINUTE: '0',
-    CORS_ORIGINS: '',
-    TRUSTED_PROXIES: '',
-    ...env,
-  }, cwd);
+  startListener(
+    ['--import', 'tsx', 'server/main.ts'],
+    {
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      MAX_KEYS: '0',
+      MAX_KEY_MB: '',
+      RATE_LIMIT_PER_MINUTE: '0',
+      CORS_ORIGINS: '',
+      TRUSTED_PROXIES: '',
+      ...env,
+    },
+    cwd,
+  );

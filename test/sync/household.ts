@@ -80,6 +80,12 @@ export function createHousehold() {
       return [a, b] as const;
     },
     connect: (connected: TestDevice, route: Route) => void routes.set(hostOf(connected), route),
+    /** An address of no device's, such as `https://other-1.test`. */
+    addressFor(route: Route) {
+      const host = `other-${routes.size}.test`;
+      routes.set(host, route);
+      return `https://${host}`;
+    },
     /** The calls made since this was last asked. */
     takeCalls: (name?: Call['name']) =>
       network.calls.splice(0).filter((call) => !name || call.name === name),

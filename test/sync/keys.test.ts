@@ -82,7 +82,8 @@ describe('a secret store that throws', () => {
     jest.spyOn(a.secrets, 'write').mockRejectedValue(LOCKED);
     await done(a.app.sync.join('https://elsewhere.test', keyOf(other)));
     await done(a.app.sync.turnOn());
-    expect(home.takeCalls().map(({ host }) => host)).not.toContain('elsewhere.test');
+    const withOldKey = home.takeCalls().filter(({ key }) => key === keyOf(a));
+    expect(withOldKey.map(({ host }) => host)).not.toContain('elsewhere.test');
   });
 });
 
@@ -100,6 +101,7 @@ test('a new address gets every row, and nothing of the old cursor', async () => 
   home.server.wipe();
   await done(a.app.sync.changeAddress('https://elsewhere.test'));
   expect(home.takeCalls().map(({ host, sent }) => [host, sent])).toEqual([
+    ['elsewhere.test', { since: null, mark: null, limit: 1 }],
     ['elsewhere.test', { since: null, mark: null, limit: 1000 }],
     ['elsewhere.test', { rows }],
   ]);

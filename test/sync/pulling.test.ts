@@ -19,6 +19,12 @@ const home = createHousehold();
 const work = aCategory('Work', 1);
 const record = aRecord(work, '08:00', '09:00');
 
+/** Lets through the one-row pull by which a join tries its key. */
+const onceJoined =
+  (route: Route): Route =>
+  (call) =>
+    call.sent.limit === 1 ? call.reply() : route(call);
+
 describe('a pull of several pages', () => {
   async function longHistory() {
     const a = await home.syncing({ rows: manyRecords(work, 2500) });
@@ -29,33 +35,42 @@ describe('a pull of several pages', () => {
   test('asks for each page before it applies the one before', async () => {
     const { key, b } = await longHistory();
     const heldAtEachCall: number[] = [];
-    home.connect(b, (call) => {
-      heldAtEachCall.push(rowsOn(b).length);
-      call.reply();
-    });
+    home.connect(
+      b,
+      onceJoined((call) => {
+        heldAtEachCall.push(rowsOn(b).length);
+        call.reply();
+      }),
+    );
     await join(b, key);
     expect(heldAtEachCall).toEqual([0, 0, 1000]);
   });
 
   test('notices a server that is wiped between two of them', async () => {
     const { key, b } = await longHistory();
-    home.connect(b, (call) => {
-      call.reply();
-      home.server.wipe();
-      home.connect(b, ONLINE);
-    });
+    home.connect(
+      b,
+      onceJoined((call) => {
+        call.reply();
+        home.server.wipe();
+        home.connect(b, ONLINE);
+      }),
+    );
     await join(b, key);
     expect(home.rowsOnServer(b)).toHaveLength(1000);
   });
 
   test('waits for a full disk, but not once sync is turned off', async () => {
     const { key, b } = await longHistory();
-    home.connect(b, (call) => {
-      b.storage.failsToWrite = true;
-      call.reply();
-    });
+    home.connect(
+      b,
+      onceJoined((call) => {
+        b.storage.failsToWrite = true;
+        call.reply();
+      }),
+    );
     await join(b, key);
-    expect(home.takeCalls()).toHaveLength(2);
+    expect(home.takeCalls().map(({ sent }) => sent.limit)).toEqual([1, 1000, 1000]);
     void b.app.sync.turnOff();
     await aMoment();
     expect([linkOf(b).syncEnabled, home.takeCalls()]).toEqual([false, []]);

@@ -34,3 +34,6 @@ export function checkAddress(typed: string): Outcome<string, AddressProblem> {
   if (url.protocol === 'http:' && !isLoopback(url)) return refused('insecure');
   return accepted(url.origin + url.pathname.replace(/\/+$/, ''));
 }
+
+/** How a checked address is named in a sentence. */
+export const hostOf = (address: string): string => address.replace(/^\w+:\/\//, '');

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 import { TextField } from '@/components/fields/TextField';
-import type { AddressProblem } from '@/domain/sync/serverAddress';
+import { checkAddress, type AddressProblem } from '@/domain/sync/serverAddress';
 import { t } from '@/i18n/strings';
-import type { CheckedText } from './useCheckedText';
+import { useCheckedText, type CheckedText } from './useCheckedText';
+import { useServerAddress } from './useSync';
+
+type AddressDraft = CheckedText<AddressProblem | 'erased'>;
+
+export function useAddressDraft(): AddressDraft {
+  return useCheckedText<AddressProblem | 'erased'>(useServerAddress() ?? '', checkAddress);
+}
 
 interface AddressFieldProps {
-  readonly draft: CheckedText<AddressProblem>;
+  readonly draft: AddressDraft;
   readonly autoFocus?: boolean;
   readonly onSubmit: () => void;
 }

@@ -1,14 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { Sheet } from '@/components/overlays/Sheet';
-import { checkAddress } from '@/domain/sync/serverAddress';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { addressInUse } from '@/state/sync/syncStores';
-import { AddressField } from './AddressField';
+import { AddressField, useAddressDraft } from './AddressField';
 import { tellIfLocked } from './keyQuestions';
-import { useCheckedText } from './useCheckedText';
-import { useServerAddress } from './useSync';
+import { offerToErase } from './offerToErase';
 
 interface AddressSheetProps {
   /** The address is all that turning on was waiting for. */
@@ -18,14 +16,22 @@ interface AddressSheetProps {
 
 export function AddressSheet({ turnsOn, onClose }: AddressSheetProps): ReactNode {
   const { sync, services } = useApp();
-  const draft = useCheckedText(useServerAddress() ?? '', checkAddress);
+  const draft = useAddressDraft();
   const suggested = addressInUse(null, services);
+  const [isSaving, setIsSaving] = useState(false);
 
   async function save(): Promise<void> {
     const address = draft.submit();
-    if (!address) return;
+    if (!address || isSaving) return;
+    const left = sync.serverCopies().filter((copy) => copy.address !== address);
+    setIsSaving(true);
+    const moved = await sync.changeAddress(address);
+    if (!moved.ok) {
+      setIsSaving(false);
+      return draft.refuse(moved.problem);
+    }
+    if (draft.isChanged) await offerToErase(sync, left);
     onClose();
-    await sync.changeAddress(address);
     if (turnsOn) tellIfLocked(await sync.turnOn());
   }
 
@@ -35,7 +41,13 @@ export function AddressSheet({ turnsOn, onClose }: AddressSheetProps): ReactNode
       hint={t('sync.address.hint')}
       hasUnsavedChanges={draft.isChanged}
       onClose={onClose}
-      footer={<Button label={t(turnsOn ? 'sync.turnOn' : 'common.save')} onPress={save} />}
+      footer={
+        <Button
+          label={t(turnsOn ? 'sync.turnOn' : 'common.save')}
+          isBusy={isSaving}
+          onPress={save}
+        />
+      }
     >
       <AddressField draft={draft} autoFocus onSubmit={save} />
       {suggested && draft.text !== suggested ? (

@@ -5,14 +5,15 @@ import { TextField } from '@/components/fields/TextField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
 import { KEY_LENGTH } from '@/domain/sync/protocol';
-import { checkAddress } from '@/domain/sync/serverAddress';
 import { checkKey, tidyKey, writtenKey } from '@/domain/sync/syncKey';
 import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
-import { AddressField } from './AddressField';
+import type { JoinProblem } from '@/state/sync/pairing';
+import { AddressField, useAddressDraft } from './AddressField';
 import { askBefore } from './keyQuestions';
+import { offerToErase } from './offerToErase';
 import { useCheckedText } from './useCheckedText';
-import { useServerAddress, useSyncStatus } from './useSync';
+import { useSyncStatus } from './useSync';
 
 interface JoinSheetProps {
   /** Restoring needs the form too: a key outlives a reinstall, but its server's address does not. */
@@ -20,20 +21,35 @@ interface JoinSheetProps {
   readonly onClose: () => void;
 }
 
+function problemText(problem: JoinProblem): string {
+  if (problem === 'keyLocked') return t('sync.keyLocked');
+  if (problem === 'erased') return t('sync.join.erased');
+  return t('sync.join.failed', { cause: t(`sync.cause.${problem}`) });
+}
+
 export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
   const { sync } = useApp();
   const heldKey = useSyncStatus((status) => status.key);
   const isRestoring = purpose === 'restore';
   const keyDraft = useCheckedText(isRestoring && heldKey ? writtenKey(heldKey) : '', checkKey);
-  const addressDraft = useCheckedText(useServerAddress() ?? '', checkAddress);
-  const [stage, setStage] = useState<'typing' | 'joining' | 'keyLocked'>('typing');
+  const addressDraft = useAddressDraft();
+  const [isJoining, setIsJoining] = useState(false);
+  const [refusal, setRefusal] = useState<{ typed: string; problem: JoinProblem }>();
+  const typed = `${keyDraft.text} ${addressDraft.text}`;
 
   async function join(): Promise<void> {
     const [key, address] = [keyDraft.submit(), addressDraft.submit()];
-    if (!key || !address) return;
+    if (!key || !address || isJoining) return;
     if (heldKey && heldKey !== key && !(await askBefore('replace'))) return;
-    setStage('joining');
-    if (!(await sync.join(address, key)).ok) return setStage('keyLocked');
+    const left = sync.serverCopies().filter((copy) => copy.key !== key || copy.address !== address);
+    setRefusal(undefined);
+    setIsJoining(true);
+    const joined = await sync.join(address, key);
+    if (!joined.ok) {
+      setIsJoining(false);
+      return setRefusal({ typed, problem: joined.problem });
+    }
+    await offerToErase(sync, left);
     // The page behind has just been redrawn, which is enough for one task.
     setTimeout(onClose);
   }
@@ -46,12 +62,8 @@ export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
       onClose={onClose}
       footer={
         <>
-          <FieldError text={stage === 'keyLocked' ? t('sync.keyLocked') : undefined} />
-          <Button
-            label={t(`sync.${purpose}.confirm`)}
-            isBusy={stage === 'joining'}
-            onPress={join}
-          />
+          <FieldError text={refusal?.typed === typed ? problemText(refusal.problem) : undefined} />
+          <Button label={t(`sync.${purpose}.confirm`)} isBusy={isJoining} onPress={join} />
         </>
       }
     >

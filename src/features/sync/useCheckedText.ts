@@ -9,6 +9,8 @@ export interface CheckedText<Problem> {
   readonly change: (text: string) => void;
   /** The checked value, or null. */
   readonly submit: () => string | null;
+  /** For a problem that shows only once the value is used. */
+  readonly refuse: (problem: Problem) => void;
 }
 
 export function useCheckedText<Problem>(
@@ -23,6 +25,7 @@ export function useCheckedText<Problem>(
     problem,
     isChanged: text !== untouched,
     change: (typed) => setDraft({ text: typed }),
+    refuse: (found) => setDraft((draft) => ({ ...draft, problem: found })),
     submit() {
       const checked = check(text);
       if (checked.ok) return checked.value;

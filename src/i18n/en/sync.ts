@@ -51,6 +51,10 @@ export const sync = {
 
   'sync.refused.one': 'The server refused 1 change. It is safe on this device.',
   'sync.refused.other': 'The server refused {count, number} changes. They are safe on this device.',
+  'sync.keyFull.one':
+    'Your space on the server is full, so 1 change is on this device only. Ask whoever runs the server for more.',
+  'sync.keyFull.other':
+    'Your space on the server is full, so {count, number} changes are on this device only. Ask whoever runs the server for more.',
   'sync.unread.one':
     '1 item from another device can’t be shown. It is kept, and updating Sweephand may bring it in.',
   'sync.unread.other':
@@ -74,6 +78,8 @@ export const sync = {
   'sync.join.title': 'Join with a key',
   'sync.join.hint': 'Find it in Settings on your other device.',
   'sync.join.about': 'Any records on this device are kept, and synced too.',
+  'sync.join.erased': 'That key no longer works: its copy on the server was erased.',
+  'sync.join.failed': 'Couldn’t join – {cause}. Nothing has changed.',
   'sync.join.confirm': 'Join',
   'sync.join.firstLaunch': 'Already use Sweephand? Join with a key',
   'sync.join.enter': 'Enter your key',
@@ -107,6 +113,7 @@ export const sync = {
   'sync.address.rule': 'HTTPS only',
   'sync.address.example': 'https://sync.example.com',
   'sync.address.useSuggested': 'Use the standard server',
+  'sync.address.erased': 'Your key no longer works there: its copy was erased.',
   'sync.address.empty': 'Enter the server’s address.',
   'sync.address.unreadable': 'Enter an address such as sync.example.com.',
   'sync.address.insecure': 'Use an address that starts with https://, so your key stays private.',
@@ -116,8 +123,17 @@ export const sync = {
   'sync.erase.text':
     'Sync turns off on all your devices, and this key stops working for good. Each device keeps its records.',
   'sync.erase.confirm': 'Erase',
-  'sync.erase.done': 'The server’s copy is erased',
-  'sync.erase.failed': 'Couldn’t erase – {cause}',
+  'sync.erase.unconfirmed': 'The copy may still be there – {cause}. Try again.',
+
+  'sync.former.title': 'Erase the old copy?',
+  'sync.former.text':
+    'What you synced before is still on {host}. If you erase it, any device that still uses that copy stops syncing, and keeps its records.',
+  'sync.former.failed': 'It may still be on {host} – {cause}.',
+  'sync.former.keep': 'Leave it',
+  'sync.former.again': 'Try again',
+  'sync.copy.erased': 'The copy on {host} is erased',
+  'sync.copy.absent': 'There was no copy on {host}',
+  'sync.copy.inUse': 'Nothing was erased: both addresses lead to the same server',
 
   'sync.lostTimer': 'Another device started a timer, so {name} was stopped: {times}.',
   'sync.lostTimer.tooShort':

@@ -44,7 +44,11 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
       const verdict = reply.value;
       if (!verdict.isStored) {
         const culprit = culpritAmong(rows, verdict.row);
-        if (culprit) status.setState({ refusedRows: [...status.getState().refusedRows, culprit] });
+        if (culprit)
+          status.setState({
+            refusedRows: [...status.getState().refusedRows, culprit],
+            isKeyFull: verdict.isKeyFull,
+          });
         // Also for one row's fault: a full key refuses new rows one by one, and the rest go again.
         size.halve(rows.length);
         continue;

@@ -1,7 +1,14 @@
+import type { Outcome } from '@/core/outcome';
 import type { App } from '../app';
 import { readHeldKey, unpair, type KeyOutcome } from './heldKey';
 import { loadClient } from './loadClient';
-import { moveTo, pairWith, pairWithNewKey, resumeOrPair } from './pairing';
+import { join, moveTo, pairWithNewKey, resumeOrPair, type JoinProblem } from './pairing';
+import {
+  eraseFormerCopy,
+  serverCopiesOf,
+  type FormerCopyFate,
+  type ServerCopy,
+} from './serverCopies';
 import type { SyncClient } from './syncClient';
 import { createSyncStores, type SyncProblem, type SyncStores } from './syncStores';
 import { startSyncTurns } from './syncTurns';
@@ -14,13 +21,16 @@ export interface Sync extends SyncStores {
   /** Keeps the key, so that turning on again carries on. */
   turnOff(): Promise<void>;
   /** Takes an address and a key that have passed `checkAddress` and `checkKey`. */
-  join(address: string, key: string): Promise<KeyOutcome>;
+  join(address: string, key: string): Promise<Outcome<unknown, JoinProblem>>;
   makeNewKey(): Promise<KeyOutcome>;
   forgetKey(): Promise<KeyOutcome>;
-  changeAddress(address: string): Promise<void>;
+  changeAddress(address: string): Promise<Outcome<null, 'erased'>>;
   /** Also offers the server the rows that it has refused. */
   syncNow(): Promise<void>;
   eraseServerCopy(): Promise<SyncProblem | null>;
+  /** Read before a change of server or key, these are the copies that it may leave behind. */
+  serverCopies(): ServerCopy[];
+  eraseFormerCopy(copy: ServerCopy): Promise<FormerCopyFate>;
   close(): void;
 }
 
@@ -43,11 +53,11 @@ export function startSync(app: App): Sync {
     return problem === null;
   });
 
-  const change = <Result>(work: () => Promise<Result>): Promise<Result> =>
-    turns.interrupt(() => {
+  const change = <Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> =>
+    turns.interrupt((signal) => {
       // The last failure says nothing about a new key or address.
       status.setState({ isChanging: true, problem: null });
-      return work().finally(() => status.setState({ isChanging: false }));
+      return work(signal).finally(() => status.setState({ isChanging: false }));
     });
 
   return {
@@ -56,15 +66,18 @@ export function startSync(app: App): Sync {
     lookForKey: () => readHeldKey(device),
     turnOn: () => change(() => resumeOrPair(device)),
     turnOff: () => change(async () => link.setState({ syncEnabled: false })),
-    join: (address, key) => change(() => pairWith(device, key, address)),
+    join: (address, key) =>
+      change((signal) => client().then(() => join(device, { address, key }, signal))),
     makeNewKey: () => change(() => pairWithNewKey(device)),
     forgetKey: () => change(() => unpair(device)),
-    changeAddress: (address) => change(() => moveTo(device, address)),
+    changeAddress: (address) => change((signal) => moveTo(device, address, signal)),
     syncNow() {
       status.setState({ refusedRows: [] });
       return turns.request();
     },
     eraseServerCopy: () => turns.interrupt(async (signal) => (await client()).erase(signal)),
+    serverCopies: () => serverCopiesOf(device),
+    eraseFormerCopy: (copy) => turns.interrupt((signal) => eraseFormerCopy(device, copy, signal)),
     close: turns.close,
   };
 }

@@ -6,10 +6,11 @@ import { reconcile } from '../reconcile';
 import { readHeldKey, unpair } from './heldKey';
 import { createPuller, recoverRows, type PullEnd } from './pull';
 import { createPusher } from './push';
+import { eraseCopy } from './serverCopies';
 import { startOver } from './startOver';
 import { addressInUse, type SyncDevice, type SyncProblem } from './syncStores';
 
-/** Everything that talks to the server. Its calls must come one at a time. */
+/** Talks to the server in use. Its calls must come one at a time. */
 export interface SyncClient {
   sync(signal: AbortSignal): Promise<SyncProblem | null>;
   erase(signal: AbortSignal): Promise<SyncProblem | null>;
@@ -74,9 +75,8 @@ export function createSyncClient(device: SyncDevice): SyncClient {
 
     async erase(signal) {
       const api = await connect(signal);
-      const reply = api.ok ? await api.value.erase() : api;
-      if (!reply.ok && reply.problem !== 'erased')
-        return reply.problem === 'reset' ? 'serverFault' : reply.problem;
+      const fate = api.ok ? await eraseCopy(api.value) : api.problem;
+      if (fate !== 'erased') return fate;
       await unpair(device);
       return null;
     },

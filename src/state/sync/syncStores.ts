@@ -13,6 +13,8 @@ export interface SyncLink {
   readonly lastSyncAt: IsoTime | null;
   /** Null for the one that the build suggests. */
   readonly address: string | null;
+  /** Servers that this key has left, and that still hold its records. */
+  readonly formerAddresses: readonly string[];
   /** Whether these records were given a key, which the secret store may since have lost. */
   readonly isPaired: boolean;
   /** Sync went off by itself, because the server's copy had been erased. */
@@ -23,7 +25,7 @@ export interface SyncLink {
   readonly cursor: string | null;
   /** The server's last mark, by which it notices that it has lost something. */
   readonly mark: string | null;
-  /** Holds pushes back, until this device's categories are folded into those pulled. */
+  /** Holds this device's categories back, until they are folded into those pulled. */
   readonly joining: { readonly broughtIds: readonly string[] } | null;
   /** The damaged chunks whose rows have been asked for again. */
   readonly refetchedDamage: readonly string[];
@@ -45,6 +47,8 @@ export interface SyncStatus {
   readonly unreadCount: number;
   /** What the server would not take. It stays pending, and is offered again once it changes. */
   readonly refusedRows: readonly Envelope[];
+  /** The last of them was refused for lack of room. */
+  readonly isKeyFull: boolean;
 }
 
 export interface SyncStores {
@@ -57,6 +61,7 @@ export type SyncDevice = App & SyncStores;
 export const UNPAIRED = {
   syncEnabled: false,
   lastSyncAt: null,
+  formerAddresses: [],
   isPaired: false,
   wasErased: false,
   wasDamaged: false,
@@ -80,6 +85,7 @@ export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
     waitingCount: archive.pendingCount,
     unreadCount: archive.unreadRows().length,
     refusedRows: [],
+    isKeyFull: false,
   })),
 });
 

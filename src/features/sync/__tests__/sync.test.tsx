@@ -41,6 +41,7 @@ test('a failure names its cause and the changes waiting, until Sync now succeeds
   act(() => commit(device.app, manyRecords(work, 3)));
   await act(aMoment);
   expect(screen.getByText('Unavailable – can’t reach the server, 3 changes waiting')).toBeVisible();
+  expect(screen.getByText('Last synced 10:00')).toBeVisible();
   home.connect(device, ONLINE);
   device.setTime('10:02');
   await tap('Sync now');
@@ -109,5 +110,7 @@ test('erasing asks first, and says so if it failed', async () => {
   home.connect(device, OFFLINE);
   await tap('Erase the server’s copy');
   await tap('Erase');
-  expect(screen.getByText('Couldn’t erase – can’t reach the server')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^The copy may still be there – can’t reach the server/),
+  ).toBeOnTheScreen();
 });
