@@ -8,10 +8,13 @@ export const clockWatchOf = (app: App, session: RunningSession): ClockWatch =>
   watchedClock(app.hints.getState().clockWatch, session.id, app.now());
 
 /** Notes the time while a session runs, so that a clock set back cannot shorten it unnoticed. */
-export const watchClock = (app: App): Unsubscribe =>
-  app.clock.subscribe(() => {
+export function watchClock(app: App): Unsubscribe {
+  function noteTime(): void {
     const { running } = app.data.getState().sessions;
     const clockWatch = running && clockWatchOf(app, running);
     if (clockWatch && clockWatch !== app.hints.getState().clockWatch)
       app.hints.setState({ clockWatch });
-  });
+  }
+  noteTime();
+  return app.clock.subscribe(noteTime);
+}

@@ -1,4 +1,5 @@
 import { aCategory, aRunningSession } from '../rows';
+import { expectInSight } from './everyone/bars';
 import { expect, test } from './fixtures';
 import { finger } from './pointers';
 
@@ -77,6 +78,87 @@ test('if the clock was set back, Stop asks for the length', async ({ app }) => {
   await app.choice('45 minutes').click();
   await app.button('Save').click();
   await expect(app.text('Recorded 45 m of Deep work')).toBeVisible();
+});
+
+test('shown at 61 minutes, then set back an hour, Stop asks and offers those 61', async ({ app }) => {
+  await app.open('/', { rows: [work, aRunningSession(work, '09:00', '10:00')], time: '10:01' });
+  await expect(app.text('+1 m over')).toBeVisible();
+  await app.setTime('09:01');
+  await app.button('Stop').click();
+  await expect(app.text('How long did it last?')).toBeVisible();
+  await app.button('Save').click();
+  await expect(app.text('Recorded 1 h 1 m of Deep work')).toBeVisible();
+});
+
+for (const [time, length] of [
+  ['23:30', '1 h 30 m'],
+  ['22:03', '3 m'],
+  ['00:20', '2 h 20 m'],
+]) {
+  test(`started at 22:00:21, a picked finish of ${time} records ${length}`, async ({ app, page }) => {
+    const rows = [work, aRunningSession(work, '22:00:21', '23:00:21')];
+    await app.open('/', { rows, time: '2027-01-08T07:00Z' });
+    await app.button('Pick a time').click();
+    await page.getByLabel('Finish time').fill(time);
+    await app.button('Save').click();
+    await expect(app.text(`Recorded ${length} of Deep work`)).toBeVisible();
+  });
+}
+
+test.describe('a 1 h timer after four days', () => {
+  const forgotten = { rows: [work, aRunningSession(work, '09:00', '10:00')], time: '2027-01-11T09:00Z' };
+
+  for (const [answers, length] of [
+    [['Finished at planned end'], '1 h'],
+    [['Pick a time', 'Save'], '1 h'],
+    [['Record all 96 hours'], '96 h'],
+  ]) {
+    test(`asks at Stop, and “${answers[0]}” records ${length}`, async ({ app, page }) => {
+      await app.open('/', forgotten);
+      await app.button('Stop').click();
+      for (const name of answers) await page.getByRole('dialog').getByRole('button', { name }).click();
+      await expect(app.text(`Recorded ${length} of Deep work`)).toBeVisible();
+    });
+  }
+
+  test('asks at a switch too, and then starts the other', async ({ app, page }) => {
+    await app.open('/', { ...forgotten, rows: [...forgotten.rows, aCategory('Rest', 2)] });
+    await app.button('Switch').click();
+    await app.button('Switch to Rest').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Finished at' }).click();
+    await expect(app.text('Recorded 1 h of Deep work')).toBeVisible();
+    await expect(app.text('30 m left')).toBeVisible();
+  });
+
+  test('has every choice in view at 360 × 640, with a notch', async ({ app, page }) => {
+    await app.open('/', forgotten);
+    await app.resize({ width: 360, height: 640 });
+    await expectInSight(page.getByRole('timer'));
+    for (const name of ['Finished at planned end', 'Pick a time', 'Stop', 'Discard', 'Switch'])
+      await expectInSight(app.button(name));
+  });
+});
+
+test('Extend always adds 15, and from 15 m over “15 m from now” is offered too', async ({ app }) => {
+  await app.open('/', { rows: [work, aRunningSession(work, '09:00', '09:40')] });
+  await expect(app.button('15 minutes from now')).toBeVisible();
+  const stopAt = await app.button('Stop').boundingBox();
+  await app.button(/^Extend/).click();
+  await expect(app.text('+5 m over')).toBeVisible();
+  await expect(app.button('15 minutes from now')).toHaveCount(0);
+  expect(await app.button('Stop').boundingBox(), 'where Stop is').toEqual(stopAt);
+
+  await app.setTime('10:15');
+  await app.button('15 minutes from now').click();
+  await expect(app.text('15 m left')).toBeVisible();
+});
+
+test('the last minute counts down in seconds', async ({ app, page }) => {
+  await app.open('/', { rows: [work, aRunningSession(work, '09:36', '10:01')] });
+  await expect(app.text('1 m left')).toBeVisible();
+  await app.setTime('10:00:18');
+  await expect(app.text('42 s left')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^42 seconds left/);
 });
 
 for (const path of ['/timer', '/no/such/page']) {

@@ -12,7 +12,7 @@ import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
 import { isMoved } from '@/domain/sessions/pickedTimes';
 import { runningFacts } from '@/domain/sessions/sessionEdits';
 import { useApp } from '@/hooks/useApp';
-import { useLocalClock } from '@/hooks/useClock';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { useTheme } from '@/hooks/useTheme';
@@ -29,7 +29,8 @@ export function CorrectionSheet({ session, onClose }: CorrectionSheetProps): Rea
   const { tw } = useTheme();
   const app = useApp();
   const { zone } = useLocalClock();
-  const facts = runningFacts(session);
+  // Up to now, so that a picked start means the last such time before now, also past midnight.
+  const facts = { ...runningFacts(session), end: useThisMinute() };
   const draft = useSessionDraft(facts);
   const lastStop = useDataDuring(facts, ({ sessions }) => lastStopBefore(sessions, facts.start));
   const offers = lastStop === undefined ? [] : earlierStarts(facts.start, lastStop);

@@ -36,6 +36,9 @@ const mistypeKey = (app: AppDriver) => join(app, 'not an address', 'A'.repeat(28
 
 const running = withTimer('09:15', '10:30');
 const forgotten = { path: '/timer', rows: running, time: '2027-01-09T21:55Z' };
+/** Switched after 45 of its 75 minutes, so that the first timer can be resumed. */
+const switched = { path: '/', rows: running, steps: ['Switch', /^Switch to .*Side project/] };
+const thenSideProject = [`Start ${long.name}`, 'Then…', /^Then .*Side project/];
 const editor = `/session/${record.id}`;
 
 /** Every screen, sheet and dialog. A scene without `rows` has the awkward ones. */
@@ -66,6 +69,33 @@ export const SCENES: Record<string, Scene> = {
   'Dial with a timer': { path: '/', rows: running, steps: [/^Extend/], shows: /^Runs .* into/ },
   'start sheet': { path: '/', steps: [`Start ${long.name}`], shows: /usually takes/ },
 
+  'start sheet from the last Stop, with a note': {
+    path: '/',
+    steps: [/^Start .*Side project/, (app) => app.choice('Since 08:40').click(), 'Add a note'],
+    shows: 'Only record 1 h 20 m',
+  },
+  'start sheet asking what follows': {
+    path: '/',
+    steps: [`Start ${long.name}`, 'Then…', /another length for Wohn/],
+    shows: '4 h',
+  },
+  'Dial offering to resume': {
+    path: '/',
+    rows: running,
+    time: '09:45',
+    steps: ['Stop'],
+    shows: 'Resume',
+  },
+
+  'Timer with a note': { ...switched, steps: [...switched.steps, 'Add a note', /^Second draft/], shows: 'Switch' },
+  'Timer offering what follows': {
+    path: '/',
+    steps: [...thenSideProject, 'Start', (app) => app.setTime('11:20')],
+    shows: '15 m from now',
+  },
+  'note sheet': { ...switched, steps: [...switched.steps, 'Add a note'], shows: '0/200' },
+  'switch sheet': { ...switched, steps: [...switched.steps, 'Switch'], shows: 'Resume' },
+  'sheet asking which end': { ...forgotten, steps: ['Stop'], shows: /^Record all/ },
   'Timer long past its plan': { ...forgotten, shows: 'Pick a time' },
   'finish sheet': { ...forgotten, steps: ['Pick a time'], shows: 'When did you finish?' },
   'correction sheet': { ...forgotten, steps: [/change category/], shows: 'Correct this session' },
