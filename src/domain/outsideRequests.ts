@@ -37,10 +37,13 @@ export function eventFor(request: OutsideRequest, categories: Catalog): SessionE
   switch (action) {
     case 'start':
       return startEvent(request, categories);
+    case 'next':
     case 'stop':
       return sessionId ? { type: action, sessionId } : null;
     case 'extend':
-      return sessionId && plannedEnd ? { type: action, sessionId, plannedEnd } : null;
+    case 'fromNow':
+      if (!sessionId || !plannedEnd) return null;
+      return { type: 'extend', sessionId, plannedEnd, isFromNow: action === 'fromNow' };
     default:
       return null;
   }

@@ -5,12 +5,13 @@ import { plannedSpan } from './sessions/session';
 import type { Settings } from './settings';
 
 /** What a button on a notification asks for. */
-export type ReminderAction = 'stop' | 'extend';
+export type ReminderAction = 'stop' | 'extend' | 'fromNow' | 'next';
 
 /** Each rings `fromMin` after the planned end, and its words are true until `untilMin` after it. */
 const TIMER_REMINDERS = [
-  { kind: 'remindAtEnd', fromMin: 0, untilMin: Infinity },
-  { kind: 'remindBefore5', fromMin: -5, untilMin: 0 },
+  { kind: 'remindAtEnd', fromMin: 0, untilMin: Infinity, actions: ['next', 'stop', 'extend'] },
+  { kind: 'remindBefore5', fromMin: -5, untilMin: 0, actions: ['stop', 'extend'] },
+  { kind: 'remindOver30', fromMin: 30, untilMin: Infinity, actions: ['next', 'stop', 'fromNow'] },
 ] as const;
 
 /** Each is named after its switch. */
@@ -27,6 +28,8 @@ export interface Reminder {
   readonly categoryId: string;
   readonly plannedMs: number;
   readonly actions: readonly ReminderAction[];
+  /** What its `next` button starts. */
+  readonly followedBy?: RunningSession['followedBy'];
   readonly subject: RequestSubject;
 }
 
@@ -42,17 +45,18 @@ export function timerReminders({
   settings,
 }: Pick<ReminderSources, 'running' | 'settings'>): Reminder[] {
   if (!running) return [];
-  const { id: sessionId, categoryId, plannedEnd } = running;
+  const { id: sessionId, categoryId, plannedEnd, followedBy } = running;
   const afterEnd = (minutes: number): Instant => fromIso(plannedEnd) + minutes * MINUTE;
   const switchedOn = TIMER_REMINDERS.filter(({ kind }) => settings[kind]);
-  return switchedOn.map(({ kind, fromMin, untilMin }) => ({
+  return switchedOn.map(({ kind, fromMin, untilMin, actions }) => ({
     id: kind,
     kind,
     at: afterEnd(fromMin),
     until: afterEnd(untilMin),
     categoryId,
     plannedMs: lengthOf(plannedSpan(running)),
-    actions: ['stop', 'extend'],
+    actions: actions.filter((action) => action !== 'next' || followedBy),
+    followedBy,
     subject: { sessionId, plannedEnd },
   }));
 }

@@ -21,6 +21,7 @@ export const SETTINGS = {
   soundId: setting((z) => z.string(), DEFAULT_SOUND),
   remindAtEnd: setting((z) => z.boolean(), true),
   remindBefore5: setting((z) => z.boolean(), false),
+  remindOver30: setting((z) => z.boolean(), true),
 };
 
 export type Settings = {

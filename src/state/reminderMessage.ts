@@ -1,16 +1,22 @@
 import type { Catalog } from '@/domain/categories/catalog';
-import type { Reminder } from '@/domain/reminders';
+import type { Reminder, ReminderAction } from '@/domain/reminders';
 import { categoryName } from '@/i18n/categoryName';
+import { planWords } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
 import type { ReminderMessage } from '@/services/reminderScheduler';
 
-export const reminderMessage = (
-  { kind, categoryId, plannedMs, actions, subject }: Reminder,
-  categories: Catalog,
-): ReminderMessage => ({
-  title: categoryName(categories, categoryId),
+function labelOf(action: ReminderAction, { followedBy }: Reminder, categories: Catalog): string {
+  if (action !== 'next') return t(`timer.${action}`);
+  return followedBy ? planWords('then.start', followedBy, categories).shown : '';
+}
+
+export const reminderMessage = (reminder: Reminder, categories: Catalog): ReminderMessage => ({
+  title: categoryName(categories, reminder.categoryId),
   // A notification has no text of its own for a screen reader, so its units are written out.
-  body: t(`reminders.${kind}`, { duration: plannedMs }).spoken,
-  buttons: actions.map((action) => ({ action, label: t(`timer.${action}`) })),
-  ...subject,
+  body: t(`reminders.${reminder.kind}`, { duration: reminder.plannedMs }).spoken,
+  buttons: reminder.actions.map((action) => ({
+    action,
+    label: labelOf(action, reminder, categories),
+  })),
+  ...reminder.subject,
 });

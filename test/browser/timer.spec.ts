@@ -80,7 +80,9 @@ test('if the clock was set back, Stop asks for the length', async ({ app }) => {
   await expect(app.text('Recorded 45 m of Deep work')).toBeVisible();
 });
 
-test('shown at 61 minutes, then set back an hour, Stop asks and offers those 61', async ({ app }) => {
+test('shown at 61 minutes, then set back an hour, Stop asks and offers those 61', async ({
+  app,
+}) => {
   await app.open('/', { rows: [work, aRunningSession(work, '09:00', '10:00')], time: '10:01' });
   await expect(app.text('+1 m over')).toBeVisible();
   await app.setTime('09:01');
@@ -95,7 +97,10 @@ for (const [time, length] of [
   ['22:03', '3 m'],
   ['00:20', '2 h 20 m'],
 ]) {
-  test(`started at 22:00:21, a picked finish of ${time} records ${length}`, async ({ app, page }) => {
+  test(`started at 22:00:21, a picked finish of ${time} records ${length}`, async ({
+    app,
+    page,
+  }) => {
     const rows = [work, aRunningSession(work, '22:00:21', '23:00:21')];
     await app.open('/', { rows, time: '2027-01-08T07:00Z' });
     await app.button('Pick a time').click();
@@ -106,7 +111,10 @@ for (const [time, length] of [
 }
 
 test.describe('a 1 h timer after four days', () => {
-  const forgotten = { rows: [work, aRunningSession(work, '09:00', '10:00')], time: '2027-01-11T09:00Z' };
+  const forgotten = {
+    rows: [work, aRunningSession(work, '09:00', '10:00')],
+    time: '2027-01-11T09:00Z',
+  };
 
   for (const [answers, length] of [
     [['Finished at planned end'], '1 h'],
@@ -116,7 +124,8 @@ test.describe('a 1 h timer after four days', () => {
     test(`asks at Stop, and “${answers[0]}” records ${length}`, async ({ app, page }) => {
       await app.open('/', forgotten);
       await app.button('Stop').click();
-      for (const name of answers) await page.getByRole('dialog').getByRole('button', { name }).click();
+      for (const name of answers)
+        await page.getByRole('dialog').getByRole('button', { name }).click();
       await expect(app.text(`Recorded ${length} of Deep work`)).toBeVisible();
     });
   }
@@ -139,7 +148,9 @@ test.describe('a 1 h timer after four days', () => {
   });
 });
 
-test('Extend always adds 15, and from 15 m over “15 m from now” is offered too', async ({ app }) => {
+test('Extend always adds 15, and from 15 m over “15 m from now” is offered too', async ({
+  app,
+}) => {
   await app.open('/', { rows: [work, aRunningSession(work, '09:00', '09:40')] });
   await expect(app.button('15 minutes from now')).toBeVisible();
   const stopAt = await app.button('Stop').boundingBox();

@@ -55,7 +55,9 @@ test('switching to any of 12 categories takes 2 taps', async ({ app }) => {
 
 test('Switch lists recent categories first, with their last lengths', async ({ app, page }) => {
   const earlier = [aRecord(study, '07:00', '07:50'), aRecord(categories[11], '08:00', '08:10')];
-  await app.open('/', { rows: [...categories, ...earlier, aRunningSession(work, '09:00', '11:00')] });
+  await app.open('/', {
+    rows: [...categories, ...earlier, aRunningSession(work, '09:00', '11:00')],
+  });
   await app.button('Switch').click();
   await expect(page.getByRole('dialog')).toContainText(/Garden10 m.{0,4}Study50 m.{0,4}Rest30 m/);
 });
@@ -105,7 +107,9 @@ test('resuming from the dial takes 1 tap, and leaves the last length as it was c
   await expect(page.getByRole('textbox', { name: 'Duration' })).toHaveValue('2 h');
 });
 
-test('each later phase of work and rest takes 1 tap, and none starts by itself', async ({ app }) => {
+test('each later phase of work and rest takes 1 tap, and none starts by itself', async ({
+  app,
+}) => {
   await app.open('/', { rows: categories });
   await tap(app, 'Start Work', '25 minutes', 'Then…', /length for Rest$/, '5 minutes, Then Rest');
   await expect(app.text('Then Rest 5 m')).toBeVisible();
@@ -158,7 +162,10 @@ test.describe('half an hour after the last Stop', () => {
   });
 
   test('the timer’s correction reaches back to it, and shows the actual start', async ({ app }) => {
-    await app.open('/', { rows: [...rows, aRunningSession(study, '14:40', '15:05')], time: '14:48' });
+    await app.open('/', {
+      rows: [...rows, aRunningSession(study, '14:40', '15:05')],
+      time: '14:48',
+    });
     await expect(app.text(/^Started/)).toHaveCount(0);
     expect(await tap(app, /change category or start$/, 'Since 14:09', 'Save')).toBe(3);
     await expectTimer(app, 'Study', '17 m left');
@@ -175,7 +182,8 @@ test.describe('notes', () => {
     aRecord(study, '08:00', '08:30', { note: 'Flash cards' }),
     aRecord(work, '09:00', '09:30', { note: 'Report' }),
   ];
-  const suggestions = (page) => page.getByRole('group', { name: 'Recent notes' }).getByRole('button');
+  const suggestions = (page) =>
+    page.getByRole('group', { name: 'Recent notes' }).getByRole('button');
 
   test('one while running takes 2 taps, typed or suggested', async ({ app, page }) => {
     await app.open('/', { rows: [...rows, aRunningSession(study, '09:50', '10:20')] });
@@ -190,7 +198,10 @@ test.describe('notes', () => {
     await expect(app.button('Chapter 3, change note')).toBeVisible();
   });
 
-  test('the start sheet suggests its category’s, and loses none that was typed', async ({ app, page }) => {
+  test('the start sheet suggests its category’s, and loses none that was typed', async ({
+    app,
+    page,
+  }) => {
     await app.open('/', { rows });
     await tap(app, 'Start Study', 'Add a note');
     await expect(suggestions(page)).toHaveText(['Flash cards', 'Chapter 3']);

@@ -2,6 +2,8 @@ export const reminders = {
   'reminders.remindAtEnd':
     'Time’s up. You planned {duration, length}, and the timer keeps running.',
   'reminders.remindBefore5': '5 minutes left of the {duration, length} you planned.',
+  'reminders.remindOver30':
+    'Still going? That’s 30 minutes past the {duration, length} you planned.',
   'reminders.channel': 'Reminders: {sound}',
 
   'sound.chime': 'Chime',

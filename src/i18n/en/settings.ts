@@ -32,6 +32,8 @@ export const settings = {
   'settings.remindAtEnd.detail': 'When your time is up',
   'settings.remindBefore5': '5 minutes before',
   'settings.remindBefore5.detail': 'Time to wrap up',
+  'settings.remindOver30': '30 minutes over',
+  'settings.remindOver30.detail': 'In case you forgot to stop',
   'settings.nextAt': 'Next at {time}',
 
   'permission.blocked': 'Notifications are off, so reminders sound only while Sweephand is open.',

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { MINUTE, SECOND } from '@/core/time';
+import { eventFor } from '@/domain/outsideRequests';
 import { SOUNDS } from '@/domain/sounds';
 import { aCategory, aRunningSession, aSettingsRow, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
@@ -7,7 +8,13 @@ import { testDevice } from '@test/testDevice';
 import { saveCategory } from '../categoryActions';
 import { storeRows } from '../commit';
 import { changeSettings } from '../settingsActions';
-import { discardSession, extendSession, startSession, stopSession } from '../timerActions';
+import {
+  discardSession,
+  extendSession,
+  sendToTimer,
+  startSession,
+  stopSession,
+} from '../timerActions';
 
 const study = aCategory('Study', 1);
 
@@ -18,7 +25,9 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 async function phone(settings = {}, scheduler = {}) {
-  const device = await testDevice({ rows: [study, aSettingsRow(settings)] });
+  const device = await testDevice({
+    rows: [study, aSettingsRow({ remindOver30: false, ...settings })],
+  });
   Object.assign(device.reminders, scheduler);
   await settled();
   return device;
@@ -36,6 +45,13 @@ async function pending(device) {
 
 const pendingTimes = async (device) =>
   (await pending(device)).map((reminder) => new Date(reminder.at).toISOString().slice(11, 16));
+
+function pressTwice(device, id, action, time) {
+  const event = eventFor({ ...device.reminders.pending.get(id), action }, device.data().categories);
+  device.setTime(time);
+  sendToTimer(device.app, event);
+  sendToTimer(device.app, event);
+}
 
 async function tickAt(device, time) {
   device.setTime(time);
@@ -58,10 +74,13 @@ describe('scheduling', () => {
     expect(console.warn).not.toHaveBeenCalled();
   });
 
-  test('by default the end chimes, and nothing rings before it', async () => {
+  test('by default the end chimes, and again 30 minutes on, and nothing rings before it', async () => {
     const device = await testDevice({ rows: [study] });
     await start(device, 50);
-    expect(await pending(device)).toMatchObject([{ at: at('10:50'), sound: 'chime' }]);
+    expect(await pending(device)).toMatchObject([
+      { at: at('10:50'), sound: 'chime' },
+      { at: at('11:20'), body: 'Still going? That’s 30 minutes past the 50 minutes you planned.' },
+    ]);
   });
 
   test('reminders name the category and the plan, and follow a rename', async () => {
@@ -75,6 +94,32 @@ describe('scheduling', () => {
         body: 'Time’s up. You planned 1 hour 30 minutes, and the timer keeps running.',
       },
     ]);
+  });
+
+  test('from the planned end on, a button starts what follows, once, and the next leads back', async () => {
+    const device = await phone({ remindBefore5: true, remindOver30: true });
+    const rest = aCategory('Rest', 2);
+    storeRows(device.app, [rest], { isPending: false });
+    const followedBy = { categoryId: rest.id, durationMin: 5, backMin: 25 };
+    startSession(device.app, { categoryId: study.id, durationMin: 25, followedBy });
+    const labels = async () =>
+      (await pending(device)).map(({ buttons }) => buttons.map(({ label }) => label).join(', '));
+    expect(await labels()).toEqual([
+      'Stop, Extend +15 m',
+      'Start Rest 5 m, Stop, Extend +15 m',
+      'Start Rest 5 m, Stop, 15 m from now',
+    ]);
+
+    pressTwice(device, 'remindAtEnd', 'next', '10:26');
+    expect(await pendingTimes(device)).toEqual(['10:31', '11:01']);
+    expect((await labels())[0]).toBe('Start Study 25 m, Stop, Extend +15 m');
+  });
+
+  test('at 30 minutes over, “15 m from now” makes it ring again', async () => {
+    const device = await phone({ remindOver30: true });
+    await start(device, 10);
+    pressTwice(device, 'remindOver30', 'fromNow', '10:42');
+    expect(await pendingTimes(device)).toEqual(['10:57', '11:27']);
   });
 
   test('a change of appearance leaves the reminders alone', async () => {
@@ -143,6 +188,7 @@ describe('scheduling', () => {
       {
         remindAtEnd: fc.boolean(),
         remindBefore5: fc.boolean(),
+        remindOver30: fc.boolean(),
         soundId: fc.constantFrom(...SOUNDS, 'from-a-newer-version'),
       },
       { requiredKeys: [] },
@@ -168,7 +214,11 @@ describe('scheduling', () => {
       const { id: sessionId, plannedEnd } = sessions.running;
       const sound = SOUNDS.includes(chosen.soundId) ? chosen.soundId : 'chime';
       const end = Date.parse(plannedEnd);
-      return [chosen.remindBefore5 && end - 5 * MINUTE, chosen.remindAtEnd && end]
+      return [
+        chosen.remindBefore5 && end - 5 * MINUTE,
+        chosen.remindAtEnd && end,
+        chosen.remindOver30 && end + 30 * MINUTE,
+      ]
         .filter((time) => time > clock.time)
         .map((time) => ({ at: time, sound, title: categories.all[0].name, sessionId, plannedEnd }));
     }

@@ -87,7 +87,11 @@ export const SCENES: Record<string, Scene> = {
     shows: 'Resume',
   },
 
-  'Timer with a note': { ...switched, steps: [...switched.steps, 'Add a note', /^Second draft/], shows: 'Switch' },
+  'Timer with a note': {
+    ...switched,
+    steps: [...switched.steps, 'Add a note', /^Second draft/],
+    shows: 'Switch',
+  },
   'Timer offering what follows': {
     path: '/',
     steps: [...thenSideProject, 'Start', (app) => app.setTime('11:20')],
