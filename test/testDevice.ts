@@ -1,3 +1,4 @@
+import type { UserData } from '@/domain/userData';
 import type { Services } from '@/services/services';
 import { openApp, type OpenApp } from '@/state/openApp';
 import { seedIfEmpty } from '../dev/seedIfEmpty';
@@ -17,7 +18,7 @@ export interface DeviceOptions {
 
 export type TestDevice = ReturnType<typeof testServices> & {
   app: OpenApp;
-  data(): ReturnType<OpenApp['data']['getState']>;
+  data(): UserData;
   setTime(time: string): void;
   /** Kills the app, with whatever it had not yet written, and opens it again. */
   relaunch(): Promise<TestDevice>;
@@ -35,7 +36,7 @@ async function launch(
   return {
     ...services,
     app,
-    data: app.data.getState,
+    data: () => app.data.getState().all as UserData,
     setTime: (time) => void (services.clock.time = at(time)),
     relaunch() {
       app.close();

@@ -1,3 +1,4 @@
+import { KINDS } from '@/domain/rowKinds';
 import type { Row } from '@/domain/rows';
 import { hasValidTimes } from '@/domain/rowTimes';
 import type { Disk } from './disk';
@@ -23,5 +24,7 @@ export const clearJournal = (disk: Disk): void => disk.write(JOURNAL, { rows: []
 /** The rows of the change that the last run did not finish writing. */
 export function interruptedRows(disk: Disk): Row[] {
   const rows = disk.documents.get(JOURNAL)?.rows;
-  return Array.isArray(rows) ? rows.filter(hasValidTimes) : [];
+  return Array.isArray(rows)
+    ? rows.filter((row) => KINDS.includes(row?.kind) && hasValidTimes(row))
+    : [];
 }

@@ -1,4 +1,5 @@
 import type * as z from 'zod/mini';
+import type { IsoTime } from '@/core/time';
 import { categorySchema, planItemSchema, sessionSchema, settingsSchema } from './rows';
 import type { LiveRow } from './rows';
 import { DEFAULT_SETTINGS } from './settings';
@@ -13,6 +14,8 @@ interface RowKind<Live> {
    * Stored stamps name such a part by its first field, so that one must stay first.
    */
   readonly jointParts: readonly (readonly [keyof Live, ...(keyof Live)[]])[];
+  /** The times that place a row in the calendar, its start first. Without, it loads at launch. */
+  times?(row: Live): IsoTime[];
   /** What a field reads as while the row lacks it. A kind with defaults has them with no row too. */
   readonly defaults?: Partial<Live>;
 }
@@ -21,9 +24,20 @@ interface RowKind<Live> {
 export const ROW_KINDS: { readonly [Name in Kind]: RowKind<Extract<LiveRow, { kind: Name }>> } = {
   settings: { schema: () => settingsSchema, jointParts: [], defaults: DEFAULT_SETTINGS },
   category: { schema: () => categorySchema, jointParts: [['mergedInto', 'mergedAs']] },
-  planItem: { schema: () => planItemSchema, jointParts: [['start', 'weekStart', 'usualStart']] },
+  planItem: {
+    schema: () => planItemSchema,
+    times: ({ start, usualStart }) => [start, usualStart ?? start],
+    jointParts: [['start', 'weekStart', 'usualStart']],
+  },
   session: {
     schema: () => sessionSchema,
+    times: (row) => [
+      row.actualStart,
+      row.state === 'finished' ? row.actualEnd : row.actualStart,
+      row.plannedStart,
+      row.plannedEnd,
+      row.firstPlannedEnd ?? row.plannedEnd,
+    ],
     jointParts: [
       ['state', 'actualEnd'],
       ['plannedEnd', 'firstPlannedEnd'],

@@ -1,6 +1,7 @@
 import { DAY, fromIso, MINUTE, type IsoTime, type Span } from '@/core/time';
 import { MAX_PLAN_MIN } from './limits';
-import type { Row } from './rows';
+import { ROW_KINDS } from './rowKinds';
+import type { LiveRow, Row } from './rows';
 
 export const ALL_TIME: Span = { start: -Infinity, end: Infinity };
 export const NO_TIME: Span = { start: Infinity, end: -Infinity };
@@ -8,24 +9,9 @@ export const NO_TIME: Span = { start: Infinity, end: -Infinity };
 const ISO_TIME =
   /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
-/** The times that place a row in the calendar, its start first. */
 function timesOf(row: Row): IsoTime[] {
-  if (row.deleted) return [];
-  switch (row.kind) {
-    case 'session':
-      return [
-        row.actualStart,
-        row.state === 'finished' ? row.actualEnd : row.actualStart,
-        row.plannedStart,
-        row.plannedEnd,
-        row.firstPlannedEnd ?? row.plannedEnd,
-      ];
-    case 'planItem':
-      return [row.start, row.usualStart ?? row.start];
-    case 'category':
-    case 'settings':
-      return [];
-  }
+  const kind: { times?(row: LiveRow): IsoTime[] } = ROW_KINDS[row.kind];
+  return row.deleted ? [] : (kind.times?.(row) ?? []);
 }
 
 /** Such as `2027-01`, in UTC. Empty for a row that has no place in the calendar. */

@@ -54,10 +54,6 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
       .filter((item) => latest(item) > start && earliest(item) < end);
   }
 
-  firstStartingAfter(time: IsoTime): Item | undefined {
-    return this.all[firstPassing(this.all, (item) => this.keys.start(item) > time)];
-  }
-
   changed(removed: readonly Item[], added: readonly Item[]): Timeline<Item> {
     if (removed.length + added.length === 0) return this;
     const { start } = this.keys;

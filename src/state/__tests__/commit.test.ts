@@ -117,12 +117,12 @@ describe('Undo', () => {
     const undo = movePlanItem(app, item.id, at('15:00'));
     arrive(app, tombstoneOf(item));
     undo();
-    expect(app.data.getState().plan.all).toEqual([]);
+    expect(app.data.getState().all.plan.all).toEqual([]);
   });
 
   test('takes back the repeats of an item that was itself not changed', async () => {
     const app = await openApp();
     const { undo } = savePlanItem(app, draftOf(item), { id: item.id, weekdays: [0, 1] });
-    expect([undo(), app.data.getState().plan.all]).toEqual([true, [item]]);
+    expect([undo(), app.data.getState().all.plan.all]).toEqual([true, [item]]);
   });
 });

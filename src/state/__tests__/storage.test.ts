@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { DAY, MINUTE, toIso } from '@/core/time';
-import { aCategory, aPlanItem, aRecord, aRunningSession, at, iso } from '@test/rows';
+import { KINDS } from '@/domain/rowKinds';
+import { aCategory, aPlanItem, aRecord, aRunningSession, aSettingsRow, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { sampleRows } from '../../../dev/sampleRows';
@@ -26,6 +27,18 @@ afterEach(() => jest.useRealTimers());
 test('6,000 sessions all load from a store that refuses to read a value over 2 MB', async () => {
   const device = await (await testDevice({ rows: history(6000) })).relaunch();
   expect(recordCount(device)).toBe(6000);
+});
+
+test('a row of every kind is saved', async () => {
+  const device = await testDevice();
+  commit(device.app, [
+    aSettingsRow({ appearance: 'dark' }),
+    work,
+    aPlanItem(work, '12:00', 30),
+    aRecord(work, '08:00', '09:00'),
+  ]);
+  await device.app.disk.saved();
+  expect((await device.relaunch()).app.archive.rows().map(({ kind }) => kind)).toEqual(KINDS);
 });
 
 test('no value is short enough for iOS to lose in a kill', async () => {
