@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { View, type DimensionValue, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
@@ -29,6 +29,7 @@ interface PlanBarProps {
   readonly height?: number;
   /** Draws a line across the bar where the plan ends. */
   readonly marksPlan?: boolean;
+  readonly style?: ViewStyle;
 }
 
 /** Actual time against the plan: solid within it, hatched past it, grey where it fell short. */
@@ -41,6 +42,7 @@ export function PlanBar({
   scaleMs,
   height = 6,
   marksPlan,
+  style,
 }: PlanBarProps): ReactNode {
   const { tw, slotColor } = useTheme();
   const { fill } = slotColor(slot);
@@ -50,7 +52,10 @@ export function PlanBar({
   const solid = (ms: number): ReactNode =>
     ms > 0 && <View style={{ width: share(ms, wholeMs), backgroundColor: fill }} />;
   return (
-    <View aria-hidden style={{ height, minWidth: height, width: share(wholeMs, scaleMs) }}>
+    <View
+      aria-hidden
+      style={{ height, minWidth: height, width: share(wholeMs, scaleMs), ...style }}
+    >
       <View
         style={tw.style(
           'flex-1 flex-row overflow-hidden rounded-full',

@@ -44,6 +44,8 @@ export function RecordForm({ title, form, footer, children }: RecordFormProps): 
 
   function placeTimes({ nativeEvent }: LayoutChangeEvent): void {
     timesTop.current = nativeEvent.layout.y;
+    // The ways out make the form longer, so only now can it scroll far enough.
+    if (overlapAt) body.current?.scrollTo({ y: timesTop.current, animated });
   }
 
   return (

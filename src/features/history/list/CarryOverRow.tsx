@@ -6,11 +6,12 @@ import { actualSpan } from '@/domain/sessions/session';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
+import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 import { BriefRow } from './BriefRow';
-import { RowFrame, type RowPlace } from './RowFrame';
+import { rowFrame, type RowPlace } from './rowFrame';
 
 interface CarryOverRowProps extends RowPlace, Span {
   readonly record: FinishedSession;
@@ -23,20 +24,20 @@ export const CarryOverRow = memo(function CarryOverRow({
   end,
   ...place
 }: CarryOverRowProps): ReactNode {
+  const { tw } = useTheme();
   const { name, slot } = useCategoryLook(record.categoryId);
   const time = timeText(end, useLocalClock());
   return (
-    <RowFrame {...place}>
-      <BriefRow
-        leading={<SlotBadge slot={slot} />}
-        text={
-          end < actualSpan(record).end
-            ? t('history.carriedAllDay', { name })
-            : t('history.carriedUntil', { name, time })
-        }
-        length={lengthPhrase(lengthOf({ start, end }))}
-        onPress={() => openRecord(record.id)}
-      />
-    </RowFrame>
+    <BriefRow
+      leading={<SlotBadge slot={slot} />}
+      text={
+        end < actualSpan(record).end
+          ? t('history.carriedAllDay', { name })
+          : t('history.carriedUntil', { name, time })
+      }
+      length={lengthPhrase(lengthOf({ start, end }))}
+      onPress={() => openRecord(record.id)}
+      style={rowFrame(tw, place)}
+    />
   );
 });

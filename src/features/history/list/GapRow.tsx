@@ -7,21 +7,19 @@ import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { timeRangeText } from '@/i18n/times';
 import { BriefRow } from './BriefRow';
-import { RowFrame } from './RowFrame';
+import { rowFrame } from './rowFrame';
 
 /** The time between two records, which a tap offers to fill. */
 export const GapRow = memo(function GapRow(gap: Span): ReactNode {
   const { tw } = useTheme();
   return (
-    <RowFrame isFirst={false} isLast={false}>
-      <BriefRow
-        leading={<Icon name="add" size={18} color="action" />}
-        text={timeRangeText(gap, useLocalClock())}
-        length={t('history.gap', { duration: lengthOf(gap) })}
-        accessibilityHint={t('history.gapHint')}
-        onPress={() => openNewRecord(gap)}
-        style={tw`bg-page`}
-      />
-    </RowFrame>
+    <BriefRow
+      leading={<Icon name="add" size={18} color="action" />}
+      text={timeRangeText(gap, useLocalClock())}
+      length={t('history.gap', { duration: lengthOf(gap) })}
+      accessibilityHint={t('history.gapHint')}
+      onPress={() => openNewRecord(gap)}
+      style={[rowFrame(tw), tw`bg-page`]}
+    />
   );
 });

@@ -15,10 +15,10 @@ import { GapRow } from './GapRow';
 import { RecordRow } from './RecordRow';
 
 /** Each change works the lines out again, so there are only as many as scrolling has called for. */
-const FIRST_LINES = 80;
-const LINES_ON_A_SCREEN = 12;
-/** The one in view, and two on either side. */
-const SCREENS_MOUNTED = 5;
+const FIRST_LINES = 60;
+const LINES_ON_A_SCREEN = 11;
+/** Around the one in view. Most visits never scroll, and pay for little that they do not see. */
+const SCREENS_MOUNTED = { atFirst: 1.5, scrolling: 5 };
 
 function keyOf(line: HistoryLine): string {
   if (line.kind === 'heading') return line.day;
@@ -42,6 +42,7 @@ export const RecordList = memo(function RecordList({
   const { zone } = useLocalClock();
   const covered = useDockHeight();
   const [count, setCount] = useState(FIRST_LINES);
+  const [screens, setScreens] = useState(SCREENS_MOUNTED.atFirst);
   const lines = useMemo(
     () => historyLines({ log, found, zone }, count, { last: lastDay }),
     [log, found, zone, count, lastDay],
@@ -86,9 +87,10 @@ export const RecordList = memo(function RecordList({
         ) : null
       }
       initialNumToRender={LINES_ON_A_SCREEN}
-      windowSize={SCREENS_MOUNTED}
+      windowSize={screens}
+      onScroll={() => setScreens(SCREENS_MOUNTED.scrolling)}
       onEndReached={() => lines.length >= count && setCount(lines.length * 2)}
-      onEndReachedThreshold={SCREENS_MOUNTED}
+      onEndReachedThreshold={screens}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}

@@ -17,7 +17,7 @@ import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { deleteRecordAndTell } from '../recordToasts';
-import { RowFrame, type RowPlace } from './RowFrame';
+import { rowFrame, type RowPlace } from './rowFrame';
 import { SwipeRow } from './SwipeRow';
 
 /** Bars share one scale, so that rows compare at a glance. A longer session fills the width. */
@@ -54,59 +54,57 @@ export const RecordRow = memo(function RecordRow({
   const share = onThisDayMs < actualMs && t('history.onThisDay', { duration: onThisDayMs });
 
   return (
-    <RowFrame {...place}>
-      <SwipeRow
-        id={record.id}
-        label={dotted(
-          name,
-          times,
-          spokenDuration(actualMs),
-          spoken(plan),
-          share && share.spoken,
-          isOverlapping && t('history.overlapMark'),
-          record.note,
-        )}
-        onPress={() => openRecord(record.id)}
-        onDelete={() => deleteRecordAndTell(app, record)}
-      >
-        <SlotBadge slot={slot} size={28} />
-        <View style={tw`flex-1`}>
-          <View style={tw`flex-row gap-3`}>
-            <Text weight="semibold" numberOfLines={2} style={tw`flex-1`}>
-              {name}
-            </Text>
-            <Text weight="semibold">{durationText(actualMs)}</Text>
-          </View>
-          <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-            <Text variant="small" style={tw`shrink`}>
-              {dotted(times, share && share.shown)}
-            </Text>
-            <Text variant="small">{shown(plan)}</Text>
-          </View>
-          {record.note ? (
-            <Text variant="small" color="ink" numberOfLines={2}>
-              {record.note}
-            </Text>
-          ) : null}
-          {isOverlapping && (
-            <View style={tw`flex-row items-center gap-1`}>
-              <Icon name="warning-outline" size={14} color="caution" />
-              <Text variant="small" weight="semibold" color="caution" style={tw`shrink`}>
-                {t('history.overlapMark')}
-              </Text>
-            </View>
-          )}
-          <View style={tw`pt-1.5`}>
-            <PlanBar
-              slot={slot}
-              actualMs={actualMs}
-              plannedMs={plannedMs}
-              overrunMs={overrunMs(record)}
-              scaleMs={Math.max(BAR_SCALE_MS, actualMs, plannedMs ?? 0)}
-            />
-          </View>
+    <SwipeRow
+      id={record.id}
+      label={dotted(
+        name,
+        times,
+        spokenDuration(actualMs),
+        spoken(plan),
+        share && share.spoken,
+        isOverlapping && t('history.overlapMark'),
+        record.note,
+      )}
+      onPress={() => openRecord(record.id)}
+      onDelete={() => deleteRecordAndTell(app, record)}
+      style={rowFrame(tw, place)}
+    >
+      <SlotBadge slot={slot} size={28} />
+      <View style={tw`flex-1`}>
+        <View style={tw`flex-row gap-3`}>
+          <Text weight="semibold" numberOfLines={2} style={tw`flex-1`}>
+            {name}
+          </Text>
+          <Text weight="semibold">{durationText(actualMs)}</Text>
         </View>
-      </SwipeRow>
-    </RowFrame>
+        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+          <Text variant="small" style={tw`shrink`}>
+            {dotted(times, share && share.shown)}
+          </Text>
+          <Text variant="small">{shown(plan)}</Text>
+        </View>
+        {record.note ? (
+          <Text variant="small" color="ink" numberOfLines={2}>
+            {record.note}
+          </Text>
+        ) : null}
+        {isOverlapping && (
+          <View style={tw`flex-row items-center gap-1`}>
+            <Icon name="warning-outline" size={14} color="caution" />
+            <Text variant="small" weight="semibold" color="caution" style={tw`shrink`}>
+              {t('history.overlapMark')}
+            </Text>
+          </View>
+        )}
+        <PlanBar
+          slot={slot}
+          actualMs={actualMs}
+          plannedMs={plannedMs}
+          overrunMs={overrunMs(record)}
+          scaleMs={Math.max(BAR_SCALE_MS, actualMs, plannedMs ?? 0)}
+          style={tw`mt-1.5`}
+        />
+      </View>
+    </SwipeRow>
   );
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
@@ -17,11 +17,19 @@ interface SwipeRowProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly onDelete: () => void;
+  readonly style: ViewStyle;
   readonly children: ReactNode;
 }
 
 /** A row that a tap opens and a swipe to the left deletes. Screen readers get a Delete action. */
-export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowProps): ReactNode {
+export function SwipeRow({
+  id,
+  label,
+  onPress,
+  onDelete,
+  style,
+  children,
+}: SwipeRowProps): ReactNode {
   const { tw } = useTheme();
   const { width } = useWindowDimensions();
   const isCalm = useCalmMotion();
@@ -51,7 +59,7 @@ export function SwipeRow({ id, label, onPress, onDelete, children }: SwipeRowPro
 
   return (
     <GestureDetector gesture={swipe}>
-      <View collapsable={false}>
+      <View collapsable={false} style={style}>
         {isSwiped && (
           <View
             aria-hidden
