@@ -6,6 +6,7 @@ import {
   archivedCategory,
   editedCategory,
   returnedCategory,
+  untickedRivals,
   type CategoryDraft,
   type NameProblem,
 } from '@/domain/categories/category';
@@ -18,6 +19,12 @@ const catalogIn = (app: App): Catalog => app.data.getState().categories;
 /** Sync can replace what a screen holds. */
 const current = (app: App, held: Category): Category => catalogIn(app).byId.get(held.id) ?? held;
 
+/** Undo brings back only this category, so that it has its ring to itself again. */
+function commitCategory(app: App, category: Category): Undo {
+  commit(app, untickedRivals(catalogIn(app), category));
+  return commitWithUndo(app, [category]);
+}
+
 /** Adds a category, or changes `existing`. */
 export function saveCategory(
   app: App,
@@ -27,7 +34,7 @@ export function saveCategory(
   const outcome = existing
     ? editedCategory(catalogIn(app), current(app, existing), draft)
     : addedCategory(catalogIn(app), draft, app.newId(), app.now());
-  return { ...outcome, undo: commitWithUndo(app, outcome.ok ? [outcome.value] : []) };
+  return { ...outcome, undo: outcome.ok ? commitCategory(app, outcome.value) : () => true };
 }
 
 export function activateCategory(app: App, category: Category): void {
@@ -35,7 +42,7 @@ export function activateCategory(app: App, category: Category): void {
 }
 
 export const archiveCategory = (app: App, category: Category): Undo =>
-  commitWithUndo(app, [archivedCategory(current(app, category))]);
+  commitCategory(app, archivedCategory(current(app, category)));
 
 export function bringBackCategory(app: App, category: Category): void {
   commit(app, [returnedCategory(catalogIn(app), current(app, category))]);

@@ -32,6 +32,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
     target.id ? categories.byId.get(target.id) : undefined,
   );
   const saved = { name: existing?.name ?? '', slot: existing?.slot ?? target.slot };
+  const isOnDial = useData(({ categories }) => existing && categories.active[existing.slot] === existing);
   // A field that is untouched follows what sync brings.
   const [name = saved.name, setName] = useState<string>();
   const [slot = saved.slot, setSlot] = useState<Slot>();
@@ -46,7 +47,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
 
   const save = (): void =>
     saveAnd((category, undo) => {
-      if (existing?.isActiveInSlot && !category.isActiveInSlot)
+      if (isOnDial && !category.isActiveInSlot)
         offerUndo(t('categories.leftDialToast', { name: category.name }), undo);
     });
 

@@ -56,8 +56,10 @@ test('of two active in a slot the newer has the ring, and archiving it does not 
   const newer = aCategory('Email', 1, { updatedAt: '2027-01-02T00:00:00.000Z' });
   const { app, rings } = await setUp([work, newer]);
   expect(rings()).toEqual({ 1: 'Email' });
-  archiveCategory(app, newer);
+  const undo = archiveCategory(app, newer);
   expect(rings()).toEqual({});
+  undo();
+  expect(rings()).toEqual({ 1: 'Email' });
 });
 
 test.each([
