@@ -32,7 +32,9 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
     target.id ? categories.byId.get(target.id) : undefined,
   );
   const saved = { name: existing?.name ?? '', slot: existing?.slot ?? target.slot };
-  const isOnDial = useData(({ categories }) => existing && categories.active[existing.slot] === existing);
+  const isOnDial = useData(
+    ({ categories }) => existing && categories.active[existing.slot] === existing,
+  );
   // A field that is untouched follows what sync brings.
   const [name = saved.name, setName] = useState<string>();
   const [slot = saved.slot, setSlot] = useState<Slot>();

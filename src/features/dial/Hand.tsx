@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { bandPath } from '@/components/face/arcs';
 import { MINUTE } from '@/core/time';
@@ -17,6 +17,10 @@ import { useTheme } from '@/hooks/useTheme';
 import { LikelyArc } from './LikelyArc';
 import type { SweepStore } from './sweepGesture';
 import { useAim } from './useAim';
+
+/** For the shapes that stay where they are as the finger moves. */
+const StillCircle = memo(Circle);
+const StillLine = memo(Line);
 
 /** The hour hand. During a drag it points at the planned end, and trails the planned span. */
 export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
@@ -42,7 +46,7 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
     <>
       {aim && (
         <>
-          <Circle
+          <StillCircle
             r={radius}
             fill="none"
             stroke={color}
@@ -62,11 +66,11 @@ export function Hand({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
               color={color}
             />
           )}
-          <Line x2={now.x} y2={now.y} stroke={colors.ink} strokeWidth={1.2} />
+          <StillLine x2={now.x} y2={now.y} stroke={colors.ink} strokeWidth={1.2} />
         </>
       )}
       <Line x2={knob.x} y2={knob.y} stroke={color} strokeWidth={6} />
-      <Circle r={6.5} fill={colors.card} stroke={color} strokeWidth={6} />
+      <StillCircle r={6.5} fill={colors.card} stroke={color} strokeWidth={6} />
       <Circle
         testID="knob"
         cx={knob.x}
