@@ -1,6 +1,7 @@
 import { clock } from '@/phone/clock';
 import { foreground } from '@/phone/foreground';
 import { playHaptic } from '@/phone/haptics';
+import { locales } from '@/phone/locales';
 import { randomness } from '@/phone/randomness';
 import { sharing } from '@/phone/sharing';
 import type { Services } from '@/services/services';
@@ -17,6 +18,7 @@ export const browserServices = (storeName: string): Services => ({
   secrets: indexedDbSecrets(`${storeName}-secrets`),
   clock,
   foreground,
+  locales,
   randomness,
   sharing: { ...sharing, shareText: download },
   reminders: browserReminders,

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { onLanguageChange, translator } from '@/i18n/strings';
 import { registerRootComponent } from 'expo';
 import { DevRoot } from './DevRoot';
 import { claimCarryingTouches } from './page/carrying';
@@ -7,4 +8,5 @@ import './page/page.css';
 
 supportKeyboard();
 claimCarryingTouches();
+onLanguageChange(() => (document.documentElement.lang = translator().locale));
 registerRootComponent(DevRoot);

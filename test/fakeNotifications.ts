@@ -71,7 +71,11 @@ export const setNotificationCategoryAsync = jest.fn(async (id, actions) =>
 );
 
 export const setNotificationChannelAsync = jest.fn(async (id, channel) => {
-  if (!system.channels.has(id)) system.channels.set(id, channel);
+  // Of a channel that exists, only the name can change.
+  system.channels.set(
+    id,
+    Object.assign(system.channels.get(id) ?? channel, { name: channel.name }),
+  );
 });
 
 export const getNotificationChannelAsync = jest.fn(async (id) => system.channels.get(id) ?? null);

@@ -72,6 +72,7 @@ export function testServices() {
     secrets: testSecrets(),
     clock,
     foreground: testForeground(),
+    locales: () => [{ code: 'en', region: 'GB' }],
     randomness: {
       uuid: nextId,
       secureBytes: async (count: number): Promise<Uint8Array> => randomBytes(count),

@@ -7,6 +7,7 @@ import {
 } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { InLanguage } from '@/components/frame/InLanguage';
 import { RouteFrame } from '@/components/frame/RouteFrame';
 import { TroubleScreen } from '@/components/frame/TroubleScreen';
 import { DialogOutlet } from '@/components/overlays/DialogOutlet';
@@ -41,7 +42,13 @@ export default function RootLayout(): ReactNode {
         <Stack
           screenLayout={(props) => (
             <ScreenKeyContext value={props.route.key}>
-              <RouteFrame {...props} />
+              {props.route.name === '(tabs)' ? (
+                props.children
+              ) : (
+                <InLanguage>
+                  <RouteFrame {...props} />
+                </InLanguage>
+              )}
             </ScreenKeyContext>
           )}
           screenListeners={watchTransitions}

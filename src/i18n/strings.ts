@@ -14,10 +14,17 @@ export function setLanguage(
   const language = languageFor(choice, device);
   const locale = regionalTag(language, device);
   const current = store.getState();
-  const next = current?.locale === locale ? current : createTranslator(locale, language.table());
+  const next =
+    current?.locale === locale
+      ? current
+      : createTranslator(language.code, locale, language.table());
   store.setState(next, true);
   return next;
 }
+
+/** For what runs without the app's stores. An app that is open, or opening, knows better. */
+export const setLanguageIfUnset: typeof setLanguage = (choice, device) =>
+  store.getState() ?? setLanguage(choice, device);
 
 /** The language in use, which is English until one is set. */
 export const translator = (): Translator => store.getState() ?? setLanguage(undefined, []);

@@ -11,6 +11,8 @@ export type Translate = <Key extends StringKey>(
 
 /** One language, as it is written in one region. */
 export interface Translator {
+  /** Such as "en". */
+  readonly language: string;
   /** Such as "en-US". */
   readonly locale: string;
   readonly t: Translate;
@@ -21,14 +23,14 @@ type Values = Readonly<Record<string, unknown>> & { readonly count?: number };
 
 const HAS_TWO_FORMS = /, (?:length|phrase)\}/;
 
-export function createTranslator(locale: string, table: Table): Translator {
+export function createTranslator(language: string, locale: string, table: Table): Translator {
   const entries: Readonly<Record<string, string | undefined>> = table;
   // A drag and a list ask for the same few lengths again and again.
   const lengths = new Map<number, Phrase>();
   let library: i18n | undefined;
 
   function fill(key: string, values: Values, form = shown): string {
-    library ??= startLibrary(locale, table, lengthPhrase);
+    library ??= startLibrary(translator, table);
     // Spanish has a form for exact millions, which no table needs to spell out.
     const defaultValue = entries[`${key}.other`] ?? key;
     // As `replace`, no value is taken for an option. Without `nest`, a name "$t(x)" stays a name.
@@ -71,12 +73,11 @@ export function createTranslator(locale: string, table: Table): Translator {
     return phrase;
   }
 
-  return { locale, t: translate as Translate, lengthPhrase };
+  const translator = { language, locale, t: translate as Translate, lengthPhrase };
+  return translator;
 }
 
-function startLibrary(locale: string, table: Table, lengthPhrase: (ms: number) => Phrase): i18n {
-  // The plural rules are loaded under the bare language.
-  const [language = locale] = locale.split('-');
+function startLibrary({ language, locale, lengthPhrase }: Translator, table: Table): i18n {
   const library = createInstance();
   void library.init({
     lng: language,

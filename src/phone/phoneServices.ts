@@ -5,6 +5,7 @@ import { DateTimeField } from './DateTimeField';
 import { foreground } from './foreground';
 import { playHaptic } from './haptics';
 import { watchLinks } from './links';
+import { locales } from './locales';
 import { offerQuickActions } from './quickActions';
 import { randomness } from './randomness';
 import { reminders } from './reminders';
@@ -19,6 +20,7 @@ export const phoneServices: Services = {
   secrets,
   clock,
   foreground,
+  locales,
   randomness,
   sharing,
   reminders,

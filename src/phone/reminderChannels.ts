@@ -4,7 +4,8 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Sound } from '@/domain/sounds';
+import { bestEffort } from '@/core/bestEffort';
+import { SOUNDS, type Sound } from '@/domain/sounds';
 import { t } from '@/i18n/strings';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 
@@ -27,6 +28,14 @@ export async function makeChannel(sound: Sound): Promise<void> {
     showBadge: false,
   });
 }
+
+/** Android lists a channel under the name that it was last given, also for a sound long unused. */
+export const renameChannels = (): Promise<void> =>
+  bestEffort(async () => {
+    if (Platform.OS !== 'android') return;
+    for (const sound of SOUNDS)
+      if (await getNotificationChannelAsync(channelIdOf(sound))) await makeChannel(sound);
+  });
 
 /** What the user has made of a sound's channel in the system's settings. */
 export async function channelPermission(sound: Sound): Promise<ReminderPermission> {

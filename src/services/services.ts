@@ -4,6 +4,7 @@ import type { Instant } from '@/core/time';
 import type { Unsubscribe } from '@/core/together';
 import type { Appearance } from '@/domain/limits';
 import type { OutsideRequest } from '@/domain/outsideRequests';
+import type { DeviceLocale } from '@/i18n/languages';
 import type { DateTimeFieldProps } from './dateTimeField';
 import type { OfferQuickActions } from './quickActions';
 import type { ReminderScheduler } from './reminderScheduler';
@@ -51,6 +52,8 @@ export interface Services {
   readonly watchLinks?: (listener: (request: OutsideRequest) => void) => Unsubscribe;
   /** The sync server that this build suggests. */
   readonly syncAddress?: string;
+  /** The device's languages, with the one that the user likes best first. */
+  readonly locales: () => readonly DeviceLocale[];
   /** Tells whether a screen reader is on, now and whenever that changes. */
   readonly watchScreenReader: (listener: (isOn: boolean) => void) => Unsubscribe;
   readonly playHaptic: (haptic: Haptic) => void;

@@ -14,6 +14,8 @@ import type { TypedNotes } from './typedNotes';
 
 /** What this device remembers about how it has been used. It never syncs. */
 export interface Hints {
+  /** The code of the language chosen in Settings. Without one, the app follows the device. */
+  readonly language?: string;
   readonly hasSwept: boolean;
   readonly hasDeclinedStarters: boolean;
   /** The prompt for notifications. Android reads the same before it as after one refusal. */

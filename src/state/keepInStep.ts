@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { bestEffort } from '@/core/bestEffort';
 import { together, type Unsubscribe } from '@/core/together';
 import type { PartialData } from '@/domain/partialData';
+import { onLanguageChange } from '@/i18n/strings';
 import type { App } from './app';
 import { onReturnToForeground } from './clockStore';
 
@@ -21,8 +22,9 @@ interface Follower {
 
 /**
  * Keeps something outside the app in line with the data. `apply` runs one at a time, once the data
- * is saved: whenever the selection changes, and whenever the outside may have drifted from what it
- * was told, which is at launch, on return to the foreground and after the prompt for notifications.
+ * is saved: whenever the selection or the language changes, and whenever the outside may have
+ * drifted from what it was told, which is at launch, on return to the foreground and after the
+ * prompt for notifications.
  */
 export function keepInStep<Selection>(
   app: App,
@@ -42,6 +44,7 @@ export function keepInStep<Selection>(
   recheck();
   const stop = together(
     onReturnToForeground(app.clock, recheck),
+    onLanguageChange(refresh),
     app.reminderPermission.subscribe((_, previous) => {
       if (previous === 'askable') recheck();
     }),

@@ -4,13 +4,16 @@ import { together } from '@/core/together';
 import { openDisk, type DiskOptions, type OpenProblem } from '@/data/disk';
 import { clearJournal, interruptedRows } from '@/data/journal';
 import { daysAround } from '@/domain/partialData';
+import { setLanguageIfUnset } from '@/i18n/strings';
 import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
 import { runClock } from './clockStore';
 import { storeRows } from './commit';
+import { applyLanguage, followLanguage } from './followLanguage';
 import { followQuickActions } from './followQuickActions';
 import { followReminders } from './followReminders';
 import { followTimerSurface } from './followTimerSurface';
+import { reconcileDial } from './reconcile';
 import { startSync, type Sync } from './sync/sync';
 import { watchClock } from './watchClock';
 
@@ -42,16 +45,23 @@ export async function openApp(
     skipsUnreadable,
     onWriteAttempt: (isFailing) => saving.setState({ isFailing }),
   });
-  if (!disk.ok) return disk;
+  if (!disk.ok) {
+    // The choice is on the disk, so the trouble is told in the device's language.
+    setLanguageIfUnset(undefined, services.locales());
+    return disk;
+  }
 
   const app = createApp(services, disk.value, saving);
+  applyLanguage(app);
   const problem = await loadForLaunch(app);
   if (problem) return refused(problem);
 
   const sync = startSync(app);
+  reconcileDial(app, sync.link.getState().joining?.broughtIds);
   const close = together(
     runClock(app.clock, services),
     watchClock(app),
+    followLanguage(app),
     followReminders(app),
     followTimerSurface(app),
     followQuickActions(app),

@@ -1,6 +1,8 @@
 import { saveCategory } from '@/state/categoryActions';
+import { chooseLanguage } from '@/state/followLanguage';
 import { runningSession, stopSession } from '@/state/timerActions';
 import { PALETTES, slotColorIn } from '@/theme/palette';
+import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { settled } from '@test/settled';
 import { android, notificationsStandIn, runWidgetTask } from '@test/widgets/androidStandIn';
 import { openPhone, reopen, STUDY, withTimer } from '@test/widgets/phone';
@@ -84,6 +86,27 @@ describe('a redraw that Android asks for', () => {
     await settled();
     await runWidgetTask();
     expect(textsOf(android.tile.light)).toEqual(IDLE);
+  });
+});
+
+describe('after a change of language', () => {
+  offerLanguages(MADE_UP);
+
+  it('the widget is reworded, and stays so with the app closed', async () => {
+    const phone = await withTimer();
+    chooseLanguage(phone.app, MADE_UP.code);
+    await settled();
+    const texts = ['2', 'Study', expect.stringMatching(/^[^a-z]+ 10:50$/)];
+    expect(textsOf(android.tile.light)).toEqual(texts);
+
+    phone.app.close();
+    android.tile = null;
+    jest.isolateModules(() => {
+      jest.requireActual('@/i18n/languages').LANGUAGES.push(MADE_UP);
+      jest.requireActual('../android/homeWidget').homeWidget(phone);
+    });
+    await runWidgetTask();
+    expect(textsOf(android.tile.light)).toEqual(texts);
   });
 });
 

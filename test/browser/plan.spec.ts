@@ -141,7 +141,7 @@ test.describe('in New York, on the day that the clocks go forward', () => {
     await item.click();
     await page.getByLabel('Start time').fill('02:30');
     await app.button('Save').click();
-    await expect(page.getByRole('alert')).toContainText('2:30 AM does not exist on 14 March');
+    await expect(page.getByRole('alert')).toContainText('2:30 AM does not exist on March 14');
   });
 });
 

@@ -15,8 +15,8 @@ export const STUDY = aCategory('Study', 2);
 export async function openPhone({ rows = [], hasWidgets = true, version } = {}) {
   resetIos({ hasWidgets, version });
   resetAndroid({ hasWidgets });
-  const { clock, foreground, storage } = testServices();
-  const system = { clock, foreground, storage };
+  const { clock, foreground, locales, storage } = testServices();
+  const system = { clock, foreground, locales, storage };
   ios.isAppActive = foreground.isActive;
   const services = { clock, foreground, timerSurface: phoneTimerSurface(system) };
 

@@ -5,7 +5,7 @@ import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 
-const NEED_ONLY_RECENT_ROWS = ['(tabs)', 'index', 'timer', 'history', 'plan'];
+const NEED_ONLY_RECENT_ROWS = ['index', 'timer', 'history', 'plan'];
 
 interface RouteFrameProps {
   readonly route: { readonly name: string };

@@ -13,6 +13,7 @@ import { weekdayName } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
+import { useChosenLanguage } from './useChosenLanguage';
 
 function catalogSummary({ all, active }: Catalog): string {
   const count = Object.keys(active).length;
@@ -24,6 +25,7 @@ function catalogSummary({ all, active }: Catalog): string {
 
 export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): ReactNode {
   const { appearance, firstWeekday, soundId } = useData(({ settings }) => settings);
+  const language = useChosenLanguage();
   const catalog = useData(({ categories }) => categories);
   return (
     <Screen title={t('common.settings')} actions={<CloseButton />}>
@@ -35,6 +37,12 @@ export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): Re
             title={t('settings.appearance')}
             detail={t(`appearance.${appearance}`)}
             onPress={() => router.navigate('/settings/appearance')}
+          />
+          <ListRow
+            icon="language-outline"
+            title={t('settings.language')}
+            detail={language?.name ?? t('settings.language.system')}
+            onPress={() => router.navigate('/settings/language')}
           />
           <ListRow
             icon="calendar-outline"

@@ -1,11 +1,14 @@
 import { Platform } from 'react-native';
+import { chooseLanguage } from '@/state/followLanguage';
 import { changeSettings } from '@/state/settingsActions';
 import { extendSession, startSession, stopSession } from '@/state/timerActions';
 import * as library from '@test/fakeNotifications';
+import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { aCategory, aSettingsRow, at } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { clock } from '../clock';
+import { renameChannels } from '../reminderChannels';
 import { reminders } from '../reminders';
 
 jest.mock('expo-notifications', () => jest.requireActual('@test/fakeNotifications'));
@@ -204,5 +207,28 @@ test.each([
     shouldPlaySound: isAlert,
     shouldShowList: true,
     shouldSetBadge: false,
+  });
+});
+
+describe('after a change of language', () => {
+  offerLanguages(MADE_UP);
+
+  test('pending reminders, their buttons and every channel are reworded', async () => {
+    const { app } = await startFiftyMinutes();
+    changeSettings(app, { soundId: 'harp' });
+    await settled();
+    const times = ringTimes();
+
+    chooseLanguage(app, MADE_UP.code);
+    await renameChannels();
+    await settled();
+    const words = [
+      ...[...system.pending.values()].map(({ content }) => content.body),
+      ...[...system.categories.values()].flat().map(({ buttonTitle }) => buttonTitle),
+      ...[...system.channels.values()].map(({ name }) => name),
+    ];
+    expect(words.filter((each) => /[a-z]/i.test(each))).toEqual([]);
+    expect(system.channels.size).toBe(IS_IOS ? 0 : 2);
+    expect(ringTimes()).toEqual(times);
   });
 });
