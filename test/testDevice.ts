@@ -1,5 +1,6 @@
 import type { UserData } from '@/domain/userData';
 import type { Services } from '@/services/services';
+import { isLoaded, type LoadedApp } from '@/state/loadData';
 import { openApp, type OpenApp } from '@/state/openApp';
 import { seedIfEmpty } from '../dev/seedIfEmpty';
 import { MemoryStorage } from './memoryStorage';
@@ -17,7 +18,7 @@ export interface DeviceOptions {
 }
 
 export type TestDevice = ReturnType<typeof testServices> & {
-  app: OpenApp;
+  app: LoadedApp & OpenApp;
   data(): UserData;
   setTime(time: string): void;
   /** Kills the app, with whatever it had not yet written, and opens it again. */
@@ -32,11 +33,13 @@ async function launch(
   if (!opened.ok) throw new Error(`The app did not open: ${opened.problem}`);
   const app = opened.value;
   openApps.add(app);
-  await app.load();
+  const problem = await app.load();
+  if (!isLoaded(app)) throw new Error(`The app did not load: ${problem}`);
+  const loaded: TestDevice['app'] = app;
   return {
     ...services,
     app,
-    data: () => app.data.getState().all as UserData,
+    data: () => loaded.data.getState().all,
     setTime: (time) => void (services.clock.time = at(time)),
     relaunch() {
       app.close();

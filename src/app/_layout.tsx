@@ -8,7 +8,6 @@ import {
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { InLanguage } from '@/components/frame/InLanguage';
-import { RouteFrame } from '@/components/frame/RouteFrame';
 import { TroubleScreen } from '@/components/frame/TroubleScreen';
 import { DialogOutlet } from '@/components/overlays/DialogOutlet';
 import { ToastOutlet } from '@/components/overlays/ToastOutlet';
@@ -28,6 +27,8 @@ const ROUTER_THEMES = {
 const entranceOf = (route: string): 'slide_from_right' | 'slide_from_bottom' =>
   /^settings\/(?!index)/.test(route) ? 'slide_from_right' : 'slide_from_bottom';
 
+export { Loading as SuspenseFallback } from '@/components/Loading';
+
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return <TroubleScreen trouble="crash" onRetry={retry} />;
 }
@@ -45,9 +46,7 @@ export default function RootLayout(): ReactNode {
               {props.route.name === '(tabs)' ? (
                 props.children
               ) : (
-                <InLanguage>
-                  <RouteFrame {...props} />
-                </InLanguage>
+                <InLanguage>{props.children}</InLanguage>
               )}
             </ScreenKeyContext>
           )}

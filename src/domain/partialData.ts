@@ -16,7 +16,8 @@ export const dependsOn = (asked: Span, stored: Span): boolean =>
  * What has been loaded so far. The categories, the settings and the running session are always
  * there. Records and plan items are given only as a whole answer, and are undefined while loading.
  */
-export interface PartialData extends UserData {
+export interface PartialData extends Pick<UserData, 'categories' | 'settings'> {
+  readonly sessions: Omit<UserData['sessions'], 'finished'>;
   readonly all: UserData | undefined;
   during(span: Span): SpanData | undefined;
   /** `removed` holds the very objects that `added` replaces. */
@@ -38,7 +39,9 @@ function partialData(latest: Stage, earlier: readonly Stage[] = []): PartialData
   const { data, unloaded } = latest;
   const stages = [...earlier, latest];
   return {
-    ...data,
+    categories: data.categories,
+    settings: data.settings,
+    sessions: data.sessions,
     all: unloaded.length === 0 ? data : undefined,
     during: (span) =>
       stages.find((stage) => !stage.unloaded.some((stored) => dependsOn(span, stored)))?.data,

@@ -15,13 +15,14 @@ import { tombstoneOf } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';
+import type { LoadedApp } from './loadData';
 import { keepTypedNote, typedNoteOn } from './typedNotes';
 
 export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
 
-export const surroundingsIn = (app: App): Surroundings => ({
+export const surroundingsIn = (app: LoadedApp): Surroundings => ({
   now: app.now(),
-  log: app.data.getState().sessions,
+  log: app.data.getState().all.sessions,
   zone: zoneOf(app),
 });
 
@@ -50,7 +51,7 @@ function commitRecord(
 }
 
 function save(
-  app: App,
+  app: LoadedApp,
   outcome: Outcome<FinishedSession, EditProblem>,
   { wayOut }: SessionChanges,
 ): SaveOutcome {
@@ -64,7 +65,11 @@ function save(
 }
 
 /** Saving a record that was deleted meanwhile brings it back. */
-export function editRecord(app: App, held: FinishedSession, changes: SessionChanges): SaveOutcome {
+export function editRecord(
+  app: LoadedApp,
+  held: FinishedSession,
+  changes: SessionChanges,
+): SaveOutcome {
   const stored = storedRecord(app, held);
   const outcome = editedRecord(stored ?? held, changes, surroundingsIn(app));
   if (outcome.ok && !stored) commit(app, [held]);
@@ -72,7 +77,7 @@ export function editRecord(app: App, held: FinishedSession, changes: SessionChan
 }
 
 export const addRecord = (
-  app: App,
+  app: LoadedApp,
   suggested: SessionFacts,
   changes: SessionChanges,
 ): SaveOutcome =>
@@ -80,7 +85,7 @@ export const addRecord = (
 
 /** Saves the changes and splits the result, as one step. Null if sync has left no room for either. */
 export function splitRecord(
-  app: App,
+  app: LoadedApp,
   held: FinishedSession,
   changes: SessionChanges,
   split: Split,
@@ -98,7 +103,7 @@ export const deleteRecord = (app: App, record: FinishedSession): Undo =>
 
 /** If the timer has been stopped meanwhile, this corrects its record. */
 export function correctSession(
-  app: App,
+  app: LoadedApp,
   held: RunningSession,
   changes: SessionChanges,
 ): Outcome<Session, EditProblem> {

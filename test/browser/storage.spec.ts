@@ -46,6 +46,14 @@ test('Statistics waits for its own range alone, and History for everything', asy
   await app.goToTab('History');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(page.getByText('This morning')).toBeHidden();
+
+  await page.goto('/session/new');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
+test('a link to a form shows it once the older records have loaded', async ({ app }) => {
+  await app.open('/session/new', { rows });
+  await expect(app.button('Save')).toBeVisible();
 });
 
 test('damaged sync settings are reported, with the way to the Sync page', async ({ app, page }) => {

@@ -2,7 +2,6 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Dock } from '@/components/frame/Dock';
 import { InLanguage } from '@/components/frame/InLanguage';
-import { RouteFrame } from '@/components/frame/RouteFrame';
 
 export default function TabsLayout(): ReactNode {
   return (
@@ -12,11 +11,7 @@ export default function TabsLayout(): ReactNode {
           <Dock {...props} />
         </InLanguage>
       )}
-      screenLayout={(props) => (
-        <InLanguage>
-          <RouteFrame {...props} />
-        </InLanguage>
-      )}
+      screenLayout={(props) => <InLanguage>{props.children}</InLanguage>}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     />
   );

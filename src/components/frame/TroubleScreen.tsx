@@ -29,10 +29,10 @@ export function TroubleScreen({ trouble, onRetry, onSkip }: TroubleScreenProps):
       <Text color="soft" style={tw`pb-3 text-center`}>
         {t(`trouble.${trouble}.text`)}
       </Text>
-      <Button label={t('common.tryAgain')} onPress={onRetry} style={tw`px-8`} />
+      <Button label={t('common.tryAgain')} onPress={onRetry} style={tw`min-w-52`} />
       {onSkip && (
         <>
-          <Button kind="tinted" label={t('trouble.skip')} onPress={onSkip} />
+          <Button kind="tinted" label={t('trouble.skip')} onPress={onSkip} style={tw`min-w-52`} />
           <Text variant="small" style={tw`text-center`}>
             {t('trouble.skip.hint')}
           </Text>

@@ -11,9 +11,9 @@ import type { RunningSession } from '@/domain/rows';
 import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
 import { isMoved } from '@/domain/sessions/pickedTimes';
 import { runningFacts } from '@/domain/sessions/sessionEdits';
-import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
+import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -27,7 +27,7 @@ interface CorrectionSheetProps {
 /** For a timer that was started late, or on the wrong ring. */
 export function CorrectionSheet({ session, onClose }: CorrectionSheetProps): ReactNode {
   const { tw } = useTheme();
-  const app = useApp();
+  const app = useLoadedApp();
   const { zone } = useLocalClock();
   // Up to now, so that a picked start means the last such time before now, also past midnight.
   const facts = { ...runningFacts(session), end: useThisMinute() };
