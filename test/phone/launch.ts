@@ -73,7 +73,7 @@ export async function launch(link?: string) {
   }
   await makeScreens();
   endProcess = () => {
-    library.cleanup();
+    library.screen.unmount();
     native.end();
   };
 
@@ -102,7 +102,7 @@ export async function launch(link?: string) {
     openLink: (url) => happen(() => native.openLink(url)),
     /** As Android does for a new activity, and iOS for a new scene. */
     remakeScreens() {
-      library.cleanup();
+      library.screen.unmount();
       return makeScreens();
     },
   };

@@ -82,7 +82,7 @@ const EXPO_MODULES = {
 /** Gives a new module registry its native half, as a launch does. The preset supplies the rest. */
 export function startProcess(launchLink = null) {
   const core = jest.requireMock('expo-modules-core');
-  const { AppState, Linking, NativeModules } = jest.requireActual('react-native');
+  const { AppState, Linking, NativeModules, Platform } = jest.requireActual('react-native');
   const links = new EventEmitter();
   let lastLink = launchLink;
 
@@ -104,6 +104,7 @@ export function startProcess(launchLink = null) {
   };
   Object.assign(NativeModules, { RNCAsyncStorage: asyncStorage, AndroidWidget: nativeWidget });
   NativeModules.SourceCode.getConstants = () => ({ scriptURL: 'file:///main.jsbundle' });
+  if (Platform.OS === 'ios') jest.spyOn(Platform, 'Version', 'get').mockReturnValue('26.0');
   AppState.currentState = 'active';
   Linking.getInitialURL = async () => launchLink;
   Linking.addEventListener = (type, listener) => {
