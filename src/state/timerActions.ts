@@ -35,8 +35,11 @@ export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
   return outcome;
 }
 
-export const startSession = (app: App, plan: SessionPlan): RunningSession | null =>
-  sendToTimer(app, { type: 'start', plan }).type === 'changed' ? runningSession(app) : null;
+export function startSession(app: App, plan: SessionPlan): RunningSession | null {
+  const outcome = sendToTimer(app, { type: 'start', plan });
+  if (outcome.type !== 'changed' || !outcome.running) return null;
+  return app.archive.get(outcome.running) as RunningSession;
+}
 
 export function stopSession(app: App, end: Instant = app.now()): EndedSession | null {
   const session = runningSession(app);

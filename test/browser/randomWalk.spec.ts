@@ -6,7 +6,7 @@ import { ERRANDS, stray } from './walk/errands';
 import { ACTIONS, Walker } from './walk/Walker';
 
 // The long walk: WALK_ACTIONS=2000 WALK_SEED=2 npx playwright test randomWalk
-const LENGTH = Number(process.env.WALK_ACTIONS ?? 260);
+const LENGTH = Number(process.env.WALK_ACTIONS ?? 320);
 const SEED = Number(process.env.WALK_SEED ?? 1);
 
 /** The day before the clocks go forward, and two days before a new week. */

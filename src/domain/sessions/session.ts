@@ -75,7 +75,7 @@ export function lastSecondsOf(session: Session, now: Instant): number | null {
 }
 
 /** 0 at the start, 1 at the planned end, and 2 once it is over by as much again. */
-export function progressOf(session: Session, now: Instant): number {
+export function shareElapsed(session: Session, now: Instant): number {
   const { start: plannedStart, end } = plannedSpan(session);
   const actualStart = fromIso(session.actualStart);
   // A correction can put the start after the planned end.

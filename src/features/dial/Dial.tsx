@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { FaceLayer } from '@/components/face/FaceLayer';
 import type { Slot } from '@/domain/limits';
+import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { onLeaveForeground } from '@/state/clockStore';
 import { hideToast } from '@/state/toastStore';
 import { Hand } from './Hand';
 import { Rings } from './Rings';
-import { startFromDial } from './startFromDial';
 import { sweepGesture, type SweepStore } from './sweepGesture';
 import { Today } from './Today';
 
@@ -36,7 +36,11 @@ export function Dial({ size, sweeps, onTapCategory, onEmptyRing }: DialProps): R
         if (!isAccidentalTap(place)) withCategoryOn(slot, onTapCategory);
       },
       onRelease: (slot, durationMin) =>
-        withCategoryOn(slot, (categoryId) => startFromDial(app, { categoryId, durationMin })),
+        withCategoryOn(
+          slot,
+          (categoryId) =>
+            void actOnTimer(app, { type: 'start', plan: { categoryId, durationMin } }),
+        ),
     });
   }, [app, sweeps, size, onTapCategory, onEmptyRing, isAccidentalTap]);
 

@@ -9,7 +9,7 @@ import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { activateCategory } from '@/state/categoryActions';
-import { openSlot } from './startFromDial';
+import { openSlot } from './emptyRing';
 
 interface RingSheetProps {
   readonly slot: Slot;

@@ -7,8 +7,8 @@ import { SLOTS, type Slot } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { openSlot } from './emptyRing';
 import { RingSheet } from './RingSheet';
-import { openSlot } from './startFromDial';
 
 const IN_A_ROW = 3;
 

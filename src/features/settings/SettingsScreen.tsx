@@ -69,6 +69,7 @@ export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): Re
           />
           <ReminderRow id="remindAtEnd" icon="notifications-outline" />
           <ReminderRow id="remindBefore5" icon="hourglass-outline" />
+          <ReminderRow id="remindOver30" icon="alarm-outline" />
         </RowGroup>
 
         <GroupLabel title={t('settings.data')} />

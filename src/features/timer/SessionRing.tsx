@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { bandPath, hatchPath } from '@/components/face/arcs';
 import type { RunningSession } from '@/domain/rows';
-import { progressOf } from '@/domain/sessions/session';
+import { shareElapsed } from '@/domain/sessions/session';
 import { useClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,7 +13,7 @@ const RING = { radius: 126, width: 28 };
 export function SessionRing({ session }: { readonly session: RunningSession }): ReactNode {
   const { slotColor } = useTheme();
   const { fill } = slotColor(useCategoryLook(session.categoryId).slot);
-  const turned = useClock((now) => Math.floor(360 * Math.min(progressOf(session, now), 2)));
+  const turned = useClock((now) => Math.floor(360 * Math.min(shareElapsed(session, now), 2)));
   const over = Math.max(0, turned - 360);
   return (
     <>

@@ -22,7 +22,7 @@ const ringTimes = () => [...system.pending.values()].map(({ ringsAt }) => ringsA
 
 async function startFiftyMinutes() {
   const device = await testDevice({
-    rows: [study, aSettingsRow({ remindBefore5: true })],
+    rows: [study, aSettingsRow({ remindBefore5: true, remindOver30: false })],
     services: { reminders, clock: { now: clock.now, local: () => ({ zone: 'UTC' }) } },
   });
   startSession(device.app, { categoryId: study.id, durationMin: 50 });

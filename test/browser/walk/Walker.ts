@@ -50,8 +50,8 @@ export class Walker {
     await atRest(page);
 
     const [before, after] = [this.rows, await storedRows(page)];
-    const isExtend = kind === 'tap' && detail.startsWith('Extend');
-    const faults = [...errors, ...brokenRules({ before, after, now: this.now, isExtend })];
+    const tapped = kind === 'tap' ? detail : '';
+    const faults = [...errors, ...brokenRules({ before, after, now: this.now, tapped })];
     if (faults.length > 0) expect(faults, this.trail.slice(-20).join('\n')).toEqual([]);
     for (const each of [kind, ...changesBetween(before, after)])
       this.reached[each] = (this.reached[each] ?? 0) + 1;

@@ -7,6 +7,9 @@ const isRecordEdit = (was, row) => was.state === 'finished' && row.state === 'fi
 export const CHANGES = {
   'start a timer': (was, row) => !was.id && row.state === 'running' && !row.sourcePlanItemId,
   'start a plan item': (was, row) => !was.id && row.sourcePlanItemId,
+  'resume a record': (was, row) => !was.id && row.continuesId,
+  'name what follows': (was, row) => !was.id && row.followedBy,
+  'note on a timer': (was, row) => was.id && row.state === 'running' && row.note !== was.note,
   'extend a timer': (was, row) => differs(was, row, 'plannedEnd'),
   'correct a timer': (was, row) => row.state === 'running' && differs(was, row, 'actualStart'),
   'record a timer': (was, row) => was.state === 'running' && row.state === 'finished',

@@ -33,6 +33,12 @@ async function start(walker: Walker) {
   await submit(walker, () => walker.type('Duration', random.pick(LENGTHS)), /^Start$/);
 }
 
+/** Taps what ends the running session, and says which end is meant if that is asked. */
+async function end(walker: Walker, button: RegExp) {
+  await walker.tap(button);
+  if (await walker.find(/^Record all/)) await walker.tap(/^(Record all|Finished at)/);
+}
+
 async function fillRecord(walker: Walker) {
   const begun = walker.now - minutes(walker, -30, walker.oneIn(2) ? 300 : 5000);
   await typeInstant(walker, 'Start', begun);
@@ -57,11 +63,12 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await start(walker);
     await walker.tap(/^Extend/);
     await walker.wait(minutes(walker, 3, 300));
+    if (walker.oneIn(3)) await walker.tap(/from now$/);
     if (walker.oneIn(2) && (await walker.tap(/^(Pick a time|Finished at)/)))
       await submit(walker, () =>
         typeInstant(walker, 'Finish', walker.now - minutes(walker, -30, 300)),
       );
-    else await walker.tap(/^Stop$/);
+    else await end(walker, /^Stop$/);
     await walker.tap(/^(Move later|Keep the plan)$/);
   },
   async function giveUp(walker) {
@@ -75,6 +82,30 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await walker.wait(minutes(walker, 10, 40));
     await walker.tap(/change category or start$/);
     await submit(walker, () => typeInstant(walker, 'Start', walker.now - minutes(walker, -5, 45)));
+  },
+  async function beInterrupted(walker) {
+    await start(walker);
+    for (const choice of [/^Switch to/, /^Switch to/, /^Resume/]) {
+      await walker.tap(/^Switch$/);
+      await end(walker, choice);
+      await walker.wait(minutes(walker, 2, 15));
+      if (await walker.tap(/^Add a note$/))
+        await submit(walker, () => walker.type('Note', walker.random.pick(NOTES)));
+    }
+  },
+  async function workAndRest(walker) {
+    await goTo(walker, 'Dial');
+    await end(walker, /^Stop$/);
+    await walker.wait(minutes(walker, 1, 60));
+    if (!(await walker.tap(/^Start(?! now$)/))) return;
+    await walker.tap(/^Since|earlier$/);
+    if (walker.oneIn(5) && (await walker.tap(/^Only record/))) return;
+    await walker.tap(/^Then/);
+    await walker.tap(/^Then /);
+    await walker.tap(/^Start$/);
+    await walker.wait(minutes(walker, 30, 150));
+    await end(walker, /^Start .* (minutes|hours?)$/);
+    await end(walker, /^Stop$/);
   },
   async function addRecord(walker) {
     await goTo(walker, 'History');

@@ -1,4 +1,4 @@
-import { MINUTE } from '@/core/time';
+import { MINUTE, toIso } from '@/core/time';
 import type { Row, Session } from '@/domain/rows';
 
 // The limits are written out, so that a wrong constant in the app cannot agree with itself.
@@ -13,11 +13,12 @@ interface Step {
   before: Row[];
   after: Row[];
   now: number;
-  isExtend: boolean;
+  /** The name of the control, if the action was a tap. */
+  tapped: string;
 }
 
 /** The rules that one action has broken, each with the rows that break it. */
-export function brokenRules({ before, after, now, isExtend }: Step) {
+export function brokenRules({ before, after, now, tapped }: Step) {
   const categories = after.filter((row) => 'slot' in row);
   const planItems = after.filter((row) => 'durationMin' in row);
   const sessions = sessionsIn(after);
@@ -43,14 +44,22 @@ export function brokenRules({ before, after, now, isExtend }: Step) {
     'an ended session keeps its state': sessions.filter(
       ({ id, state }) => ![undefined, 'running', state].includes(earlier.get(id)?.state),
     ),
-    'only Extend changes planned times, and by 15 minutes': sessions.filter((row) => {
+    'only extending changes planned times, and by 15 minutes': sessions.filter((row) => {
       const was = earlier.get(row.id);
       if (!was) return false;
+      const isExtended = was.state === 'running' && /^Extend|from now$/.test(tapped);
+      const from = isExtended && tapped.endsWith('from now') ? toIso(now) : was.plannedEnd;
       return (
         row.plannedStart !== was.plannedStart ||
         (row.firstPlannedEnd ?? row.plannedEnd) !== (was.firstPlannedEnd ?? was.plannedEnd) ||
-        minutes(was.plannedEnd, row.plannedEnd) !== (isExtend && was.state === 'running' ? 15 : 0)
+        minutes(from, row.plannedEnd) !== (isExtended ? 15 : 0)
       );
+    }),
+    'a Resume plans what was left of a record': sessions.filter((row) => {
+      if (earlier.has(row.id) || row.state !== 'running' || !row.continuesId) return false;
+      const { actualEnd, plannedEnd } = earlier.get(row.continuesId);
+      const left = minutes(actualEnd, plannedEnd);
+      return !(left >= 5) || left !== minutes(row.plannedStart, row.plannedEnd);
     }),
     'a note has 200 characters at most': sessions.filter(({ note }) => lengthOf(note ?? '') > 200),
     'a slot has one active category at most': repeats(active, ({ slot }) => slot),

@@ -3,6 +3,9 @@ import { wallTimeOf } from '@/core/calendar';
 import { DAY, fromIso, MINUTE } from '@/core/time';
 import { APPEARANCES } from '@/domain/limits';
 import { draftOf } from '@/domain/plan/planItem';
+import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
+import { resumableRecords, resumedPlan } from '@/domain/sessions/resume';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { SOUNDS } from '@/domain/sounds';
 import type { App } from '@/state/app';
 import {
@@ -18,6 +21,7 @@ import {
   discardSession,
   extendSession,
   runningSession,
+  sendToTimer,
   startSession,
   stopSession,
 } from '@/state/timerActions';
@@ -55,11 +59,37 @@ const thisWeek = ({ now, random }: World) => now - random.integer(0, 3 * DAY);
 
 const LUNCH = { categoryId: '00000000-0000-4000-8000-000000000000', start: at('13:00') };
 
+function aPlan({ random }: World, phone: Phone): SessionPlan {
+  const categoryId = categories(phone)[0]?.id ?? random.uuid();
+  const followedBy = random.pick([null, { categoryId, durationMin: 5, backMin: 30 }]);
+  return { categoryId, durationMin: 30, followedBy };
+}
+
 function start(world: World, phone: Phone) {
-  const categoryId = categories(phone)[0]?.id ?? world.random.uuid();
-  const started = startSession(phone.app, { categoryId, durationMin: 30 });
+  const now = phone.app.now();
+  const earlier = earlierStarts(now, lastStopBefore(phone.device.data().sessions, now));
+  const { start: from } = world.random.pick([{ start: now }, { start: now }, ...earlier]);
+  const started = startSession(phone.app, { ...aPlan(world, phone), start: from });
   if (started) assert.equal(runningSession(phone.app), started, 'A new timer did not run');
 }
+
+/** Ends the timer, if one runs, and starts `plan`, or without one what the timer says follows. */
+function switchTo({ app }: Phone, plan?: SessionPlan) {
+  const sessionId = runningSession(app)?.id;
+  if (!sessionId) return plan && startSession(app, plan);
+  const ending = { sessionId, end: app.now() };
+  const outcome = sendToTimer(
+    app,
+    plan ? { type: 'switch', plan, ...ending } : { type: 'next', ...ending },
+  );
+  if (outcome.type === 'changed')
+    assert.equal(runningSession(app)?.id, outcome.running?.id, 'A switch left another timer');
+}
+
+const resume = (world: World, phone: Phone) =>
+  withOneOf(world, resumableRecords(phone.device.data(), phone.app.now()), (record) =>
+    switchTo(phone, resumedPlan(record)),
+  );
 
 const correct = edit(timer, (app, session, world) =>
   correctSession(
@@ -68,6 +98,7 @@ const correct = edit(timer, (app, session, world) =>
     world.random.pick([
       { start: near(session.actualStart, world) },
       { categoryId: world.random.uuid() },
+      { note: world.random.uuid() },
     ]),
   ),
 );
@@ -115,6 +146,9 @@ function undo(_: World, phone: Phone) {
 export const USER_STEPS: Steps = {
   start: [8, by('edit', start)],
   stop: [5, by('stop', (_, { app }) => stopSession(app))],
+  switch: [3, by('stop', (world, phone) => switchTo(phone, aPlan(world, phone)))],
+  nextPhase: [2, by('stop', (_, phone) => switchTo(phone))],
+  resume: [4, by('stop', resume)],
   discard: [2, by('discard', (_, { app }) => discardSession(app))],
   extend: [3, by('extend', (_, { app }) => extendSession(app))],
   correct: [3, correct],
