@@ -99,7 +99,9 @@ test('a note that sync replaced is offered back until it is used or dismissed', 
 
   await app.open(`/session/${record.id}`, { time: '11:05' });
   await expect(noteField(app)).toHaveValue('Slides');
+  await app.resize({ width: 320, height: 568 });
   await app.button('Add it back').click();
+  await expect(noteField(app)).toBeInViewport();
   await expect(noteField(app)).toHaveValue('Slides\nBudget');
   await noteField(app).fill('Budget');
   await save(app);
@@ -132,7 +134,7 @@ test('the device whose timer a later one ended says so, and leads to the record'
 
   await meet('10', app, other, app);
   await app.open('/', { time: '10:05' });
-  const notice = app.text('Another device started a timer, so Work was stopped: 09:10–09:50.');
+  const notice = app.text('Another device started a timer, so Work was stopped at 09:50.');
   await expect(notice).toBeVisible();
   await app.button('View the record').click();
   await expect(app.page.getByLabel('Finish time')).toHaveValue('09:50');

@@ -7,7 +7,7 @@ import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { spanText } from '@/i18n/times';
+import { timeText } from '@/i18n/times';
 import { dismissLostTimer } from '@/state/lostTimer';
 import { Notice } from '../Notice';
 
@@ -29,7 +29,7 @@ export function LostTimerNotice({ session }: { readonly session: EndedSession })
       {session.state === 'finished' ? (
         <Notice
           tone="action"
-          text={t('sync.lostTimer', { name, times: spanText(actualSpan(session), local) })}
+          text={t('sync.lostTimer', { name, time: timeText(actualSpan(session).end, local) })}
           action={{ label: t('sync.lostTimer.view'), run: view }}
           onDismiss={dismiss}
         />

@@ -135,7 +135,7 @@ export const sync = {
   'sync.copy.absent': 'There was no copy on {host}',
   'sync.copy.inUse': 'Nothing was erased: both addresses lead to the same server',
 
-  'sync.lostTimer': 'Another device started a timer, so {name} was stopped: {times}.',
+  'sync.lostTimer': 'Another device started a timer, so {name} was stopped at {time}.',
   'sync.lostTimer.tooShort':
     'Another device started a timer, so {name} was stopped. Under 3 minutes – not recorded.',
   'sync.lostTimer.view': 'View the record',

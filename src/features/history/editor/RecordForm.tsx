@@ -42,6 +42,12 @@ export function RecordForm({ title, form, footer, children }: RecordFormProps): 
     else if (problem || isTyping) body.current?.scrollToEnd({ animated });
   }, [problem, isTyping, animated]);
 
+  // A replaced note is added back from the top of the form, where its field is out of view.
+  const changedNote = form.draft.changes.note;
+  useEffect(() => {
+    if (changedNote) body.current?.scrollToEnd({ animated });
+  }, [changedNote, animated]);
+
   function placeTimes({ nativeEvent }: LayoutChangeEvent): void {
     timesTop.current = nativeEvent.layout.y;
     // The ways out make the form longer, so only now can it scroll far enough.
