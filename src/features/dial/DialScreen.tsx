@@ -54,7 +54,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
         </>
       }
     >
-      <View style={tw`flex-1 flex-row`}>
+      <View style={[tw`flex-1 flex-row`, !isNaming && { marginBottom: dockHeight }]}>
         <View style={tw`flex-1`}>
           {!isNaming && (
             <>
@@ -67,7 +67,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
               />
             </>
           )}
-          <ScrollBody covered={dockHeight} contentContainerStyle={tw`gap-2 pt-2`}>
+          <ScrollBody alwaysBounceVertical={false} contentContainerStyle={tw`gap-2 pb-2 pt-2`}>
             {isFirstLaunch ? (
               <>
                 <StartersCard isNeeded={hasTriedRing} />
@@ -83,7 +83,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
         </View>
         {listsWidth > 0 && (
           <View style={{ width: listsWidth }}>
-            <ScrollBody covered={dockHeight}>
+            <ScrollBody covered={0}>
               <TodayLists />
             </ScrollBody>
           </View>

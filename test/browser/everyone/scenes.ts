@@ -1,5 +1,5 @@
 import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
-import { nextId } from '../../rows';
+import { aCategory, nextId } from '../../rows';
 import { join, turnOn } from '../../sync/syncPage';
 import type { AppDriver } from '../AppDriver';
 import { plant } from '../store';
@@ -34,6 +34,17 @@ const turnOnSync = (app: AppDriver) => turnOn(app, ownSite(app));
 const joinWithKey = (app: AppDriver) => join(app, ownSite(app), KEY);
 const mistypeKey = (app: AppDriver) => join(app, 'not an address', 'A'.repeat(28));
 
+const holdChip = async (app: AppDriver) => {
+  await app.button(`Start ${long.name}`).hover();
+  await app.page.mouse.down();
+  await app.page.getByRole('dialog').waitFor();
+  await app.page.mouse.up();
+};
+const manyCategories = [
+  ...rows,
+  ...[...'ABCDEFGH'].map((letter) => aCategory(`Client ${letter}`, 1, { isActiveInSlot: false })),
+];
+
 const running = withTimer('09:15', '10:30');
 const forgotten = { path: '/timer', rows: running, time: '2027-01-09T21:55Z' };
 /** Switched after 45 of its 75 minutes, so that the first timer can be resumed. */
@@ -48,6 +59,19 @@ export const SCENES: Record<string, Scene> = {
     path: '/history',
     steps: [tab('Plan'), tab('Statistics'), tab('Dial')],
     shows: 'Start now',
+  },
+  'Dial leading to the starters': {
+    path: '/',
+    rows: [],
+    steps: [(app) => app.sweep({ by: 45 })],
+    shows: /^Tap “Use these”/,
+  },
+  'ring sheet': { path: '/', rows: manyCategories, steps: [holdChip], shows: 'Outer ring' },
+  'a form with more categories': {
+    path: '/session/new',
+    rows: manyCategories,
+    steps: ['More'],
+    shows: 'Client H',
   },
   'Dial during a drag': {
     path: '/',
