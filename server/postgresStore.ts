@@ -23,7 +23,7 @@ import {
 
 /** The functions are in `migrations/`. */
 const STATEMENTS = {
-  push: 'SELECT * FROM push_rows($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)',
+  push: 'SELECT * FROM push_rows($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)',
   pull: 'SELECT * FROM pull_rows($1, $2, $3, $4, $5)',
   erase: 'SELECT erase_key($1, $2)',
   recognize: "SELECT encode(key_hash, 'hex') AS hash FROM recognize_keys($1)",
@@ -34,7 +34,7 @@ const KEY_FULL = 'SW413';
 const TURNED_AWAY = { reset: RESET, retired: refusal('key_retired'), full: refusal('server_full') };
 
 type Admission<Mark> = { outcome: 'ok'; latest_mark: Mark } | { outcome: keyof typeof TURNED_AWAY };
-type Pushed = [Admission<string>];
+type Pushed = [Admission<string> & { next_since: string | null }];
 type Pulled = [Admission<string | null>, ...{ stamp: string; sealed: Buffer }[]];
 
 async function call<Rows = void>(
@@ -50,7 +50,7 @@ async function call<Rows = void>(
   }
 }
 
-function sealPush(key: string, { rows, mark }: Push, quota: Quota): unknown[] {
+function sealPush(key: string, { rows, mark, since }: Push, quota: Quota): unknown[] {
   const texts = rows.map((row) => row.json);
   const boxes = seal(key, texts);
   return [
@@ -67,6 +67,7 @@ function sealPush(key: string, { rows, mark }: Push, quota: Quota): unknown[] {
     Buffer.concat(boxes),
     quota.maxKeys || null,
     quota.maxKeyMb * MB || null,
+    since,
   ];
 }
 
@@ -80,7 +81,9 @@ function keyFull({ detail = '' }: DatabaseError, { maxKeyMb }: Quota): Refusal {
 async function push(pool: Pool, sealedPush: unknown[], quota: Quota): Promise<PushResult> {
   try {
     const [pushed] = await call<Pushed>(pool, 'push', sealedPush);
-    return pushed.outcome === 'ok' ? { mark: pushed.latest_mark } : TURNED_AWAY[pushed.outcome];
+    if (pushed.outcome !== 'ok') return TURNED_AWAY[pushed.outcome];
+    const next = pushed.next_since ? new Date(Number(pushed.next_since)) : undefined;
+    return { mark: pushed.latest_mark, next };
   } catch (error) {
     const cause = error instanceof StoreUnavailable && error.cause;
     if (cause instanceof DatabaseError && cause.code === KEY_FULL) return keyFull(cause, quota);

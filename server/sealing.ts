@@ -1,17 +1,28 @@
 import { createCipheriv, createDecipheriv, createHash, createHmac, randomBytes } from 'node:crypto';
+import { LruMap } from 'toad-cache';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
+/** Deriving costs more than sealing a row, and a key's requests come close together. */
+function rememberedBriefly(derive: (key: string) => Buffer): (key: string) => Buffer {
+  const recent = new LruMap<Buffer>(1000, 10_000);
+  return (key) => {
+    let derived = recent.get(key);
+    if (!derived) recent.set(key, (derived = derive(key)));
+    return derived;
+  };
+}
+
 /** All that the database knows of a key. A key has 130 random bits, so a fast hash is enough. */
-export const hashKey = (key: string): Buffer => createHash('sha256').update(key).digest();
+export const hashKey = rememberedBriefly((key) => createHash('sha256').update(key).digest());
 
 const hmac = (secret: string | Buffer, text: string): Buffer =>
   createHmac('sha256', secret).update(text).digest();
 
 /** One block of HKDF (RFC 5869) with no salt. `hkdfSync` gives the same at over twice the cost. */
-const deriveSecret = (key: string): Buffer => hmac(hmac('', key), 'sweephand row sealing\x01');
+const deriveSecret = rememberedBriefly((key) => hmac(hmac('', key), 'sweephand row sealing\x01'));
 
 /** Seals each text as nonce, ciphertext and tag. */
 export function seal(key: string, texts: readonly string[]): Buffer[] {

@@ -9,6 +9,8 @@ export interface PushedRow extends Envelope {
 
 export interface Push {
   readonly rows: readonly PushedRow[];
+  /** The client's cursor, if it would rather not pull its own rows back. */
+  readonly since?: number;
   readonly mark?: string;
 }
 
@@ -39,7 +41,13 @@ export function firstPage<Row>(rows: Row[], limit: number, bytesOf: (row: Row) =
 /** The answer to a mark that the server does not know. */
 export const RESET = { reset: true } as const;
 
-export type PushResult = { readonly mark: string } | typeof RESET | Refusal;
+export interface Stored {
+  readonly mark: string;
+  /** A cursor past these rows, given only if no other row lay past `since`. */
+  readonly next?: Date;
+}
+
+export type PushResult = Stored | typeof RESET | Refusal;
 export type PullResult = Page | typeof RESET | Refusal;
 
 /** The store cannot be reached for now. The call may have taken effect, and is safe to repeat. */

@@ -16,9 +16,10 @@ const markSchema = z.preprocess(
     .regex(/^[ -~]{1,200}$/)
     .optional(),
 );
-const pushSchema = z.compile(z.object({ rows: z.array(z.unknown()), mark: markSchema }));
+const sinceSchema = z.preprocess(blankAsMissing, z.optional(isoTimeSchema));
+const pushSchema = z.compile(z.object({ rows: z.array(z.unknown()), since: sinceSchema, mark: markSchema }));
 const pullSchema = z.object({
-  since: z.preprocess(blankAsMissing, z.optional(isoTimeSchema)),
+  since: sinceSchema,
   limit: z.preprocess(blankAsMissing, z.coerce.number().int().min(1).default(MAX_PAGE_ROWS)),
   mark: markSchema,
 });
@@ -56,7 +57,7 @@ export function readPush(body: unknown): Push | Refusal {
     if (isRefusal(row)) return row;
     rows.push(row);
   }
-  return { rows, mark: data.mark };
+  return { rows, mark: data.mark, since: data.since ? Date.parse(data.since) : undefined };
 }
 
 const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = Buffer.from('"\\,{[');
@@ -65,7 +66,7 @@ const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = Buffer.from('"\\,{[');
 function hasTooManyValues(json: Buffer): boolean {
   let count = 0;
   let isInString = false;
-  for (let at = 0; at < json.length && count <= MAX_PUSH_VALUES; at++) {
+  for (let at = 0; at < json.length; at++) {
     const byte = json[at];
     if (byte === QUOTE) isInString = !isInString;
     else if (byte === BACKSLASH) at++;

@@ -60,7 +60,9 @@ export class MemoryStore implements Store {
     const mark = randomUUID();
     const marks = [...own.marks, mark].slice(-MARKS_PER_KEY);
     this.containers.set(key, { ...own, rows, marks, lastStamp: stamp });
-    return { mark };
+    const { since } = push;
+    const isUpToDate = since !== undefined && [...own.rows.values()].every((row) => row.stamp <= since);
+    return { mark, next: isUpToDate ? new Date(stamp) : undefined };
   }
 
   pull(key: string, { since, limit, mark }: Pull): PullResult {

@@ -103,7 +103,7 @@ test('a new address gets every row, and nothing of the old cursor', async () => 
   expect(home.takeCalls().map(({ host, sent }) => [host, sent])).toEqual([
     ['elsewhere.test', { since: null, mark: null, limit: 1 }],
     ['elsewhere.test', { since: null, mark: null, limit: 1000 }],
-    ['elsewhere.test', { rows }],
+    ['elsewhere.test', { rows, since: new Date(0).toISOString() }],
   ]);
 });
 

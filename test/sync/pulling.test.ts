@@ -154,3 +154,10 @@ test('pages that were halved grow again on a better line', async () => {
     .flatMap(({ host, sent }) => (host === hostOf(b) ? sent.limit : []));
   expect(limits).toEqual([1000, 500, 250, 500, 1000]);
 });
+
+test('a first upload is not downloaded again', async () => {
+  await home.syncing({ rows: manyRecords(work, 2500) });
+  await seconds(31);
+  const pages = home.takeCalls('pull').map((call) => call.serve().body);
+  expect(pages).toMatchObject([{ rows: [] }, { rows: [] }]);
+});

@@ -23,12 +23,12 @@ export interface Reply {
 }
 
 export type PushVerdict =
-  | { readonly isStored: true; readonly mark: string }
+  | { readonly isStored: true; readonly mark: string; readonly next?: string }
   /** Nothing was stored, because of this row or else of the push as a whole. */
   | { readonly isStored: false; readonly row?: RowName; readonly isKeyFull: boolean };
 
 const resetSchema = z.object({ reset: z.literal(true) });
-const storedSchema = z.object({ mark: z.string() });
+const storedSchema = z.object({ mark: z.string(), next: z.optional(z.string()) });
 const pageSchema = z.object({
   rows: z.array(z.unknown()),
   next: z.string(),
@@ -67,7 +67,7 @@ export function readPushReply(reply: Reply): Outcome<PushVerdict, SyncFailure> {
   if (row || reply.status === 413)
     return accepted({ isStored: false, row, isKeyFull: refusesWith(reply, 'key_full') });
   const stored = readAs(storedSchema, reply);
-  return stored.ok ? accepted({ isStored: true, mark: stored.value.mark }) : stored;
+  return stored.ok ? accepted({ isStored: true, ...stored.value }) : stored;
 }
 
 /** A page that promises more must make progress, or it would be asked for without end. */

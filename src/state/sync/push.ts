@@ -35,7 +35,7 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
       const rows = nextBatch(device, size.rows);
       if (rows.length === 0) return null;
       const sentAt = services.clock.now();
-      const reply = await api.push(rows, link.getState().mark);
+      const reply = await api.push(rows, link.getState().cursor, link.getState().mark);
       if (!reply.ok) {
         if (reply.problem === 'slow') size.halve(rows.length);
         return reply.problem;
@@ -57,6 +57,8 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
       // The mark first: a cleared flag is safe only once the device can tell if the push is lost.
       link.setState({ mark: verdict.mark });
       archive.acknowledge(rows);
+      // Or the next pull would bring these rows straight back: ten years, after a first upload.
+      if (verdict.next) link.setState({ cursor: verdict.next });
       countWaiting(device);
       done += rows.length;
       if (rows.length < size.rows) continue;

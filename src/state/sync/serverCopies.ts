@@ -43,7 +43,7 @@ async function eraseUnlessInUse(former: SyncApi, inUse: SyncApi | null): Promise
   if (!inUse) return eraseCopy(former);
 
   // A server may only have been renamed. Then the new address knows a mark just made at the old.
-  const pushed = await former.push([], null);
+  const pushed = await former.push([], null, null);
   if (!pushed.ok) return withoutReset(pushed.problem);
   if (!pushed.value.isStored) return 'serverFault';
   const seen = await inUse.pull(null, pushed.value.mark, 1);

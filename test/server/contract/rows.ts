@@ -140,6 +140,16 @@ export function describeRows(subject: () => Subject) {
       expect((await api.pull({ since: next })).data).toEqual({ rows: [], next, more: false, mark });
     });
 
+    it('moves past a client’s own push, but never past a row that it has not seen', async () => {
+      const [first, second, unseen, third] = wireRows(4);
+      const pushFrom = async (since: string, row: WireRow) =>
+        (await api.http.post('/sync/push', { rows: [row], since })).data.next;
+      const since = await pushFrom(await pushFrom((await api.pull()).data.next, first), second);
+      await api.push([unseen]);
+      expect(await pushFrom(since, third)).toBeUndefined();
+      expect((await api.pull({ since })).data.rows).toEqual([unseen, third]);
+    });
+
     it('takes a smaller limit, and no larger one', async () => {
       const rows = wireRows(1001);
       await api.push(rows.slice(0, 1000));
