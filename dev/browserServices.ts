@@ -3,6 +3,7 @@ import { foreground } from '@/phone/foreground';
 import { playHaptic } from '@/phone/haptics';
 import { locales } from '@/phone/locales';
 import { randomness } from '@/phone/randomness';
+import { sha256 } from '@/phone/sha256';
 import { sharing } from '@/phone/sharing';
 import type { Services } from '@/services/services';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
@@ -20,11 +21,13 @@ export const browserServices = (storeName: string): Services => ({
   foreground,
   locales,
   randomness,
+  sha256,
   sharing: { ...sharing, shareText: download },
   reminders: browserReminders,
   sounds: browserSounds,
   timerSurface: noTimerSurface,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  allowsLoopbackHttp: true,
   // A browser cannot tell.
   watchScreenReader: () => () => {},
   playHaptic,

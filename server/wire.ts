@@ -17,7 +17,9 @@ const markSchema = z.preprocess(
     .optional(),
 );
 const sinceSchema = z.preprocess(blankAsMissing, z.optional(isoTimeSchema));
-const pushSchema = z.compile(z.object({ rows: z.array(z.unknown()), since: sinceSchema, mark: markSchema }));
+const pushSchema = z.compile(
+  z.object({ rows: z.array(z.unknown()), since: sinceSchema, mark: markSchema }),
+);
 const pullSchema = z.object({
   since: sinceSchema,
   limit: z.preprocess(blankAsMissing, z.coerce.number().int().min(1).default(MAX_PAGE_ROWS)),

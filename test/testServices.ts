@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { Haptic, Services } from '@/services/services';
 import { MemoryStorage } from './memoryStorage';
@@ -77,6 +77,8 @@ export function testServices() {
       uuid: nextId,
       secureBytes: async (count: number): Promise<Uint8Array> => randomBytes(count),
     },
+    sha256: async (text: string) => createHash('sha256').update(text).digest('hex'),
+    allowsLoopbackHttp: true,
     sharing: { shareText: async () => {}, copyText: async () => true },
     reminders: recordingReminders(clock),
     sounds: recordingSounds(),

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Services } from '@/services/services';
 import { applyAppearance } from './appearance';
 import { clock } from './clock';
@@ -11,6 +12,7 @@ import { randomness } from './randomness';
 import { reminders } from './reminders';
 import { watchScreenReader } from './screenReader';
 import { secrets } from './secrets';
+import { sha256 } from './sha256';
 import { sharing } from './sharing';
 import { sounds } from './sounds';
 import { storage } from './storage';
@@ -22,10 +24,13 @@ export const phoneServices: Services = {
   foreground,
   locales,
   randomness,
+  sha256,
   sharing,
   reminders,
   sounds,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,
+  // Only Android's debug manifests allow plain HTTP.
+  allowsLoopbackHttp: Platform.OS !== 'android' || __DEV__,
   offerQuickActions,
   watchLinks,
   watchScreenReader,

@@ -43,6 +43,8 @@ export interface Services {
   readonly clock: Clock;
   readonly foreground: Foreground;
   readonly randomness: Randomness;
+  /** In lower-case hex. */
+  readonly sha256: (text: string) => Promise<string>;
   readonly sharing: Sharing;
   readonly reminders: ReminderScheduler;
   readonly sounds: SoundPlayer;
@@ -52,6 +54,8 @@ export interface Services {
   readonly watchLinks?: (listener: (request: OutsideRequest) => void) => Unsubscribe;
   /** The sync server that this build suggests. */
   readonly syncAddress?: string;
+  /** Whether this build can reach a server on the same device without HTTPS. */
+  readonly allowsLoopbackHttp: boolean;
   /** The device's languages, with the one that the user likes best first. */
   readonly locales: () => readonly DeviceLocale[];
   /** Tells whether a screen reader is on, now and whenever that changes. */

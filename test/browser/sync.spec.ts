@@ -94,8 +94,11 @@ test('a copied key joins, and erasing turns sync off on both devices', async ({
   await turnOn(app, serverUrl);
   await app.button('Copy key').click();
   await expect(app.text('Key copied')).toBeVisible();
+  const key = await page.evaluate(() => navigator.clipboard.readText());
+  const hash = createHash('sha256').update(key.replaceAll('-', '')).digest('hex');
+  await expect(app.text(new RegExp(`^Fingerprint ${hash.slice(0, 8)}\\.`))).toBeVisible();
   await other.open('/settings/sync?form=join');
-  await join(other, serverUrl, await page.evaluate(() => navigator.clipboard.readText()));
+  await join(other, serverUrl, key);
   await expect(other.text('Last synced 10:00')).toBeVisible();
 
   await app.button('Erase the server’s copy').click();

@@ -61,7 +61,8 @@ export class MemoryStore implements Store {
     const marks = [...own.marks, mark].slice(-MARKS_PER_KEY);
     this.containers.set(key, { ...own, rows, marks, lastStamp: stamp });
     const { since } = push;
-    const isUpToDate = since !== undefined && [...own.rows.values()].every((row) => row.stamp <= since);
+    const isUpToDate =
+      since !== undefined && [...own.rows.values()].every((row) => row.stamp <= since);
     return { mark, next: isUpToDate ? new Date(stamp) : undefined };
   }
 

@@ -15,7 +15,11 @@ import {
 export const TIMEOUT_MS = 10 * SECOND;
 
 export interface SyncApi {
-  push(rows: readonly Envelope[], since: string | null, mark: string | null): Promise<Outcome<PushVerdict, SyncFailure>>;
+  push(
+    rows: readonly Envelope[],
+    since: string | null,
+    mark: string | null,
+  ): Promise<Outcome<PushVerdict, SyncFailure>>;
   pull(
     since: string | null,
     mark: string | null,
@@ -54,7 +58,11 @@ export function createSyncApi(address: string, key: string, signal: AbortSignal)
   return {
     push: (rows, since, mark) =>
       call(
-        { method: 'POST', url: '/sync/push', data: { rows, since: since ?? undefined, mark: mark ?? undefined } },
+        {
+          method: 'POST',
+          url: '/sync/push',
+          data: { rows, since: since ?? undefined, mark: mark ?? undefined },
+        },
         readPushReply,
       ),
     pull: (since, mark, limit) =>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextField } from '@/components/fields/TextField';
 import { checkAddress, type AddressProblem } from '@/domain/sync/serverAddress';
+import { useApp } from '@/hooks/useApp';
 import { t } from '@/i18n/strings';
 import { useCheckedText, type CheckedText } from './useCheckedText';
 import { useServerAddress } from './useSync';
@@ -8,7 +9,10 @@ import { useServerAddress } from './useSync';
 type AddressDraft = CheckedText<AddressProblem | 'erased'>;
 
 export function useAddressDraft(): AddressDraft {
-  return useCheckedText<AddressProblem | 'erased'>(useServerAddress() ?? '', checkAddress);
+  const { services } = useApp();
+  return useCheckedText<AddressProblem | 'erased'>(useServerAddress() ?? '', (typed) =>
+    checkAddress(typed, services),
+  );
 }
 
 interface AddressFieldProps {

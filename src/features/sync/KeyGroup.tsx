@@ -3,6 +3,7 @@ import { GroupLabel } from '@/components/GroupLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { t } from '@/i18n/strings';
+import { Fingerprint } from './Fingerprint';
 import { KeyPanel } from './KeyPanel';
 import { useSyncLink, useSyncStatus } from './useSync';
 
@@ -19,6 +20,7 @@ export function KeyGroup({ onJoin }: { readonly onJoin: () => void }): ReactNode
         {key ? <KeyPanel key={key} syncKey={key} /> : null}
         <ListRow icon="key-outline" title={t('sync.join.another')} onPress={onJoin} />
       </RowGroup>
+      {key ? <Fingerprint key={key} syncKey={key} /> : null}
     </>
   );
 }

@@ -89,8 +89,8 @@ export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
   })),
 });
 
-export function addressInUse(chosen: string | null, { syncAddress }: Services): string | null {
-  const address = checkAddress(chosen ?? syncAddress ?? '');
+export function addressInUse(chosen: string | null, services: Services): string | null {
+  const address = checkAddress(chosen ?? services.syncAddress ?? '', services);
   return address.ok ? address.value : null;
 }
 

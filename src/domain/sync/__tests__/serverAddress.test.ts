@@ -2,6 +2,9 @@ import fc from 'fast-check';
 import { accepted, refused } from '@/core/outcome';
 import { checkAddress } from '../serverAddress';
 
+const check = (typed: string, allowsLoopbackHttp = true) =>
+  checkAddress(typed, { allowsLoopbackHttp });
+
 test.each([
   ['sync.example.com', 'https://sync.example.com'],
   [' HTTPS://Sync.Example.com/ \n', 'https://sync.example.com'],
@@ -15,7 +18,7 @@ test.each([
   ['http://127.0.0.1:8787/', 'http://127.0.0.1:8787'],
   ['[::1]:8787', 'http://[::1]:8787'],
 ])('“%s” is read as %s', (typed, address) => {
-  expect(checkAddress(typed)).toEqual(accepted(address));
+  expect(check(typed)).toEqual(accepted(address));
 });
 
 test.each([
@@ -32,14 +35,19 @@ test.each([
   ['http://localhost.example.com', 'insecure'],
   ['http://127.0.0.1.example.com', 'insecure'],
 ])('“%s” is refused as %s', (typed, problem) => {
-  expect(checkAddress(typed)).toEqual(refused(problem));
+  expect(check(typed)).toEqual(refused(problem));
 });
 
 test('an address that was accepted reads the same again', () => {
   fc.assert(
     fc.property(fc.oneof(fc.webUrl(), fc.domain(), fc.string()), (typed) => {
-      const address = checkAddress(typed);
-      if (address.ok) expect(checkAddress(address.value)).toEqual(address);
+      const address = check(typed);
+      if (address.ok) expect(check(address.value)).toEqual(address);
     }),
   );
+});
+
+test('a build that cannot speak plain HTTP asks for HTTPS on loopback too', () => {
+  expect(check('http://127.0.0.1:8787', false)).toEqual(refused('insecure'));
+  expect(check('localhost:8787', false)).toEqual(accepted('https://localhost:8787'));
 });
