@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { aCategory } from '../rows';
 import { join, readKey, turnOn } from '../sync/syncPage';
 import type { AppDriver } from './AppDriver';
