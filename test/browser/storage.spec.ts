@@ -47,7 +47,7 @@ test('Statistics waits for its own range alone, and History for everything', asy
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(page.getByText('This morning')).toBeHidden();
 
-  await page.goto('/session/new');
+  await page.goto(new URL('/session/new', page.url()).href);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
