@@ -38,7 +38,7 @@ const capitalised = (text: string): string => text.charAt(0).toUpperCase() + tex
 const A_MONDAY = '2024-01-01';
 
 /** A weekday as a title, so with a capital in French too. */
-export function weekdayName(weekday: Weekday): string {
+export function weekdayTitle(weekday: Weekday): string {
   return capitalised(weekdayText(addDays(A_MONDAY, WEEKDAYS.indexOf(weekday))));
 }
 

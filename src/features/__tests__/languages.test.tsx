@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { t } from '@/i18n/strings';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
-import { press, renderApp, renderDevice, waitUntil } from '@test/renderApp';
+import { goToTab, press, renderApp, renderDevice, waitUntil } from '@test/renderApp';
 import { aCategory, aPlanItem, aRecord, aRunningSession } from '@test/rows';
 import { settled } from '@test/settled';
 
@@ -52,7 +52,7 @@ test('a made-up language runs from first launch through Start, Stop and Save wit
   expect(screen.getAllByLabelText(/21 тик /)).not.toEqual([]);
   expectNoEnglish();
 
-  await press(t('tabs.history'), 'tab');
+  await goToTab(t('tabs.history'));
   await press(/10:00–10:21/);
   fireEvent.changeText(screen.getByLabelText(t('record.note')), 'белешка');
   expectNoEnglish();
@@ -79,7 +79,7 @@ test.each([
 
 test('a choice rewords the screens behind it and the reminders, keeps the way back, and lasts', async () => {
   const device = await renderApp('/', { rows: [study, aRunningSession(study, '09:50', '10:50')] });
-  await press('History', 'tab');
+  await goToTab('History');
   act(() => router.navigate('/settings'));
   await press(/^Language/);
   const pending = [...device.app.archive.pendingRows()];
@@ -94,7 +94,7 @@ test('a choice rewords the screens behind it and the reminders, keeps the way ba
   expectNoEnglish();
   await press(t('common.close'));
   expect(screen).toHavePathname('/history');
-  await press(t('tabs.dial'), 'tab');
+  await goToTab(t('tabs.dial'));
   expectNoEnglish();
 
   screen.unmount();

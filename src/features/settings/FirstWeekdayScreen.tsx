@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ListRow';
 import { WEEKDAYS } from '@/core/days';
 import { useApp } from '@/hooks/useApp';
 import { useFirstWeekday } from '@/hooks/useData';
-import { weekdayName } from '@/i18n/dates';
+import { weekdayTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { changeSettings } from '@/state/settingsActions';
 import { ChoicePage } from './ChoicePage';
@@ -16,7 +16,7 @@ export function FirstWeekdayScreen(): ReactNode {
       {WEEKDAYS.map((firstWeekday) => (
         <ListRow
           key={firstWeekday}
-          title={weekdayName(firstWeekday)}
+          title={weekdayTitle(firstWeekday)}
           isSelected={firstWeekday === chosen}
           onPress={() => changeSettings(app, { firstWeekday })}
         />

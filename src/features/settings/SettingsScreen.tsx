@@ -9,7 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import type { Catalog } from '@/domain/categories/catalog';
 import { soundFor } from '@/domain/sounds';
 import { useData } from '@/hooks/useData';
-import { weekdayName } from '@/i18n/dates';
+import { weekdayTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
@@ -47,7 +47,7 @@ export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): Re
           <ListRow
             icon="calendar-outline"
             title={t('settings.firstWeekday')}
-            detail={weekdayName(firstWeekday)}
+            detail={weekdayTitle(firstWeekday)}
             onPress={() => router.navigate('/settings/week')}
           />
           <ListRow

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { MINUTE } from '@/core/time';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
-import { dateRangeText, dateText, dayTitle, weekdayAndNumberText, weekdayName } from '../dates';
+import { dateRangeText, dateText, dayTitle, weekdayAndNumberText, weekdayTitle } from '../dates';
 import { spokenDuration } from '../durations';
 import { en } from '../en';
 import { readDuration } from '../readDuration';
@@ -65,7 +65,7 @@ test('an American sees the month first', () => {
     dateRangeText('2026-12-07', '2026-12-13', TODAY),
     dateRangeText('2026-12-28', '2027-01-03', TODAY),
     weekdayAndNumberText(TODAY),
-    weekdayName('sunday'),
+    weekdayTitle('sunday'),
   ]).toEqual([
     'January 7',
     'Tuesday, January 5',

@@ -53,7 +53,7 @@ export const statistics = {
   'export.share': 'Share as CSV',
   'export.intro': 'Share a month of records as CSV, which any spreadsheet can read.',
   'export.count.one': '1 record',
-  'export.count.other': '{count} records',
+  'export.count.other': '{count, number} records',
   'export.empty': 'No records in this month.',
   'export.contents':
     'Each row has the category, the actual and planned times and durations, and the note. An overnight record goes with the day it started.',
