@@ -12,7 +12,7 @@ import { Toast } from './Toast';
 
 /**
  * Holds the toast above the tab bar or a form's buttons. The Dial tab has its card or the timer's
- * buttons there, so its toast lies over the dial's caption or the timer's title.
+ * buttons there, so its toast lies over the dial's caption or the top of the timer's face.
  */
 export function ToastOutlet(): ReactNode {
   const { tw } = useTheme();
@@ -22,7 +22,7 @@ export function ToastOutlet(): ReactNode {
   const { top: notch, bottom: homeBar } = useSafeAreaInsets();
   const isIdle = useData(({ sessions }) => sessions.running === null);
   const isOnDial = screen === '(tabs)' && tab === undefined;
-  const top = notch + (isIdle ? HEADER_HEIGHT : DOCK.gap);
+  const top = notch + HEADER_HEIGHT + (isIdle ? 0 : DOCK.pill + DOCK.gap / 2);
   const bottom = (screen === 'timer' ? homeBar : dockHeight) + DOCK.gap;
   return (
     <View

@@ -49,6 +49,7 @@ export function TimerNote({ session }: { readonly session: RunningSession }): Re
         icon="create-outline"
         label={note || t('note.add')}
         aria-label={note ? t('note.change', { note }) : t('note.add')}
+        style={tw`max-w-[60%] shrink-0`}
         onPress={() => setIsWriting(true)}
       />
       {isWriting && <NoteSheet session={session} onClose={() => setIsWriting(false)} />}

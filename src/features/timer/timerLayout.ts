@@ -4,17 +4,14 @@ import type { OverrunOffers } from '@/domain/sessions/overrunOffers';
 const HEIGHTS = {
   frame: 76,
   activity: 44,
-  note: 44,
   intrusion: 24,
   facts: 76,
   buttons: 104,
   offer: 52,
 };
-const FACE = { largest: 460, roomy: 290, smallest: 150, readoutOnly: 72 };
+const FACE = { largest: 460, smallest: 150, readoutOnly: 72 };
 
 export interface TimerLayout {
-  /** Whether the note has a line of its own, under the activity. */
-  readonly isNoteBelow: boolean;
   /** Whether the planned times go under the buttons, where they may need scrolling to. */
   readonly areFactsLast: boolean;
   readonly faceHeight: number;
@@ -24,16 +21,14 @@ export interface TimerLayout {
 
 /** Gives the face whatever room is left once every button shows without scrolling. */
 export function timerLayout(width: number, height: number, offers: OverrunOffers): TimerLayout {
-  const { frame, activity, note, intrusion, facts, buttons, offer } = HEIGHTS;
+  const { frame, activity, intrusion, facts, buttons, offer } = HEIGHTS;
   const offerRows = Number(offers.nextPhase || offers.fromNow) + Number(offers.earlierEnd);
   const room = height - frame - activity - intrusion - buttons - offerRows * offer;
 
-  const isNoteBelow = room - facts - note >= FACE.roomy;
   // The face comes before the facts, but the facts before empty space.
   const areFactsLast = room - facts < (room >= FACE.smallest ? FACE.smallest : FACE.readoutOnly);
-  const faceHeight = room - (areFactsLast ? 0 : facts) - (isNoteBelow ? note : 0);
+  const faceHeight = room - (areFactsLast ? 0 : facts);
   return {
-    isNoteBelow,
     areFactsLast,
     faceHeight: Math.max(faceHeight, FACE.readoutOnly),
     faceSize:
