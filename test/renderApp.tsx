@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { AppProvider } from '@/components/frame/AppProvider';
+import { dropEndQuestion } from '@/flows/timerFlow';
 import { questionStore } from '@/state/questionStore';
 import { hideToast } from '@/state/toastStore';
 import { testDevice, type DeviceOptions, type TestDevice } from './testDevice';
@@ -8,6 +9,7 @@ import { testDevice, type DeviceOptions, type TestDevice } from './testDevice';
 /** Shows a device's app at a route, under the current phone preset and fake timers. */
 export async function renderDevice(device: TestDevice, initialUrl = '/') {
   hideToast();
+  dropEndQuestion();
   questionStore.setState({ question: null });
   renderRouter('./src/app', {
     initialUrl,

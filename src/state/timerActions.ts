@@ -1,6 +1,6 @@
-import type { Instant } from '@/core/time';
+import { fromIso, type Instant } from '@/core/time';
 import type { Cause } from '@/domain/merge/stampChange';
-import type { RunningSession } from '@/domain/rows';
+import type { FinishedSession, RunningSession } from '@/domain/rows';
 import type { EndedSession, SessionPlan } from '@/domain/sessions/session';
 import { outcomeOf, type SessionEvent, type SessionOutcome } from '@/domain/sessions/sessionEvents';
 import type { App } from './app';
@@ -19,6 +19,13 @@ const CAUSES: Record<SessionEvent['type'], Cause> = {
 export const runningSession = (app: App): RunningSession | null =>
   app.data.getState().sessions.running;
 
+function recordBefore(app: App, { actualStart }: RunningSession): FinishedSession | undefined {
+  const end = fromIso(actualStart);
+  const justBefore = { start: end - 1, end };
+  const records = app.data.getState().during(justBefore)?.sessions.finished.within(justBefore);
+  return records?.find(({ actualEnd }) => actualEnd === actualStart);
+}
+
 /** Commits what the event changes, as one change. Screens use `actOnTimer`, which also asks. */
 export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
   const session = runningSession(app);
@@ -26,6 +33,7 @@ export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
     now: app.now(),
     newId: app.newId,
     wasClockSetBack: session !== null && clockWatchOf(app, session).setBackMs > 0,
+    previous: session ? recordBefore(app, session) : undefined,
   });
   if (outcome.type === 'changed') {
     const rows = [outcome.running, outcome.ended].filter((row) => row !== undefined);

@@ -28,10 +28,10 @@ export function watchedClock(
   return backMs > DRIFT_MS ? { sessionId, minute, setBackMs: watch.setBackMs + backMs } : watch;
 }
 
-/** The length to offer: what the watch makes it, or the planned one if it saw too little or much. */
+/** The length to offer. A clock that was a year ahead and is right again has lost no time. */
 export function likelyLengthMin(session: RunningSession, watch: ClockWatch): number {
-  const start = floorToMinute(fromIso(session.actualStart));
-  const watchedMin = (watch.minute + watch.setBackMs - start) / MINUTE;
-  if (watchedMin >= MIN_PLAN_MIN && watchedMin <= MAX_PLAN_MIN) return watchedMin;
+  const byClockMin = (watch.minute - floorToMinute(fromIso(session.actualStart))) / MINUTE;
+  for (const minutes of [byClockMin + watch.setBackMs / MINUTE, byClockMin])
+    if (minutes >= MIN_PLAN_MIN && minutes <= MAX_PLAN_MIN) return minutes;
   return clamp(Math.round(lengthOf(plannedSpan(session)) / MINUTE), MIN_PLAN_MIN, MAX_PLAN_MIN);
 }

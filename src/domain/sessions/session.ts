@@ -101,12 +101,19 @@ export function startedSession(plan: SessionPlan, id: string, now: Instant): Run
   };
 }
 
-/** What the session names as following it, which in turn names the way back. */
-export function nextPhaseOf({ categoryId, followedBy: next }: Session): SessionPlan | null {
+/**
+ * What the session names as following it, which in turn names the way back. Going back after a
+ * rest takes up the note of `previous`, the record before that rest.
+ */
+export function nextPhaseOf(
+  { categoryId, followedBy: next }: Session,
+  previous?: FinishedSession,
+): SessionPlan | null {
   if (!next) return null;
   return {
     categoryId: next.categoryId,
     durationMin: next.durationMin,
+    note: previous?.categoryId === next.categoryId ? previous.note : null,
     followedBy: { categoryId, durationMin: next.backMin, backMin: next.durationMin },
   };
 }

@@ -1,5 +1,5 @@
 import { fromIso, HOUR, SECOND, type Instant, type IsoTime } from '@/core/time';
-import type { RunningSession } from '../rows';
+import type { FinishedSession, RunningSession } from '../rows';
 import {
   discardedSession,
   endedAt,
@@ -72,6 +72,8 @@ export interface EventContext {
   readonly newId: () => string;
   /** Whether this device has seen its clock go back while the session ran. */
   readonly wasClockSetBack: boolean;
+  /** The record that ended as the session began. */
+  readonly previous?: FinishedSession;
 }
 
 const STALE = { type: 'stale' } as const;
@@ -120,8 +122,9 @@ function outcomeOfEnding(
   event: EndingEvent,
   context: EventContext,
 ): SessionOutcome {
-  const { now, newId } = context;
-  const plan = event.type === 'switch' ? event.plan : event.type === 'next' && nextPhaseOf(session);
+  const { now, newId, previous } = context;
+  const plan =
+    event.type === 'switch' ? event.plan : event.type === 'next' && nextPhaseOf(session, previous);
   if (event.type === 'next' && !plan) return STALE;
   return (
     endQuestionFor(session, event, context) ?? {

@@ -31,10 +31,11 @@ export function RecordGapButton({ draft, start, onClose }: RecordGapButtonProps)
   async function record(): Promise<void> {
     if (draft.note.error) return;
     onClose();
+    const end = app.now();
     const note = draft.note.value ?? undefined;
     const outcome = addRecord(
       await whenLoaded(app),
-      { categoryId, start, end: app.now() },
+      { categoryId, start: draft.startAt(end), end },
       { note },
     );
     if (outcome.ok) offerUndo(t('record.added', { name, duration }), outcome.value.undo);

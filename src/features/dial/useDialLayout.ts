@@ -3,8 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
 import { clamp } from '@/core/numbers';
 import { useDockHeight } from '@/hooks/useDockHeight';
-import { useLostTimer } from '@/hooks/useLostTimer';
-import { useStorageTrouble } from '@/hooks/useStorageTrouble';
+import { useNoticesHeight } from '@/hooks/useNoticesHeight';
 import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
 import { CAPTION_HEIGHT } from './DialCaption';
 
@@ -13,7 +12,6 @@ const SIZE = { smallest: 140, usable: 240, comfortable: 300, largest: 520 };
 /** The height of what stands under the dial. The chips keep room for a card, shown or not. */
 const BELOW = { starters: 240, twoRows: 182, oneRow: 130 };
 const SIDE_MARGIN = 8;
-const NOTICE_HEIGHT = 130;
 const LISTS = { fromWidth: 700, share: 0.4 };
 
 interface DialLayout {
@@ -32,8 +30,8 @@ export function useDialLayout(isFirstLaunch: boolean): DialLayout {
 
   const taken =
     useSafeAreaInsets().top + HEADER_HEIGHT + CAPTION_HEIGHT + useDockHeight({ hasPill: false });
-  const notices = [useStorageTrouble(), useLostTimer()].filter(Boolean).length;
-  const room = window.height - taken - notices * NOTICE_HEIGHT;
+  const notices = useNoticesHeight();
+  const room = window.height - taken - notices;
   const isShort = room - BELOW.twoRows < SIZE.comfortable;
   const below = BELOW[isFirstLaunch ? 'starters' : isShort ? 'oneRow' : 'twoRows'];
 

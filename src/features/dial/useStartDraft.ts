@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import type { Instant } from '@/core/time';
 import {
   earlierStarts,
   lastStopBefore,
@@ -30,6 +31,8 @@ export interface StartDraft {
   /** Null until its field is opened. */
   readonly note: Choice<string | null> & { readonly error?: string };
   readonly next: Choice<SessionPlan | null>;
+  /** The chosen start to the second, where `earlier` has it to the minute. */
+  readonly startAt: (now: Instant) => Instant;
   /** Null while a field has a problem, which it then shows. */
   readonly submit: () => SessionPlan | null;
 }
@@ -38,7 +41,7 @@ export interface StartDraft {
 export function useStartDraft(firstCategoryId: string): StartDraft {
   const app = useApp();
   const [categoryId, setCategoryId] = useState(firstCategoryId);
-  const [earlier, setEarlier] = useState<EarlierStart | null>(null);
+  const [back, setBack] = useState<EarlierStart['back']>();
   const [note, setNote] = useState<string | null>(null);
 
   const data = useAllData((all) => all);
@@ -50,18 +53,16 @@ export function useStartDraft(firstCategoryId: string): StartDraft {
 
   const thisMinute = useThisMinute();
   const lastStop = useDataNow(({ sessions }, now) => lastStopBefore(sessions, now)) ?? null;
+  const offered = earlierStarts(thisMinute, lastStop);
+  const earlier = offered.find((offer) => offer.back === back) ?? null;
   const lastLengthMin = useLastLengthMin(categoryId);
   const duration = useDurationDraft(
     lengthFrom(earlier?.start ?? thisMinute, thisMinute, lastLengthMin),
   );
   const isNoteValid = checkedNote(note ?? '').ok;
 
-  /** The chips are drawn to the minute, and "−5 m" is taken from this very second. */
-  function chooseStart(chosen: EarlierStart | null): void {
-    setEarlier(
-      earlierStarts(app.now(), lastStop).find(({ back }) => back === chosen?.back) ?? null,
-    );
-  }
+  const startAt = (now: Instant): Instant =>
+    earlierStarts(now, lastStop).find((offer) => offer.back === earlier?.back)?.start ?? now;
 
   function submit(): SessionPlan | null {
     const durationMin = duration.submit();
@@ -71,7 +72,7 @@ export function useStartDraft(firstCategoryId: string): StartDraft {
       durationMin: next.durationMin,
       backMin: durationMin,
     };
-    return { categoryId, durationMin, start: earlier?.start, note, followedBy };
+    return { categoryId, durationMin, start: startAt(app.now()), note, followedBy };
   }
 
   return {
@@ -80,8 +81,8 @@ export function useStartDraft(firstCategoryId: string): StartDraft {
     lastLengthMin,
     earlier: {
       value: earlier,
-      onChange: chooseStart,
-      offered: earlierStarts(thisMinute, lastStop),
+      onChange: (chosen) => setBack(chosen?.back),
+      offered,
     },
     note: {
       value: note,
@@ -89,6 +90,7 @@ export function useStartDraft(firstCategoryId: string): StartDraft {
       error: isNoteValid ? undefined : t('record.problem.tooLong'),
     },
     next: { value: next, onChange: setNext },
+    startAt,
     submit,
   };
 }

@@ -8,6 +8,7 @@ import { runningFacts } from '@/domain/sessions/sessionEdits';
 import { useCategoryLook } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
+import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/recordActions';
 
@@ -41,6 +42,7 @@ function NoteSheet({ session, onClose }: NoteSheetProps): ReactNode {
 
 /** Shows the running session's note, and leads to writing it. */
 export function TimerNote({ session }: { readonly session: RunningSession }): ReactNode {
+  const { tw } = useTheme();
   const [isWriting, setIsWriting] = useState(false);
   const { note } = session;
   return (

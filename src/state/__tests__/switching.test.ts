@@ -50,6 +50,18 @@ test.each([
   expect(sessionsOn(device)).toBe(expected);
 });
 
+test('the way back from a rest takes up the note again', async () => {
+  const followedBy = { categoryId: calls.id, durationMin: 5, backMin: 25 };
+  const running = aRunningSession(work, '09:35', '10:00', { note: 'Report', followedBy });
+  const device = await testDevice({ rows: [work, calls, running] });
+  const notes = ['10:00', '10:05', '10:30', '10:35'].map((time) => {
+    device.setTime(time);
+    const sessionId = device.data().sessions.running.id;
+    return sendToTimer(device.app, { type: 'next', sessionId }).running.note;
+  });
+  expect(notes).toEqual([undefined, 'Report', undefined, 'Report']);
+});
+
 describe('with a timer from 09:00 that has been shown at 10:01', () => {
   const running = aRunningSession(work, '09:00', '10:00');
   const stopAt = (device, time) => {

@@ -114,6 +114,12 @@ test('Start now does not discard a session that began before the clock was set b
   await press('Start now');
   expect(screen.getByText('Stop this timer first')).toBeVisible();
   expect(device.data().sessions.running).toEqual(running);
+
+  await press('Save');
+  expect(device.data().sessions).toMatchObject({
+    running: { sourcePlanItemId: item.id },
+    finished: { all: [{ id: running.id, actualEnd: iso('11:40') }] },
+  });
 });
 
 test('Start now under the dial turns the Dial into the timer', async () => {

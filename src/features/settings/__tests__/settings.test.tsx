@@ -121,6 +121,14 @@ describe('a reminder that has rung', () => {
     await happen(() => system.tap(reminder, 'stop'));
     expect(screen).toHavePathname('/timer');
     expect(plannedEndOn(device)).toBe(iso('10:50'));
+    expect(screen.getByText('How long did it last?')).toBeOnTheScreen();
+  });
+
+  test('pressed days later, from a cold start, asks which end is meant', async () => {
+    device.setTime('2027-01-11T09:00Z');
+    await coldStart(() => system.tap(reminder, 'stop'));
+    await press('Record all 95 hours');
+    expect(screen.getByText('Recorded 95 h of Study')).toBeOnTheScreen();
   });
 });
 
