@@ -100,5 +100,5 @@ test('after four days offline it still says when it last synced', async () => {
   await renderDevice(await before.relaunch(), '/settings/sync');
   await act(aMoment);
   expect(screen.getByText('Unavailable – can’t reach the server')).toBeVisible();
-  expect(screen.getByText(/^Last synced .*7 Jan/)).toBeVisible();
+  expect(screen.getByText('Last synced Thu 10:00')).toBeVisible();
 });
