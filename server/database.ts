@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { Client, Pool } from 'pg';
+import { causeOf } from './causeOf';
 
 // Together they stay under the app's 10 s, so that it hears 503 before it gives up.
 const CONNECT_TIMEOUT_MS = 3000;
@@ -47,10 +48,4 @@ export async function openDatabase(connectionString: string): Promise<Pool> {
     throw new Error(`the database at DATABASE_URL cannot be used (${causeOf(error)})`);
   });
   return createPool(connectionString);
-}
-
-/** A failure in one line, without the values that PostgreSQL puts in an error's other fields. */
-export function causeOf(error: unknown): string {
-  if (error instanceof AggregateError) return causeOf(error.errors[0]);
-  return (error instanceof Error ? error.message : String(error)).replace(/\n.*/s, '');
 }

@@ -1,7 +1,8 @@
 // For the person who runs the server: lists the keys, or removes one key's copy.
 import type { Pool } from 'pg';
 import { FINGERPRINT_LENGTH, fingerprintOf } from '../src/domain/sync/protocol';
-import { causeOf, openDatabase } from './database';
+import { causeOf } from './causeOf';
+import { openDatabase } from './database';
 import { MB, type Quota } from './limits';
 import { eraseCopy } from './postgresStore';
 import { readSettings } from './settings';

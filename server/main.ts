@@ -1,5 +1,6 @@
 import { createApp } from './app';
-import { causeOf, openDatabase } from './database';
+import { causeOf } from './causeOf';
+import { openDatabase } from './database';
 import { createPostgresStore } from './postgresStore';
 import { readSettings } from './settings';
 

@@ -40,7 +40,9 @@ test('a session recorded offline reaches a second device once back online', asyn
   await context.setOffline(true);
   await recordUntil(app, '10:40');
   await app.button('Settings').click();
-  await expect(app.text('Unavailable – can’t reach the server, 1 change waiting · Last synced 10:00')).toBeVisible();
+  await expect(
+    app.text('Unavailable – can’t reach the server, 1 change waiting · Last synced 10:00'),
+  ).toBeVisible();
   await app.setTime('10:42');
   await context.setOffline(false);
   await expect(app.text('On · Last synced 10:42')).toBeVisible({ timeout: 35_000 });

@@ -1,4 +1,7 @@
+import { Pool } from 'pg';
 import { MB, RETIRED_PER_KEY } from '../../server/limits';
+import { createPostgresStore } from '../../server/postgresStore';
+import { readPush } from '../../server/wire';
 import { anyKey, callerAt, wireRow, wireRows } from './calls';
 import { largeRows } from './rawRequests';
 import { createTestBed } from './testBed';
@@ -124,6 +127,42 @@ it('keeps serving keys and rows that were there before the limits', async () => 
     expect(await api.pullAll()).toEqual([...history, stopped]);
   }
 });
+
+it.each([
+  ['an erased key and an unknown mark', 0],
+  ['a full key too', 1],
+])(
+  'gives each of many pushes that come together its own answer, beside %s',
+  async (_name, maxKeyMb) => {
+    const { url } = await bed.start();
+    const apis = Array.from({ length: 20 }, () => callerAt(url));
+    const [full, erased, restored, ...others] = apis;
+    const marks = await times(20, async (index) => (await apis[index].push([])).data.mark);
+    await Promise.all([full.push(largeRows(100)), erased.erase()]);
+    marks[apis.indexOf(restored)] = 'unknown';
+
+    const pool = new Pool({ connectionString: bed.database.url });
+    const store = createPostgresStore(pool, { maxKeys: 0, maxKeyMb });
+    const rows = apis.map((_, index) => wireRows(1 + (index % 3), { note: 'x'.repeat(index) }));
+    const results = await times(20, async (index) =>
+      store.push(apis[index].key, readPush({ rows: rows[index], mark: marks[index] })),
+    ).finally(() => pool.end());
+
+    expect(results).toMatchObject([
+      (maxKeyMb ? KEY_FULL : STORED).data,
+      { code: 'key_retired' },
+      { reset: true },
+      ...others.map(() => STORED.data),
+    ]);
+    for (const api of others) {
+      const index = apis.indexOf(api);
+      expect((await api.pull()).data).toMatchObject({
+        rows: rows[index],
+        mark: results[index].mark,
+      });
+    }
+  },
+);
 
 it('gives no place to a key whose first push is refused', async () => {
   const { url } = await bed.start({ MAX_KEYS: '1', MAX_KEY_MB: '1' });
