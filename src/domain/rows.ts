@@ -77,6 +77,8 @@ const planItem = {
   weekStart: z.iso.date(),
   /** Its start before an overrun pushed it later, which a copy of the week keeps. */
   usualStart: z.nullish(isoTimeSchema),
+  /** The delay that last pushed it later, so that a second device does not offer that again. */
+  movedFor: z.nullish(z.string()),
 };
 
 const settings = { ...live, kind: z.literal('settings'), id: z.literal('settings') };

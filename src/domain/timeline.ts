@@ -1,3 +1,4 @@
+import { firstPassing } from '@/core/search';
 import { compareText } from '@/core/text';
 import { toIso, type IsoTime, type Span } from '@/core/time';
 
@@ -14,18 +15,6 @@ interface Bounds {
   readonly latestSoFar: readonly IsoTime[];
   /** No item from each index on has an earlier time. */
   readonly earliestToCome: readonly IsoTime[];
-}
-
-/** Binary search, for a test that fails up to some index and passes from there. */
-function firstPassing<Value>(values: readonly Value[], passes: (value: Value) => boolean): number {
-  let low = 0;
-  let high = values.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (passes(values[middle] as Value)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
 }
 
 export interface SpanLookup<Item> {

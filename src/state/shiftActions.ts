@@ -1,13 +1,11 @@
-import { shiftedItems, type Shift } from '@/domain/plan/restOfDay';
+import { shiftedItems, type Shift } from '@/domain/plan/shift';
 import { zoneOf, type App } from './app';
 import { commitWithUndo, type Undo } from './commit';
 import type { LoadedApp } from './loadData';
 
-export const dismissShift = (app: App, { session }: Shift): void =>
-  app.hints.setState({ shiftAnsweredFor: session.id });
+export const dismissShift = (app: App, { id }: Shift): void =>
+  app.hints.setState({ shiftAnsweredFor: id });
 
-export function acceptShift(app: LoadedApp, shift: Shift): Undo {
-  const zone = zoneOf(app);
-  dismissShift(app, shift);
-  return commitWithUndo(app, shiftedItems(app.data.getState().all, shift, app.now(), zone));
-}
+/** The moved items themselves end the offer, so it ends on every device and returns with Undo. */
+export const acceptShift = (app: LoadedApp, shift: Shift): Undo =>
+  commitWithUndo(app, shiftedItems(app.data.getState().all, shift, app.now(), zoneOf(app)));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isStartable } from '@/domain/plan/planKeeping';
+import { isStartable, verdictOf } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
@@ -14,10 +14,11 @@ interface StartNowButtonProps {
   readonly onStarted?: () => void;
 }
 
-/** Shows only while the item is due and has not been started. */
+/** Shows while the item can be begun. However late that is, it runs for its whole length. */
 export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProps): ReactNode {
   const app = useApp();
-  if (!useDataNow((data, now) => isStartable(item, data, now))) return null;
+  const verdict = useDataNow((data, now) => verdictOf(item, data, now));
+  if (!verdict || !isStartable(verdict)) return null;
 
   async function start(): Promise<void> {
     const { id: sourcePlanItemId, categoryId, durationMin } = item;
@@ -26,6 +27,12 @@ export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProp
   }
 
   return (
-    <Button isCompact icon="play" label={t('plan.startNow')} disabled={disabled} onPress={start} />
+    <Button
+      isCompact
+      icon="play"
+      label={t(verdict === 'due' ? 'plan.startNow' : 'insights.startLate')}
+      disabled={disabled}
+      onPress={start}
+    />
   );
 }

@@ -1,15 +1,25 @@
-import { fromIso, lengthOf, overlapOf, type Instant, type Span } from '@/core/time';
-import { canonicalId, type Catalog } from '../categories/catalog';
+import { groupsOf } from '@/core/groups';
+import { firstPassing } from '@/core/search';
+import { lengthOf, MINUTE, overlapOf, type Instant, type Span } from '@/core/time';
+import { canonicalId } from '../categories/catalog';
+import { MAX_PLAN_MIN } from '../limits';
 import type { FinishedSession, PlanItem, RunningSession } from '../rows';
 import { occupiedSpan } from '../sessions/occupancy';
 import type { SpanData } from '../userData';
-import { DUE_WITHIN_MS, isDue } from './planItem';
-import { planItemsDuring, planItemSpan, planItemsStartingIn } from './planTimeline';
+import { DUE_WITHIN_MS } from './planItem';
+import { planItemSpan, planItemsStartingIn } from './planTimeline';
+
+/** No session that begins later than this after an item's start does that item. */
+export const LATEST_START_MS = MAX_PLAN_MIN * MINUTE;
 
 /** Time spent, or about to be spent, on a category. */
 export interface ActivitySpan extends Span {
   readonly categoryId: string;
   readonly sourcePlanItemId?: string | null;
+}
+
+export interface ItemSpan extends Span {
+  readonly item: PlanItem;
 }
 
 export const activitySpanOf = (
@@ -21,59 +31,73 @@ export const activitySpanOf = (
   ...occupiedSpan(session, now),
 });
 
-/** Takes in all that can be due at either end. */
-const widened = ({ start, end }: Span): Span => ({
-  start: start - DUE_WITHIN_MS,
-  end: end + DUE_WITHIN_MS + 1,
-});
+/** From 15 minutes before the item until it ends, or 15 minutes in if that is later. */
+export const canBegin = ({ start, end }: Span, at: Instant): boolean =>
+  at >= start - DUE_WITHIN_MS && (at < end || at <= start + DUE_WITHIN_MS);
+
+/** The item that it was started from, or else those whose start is nearest to its own. */
+function begunBy(activity: ActivitySpan, nearby: readonly ItemSpan[]): ItemSpan[] {
+  const source = nearby.filter(({ item }) => item.id === activity.sourcePlanItemId);
+  if (source.length > 0) return source;
+  const open = nearby.filter((planned) => canBegin(planned, activity.start));
+  const distanceTo = ({ start }: Span): number => Math.abs(start - activity.start);
+  const nearest = Math.min(...open.map(distanceTo));
+  return open.filter((planned) => distanceTo(planned) === nearest);
+}
+
+/** What one session does of the plan. */
+export interface Keeping {
+  /** The items that it set out to do. More than one only where they start equally near. */
+  readonly begun: readonly ItemSpan[];
+  /** Those, and any other that it covers half of, in order of start. */
+  readonly done: readonly ItemSpan[];
+}
+
+function keepingAmong(activity: ActivitySpan, nearby: readonly ItemSpan[], now: Instant): Keeping {
+  const begun = begunBy(activity, nearby);
+  const [own] = begun;
+  // The time that a late timer has yet to spend on its own item runs into the next, even one of
+  // the same category. Otherwise "Start late" would tick that one off instead of offering to move it.
+  const ownMs = own && own.item.id === activity.sourcePlanItemId ? lengthOf(own) : 0;
+  const spokenFor = {
+    start: Math.max(now, activity.start),
+    end: Math.min(activity.start + ownMs, activity.end),
+  };
+  const isHalfCovered = (planned: Span): boolean =>
+    overlapOf(planned, activity) - overlapOf(planned, spokenFor) >= lengthOf(planned) / 2;
+  return { begun, done: nearby.filter((each) => begun.includes(each) || isHalfCovered(each)) };
+}
 
 /**
- * Whether the stint does the item's activity in its time. One that began before the item was due
- * must cover half of it, or it has only run into it.
+ * The one rule for what was done, for any activity that lies within `span`. The plan is read once,
+ * so a year of sessions costs one search each.
  */
-export function fits(activity: ActivitySpan, item: PlanItem, catalog: Catalog): boolean {
-  const planned = planItemSpan(item);
-  const sharedMs = overlapOf(planned, activity);
-  return (
-    canonicalId(catalog, item.categoryId) === canonicalId(catalog, activity.categoryId) &&
-    (activity.start < widened(planned).start ? sharedMs >= lengthOf(planned) / 2 : sharedMs > 0)
-  );
-}
-
-/** The one item that a stint counts for: its source, or else the one it fits and overlaps most. */
-export function itemKeptBy(
-  activity: ActivitySpan,
+export function keepingDuring(
   { plan, categories }: SpanData,
-): PlanItem | undefined {
-  // Only items around its time, so one that is moved away from its record can be started again.
-  const nearby = planItemsDuring(plan, widened(activity));
-  const sharedMs = (item: PlanItem): number => overlapOf(planItemSpan(item), activity);
-  return (
-    nearby.find(({ id }) => id === activity.sourcePlanItemId) ??
-    nearby
-      .filter((item) => fits(activity, item, categories))
-      .sort((a, b) => sharedMs(b) - sharedMs(a))[0]
-  );
-}
-
-export function isStarted(item: PlanItem, data: SpanData, now: Instant): boolean {
-  const { running, finished } = data.sessions;
-  return [running, ...finished.within(widened(planItemSpan(item)))].some(
-    (session) => session && itemKeptBy(activitySpanOf(session, now), data)?.id === item.id,
-  );
-}
-
-export const isStartable = (item: PlanItem, data: SpanData, now: Instant): boolean =>
-  isDue(item, now) && !isStarted(item, data, now);
-
-/** The items that are due and not started, in order of start. */
-export const startableItems = (data: SpanData, now: Instant): PlanItem[] =>
-  planItemsStartingIn(data.plan, widened({ start: now, end: now })).filter(
-    (item) => !isStarted(item, data, now),
+  span: Span,
+  now: Instant,
+): (activity: ActivitySpan) => Keeping {
+  // An item that is moved on past its record is out of reach, and so can be started again.
+  const reachOf = ({ start, end }: Span): Span => ({
+    start: start - LATEST_START_MS,
+    end: end + DUE_WITHIN_MS + 1,
+  });
+  const categoryOf = ({ item }: ItemSpan): string => canonicalId(categories, item.categoryId);
+  const planned = planItemsStartingIn(plan, reachOf(span)).map((item) => ({
+    item,
+    ...planItemSpan(item),
+  }));
+  const byCategory = new Map(
+    groupsOf(planned, categoryOf).map((group) => [categoryOf(group[0]), group]),
   );
 
-/** Of the items that can be started, the one whose start is closest. */
-export function nearestStartable(data: SpanData, now: Instant): PlanItem | undefined {
-  const distanceTo = (item: PlanItem): number => Math.abs(fromIso(item.start) - now);
-  return startableItems(data, now).sort((a, b) => distanceTo(a) - distanceTo(b))[0];
+  return (activity) => {
+    const items: ItemSpan[] = byCategory.get(canonicalId(categories, activity.categoryId)) ?? [];
+    const indexAt = (time: Instant): number => firstPassing(items, ({ start }) => start >= time);
+    const { start, end } = reachOf(activity);
+    return keepingAmong(activity, items.slice(indexAt(start), indexAt(end)), now);
+  };
 }
+
+export const keepingOf = (activity: ActivitySpan, data: SpanData, now: Instant): Keeping =>
+  keepingDuring(data, activity, now)(activity);

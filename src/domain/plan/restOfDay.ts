@@ -1,81 +1,46 @@
 import { dayOf, spanOfDays, type Zone } from '@/core/calendar';
 import { floorToMinute, fromIso, MINUTE, type Instant, type Span } from '@/core/time';
-import type { FinishedSession, PlanItem } from '../rows';
+import type { PlanItem } from '../rows';
 import type { SpanData } from '../userData';
-import { movedPlanItem } from './planItem';
-import { fits, isStarted, startableItems, activitySpanOf, type ActivitySpan } from './planKeeping';
-import { planItemsStartingIn } from './planTimeline';
+import { DUE_WITHIN_MS } from './planItem';
+import { keepingOf, type ActivitySpan } from './planKeeping';
+import { isDone, isStartable, planAsLived } from './verdicts';
 
-/** After this long, the user has dealt with the overrun some other way. */
-const SHIFT_OFFERED_FOR_MS = 30 * MINUTE;
 const SOON_MS = 120 * MINUTE;
 
-/** How far a stint runs into a plan item, in milliseconds that are whole minutes. */
+/** How far a session runs into a plan item, in milliseconds that are whole minutes. */
 export interface Intrusion {
   readonly item: PlanItem;
   readonly ms: number;
 }
 
-export interface Shift extends Intrusion {
-  readonly session: FinishedSession;
-}
+export const midnightAfter = (instant: Instant, zone: Zone): Instant =>
+  spanOfDays(dayOf(instant, zone), 1, zone).end;
 
-const waitingItems = (data: SpanData, span: Span, now: Instant): PlanItem[] =>
-  planItemsStartingIn(data.plan, span).filter((item) => !isStarted(item, data, now));
+/** The items that start in the span and that no session does, in order of start. */
+export const waitingItems = (data: SpanData, span: Span, now: Instant): PlanItem[] =>
+  planAsLived(data, span, now)
+    .items.filter(({ item, verdict }) => !isDone(verdict) && fromIso(item.start) >= span.start)
+    .map(({ item }) => item);
 
-const untilMidnight = (start: Instant, zone: Zone): Span => ({
-  start,
-  end: spanOfDays(dayOf(start, zone), 1, zone).end,
-});
-
-/** The items not yet started that are due now, start later today, or start soon after midnight. */
+/** The items not yet begun that can be now, start later today, or start soon after midnight. */
 export function comingItems(data: SpanData, now: Instant, zone: Zone): PlanItem[] {
-  const end = Math.max(untilMidnight(now, zone).end, now + SOON_MS);
-  return [
-    ...new Set([...startableItems(data, now), ...waitingItems(data, { start: now, end }, now)]),
-  ];
+  const end = Math.max(midnightAfter(now, zone), now + SOON_MS);
+  return planAsLived(data, { start: now - DUE_WITHIN_MS, end }, now)
+    .items.filter(({ verdict }) => verdict === 'coming' || isStartable(verdict))
+    .map(({ item }) => item);
 }
 
+/** The first item that starts during the activity, and that neither it nor any session does. */
 export function intrusionOf(
   data: SpanData,
   activity: ActivitySpan,
   now: Instant,
 ): Intrusion | null {
-  const item = waitingItems(data, activity, now).find(
-    (next) => !fits(activity, next, data.categories),
-  );
+  const done = keepingOf(activity, data, now).done.map(({ item }) => item);
+  // A drag at 11:00:20 is in the way of the item at 11:00 as much as one at 10:59.
+  const reached = { start: floorToMinute(activity.start), end: activity.end };
+  const item = waitingItems(data, reached, now).find((next) => !done.includes(next));
   const ms = item ? floorToMinute(activity.end - fromIso(item.start)) : 0;
   return item && ms > 0 ? { item, ms } : null;
-}
-
-const itemsFrom = (data: SpanData, item: PlanItem, now: Instant, zone: Zone): PlanItem[] =>
-  waitingItems(data, untilMidnight(fromIso(item.start), zone), now);
-
-/** The move that would make room for today's plan again, if a session has just run into it. */
-export function shiftToOffer(data: SpanData, now: Instant, zone: Zone): Shift | null {
-  const lately = { start: now - SHIFT_OFFERED_FOR_MS - 1, end: now + SHIFT_OFFERED_FOR_MS };
-  const session = data.sessions.finished.within(lately).at(-1);
-  if (!session || session.unplanned) return null;
-  const activity = activitySpanOf(session, now);
-  if (Math.abs(now - activity.end) > SHIFT_OFFERED_FOR_MS) return null;
-
-  const intrusion = intrusionOf(data, activity, now);
-  if (!intrusion) return null;
-  const fitsToday = itemsFrom(data, intrusion.item, now, zone)
-    .flatMap(({ start }) => [fromIso(start), fromIso(start) + intrusion.ms])
-    .every((start) => dayOf(start, zone) === dayOf(now, zone));
-  return fitsToday ? { ...intrusion, session } : null;
-}
-
-/** The item that was run into and the rest of its day, each later by as much. */
-export function shiftedItems(
-  data: SpanData,
-  { item, ms }: Intrusion,
-  now: Instant,
-  zone: Zone,
-): PlanItem[] {
-  return itemsFrom(data, item, now, zone).map((later) => ({
-    ...movedPlanItem(later, fromIso(later.start) + ms, zone),
-    usualStart: later.usualStart ?? later.start,
-  }));
 }

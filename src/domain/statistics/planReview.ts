@@ -1,47 +1,52 @@
-import { sum } from '@/core/numbers';
-import { DAY, MINUTE, overlapOf, type Instant, type Span } from '@/core/time';
-import { itemKeptBy, activitySpanOf } from '../plan/planKeeping';
-import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
+import { clamp, sum } from '@/core/numbers';
+import { lengthOf, overlapOf, toIso, type Instant, type Span } from '@/core/time';
+import type { ItemSpan } from '../plan/planKeeping';
+import { planItemSpan } from '../plan/planTimeline';
+import { planAsLived, type LivedSession } from '../plan/verdicts';
 import type { SpanData } from '../userData';
-
-const LATE_AFTER_MS = 15 * MINUTE;
 
 export const PLAN_OUTCOMES = ['kept', 'late', 'skipped'] as const;
 export type PlanOutcome = (typeof PLAN_OUTCOMES)[number];
 
-/** The counts are of the items that start in the span and have ended. */
+/** The counts are of the items that start in the span and are done, or can no longer be begun. */
 export interface PlanReview extends Readonly<Record<PlanOutcome, number>> {
   /** All the plan's time in the span, past or coming. */
   readonly scheduledMs: number;
-  /** The recorded time in the span of sessions that match no item. */
+  /** The recorded time in the span that goes beyond the length of the items that it does. */
   readonly outsideMs: number;
 }
 
-function outcomeOf(item: Span, firstSession: Span | undefined): PlanOutcome {
-  if (!firstSession) return 'skipped';
-  return firstSession.start - item.start > LATE_AFTER_MS ? 'late' : 'kept';
+/** Two sessions that do one item share its length, so an hour's item never excuses two. */
+function outsideMsOf(sessions: readonly LivedSession[], span: Span): number {
+  const usedMs = new Map<ItemSpan, number>();
+
+  function plannedPartOf(lived: LivedSession): Span {
+    let ms = 0;
+    for (const planned of lived.done) {
+      const used = usedMs.get(planned) ?? 0;
+      const taken = Math.min(lengthOf(planned) - used, lengthOf(lived) - ms);
+      usedMs.set(planned, used + taken);
+      ms += taken;
+    }
+    // Where it lies matters to a session that crosses the span's edge.
+    const start = clamp((lived.done[0] ?? lived).start, lived.start, lived.end - ms);
+    return { start, end: start + ms };
+  }
+
+  const records = sessions.filter(({ session }) => session.state === 'finished');
+  return sum(records.map((one) => overlapOf(one, span) - overlapOf(plannedPartOf(one), span)));
 }
 
 export function reviewOfPlan(data: SpanData, span: Span, now: Instant): PlanReview {
-  const { running, finished } = data.sessions;
-  const items = planItemsDuring(data.plan, span);
-  // An item and its session can lie on either side of the span's edge.
-  const nearby = finished.within({ start: span.start - DAY, end: span.end + DAY });
-  const matches = [...nearby, ...(running ? [running] : [])].map((session) => {
-    const lived = activitySpanOf(session, now);
-    return { lived, item: itemKeptBy(lived, data), isRecorded: session.state === 'finished' };
-  });
-
-  const counts = { kept: 0, late: 0, skipped: 0 };
-  for (const item of items) {
-    const planned = planItemSpan(item);
-    if (planned.start >= span.start && planned.end <= now)
-      counts[outcomeOf(planned, matches.find((match) => match.item === item)?.lived)]++;
-  }
-  const outside = matches.filter(({ item, isRecorded }) => isRecorded && !item);
+  const { items, sessions } = planAsLived(data, span, now);
+  const from = toIso(span.start);
+  const countOf = (outcome: PlanOutcome): number =>
+    items.filter(({ item, verdict }) => verdict === outcome && item.start >= from).length;
   return {
-    ...counts,
-    scheduledMs: sum(items.map((item) => overlapOf(planItemSpan(item), span))),
-    outsideMs: sum(outside.map(({ lived }) => overlapOf(lived, span))),
+    kept: countOf('kept'),
+    late: countOf('late'),
+    skipped: countOf('skipped'),
+    scheduledMs: sum(items.map(({ item }) => overlapOf(planItemSpan(item), span))),
+    outsideMs: outsideMsOf(sessions, span),
   };
 }

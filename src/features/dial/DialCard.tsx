@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { ResumeCard } from '@/components/ResumeCard';
 import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
-import { isDue } from '@/domain/plan/planItem';
 import { comingItems } from '@/domain/plan/restOfDay';
+import { nearestStartable } from '@/domain/plan/verdicts';
 import { recordToResume } from '@/domain/sessions/resume';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
-import { useClock } from '@/hooks/useClock';
 import { useDataNow } from '@/hooks/useDataNow';
 import { NextItemCard } from './NextItemCard';
 import { ShiftCard } from './ShiftCard';
@@ -17,19 +16,18 @@ export function DialCard(): ReactNode {
   const app = useApp();
   const shift = useShiftOffer();
   const record = useDataNow(recordToResume);
-  const [item] = useDataNow(comingItems) ?? [];
-  const isItemDue = useClock((now) => item && isDue(item, now));
-  const itemCard = item && <NextItemCard item={item} />;
+  const due = useDataNow(nearestStartable);
+  const [next] = useDataNow(comingItems) ?? [];
 
   return mostUsefulCard({
     shift: shift && <ShiftCard shift={shift} />,
-    dueItem: isItemDue && itemCard,
+    dueItem: due && <NextItemCard item={due} canStart />,
     resume: record && (
       <ResumeCard
         record={record}
         onResume={(plan) => void actOnTimer(app, { type: 'start', plan })}
       />
     ),
-    nextItem: itemCard,
+    nextItem: next && <NextItemCard item={next} canStart={false} />,
   });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { OfferCard } from '@/components/OfferCard';
-import type { Shift } from '@/domain/plan/restOfDay';
+import type { Shift } from '@/domain/plan/shift';
 import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
@@ -13,7 +13,7 @@ import { offerUndo } from '@/state/toastStore';
 /** Offers to move today's plan after an overrun. It is a card, so it never stands before a drag. */
 export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
   const app = useApp();
-  const { item, ms } = shift;
+  const { item, delayMs, ms } = shift;
   const { name } = useCategoryLook(item.categoryId);
   const accept = async (): Promise<void> =>
     offerUndo(
@@ -23,7 +23,7 @@ export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
 
   return (
     <OfferCard
-      title={t('insights.ranInto', { name, duration: ms })}
+      title={t('insights.ranInto', { name, duration: delayMs })}
       detail={t('insights.shift.question', { duration: ms })}
     >
       <Button kind="tinted" isCompact label={t('insights.shift.accept')} onPress={accept} />

@@ -1,11 +1,10 @@
 import { useStore } from 'zustand';
-import { shiftToOffer, type Shift } from '@/domain/plan/restOfDay';
+import { shiftToOffer, type Shift } from '@/domain/plan/shift';
 import { useApp } from '@/hooks/useApp';
 import { useDataNow } from '@/hooks/useDataNow';
 
 /** The shift on offer, until it has been answered. */
 export function useShiftOffer(): Shift | null {
   const answeredFor = useStore(useApp().hints, (hints) => hints.shiftAnsweredFor);
-  const shift = useDataNow(shiftToOffer) ?? null;
-  return shift?.session.id === answeredFor ? null : shift;
+  return useDataNow((data, now, zone) => shiftToOffer(data, now, zone, answeredFor)) ?? null;
 }

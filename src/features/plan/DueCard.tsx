@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { StartNowButton } from '@/components/controls/StartNowButton';
 import { fromIso } from '@/core/time';
-import { nearestStartable } from '@/domain/plan/planKeeping';
+import { nearestStartable } from '@/domain/plan/verdicts';
 import { openTimer } from '@/flows/navigation';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';

@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import { isStarted } from '@/domain/plan/planKeeping';
 import { planItemsDuring } from '@/domain/plan/planTimeline';
+import { isDone, planAsLived } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
@@ -18,7 +18,10 @@ export function useDayPlan(day: Day): { items: PlanItem[]; started: PlanItem[] }
       useShallow(({ plan }: SpanData) => planItemsDuring(plan, span)),
     ) ?? [];
   const started = useDataNow(
-    (data, now) => items.filter((item) => isStarted(item, data, now)),
+    (data, now) =>
+      planAsLived(data, span, now).items.flatMap(({ item, verdict }) =>
+        isDone(verdict) ? item : [],
+      ),
     span,
   );
   return { items, started: started ?? [] };

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { IntrusionLine } from '@/components/text/IntrusionLine';
+import { activitySpanOf } from '@/domain/plan/planKeeping';
 import type { RunningSession } from '@/domain/rows';
-import { occupiedSpan } from '@/domain/sessions/occupancy';
 import { useThisMinute } from '@/hooks/useClock';
 import { useIntrusion } from '@/hooks/useIntrusion';
 
 /** What the session costs the next plan item, as planned or as it overruns. */
 export function TimerIntrusion({ session }: { readonly session: RunningSession }): ReactNode {
-  const intrusion = useIntrusion({
-    categoryId: session.categoryId,
-    ...occupiedSpan(session, useThisMinute()),
-  });
+  const intrusion = useIntrusion(activitySpanOf(session, useThisMinute()));
   return intrusion && <IntrusionLine {...intrusion} />;
 }

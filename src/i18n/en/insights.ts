@@ -2,6 +2,8 @@ export const insights = {
   'insights.usually': 'Your {planned, length} of {name} usually takes {likely, length}',
   'insights.runsInto': 'Runs {duration, length} into {name}',
   'insights.ranInto': 'That ran {duration, length} into {name}',
+  'insights.startLate': 'Start late',
+  'insights.startedLate': '{name} began {duration, length} late',
   'insights.shift.question': 'Move the rest of today {duration, length} later?',
   'insights.shift.accept': 'Move later',
   'insights.shift.decline': 'Keep the plan',

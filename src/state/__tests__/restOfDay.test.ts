@@ -1,5 +1,6 @@
 import { MINUTE } from '@/core/time';
-import { comingItems, intrusionOf, shiftToOffer } from '@/domain/plan/restOfDay';
+import { comingItems, intrusionOf } from '@/domain/plan/restOfDay';
+import { shiftToOffer } from '@/domain/plan/shift';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import { copyWeekBefore, movePlanItem } from '../planActions';
@@ -13,10 +14,10 @@ const [, lecture, seminar] = items;
 const plan = [work, study, ...items];
 const dataWith = async (...rows) => (await testDevice({ rows: [...plan, ...rows] })).data();
 
-test('an item is coming until it is started or 15 minutes late, and tomorrow’s is not', async () => {
+test('an item is coming until it is begun or has ended, and tomorrow’s is not', async () => {
   const data = await dataWith();
-  expect(comingItems(data, at('11:15:00'), 'UTC')).toEqual([lecture, seminar]);
-  expect(comingItems(data, at('11:15:01'), 'UTC')).toEqual([seminar]);
+  expect(comingItems(data, at('11:59:59'), 'UTC')).toEqual([lecture, seminar]);
+  expect(comingItems(data, at('12:00:00'), 'UTC')).toEqual([seminar]);
   const started = await dataWith(
     aRecord(study, '10:45', '10:50', { sourcePlanItemId: lecture.id }),
   );
@@ -48,10 +49,10 @@ test.each([
 test('a shift moves the item that was run into and the rest of today, and Undo moves them back', async () => {
   const { app, data } = await testDevice({
     rows: [...plan, aRecord(work, '10:00', '11:20:30')],
-    time: '11:21',
+    time: '11:20:40',
   });
   const starts = () => data().plan.all.map(({ start }) => start);
-  const undo = acceptShift(app, shiftToOffer(data(), at('11:21'), 'UTC'));
+  const undo = acceptShift(app, shiftToOffer(data(), at('11:20:40'), 'UTC'));
   expect(starts()).toEqual(['08:00', '11:20', '15:20', STARTS[3]].map(iso));
   undo();
   expect(starts()).toEqual(STARTS.map(iso));

@@ -4,8 +4,8 @@ import { aCategory, aPlanItem, aRecord, aRunningSession, at, iso } from '@test/r
 import { rowSchema } from '../../rowSchema';
 import { reviewOfPlan } from '../../statistics/planReview';
 import { isDue, movedPlanItem } from '../planItem';
-import { isStarted, nearestStartable } from '../planKeeping';
-import { shiftToOffer } from '../restOfDay';
+import { shiftToOffer } from '../shift';
+import { isStarted, nearestStartable } from '../verdicts';
 
 const study = aCategory('Study', 2);
 const item = aPlanItem(study, '10:00', 5);
@@ -27,7 +27,8 @@ test.each([
   ['its record, made as late as can be', aRecord(study, '10:15', '10:20', fromItem), true],
   ['a record from the dial', aRecord(study, '10:00', '10:05'), true],
   ['a timer from the dial', aRunningSession(study, '09:55', '10:05'), true],
-  ['a record that ended before it', aRecord(study, '09:45', '10:00'), false],
+  ['a record begun 15 minutes before it', aRecord(study, '09:45', '10:00'), true],
+  ['a record begun earlier that ended before it', aRecord(study, '09:44', '10:00'), false],
   ['a record of another category', aRecord(aCategory('Work', 1), '10:00', '10:05'), false],
   [
     'a discarded session',

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
 import { instantsAt, wallTimeOf, type WallTime } from '@/core/calendar';
 import type { PlanDraft } from '@/domain/plan/planItem';
-import { isStarted } from '@/domain/plan/planKeeping';
+import { isStarted } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import { openTimer } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';

@@ -1,0 +1,93 @@
+import { dayOf, type Zone } from '@/core/calendar';
+import { floorToMinute, fromIso, MINUTE, type Instant } from '@/core/time';
+import type { PlanItem } from '../rows';
+import type { SpanData } from '../userData';
+import { DUE_WITHIN_MS, movedPlanItem } from './planItem';
+import { activitySpanOf } from './planKeeping';
+import { intrusionOf, midnightAfter, waitingItems } from './restOfDay';
+import { livedSessions, type LivedSession } from './verdicts';
+
+/** After this long, the user has dealt with the delay some other way. */
+const OFFERED_FOR_MS = 30 * MINUTE;
+
+/** A move of the rest of today. Its lengths are in milliseconds that are whole minutes. */
+export interface Shift {
+  /** Names what caused it, so that it is answered once. */
+  readonly id: string;
+  /** After an overrun `item` moves with the rest. After a late start it is under way, and stays. */
+  readonly cause: 'overrun' | 'lateStart';
+  readonly item: PlanItem;
+  /** How far the item was run into, or how late it was begun. */
+  readonly delayMs: number;
+  /** How much later the items would be. */
+  readonly ms: number;
+}
+
+/** A start within the 15 minutes counts only if an overrun held it up, as with "Stop and start". */
+function afterLateStart(timer: LivedSession, before: readonly LivedSession[]): Shift | null {
+  const [planned] = timer.begun;
+  if (!planned || timer.session.continuesId) return null;
+  const wasBegun = before.some(({ done }) => done.includes(planned));
+  const wasHeldUp = before.some(({ end }) => end >= planned.start + MINUTE);
+  if (wasBegun || (!wasHeldUp && timer.start - planned.start <= DUE_WITHIN_MS)) return null;
+  const delayMs = floorToMinute(timer.start - planned.start);
+  // A drag that makes up for the late start with a shorter length delays nothing.
+  const ms = Math.min(delayMs, floorToMinute(timer.end - planned.end));
+  return { id: `${timer.session.id} start`, cause: 'lateStart', item: planned.item, delayMs, ms };
+}
+
+/** The item goes to when the user is free: now, or the end of the timer that they switched to. */
+function afterOverrun(data: SpanData, lately: readonly LivedSession[], now: Instant): Shift | null {
+  const freeAt = Math.max(now, ...lately.map(({ end }) => end));
+  for (const { session } of lately) {
+    if (session.state !== 'finished' || session.unplanned) continue;
+    const intrusion = intrusionOf(data, activitySpanOf(session, now), now);
+    if (!intrusion) continue;
+    const { item, ms: delayMs } = intrusion;
+    const ms = floorToMinute(freeAt - fromIso(item.start));
+    return { id: session.id, cause: 'overrun', item, delayMs, ms };
+  }
+  return null;
+}
+
+function itemsToMove(data: SpanData, { item }: Shift, now: Instant, zone: Zone): PlanItem[] {
+  return waitingItems(data, { start: fromIso(item.start), end: midnightAfter(now, zone) }, now);
+}
+
+/** The move that would make room for today's plan again, after an overrun or a late start. */
+export function shiftToOffer(
+  data: SpanData,
+  now: Instant,
+  zone: Zone,
+  answeredId?: string,
+): Shift | null {
+  const since = now - OFFERED_FOR_MS - 1;
+  const lately = livedSessions(data, { start: since, end: now + OFFERED_FOR_MS }, now);
+  const last = lately.at(-1);
+  if (!last) return null;
+
+  // Whoever has gone on to another item has passed over the one that was run into before that.
+  const unsettled = Math.max(
+    lately.findLastIndex(({ begun }) => begun.length > 0),
+    lately.findIndex(({ session }) => session.id === answeredId) + 1,
+  );
+  const hasJustStarted = last.session.state === 'running' && last.start > since;
+  const shift =
+    afterOverrun(data, lately.slice(unsettled), now) ??
+    (hasJustStarted ? afterLateStart(last, lately.slice(0, -1)) : null);
+  if (!shift || shift.ms <= 0 || shift.id === answeredId) return null;
+
+  const items = itemsToMove(data, shift, now, zone);
+  const staysToday = ({ start }: PlanItem): boolean =>
+    [0, shift.ms].every((ms) => dayOf(fromIso(start) + ms, zone) === dayOf(now, zone));
+  const wasAccepted = items.some(({ movedFor }) => movedFor === shift.id);
+  return items.length > 0 && items.every(staysToday) && !wasAccepted ? shift : null;
+}
+
+/** Today's items from the delayed one on that have not been begun, each later by as much. */
+export const shiftedItems = (data: SpanData, shift: Shift, now: Instant, zone: Zone): PlanItem[] =>
+  itemsToMove(data, shift, now, zone).map((later) => ({
+    ...movedPlanItem(later, fromIso(later.start) + shift.ms, zone),
+    usualStart: later.usualStart ?? later.start,
+    movedFor: shift.id,
+  }));
