@@ -3,6 +3,7 @@ import { at } from '../rows';
 import { expect, test } from './fixtures';
 import { CHANGES } from './walk/changes';
 import { ERRANDS, stray } from './walk/errands';
+import { MENDING_TAPS } from './walk/mending';
 import { ACTIONS, Walker } from './walk/Walker';
 
 // The long walk: WALK_ACTIONS=2000 WALK_SEED=2 npx playwright test randomWalk
@@ -32,5 +33,7 @@ test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app },
 
   await testInfo.attach('actions', { body: walker.trail.join('\n') });
   const missed = [...ACTIONS, ...Object.keys(CHANGES)].filter((kind) => !walker.reached[kind]);
+  for (const [kind, tap] of Object.entries(MENDING_TAPS))
+    if (!walker.trail.some((action) => tap.test(action))) missed.push(kind);
   expect(missed, 'kinds of action that the walk never reached').toEqual([]);
 });

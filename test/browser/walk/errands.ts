@@ -2,10 +2,10 @@ import { MINUTE } from '@/core/time';
 import { SLOTS } from '@/domain/limits';
 import { glide } from '../planGrid';
 import { mouse } from '../pointers';
-import { choose, goTo, LENGTHS, NAMES, NOTES, perhapsUndo, submit, typeInstant } from './forms';
+import { choose, goTo, LENGTHS, NAMES, NOTES, perhapsUndo, RECORD, submit, typeInstant } from './forms';
+import { MENDING } from './mending';
 import type { Walker } from './Walker';
 
-const RECORD = / · .*planned/;
 const PLAN_ITEM = /day \d\d:\d\d, /;
 
 const minutes = ({ random }: Walker, least: number, most: number) =>
@@ -127,6 +127,7 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await walker.tap(/^Undo$/);
     if (walker.oneIn(2) && (await walker.tap(RECORD))) await walker.tap(/^Delete$/);
   },
+  ...MENDING,
   async function planAndStart(walker) {
     await goTo(walker, 'Plan');
     await walker.tap(/^Add to plan$/);

@@ -5,6 +5,7 @@ import type { Walker } from './Walker';
 export const NAMES = ['', '  ', 'work', ' Study ', 'x'.repeat(31), '🎸'.repeat(30), '<b>Job</b>'];
 export const NOTES = ['Draft', 'a\nb', '=1+1', 'مراجعة', '📚'.repeat(200), 'x'.repeat(201)];
 export const LENGTHS = ['', '4', '5', '25', '1:30', '1.5 hours', '7.5', '720', '721', '-5', 'soon'];
+export const RECORD = / · .*planned/;
 
 const MOST_TRIES = 5;
 

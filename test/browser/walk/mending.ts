@@ -1,0 +1,47 @@
+import { MINUTE } from '@/core/time';
+import { choose, goTo, perhapsUndo, RECORD, typeInstant } from './forms';
+import type { Walker } from './Walker';
+
+/** Tries to add a session, whose times are given in minutes from the longest record's start. */
+async function addNearARecord(walker: Walker, from: number, to: number) {
+  const records = walker.rows.filter((row) => 'state' in row && row.state === 'finished');
+  const lengthOf = (row) => Date.parse(row.actualEnd) - Date.parse(row.actualStart);
+  const [longest] = records.sort((a, b) => lengthOf(b) - lengthOf(a));
+  const instant = longest ? Date.parse(longest.actualStart) : walker.now;
+  await goTo(walker, 'History');
+  await walker.tap(/^Add a past session$/);
+  await typeInstant(walker, 'Start', instant + from * MINUTE);
+  await typeInstant(walker, 'Finish', instant + to * MINUTE);
+  await walker.tap(/^Save$/);
+}
+
+/** Errands that put a day right afterwards. */
+export const MENDING: ((walker: Walker) => Promise<unknown>)[] = [
+  async function splitRecord(walker) {
+    await goTo(walker, 'History');
+    if (!(await walker.tap(RECORD)) || !(await walker.tap(/^Split$/))) return;
+    await choose(walker);
+    await walker.tap(/^Split in two$/);
+    await perhapsUndo(walker);
+  },
+  async function leaveAndFillGap(walker) {
+    await addNearARecord(walker, -40, -20);
+    await goTo(walker, 'History');
+    if (await walker.tap(/not recorded$/)) await walker.tap(/^Save$/);
+  },
+  async function resolveOverlaps(walker) {
+    for (const wayOut of [/^Shorten /, /^Move (start |finish )?to /]) {
+      await addNearARecord(walker, -walker.random.integer(50, 200), walker.random.integer(2, 9));
+      await walker.tap(wayOut);
+      await perhapsUndo(walker);
+    }
+  },
+];
+
+/** The taps that a walk must have made, since the rows that they leave look like any edit's. */
+export const MENDING_TAPS = {
+  'split a record': / tap Split in two$/,
+  'open a gap': / tap .* not recorded$/,
+  'move an edge': / tap Move (start |finish )?to /,
+  'shorten a neighbour': / tap Shorten /,
+};
