@@ -22,9 +22,9 @@ test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app },
   await app.open('/', { time: START });
   await walker.tap(/^Use these$/);
 
-  // Errands are dealt like cards, so that a short walk also meets them all.
+  // Errands are dealt like cards, to the end of the deck, so that a short walk also meets them all.
   const deck = [];
-  while (walker.trail.length < LENGTH) {
+  while (walker.trail.length < LENGTH || deck.length > 0) {
     if (deck.length === 0) deck.push(...ERRANDS);
     const [errand] = deck.splice(random.integer(0, deck.length - 1), 1);
     await errand(walker);

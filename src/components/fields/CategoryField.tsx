@@ -26,10 +26,16 @@ interface CategoryFieldProps {
   readonly categoryId: string | undefined;
   readonly onChange: (categoryId: string) => void;
   readonly error?: string;
+  readonly label?: string;
 }
 
 /** Offers the categories in use, and the one that it opened with even if that is archived. */
-export function CategoryField({ categoryId, onChange, error }: CategoryFieldProps): ReactNode {
+export function CategoryField({
+  categoryId,
+  onChange,
+  error,
+  label = t('common.category'),
+}: CategoryFieldProps): ReactNode {
   const { all, byId } = useData((data) => data.categories);
   const chosenId = categoryId && byId.get(categoryId)?.id;
   const [firstId] = useState(chosenId);
@@ -43,8 +49,8 @@ export function CategoryField({ categoryId, onChange, error }: CategoryFieldProp
   const shown = hasMore && !showsAll ? offered.filter(({ id }) => likelyIds.includes(id)) : offered;
 
   return (
-    <Field label={t('common.category')} error={error}>
-      <ChipGroup label={t('common.category')}>
+    <Field label={label} error={error}>
+      <ChipGroup label={label}>
         {shown.map((category) => (
           <CategoryChip
             key={category.id}

@@ -13,12 +13,12 @@ import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch
 import { openNewRecord } from '@/flows/navigation';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
-import { useAllData } from '@/hooks/useDataDuring';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { DayPager } from './DayPager';
 import { RecordList } from './list/RecordList';
 import { SearchPanel } from './SearchPanel';
+import { useListedSessions } from './useListedSessions';
 
 const EVERYTHING: RecordSearch = { text: '' };
 const NOON = 12 * 60;
@@ -34,7 +34,7 @@ export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
   const today = useToday();
   const { zone } = useLocalClock();
-  const log = useAllData(({ sessions }) => sessions);
+  const { log, firstDay } = useListedSessions();
   const categories = useData((data) => data.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const [jump, setJump] = useState<Jump>({ number: 0 });
@@ -47,6 +47,7 @@ export function HistoryScreen(): ReactNode {
   );
   const found = listed === finished ? undefined : listed;
   const hasRecords = Boolean(finished?.all.length);
+  const needsOlderDays = firstDay !== undefined && (found !== undefined || jump.day !== undefined);
 
   function jumpTo(day: Day): void {
     setJump({ day: day < today ? day : undefined, number: jump.number + 1 });
@@ -87,15 +88,22 @@ export function HistoryScreen(): ReactNode {
 
   return (
     <Screen title={t('tabs.history')} actions={actions}>
-      {search && <SearchPanel search={search} onChange={changeSearch} found={found?.all} />}
+      {search && (
+        <SearchPanel
+          search={search}
+          onChange={changeSearch}
+          found={needsOlderDays ? undefined : found?.all}
+        />
+      )}
       {jump.day && <DayPager day={jump.day} onChange={jumpTo} />}
-      {!log || !listed ? (
+      {!log || !listed || needsOlderDays ? (
         <Loading />
       ) : listed.all.length > 0 ? (
         <RecordList
           key={JSON.stringify([applied, jump])}
           log={log}
           found={found}
+          firstDay={firstDay}
           lastDay={jump.day}
         />
       ) : (

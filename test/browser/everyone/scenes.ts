@@ -137,6 +137,34 @@ export const SCENES: Record<string, Scene> = {
     steps: ['Search and filter', type('Search notes', 'zebra')],
     shows: 'No records match.',
   },
+  'History with a search’s total': {
+    path: '/history',
+    steps: ['Search and filter', type('Search notes', 'wohnung')],
+    shows: '11 h 40 m in all',
+  },
+  'calendar sheet': { path: '/history', steps: ['Jump to a date'], shows: 'January 2027' },
+  'calendar sheet with a year’s months': {
+    path: '/history',
+    steps: ['Jump to a date', 'January 2027'],
+    shows: 'Dec',
+  },
+  'History after a jump': {
+    path: '/history',
+    steps: ['Jump to a date', 'Previous month', /^Wednesday 30 December/],
+    shows: 'Nothing recorded on this day.',
+  },
+  'Session Edit with the ways out of an overlap': { path: editor, shows: /^Shorten / },
+  'split sheet': { path: editor, steps: ['Split'], shows: 'Split in two' },
+  'split sheet refusing a time': {
+    path: editor,
+    steps: ['Split', type('Split at time', '09:00')],
+    shows: /^Choose a time from/,
+  },
+  'long record dialog': {
+    path: '/session/new?start=2026-11-01T09:00Z&end=2026-11-03T09:00Z',
+    steps: ['Save'],
+    shows: 'Longer than a day',
+  },
   'Session Edit refusing a time': {
     path: '/history',
     steps: [/07:00–08:05/, type('Finish time', '08:20'), 'Save'],

@@ -2,7 +2,17 @@ import { MINUTE } from '@/core/time';
 import { SLOTS } from '@/domain/limits';
 import { glide } from '../planGrid';
 import { mouse } from '../pointers';
-import { choose, goTo, LENGTHS, NAMES, NOTES, perhapsUndo, RECORD, submit, typeInstant } from './forms';
+import {
+  choose,
+  goTo,
+  LENGTHS,
+  NAMES,
+  NOTES,
+  perhapsUndo,
+  RECORD,
+  submit,
+  typeInstant,
+} from './forms';
 import { MENDING } from './mending';
 import type { Walker } from './Walker';
 

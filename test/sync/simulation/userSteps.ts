@@ -4,8 +4,10 @@ import { DAY, fromIso, MINUTE } from '@/core/time';
 import { APPEARANCES } from '@/domain/limits';
 import { draftOf } from '@/domain/plan/planItem';
 import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
+import { historyLines } from '@/domain/sessions/historyLines';
 import { resumableRecords, resumedPlan } from '@/domain/sessions/resume';
 import type { SessionPlan } from '@/domain/sessions/session';
+import { suggestedSplit } from '@/domain/sessions/split';
 import { SOUNDS } from '@/domain/sounds';
 import type { App } from '@/state/app';
 import {
@@ -15,7 +17,13 @@ import {
   saveCategory,
 } from '@/state/categoryActions';
 import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
-import { correctSession, deleteRecord, editRecord } from '@/state/recordActions';
+import {
+  addRecord,
+  correctSession,
+  deleteRecord,
+  editRecord,
+  splitRecord,
+} from '@/state/recordActions';
 import { changeSettings } from '@/state/settingsActions';
 import {
   discardSession,
@@ -114,6 +122,30 @@ const changeRecord = edit(records, (app, record, world) => {
   return outcome.ok && outcome.value.undo;
 });
 
+const split = edit(records, (app, record, { random }) =>
+  splitRecord(app, record, {}, { at: suggestedSplit(record), categoryId: random.uuid() }),
+);
+
+const gaps = ({ device }: Phone) =>
+  historyLines({ log: device.data().sessions, zone: 'UTC' }, 50).filter(
+    ({ kind }) => kind === 'gap',
+  );
+
+const fillGap = edit(gaps, (app, { start, end }, { random }) => {
+  const outcome = addRecord(app, { start, end, categoryId: random.uuid() }, {});
+  if (!outcome.ok) assert.equal(outcome.problem.code, 'future', 'A gap could not be filled');
+  return outcome.ok && outcome.value.undo;
+});
+
+const takeWayOut = edit(records, (app, record, world) => {
+  const outcome = editRecord(app, record, {
+    start: near(record.actualStart, world),
+    finish: near(record.actualEnd, world),
+    wayOut: world.random.pick(['moveEdge', 'shortenNeighbours'] as const),
+  });
+  return outcome.ok && outcome.value.undo;
+});
+
 function addPlanItem(world: World, { app }: Phone) {
   const draft = world.random.pick([LUNCH, { ...LUNCH, start: thisWeek(world) }]);
   return savePlanItem(app, { ...draft, durationMin: 30 }).undo;
@@ -153,6 +185,9 @@ export const USER_STEPS: Steps = {
   extend: [3, by('extend', (_, { app }) => extendSession(app))],
   correct: [3, correct],
   changeRecord: [8, changeRecord],
+  split: [3, split],
+  fillGap: [2, fillGap],
+  takeWayOut: [4, takeWayOut],
   deleteRecord: [2, edit(records, deleteRecord)],
   undo: [3, by('undo', undo)],
   addCategory: [3, by('edit', (world, { app }) => saveCategory(app, aDraft(world)))],

@@ -5,8 +5,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DateTimeField } from '@/phone/DateTimeField';
 import { storeRows } from '@/state/commit';
-import { press, renderApp } from '@test/renderApp';
+import { press, renderApp, renderDevice } from '@test/renderApp';
 import { aCategory, aRecord, at, iso } from '@test/rows';
+import { justLaunched, testDevice } from '@test/testDevice';
 
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);
@@ -134,4 +135,19 @@ test('a swipe deletes, and so does a screen reader’s action', async () => {
     nativeEvent: { actionName: 'delete' },
   });
   expect(screen.getByText('No records yet – start one from the dial.')).toBeVisible();
+});
+
+test('just after a launch the last days show, and a search gives no total until all is read', async () => {
+  jest.useFakeTimers();
+  const old = aRecord(work, '2025-03-03T08:00Z', '2025-03-03T10:00Z');
+  const device = await testDevice({ rows: [work, old, record] });
+  const app = await justLaunched(device.storage);
+  await renderDevice({ ...device, app }, '/history');
+  expect(screen.getAllByRole('button', { name: /planned/ })).toHaveLength(1);
+
+  await press('Search and filter');
+  await press('Work', 'radio');
+  expect(screen.queryByText(/in all$/)).toBeNull();
+  await act(() => app.load());
+  expect(screen.getByText('3 h in all')).toBeVisible();
 });

@@ -77,7 +77,11 @@ export function SplitSheet({ record, onSplit, onClose }: SplitSheetProps): React
         hasDate={dayOf(start, local.zone) !== dayOf(end, local.zone)}
         error={at ? undefined : t('split.outOfRange', limits)}
       />
-      <CategoryField categoryId={categoryId} onChange={setCategoryId} />
+      <CategoryField
+        label={t('split.secondCategory')}
+        categoryId={categoryId}
+        onChange={setCategoryId}
+      />
     </Sheet>
   );
 }

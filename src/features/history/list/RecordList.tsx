@@ -1,5 +1,6 @@
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { Loading } from '@/components/Loading';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
 import { lengthOf } from '@/core/time';
@@ -18,7 +19,7 @@ import { RecordRow } from './RecordRow';
 const FIRST_LINES = 60;
 const LINES_ON_A_SCREEN = 11;
 /** Around the one in view. Most visits never scroll, and pay for little that they do not see. */
-const SCREENS_MOUNTED = { atFirst: 1.5, scrolling: 5 };
+const SCREENS_MOUNTED = { atFirst: 1.5, scrolling: 3.5 };
 
 function keyOf(line: HistoryLine): string {
   if (line.kind === 'heading') return line.day;
@@ -29,6 +30,8 @@ function keyOf(line: HistoryLine): string {
 const isRow = (line?: HistoryLine): boolean => line !== undefined && line.kind !== 'heading';
 
 interface RecordListProps extends Omit<HistorySource, 'zone'> {
+  /** Given while the days before it are loading. */
+  readonly firstDay?: Day;
   /** The day that a jump has put at the top. */
   readonly lastDay?: Day;
 }
@@ -36,6 +39,7 @@ interface RecordListProps extends Omit<HistorySource, 'zone'> {
 export const RecordList = memo(function RecordList({
   log,
   found,
+  firstDay,
   lastDay,
 }: RecordListProps): ReactNode {
   const { tw } = useTheme();
@@ -44,8 +48,8 @@ export const RecordList = memo(function RecordList({
   const [count, setCount] = useState(FIRST_LINES);
   const [screens, setScreens] = useState(SCREENS_MOUNTED.atFirst);
   const lines = useMemo(
-    () => historyLines({ log, found, zone }, count, { last: lastDay }),
-    [log, found, zone, count, lastDay],
+    () => historyLines({ log, found, zone }, count, { first: firstDay, last: lastDay }),
+    [log, found, zone, count, firstDay, lastDay],
   );
 
   const renderLine = useCallback(
@@ -86,6 +90,7 @@ export const RecordList = memo(function RecordList({
           </Text>
         ) : null
       }
+      ListFooterComponent={firstDay ? <Loading /> : null}
       initialNumToRender={LINES_ON_A_SCREEN}
       windowSize={screens}
       onScroll={() => setScreens(SCREENS_MOUNTED.scrolling)}
