@@ -27,7 +27,7 @@ export const ROW_KINDS: { readonly [Name in Kind]: RowKind<Extract<LiveRow, { ki
   planItem: {
     schema: () => planItemSchema,
     times: ({ start, usualStart }) => [start, usualStart ?? start],
-    jointParts: [['start', 'weekStart', 'usualStart']],
+    jointParts: [['start', 'weekStart', 'usualStart', 'zone']],
   },
   session: {
     schema: () => sessionSchema,

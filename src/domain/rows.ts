@@ -1,7 +1,16 @@
 import * as z from 'zod/mini';
 import { countCodePoints } from '@/core/text';
 import { envelopeSchema, isoTimeSchema, type Shaped } from './envelope';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PLAN_MIN, MIN_PLAN_MIN, SLOTS } from './limits';
+import {
+  MAX_LABEL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PLAN_MIN,
+  MAX_TARGET_MIN,
+  MIN_PLAN_MIN,
+  SLOTS,
+  TARGET_BOUNDS,
+} from './limits';
 import { SETTINGS, type Settings } from './settings';
 
 const textOf = (least: number, most: number): z.ZodMiniString =>
@@ -22,6 +31,11 @@ const stamps = {
 const anyRow = { ...envelopeSchema.shape, stamps: z.optional(z.object(stamps)) };
 const live = { ...anyRow, deleted: z.literal(false) };
 
+const weeklyTarget = {
+  bound: z.enum(TARGET_BOUNDS),
+  minutes: z.int().check(z.gte(MIN_PLAN_MIN), z.lte(MAX_TARGET_MIN)),
+};
+
 const category = {
   ...live,
   kind: z.literal('category'),
@@ -34,6 +48,7 @@ const category = {
   mergedInto: z.nullish(z.guid()),
   /** The name that it was merged for, if the app merged it. */
   mergedAs: z.nullish(z.string()),
+  weeklyTarget: z.nullish(z.looseObject(weeklyTarget)),
 };
 
 const planMinutes = z.int().check(z.gte(MIN_PLAN_MIN), z.lte(MAX_PLAN_MIN));
@@ -68,6 +83,16 @@ const running = { ...anySession, state: z.literal('running') };
 const finished = { ...anySession, state: z.literal('finished'), actualEnd: isoTimeSchema };
 const discarded = { ...anySession, state: z.literal('discarded') };
 
+const placeInSeries = {
+  id: z.guid(),
+  /** The day that the item stands for, even after it alone has been moved to another. */
+  day: z.iso.date(),
+  /** The days that the series falls on around this item, with 0 for Monday. */
+  weekdays: z.array(z.int().check(z.gte(0), z.lte(6))),
+  /** The user ended the series here, so the plan does not offer to carry it on. */
+  isEnded: z.optional(z.boolean()),
+};
+
 const planItem = {
   ...live,
   kind: z.literal('planItem'),
@@ -77,6 +102,10 @@ const planItem = {
   weekStart: z.iso.date(),
   /** Its start before an overrun pushed it later, which a copy of the week keeps. */
   usualStart: z.nullish(isoTimeSchema),
+  /** Where its clock time was chosen. */
+  zone: z.nullish(z.string()),
+  label: z.nullish(textOf(0, MAX_LABEL_LENGTH)),
+  series: z.nullish(z.looseObject(placeInSeries)),
   /** The delay that last pushed it later, so that a second device does not offer that again. */
   movedFor: z.nullish(z.string()),
 };
@@ -86,11 +115,13 @@ const settings = { ...live, kind: z.literal('settings'), id: z.literal('settings
 export const tombstoneFields = { ...anyRow, deleted: z.literal(true) };
 
 export type StoredStamps = Shaped<typeof stamps>;
+export type WeeklyTarget = Shaped<typeof weeklyTarget>;
 export type Category = Shaped<typeof category>;
 export type RunningSession = Shaped<typeof running>;
 export type FinishedSession = Shaped<typeof finished>;
 export type DiscardedSession = Shaped<typeof discarded>;
 export type Session = RunningSession | FinishedSession | DiscardedSession;
+export type PlaceInSeries = Shaped<typeof placeInSeries>;
 export type PlanItem = Shaped<typeof planItem>;
 export type SettingsRow = Shaped<typeof settings> & Partial<Settings>;
 export type Tombstone = Shaped<typeof tombstoneFields> & Pick<LiveRow, 'kind'>;

@@ -25,7 +25,7 @@ export interface Entry {
 const JOINT_PARTS: Record<string, string[]> = {
   end: ['state', 'actualEnd'],
   plan: ['plannedEnd', 'firstPlannedEnd'],
-  when: ['start', 'weekStart', 'usualStart'],
+  when: ['start', 'weekStart', 'usualStart', 'zone'],
 };
 const UNSEEN = ['kind', 'id', 'deleted', 'updatedAt', 'rev', 'stamps', 'mergedInto', 'mergedAs'];
 
