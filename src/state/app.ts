@@ -16,6 +16,7 @@ import type { TypedNotes } from './typedNotes';
 export interface Hints {
   /** The code of the language chosen in Settings. Without one, the app follows the device. */
   readonly language?: string;
+  /** A timer has been started, by a drag or any other way, so the dial needs no hint. */
   readonly hasSwept: boolean;
   readonly hasDeclinedStarters: boolean;
   /** The prompt for notifications. Android reads the same before it as after one refusal. */
