@@ -12,7 +12,7 @@ export const settings = {
   'settings.language': 'Language',
   'settings.language.system': 'System',
   'settings.language.hint':
-    'System follows your device’s language. The choice is for this device only. Dates and numbers follow its region.',
+    'This choice is for this device only. Dates and numbers follow the device’s region.',
 
   'settings.firstWeekday': 'Week starts on',
   'settings.firstWeekday.hint':

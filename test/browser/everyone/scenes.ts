@@ -220,6 +220,8 @@ export const SCENES: Record<string, Scene> = {
   },
   'Appearance over Settings': { path: '/settings', steps: [/^Appearance/], shows: 'Dark' },
   Sound: { path: '/settings/sound', shows: 'Marimba' },
+  Language: { path: '/settings/language', shows: 'System' },
+  'Week starts on': { path: '/settings/week', shows: 'Sunday' },
   Export: { path: '/settings/export', shows: 'Share as CSV' },
   Privacy: { path: '/settings/privacy', shows: 'On this device' },
 
