@@ -1,6 +1,8 @@
 import { MINUTE } from '@/core/time';
-import { choose, goTo, perhapsUndo, RECORD, typeInstant } from './forms';
+import { choose, goTo, perhapsUndo, typeInstant } from './forms';
 import type { Walker } from './Walker';
+
+const LONG_RECORD = / · (\d\d minutes|\d+ hour).* · .*planned/;
 
 /** Tries to add a session, whose times are given in minutes from the longest record's start. */
 async function addNearARecord(walker: Walker, from: number, to: number) {
@@ -18,8 +20,9 @@ async function addNearARecord(walker: Walker, from: number, to: number) {
 /** Errands that put a day right afterwards. */
 export const MENDING: ((walker: Walker) => Promise<unknown>)[] = [
   async function splitRecord(walker) {
+    await addNearARecord(walker, -30, 0);
     await goTo(walker, 'History');
-    if (!(await walker.tap(RECORD)) || !(await walker.tap(/^Split$/))) return;
+    if (!(await walker.tap(LONG_RECORD)) || !(await walker.tap(/^Split$/))) return;
     await choose(walker);
     await walker.tap(/^Split in two$/);
     await perhapsUndo(walker);
