@@ -1,5 +1,6 @@
-import { spanOfPeriod, type Period } from '@/domain/period';
+import { spanOfPeriod, type DateRange } from '@/domain/period';
 import { csvOf } from '@/domain/statistics/csv';
+import { onlyCategory } from '@/domain/statistics/narrowed';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import type { SpanData } from '@/domain/userData';
 import { t } from '@/i18n/strings';
@@ -8,28 +9,46 @@ import { withDataDuring } from '@/state/loadData';
 import { showToast } from '@/state/toastStore';
 import { categoryLook } from '@/theme/categoryLook';
 
-function fileNameOf({ unit, first, last }: Period): string {
-  const dates = { day: first, week: `${first}-to-${last}`, month: first.slice(0, 7) };
-  return `sweephand-${dates[unit]}.csv`;
+function datesOf({ unit, first, last }: DateRange): string {
+  if (unit === 'year') return first.slice(0, 4);
+  if (unit === 'month') return first.slice(0, 7);
+  return first === last ? first : `${first}-to-${last}`;
 }
 
-async function share(app: App, period: Period, { sessions, categories }: SpanData): Promise<void> {
+/** Only a name's letters and digits, since "R&D / 2027" is no file name. */
+const fileNameOf = (range: DateRange, categoryName = ''): string =>
+  [
+    'sweephand',
+    ...(categoryName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []),
+    `${datesOf(range)}.csv`,
+  ].join('-');
+
+async function share(
+  app: App,
+  range: DateRange,
+  data: SpanData,
+  categoryId?: string,
+): Promise<void> {
+  const { sessions, categories } = categoryId ? onlyCategory(data, categoryId) : data;
+  const name = fileNameOf(range, categoryId && categoryLook(categories, categoryId).name);
   const zone = zoneOf(app);
-  const records = recordsOfPeriod(sessions, period, zone);
+  const records = recordsOfPeriod(sessions, range, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 
   const text = csvOf(records, (id) => categoryLook(categories, id).name, zone);
   try {
-    await app.services.sharing.shareText({ name: fileNameOf(period), text });
+    await app.services.sharing.shareText({ name, text });
   } catch {
     showToast({
       text: t('export.failed'),
-      action: { label: t('common.tryAgain'), run: () => void shareCsv(app, period) },
+      action: { label: t('common.tryAgain'), run: () => void shareCsv(app, range, categoryId) },
     });
   }
 }
 
 /** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
-export async function shareCsv(app: App, period: Period): Promise<void> {
-  await withDataDuring(app, spanOfPeriod(period, zoneOf(app)), (data) => share(app, period, data));
+export async function shareCsv(app: App, range: DateRange, categoryId?: string): Promise<void> {
+  await withDataDuring(app, spanOfPeriod(range, zoneOf(app)), (data) =>
+    share(app, range, data, categoryId),
+  );
 }

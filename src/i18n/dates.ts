@@ -1,5 +1,5 @@
 import { addDays, daysBetween, utcMidnight, WEEKDAYS, type Day, type Weekday } from '@/core/days';
-import type { Period } from '@/domain/period';
+import type { DateRange } from '@/domain/period';
 import { t, translator } from './strings';
 
 /** Making a formatter is slow, so each is made once for a locale, at its first use. */
@@ -23,9 +23,11 @@ function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
 
 export const weekdayText = dayStyle({ weekday: 'long' });
 export const shortWeekdayText = dayStyle({ weekday: 'short' });
+export const weekdayLetterText = dayStyle({ weekday: 'narrow' });
 /** "January 2027". */
 export const monthText = dayStyle({ month: 'long', year: 'numeric' });
 export const shortMonthText = dayStyle({ month: 'short' });
+export const monthLetterText = dayStyle({ month: 'narrow' });
 export const yearText = dayStyle({ year: 'numeric' });
 /** "7 Jan". */
 export const shortDateText = dayStyle({ day: 'numeric', month: 'short' });
@@ -90,7 +92,15 @@ export function dateRangeText(first: Day, last: Day, today: Day): string {
     .join('');
 }
 
-export function periodTitle({ unit, first, last }: Period, today: Day): string {
+/** A week's two years go without saying, but those of a longer range do not. */
+function anyRangeText(first: Day, last: Day, today: Day): string {
+  if (first === last) return dateText(first, today);
+  return isSameYear(first, last)
+    ? dateRangeText(first, last, today)
+    : t('date.range', { first: shortDateWithYearText(first), last: shortDateWithYearText(last) });
+}
+
+export function periodTitle({ unit, first, last }: DateRange, today: Day): string {
   switch (unit) {
     case 'day':
       return dayTitle(first, today);
@@ -98,5 +108,11 @@ export function periodTitle({ unit, first, last }: Period, today: Day): string {
       return dateRangeText(first, last, today);
     case 'month':
       return monthText(first);
+    case 'year':
+      return yearText(first);
+    case 'custom':
+      return anyRangeText(first, last, today);
+    case 'all':
+      return t('period.all');
   }
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addDays, weekdayIndex, WEEKDAYS } from '@/core/days';
-import { addPeriods, holdsDay, intoAdjacentWeek, periodAround } from '../period';
+import { addPeriods, adjacentDays, holdsDay, intoAdjacentWeek, periodAround } from '../period';
 
 test('on Sunday 10 January the week is 4–10 January, and the one before 28 December–3 January', () => {
   expect(periodAround('2027-01-10', 'week', 'monday')).toMatchObject({
@@ -36,4 +36,14 @@ test('whichever day weeks start on, a day’s week starts on it, holds the day a
       expect(week.last).toBe(addDays(week.first, 6));
     }),
   );
+});
+
+test.each([
+  ['a quarter', '2027-01-01', '2027-03-31', '2026-10-01', '2026-12-31'],
+  ['a February', '2027-02-01', '2027-02-28', '2027-01-01', '2027-01-31'],
+  ['ten days', '2027-03-01', '2027-03-10', '2027-02-19', '2027-02-28'],
+])('before %s comes a range like it, which leads back', (_, first, last, ...before) => {
+  const previous = adjacentDays({ first, last }, -1);
+  expect([previous.first, previous.last]).toEqual(before);
+  expect(adjacentDays(previous, 1)).toEqual({ first, last });
 });

@@ -1,5 +1,5 @@
-import { sum } from '@/core/numbers';
-import { lengthOf } from '@/core/time';
+import { groupsOf } from '@/core/groups';
+import { DAY, fromIso, lengthOf } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import { actualSpan, firstEstimateMs, plannedSpan } from './session';
 
@@ -10,63 +10,72 @@ export interface Chain {
   readonly actualMs: number;
 }
 
-interface Link {
-  readonly chain: Chain;
-  readonly plannedMs: number;
+type Records = readonly FinishedSession[];
+
+function onceForEachList<Result>(work: (records: Records) => Result): typeof work {
+  const results = new WeakMap<Records, Result>();
+  return (records) => {
+    let result = results.get(records);
+    if (!result) results.set(records, (result = work(records)));
+    return result;
+  };
 }
 
 const actualMsOf = (record: FinishedSession): number => lengthOf(actualSpan(record));
 
-/** 2 h, resumed after 37 m: the first record has 37 m of the plan, and the last all that is left. */
-function linksOf(
-  first: FinishedSession,
-  records: readonly FinishedSession[],
-): [id: string, Link][] {
-  const chain = { first, actualMs: sum(records.map(actualMsOf)) };
-  const extensions = records.map((one) => lengthOf(plannedSpan(one)) - firstEstimateMs(one));
-  let leftMs = firstEstimateMs(first) + sum(extensions);
-  return records.map((record) => {
-    const plannedMs = record === records.at(-1) ? leftMs : Math.min(leftMs, actualMsOf(record));
-    leftMs -= plannedMs;
-    return [record.id, { chain, plannedMs }];
-  });
-}
-
-function linksAmong(records: readonly FinishedSession[]): ReadonlyMap<string, Link> {
+/** A link to a record that is not in the list, as once deleted, is none. */
+const chainsAmong = onceForEachList((records): ReadonlyMap<string, Chain> => {
   const continued = new Set(records.filter((one) => one.continuesId).map((one) => one.continuesId));
-  if (continued.size === 0) return new Map();
+  const chains = new Map<string, { first: FinishedSession; actualMs: number }>();
+  if (continued.size === 0) return chains;
   const linked = records.filter(({ id, continuesId }) => continuesId || continued.has(id));
   const byId = new Map(linked.map((record) => [record.id, record]));
 
-  const chains = new Map<FinishedSession, FinishedSession[]>();
   for (const record of linked) {
     // A set, so that rows from outside which name each other in a loop end the walk.
     const walked = new Set([record]);
     let first = record;
     for (first of walked) walked.add(byId.get(first.continuesId ?? '') ?? first);
-    chains.set(first, [...(chains.get(first) ?? []), record]);
+    const chain = chains.get(first.id) ?? { first, actualMs: 0 };
+    chain.actualMs += actualMsOf(record);
+    chains.set(first.id, chain).set(record.id, chain);
   }
-  return new Map([...chains].flatMap(([first, members]) => linksOf(first, members)));
-}
-
-const linksByList = new WeakMap<readonly FinishedSession[], ReadonlyMap<string, Link>>();
-
-/** Worked out once for each list. A link to a record that is not in it, as once deleted, is none. */
-function linkOf({ id }: FinishedSession, records: readonly FinishedSession[]): Link | undefined {
-  let links = linksByList.get(records);
-  if (!links) linksByList.set(records, (links = linksAmong(records)));
-  return links.get(id);
-}
-
-/**
- * The planned time that a record adds to a total: its own plan, or its share of its chain's, so
- * that a chain's plan counts once. `records` holds at least the days around it.
- */
-export const plannedShareMs = (
-  record: FinishedSession,
-  records: readonly FinishedSession[],
-): number => linkOf(record, records)?.plannedMs ?? lengthOf(plannedSpan(record));
+  return chains;
+});
 
 /** The record's chain, which is one session to the estimates. */
-export const chainOf = (record: FinishedSession, records: readonly FinishedSession[]): Chain =>
-  linkOf(record, records)?.chain ?? { first: record, actualMs: actualMsOf(record) };
+export const chainOf = (record: FinishedSession, records: Records): Chain =>
+  chainsAmong(records).get(record.id) ?? { first: record, actualMs: actualMsOf(record) };
+
+/** A span is loaded with a day either side, so whatever shows a part of `record` also has `next`. */
+function isWithinADay(record: FinishedSession, next: FinishedSession): boolean {
+  const { start, end } = actualSpan(record);
+  const resumedAt = fromIso(next.actualStart);
+  return end - DAY < resumedAt && resumedAt < start + DAY;
+}
+
+/** How much of its plan each record handed to the one that resumed it, by id. */
+const handedOnAmong = onceForEachList((records): ReadonlyMap<string, number> => {
+  const handedOn = new Map<string, number>();
+  const resumers = records.filter(({ continuesId }) => continuesId);
+  if (resumers.length === 0) return handedOn;
+  const byId = new Map(records.map((record) => [record.id, record]));
+
+  // Two devices apart can each resume one record. The later then takes over from the earlier.
+  for (const takers of groupsOf(resumers, ({ continuesId }) => continuesId ?? '')) {
+    const line = [byId.get(takers[0].continuesId ?? '') ?? [], takers].flat();
+    line.forEach((record, index) => {
+      const next = line.slice(index + 1).find((other) => isWithinADay(record, other));
+      if (next) handedOn.set(record.id, (handedOn.get(record.id) ?? 0) + firstEstimateMs(next));
+    });
+  }
+  return handedOn;
+});
+
+/**
+ * The planned time that a record adds to a total. 2 h, resumed with 1 h 23 m left, adds 37 m, so a
+ * chain's plan counts once. It goes by the next link alone, and so is the same however much of a
+ * long chain is loaded. `records` holds at least a day either side of it.
+ */
+export const plannedShareMs = (record: FinishedSession, records: Records): number =>
+  Math.max(0, lengthOf(plannedSpan(record)) - (handedOnAmong(records).get(record.id) ?? 0));

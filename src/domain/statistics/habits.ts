@@ -1,7 +1,7 @@
 import { median, snap } from '@/core/numbers';
 import type { Catalog } from '../categories/catalog';
 import { PLAN_STEP_MIN } from '../limits';
-import type { FinishedSession } from '../rows';
+import type { Category, FinishedSession } from '../rows';
 import { chainOf } from '../sessions/chains';
 import { firstEstimateMs } from '../sessions/session';
 
@@ -22,23 +22,35 @@ export function paceOf(
 }
 
 /**
- * The median pace of a category's last 20 estimated sessions, which one forgotten timer cannot
- * move. Null with fewer than 5. `sessions` is oldest first.
+ * The median pace of each of these categories' last 20 estimated sessions, which one forgotten timer
+ * cannot move. One with fewer than 5 is missing. `sessions` is oldest first, and is read once.
  */
+export function usualPaces(
+  sessions: readonly FinishedSession[],
+  { byId }: Catalog,
+  wanted: readonly Category[],
+): ReadonlyMap<Category, number> {
+  const found = new Map(wanted.map((category): [Category, number[]] => [category, []]));
+  const lacking = new Map<Category | undefined, number[]>(found);
+  for (let index = sessions.length - 1; index >= 0 && lacking.size > 0; index--) {
+    const session = sessions[index] as FinishedSession;
+    const category = byId.get(session.categoryId);
+    const paces = lacking.get(category);
+    const pace = paces ? paceOf(session, sessions) : null;
+    if (pace !== null && paces?.push(pace) === SESSIONS.most) lacking.delete(category);
+  }
+  const known = [...found].filter(([, paces]) => paces.length >= SESSIONS.fewest);
+  return new Map(known.map(([category, paces]) => [category, median(paces)]));
+}
+
+/** The same for one category, or null. */
 export function usualPace(
   sessions: readonly FinishedSession[],
   categories: Catalog,
   categoryId: string,
 ): number | null {
   const category = categories.byId.get(categoryId);
-  const paces: number[] = [];
-  for (let index = sessions.length - 1; index >= 0 && paces.length < SESSIONS.most; index--) {
-    const session = sessions[index] as FinishedSession;
-    if (categories.byId.get(session.categoryId) !== category) continue;
-    const pace = paceOf(session, sessions);
-    if (pace !== null) paces.push(pace);
-  }
-  return category && paces.length >= SESSIONS.fewest ? median(paces) : null;
+  return (category && usualPaces(sessions, categories, [category]).get(category)) ?? null;
 }
 
 /** What a plan of this length usually takes, to 5 minutes. Null if that is under 5 minutes off. */

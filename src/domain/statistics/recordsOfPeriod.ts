@@ -1,13 +1,13 @@
 import type { Zone } from '@/core/calendar';
 import { toIso } from '@/core/time';
-import { spanOfPeriod, type Period } from '../period';
+import { spanOfPeriod, type Days } from '../period';
 import type { FinishedSession } from '../rows';
 import type { SpanSessions } from '../userData';
 
 /** The records that start in a period, oldest first, so that each belongs to exactly one. */
 export function recordsOfPeriod(
   { finished }: SpanSessions,
-  period: Period,
+  period: Days,
   zone: Zone,
 ): FinishedSession[] {
   const span = spanOfPeriod(period, zone);

@@ -1,5 +1,6 @@
 import { sum } from '@/core/numbers';
-import { DAY, floorToMinute, fromIso, overlapOf, type Span } from '@/core/time';
+import { firstPassing } from '@/core/search';
+import { DAY, floorToMinute, lengthOf, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
 import { plannedShareMs } from '../sessions/chains';
@@ -23,48 +24,86 @@ export interface Totals extends Total {
   readonly byCategory: readonly CategoryTotal[];
 }
 
-const NOTHING: Total = { actualMs: 0, plannedMs: 0, unplannedMs: 0 };
+/** Adds up time by category. */
+class Tally {
+  private readonly sums = new Map<string, { categoryId: string } & Record<keyof Total, number>>();
 
-const plus = (a: Total, b: Total): Total => ({
-  actualMs: a.actualMs + b.actualMs,
-  plannedMs: a.plannedMs + b.plannedMs,
-  unplannedMs: a.unplannedMs + b.unplannedMs,
-});
+  add(categoryId: string, { actualMs, plannedMs, unplannedMs }: Total): void {
+    const sums = this.sums.get(categoryId);
+    if (!sums) {
+      this.sums.set(categoryId, { categoryId, actualMs, plannedMs, unplannedMs });
+      return;
+    }
+    sums.actualMs += actualMs;
+    sums.plannedMs += plannedMs;
+    sums.unplannedMs += unplannedMs;
+  }
 
-function partDuring(
-  session: FinishedSession,
-  span: Span,
-  records: readonly FinishedSession[],
-): Total {
-  const actualMs = overlapOf(actualSpan(session), span);
-  if (session.unplanned) return { actualMs, plannedMs: 0, unplannedMs: actualMs };
-  const start = fromIso(session.plannedStart);
-  const end = start + plannedShareMs(session, records);
-  return { actualMs, plannedMs: overlapOf({ start, end }, span), unplannedMs: 0 };
+  totals(): Totals {
+    const byCategory = [...this.sums.values()].sort((a, b) => b.actualMs - a.actualMs);
+    return {
+      actualMs: sum(byCategory.map(({ actualMs }) => actualMs)),
+      plannedMs: sum(byCategory.map(({ plannedMs }) => plannedMs)),
+      unplannedMs: sum(byCategory.map(({ unplannedMs }) => unplannedMs)),
+      byCategory,
+    };
+  }
 }
+
+/** A plan is laid along its record from the start, and what is left over counts where that ends. */
+function partDuring(span: Span, actual: Span, plannedMs: number | null): Total {
+  const actualMs = overlapOf(actual, span);
+  if (plannedMs === null) return { actualMs, plannedMs: 0, unplannedMs: actualMs };
+  const laid = { start: actual.start, end: Math.min(actual.end, actual.start + plannedMs) };
+  const leftOverMs = actual.end <= span.end ? plannedMs - lengthOf(laid) : 0;
+  return { actualMs, plannedMs: overlapOf(laid, span) + leftOverMs, unplannedMs: 0 };
+}
+
+/**
+ * The actual and planned time of finished sessions in each span, reading every record once. One
+ * that crosses an edge counts in part. The spans are in order, and do not overlap.
+ */
+export function totalsOfEach<Part extends Span>(
+  { sessions, categories }: SpanData,
+  spans: readonly Part[],
+): (Part & Totals)[] {
+  const [first, last] = [spans[0], spans.at(-1)];
+  if (!first || !last) return [];
+  // A record hands a part of its plan to one that resumes it on the other side of midnight.
+  const records = sessions.finished.within({ start: first.start - DAY, end: last.end + DAY });
+  const bins = spans.map((span) => ({ span, tally: new Tally() }));
+
+  for (const record of records) {
+    const actual = actualSpan(record);
+    const plannedMs = record.unplanned ? null : plannedShareMs(record, records);
+    let index = firstPassing(spans, ({ end }) => end > actual.start);
+    for (let bin = bins[index]; bin && bin.span.start < actual.end; bin = bins[++index]) {
+      const part = partDuring(bin.span, actual, plannedMs);
+      if (part.actualMs > 0) bin.tally.add(canonicalId(categories, record.categoryId), part);
+    }
+  }
+  return bins.map(({ span, tally }) => ({ ...span, ...tally.totals() }));
+}
+
+export function sumOfTotals(parts: readonly Totals[]): Totals {
+  const tally = new Tally();
+  for (const total of parts.flatMap(({ byCategory }) => byCategory))
+    tally.add(total.categoryId, total);
+  return tally.totals();
+}
+
+export const totalsDuring = (data: SpanData, span: Span): Totals =>
+  sumOfTotals(totalsOfEach(data, [span]));
 
 /** The recorded time within a span. A session that crosses its edge counts in part. */
 export const actualMsDuring = (finished: SpanLookup<FinishedSession>, span: Span): number =>
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
 
-/** The actual and planned time of finished sessions, each clipped to the span. */
-export function totalsDuring({ sessions, categories }: SpanData, span: Span): Totals {
-  // A resumed session shares its plan with records on the other side of midnight.
-  const nearby = sessions.finished.within({ start: span.start - DAY, end: span.end + DAY });
-  const totals = new Map<string, Total>();
-  for (const session of sessions.finished.within(span)) {
-    const categoryId = canonicalId(categories, session.categoryId);
-    totals.set(
-      categoryId,
-      plus(totals.get(categoryId) ?? NOTHING, partDuring(session, span, nearby)),
-    );
-  }
-  const byCategory = [...totals]
-    .map(([categoryId, total]) => ({ categoryId, ...total }))
-    .filter(({ actualMs, plannedMs }) => actualMs + plannedMs > 0)
-    .sort((a, b) => b.actualMs - a.actualMs);
-  return { ...byCategory.reduce(plus, NOTHING), byCategory };
-}
+export const actualMsOfCategory = ({ byCategory }: Totals, id: string): number =>
+  byCategory.find(({ categoryId }) => categoryId === id)?.actualMs ?? 0;
+
+/** Whether any of it was timed. Its planned time can still be none, as for an overrun past midnight. */
+export const hasPlan = ({ actualMs, unplannedMs }: Total): boolean => actualMs > unplannedMs;
 
 /**
  * How far the planned sessions ran over, or under if negative. It compares whole minutes, so that

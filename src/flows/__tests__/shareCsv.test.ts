@@ -118,3 +118,22 @@ test('a share sheet that fails to open is reported, and can be tried again', asy
   action.run();
   expect(shareText).toHaveBeenCalledTimes(2);
 });
+
+test('one category’s file has its records alone, with those merged into it, and bears its name', async () => {
+  const client = aCategory('R&D / Müller', 1);
+  const former = aCategory('Müller', 1, { mergedInto: client.id });
+  const shareText = jest.fn();
+  const { app } = await testDevice({
+    rows: [
+      ...[study, client, former],
+      aRecord(client, '06:00', '07:00'),
+      aRecord(study, '07:00', '08:00'),
+      aRecord(former, '08:00', '08:30'),
+    ],
+    services: { sharing: { shareText } },
+  });
+  await shareCsv(app, { unit: 'custom', first: '2026-10-01', last: '2027-01-07' }, client.id);
+  const { name, text } = shareText.mock.lastCall[0];
+  expect(name).toBe('sweephand-R-D-Müller-2026-10-01-to-2027-01-07.csv');
+  expect(read(text).map((row) => row.actual_minutes)).toEqual(['60', '30']);
+});

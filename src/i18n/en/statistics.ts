@@ -3,6 +3,7 @@ export const statistics = {
   'statistics.range.day': 'Day',
   'statistics.range.week': 'Week',
   'statistics.range.month': 'Month',
+  'statistics.range.year': 'Year',
   'statistics.empty': 'Nothing recorded in this range.',
   'statistics.actual': 'Actual',
   'statistics.planned': 'Planned',

@@ -86,3 +86,24 @@ test('however often it is interrupted and extended, a plan counts once and makes
     }),
   );
 });
+
+test('a chain that lasts five days gives each day the same plan, however much of it is loaded', () => {
+  const records = [];
+  for (let now = at('06:00'); now < at('06:00') + 5 * DAY; now += 3 * HOUR) {
+    const last = records.at(-1);
+    const plan = last ? resumedPlan(last) : { categoryId: work.id, durationMin: 720 };
+    records.push(endedAt(startedSession(plan, nextId(), now), now + 10 * MINUTE));
+  }
+  records[0] = { ...records[0], actualStart: iso('05:00') };
+
+  const days = [0, 1, 2, 3, 4, 5].map((day) => {
+    const start = at('00:00') + day * DAY;
+    const loaded = dataOf(...records).sessions.finished.within({
+      start: start - DAY,
+      end: start + 2 * DAY,
+    });
+    expect(minutesOn(day, ...loaded)).toBe(minutesOn(day, ...records));
+    return totalsDuring(dataOf(...loaded), { start, end: start + DAY }).plannedMs;
+  });
+  expect(sum(days)).toBe(12 * HOUR);
+});
