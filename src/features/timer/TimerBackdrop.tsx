@@ -1,9 +1,9 @@
-import { useId, type ReactNode } from 'react';
+import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 
-export function TimerBackdrop(): ReactNode {
+export const TimerBackdrop = memo(function TimerBackdrop(): ReactNode {
   const { tw, colors } = useTheme();
   const id = useId();
   return (
@@ -19,4 +19,4 @@ export function TimerBackdrop(): ReactNode {
       </Svg>
     </View>
   );
-}
+});

@@ -6,14 +6,15 @@ import type { RunningSession } from '@/domain/rows';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { ActiveTimer } from './ActiveTimer';
 
+const ACTIONS = (
+<>
+<CategoriesButton />
+<SettingsButton />
+</>
+);
+
 /** What the Dial tab shows while a session runs. Under the timer's own screen it draws nothing. */
 export function TimerTab({ session }: { readonly session: RunningSession }): ReactNode {
   const covered = useDockHeight({ hasPill: false });
-  const actions = (
-    <>
-      <CategoriesButton />
-      <SettingsButton />
-    </>
-  );
-  return useIsFocused() && <ActiveTimer session={session} actions={actions} covered={covered} />;
+  return useIsFocused() && <ActiveTimer session={session} actions={ACTIONS} covered={covered} />;
 }

@@ -1,8 +1,9 @@
+import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
 import type { OverrunOffers } from '@/domain/sessions/overrunOffers';
 
 /** The heights of what surrounds the face, each with its gap, at the usual text size. */
 const HEIGHTS = {
-  frame: 76,
+  frame: HEADER_HEIGHT + 16,
   activity: 44,
   intrusion: 24,
   facts: 76,
