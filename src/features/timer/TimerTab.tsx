@@ -7,10 +7,10 @@ import { useDockHeight } from '@/hooks/useDockHeight';
 import { ActiveTimer } from './ActiveTimer';
 
 const ACTIONS = (
-<>
-<CategoriesButton />
-<SettingsButton />
-</>
+  <>
+    <CategoriesButton />
+    <SettingsButton />
+  </>
 );
 
 /** What the Dial tab shows while a session runs. Under the timer's own screen it draws nothing. */
