@@ -9,28 +9,33 @@ export interface Question {
   /** Each button is named for what it does. */
   readonly yes: string;
   readonly no: string;
+  /** A third button, for a question whose `no` also does something. */
+  readonly neither?: string;
   readonly isDestructive?: boolean;
 }
 
 export interface OpenQuestion extends Question {
-  readonly answer: (isYes: boolean) => void;
+  readonly answer: (isYes: boolean | null) => void;
 }
 
 export const questionStore = createStore<{ question: OpenQuestion | null }>(() => ({
   question: null,
 }));
 
-/** Answers any open question with no. */
-export const dropQuestion = (): void => questionStore.getState().question?.answer(false);
+/** Closes any open question unanswered. */
+export const dropQuestion = (): void => questionStore.getState().question?.answer(null);
 
-/** Shows a dialog, and resolves after it has closed. */
-export function ask(question: Question): Promise<boolean> {
+/** Shows a dialog, and resolves after it has closed: with null if that was without an answer. */
+export function choose(question: Question): Promise<boolean | null> {
   dropQuestion();
   return new Promise((resolve) => {
-    const answer = (isYes: boolean): void => {
+    const answer = (isYes: boolean | null): void => {
       questionStore.setState({ question: null });
       resolve(isYes);
     };
     questionStore.setState({ question: { ...question, answer } });
   });
 }
+
+/** The same, where no answer means no. */
+export const ask = (question: Question): Promise<boolean> => choose(question).then(Boolean);

@@ -14,6 +14,7 @@ export function Dialog({
   text,
   yes,
   no,
+  neither,
   isDestructive,
   answer,
 }: OpenQuestion): ReactNode {
@@ -49,6 +50,7 @@ export function Dialog({
             onPress={() => answer(true)}
           />
         </ButtonRow>
+        {neither && <Button isCompact kind="quiet" label={neither} onPress={() => answer(null)} />}
       </ScrollView>
     </Animated.View>
   );

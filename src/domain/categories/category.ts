@@ -18,7 +18,7 @@ const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
 /** What draws nothing, such as a Hangul filler or Braille's blank. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
-const tidyName = (typed: string): string =>
+export const tidyName = (typed: string): string =>
   typed
     .normalize()
     .replace(DIRECTION_OVERRIDES, '')

@@ -1,3 +1,4 @@
+import { compareText } from '@/core/text';
 import { canonicalId, type Catalog } from '../categories/catalog';
 import type { FinishedSession, PlanItem } from '../rows';
 import { changedParts, type Part } from './parts';
@@ -10,23 +11,34 @@ const PLAN_OF_A_RECORD: readonly Part[] = [
   'unplanned',
 ];
 
+/** Items with one start can still differ in where it was chosen, and in what moved or made them. */
+const ORIGIN_OF_AN_ITEM: readonly Part[] = ['start', 'series', 'movedFor'];
+
+const IGNORED = new Set(['categoryId', ...PLAN_OF_A_RECORD, ...ORIGIN_OF_AN_ITEM]);
+
 type Timed = FinishedSession | PlanItem;
 
 const areOne = (a: Timed, b: Timed, catalog: Catalog): boolean =>
   canonicalId(catalog, a.categoryId) === canonicalId(catalog, b.categoryId) &&
-  changedParts(a, b).every((part) => part === 'categoryId' || PLAN_OF_A_RECORD.includes(part));
+  changedParts(a, b).every((part) => IGNORED.has(part));
 
 const startOf = (row?: Timed): string | undefined =>
   row?.kind === 'session' ? row.actualStart : row?.start;
 
 const isUnplanned = (row: Timed): boolean => row.kind === 'session' && Boolean(row.unplanned);
 
+const seriesOf = (row: Timed): string => (row.kind === 'planItem' && row.series?.id) || '';
+
+/** Going by series first leaves one of two like series whole, where ids would leave half of each. */
+const worthiestFirst = (a: Timed, b: Timed): number =>
+  Number(isUnplanned(a)) - Number(isUnplanned(b)) || compareText(seriesOf(b), seriesOf(a));
+
 /** Most pulls bring nothing, and need not walk ten years again. */
 const foundCleanWith = new WeakMap<readonly Timed[], Catalog>();
 
 /**
  * Takes rows in order of start and id, and returns those that repeat another. The one that stays
- * is the first that has a plan, on every device.
+ * is the first that has a plan or a series, on every device.
  */
 export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Timed[] {
   if (foundCleanWith.get(rows) === catalog) return [];
@@ -34,9 +46,7 @@ export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Timed
   for (let from = 0, to = 1; from < rows.length; from = to++) {
     while (startOf(rows[to]) === startOf(rows[from])) to++;
     if (to - from === 1) continue;
-    const peers = rows
-      .slice(from, to)
-      .sort((a, b) => Number(isUnplanned(a)) - Number(isUnplanned(b)));
+    const peers = rows.slice(from, to).sort(worthiestFirst);
     duplicates.push(
       ...peers.filter((row) => peers.find((peer) => areOne(peer, row, catalog)) !== row),
     );

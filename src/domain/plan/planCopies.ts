@@ -1,11 +1,19 @@
-import { instantAt, spanOfDays, wallTimeOf, type Zone } from '@/core/calendar';
+import { instantAt, spanOfDays, type Zone } from '@/core/calendar';
 import { addDays, dayInWeek, daysBetween, startOfWeek, type Day, type Weekday } from '@/core/days';
-import { DAY, fromIso } from '@/core/time';
+import { DAY, toIso, type Instant } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import { derivedId } from '../derivedId';
 import type { PlanItem } from '../rows';
 import type { SpanData } from '../userData';
-import { draftOf, type PlanDraft } from './planItem';
+import {
+  addedPlanItem,
+  draftOf,
+  editedPlanItem,
+  usualStartOf,
+  usualTimeOf,
+  type PlanDraft,
+  type Planning,
+} from './planItem';
 import { planItemsStartingIn } from './planTimeline';
 
 export interface PlanCopy extends PlanDraft {
@@ -15,14 +23,24 @@ export interface PlanCopy extends PlanDraft {
 
 /** The same time on the clock, whatever the clocks do in between. */
 function daysLater(item: PlanItem, count: number, zone: Zone): PlanCopy {
-  const draft = draftOf({ ...item, start: item.usualStart ?? item.start });
-  const usual = wallTimeOf(draft.start, zone);
+  const usual = usualTimeOf(item, zone);
   const day = addDays(usual.day, count);
   return {
-    ...draft,
+    ...draftOf(item),
     id: derivedId('copy', item.id, day),
     start: instantAt({ ...usual, day }, zone),
   };
+}
+
+/** The items of the draft's category that are planned for its start, unless a label parts them. */
+export function twinsOf(draft: PlanDraft, { plan, categories }: SpanData): PlanItem[] {
+  const start = toIso(draft.start);
+  return planItemsStartingIn(plan, { start: draft.start, end: draft.start + DAY }).filter(
+    (item) =>
+      (item.start === start || item.usualStart === start) &&
+      canonicalId(categories, item.categoryId) === canonicalId(categories, draft.categoryId) &&
+      (!item.label || item.label === draft.label),
+  );
 }
 
 /** Copies on other days of the item's week, with 0 for Monday. */
@@ -32,11 +50,31 @@ export function repeatsOf(
   firstWeekday: Weekday,
   zone: Zone,
 ): PlanCopy[] {
-  const { day } = wallTimeOf(fromIso(item.start), zone);
+  const { day } = usualTimeOf(item, zone);
   return weekdays
     .map((weekday) => daysBetween(day, dayInWeek(startOfWeek(day, firstWeekday), weekday)))
     .filter((count) => count !== 0)
     .map((count) => daysLater(item, count, zone));
+}
+
+/**
+ * "Repeat on…": the rows that put `item` on these days of its week. A day that has it already, as it
+ * is now or as it was before this edit, gets no second one, and takes the change if it is to come.
+ */
+export function repeatedItems(
+  item: PlanItem,
+  weekdays: readonly number[],
+  { data, now, zone, itemById }: Planning,
+): PlanItem[] {
+  const copiesOf = (source: PlanItem): PlanCopy[] =>
+    repeatsOf(source, weekdays, data.settings.firstWeekday, zone);
+  const asBefore = copiesOf(itemById(item.id) ?? item);
+  return copiesOf(item).flatMap((copy) => {
+    const before = asBefore.find(({ id }) => id === copy.id) ?? copy;
+    const there = itemById(copy.id) ?? twinsOf(copy, data)[0] ?? twinsOf(before, data)[0];
+    if (!there) return addedPlanItem(copy, zone, copy.id);
+    return usualStartOf(there) < now ? [] : editedPlanItem(there, copy, zone);
+  });
 }
 
 /** The items that start in the seven days before `firstDay`, except those of archived categories. */
@@ -49,22 +87,21 @@ export const itemsOfWeekBefore = (
     (item) => !categories.byId.get(item.categoryId)?.archived,
   );
 
-export const copiesOfWeekBefore = (data: SpanData, firstDay: Day, zone: Zone): PlanCopy[] =>
-  itemsOfWeekBefore(data, firstDay, zone).map((item) => daysLater(item, 7, zone));
+/** A series that goes on into the week is there already, even at another time. */
+export function copiesOfWeekBefore(data: SpanData, firstDay: Day, zone: Zone): PlanCopy[] {
+  const inWeek = planItemsStartingIn(data.plan, spanOfDays(firstDay, 7, zone));
+  const goingOn = new Set(inWeek.map(({ series }) => series?.id));
+  return itemsOfWeekBefore(data, firstDay, zone)
+    .filter(({ series }) => !series || !goingOn.has(series.id))
+    .map((item) => daysLater(item, 7, zone));
+}
+
+/** A copy in the past would count as skipped at once. */
+export const stillToCome = (copies: readonly PlanCopy[], now: Instant): PlanCopy[] =>
+  copies.filter(({ start }) => start >= now);
 
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
-export function notYetPlanned(
-  drafts: readonly PlanCopy[],
-  { plan, categories }: SpanData,
-): PlanCopy[] {
-  const likenessOf = ({ categoryId, start, durationMin }: PlanDraft): string =>
-    `${canonicalId(categories, categoryId)} ${start} ${durationMin}`;
-  return drafts.filter(
-    (draft) =>
-      !planItemsStartingIn(plan, { start: draft.start, end: draft.start + DAY }).some((item) =>
-        [item.start, item.usualStart ?? item.start].some(
-          (start) => likenessOf(draftOf({ ...item, start })) === likenessOf(draft),
-        ),
-      ),
+export const notYetPlanned = (drafts: readonly PlanCopy[], data: SpanData): PlanCopy[] =>
+  drafts.filter(
+    (draft) => !twinsOf(draft, data).some(({ durationMin }) => durationMin === draft.durationMin),
   );
-}

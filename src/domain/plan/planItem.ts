@@ -1,8 +1,9 @@
-import { dayOf, type Zone } from '@/core/calendar';
+import { dayOf, wallTimeOf, type WallTime, type Zone } from '@/core/calendar';
 import { mondayOf } from '@/core/days';
 import { fromIso, MINUTE, toIso, type Instant } from '@/core/time';
 import type { PlanItem } from '../rows';
 import { newRow } from '../stamps';
+import type { SpanData } from '../userData';
 
 export const DUE_WITHIN_MS = 15 * MINUTE;
 
@@ -10,37 +11,64 @@ export interface PlanDraft {
   readonly categoryId: string;
   readonly start: Instant;
   readonly durationMin: number;
+  readonly label?: string;
 }
 
-type PlanFields = Pick<PlanItem, keyof PlanDraft | 'weekStart'>;
+/** What the rules that make many items at once work from. */
+export interface Planning {
+  readonly data: SpanData;
+  readonly now: Instant;
+  readonly zone: Zone;
+  readonly itemById: (id: string) => PlanItem | undefined;
+}
 
-export const draftOf = ({ categoryId, start, durationMin }: PlanItem): PlanDraft => ({
+export const draftOf = ({ categoryId, start, durationMin, label }: PlanItem): PlanDraft => ({
   categoryId,
   start: fromIso(start),
   durationMin,
+  ...(label && { label }),
 });
 
-const fieldsOf = ({ categoryId, start, durationMin }: PlanDraft, zone: Zone): PlanFields => ({
-  categoryId,
+/** Its start before any delay pushed it later. */
+export const usualStartOf = (item: PlanItem): Instant => fromIso(item.usualStart ?? item.start);
+
+export const usualTimeOf = (item: PlanItem, zone: Zone): WallTime =>
+  wallTimeOf(usualStartOf(item), zone);
+
+const startFields = (
+  start: Instant,
+  zone: Zone,
+): Pick<PlanItem, 'start' | 'weekStart' | 'zone'> => ({
   start: toIso(start),
-  durationMin,
   weekStart: mondayOf(dayOf(start, zone)),
+  zone,
 });
 
-export const addedPlanItem = (draft: PlanDraft, zone: Zone, id: string): PlanItem => ({
+export const addedPlanItem = (
+  { categoryId, start, durationMin, label }: PlanDraft,
+  zone: Zone,
+  id: string,
+): PlanItem => ({
   kind: 'planItem',
   ...newRow(id),
-  ...fieldsOf(draft, zone),
+  categoryId,
+  durationMin,
+  ...startFields(start, zone),
+  ...(label && { label }),
 });
 
-export function editedPlanItem(item: PlanItem, draft: PlanDraft, zone: Zone): PlanItem {
-  const edited = { ...item, ...fieldsOf(draft, zone) };
-  if (edited.start !== item.start) delete edited.usualStart;
-  return edited;
+export function movedPlanItem(item: PlanItem, start: Instant, zone: Zone): PlanItem {
+  if (start === fromIso(item.start)) return item;
+  const moved = { ...item, ...startFields(start, zone) };
+  delete moved.usualStart;
+  return moved;
 }
 
-export const movedPlanItem = (item: PlanItem, start: Instant, zone: Zone): PlanItem =>
-  editedPlanItem(item, { ...draftOf(item), start }, zone);
+export function editedPlanItem(item: PlanItem, draft: PlanDraft, zone: Zone): PlanItem {
+  const { categoryId, start, durationMin, label } = draft;
+  const edited = { ...movedPlanItem(item, start, zone), categoryId, durationMin };
+  return label || item.label ? { ...edited, label: label || null } : edited;
+}
 
 /** Within 15 minutes of its start, either side, both ends included. */
 export const isDue = (item: PlanItem, now: Instant): boolean =>

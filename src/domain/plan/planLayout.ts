@@ -1,11 +1,15 @@
 import { clockRangeOf, MINUTES_PER_DAY, splitByDay, type Zone } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import type { Span } from '@/core/time';
+import type { Instant, Span } from '@/core/time';
 import type { PlanItem } from '../rows';
 import { planItemSpan } from './planTimeline';
+import type { LivedSession, PlanAsLived } from './verdicts';
 
 /** A shorter item is drawn this long, so that it can be read and tapped. */
 export const SHORTEST_BLOCK_MIN = 30;
+
+/** The share of a column, at its right, where the day's records stand beside the plan. */
+const RECORD_SHARE = 0.2;
 
 /** In minutes on the clock. */
 export interface Stretch {
@@ -26,6 +30,10 @@ export interface Block extends Place {
 /** Stands for overlapping items that the column has no room for. */
 export interface Crowd extends Place {
   readonly count: number;
+}
+
+export interface RecordBar extends Place {
+  readonly categoryId: string;
 }
 
 interface Piece extends Stretch {
@@ -65,7 +73,11 @@ function lanesOf(cluster: readonly Piece[]): Piece[][] {
   return lanes;
 }
 
-function sideBySide(cluster: readonly Piece[], mostLanes: number): (Block | Crowd)[] {
+function sideBySide(
+  cluster: readonly Piece[],
+  mostLanes: number,
+  share: number,
+): (Block | Crowd)[] {
   const lanes = lanesOf(cluster);
   const count = Math.min(lanes.length, mostLanes);
   const lastLane = clustersOf(lanes.splice(count - 1).flat()).flatMap<
@@ -80,24 +92,61 @@ function sideBySide(cluster: readonly Piece[], mostLanes: number): (Block | Crow
       );
       return {
         ...piece,
-        left: index / count,
-        width: ((taken < 0 ? count : taken) - index) / count,
+        left: (share * index) / count,
+        width: (share * ((taken < 0 ? count : taken) - index)) / count,
       };
     }),
   );
 }
 
-/** Arranges a day's column so that nothing covers anything else, at most `mostLanes` abreast. */
+/**
+ * Arranges a day's column so that nothing covers anything else, at most `mostLanes` abreast. What
+ * starts before the minute `recordedUntil` leaves room for the records.
+ */
 export function layOutDay(
   items: readonly PlanItem[],
   day: Day,
   zone: Zone,
   mostLanes: number,
+  recordedUntil = 0,
 ): (Block | Crowd)[] {
   const pieces = items.flatMap((item) =>
     stretchesOf(planItemSpan(item), zone)
       .filter((stretch) => stretch.day === day)
       .map(({ from, to }) => ({ item, from, to })),
   );
-  return clustersOf(pieces).flatMap((cluster) => sideBySide(cluster.pieces, mostLanes));
+  return clustersOf(pieces).flatMap((cluster) => {
+    const share = cluster.from < recordedUntil ? 1 - RECORD_SHARE : 1;
+    return sideBySide(cluster.pieces, mostLanes, share);
+  });
+}
+
+/** What really happened on a day, at its true length. A running session reaches to now. */
+const recordBarsOf = (
+  sessions: readonly LivedSession[],
+  day: Day,
+  now: Instant,
+  zone: Zone,
+): RecordBar[] =>
+  sessions.flatMap(({ session: { categoryId, state }, start, end }) =>
+    splitByDay({ start, end: state === 'running' ? now : end }, zone)
+      .filter((piece) => piece.day === day)
+      .map((piece) => ({
+        ...clockRangeOf(piece, zone),
+        left: 1 - RECORD_SHARE,
+        width: RECORD_SHARE,
+        categoryId,
+      })),
+  );
+
+/** Everything in a day's column. */
+export function columnOf(
+  { items, sessions }: PlanAsLived,
+  day: Day,
+  { now, zone, mostLanes }: { now: Instant; zone: Zone; mostLanes: number },
+): { places: (Block | Crowd)[]; bars: RecordBar[] } {
+  const bars = recordBarsOf(sessions, day, now, zone);
+  const recordedUntil = Math.max(0, ...bars.map(({ to }) => to));
+  const planned = items.map(({ item }) => item);
+  return { bars, places: layOutDay(planned, day, zone, mostLanes, recordedUntil) };
 }

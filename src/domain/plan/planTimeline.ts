@@ -1,4 +1,4 @@
-import { fromIso, MINUTE, type Span } from '@/core/time';
+import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import { MAX_PLAN_MIN } from '../limits';
 import type { PlanItem } from '../rows';
 import { Timeline, type SpanLookup } from '../timeline';
@@ -11,6 +11,9 @@ export const EMPTY_PLAN = new Timeline<PlanItem>({
   earliest: startOf,
   latest: startOf,
 });
+
+/** Up to the last year that a stored time can have. */
+export const onwardFrom = (start: Instant): Span => ({ start, end: Date.UTC(9999, 11, 1) });
 
 export function planItemSpan(item: PlanItem): Span {
   const start = fromIso(item.start);

@@ -12,12 +12,14 @@ import { dotted } from '@/i18n/strings';
 interface ItemSummaryProps {
   readonly item: PlanItem;
   readonly times: string;
+  /** What became of it. */
+  readonly outcome?: string;
   /** For a place that cannot grow. */
   readonly isTight?: boolean;
 }
 
-/** An item's colour and name, over its times and length. */
-export function ItemSummary({ item, times, isTight }: ItemSummaryProps): ReactNode {
+/** An item's colour, name and label, over its times and length. */
+export function ItemSummary({ item, times, outcome, isTight }: ItemSummaryProps): ReactNode {
   const { tw } = useTheme();
   const { name, slot } = useCategoryLook(item.categoryId);
   return (
@@ -25,11 +27,16 @@ export function ItemSummary({ item, times, isTight }: ItemSummaryProps): ReactNo
       <SlotBadge slot={slot} size={26} />
       <View style={tw`flex-1`}>
         <Text variant="row" numberOfLines={isTight ? 1 : undefined} isTight={isTight}>
-          {name}
+          {dotted(name, item.label)}
         </Text>
         <Text variant="small" isTight={isTight}>
           {dotted(times, durationText(item.durationMin * MINUTE))}
         </Text>
+        {outcome ? (
+          <Text variant="small" weight="semibold" color="ink">
+            {outcome}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { PeriodPager } from '@/components/controls/PeriodPager';
 import { Screen } from '@/components/frame/Screen';
-import { instantAt, wallTimeOf } from '@/core/calendar';
-import { addDays } from '@/core/days';
+import { clockMinute, instantAt, wallTimeOf } from '@/core/calendar';
+import { addDays, type Day } from '@/core/days';
 import { holdsDay } from '@/domain/period';
 import type { PlanDraft } from '@/domain/plan/planItem';
 import { nextQuarterHour } from '@/domain/plan/planSnapping';
@@ -16,7 +16,8 @@ import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Carrier } from './carry/carrier';
 import { HeldLabel } from './carry/HeldLabel';
-import { copyAndTell } from './changeAndTell';
+import { CarryOnCard } from './CarryOnCard';
+import { copyAndTell } from './copyAndTell';
 import { DueCard } from './DueCard';
 import { PlanItemSheet } from './editor/PlanItemSheet';
 import { heightOf } from './grid/geometry';
@@ -57,6 +58,16 @@ export function PlanScreen(): ReactNode {
     carrier.scroller.reveal(heightOf(minute));
   }
 
+  const copy = useCallback(
+    async (firstDay: Day) => {
+      const minutes = (await copyAndTell(app, firstDay)).map(({ start }) =>
+        clockMinute(start, zone),
+      );
+      if (minutes.length > 0) carrier.scroller.reveal(heightOf(Math.min(...minutes)));
+    },
+    [app, carrier, zone],
+  );
+
   return (
     <Screen
       title={t('plan.title')}
@@ -67,11 +78,7 @@ export function PlanScreen(): ReactNode {
             label={t(isList ? 'plan.showGrid' : 'plan.showList')}
             onPress={() => setChoseList(!isList)}
           />
-          <IconButton
-            icon="copy-outline"
-            label={t('plan.copy')}
-            onPress={() => copyAndTell(app, week.first)}
-          />
+          <IconButton icon="copy-outline" label={t('plan.copy')} onPress={() => copy(week.first)} />
           <IconButton icon="add" label={t('plan.add')} onPress={add} />
         </>
       }
@@ -85,15 +92,17 @@ export function PlanScreen(): ReactNode {
         />
         <HeldLabel carrier={carrier} />
       </View>
+      <CarryOnCard />
       <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
         {isList ? (
-          <WeekList firstDay={week.first} onEdit={setEdited} />
+          <WeekList firstDay={week.first} onCopy={copy} onEdit={setEdited} />
         ) : (
           <WeekGrid
             firstDay={week.first}
             zoomedDay={zoomedDay}
             carrier={carrier}
             onZoom={zoom}
+            onCopy={copy}
             onEdit={setEdited}
           />
         )}

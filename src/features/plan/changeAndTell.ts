@@ -1,51 +1,87 @@
-import type { Day } from '@/core/days';
 import { fromIso, type Instant } from '@/core/time';
-import { itemsOfWeekBefore } from '@/domain/plan/planCopies';
-import type { PlanDraft } from '@/domain/plan/planItem';
+import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
+import { isInSeries, type Repeat } from '@/domain/plan/series';
 import type { PlanItem } from '@/domain/rows';
 import { t } from '@/i18n/strings';
-import { zoneOf, type App } from '@/state/app';
+import type { App } from '@/state/app';
 import { whenLoaded } from '@/state/loadData';
 import {
-  copyWeekBefore,
+  currentItem,
   deletePlanItem,
   movePlanItem,
+  repeatPlanItem,
   savePlanItem,
-  type SaveOptions,
 } from '@/state/planActions';
-import { offerUndo, showToast } from '@/state/toastStore';
-import { categoryLook } from '@/theme/categoryLook';
-import { weekdayAndTimeText } from './planWords';
+import {
+  changeSeries,
+  deleteWithFollowing,
+  startSeries,
+  stopRepeating,
+} from '@/state/seriesActions';
+import { offerUndo } from '@/state/toastStore';
+import { askScope, type Scope } from './askScope';
+import { dateTextNow, itemTitle, weekdayAndTimeText } from './planWords';
+
+/** What a save does beyond its own item. */
+export type RepeatChange =
+  | { readonly kind: 'thisWeek'; readonly id?: string; readonly weekdays: readonly number[] }
+  | ({ readonly kind: 'startSeries'; readonly id?: string } & Repeat)
+  | ({ readonly kind: 'changeSeries'; readonly id: string } & Partial<Repeat>)
+  | { readonly kind: 'stopRepeating'; readonly id: string };
 
 /** One new item is there to be seen, and needs no toast. */
-export async function saveAndTell(app: App, draft: PlanDraft, options: SaveOptions): Promise<void> {
-  const { count, undo } = savePlanItem(await whenLoaded(app), draft, options);
-  if (count > 0) offerUndo(t('plan.repeated', { count }), undo);
-  else if (options.id) offerUndo(t('plan.changed'), undo);
+export function saveAndTell(app: App, draft: PlanDraft, id?: string): void {
+  const { undo } = savePlanItem(app, draft, { id });
+  if (id) offerUndo(t('plan.changed'), undo);
 }
 
-export function moveAndTell(app: App, item: PlanItem, start: Instant): void {
-  const undo = start !== fromIso(item.start) && movePlanItem(app, item.id, start);
-  if (!undo) return;
-  app.services.playHaptic('press');
-  offerUndo(
-    t('plan.moved', { start: weekdayAndTimeText(start, app.clock.getState().local) }),
-    undo,
-  );
-}
-
-export function deleteItemAndTell(app: App, item: PlanItem): void {
-  const { name } = categoryLook(app.data.getState().categories, item.categoryId);
-  const undo = deletePlanItem(app, item.id);
-  if (undo) offerUndo(t('plan.deleted', { name }), undo);
-}
-
-export async function copyAndTell(app: App, firstDay: Day): Promise<void> {
+export async function repeatAndTell(
+  app: App,
+  draft: PlanDraft,
+  change: RepeatChange,
+): Promise<void> {
   const loaded = await whenLoaded(app);
-  if (itemsOfWeekBefore(loaded.data.getState().all, firstDay, zoneOf(app)).length === 0)
-    return showToast({ text: t('plan.nothingToCopy') });
+  switch (change.kind) {
+    case 'thisWeek': {
+      const { count, undo } = repeatPlanItem(loaded, draft, change);
+      return offerUndo(count > 0 ? t('plan.repeated', { count }) : t('plan.changed'), undo);
+    }
+    case 'startSeries': {
+      const { undo } = startSeries(loaded, draft, change);
+      return offerUndo(t('series.started', { date: dateTextNow(app, change.until) }), undo);
+    }
+    case 'changeSeries':
+      return offerUndo(t('series.changed'), changeSeries(loaded, draft, change).undo);
+    case 'stopRepeating':
+      return offerUndo(t('series.stopped'), stopRepeating(loaded, draft, change.id).undo);
+  }
+}
 
-  const { count, undo } = copyWeekBefore(loaded, firstDay);
-  if (count === 0) showToast({ text: t('plan.alreadyCopied') });
-  else offerUndo(t('plan.copied', { count }), undo);
+export async function moveAndTell(app: App, held: PlanItem, start: Instant): Promise<void> {
+  if (start === fromIso(held.start)) return;
+  app.services.playHaptic('press');
+  const words = { start: weekdayAndTimeText(start, app.clock.getState().local) };
+  const scope = isInSeries(held)
+    ? await askScope(app, held, { title: t('series.scope.move', words) })
+    : 'single';
+  if (!scope) return;
+
+  const loaded = scope === 'following' && (await whenLoaded(app));
+  const item = currentItem(app, held.id);
+  const undo =
+    loaded && item
+      ? changeSeries(loaded, { ...draftOf(item), start }, { id: item.id }).undo
+      : movePlanItem(app, held.id, start);
+  if (undo) offerUndo(t('plan.moved', words), undo);
+}
+
+export async function deleteAndTell(app: App, item: PlanItem, scope: Scope): Promise<void> {
+  if (scope === 'following') {
+    const deleted = deleteWithFollowing(await whenLoaded(app), item.id);
+    if (deleted) offerUndo(t('series.deleted', { count: deleted.count }), deleted.undo);
+  } else {
+    const undo = deletePlanItem(app, item.id);
+    const name = itemTitle(item, app.data.getState().categories);
+    if (undo) offerUndo(t('plan.deleted', { name }), undo);
+  }
 }

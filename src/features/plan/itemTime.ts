@@ -1,9 +1,9 @@
 import { spanOfDays } from '@/core/calendar';
 import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import type { Point } from '@/domain/dial/geometry';
-import { layOutDay } from '@/domain/plan/planLayout';
+import { columnOf } from '@/domain/plan/planLayout';
 import { tappedStart } from '@/domain/plan/planSnapping';
-import { planItemsDuring } from '@/domain/plan/planTimeline';
+import { planAsLived } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import { zoneOf, type App } from '@/state/app';
 import { mostLanesIn, spotAt, type Grid } from './grid/geometry';
@@ -38,8 +38,9 @@ export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null 
   const span = spanOfDays(day, 1, zone);
   const data = app.data.getState().during(span);
   if (!data) return null;
-  const items = planItemsDuring(data.plan, span);
-  const hit = layOutDay(items, day, zone, mostLanesIn(grid)).find(
+  const now = app.now();
+  const lived = planAsLived(data, span, now);
+  const hit = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) }).places.find(
     ({ from, to, left, width }) =>
       minute >= from && minute < to && share >= left && share < left + width,
   );

@@ -1,30 +1,20 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { planItemsDuring } from '@/domain/plan/planTimeline';
-import { isDone, planAsLived } from '@/domain/plan/verdicts';
-import type { PlanItem } from '@/domain/rows';
-import type { SpanData } from '@/domain/userData';
-import { useLocalClock } from '@/hooks/useClock';
+import { planAsLived, type PlanAsLived } from '@/domain/plan/verdicts';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
-import { useDataNow } from '@/hooks/useDataNow';
 
-/** The items on a day, and those of them that were started. Other days' changes render nothing. */
-export function useDayPlan(day: Day): { items: PlanItem[]; started: PlanItem[] } {
-  const span = spanOfDays(day, 1, useLocalClock().zone);
-  const items =
-    useDataDuring(
-      span,
-      useShallow(({ plan }: SpanData) => planItemsDuring(plan, span)),
-    ) ?? [];
-  const started = useDataNow(
-    (data, now) =>
-      planAsLived(data, span, now).items.flatMap(({ item, verdict }) =>
-        isDone(verdict) ? item : [],
-      ),
-    span,
-  );
-  return { items, started: started ?? [] };
+const NOTHING: PlanAsLived = { items: [], sessions: [] };
+
+/** A day's items and what became of them, to the minute. Empty while the day is loading. */
+export function useDayAsLived(day: Day): PlanAsLived {
+  const { zone } = useLocalClock();
+  const now = useThisMinute();
+  const span = useMemo(() => spanOfDays(day, 1, zone), [day, zone]);
+  const data = useDataDuring(span, (loaded) => loaded);
+  return useMemo(() => (data ? planAsLived(data, span, now) : NOTHING), [data, span, now]);
 }
 
 /** Undefined while the week is loading. */

@@ -10,7 +10,7 @@ import {
 } from '../categoryActions';
 import { storeRows } from '../commit';
 import { mergeRows } from '../mergeRows';
-import { deletePlanItem, movePlanItem, savePlanItem } from '../planActions';
+import { deletePlanItem, movePlanItem, repeatPlanItem, savePlanItem } from '../planActions';
 import { correctSession, deleteRecord, editRecord } from '../recordActions';
 import { changeSettings } from '../settingsActions';
 import { offerUndo, toastStore } from '../toastStore';
@@ -122,7 +122,7 @@ describe('Undo', () => {
 
   test('takes back the repeats of an item that was itself not changed', async () => {
     const app = await openApp();
-    const { undo } = savePlanItem(app, draftOf(item), { id: item.id, weekdays: [0, 1] });
+    const { undo } = repeatPlanItem(app, draftOf(item), { id: item.id, weekdays: [0, 1] });
     expect([undo(), app.data.getState().all.plan.all]).toEqual([true, [item]]);
   });
 });

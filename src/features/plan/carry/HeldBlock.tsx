@@ -46,7 +46,15 @@ export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockPro
             },
           ]}
         >
-          {look && <BlockLabel {...frame} top={0} name={look.name} color={onFill} />}
+          {look && (
+            <BlockLabel
+              {...frame}
+              top={0}
+              name={look.name}
+              label={held.item?.label}
+              color={onFill}
+            />
+          )}
         </View>
       );
     });

@@ -1,32 +1,34 @@
-import { useState, type ReactNode } from 'react';
-import { shallow } from 'zustand/vanilla/shallow';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { StartNowButton } from '@/components/controls/StartNowButton';
 import { CategoryField } from '@/components/fields/CategoryField';
 import { DurationField } from '@/components/fields/DurationField';
+import { TextField } from '@/components/fields/TextField';
 import { WallTimeField } from '@/components/fields/WallTimeField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
-import { instantsAt, wallTimeOf, type WallTime } from '@/core/calendar';
-import type { PlanDraft } from '@/domain/plan/planItem';
+import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
+import { isInSeries } from '@/domain/plan/series';
 import { isStarted } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import { openTimer } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { useAllData } from '@/hooks/useDataDuring';
+import { useData } from '@/hooks/useData';
 import { useDataNow } from '@/hooks/useDataNow';
-import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { dayTitle } from '@/i18n/dates';
 import { skippedTimeText } from '@/i18n/editProblemText';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
-import { deleteItemAndTell, saveAndTell } from '../changeAndTell';
+import { currentItem } from '@/state/planActions';
+import { askScope } from '../askScope';
+import { deleteAndTell, repeatAndTell, saveAndTell, type RepeatChange } from '../changeAndTell';
 import { itemTimeOf, itemTimeSpan, type ItemTime } from '../itemTime';
 import { FirstCategoryField } from './FirstCategoryField';
+import { KeptTimeOffer } from './KeptTimeOffer';
 import { RepeatField } from './RepeatField';
-import { useCategoryChoice } from './useCategoryChoice';
+import { useItemForm } from './useItemForm';
 
 interface PlanItemSheetProps {
   readonly opened: ItemTime;
@@ -34,6 +36,8 @@ interface PlanItemSheetProps {
   readonly onSaved: (draft: PlanDraft) => void;
   readonly onClose: () => void;
 }
+
+const withFollowing = ({ id }: PlanItem): RepeatChange => ({ kind: 'changeSeries', id });
 
 /** Adds an item, or moves, changes, repeats, starts or deletes one. */
 export function PlanItemSheet({
@@ -45,10 +49,7 @@ export function PlanItemSheet({
   const app = useApp();
   const local = useLocalClock();
   const today = useToday();
-  // A field that is untouched follows what sync brings.
-  const stored = useAllData(
-    ({ plan }) => (opened.item && plan.all.findLast(({ id }) => id === opened.item?.id)) ?? null,
-  );
+  const stored = useData(() => currentItem(app, opened.item?.id));
   const saved = stored ? itemTimeOf(stored) : opened;
   const { item } = saved;
   const wasStarted = useDataNow(
@@ -56,40 +57,35 @@ export function PlanItemSheet({
     itemTimeSpan(saved),
   );
 
-  const savedTime = wallTimeOf(saved.start, local.zone);
-  const [time = savedTime, setTime] = useState<WallTime>();
-  const [weekdays, setWeekdays] = useState<readonly number[]>([]);
-  const category = useCategoryChoice(item?.categoryId, lastCategoryId);
-  const duration = useDurationDraft(saved.durationMin);
-
-  // An untouched start keeps its instant, also in the hour that the clocks repeat.
-  const start = shallow(time, savedTime) ? saved.start : instantsAt(time, local.zone)[0];
-  const isChanged =
-    category.isChanged ||
-    start !== saved.start ||
-    duration.minutes !== saved.durationMin ||
-    weekdays.length > 0;
+  const form = useItemForm(saved, lastCategoryId);
+  const { category, time, start, duration, repeat, isChanged, faultyField } = form;
   const times =
     start !== undefined &&
     duration.minutes !== null &&
     spanText(itemTimeSpan({ start, durationMin: duration.minutes }), local);
 
-  // On a short screen the field at fault can be out of view, so Save names it.
-  const faultyField =
-    (category.naming.problem && 'category') ||
-    (start === undefined && 'start') ||
-    (duration.field.problem && 'duration');
-
-  function save(): void {
-    if (item && !isChanged) return onClose();
-    const durationMin = duration.submit();
-    if (durationMin === null || start === undefined) return;
-    const categoryId = category.submit();
-    if (categoryId === null) return;
-
-    const draft = { categoryId, start, durationMin };
-    void saveAndTell(app, draft, { id: item?.id, weekdays });
+  function finish(draft: PlanDraft, change?: RepeatChange): void {
+    if (change) void repeatAndTell(app, draft, change);
+    else saveAndTell(app, draft, item?.id);
     onSaved(draft);
+    onClose();
+  }
+
+  async function save(): Promise<void> {
+    if (item && !isChanged) return onClose();
+    const draft = form.submit();
+    if (!draft) return;
+    // Other days or another end can only be meant for the following ones too.
+    if (repeat.change || !isInSeries(item)) return finish(draft, repeat.change);
+    const scope = await askScope(app, item, { title: t('series.scope.change') });
+    if (scope) finish(draft, scope === 'following' ? withFollowing(item) : undefined);
+  }
+
+  async function remove(doomed: PlanItem): Promise<void> {
+    const question = { title: t('series.scope.delete'), isDestructive: true };
+    const scope = isInSeries(doomed) ? await askScope(app, doomed, question) : 'single';
+    if (!scope) return;
+    void deleteAndTell(app, doomed, scope);
     onClose();
   }
 
@@ -98,19 +94,20 @@ export function PlanItemSheet({
     openTimer();
   }
 
-  function remove(doomed: PlanItem): void {
-    deleteItemAndTell(app, doomed);
-    onClose();
-  }
-
   return (
     <Sheet
       title={t(item ? 'plan.editTitle' : 'plan.newTitle')}
-      hint={dotted(dayTitle(time.day, today), times, wasStarted && t('plan.started'))}
+      hint={dotted(
+        dayTitle(time.value.day, today),
+        times,
+        repeat.field.until && t('series.everyWeek'),
+        wasStarted && t('plan.started'),
+      )}
       hasUnsavedChanges={isChanged}
       onClose={onClose}
       footer={
         <>
+          {/* On a short screen the field at fault can be out of view. */}
           {faultyField && (
             <Text variant="small" weight="semibold" color="alarm">
               {t(`plan.check.${faultyField}`)}
@@ -131,19 +128,31 @@ export function PlanItemSheet({
       }
     >
       {item && <StartNowButton item={item} disabled={isChanged} onStarted={showTimer} />}
+      {isInSeries(item) && !isChanged && (
+        <KeptTimeOffer
+          item={item}
+          onAccept={(kept) => finish({ ...draftOf(item), ...kept }, withFollowing(item))}
+        />
+      )}
       {category.id ? (
         <CategoryField categoryId={category.id} onChange={category.choose} />
       ) : (
         <FirstCategoryField {...category.naming} />
       )}
+      <TextField
+        label={t('plan.label')}
+        placeholder={t('plan.label.example')}
+        error={form.isLabelTooLong ? t('plan.label.tooLong') : undefined}
+        returnKeyType="done"
+        {...form.label}
+      />
       <WallTimeField
         label={t('plan.start')}
-        error={start === undefined ? skippedTimeText(time, local) : undefined}
-        value={time}
-        onChange={setTime}
+        error={start === undefined ? skippedTimeText(time.value, local) : undefined}
+        {...time}
       />
       <DurationField {...duration.field} />
-      <RepeatField day={time.day} weekdays={weekdays} onChange={setWeekdays} />
+      <RepeatField {...repeat.field} />
     </Sheet>
   );
 }

@@ -1,54 +1,77 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Chip } from '@/components/controls/Chip';
+import { View } from 'react-native';
+import { Toggle } from '@/components/controls/Toggle';
 import { Field } from '@/components/fields/Field';
-import { daysFrom, weekdayIndex, type Day } from '@/core/days';
+import { daysBetween, type Day } from '@/core/days';
 import { periodAround } from '@/domain/period';
+import type { UntilProblem } from '@/domain/plan/series';
+import { useApp } from '@/hooks/useApp';
 import { useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { periodTitle, shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { WeekdayChips } from './WeekdayChips';
 
-/** The least window in which seven chips of 44 fit in one row. */
-const ONE_ROW_WIDTH = 364;
+const NOON = 12 * 60;
 
-interface RepeatFieldProps {
-  /** The item's own day, which is always ticked. */
+export interface RepeatFieldProps {
+  /** The item's own day. */
   readonly day: Day;
-  readonly weekdays: readonly number[];
-  readonly onChange: (weekdays: readonly number[]) => void;
+  /** Null for an item that is to stop repeating. */
+  readonly weekdays: readonly number[] | null;
+  /** Null unless it repeats every week. */
+  readonly until: Day | null;
+  readonly problem?: UntilProblem;
+  readonly onWeekdays: (weekdays: readonly number[]) => void;
+  readonly onWeekly: (isWeekly: boolean) => void;
+  readonly onUntil: (until: Day) => void;
 }
 
-export function RepeatField({ day: ownDay, weekdays, onChange }: RepeatFieldProps): ReactNode {
+/** The days that an item is on: in its own week, or every week until a date. */
+export function RepeatField({ day, weekdays, until, problem, ...on }: RepeatFieldProps): ReactNode {
   const { tw } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const week = periodAround(ownDay, 'week', useFirstWeekday());
-  const cell = width / fontScale >= ONE_ROW_WIDTH ? tw`flex-1 px-0` : tw`min-w-[23%] px-2`;
-
-  const toggle = (weekday: number): void =>
-    onChange(
-      weekdays.includes(weekday)
-        ? weekdays.filter((other) => other !== weekday)
-        : [...weekdays, weekday],
-    );
+  const { DateTimeField } = useApp().services;
+  const week = periodAround(day, 'week', useFirstWeekday());
+  const today = useToday();
+  const weeksUntil = (last: Day): string =>
+    t('series.weeks', { count: Math.ceil((daysBetween(day, last) + 1) / 7) });
+  const reach = weekdays ? periodTitle(week, today) : t('series.followingGo');
 
   return (
-    <Field label={t('plan.repeat')} aside={periodTitle(week, useToday())}>
-      <View role="group" aria-label={t('plan.repeat')} style={tw`flex-row flex-wrap gap-1`}>
-        {daysFrom(week.first, 7).map((day) => (
-          <Chip
-            key={weekdayIndex(day)}
-            role="checkbox"
-            label={shortWeekdayText(day)}
-            aria-label={weekdayText(day)}
-            isSelected={day === ownDay || weekdays.includes(weekdayIndex(day))}
-            disabled={day === ownDay}
-            style={cell}
-            onPress={() => toggle(weekdayIndex(day))}
+    <View style={tw`gap-2`}>
+      <Field label={t('plan.repeat')} aside={until ? undefined : reach}>
+        {weekdays && (
+          <WeekdayChips
+            firstDay={week.first}
+            ownDay={day}
+            weekdays={weekdays}
+            onChange={on.onWeekdays}
           />
-        ))}
-      </View>
-    </Field>
+        )}
+      </Field>
+      <Toggle
+        showsLabel
+        label={t('series.everyWeek')}
+        isOn={until !== null}
+        onChange={on.onWeekly}
+      />
+      {until && (
+        <Field
+          label={t('series.until')}
+          aside={problem ? undefined : weeksUntil(until)}
+          error={problem && t(`series.until.${problem}`)}
+        >
+          <View style={tw`flex-row`}>
+            <DateTimeField
+              mode="date"
+              label={t('series.until')}
+              value={{ day: until, minute: NOON }}
+              onPick={(picked) => on.onUntil(picked.day)}
+            />
+          </View>
+        </Field>
+      )}
+    </View>
   );
 }

@@ -6,7 +6,7 @@ import { useData } from '@/hooks/useData';
 import { bringBackCategory, saveCategory } from '@/state/categoryActions';
 import type { FirstCategoryFieldProps } from './FirstCategoryField';
 
-interface CategoryChoice {
+export interface CategoryChoice {
   /** Missing while there is no category to choose. */
   readonly id: string | undefined;
   readonly isChanged: boolean;

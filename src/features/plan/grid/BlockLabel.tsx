@@ -2,21 +2,24 @@ import type { ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { clamp } from '@/core/numbers';
+import { dotted } from '@/i18n/strings';
 
 const TYPE = {
-  tight: { fontSize: 10, lineHeight: 11, paddingLeft: 2, letterSpacing: -0.2 },
-  usual: { fontSize: 10.5, lineHeight: 11, paddingLeft: 3 },
+  tight: { fontSize: 10, lineHeight: 11, paddingLeft: 2.5, letterSpacing: -0.2 },
+  usual: { fontSize: 10.5, lineHeight: 11, paddingLeft: 3.5 },
   roomy: { fontSize: 13, lineHeight: 15, paddingLeft: 6 },
 } satisfies Record<string, TextStyle>;
 
 const TOP_INSET = 3;
+export const LEAST_LABEL_HEIGHT = 14;
 
 /** The least widths for level text, and for each larger type. */
-export const BLOCK_WIDTH = { level: 30, usual: 42, roomy: 64, wide: 130 };
+export const BLOCK_WIDTH = { level: 28, usual: 42, roomy: 64, wide: 130 };
 
 interface BlockLabelProps {
   readonly name: string;
-  /** A second line, shown where it fits. */
+  readonly label?: string | null;
+  /** A last line, shown where it fits. */
   readonly detail?: string;
   readonly color: string;
   /** The part of the block that the label may fill. */
@@ -33,7 +36,7 @@ function linesOf(name: string, most: number): string[] {
 }
 
 /** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
-function SpineLabel({ name, color, top, width, height }: BlockLabelProps): ReactNode {
+function SpineLabel({ name, label, color, top, width, height }: BlockLabelProps): ReactNode {
   const middle = top + (height - TYPE.usual.lineHeight) / 2;
   const isTall = height >= BLOCK_WIDTH.level;
   const placing: TextStyle = isTall
@@ -51,22 +54,27 @@ function SpineLabel({ name, color, top, width, height }: BlockLabelProps): React
       allowFontScaling={false}
       style={[TYPE.usual, { position: 'absolute', top: middle, color }, placing]}
     >
-      {isTall ? name : [...name][0]}
+      {isTall ? dotted(name, label) : [...name][0]}
     </Text>
   );
 }
 
 /** As much of a name as its block has room for. The list is the view for large text. */
 export function BlockLabel(props: BlockLabelProps): ReactNode {
-  const { name, detail, color, top, width, height } = props;
+  const { name, label, detail, color, top, width, height } = props;
   if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} />;
 
   const type =
     TYPE[width >= BLOCK_WIDTH.roomy ? 'roomy' : width >= BLOCK_WIDTH.usual ? 'usual' : 'tight'];
   const room = Math.max(1, Math.floor(height / type.lineHeight));
-  const details = detail && room > 1 ? [detail] : [];
-  const nameLines = linesOf(name, width >= BLOCK_WIDTH.wide ? 1 : room - details.length);
-  const lines = [...nameLines, ...details];
+  const isWide = width >= BLOCK_WIDTH.wide;
+  const labelRoom = label && !isWide ? room - 1 : 0;
+  const labelLines = label && labelRoom > 0 ? linesOf(label, labelRoom) : [];
+  const details = detail && room > labelLines.length + 1 ? [detail] : [];
+  const nameLines = isWide
+    ? [dotted(name, label)]
+    : linesOf(name, room - labelLines.length - details.length);
+  const lines = [...nameLines, ...labelLines, ...details];
   const inset = clamp((height - lines.length * type.lineHeight) / 2, 0, TOP_INSET);
   return lines.map((line, index) => (
     <Text

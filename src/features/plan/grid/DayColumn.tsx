@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
-import { layOutDay, type Place } from '@/domain/plan/planLayout';
+import { columnOf, type Place } from '@/domain/plan/planLayout';
 import { planItemSpan } from '@/domain/plan/planTimeline';
-import { useClock, useLocalClock } from '@/hooks/useClock';
+import { isDone } from '@/domain/plan/verdicts';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { weekdayText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import type { Carrier } from '../carry/carrier';
 import type { ItemTime } from '../itemTime';
-import { useDayPlan } from '../usePlan';
+import { useDayAsLived } from '../usePlan';
 import { frameOf, mostLanesIn, type Grid } from './geometry';
 import { PlanBlock } from './PlanBlock';
+import { RecordBars } from './RecordBars';
 
 /** By place, so that paging through a timetable that repeats keeps its views. */
 const keyOf = ({ from, left }: Place): string => `${from} ${left}`;
@@ -35,18 +37,21 @@ export const DayColumn = memo(function DayColumn({
 }: DayColumnProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
-  const { items, started } = useDayPlan(day);
-  const past = useClock((now) => items.filter((item) => planItemSpan(item).end <= now));
+  const now = useThisMinute();
+  const lived = useDayAsLived(day);
+  const { places, bars } = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) });
+  const started = lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : []));
   return (
     <View pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
       <View pointerEvents="none" style={tw`absolute inset-y-0 w-px bg-recess`} />
-      {layOutDay(items, day, zone, mostLanesIn(grid)).map((place) =>
+      <RecordBars bars={bars} columnWidth={grid.columnWidth} />
+      {places.map((place) =>
         'item' in place ? (
           <PlanBlock
             key={keyOf(place)}
             {...place}
             columnWidth={grid.columnWidth}
-            isPast={past.includes(place.item)}
+            isPast={planItemSpan(place.item).end <= now}
             isStarted={started.includes(place.item)}
             carrier={carrier}
             onTap={onTap}

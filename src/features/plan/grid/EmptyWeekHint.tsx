@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
-import type { Day } from '@/core/days';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { CopyOffer } from '../CopyOffer';
+import { CopyOffer, type CopyOfferProps } from '../CopyOffer';
 import { useIsWeekEmpty } from '../usePlan';
 
 /** Floats over a grid with nothing on it, and lets taps through to it. */
-export function EmptyWeekHint({ firstDay }: { readonly firstDay: Day }): ReactNode {
+export function EmptyWeekHint({ firstDay, onCopy }: CopyOfferProps): ReactNode {
   const { tw } = useTheme();
   if (!useIsWeekEmpty(firstDay)) return null;
   return (
@@ -21,7 +20,7 @@ export function EmptyWeekHint({ firstDay }: { readonly firstDay: Day }): ReactNo
           {t('plan.emptyGrid')}
         </Text>
       </View>
-      <CopyOffer firstDay={firstDay} />
+      <CopyOffer firstDay={firstDay} onCopy={onCopy} />
     </View>
   );
 }

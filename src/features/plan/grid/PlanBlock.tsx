@@ -16,13 +16,12 @@ import { spanText } from '@/i18n/times';
 import type { Carrier } from '../carry/carrier';
 import { itemTimeOf, type ItemTime } from '../itemTime';
 import { spokenItem } from '../planWords';
-import { BLOCK_WIDTH, BlockLabel } from './BlockLabel';
+import { BLOCK_WIDTH, BlockLabel, LEAST_LABEL_HEIGHT } from './BlockLabel';
 import { frameOf } from './geometry';
 
-/** The opacity of a past item's colour, as the last two digits of a hex code. */
-const PAST_TINT = '42';
+/** The opacity of an item's colour, as the last two digits of a hex code. */
+const TINT = { coming: '14', past: '38' };
 const TICK_SIZE = 12;
-const LEAST_LABEL_HEIGHT = 14;
 
 interface PlanBlockProps extends Block {
   readonly columnWidth: number;
@@ -40,7 +39,7 @@ function detailOf(item: PlanItem, width: number, local: LocalClock): string | un
     : undefined;
 }
 
-/** An item on one day: solid while it is to come, pale once it is past, and ticked if started. */
+/** An item on one day: outlined while it is to come, pale once it is past, and ticked if started. */
 export const PlanBlock = memo(function PlanBlock({
   item,
   columnWidth,
@@ -54,7 +53,7 @@ export const PlanBlock = memo(function PlanBlock({
   const local = useLocalClock();
   const { name, slot } = useCategoryLook(item.categoryId);
   const isLifted = useStore(carrier.held, (held) => held?.item?.id === item.id);
-  const { fill, onFill } = slotColor(slot);
+  const { fill } = slotColor(slot);
   const frame = frameOf(place, columnWidth);
   // The name moves down past the part of the block that has scrolled out of view.
   const hidden = useStore(carrier.scroller.rest, (offset) =>
@@ -67,13 +66,22 @@ export const PlanBlock = memo(function PlanBlock({
       style={[
         tw.style('absolute overflow-hidden rounded-small', isLifted && 'opacity-40'),
         frame,
-        { backgroundColor: isPast ? fill + PAST_TINT : fill },
+        { backgroundColor: fill + (isPast ? TINT.past : TINT.coming) },
       ]}
     >
+      {!isPast && (
+        <View
+          style={[
+            tw`absolute inset-0 rounded-small border-[1.5px] border-dashed`,
+            { borderColor: fill },
+          ]}
+        />
+      )}
       <BlockLabel
         name={name}
+        label={item.label}
         detail={detailOf(item, frame.width, local)}
-        color={isPast ? colors.ink : onFill}
+        color={colors.ink}
         width={frame.width}
         height={frame.height - hidden - (isStarted ? TICK_SIZE : 0)}
         top={hidden}

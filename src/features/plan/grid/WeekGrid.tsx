@@ -29,6 +29,7 @@ interface WeekGridProps {
   readonly zoomedDay: Day | null;
   readonly carrier: Carrier;
   readonly onZoom: (day: Day | null) => void;
+  readonly onCopy: (firstDay: Day) => void;
   readonly onEdit: (itemTime: ItemTime) => void;
 }
 
@@ -37,6 +38,7 @@ export const WeekGrid = memo(function WeekGrid({
   zoomedDay,
   carrier,
   onZoom,
+  onCopy,
   onEdit,
 }: WeekGridProps): ReactNode {
   const { tw } = useTheme();
@@ -97,7 +99,7 @@ export const WeekGrid = memo(function WeekGrid({
           <HeldBlock grid={grid} carrier={carrier} />
         </CarrySurface>
       </ScrollView>
-      <EmptyWeekHint firstDay={firstDay} />
+      <EmptyWeekHint firstDay={firstDay} onCopy={onCopy} />
     </Card>
   );
 });

@@ -4,7 +4,6 @@ import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/GroupLabel';
 import { Icon } from '@/components/Icon';
 import { RowGroup } from '@/components/RowGroup';
-import { Text } from '@/components/text/Text';
 import { dayOf } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { planItemSpan } from '@/domain/plan/planTimeline';
@@ -12,13 +11,14 @@ import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { dayTitle } from '@/i18n/dates';
-import { t } from '@/i18n/strings';
+import { dotted, spokenList } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { categoryLook } from '@/theme/categoryLook';
 import { ItemSummary } from '../ItemSummary';
 import { itemTimeOf, type ItemTime } from '../itemTime';
 import { spokenItem, weekdayAndSpanText } from '../planWords';
-import { useDayPlan } from '../usePlan';
+import { useDayAsLived } from '../usePlan';
+import { outcomeWords } from './outcomeWords';
 
 interface DayListProps {
   readonly day: Day;
@@ -31,31 +31,34 @@ export function DayList({ day, onEdit }: DayListProps): ReactNode {
   const local = useLocalClock();
   const title = dayTitle(day, useToday());
   const categories = useData((data) => data.categories);
-  const { items, started } = useDayPlan(day);
+  const { items, sessions } = useDayAsLived(day);
   if (items.length === 0) return null;
 
   return (
     <>
       <GroupLabel title={title} />
       <RowGroup role="list" aria-label={title}>
-        {items.map((item) => {
+        {items.map((judged) => {
+          const { item } = judged;
           const { name } = categoryLook(categories, item.categoryId);
-          const isStarted = started.includes(item);
+          const outcome = outcomeWords(judged, sessions, categories, local);
           const span = planItemSpan(item);
           const timesText = dayOf(span.start, local.zone) === day ? spanText : weekdayAndSpanText;
           return (
             <View key={item.id} role="listitem">
               <Touchable
-                aria-label={spokenItem(item, { name, isStarted }, local)}
+                aria-label={spokenList(
+                  spokenItem(item, { name, isStarted: false }, local),
+                  ...outcome,
+                )}
                 onPress={() => onEdit(itemTimeOf(item))}
                 style={tw`min-h-14 flex-row items-center gap-2 px-3 py-2`}
               >
-                <ItemSummary item={item} times={timesText(span, local)} />
-                {isStarted && (
-                  <Text variant="small" weight="semibold" color="good" isTight>
-                    {t('plan.started')}
-                  </Text>
-                )}
+                <ItemSummary
+                  item={item}
+                  times={timesText(span, local)}
+                  outcome={dotted(...outcome)}
+                />
                 <Icon name="chevron-forward" size={18} color="soft" />
               </Touchable>
             </View>

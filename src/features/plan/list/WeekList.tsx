@@ -10,17 +10,22 @@ import { DayList } from './DayList';
 
 interface WeekListProps {
   readonly firstDay: Day;
+  readonly onCopy: (firstDay: Day) => void;
   readonly onEdit: (itemTime: ItemTime) => void;
 }
 
 /** The week in reading order, for a screen reader, a keyboard or large text. */
-export const WeekList = memo(function WeekList({ firstDay, onEdit }: WeekListProps): ReactNode {
+export const WeekList = memo(function WeekList({
+  firstDay,
+  onCopy,
+  onEdit,
+}: WeekListProps): ReactNode {
   const isEmpty = useIsWeekEmpty(firstDay);
   return (
     <ScrollBody key={firstDay} covered={0}>
       {isEmpty ? (
         <EmptyState text={t('plan.emptyList')}>
-          <CopyOffer firstDay={firstDay} />
+          <CopyOffer firstDay={firstDay} onCopy={onCopy} />
         </EmptyState>
       ) : (
         daysFrom(firstDay, 7).map((day) => <DayList key={day} day={day} onEdit={onEdit} />)

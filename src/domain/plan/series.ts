@@ -1,0 +1,148 @@
+/**
+ * A series is ordinary plan items that share `series.id`. It has no row of its own, and a change to
+ * "this and following" keeps the id. So two devices that change it from different weeks on edit the
+ * same rows, and the usual merge keeps both changes.
+ */
+import { dayOf, instantAt, type Zone } from '@/core/calendar';
+import { addDays, addMonths, daysBetween, daysFrom, weekdayIndex, type Day } from '@/core/days';
+import { groupsOf } from '@/core/groups';
+import { compareText } from '@/core/text';
+import { DAY, type Instant } from '@/core/time';
+import { derivedId } from '../derivedId';
+import type { PlaceInSeries, PlanItem } from '../rows';
+import type { SpanData } from '../userData';
+import { twinsOf } from './planCopies';
+import {
+  addedPlanItem,
+  draftOf,
+  editedPlanItem,
+  usualTimeOf,
+  type PlanDraft,
+  type Planning,
+} from './planItem';
+import { onwardFrom, planItemsStartingIn } from './planTimeline';
+
+/** How long a series runs unless a date is chosen, and how much longer when it is carried on. */
+export const SERIES_DAYS = 12 * 7;
+const ENDING_DAYS = 14;
+
+export type SeriesItem = PlanItem & { readonly series: PlaceInSeries };
+
+export interface Repeat {
+  /** With 0 for Monday. */
+  readonly weekdays: readonly number[];
+  /** The last day that can have an item. */
+  readonly until: Day;
+}
+
+export const isInSeries = (item?: PlanItem): item is SeriesItem => Boolean(item?.series);
+
+export const inWeekOrder = (weekdays: readonly number[]): number[] => [...new Set(weekdays)].sort();
+
+export const bySeriesDay = (a: SeriesItem, b: SeriesItem): number =>
+  compareText(a.series.day, b.series.day);
+
+/** The items of a series that start at `from` or later, in the order of their days. */
+export const itemsOfSeries = ({ plan }: SpanData, seriesId: string, from: Instant): SeriesItem[] =>
+  planItemsStartingIn(plan, onwardFrom(from))
+    .filter((item): item is SeriesItem => item.series?.id === seriesId)
+    .sort(bySeriesDay);
+
+/** The later items of its series, without any whose time has come: the past is not rewritten. */
+export const followingItems = (item: SeriesItem, data: SpanData, now: Instant): SeriesItem[] =>
+  itemsOfSeries(data, item.series.id, now).filter(
+    ({ id, series }) => id !== item.id && series.day >= item.series.day,
+  );
+
+export type UntilProblem = 'beforeStart' | 'overAYear';
+
+export function untilProblem(until: Day, first: Day, today: Day): UntilProblem | undefined {
+  if (until < first) return 'beforeStart';
+  return until > addMonths(first > today ? first : today, 12) ? 'overAYear' : undefined;
+}
+
+/** An id can be held by an item that has since been moved to another day. */
+function freeId(isTaken: (id: string) => unknown, ...facts: readonly (string | number)[]): string {
+  for (let attempt = 0; ; attempt++) {
+    const id = derivedId(...facts, attempt);
+    if (!isTaken(id)) return id;
+  }
+}
+
+/**
+ * Items like `model`, on the days after its own that are still to come. One that was already planned
+ * there by hand joins the series.
+ */
+export function itemsAfter(
+  model: SeriesItem,
+  { weekdays, until }: Repeat,
+  { data, now, zone, itemById }: Planning,
+): SeriesItem[] {
+  const { minute } = usualTimeOf(model, zone);
+  const like = draftOf(model);
+  const { id: seriesId, day: modelDay } = model.series;
+  const days = daysFrom(addDays(modelDay, 1), daysBetween(modelDay, until));
+  return days.flatMap((day) => {
+    if (!weekdays.includes(weekdayIndex(day))) return [];
+    const draft = { ...like, start: instantAt({ day, minute }, zone) };
+    const twin = twinsOf(draft, data).find(({ series }) => series?.id !== seriesId);
+    if (draft.start < now || twin?.series) return [];
+    const item = twin
+      ? editedPlanItem(twin, draft, zone)
+      : addedPlanItem(draft, zone, freeId(itemById, 'repeat', seriesId, day));
+    return { ...item, series: { id: seriesId, day, weekdays: model.series.weekdays } };
+  });
+}
+
+/** Its id becomes the series', and is the same on two devices that are given the same timetable. */
+export function firstOfSeries(draft: PlanDraft, { data, zone, itemById }: Planning): PlanItem {
+  const { categoryId, start, durationMin, label } = draft;
+  const isTaken = (id: string): unknown => itemById(id) ?? itemsOfSeries(data, id, start)[0];
+  const id = freeId(isTaken, 'series', categoryId, start, durationMin, label ?? '');
+  return addedPlanItem(draft, zone, id);
+}
+
+/** The item, now the first of a series, and then the rest. */
+export function seriesFrom(item: PlanItem, repeat: Repeat, planning: Planning): SeriesItem[] {
+  const { day } = usualTimeOf(item, planning.zone);
+  const weekdays = inWeekOrder([...repeat.weekdays, weekdayIndex(day)]);
+  const first = { ...item, series: { id: item.id, day, weekdays } };
+  return [first, ...itemsAfter(first, { ...repeat, weekdays }, planning)];
+}
+
+/** The items that continue a series after `items`, which are its last ones in order. */
+export function carriedOn(
+  items: readonly SeriesItem[],
+  until: Day,
+  planning: Planning,
+): SeriesItem[] {
+  const zoneOf = (item: PlanItem): Zone => item.zone ?? planning.zone;
+  const likenessOf = (item?: PlanItem): string | undefined =>
+    item &&
+    [usualTimeOf(item, zoneOf(item)).minute, item.durationMin, item.categoryId, item.label].join();
+  // The last one may have been changed alone, as for an exam, so take the latest that recurs.
+  const model =
+    items.findLast((item, index) => likenessOf(item) === likenessOf(items[index - 1])) ?? items[0];
+  const { series } = items.at(-1) ?? {};
+  if (!model || !series) return [];
+  const repeat = { weekdays: series.weekdays, until };
+  return itemsAfter({ ...model, series }, repeat, { ...planning, zone: zoneOf(model) });
+}
+
+/** The last item of the series that runs out first, if that is within two weeks. */
+export function endingSeries(
+  { plan, categories }: SpanData,
+  now: Instant,
+  zone: Zone,
+): SeriesItem | undefined {
+  const horizon = addDays(dayOf(now, zone), ENDING_DAYS);
+  const coming = planItemsStartingIn(plan, onwardFrom(now)).filter(isInSeries);
+  return groupsOf(coming, ({ series }) => series.id)
+    .map((items) => items.reduce((a, b) => (bySeriesDay(a, b) > 0 ? a : b)))
+    .filter(({ series }) => series.day < horizon && !series.isEnded)
+    .filter(({ categoryId }) => !categories.byId.get(categoryId)?.archived)
+    .sort(bySeriesDay)[0];
+}
+
+/** Far enough back to hold the last few times of a series that has had a break. */
+export const SERIES_MEMORY_MS = 10 * 7 * DAY;
