@@ -7,6 +7,7 @@ import { sha256 } from '@/phone/sha256';
 import { sharing } from '@/phone/sharing';
 import type { Services } from '@/services/services';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
+import { browserFiles } from './standIns/browserFiles';
 import { browserReminders } from './standIns/browserReminders';
 import { browserSounds } from './standIns/browserSounds';
 import { download } from './standIns/download';
@@ -23,6 +24,7 @@ export const browserServices = (storeName: string): Services => ({
   randomness,
   sha256,
   sharing: { ...sharing, shareText: download },
+  files: browserFiles,
   reminders: browserReminders,
   sounds: browserSounds,
   timerSurface: noTimerSurface,

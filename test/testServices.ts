@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import type { Haptic, Services } from '@/services/services';
+import { memoryFiles } from './memoryFiles';
 import { MemoryStorage } from './memoryStorage';
 import { recordingReminders } from './recordingReminders';
 import { at, nextId } from './rows';
@@ -80,6 +81,7 @@ export function testServices() {
     sha256: async (text: string) => createHash('sha256').update(text).digest('hex'),
     allowsLoopbackHttp: true,
     sharing: { shareText: async () => {}, copyText: async () => true },
+    files: memoryFiles(),
     reminders: recordingReminders(clock),
     sounds: recordingSounds(),
     timerSurface: recordingSurface(),

@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { applyAppearance } from './appearance';
 import { clock } from './clock';
 import { DateTimeField } from './DateTimeField';
+import { files } from './files';
 import { foreground } from './foreground';
 import { playHaptic } from './haptics';
 import { watchLinks } from './links';
@@ -26,6 +27,7 @@ export const phoneServices: Services = {
   randomness,
   sha256,
   sharing,
+  files,
   reminders,
   sounds,
   syncAddress: process.env.EXPO_PUBLIC_SYNC_URL,

@@ -6,6 +6,7 @@ import type { Appearance } from '@/domain/limits';
 import type { OutsideRequest } from '@/domain/outsideRequests';
 import type { DeviceLocale } from '@/i18n/languages';
 import type { DateTimeFieldProps } from './dateTimeField';
+import type { Files } from './files';
 import type { OfferQuickActions } from './quickActions';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { SoundPlayer } from './soundPlayer';
@@ -46,6 +47,7 @@ export interface Services {
   /** In lower-case hex. */
   readonly sha256: (text: string) => Promise<string>;
   readonly sharing: Sharing;
+  readonly files: Files;
   readonly reminders: ReminderScheduler;
   readonly sounds: SoundPlayer;
   readonly timerSurface?: TimerSurface;

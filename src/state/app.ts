@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Zone } from '@/core/calendar';
-import type { Instant } from '@/core/time';
+import type { Instant, IsoTime } from '@/core/time';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
 import { nothingLoaded, type PartialData } from '@/domain/partialData';
@@ -8,6 +8,7 @@ import type { ClockWatch } from '@/domain/sessions/clockWatch';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
 import { createClockStore, type ClockStore } from './clockStore';
+import { IDLE, type ImportStatus } from './importing/importStatus';
 import { createLoader, type Load } from './loadData';
 import { createStoredStore } from './storedStore';
 import type { TypedNotes } from './typedNotes';
@@ -30,6 +31,8 @@ export interface Hints {
   /** The timer that one from another device has ended, until the user has heard of that. */
   readonly lostTimerId?: string;
   readonly clockWatch?: ClockWatch;
+  /** When a backup last reached the share sheet. */
+  readonly lastBackupAt?: IsoTime;
 }
 
 export interface Saving {
@@ -47,6 +50,7 @@ export interface App {
   readonly hints: StoreApi<Hints>;
   readonly typedNotes: StoreApi<TypedNotes>;
   readonly saving: StoreApi<Saving>;
+  readonly importStatus: StoreApi<ImportStatus>;
   /** As last read from the system, and null until then. */
   readonly reminderPermission: StoreApi<ReminderPermission | null>;
   now(): Instant;
@@ -74,6 +78,7 @@ export function createApp(services: Services, disk: Disk, saving: StoreApi<Savin
     clock: createClockStore(services),
     hints: createStoredStore(disk, 'hints', NO_HINTS),
     typedNotes: createStoredStore<TypedNotes>(disk, 'typedNotes', { notes: [] }),
+    importStatus: createStore(() => IDLE),
     reminderPermission: createStore<ReminderPermission | null>(() => null),
     now: () => services.clock.now(),
     newId: () => services.randomness.uuid(),

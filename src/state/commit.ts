@@ -8,10 +8,27 @@ export type Undo = () => boolean;
 
 export const newRev = (app: App): string => app.newId().slice(-8);
 
+/** Set while `changesMadeBy` runs. */
+let noted: Change[][] | undefined;
+
+/** What `act` stores before it returns, one list for each time that it stores rows. */
+export function changesMadeBy(act: () => void): Change[][] {
+  try {
+    noted = [];
+    act();
+    return noted;
+  } finally {
+    noted = undefined;
+  }
+}
+
 /** The one way that rows reach the screen and the disk. Each id may appear once. */
 export function storeRows(app: App, rows: readonly Row[], flags: { isPending: boolean }): void {
   if (rows.length === 0) return;
   const replaced = rows.flatMap((row) => app.archive.get(row) ?? []);
+  noted?.push(
+    rows.map((after) => ({ before: versionBefore(after, app.archive.get(after)), after })),
+  );
   app.archive.put(rows, flags);
   // Between ticks the clock lags, and a timer started just now would show a minute too many.
   app.clock.setState({ now: app.now() });
@@ -47,18 +64,21 @@ export function commit<const Rows extends readonly Row[]>(
   return rows.map((row) => app.archive.get(row) ?? row) as readonly Row[] as Rows;
 }
 
+/** Each id may appear once. False if some of it stays, as for `Undo`. */
+export function undoChanges(app: App, changes: readonly Change[]): boolean {
+  const reversals = changes.map((change) =>
+    undoChange(change, app.archive.get(change.after) ?? change.after),
+  );
+  const restored = reversals.flatMap(({ row }) => (row.deleted ? [] : row));
+  const withdrawn = reversals.flatMap(({ row }) => (row.deleted ? row : []));
+  // Not as a deletion by hand, which would beat the same week copied later on another device.
+  const deletions = changesOf(app, withdrawn, 'app');
+  storeChanges(app, [...changesOf(app, restored, 'hand'), ...deletions]);
+  return reversals.every(({ isWhole }) => isWhole);
+}
+
 export function commitWithUndo(app: App, rows: readonly Row[], cause: Cause = 'hand'): Undo {
   const changes = changesOf(app, rows, cause);
   storeChanges(app, changes);
-  return () => {
-    const reversals = changes.map((change) =>
-      undoChange(change, app.archive.get(change.after) ?? change.after),
-    );
-    const restored = reversals.flatMap(({ row }) => (row.deleted ? [] : row));
-    const withdrawn = reversals.flatMap(({ row }) => (row.deleted ? row : []));
-    // Not as a deletion by hand, which would beat the same week copied later on another device.
-    const deletions = changesOf(app, withdrawn, 'app');
-    storeChanges(app, [...changesOf(app, restored, 'hand'), ...deletions]);
-    return reversals.every(({ isWhole }) => isWhole);
-  };
+  return () => undoChanges(app, changes);
 }

@@ -1,5 +1,6 @@
 import { unparse } from 'papaparse';
 import { toLocalIso, type Zone } from '@/core/calendar';
+import { eachSlice, type Steps } from '@/core/steps';
 import { lengthOf, MINUTE, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import { actualSpan, firstEstimateMs, plannedSpan } from '../sessions/session';
@@ -19,6 +20,7 @@ export function csvOf(
   records: readonly FinishedSession[],
   nameOf: (categoryId: string) => string,
   zone: Zone,
+  { header = true } = {},
 ): string {
   const cellsOf = (span: Span): (string | number)[] => [
     toLocalIso(span.start, zone),
@@ -36,6 +38,20 @@ export function csvOf(
   return unparse(
     { fields: ['category', ...ACTUAL_COLUMNS, ...PLAN_COLUMNS, 'note'], data },
     // All text is quoted, since some spreadsheets also split at semicolons and tabs.
-    { escapeFormulae: FORMULA, quotes: (cell) => typeof cell === 'string' },
+    { header, escapeFormulae: FORMULA, quotes: (cell) => typeof cell === 'string' },
   );
 }
+
+/** Without it, Excel reads "Übung" in the computer's old code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+export const writeCsv = (
+  records: readonly FinishedSession[],
+  nameOf: (categoryId: string) => string,
+  zone: Zone,
+  append: (text: string) => void,
+): Steps<void> =>
+  eachSlice(records, (slice) => {
+    const header = slice[0] === records[0];
+    append((header ? BYTE_ORDER_MARK : '\r\n') + csvOf(slice, nameOf, zone, { header }));
+  });

@@ -17,6 +17,8 @@ import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { monthText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { BackupCard } from './BackupCard';
+import { ImportCard } from './ImportCard';
 
 export function ExportScreen(): ReactNode {
   const app = useApp();
@@ -34,6 +36,8 @@ export function ExportScreen(): ReactNode {
   return (
     <Screen title={t('export.title')} leading={<BackButton />}>
       <ScrollBody contentContainerStyle={tw`gap-4 pt-3`}>
+        <ImportCard />
+        <BackupCard />
         <Text color="soft">{t('export.intro')}</Text>
         <Card style={tw`gap-4`}>
           <PeriodPager

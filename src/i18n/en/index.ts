@@ -2,6 +2,7 @@ import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { categories } from './categories';
 import { common } from './common';
 import { dial } from './dial';
+import { files } from './files';
 import { history } from './history';
 import { insights } from './insights';
 import { plan } from './plan';
@@ -23,6 +24,7 @@ export const en = {
   ...statistics,
   ...insights,
   ...settings,
+  ...files,
   ...reminders,
   ...sync,
   ...widgets,

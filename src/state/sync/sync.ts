@@ -31,6 +31,8 @@ export interface Sync extends SyncStores {
   /** Read before a change of server or key, these are the copies that it may leave behind. */
   serverCopies(): ServerCopy[];
   eraseFormerCopy(copy: ServerCopy): Promise<FormerCopyFate>;
+  /** For work that must know what the server has, with no push under way. */
+  betweenSyncs<Result>(work: () => Promise<Result>): Promise<Result>;
   close(): void;
 }
 
@@ -78,6 +80,7 @@ export function startSync(app: App): Sync {
     eraseServerCopy: () => turns.interrupt(async (signal) => (await client()).erase(signal)),
     serverCopies: () => serverCopiesOf(device),
     eraseFormerCopy: (copy) => turns.interrupt((signal) => eraseFormerCopy(device, copy, signal)),
+    betweenSyncs: turns.inTurn,
     close: turns.close,
   };
 }

@@ -12,6 +12,8 @@ type Work<Result> = (signal: AbortSignal) => Promise<Result>;
 export interface SyncTurns {
   /** Resolves after a sync that began no earlier than this call, or at once while sync is off. */
   request(): Promise<void>;
+  /** Does the work once any sync under way has ended, and starts none until it is done. */
+  inTurn<Result>(work: Work<Result>): Promise<Result>;
   /** Cuts any sync short, does the work in its place, and then syncs again. */
   interrupt<Result>(work: Work<Result>): Promise<Result>;
   close(): void;
@@ -73,6 +75,7 @@ export function startSyncTurns(device: SyncDevice, sync: Work<boolean>): SyncTur
 
   return {
     request,
+    inTurn,
     interrupt(work) {
       const isClosed = controller.signal.aborted;
       cutShort();

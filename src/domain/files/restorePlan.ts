@@ -1,0 +1,97 @@
+import { firstPassing } from '@/core/search';
+import { eachSlice, type Steps } from '@/core/steps';
+import type { IsoTime } from '@/core/time';
+import { catalogOf, type Catalog } from '../categories/catalog';
+import { duplicatesAmong } from '../merge/duplicates';
+import { mergeRow } from '../merge/mergeRow';
+import { changedParts } from '../merge/parts';
+import { settledCategories } from '../merge/settleCategories';
+import type { Category, FinishedSession, LiveRow, PlanItem, Row } from '../rows';
+import { stampsOf } from '../stamps';
+import { isLive, type UserData } from '../userData';
+
+/** What a restore would do to a device. */
+export interface RestorePlan {
+  readonly added: readonly LiveRow[];
+  /** The device has these, and the backup has later changes to them. */
+  readonly updated: readonly LiveRow[];
+  /** They come back only if the user says so. */
+  readonly deletedSince: readonly LiveRow[];
+  /** Deletions of rows that the device never had, kept so that sync does not bring those back. */
+  readonly deletions: readonly Row[];
+  readonly alreadyHere: readonly LiveRow[];
+}
+
+type Stored = (row: Pick<Row, 'kind' | 'id'>) => Row | undefined;
+type Timed = FinishedSession | PlanItem;
+
+/** As against taken away by the app, as when an import is undone. */
+export const wasDeletedByHand = (deletion: Row, row: Row): boolean =>
+  stampsOf(deletion).hand > stampsOf(row).hand;
+
+const withCategories = ({ stored }: Catalog, others: readonly Category[]): Catalog =>
+  catalogOf([...new Map([...stored, ...others].map((one) => [one.id, one])).values()]);
+
+/** Both sides' categories, with namesakes folded as they will be. */
+function jointCatalog(own: Catalog, rows: readonly Row[]): Catalog {
+  const brought = catalogOf(rows.filter((row) => isLive(row, 'category')));
+  const both = withCategories(brought, own.stored);
+  return withCategories(both, settledCategories(both, []));
+}
+
+const startOf = (row: Timed): IsoTime => (row.kind === 'session' ? row.actualStart : row.start);
+
+/** Whether the device has the same record or plan item under another id. */
+function hasTwin(row: LiveRow, { plan, sessions }: UserData, catalog: Catalog): boolean {
+  if (row.kind !== 'planItem' && !(row.kind === 'session' && row.state === 'finished'))
+    return false;
+  const all: readonly Timed[] = row.kind === 'session' ? sessions.finished.all : plan.all;
+  const start = startOf(row);
+  return all
+    .slice(
+      firstPassing(all, (peer) => startOf(peer) >= start),
+      firstPassing(all, (peer) => startOf(peer) > start),
+    )
+    .some((peer) => duplicatesAmong([peer, row], catalog).length > 0);
+}
+
+/** A deletion in the backup never takes away what the device has: a restore replaces nothing. */
+export function* planRestore(
+  rows: readonly Row[],
+  data: UserData,
+  stored: Stored,
+): Steps<RestorePlan> {
+  const catalog = jointCatalog(data.categories, rows);
+  const deletions: Row[] = [];
+  const fates: Record<Exclude<keyof RestorePlan, 'deletions'>, LiveRow[]> = {
+    added: [],
+    updated: [],
+    deletedSince: [],
+    alreadyHere: [],
+  };
+
+  function fateOf(row: LiveRow, own?: Row): keyof typeof fates {
+    if (own && !own.deleted) {
+      const merged = mergeRow(row, own, '') as LiveRow;
+      return merged !== own && changedParts(own, merged).length > 0 ? 'updated' : 'alreadyHere';
+    }
+    if (hasTwin(row, data, catalog)) return 'alreadyHere';
+    return own && wasDeletedByHand(own, row) ? 'deletedSince' : 'added';
+  }
+
+  yield* eachSlice(rows, (slice) => {
+    for (const row of slice) {
+      if (!row.deleted) fates[fateOf(row, stored(row))].push(row);
+      else if (!stored(row)) deletions.push(row);
+    }
+  });
+
+  // A record that is added needs its category, whatever the answer about the rest.
+  const usedIds = new Set(fates.added.map((row) => 'categoryId' in row && row.categoryId));
+  return {
+    ...fates,
+    deletions,
+    added: fates.deletedSince.filter(({ id }) => usedIds.has(id)).concat(fates.added),
+    deletedSince: fates.deletedSince.filter(({ id }) => !usedIds.has(id)),
+  };
+}

@@ -1,0 +1,62 @@
+import { accepted, type Outcome } from '@/core/outcome';
+import { asPart, type Steps } from '@/core/steps';
+import { readBackup, type Backup, type BackupProblem } from '@/domain/files/readBackup';
+import { planRestore, wasDeletedByHand, type RestorePlan } from '@/domain/files/restorePlan';
+import type { Row } from '@/domain/rows';
+import type { App } from '../app';
+import { commit } from '../commit';
+import { whenLoaded, type LoadedApp } from '../loadData';
+import { mergeRows } from '../mergeRows';
+import type { OpenApp } from '../openApp';
+import { runImport } from './runImport';
+
+export interface RestorePreview {
+  readonly backup: Backup;
+  readonly plan: RestorePlan;
+}
+
+/** Changes nothing. */
+export function* previewRestore(
+  app: LoadedApp,
+  text: string,
+): Steps<Outcome<RestorePreview, BackupProblem>> {
+  const read = yield* asPart(readBackup(text), 0, 0.7);
+  if (!read.ok) return read;
+  const backup = read.value;
+  const planning = planRestore(backup.rows, app.data.getState().all, (row) => app.archive.get(row));
+  return accepted({ backup, plan: yield* asPart(planning, 0.7, 1) });
+}
+
+/** A row that was deleted needs a new version, to beat that deletion on the other devices too. */
+function store(app: App, rows: readonly Row[]): void {
+  const [merged, byHand, byApp]: [Row[], Row[], Row[]] = [[], [], []];
+  for (const row of rows) {
+    const own = app.archive.get(row);
+    if (own && row.deleted) continue;
+    (own?.deleted ? (wasDeletedByHand(own, row) ? byHand : byApp) : merged).push(row);
+  }
+  mergeRows(app, merged, { isFromServer: false });
+  commit(app, byHand, 'hand');
+  commit(app, byApp, 'app');
+}
+
+/** A dial in use keeps its rings, but a new phone's starters give way to the backup's. */
+function establishedIds(app: LoadedApp, { rows }: Backup): string[] {
+  const { categories, sessions } = app.data.getState().all;
+  const isInUse = sessions.running !== null || sessions.finished.all.length > 0;
+  const established = isInUse ? categories.all : rows.filter(({ kind }) => kind === 'category');
+  return established.map(({ id }) => id);
+}
+
+export async function restore(
+  app: OpenApp,
+  { backup, plan }: RestorePreview,
+  { bringsBack }: { bringsBack: boolean },
+): Promise<void> {
+  app.archive.keepAside(backup.unknownRows);
+  return runImport(app, {
+    rows: plan.deletions.concat(plan.updated, plan.added, bringsBack ? plan.deletedSince : []),
+    store: (slice) => store(app, slice),
+    establishedIds: establishedIds(await whenLoaded(app), backup),
+  });
+}
