@@ -43,6 +43,10 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
       .filter((item) => latest(item) > start && earliest(item) < end);
   }
 
+  countStartingBefore(time: IsoTime): number {
+    return firstPassing(this.all, (item) => this.keys.start(item) >= time);
+  }
+
   changed(removed: readonly Item[], added: readonly Item[]): Timeline<Item> {
     if (removed.length + added.length === 0) return this;
     const { start } = this.keys;

@@ -72,9 +72,9 @@ function* recordedDaysBackFrom(
   let limit = last && toIso(spanOfDays(last, 1, zone).end);
   const isLeft = ({ actualStart }: FinishedSession): boolean => !limit || actualStart < limit;
 
-  for (let index = listed.all.length - 1; index >= 0; index--) {
-    const record = listed.all[index];
-    if (!record || !isLeft(record)) continue;
+  for (;;) {
+    const record = listed.all[(limit ? listed.countStartingBefore(limit) : listed.all.length) - 1];
+    if (!record) return;
     const span = actualSpan(record);
     // After a merge, a record that started earlier can still end later.
     const ends = listed.within(span).flatMap((each) => (isLeft(each) ? actualSpan(each).end : []));

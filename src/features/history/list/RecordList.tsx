@@ -94,6 +94,9 @@ export const RecordList = memo(function RecordList({
       initialNumToRender={LINES_ON_A_SCREEN}
       windowSize={screens}
       onScroll={() => setScreens(SCREENS_MOUNTED.scrolling)}
+      // With the usual pauses of 50 ms, a fling would outrun the rows.
+      scrollEventThrottle={1}
+      updateCellsBatchingPeriod={0}
       onEndReached={() => lines.length >= count && setCount(lines.length * 2)}
       onEndReachedThreshold={screens}
       keyboardDismissMode="on-drag"
