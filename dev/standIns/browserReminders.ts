@@ -24,14 +24,18 @@ const times = new Map<string, Instant>();
 const listeners = new Set<(answer: OutsideRequest) => void>();
 let reported: ReminderPermission | undefined;
 
-/** The timeout is on time in a hidden tab. The interval notices sleep and a changed clock. */
+const alarms = new Set<() => void>();
+let ticker: ReturnType<typeof setInterval> | undefined;
+
+/** The timeout is on time in a hidden tab. The ticker notices sleep and a changed clock. */
 function setAlarm(at: Instant, ring: () => void): Unsubscribe {
   const timeout = setTimeout(ringIfDue, at - Date.now());
-  const interval = setInterval(ringIfDue, SECOND);
+  alarms.add(ringIfDue);
+  ticker ??= setInterval(() => alarms.forEach((check) => check()), SECOND);
 
   function clear(): void {
     clearTimeout(timeout);
-    clearInterval(interval);
+    alarms.delete(ringIfDue);
   }
 
   function ringIfDue(): void {
@@ -43,11 +47,11 @@ function setAlarm(at: Instant, ring: () => void): Unsubscribe {
   return clear;
 }
 
-function show(id: string, { title, body }: ReminderMessage): void {
+function show(id: string, { title, body, planItemId }: ReminderMessage): void {
   const notification = new Notification(title, { body, tag: id, silent: true });
   notification.onclick = () => {
     window.focus();
-    listeners.forEach((listener) => listener({}));
+    listeners.forEach((listener) => listener({ planItemId }));
   };
   removers.set(id, () => notification.close());
 }

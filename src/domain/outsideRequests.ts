@@ -4,7 +4,7 @@ import type { SessionEvent } from './sessions/sessionEvents';
 
 /** What a button outside the app acts on. All of it is text, which a link or a notification carries. */
 export type RequestSubject = Readonly<
-  Partial<Record<'sessionId' | 'plannedEnd' | 'categoryId' | 'durationMin', string>>
+  Partial<Record<'sessionId' | 'plannedEnd' | 'categoryId' | 'durationMin' | 'planItemId', string>>
 >;
 
 /** From a notification, a widget or the app's icon. Anyone can write a link, so nothing is sure. */

@@ -22,6 +22,7 @@ export const SETTINGS = {
   remindAtEnd: setting((z) => z.boolean(), true),
   remindBefore5: setting((z) => z.boolean(), false),
   remindOver30: setting((z) => z.boolean(), true),
+  remindOfPlan: setting((z) => z.boolean(), true),
 };
 
 export type Settings = {

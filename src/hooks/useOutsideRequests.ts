@@ -1,14 +1,18 @@
 import { useEffect } from 'react';
 import { eventFor, type OutsideRequest } from '@/domain/outsideRequests';
 import { openTimer } from '@/flows/navigation';
+import { openDueItem, startFromReminder } from '@/flows/planFlow';
 import { actFromOutside } from '@/flows/timerFlow';
 import type { App } from '@/state/app';
 import { useApp } from './useApp';
 
 function actOn(app: App, request: OutsideRequest): void {
   const { categories, sessions } = app.data.getState();
+  const { action, planItemId } = request;
   const event = eventFor(request, categories);
   if (event) void actFromOutside(app, event);
+  else if (planItemId && action === 'startItem') void startFromReminder(app, planItemId);
+  else if (planItemId) openDueItem(app);
   else if (sessions.running) openTimer();
 }
 

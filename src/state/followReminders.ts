@@ -1,9 +1,9 @@
 import { dequal } from 'dequal';
 import { bestEffort } from '@/core/bestEffort';
-import type { Instant } from '@/core/time';
+import { DAY, type Instant } from '@/core/time';
 import { together, type Unsubscribe } from '@/core/together';
 import type { Catalog } from '@/domain/categories/catalog';
-import { remindersFor, type ReminderSources } from '@/domain/reminders';
+import { isTimerReminder, remindersFor, type ReminderSources } from '@/domain/reminders';
 import { soundFor, type Sound } from '@/domain/sounds';
 import type { ListedReminder, ReminderMessage } from '@/services/reminderScheduler';
 import type { App } from './app';
@@ -19,6 +19,7 @@ interface Sources extends ReminderSources {
 interface Wanted {
   readonly id: string;
   readonly at: Instant;
+  readonly until: Instant;
   readonly sound: Sound;
   readonly message: ReminderMessage;
 }
@@ -46,18 +47,25 @@ export function followReminders(app: App): Unsubscribe {
     void askForReminderPermission(app);
   }
 
+  /**
+   * What is only listed is then set anew: a force-stop takes Android's alarms, and iOS's are
+   * countdowns, which a change of the clock leaves wrong. A launch does that for all, and a return
+   * for the next day's, since a plan has hundreds.
+   */
   async function readHeld(): Promise<void> {
-    held = new Map((await system.list()).map((listed) => [listed.id, listed]));
+    const isFarOff = ({ id, at = 0 }: ListedReminder): boolean =>
+      at > clock.now() + DAY && held.get(id)?.at === at;
+    const listed = await system.list();
+    held = new Map(listed.map((one) => [one.id, (isFarOff(one) && held.get(one.id)) || one]));
   }
 
   /** One whose time stands is never cancelled: if it fell due just now, it has yet to ring. */
-  async function cancelStale(): Promise<void> {
+  function staleIds({ all }: Sources): string[] {
     const times = new Map(wanted.map(({ id, at }) => [id, at]));
-    for (const { id, at } of [...held.values()]) {
-      if (times.has(id) && times.get(id) === at) continue;
-      await tellSystem(() => system.cancel(id));
-      held.delete(id);
-    }
+    return [...held.values()]
+      .filter(({ id, at }) => !times.has(id) || times.get(id) !== at)
+      .map(({ id }) => id)
+      .filter((id) => all || isTimerReminder(id));
   }
 
   async function schedule(reminder: Wanted): Promise<void> {
@@ -71,32 +79,43 @@ export function followReminders(app: App): Unsubscribe {
     wanted = remindersFor(sources, clock.now(), system.capacity).map((reminder) => ({
       id: reminder.id,
       at: reminder.at,
+      until: reminder.until,
       sound: soundFor(sources.settings.soundId),
       message: reminderMessage(reminder, sources.categories),
     }));
     await readReminderPermission(app);
     if (sources.running && app.clock.getState().isInForeground) promptOnce();
-    // Those listed are then set anew: a force-stop takes Android's alarms, and iOS's are
-    // countdowns, which a change of the clock leaves wrong.
     if (mayHaveDrifted) await bestEffort(readHeld);
-    await cancelStale();
+    for (const id of staleIds(sources)) {
+      await tellSystem(() => system.cancel(id));
+      held.delete(id);
+    }
     // Also while blocked, since the user may allow them and not come back to the app.
-    for (const reminder of wanted) await tellSystem(() => schedule(reminder));
+    for (const reminder of wanted) {
+      // A timer that starts meanwhile goes first, and its turn then sets the rest.
+      if (app.data.getState().sessions.running !== sources.running) return;
+      await tellSystem(() => schedule(reminder));
+    }
   }
 
   const follower = keepInStep(
     app,
-    ({ sessions: { running }, settings, categories }) => ({ running, settings, categories }),
+    ({ sessions: { running }, settings, categories, all }) => ({
+      running,
+      settings,
+      categories,
+      all,
+    }),
     apply,
   );
 
   function noticeRings(since: Instant, now: Instant): void {
-    const due = wanted.filter(({ at }) => since < at && at <= now);
-    if (due.length === 0) return;
+    const hasJustCome = (time: Instant): boolean => since < time && time <= now;
     const isAllowed = app.reminderPermission.getState() === 'allowed';
-    if (!isAllowed || due.some(({ id }) => !held.has(id))) playChosenSound(app, 'reminder');
-    // A ring makes room for another, and can outdate one that is on show.
-    follower.refresh();
+    if (wanted.some(({ id, at }) => hasJustCome(at) && !(isAllowed && held.has(id))))
+      playChosenSound(app, 'reminder');
+    // A ring makes room for another, and one that is on show can go out of date.
+    if (wanted.some(({ at, until }) => hasJustCome(at) || hasJustCome(until))) follower.refresh();
   }
 
   return together(

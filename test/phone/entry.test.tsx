@@ -1,7 +1,10 @@
 import { Platform } from 'react-native';
+import { HOUR, toIso } from '@/core/time';
 import { keyFrom } from '@/domain/sync/syncKey';
+import { seedIfEmpty } from '../../dev/seedIfEmpty';
 import { system } from '../fakeNotifications';
-import { at } from '../rows';
+import { MemoryStorage } from '../memoryStorage';
+import { aCategory, aPlanItem, aRunningSession, at } from '../rows';
 import { android } from '../widgets/androidStandIn';
 import { ios } from '../widgets/iosStandIn';
 import { kill, launch } from './launch';
@@ -161,5 +164,71 @@ describe('a quick action', () => {
     await app.press('Stop and start');
     await app.shows('30 m left');
     expect(widgetText()).toContain('Rest');
+  });
+});
+
+describe('a plan item’s reminder', () => {
+  const [work, study] = [aCategory('Work', 1), aCategory('Study', 2)];
+  const timer = aRunningSession(work, '09:30', '10:50');
+  const items = Array.from({ length: 200 }, (_, index) =>
+    aPlanItem(study, toIso(at('11:00') + index * 6 * HOUR), 90, { label: 'Algebra' }),
+  );
+
+  async function launchWith(...rows) {
+    const storage = new MemoryStorage();
+    await seedIfEmpty(storage, [work, study, ...items, ...rows]);
+    phone.storage = new Map(storage.values);
+    await (await launch()).until(() => expect(ringTimes()).toContain(at('11:00')));
+  }
+
+  /** The first item's rings at 11:00 with the app closed. Returns a press on its Start now. */
+  function ringWhileClosed() {
+    kill();
+    setTime('11:00');
+    const [id] = [...system.pending].find(([, { ringsAt }]) => ringsAt === at('11:00'));
+    const notification = system.deliver(id);
+    const [button] = system.categories.get(notification.content.categoryIdentifier);
+    expect(button).toMatchObject({
+      buttonTitle: 'Start now',
+      options: { opensAppToForeground: true },
+    });
+    return () => system.tap(notification, button.identifier);
+  }
+
+  test('with 200 items and a timer, the system holds no more than it can, the timer’s too', async () => {
+    await launchWith(timer);
+    expect(system.pending.size).toBe(IS_IOS ? 63 : 399);
+    expect(ringTimes()).toEqual(
+      expect.arrayContaining(['10:50', '11:20', '11:00', '11:10'].map(at)),
+    );
+  });
+
+  test('starts the item from a closed app, with its label as the note, and only once', async () => {
+    await launchWith();
+    const press = ringWhileClosed();
+    press();
+    const app = await launch();
+    await app.shows('1 h 30 m left');
+    await app.shows('Algebra');
+    await app.until(() => expect(ringTimes()).not.toContain(at('11:10')));
+
+    setTime('11:05:30');
+    await app.happen(press);
+    await app.press('Stop');
+    await app.shows('Recorded 5 m of Study');
+    await app.happen(press);
+    await app.shows('You have begun that one already');
+    expect(widgetText()).toBe('No timer – tap to plan');
+  });
+
+  test('asks before it ends a timer that runs', async () => {
+    await launchWith(timer);
+    ringWhileClosed()();
+    const app = await launch();
+    await app.shows('Stop and start');
+    expect(widgetText()).toContain('Work');
+    await app.press('Stop and start');
+    await app.shows('1 h 30 m left');
+    expect(widgetText()).toContain('Study');
   });
 });

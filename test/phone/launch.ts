@@ -85,6 +85,7 @@ export async function launch(link?: string) {
 
   return {
     shows: (text) => library.screen.findByText(text),
+    until: (expectation) => library.waitFor(expectation),
     async press(name, role = 'button') {
       const control = await library.screen.findByRole(role, { name });
       await happen(() => library.fireEvent.press(control));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { sessionPlanFor } from '@/domain/plan/startFromPlan';
 import { isStartable, verdictOf } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import { actOnTimer } from '@/flows/timerFlow';
@@ -21,9 +22,7 @@ export function StartNowButton({ item, disabled, onStarted }: StartNowButtonProp
   if (!verdict || !isStartable(verdict)) return null;
 
   async function start(): Promise<void> {
-    const { id: sourcePlanItemId, categoryId, durationMin } = item;
-    const plan = { categoryId, durationMin, sourcePlanItemId };
-    if (await actOnTimer(app, { type: 'start', plan })) onStarted?.();
+    if (await actOnTimer(app, { type: 'start', plan: sessionPlanFor(item) })) onStarted?.();
   }
 
   return (

@@ -7,11 +7,12 @@ import { useClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
+import { askForReminderPermission } from '@/state/permissionActions';
 import { changeSettings } from '@/state/settingsActions';
 import type { IconName } from '@/theme/icons';
 
 interface ReminderRowProps {
-  readonly id: TimerReminderKind;
+  readonly id: TimerReminderKind | 'remindOfPlan';
   readonly icon: IconName;
 }
 
@@ -26,18 +27,20 @@ export function ReminderRow({ id, icon }: ReminderRowProps): ReactNode {
       : t('settings.nextAt', { time: timeAndDayText(at, now, local) });
   });
   const title = t(`settings.${id}`);
+
+  function turn(isOn: boolean): void {
+    changeSettings(app, { [id]: isOn });
+    // The timer's can wait for the prompt at the first start. The plan's come before any.
+    if (isOn && id === 'remindOfPlan' && app.reminderPermission.getState() === 'askable')
+      void askForReminderPermission(app);
+  }
+
   return (
     <ListRow
       icon={icon}
       title={title}
       detail={detail}
-      control={
-        <Toggle
-          label={title}
-          isOn={settings[id]}
-          onChange={(next) => changeSettings(app, { [id]: next })}
-        />
-      }
+      control={<Toggle label={title} isOn={settings[id]} onChange={turn} />}
     />
   );
 }

@@ -70,6 +70,7 @@ export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): Re
           <ReminderRow id="remindAtEnd" icon="notifications-outline" />
           <ReminderRow id="remindBefore5" icon="hourglass-outline" />
           <ReminderRow id="remindOver30" icon="alarm-outline" />
+          <ReminderRow id="remindOfPlan" icon="calendar-outline" />
         </RowGroup>
 
         <GroupLabel title={t('settings.data')} />

@@ -4,6 +4,10 @@ export const reminders = {
   'reminders.remindBefore5': '5 minutes left of the {duration, length} you planned.',
   'reminders.remindOver30':
     'Still going? That’s 30 minutes past the {duration, length} you planned.',
+  'reminders.itemStarts': 'You planned {duration, length} from now.',
+  'reminders.itemWaits': 'Ready when you are: {duration, length}, planned for 10 minutes ago.',
+  'reminders.itemGone': 'That is no longer planned for now',
+  'reminders.itemBegun': 'You have begun that one already',
   'reminders.channel': 'Reminders: {sound}',
 
   'sound.chime': 'Chime',

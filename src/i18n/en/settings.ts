@@ -34,6 +34,8 @@ export const settings = {
   'settings.remindBefore5.detail': 'Time to wrap up',
   'settings.remindOver30': '30 minutes over',
   'settings.remindOver30.detail': 'In case you forgot to stop',
+  'settings.remindOfPlan': 'When a plan item starts',
+  'settings.remindOfPlan.detail': 'And 10 minutes later, if not begun',
   'settings.nextAt': 'Next at {time}',
 
   'permission.blocked': 'Notifications are off, so reminders sound only while Sweephand is open.',
@@ -41,6 +43,7 @@ export const settings = {
     'Notifications are off and the sound is Silent, so nothing will remind you.',
   'permission.muted':
     'Notification sounds are off, so reminders sound only while Sweephand is open.',
+  'permission.forPlan': 'To be reminded of your plan, allow notifications.',
   'permission.allow': 'Allow notifications',
   'permission.open': 'Open system settings',
 
@@ -61,5 +64,5 @@ export const settings = {
     'It stores your data encrypted and does not keep your key. It does get the key with each request, so this is not end-to-end encryption. It also sees your network address and when you make changes.',
   'privacy.outside.title': 'Outside the app',
   'privacy.outside.text':
-    'Reminders and widgets are made on the device. They show the running category and its times, also on the Lock Screen, and never a note. An export includes notes, and goes only where you send it.',
+    'Reminders and widgets are made on the device. They show a category, its times and a plan item’s label, also on the Lock Screen, and never a note. An export includes notes, and goes only where you send it.',
 } as const;

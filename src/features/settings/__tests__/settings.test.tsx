@@ -6,7 +6,7 @@ import { reminders } from '@/phone/reminders';
 import { discardSession, startSession } from '@/state/timerActions';
 import { system } from '@test/fakeNotifications';
 import { press, renderApp, renderDevice } from '@test/renderApp';
-import { aCategory, at, iso } from '@test/rows';
+import { aCategory, aPlanItem, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 
 jest.mock('expo-notifications', () => jest.requireActual('@test/fakeNotifications'));
@@ -142,4 +142,26 @@ test('a tap on a quiet notification opens the timer, if one runs, and changes no
   await happen(() => system.tap(quiet));
   expect(screen).toHavePathname('/timer');
   expect(plannedEndOn(device)).toBe(iso('10:50'));
+});
+
+describe('before any session, asking for the plan’s reminders prompts for permission', () => {
+  test('by turning their switch on', async () => {
+    await openSettings();
+    await press('When a plan item starts', 'switch');
+    expect(system.isGranted).toBe(false);
+    await press('When a plan item starts', 'switch');
+    await act(settled);
+    expect(system.isGranted).toBe(true);
+  });
+
+  test('by the notice that shows once something is planned', async () => {
+    const rows = [study, aPlanItem(study, '14:00', 60)];
+    await renderApp('/settings', { rows, services: { reminders } });
+    await screen.findByText('To be reminded of your plan, allow notifications.');
+    expect(system.isGranted).toBe(false);
+    await press('Allow notifications');
+    await act(settled);
+    expect(system.isGranted).toBe(true);
+    expect(screen.queryByText(/allow notifications/i)).toBeNull();
+  });
 });
