@@ -18,6 +18,9 @@ export interface DayPiece extends Span {
 
 export const MINUTES_PER_DAY = 24 * 60;
 
+/** Another device can name a zone that is newer than this one's tables. */
+export const isKnownZone = (name: string): boolean => IANAZone.create(name).isValid;
+
 const lookUpOffset = (instant: Instant, zone: Zone): number =>
   IANAZone.create(zone).offset(instant) * MINUTE;
 

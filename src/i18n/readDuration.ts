@@ -61,6 +61,13 @@ export function readingsOf(typed: string): number[] {
   return [Math.round(Number(hours) * 60) + Number(minutes)];
 }
 
+/** In minutes, for a field that asks for hours: there a bare "9" or "7.5" means hours. */
+export function readHours(typed: string): number | undefined {
+  const [minutes] = readingsOf(typed);
+  const text = tidied(typed);
+  return minutes !== undefined && /^[\d.]+$/.test(text) ? Math.round(Number(text) * 60) : minutes;
+}
+
 export const canBePlanned = (minutes: number): boolean =>
   minutes >= MIN_PLAN_MIN && minutes <= MAX_PLAN_MIN;
 

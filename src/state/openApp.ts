@@ -15,6 +15,7 @@ import { followReminders } from './followReminders';
 import { followTimerSurface } from './followTimerSurface';
 import { reconcileDial } from './reconcile';
 import { startSync, type Sync } from './sync/sync';
+import { watchZone } from './travel';
 import { watchClock } from './watchClock';
 
 /** The stores, with everything that watches them at work. */
@@ -61,6 +62,7 @@ export async function openApp(
   const close = together(
     runClock(app.clock, services),
     watchClock(app),
+    watchZone(app),
     followLanguage(app),
     followReminders(app),
     followTimerSurface(app),

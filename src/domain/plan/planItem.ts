@@ -1,4 +1,4 @@
-import { dayOf, wallTimeOf, type WallTime, type Zone } from '@/core/calendar';
+import { dayOf, isKnownZone, wallTimeOf, type WallTime, type Zone } from '@/core/calendar';
 import { mondayOf } from '@/core/days';
 import { fromIso, MINUTE, toIso, type Instant } from '@/core/time';
 import type { PlanItem } from '../rows';
@@ -34,6 +34,10 @@ export const usualStartOf = (item: PlanItem): Instant => fromIso(item.usualStart
 
 export const usualTimeOf = (item: PlanItem, zone: Zone): WallTime =>
   wallTimeOf(usualStartOf(item), zone);
+
+/** Where its clock time was chosen. */
+export const zoneOfItem = ({ zone }: PlanItem, otherwise: Zone): Zone =>
+  zone && isKnownZone(zone) ? zone : otherwise;
 
 const startFields = (
   start: Instant,

@@ -17,6 +17,7 @@ import {
   draftOf,
   editedPlanItem,
   usualTimeOf,
+  zoneOfItem,
   type PlanDraft,
   type Planning,
 } from './planItem';
@@ -116,7 +117,7 @@ export function carriedOn(
   until: Day,
   planning: Planning,
 ): SeriesItem[] {
-  const zoneOf = (item: PlanItem): Zone => item.zone ?? planning.zone;
+  const zoneOf = (item: PlanItem): Zone => zoneOfItem(item, planning.zone);
   const likenessOf = (item?: PlanItem): string | undefined =>
     item &&
     [usualTimeOf(item, zoneOf(item)).minute, item.durationMin, item.categoryId, item.label].join();

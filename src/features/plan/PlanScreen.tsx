@@ -26,6 +26,7 @@ import { newItemTime, type ItemTime } from './itemTime';
 import { usePrefersList } from './list/usePrefersList';
 import { WeekList } from './list/WeekList';
 import { useShownDays } from './useShownDays';
+import { WeekTargets } from './WeekTargets';
 
 const MORNING_MINUTE = 9 * 60;
 
@@ -92,6 +93,7 @@ export function PlanScreen(): ReactNode {
         />
         <HeldLabel carrier={carrier} />
       </View>
+      <WeekTargets firstDay={week.first} />
       <CarryOnCard />
       <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
         {isList ? (

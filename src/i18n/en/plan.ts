@@ -60,6 +60,23 @@ export const plan = {
   'series.kept': 'Lately this has begun at {time} and taken {duration}.',
   'series.kept.accept': 'Plan it that way',
 
+  'travel.offer': 'The time zone has changed, so your plan shows at other clock times.',
+  'travel.keep': 'Keep clock times',
+  'travel.kept.one': '1 item keeps its clock time',
+  'travel.kept.other': '{count, number} items keep their clock times',
+
+  'target.label': 'Weekly target',
+  'target.all': 'Weekly targets',
+  'target.choice.none': 'None',
+  'target.choice.atLeast': 'At least',
+  'target.choice.atMost': 'At most',
+  'target.hours': 'Hours a week',
+  'target.hours.problem': 'Enter up to 168 hours, such as 9 or 7:30.',
+  'target.atLeast': 'at least {duration, length}',
+  'target.atMost': 'at most {duration, length}',
+  'target.done': '{duration, length} done',
+  'target.planned': '{duration, length} still planned',
+
   'plan.changed': 'Plan item changed',
   'plan.moved': 'Moved to {start}',
   'plan.deleted': 'Deleted {name} from the plan',

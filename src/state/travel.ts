@@ -1,0 +1,48 @@
+import type { Unsubscribe } from '@/core/together';
+import { hasClockTimesToKeep, itemsAtClockTimes, spanOfTravel } from '@/domain/plan/travel';
+import { zoneOf, type App } from './app';
+import { commitWithUndo } from './commit';
+import { withDataDuring, type LoadedApp } from './loadData';
+import type { PlanChange } from './planActions';
+
+export function dismissTravel({ hints }: App): void {
+  const { travel } = hints.getState();
+  if (travel?.isUnanswered) hints.setState({ travel: { ...travel, isUnanswered: false } });
+}
+
+/** False too once another device's answer has arrived. */
+export function isTravelOffered(app: App): boolean {
+  const { travel } = app.hints.getState();
+  if (!travel?.isUnanswered) return false;
+  const data = app.data.getState().during(spanOfTravel(app.now()));
+  return data !== undefined && hasClockTimesToKeep(data, app.now(), travel);
+}
+
+export function keepClockTimes(app: LoadedApp): PlanChange {
+  const { travel } = app.hints.getState();
+  const items = travel ? [...itemsAtClockTimes(app.data.getState().all, app.now(), travel)] : [];
+  dismissTravel(app);
+  // As an edit by hand, it would bring back each item that another device has deleted meanwhile.
+  return { count: items.length, undo: commitWithUndo(app, items, 'app') };
+}
+
+/** Notes each change of zone. It goes by the zone's name, so a change of the clocks is none. */
+export function watchZone(app: App): Unsubscribe {
+  function noteZone(): void {
+    const zone = zoneOf(app);
+    const { travel: before } = app.hints.getState();
+    if (zone !== before?.zone) {
+      const homeZone = before?.homeZone ?? zone;
+      app.hints.setState({ travel: { zone, homeZone, isUnanswered: before !== undefined } });
+    }
+    if (!app.hints.getState().travel?.isUnanswered) return;
+    // With nothing to move there is no question, not even for what sync brings a month later.
+    void withDataDuring(app, spanOfTravel(app.now()), () => {
+      if (!isTravelOffered(app)) dismissTravel(app);
+    });
+  }
+  noteZone();
+  return app.clock.subscribe(({ local }, previous) => {
+    if (local.zone !== previous.local.zone) noteZone();
+  });
+}
