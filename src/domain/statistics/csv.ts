@@ -4,13 +4,11 @@ import { eachSlice, type Steps } from '@/core/steps';
 import { lengthOf, MINUTE, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import { actualSpan, firstEstimateMs, plannedSpan } from '../sessions/session';
+import { FORMULA } from '../tables/formulas';
 
 // People's formulas and scripts rely on these names, so they are the same in every language.
 const ACTUAL_COLUMNS = ['actual_start', 'actual_end', 'actual_minutes'];
 const PLAN_COLUMNS = ['planned_start', 'planned_end', 'planned_minutes', 'first_estimate_minutes'];
-
-// Papa Parse's own pattern misses a formula that has a line break in it or a space before it.
-const FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 
 /** To two places, so that a column's sum does not lose the seconds. */
 const minutesOf = (ms: number): number => Math.round((100 * ms) / MINUTE) / 100;

@@ -4,6 +4,9 @@ import type { Instant } from '@/core/time';
 import type { Category, FinishedSession, Row } from '../rows';
 import type { UserData } from '../userData';
 
+/** More than this, and the column most likely holds notes. */
+export const MAX_NEW_CATEGORIES = 1000;
+
 /** What wrote the table. For `other`, the user has picked the columns. */
 export type TableSource =
   'sweephand' | 'simpleTimeTracker' | 'toggl' | 'clockify' | 'aTimeLogger' | 'timeTagger' | 'other';
@@ -16,6 +19,17 @@ export type PickedRole = (typeof PICKED_ROLES)[number];
 /** The column that holds each thing, counted from 0. */
 export type PickedColumns = Readonly<Partial<Record<PickedRole, number>>>;
 
+export type Content = 'dateAndTime' | 'date' | 'time' | 'text';
+
+/** A column of an unknown table, as the user is shown it. */
+export interface Column {
+  readonly index: number;
+  /** Empty if the table has none. */
+  readonly heading: string;
+  readonly example: string;
+  readonly content: Content;
+}
+
 /** Starts empty. After each answer the table is read again. */
 export interface TableAnswers {
   readonly columns?: PickedColumns;
@@ -26,7 +40,7 @@ export interface TableAnswers {
 export type TableQuestion =
   | {
       readonly topic: 'columns';
-      readonly columns: readonly { readonly name: string; readonly example: string }[];
+      readonly columns: readonly Column[];
       readonly guess: PickedColumns;
     }
   | {
@@ -42,18 +56,48 @@ export type TableQuestion =
     };
 
 export type TableRefusal =
-  | { readonly cause: 'notATable' | 'noRows' | 'noStarts' | 'noEnds' | 'tooManyRows' }
+  | { readonly cause: 'notATable' | 'noRows' | 'noStarts' | 'noEnds' | 'noDates' }
+  | { readonly cause: 'tooManyRows' | 'tooManyCategories' }
+  | { readonly cause: 'badStarts'; readonly line: number; readonly text: string }
   | { readonly cause: 'openQuote'; readonly line: number };
 
-export type LeftOutReason =
-  'alreadyHere' | 'repeated' | 'tooShort' | 'future' | 'backwards' | 'badStart' | 'badEnd';
+/** In the order that a preview lists them: first what the user could put right. */
+export const LEFT_OUT_REASONS = [
+  'badStart',
+  'badEnd',
+  'backwards',
+  'ancient',
+  'future',
+  'tooShort',
+  'repeated',
+  'deleted',
+  'alreadyHere',
+] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 
 /** About a row that is added all the same. */
-export type KeptReason =
-  'longName' | 'longNote' | 'noCategory' | 'otherDuration' | 'clockChange' | 'overlap';
+export const KEPT_REASONS = [
+  'longName',
+  'longNote',
+  'noCategory',
+  'badPlan',
+  'otherDuration',
+  'clockChange',
+  'overADay',
+  'overlap',
+] as const;
+export type KeptReason = (typeof KEPT_REASONS)[number];
 
 /** The lines of the file, counted from 1 and in order, for each reason that came up. */
 export type LinesByReason<Reason extends string> = Partial<Record<Reason, number[]>>;
+
+export function addLine<Reason extends string>(
+  lines: LinesByReason<Reason>,
+  reason: Reason,
+  line: number,
+): void {
+  (lines[reason] ??= []).push(line);
+}
 
 export interface TableFindings {
   readonly source: TableSource;
@@ -69,10 +113,17 @@ export interface TableFindings {
   readonly remarks: LinesByReason<KeptReason>;
 }
 
-export type TableReading =
+/** Why reading stops short of any findings. */
+export type Interruption =
   | { readonly kind: 'refusal'; readonly refusal: TableRefusal }
-  | { readonly kind: 'question'; readonly question: TableQuestion }
-  | { readonly kind: 'findings'; readonly findings: TableFindings };
+  | { readonly kind: 'question'; readonly question: TableQuestion };
+
+export type TableReading =
+  Interruption | { readonly kind: 'findings'; readonly findings: TableFindings };
+
+export const refusal = (why: TableRefusal): Interruption => ({ kind: 'refusal', refusal: why });
+
+export const asking = (question: TableQuestion): Interruption => ({ kind: 'question', question });
 
 /** The device that a table is read for. */
 export interface Destination {

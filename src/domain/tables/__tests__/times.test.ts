@@ -1,0 +1,111 @@
+import { findingsOf, readingOf, recordsOf } from '@test/tables';
+
+const tableOf = (...rows) => [
+  'activity name;time started;time ended;duration',
+  ...rows.map((cells) => ['Study', ...cells].join(';')),
+];
+const onDays = (...dates) => tableOf(...dates.map((date) => [`${date} 09:00`, `${date} 10:00`]));
+const startsOf = (lines, options) => recordsOf(lines, options).map(([, start]) => start);
+
+test.each([
+  '2026-01-31 21:30',
+  '2026-01-31T21:30:00',
+  '2026-01-31T21:30:00.000Z',
+  '2026-02-01T03:00:00+05:30',
+  '2026-01-31 16:30:00 -0500',
+  '2026-01-31 22:30 GMT+1',
+  '2026/1/31 21:30',
+  '2026年1月31日 21:30',
+  '31/01/2026 21:30',
+  '31.01.26, 21.30',
+  '31. 1. 2026 21:30',
+  '1/31/26 9:30 PM',
+  '1/31/2026 9:30:00\u202Fp.m.',
+  '31 Jan 2026 21:30',
+  '31-Jan-26 21:30',
+  'Saturday, January 31st, 2026 at 9:30pm',
+  '46053.8958333333',
+  '46053,8958333333',
+  '1769895000',
+])('%s is read', (start) => {
+  expect(startsOf(tableOf([start, '2026-01-31 23:00']))).toEqual(['2026-01-31 21:30']);
+});
+
+test.each([
+  ['2026-08-01 12:10 AM', '1 August 2026 12 pm', '2026-08-01 00:10', '2026-08-01 12:00'],
+  ['2026-08-01 22:00', '2026-08-01 24:00', '2026-08-01 22:00', '2026-08-02 00:00'],
+  ['2026-12-31 22:00', '1:15', '2026-12-31 22:00', '2027-01-01 01:15'],
+])('%s to %s', (start, end, ...span) => {
+  expect(recordsOf(tableOf([start, end]))).toEqual([['Study', ...span]]);
+});
+
+test.each([
+  '2026-02-30 09:00',
+  '2026-13-01 09:00',
+  '13/13/2026 09:00',
+  '2026-01-31 25:00',
+  '2026-01-31 09:60',
+  '2026-01-31 13:00 PM',
+  '2026-01-31',
+  '09:00',
+])('%s is no start, and rolls over into no other day', (start) => {
+  const lines = [...onDays('2026-01-05'), `Study;${start};2026-12-01 10:00`];
+  expect(findingsOf(lines).leftOut).toEqual({ badStart: [3] });
+});
+
+describe('day or month first', () => {
+  test('is asked when no date tells', () => {
+    const lines = onDays('05/05/2026', '03/04/2026');
+    expect(readingOf(lines).question).toEqual({
+      topic: 'dateOrder',
+      line: 3,
+      text: '03/04/2026',
+      days: { dayFirst: '2026-04-03', monthFirst: '2026-03-04' },
+    });
+    expect(startsOf(lines, { dateOrder: 'dayFirst' })[0]).toBe('2026-04-03 09:00');
+    expect(startsOf(lines, { dateOrder: 'monthFirst' })[0]).toBe('2026-03-04 09:00');
+  });
+
+  test('is settled by one date, however far down', () => {
+    const doubtful = Array(5000).fill('03/04/2026');
+    expect(startsOf(onDays(...doubtful, '13/12/2026'))[0]).toBe('2026-04-03 09:00');
+    expect(startsOf(onDays(...doubtful, '12/13/2026'))[0]).toBe('2026-03-04 09:00');
+  });
+
+  test.each([[['13/12/2026', '12/13/2026']], [['13 Dec 2026']], [['2026-12-13']]])(
+    'is still asked beside %j',
+    (dates) => expect(readingOf(onDays('03/04/2026', ...dates)).question.topic).toBe('dateOrder'),
+  );
+});
+
+describe('in Berlin', () => {
+  const zone = 'Europe/Berlin';
+
+  test('times with no zone are the device’s, and the findings say so', () => {
+    const local = onDays('2026-01-15', '2026-07-15');
+    expect(startsOf(local, { zone })).toEqual(['2026-01-15 08:00', '2026-07-15 07:00']);
+    expect(findingsOf(local, { zone }).assumedZone).toBe(zone);
+    const zoned = tableOf(['2026-01-15T09:00Z', '2026-01-15T10:00Z']);
+    expect(findingsOf(zoned, { zone }).assumedZone).toBeNull();
+  });
+
+  test.each([
+    ['2026-03-29', '01:30', '03:30', '', '00:30', '01:30', false],
+    ['2026-03-29', '02:30', '04:00', '', '01:30', '02:00', true],
+    ['2026-10-25', '02:45', '02:15', '', '00:45', '01:15', true],
+    ['2026-10-25', '02:10', '02:40', '', '00:10', '00:40', true],
+    ['2026-10-25', '02:10', '02:40', '1:30:00', '00:10', '01:40', true],
+    ['2026-10-25', '02:30', '04:00', '2:30:00', '00:30', '03:00', true],
+    ['2026-10-25', '09:00:20', '10:00', '', '08:00:20', '09:00', false],
+  ])('%s from %s to %s, lasting "%s"', (day, start, end, duration, from, to, isRemarked) => {
+    const lines = tableOf([`${day} ${start}`, `${day} ${end}`, duration]);
+    expect(recordsOf(lines, { zone })).toEqual([['Study', `${day} ${from}`, `${day} ${to}`]]);
+    expect(findingsOf(lines, { zone }).remarks).toEqual(isRemarked ? { clockChange: [2] } : {});
+  });
+});
+
+test('start and end decide, and a duration that differs is remarked', () => {
+  const lines = tableOf(['2026-01-15 09:00', '2026-01-15 10:10', '1:00:00']);
+  expect(recordsOf(lines)).toEqual([['Study', '2026-01-15 09:00', '2026-01-15 10:10']]);
+  expect(findingsOf(lines).remarks).toEqual({ otherDuration: [2] });
+});

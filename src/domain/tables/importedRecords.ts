@@ -1,0 +1,106 @@
+import { eachSlice, type Steps } from '@/core/steps';
+import { floorToMinute, fromIso, overlapOf, toIso, type Span } from '@/core/time';
+import { canonicalId } from '../categories/catalog';
+import { derivedId } from '../derivedId';
+import type { FinishedSession, Row } from '../rows';
+import { actualSpan } from '../sessions/session';
+import { actualTimes, unplannedRecord } from '../sessions/sessionEdits';
+import { stampsOf } from '../stamps';
+import type { Entry } from './entries';
+import { CategoryMatcher, type Match } from './importedCategories';
+import type { Entries } from './readEntries';
+import {
+  addLine,
+  type Destination,
+  type KeptReason,
+  type LeftOutReason,
+  type LinesByReason,
+  type TableFindings,
+  type TableSource,
+} from './tableReading';
+
+function recordOf(entry: Entry, id: string, categoryId: string): FinishedSession {
+  const { note, plan } = entry;
+  const record = unplannedRecord(id, { categoryId, ...actualTimes(entry), ...(note && { note }) });
+  if (!plan) return record;
+  const { unplanned: _, ...timed } = record;
+  return {
+    ...timed,
+    plannedStart: toIso(plan.start),
+    plannedEnd: toIso(plan.end),
+    ...(plan.firstEnd && { firstPlannedEnd: toIso(plan.firstEnd) }),
+  };
+}
+
+/** To the minute, since a spreadsheet drops the seconds when it saves. */
+const isSameSpan = (a: Span, b: Span): boolean =>
+  floorToMinute(a.start) === floorToMinute(b.start) &&
+  floorToMinute(a.end) === floorToMinute(b.end);
+
+/** A record that was deleted by hand stays away. One whose import was undone can come again. */
+function fateOf(imported: Row | undefined): LeftOutReason | null {
+  if (!imported) return null;
+  if (!imported.deleted) return 'alreadyHere';
+  return stampsOf(imported).hand === fromIso(imported.updatedAt) ? 'deleted' : null;
+}
+
+/** The records and categories that the entries add to what the device has. */
+export function* importedRecords(
+  { entries, leftOut }: Entries,
+  source: TableSource,
+  { data, stored, now, fallbackName }: Destination,
+): Steps<Pick<TableFindings, 'categories' | 'records' | 'leftOut' | 'remarks'>> {
+  const matcher = new CategoryMatcher(data.categories, fallbackName);
+  const records: FinishedSession[] = [];
+  const remarks: LinesByReason<KeptReason> = {};
+  /** The ids of the entries so far that share the latest start. */
+  const peers = new Set<string>();
+  /** The last one added, unless it is known to overlap. */
+  let alone: Entry | undefined;
+  let latestStart = -Infinity;
+  let latestEnd = -Infinity;
+
+  /** The same record, which was timed here or came from another copy of the file. */
+  function isTwin(record: FinishedSession, entry: Entry, { id, isNew }: Match): boolean {
+    if (peers.has(record.id) || !isSameSpan(actualSpan(record), entry)) return false;
+    const wasRenamed = source === 'sweephand' && isNew && (record.note ?? '') === entry.note;
+    return wasRenamed || canonicalId(data.categories, record.categoryId) === id;
+  }
+
+  function markOverlaps(entry: Entry, neighbours: readonly FinishedSession[]): void {
+    if (alone && alone.end > entry.start) addLine(remarks, 'overlap', alone.line);
+    const overlaps =
+      latestEnd > entry.start || neighbours.some((one) => overlapOf(actualSpan(one), entry) > 0);
+    if (overlaps) addLine(remarks, 'overlap', entry.line);
+    alone = overlaps ? undefined : entry;
+    latestEnd = Math.max(latestEnd, entry.end);
+  }
+
+  function add(entry: Entry, id: string): LeftOutReason | null {
+    const match = matcher.matchOf(entry.name);
+    const neighbours = data.sessions.finished.within(entry);
+    if (neighbours.some((record) => isTwin(record, entry, match))) return 'alreadyHere';
+    match.uses++;
+    records.push(recordOf(entry, id, match.id));
+    for (const remark of entry.remarks) addLine(remarks, remark, entry.line);
+    markOverlaps(entry, neighbours);
+    return null;
+  }
+
+  function take(entry: Entry): void {
+    if (entry.start !== latestStart) peers.clear();
+    latestStart = entry.start;
+    const id = derivedId('record', entry.name.key, entry.start, entry.end, entry.note);
+    const reason = peers.has(id)
+      ? 'repeated'
+      : (fateOf(stored({ kind: 'session', id })) ?? add(entry, id));
+    if (reason) addLine(leftOut, reason, entry.line);
+    peers.add(id);
+  }
+
+  entries.sort((a, b) => a.start - b.start);
+  yield* eachSlice(entries, (slice) => slice.forEach(take));
+  for (const lines of [...Object.values(leftOut), ...Object.values(remarks)])
+    lines.sort((a, b) => a - b);
+  return { categories: matcher.newCategories(now), records, leftOut, remarks };
+}

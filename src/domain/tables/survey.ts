@@ -1,0 +1,74 @@
+import { accepted, refused, type Outcome } from '@/core/outcome';
+import { remembering } from '@/core/remembering';
+import type { Steps } from '@/core/steps';
+import { MAX_FILE_ROWS } from '../files/fileText';
+import type { Table } from './findTable';
+import {
+  asking,
+  refusal,
+  type DateOrder,
+  type Interruption,
+  type TableAnswers,
+  type TableQuestion,
+} from './tableReading';
+import { cellAt, SLICE_LENGTH, slicesOf, type TableRow } from './tableRows';
+import { dateIn, readDay } from './writtenTimes';
+
+const STARTS_WITH_YEAR = /^\d{4}/;
+
+/** Learns from a table's dates whether the day or the month comes first. */
+class OrderOfDates {
+  private readonly readingsOf = remembering(readDay);
+  private readonly proven = new Set<DateOrder>();
+  private doubt?: TableQuestion;
+
+  see(cell: string, line: number): void {
+    if (STARTS_WITH_YEAR.test(cell)) return;
+    const text = dateIn(cell);
+    const { dayFirst, monthFirst } = this.readingsOf(text);
+    if (dayFirst === monthFirst) return;
+    if (dayFirst && monthFirst)
+      this.doubt ??= { topic: 'dateOrder', line, text, days: { dayFirst, monthFirst } };
+    else this.proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
+  }
+
+  /** One 31/01 settles every 03/04, unless the table also has a 01/31. */
+  verdict(): Outcome<DateOrder, Interruption> {
+    const [order = 'dayFirst'] = this.proven;
+    return this.doubt && this.proven.size !== 1 ? refused(asking(this.doubt)) : accepted(order);
+  }
+}
+
+function whoseRows(counts: ReadonlyMap<string, number>): Interruption {
+  const people = [...counts].map(([name, count]) => ({ name, count }));
+  return asking({ topic: 'person', people: people.sort((a, b) => b.count - a.count) });
+}
+
+/** A quick pass over every row, for what must be asked or refused before any is read in full. */
+export function* survey(
+  { text, dialect, headerLine, columns }: Table,
+  answers: TableAnswers,
+): Steps<Outcome<DateOrder, Interruption>> {
+  const people = new Map<string, number>();
+  const dates = new OrderOfDates();
+  let count = 0;
+
+  function see(row: TableRow): void {
+    // Totals and repeated headings are nobody's rows.
+    if (row.line <= headerLine || !/\d/.test(cellAt(row, columns.start))) return;
+    count++;
+    const person = cellAt(row, columns.person);
+    people.set(person, (people.get(person) ?? 0) + 1);
+    dates.see(cellAt(row, columns.startDate ?? columns.start), row.line);
+    dates.see(cellAt(row, columns.endDate ?? columns.startDate ?? columns.end), row.line);
+  }
+
+  for (const { rows, share, openQuote } of slicesOf(text, dialect, 4 * SLICE_LENGTH)) {
+    if (openQuote) return refused(refusal({ cause: 'openQuote', line: openQuote }));
+    rows.forEach(see);
+    if (count > MAX_FILE_ROWS) return refused(refusal({ cause: 'tooManyRows' }));
+    yield share;
+  }
+  if (people.size > 1 && answers.person === undefined) return refused(whoseRows(people));
+  return answers.dateOrder ? accepted(answers.dateOrder) : dates.verdict();
+}
