@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/text/Text';
-import { lengthOf } from '@/core/time';
+import { ceilToMinute, lengthOf } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/sessions/session';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
@@ -18,12 +18,14 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
   const local = useLocalClock();
   const now = useThisMinute();
   const planned = plannedSpan(session);
+  // Rounded as the time left is, since a resumed plan has seconds.
+  const plannedMs = ceilToMinute(lengthOf(planned));
   const next = usePlanWords('then.plan', session.followedBy);
 
   const facts: [label: Words, value: Words][] = [
     [t('timer.plannedStart'), timeAndDayText(planned.start, now, local)],
     [t('timer.plannedEnd'), timeAndDayText(planned.end, now, local)],
-    next ? [t('then.label'), next] : [plannedCaption(session), lengthPhrase(lengthOf(planned))],
+    next ? [t('then.label'), next] : [plannedCaption(session), lengthPhrase(plannedMs)],
   ];
 
   return (
@@ -36,7 +38,7 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       style={tw`flex-row gap-2 px-2 py-2.5`}
     >
       {facts.map(([label, value]) => (
-        <View key={shown(label)} style={tw`flex-1`}>
+        <View key={shown(label)} style={tw.style(value === next ? 'min-w-[31%] max-w-[44%]' : 'flex-1')}>
           <Text variant="heading" style={tw`text-center`}>
             {shown(value)}
           </Text>

@@ -8,7 +8,6 @@ import { runningFacts } from '@/domain/sessions/sessionEdits';
 import { useCategoryLook } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
-import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/recordActions';
 
@@ -42,7 +41,6 @@ function NoteSheet({ session, onClose }: NoteSheetProps): ReactNode {
 
 /** Shows the running session's note, and leads to writing it. */
 export function TimerNote({ session }: { readonly session: RunningSession }): ReactNode {
-  const { tw } = useTheme();
   const [isWriting, setIsWriting] = useState(false);
   const { note } = session;
   return (
@@ -51,7 +49,8 @@ export function TimerNote({ session }: { readonly session: RunningSession }): Re
         icon="create-outline"
         label={note || t('note.add')}
         aria-label={note ? t('note.change', { note }) : t('note.add')}
-        style={tw`max-w-[60%] shrink-0`}
+        // A long note gives way to the category's name, but the invitation to write one does not.
+        style={{ flexShrink: note ? 100 : 0 }}
         onPress={() => setIsWriting(true)}
       />
       {isWriting && <NoteSheet session={session} onClose={() => setIsWriting(false)} />}
