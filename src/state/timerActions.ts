@@ -1,7 +1,6 @@
-import { fromIso, type Instant } from '@/core/time';
+import { fromIso } from '@/core/time';
 import type { Cause } from '@/domain/merge/stampChange';
 import type { FinishedSession, RunningSession } from '@/domain/rows';
-import type { EndedSession, SessionPlan } from '@/domain/sessions/session';
 import { outcomeOf, type SessionEvent, type SessionOutcome } from '@/domain/sessions/sessionEvents';
 import type { App } from './app';
 import { commit } from './commit';
@@ -41,29 +40,4 @@ export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
     if (!app.hints.getState().hasSwept) app.hints.setState({ hasSwept: true });
   }
   return outcome;
-}
-
-export function startSession(app: App, plan: SessionPlan): RunningSession | null {
-  const outcome = sendToTimer(app, { type: 'start', plan });
-  if (outcome.type !== 'changed' || !outcome.running) return null;
-  return app.archive.get(outcome.running) as RunningSession;
-}
-
-export function stopSession(app: App, end: Instant = app.now()): EndedSession | null {
-  const session = runningSession(app);
-  if (!session) return null;
-  sendToTimer(app, { type: 'stop', sessionId: session.id, end });
-  return app.archive.get(session) as EndedSession;
-}
-
-export function extendSession(app: App): void {
-  sendToTimer(app, { type: 'extend', sessionId: runningSession(app)?.id ?? '' });
-}
-
-export function discardSession(app: App): void {
-  sendToTimer(app, {
-    type: 'discard',
-    sessionId: runningSession(app)?.id ?? '',
-    isConfirmed: true,
-  });
 }

@@ -1,9 +1,10 @@
 import { saveCategory } from '@/state/categoryActions';
 import { chooseLanguage } from '@/state/followLanguage';
-import { runningSession, stopSession } from '@/state/timerActions';
+import { runningSession } from '@/state/timerActions';
 import { PALETTES, slotColorIn } from '@/theme/palette';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { settled } from '@test/settled';
+import { stopSession } from '@test/timerSteps';
 import { android, notificationsStandIn, runWidgetTask } from '@test/widgets/androidStandIn';
 import { openPhone, reopen, STUDY, withTimer } from '@test/widgets/phone';
 import { LONGEST_NAME } from '@test/widgets/timerStates';

@@ -1,6 +1,7 @@
-import { extendSession, runningSession, stopSession } from '@/state/timerActions';
+import { runningSession } from '@/state/timerActions';
 import { at } from '@test/rows';
 import { settled } from '@test/settled';
+import { extendSession, stopSession } from '@test/timerSteps';
 import { addActivity, ios } from '@test/widgets/iosStandIn';
 import { openPhone, reopen, start, withTimer } from '@test/widgets/phone';
 

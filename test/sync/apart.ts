@@ -1,4 +1,4 @@
-import { startSession, stopSession } from '@/state/timerActions';
+import { startSession, stopSession } from '@test/timerSteps';
 import { aCategory } from '../rows';
 import type { TestDevice } from '../testDevice';
 import { aMoment, rowsOn, syncInTurn, type createHousehold } from './household';

@@ -6,7 +6,7 @@ import { activateCategory, archiveCategory, saveCategory } from '@/state/categor
 import { movePlanItem, savePlanItem } from '@/state/planActions';
 import { correctSession, deleteRecord, editRecord } from '@/state/recordActions';
 import { changeSettings } from '@/state/settingsActions';
-import { discardSession, extendSession, stopSession } from '@/state/timerActions';
+import { discardSession, extendSession, stopSession } from '@test/timerSteps';
 import { aCategory, aPlanItem, aRecord, aRunningSession, at, iso } from '../rows';
 import type { TestDevice } from '../testDevice';
 import { appAt, pairApart, recordsOn, sessionsOn, start, stop, study, work } from './apart';

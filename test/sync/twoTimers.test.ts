@@ -1,6 +1,6 @@
 import { lostTimer } from '@/state/lostTimer';
 import { deleteRecord } from '@/state/recordActions';
-import { discardSession } from '@/state/timerActions';
+import { discardSession } from '@test/timerSteps';
 import { aRunningSession, iso } from '../rows';
 import { pairApart, recordsOn, sessionsOn, start, stop, study, work } from './apart';
 import { createHousehold, syncInTurn } from './household';

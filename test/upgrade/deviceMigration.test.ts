@@ -1,6 +1,6 @@
 import { FORMAT } from '@/data/migrations';
 import { openApp } from '@/state/openApp';
-import { stopSession } from '@/state/timerActions';
+import { stopSession } from '@test/timerSteps';
 import { MemoryStorage } from '../memoryStorage';
 import { settled } from '../settled';
 import { rowsOn } from '../sync/household';

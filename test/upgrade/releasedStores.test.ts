@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { stopSession } from '@/state/timerActions';
+import { stopSession } from '@test/timerSteps';
 import { MemoryStorage } from '../memoryStorage';
 import { iso } from '../rows';
 import { createTestBed } from '../server/testBed';

@@ -1,4 +1,4 @@
-import { startSession } from '@/state/timerActions';
+import { startSession } from '@test/timerSteps';
 import { phoneTimerSurface } from '../../targets/phoneTimerSurface';
 import { aCategory, at } from '../rows';
 import { settled } from '../settled';

@@ -38,7 +38,10 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       style={tw`flex-row gap-2 px-2 py-2.5`}
     >
       {facts.map(([label, value]) => (
-        <View key={shown(label)} style={tw.style(value === next ? 'min-w-[31%] max-w-[44%]' : 'flex-1')}>
+        <View
+          key={shown(label)}
+          style={tw.style(value === next ? 'min-w-[31%] max-w-[44%]' : 'flex-1')}
+        >
           <Text variant="heading" style={tw`text-center`}>
             {shown(value)}
           </Text>

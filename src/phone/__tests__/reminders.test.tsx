@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
 import { chooseLanguage } from '@/state/followLanguage';
 import { changeSettings } from '@/state/settingsActions';
-import { extendSession, startSession, stopSession } from '@/state/timerActions';
 import * as library from '@test/fakeNotifications';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { aCategory, aSettingsRow, at } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
+import { extendSession, startSession, stopSession } from '@test/timerSteps';
 import { clock } from '../clock';
 import { renameChannels } from '../reminderChannels';
 import { reminders } from '../reminders';

@@ -8,10 +8,10 @@ import { openApps } from '@test/openApps';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
+import { startSession, stopSession } from '@test/timerSteps';
 import { commit, storeRows } from '../commit';
 import { openApp } from '../openApp';
 import { changeSettings } from '../settingsActions';
-import { startSession, stopSession } from '../timerActions';
 
 const study = aCategory('Study', 1);
 const rest = aCategory('Rest', 2);

@@ -5,16 +5,11 @@ import { SOUNDS } from '@/domain/sounds';
 import { aCategory, aRunningSession, aSettingsRow, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
+import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { saveCategory } from '../categoryActions';
 import { storeRows } from '../commit';
 import { changeSettings } from '../settingsActions';
-import {
-  discardSession,
-  extendSession,
-  sendToTimer,
-  startSession,
-  stopSession,
-} from '../timerActions';
+import { sendToTimer } from '../timerActions';
 
 const study = aCategory('Study', 1);
 

@@ -4,11 +4,11 @@ import { KINDS } from '@/domain/rowKinds';
 import { aCategory, aPlanItem, aRecord, aRunningSession, aSettingsRow, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
+import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { sampleRows } from '../../../dev/sampleRows';
 import { activateCategory, saveCategory } from '../categoryActions';
 import { commit, storeRows } from '../commit';
 import { openApp } from '../openApp';
-import { discardSession, extendSession, startSession, stopSession } from '../timerActions';
 
 const work = aCategory('Work', 1);
 const history = (sessionCount) => sampleRows({ sessionCount, now: at('10:00'), zone: 'UTC' });

@@ -8,15 +8,10 @@ import { timeText } from '@/i18n/times';
 import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
+import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { saveCategory } from '../categoryActions';
 import { correctSession, editRecord } from '../recordActions';
-import {
-  discardSession,
-  extendSession,
-  runningSession,
-  startSession,
-  stopSession,
-} from '../timerActions';
+import { runningSession } from '../timerActions';
 
 const work = aCategory('Work', 1);
 

@@ -25,14 +25,8 @@ import {
   splitRecord,
 } from '@/state/recordActions';
 import { changeSettings } from '@/state/settingsActions';
-import {
-  discardSession,
-  extendSession,
-  runningSession,
-  sendToTimer,
-  startSession,
-  stopSession,
-} from '@/state/timerActions';
+import { runningSession, sendToTimer } from '@/state/timerActions';
+import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { at } from '../../rows';
 import type { Phone } from './Phone';
 import { by, withOneOf, type Steps } from './step';

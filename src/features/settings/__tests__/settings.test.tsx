@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Linking, Platform } from 'react-native';
 import { reminders } from '@/phone/reminders';
-import { discardSession, startSession } from '@/state/timerActions';
 import { system } from '@test/fakeNotifications';
 import { press, renderApp, renderDevice } from '@test/renderApp';
 import { aCategory, aPlanItem, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
+import { discardSession, startSession } from '@test/timerSteps';
 
 jest.mock('expo-notifications', () => jest.requireActual('@test/fakeNotifications'));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
