@@ -1,11 +1,21 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import { useData } from './useData';
 
 export const DOCK = { margin: 12, tabBar: 64, pill: 44, gap: 8 };
 
-/** How much of a tab's bottom the floating tab bar covers, with the timer's pill where that shows. */
+const offerHeightStore = createStore(() => 0);
+
+export const setDockOfferHeight = (height: number): void => offerHeightStore.setState(height);
+
+/**
+ * How much of a tab's bottom the floating tab bar covers. Where the timer's pill can show, so can
+ * the offer to move the plan: the Dial tab has both of its own.
+ */
 export function useDockHeight({ hasPill = true } = {}): number {
   const { bottom } = useSafeAreaInsets();
   const isPillShown = useData(({ sessions }) => hasPill && sessions.running !== null);
-  return bottom + DOCK.margin + DOCK.tabBar + (isPillShown ? DOCK.gap + DOCK.pill : 0);
+  const offer = useStore(offerHeightStore, (height) => (hasPill ? height : 0));
+  return bottom + DOCK.margin + DOCK.tabBar + offer + (isPillShown ? DOCK.gap + DOCK.pill : 0);
 }

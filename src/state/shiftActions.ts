@@ -6,6 +6,11 @@ import type { LoadedApp } from './loadData';
 export const dismissShift = (app: App, { id }: Shift): void =>
   app.hints.setState({ shiftAnsweredFor: id });
 
-/** The moved items themselves end the offer, so it ends on every device and returns with Undo. */
-export const acceptShift = (app: LoadedApp, shift: Shift): Undo =>
-  commitWithUndo(app, shiftedItems(app.data.getState().all, shift, app.now(), zoneOf(app)));
+/**
+ * The moved items themselves end the offer, so it ends on every device and returns with Undo. Null
+ * if they have been moved already, as by the first of two taps.
+ */
+export function acceptShift(app: LoadedApp, shift: Shift): Undo | null {
+  const moved = shiftedItems(app.data.getState().all, shift, app.now(), zoneOf(app));
+  return moved.length > 0 ? commitWithUndo(app, moved) : null;
+}

@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useData } from '@/hooks/useData';
-import { DOCK } from '@/hooks/useDockHeight';
+import { DOCK, setDockOfferHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
+import { ShiftOffer } from '../ShiftOffer';
 import { TabBar } from './TabBar';
 import { TimerPill } from './TimerPill';
 
@@ -23,7 +24,7 @@ function useTabSwitch(navigate: (route: string) => void): (route: string) => voi
   );
 }
 
-/** The floating tab bar, with the running timer above it. */
+/** The floating tab bar, with the running timer and any offer to move the plan above it. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { tw } = useTheme();
   const running = useData(({ sessions }) => sessions.running);
@@ -46,7 +47,12 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
         style={[tw`absolute inset-x-0 bottom-0 bg-page`, { height: gapBelow + DOCK.tabBar / 2 }]}
       />
       {running && current !== 'index' && <TimerPill session={running} />}
-      <TabBar current={current} onChoose={switchTab} />
+      <View>
+        {current !== 'index' && (
+          <ShiftOffer onHeight={setDockOfferHeight} style={tw`bg-page py-2`} />
+        )}
+        <TabBar current={current} onChoose={switchTab} />
+      </View>
     </View>
   );
 }

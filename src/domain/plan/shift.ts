@@ -50,8 +50,11 @@ function afterOverrun(data: SpanData, lately: readonly LivedSession[], now: Inst
   return null;
 }
 
-function itemsToMove(data: SpanData, { item }: Shift, now: Instant, zone: Zone): PlanItem[] {
-  return waitingItems(data, { start: fromIso(item.start), end: midnightAfter(now, zone) }, now);
+/** None once the shift has been accepted. */
+function itemsToMove(data: SpanData, { id, item }: Shift, now: Instant, zone: Zone): PlanItem[] {
+  const rest = { start: fromIso(item.start), end: midnightAfter(now, zone) };
+  const items = waitingItems(data, rest, now);
+  return items.some(({ movedFor }) => movedFor === id) ? [] : items;
 }
 
 /** The move that would make room for today's plan again, after an overrun or a late start. */
@@ -80,8 +83,7 @@ export function shiftToOffer(
   const items = itemsToMove(data, shift, now, zone);
   const staysToday = ({ start }: PlanItem): boolean =>
     [0, shift.ms].every((ms) => dayOf(fromIso(start) + ms, zone) === dayOf(now, zone));
-  const wasAccepted = items.some(({ movedFor }) => movedFor === shift.id);
-  return items.length > 0 && items.every(staysToday) && !wasAccepted ? shift : null;
+  return items.length > 0 && items.every(staysToday) ? shift : null;
 }
 
 /** Today's items from the delayed one on that have not been begun, each later by as much. */

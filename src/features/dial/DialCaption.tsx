@@ -1,21 +1,17 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { Text } from '@/components/text/Text';
-import { spanOfDays } from '@/core/calendar';
 import { MINUTE } from '@/core/time';
 import type { Aim } from '@/domain/dial/sweep';
-import { actualMsDuring } from '@/domain/statistics/totals';
-import { useApp } from '@/hooks/useApp';
-import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
-import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
-import { timeAndDayText, timeText } from '@/i18n/times';
+import { timeAndDayText } from '@/i18n/times';
 import { Forecast } from './Forecast';
+import { RestingCaption } from './RestingCaption';
 import type { SweepStore } from './sweepGesture';
 import { useAim } from './useAim';
 
@@ -28,35 +24,6 @@ function Hint({ text }: { readonly text: string }): ReactNode {
     <Text variant="small" isTight>
       {text}
     </Text>
-  );
-}
-
-function RestingCaption(): ReactNode {
-  const local = useLocalClock();
-  const now = useThisMinute();
-  const today = useToday();
-  const hasSwept = useStore(useApp().hints, (hints) => hints.hasSwept);
-  const finished = useDataDuring(
-    spanOfDays(today, 1, local.zone),
-    ({ sessions }) => sessions.finished,
-  );
-  const recordedMs = useMemo(
-    () => (finished ? actualMsDuring(finished, spanOfDays(today, 1, local.zone)) : 0),
-    [finished, today, local],
-  );
-
-  return (
-    <>
-      <Text variant="heading" isTight>
-        {timeText(now, local)}
-      </Text>
-      {!hasSwept && recordedMs === 0 && <Hint text={t('dial.hint')} />}
-      {recordedMs > 0 && (
-        <Text variant="small" isTight>
-          {t('dial.recordedToday', { duration: recordedMs })}
-        </Text>
-      )}
-    </>
   );
 }
 

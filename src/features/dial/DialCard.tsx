@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ResumeCard } from '@/components/ResumeCard';
+import { ShiftCard } from '@/components/ShiftCard';
 import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { nearestStartable } from '@/domain/plan/verdicts';
@@ -7,9 +8,8 @@ import { recordToResume } from '@/domain/sessions/resume';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useDataNow } from '@/hooks/useDataNow';
+import { useShiftOffer } from '@/hooks/useShiftOffer';
 import { NextItemCard } from './NextItemCard';
-import { ShiftCard } from './ShiftCard';
-import { useShiftOffer } from './useShiftOffer';
 
 /** The one card under the chips, if there is anything to offer. */
 export function DialCard(): ReactNode {

@@ -95,7 +95,7 @@ export const TodayLists = memo(function TodayLists(): ReactNode {
     <>
       <EntryList
         kind="plan"
-        entries={items.map((item) => ({ ...item, span: planItemSpan(item) }))}
+        entries={items.map((item) => ({ ...item, note: item.label, span: planItemSpan(item) }))}
         onOpen={() => router.navigate('/plan')}
       />
       <EntryList

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
+import { ShiftOffer } from '@/components/ShiftOffer';
 import type { RunningSession } from '@/domain/rows';
 import { overrunOffers } from '@/domain/sessions/overrunOffers';
 import { useClock } from '@/hooks/useClock';
@@ -30,7 +31,8 @@ export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): Re
   const { tw } = useTheme();
   const { width, height } = useWindowDimensions();
   const offers = useClock((now) => overrunOffers(session, now));
-  const taken = useSafeAreaInsets().top + useNoticesHeight() + covered;
+  const [offerHeight, setOfferHeight] = useState(0);
+  const taken = useSafeAreaInsets().top + useNoticesHeight() + offerHeight + covered;
   const layout = timerLayout(width, height - taken, offers);
   const facts = <PlanFacts session={session} />;
 
@@ -45,6 +47,7 @@ export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): Re
         <View style={tw`min-h-6`}>
           <TimerIntrusion session={session} />
         </View>
+        <ShiftOffer onHeight={setOfferHeight} style={tw`pb-2`} />
         <View style={tw`gap-2`}>
           {!layout.areFactsLast && facts}
           <TimerControls session={session} offers={offers} />

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { shiftToOffer, type Shift } from '@/domain/plan/shift';
-import { useApp } from '@/hooks/useApp';
-import { useDataNow } from '@/hooks/useDataNow';
+import { useApp } from './useApp';
+import { useDataNow } from './useDataNow';
 
 /** The shift on offer, until it has been answered. */
 export function useShiftOffer(): Shift | null {

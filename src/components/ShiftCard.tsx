@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/controls/Button';
-import { IconButton } from '@/components/controls/IconButton';
-import { OfferCard } from '@/components/OfferCard';
 import type { Shift } from '@/domain/plan/shift';
 import { useApp } from '@/hooks/useApp';
 import { useCategoryLook } from '@/hooks/useData';
@@ -9,21 +6,27 @@ import { t } from '@/i18n/strings';
 import { whenLoaded } from '@/state/loadData';
 import { acceptShift, dismissShift } from '@/state/shiftActions';
 import { offerUndo } from '@/state/toastStore';
+import { Button } from './controls/Button';
+import { IconButton } from './controls/IconButton';
+import { OfferCard } from './OfferCard';
 
-/** Offers to move today's plan after an overrun. It is a card, so it never stands before a drag. */
+/** Offers to move today's plan after a delay. It is a card, so it never stands before a drag. */
 export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
   const app = useApp();
-  const { item, delayMs, ms } = shift;
+  const { cause, item, delayMs, ms } = shift;
   const { name } = useCategoryLook(item.categoryId);
-  const accept = async (): Promise<void> =>
-    offerUndo(
-      t('insights.shift.done', { duration: ms }),
-      acceptShift(await whenLoaded(app), shift),
-    );
+
+  async function accept(): Promise<void> {
+    const undo = acceptShift(await whenLoaded(app), shift);
+    if (undo) offerUndo(t('insights.shift.done', { duration: ms }), undo);
+  }
 
   return (
     <OfferCard
-      title={t('insights.ranInto', { name, duration: delayMs })}
+      title={t(cause === 'overrun' ? 'insights.ranInto' : 'insights.startedLate', {
+        name,
+        duration: delayMs,
+      })}
       detail={t('insights.shift.question', { duration: ms })}
     >
       <Button kind="tinted" isCompact label={t('insights.shift.accept')} onPress={accept} />
