@@ -1,16 +1,15 @@
+import { clipboard } from '@/phone/clipboard';
 import { clock } from '@/phone/clock';
 import { foreground } from '@/phone/foreground';
 import { playHaptic } from '@/phone/haptics';
 import { locales } from '@/phone/locales';
 import { randomness } from '@/phone/randomness';
 import { sha256 } from '@/phone/sha256';
-import { sharing } from '@/phone/sharing';
 import type { Services } from '@/services/services';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
 import { browserFiles } from './standIns/browserFiles';
 import { browserReminders } from './standIns/browserReminders';
 import { browserSounds } from './standIns/browserSounds';
-import { download } from './standIns/download';
 import { indexedDbSecrets, indexedDbStorage } from './standIns/indexedDb';
 import { noTimerSurface } from './standIns/noTimerSurface';
 
@@ -23,7 +22,7 @@ export const browserServices = (storeName: string): Services => ({
   locales,
   randomness,
   sha256,
-  sharing: { ...sharing, shareText: download },
+  clipboard,
   files: browserFiles,
   reminders: browserReminders,
   sounds: browserSounds,

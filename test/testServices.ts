@@ -80,7 +80,7 @@ export function testServices() {
     },
     sha256: async (text: string) => createHash('sha256').update(text).digest('hex'),
     allowsLoopbackHttp: true,
-    sharing: { shareText: async () => {}, copyText: async () => true },
+    clipboard: { copyText: async () => true },
     files: memoryFiles(),
     reminders: recordingReminders(clock),
     sounds: recordingSounds(),

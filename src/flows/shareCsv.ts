@@ -1,5 +1,5 @@
 import { spanOfPeriod, type DateRange } from '@/domain/period';
-import { csvOf } from '@/domain/statistics/csv';
+import { writeCsv } from '@/domain/statistics/csv';
 import { onlyCategory } from '@/domain/statistics/narrowed';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import type { SpanData } from '@/domain/userData';
@@ -8,6 +8,7 @@ import { zoneOf, type App } from '@/state/app';
 import { withDataDuring } from '@/state/loadData';
 import { showToast } from '@/state/toastStore';
 import { categoryLook } from '@/theme/categoryLook';
+import { shareFile } from './shareFile';
 
 function datesOf({ unit, first, last }: DateRange): string {
   if (unit === 'year') return first.slice(0, 4);
@@ -35,18 +36,15 @@ async function share(
   const records = recordsOfPeriod(sessions, range, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 
-  const text = csvOf(records, (id) => categoryLook(categories, id).name, zone);
-  try {
-    await app.services.sharing.shareText({ name, text });
-  } catch {
-    showToast({
-      text: t('export.failed'),
-      action: { label: t('common.tryAgain'), run: () => void shareCsv(app, range, categoryId) },
-    });
-  }
+  const nameOf = (id: string): string => categoryLook(categories, id).name;
+  await shareFile(app, {
+    name,
+    kind: 'table',
+    write: (append) => writeCsv(records, nameOf, zone, append),
+    tryAgain: () => void shareCsv(app, range, categoryId),
+  });
 }
 
-/** Opens the share sheet. Only a failure is reported, as the system never tells what came of it. */
 export async function shareCsv(app: App, range: DateRange, categoryId?: string): Promise<void> {
   await withDataDuring(app, spanOfPeriod(range, zoneOf(app)), (data) =>
     share(app, range, data, categoryId),

@@ -1,6 +1,6 @@
 import type { Steps } from '@/core/steps';
 import { t } from '@/i18n/strings';
-import type { FileKind } from '@/services/files';
+import type { FileKind, NewFile } from '@/services/files';
 import type { App } from '@/state/app';
 import { runSteps } from '@/state/runSteps';
 import { hideToast, showToast } from '@/state/toastStore';
@@ -18,7 +18,8 @@ interface FileToShare {
 /** Android refuses a second sheet, so a double tap would be reported as a failure. */
 let isSharing = false;
 
-async function writeAndShare(app: App, { name, kind, write }: FileToShare): Promise<boolean> {
+/** Null if cancelled. */
+async function written(app: App, { name, kind, write }: FileToShare): Promise<NewFile | null> {
   const controller = new AbortController();
   const action = { label: t('common.cancel'), run: () => controller.abort() };
   let toldPercent: number | undefined;
@@ -31,10 +32,9 @@ async function writeAndShare(app: App, { name, kind, write }: FileToShare): Prom
 
   const file = app.services.files.create(name, kind);
   const { signal } = controller;
-  if (!(await runSteps(app, write(file.append), { signal, onProgress }))) return false;
+  if (!(await runSteps(app, write(file.append), { signal, onProgress }))) return null;
   if (toldPercent !== undefined) hideToast();
-  await file.share();
-  return true;
+  return file;
 }
 
 /**
@@ -44,11 +44,14 @@ async function writeAndShare(app: App, { name, kind, write }: FileToShare): Prom
 export async function shareFile(app: App, file: FileToShare): Promise<boolean> {
   if (isSharing) return false;
   isSharing = true;
+  let made: NewFile | null = null;
   try {
-    return await writeAndShare(app, file);
+    made = await written(app, file);
+    await made?.share();
+    return made !== null;
   } catch {
     const action = { label: t('common.tryAgain'), run: file.tryAgain };
-    showToast({ text: t('export.failed'), action });
+    showToast({ text: t(made ? 'export.failed' : 'export.notWritten'), action });
     return false;
   } finally {
     isSharing = false;

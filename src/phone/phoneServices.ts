@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { Services } from '@/services/services';
 import { applyAppearance } from './appearance';
+import { clipboard } from './clipboard';
 import { clock } from './clock';
 import { DateTimeField } from './DateTimeField';
 import { files } from './files';
@@ -14,7 +15,6 @@ import { reminders } from './reminders';
 import { watchScreenReader } from './screenReader';
 import { secrets } from './secrets';
 import { sha256 } from './sha256';
-import { sharing } from './sharing';
 import { sounds } from './sounds';
 import { storage } from './storage';
 
@@ -26,7 +26,7 @@ export const phoneServices: Services = {
   locales,
   randomness,
   sha256,
-  sharing,
+  clipboard,
   files,
   reminders,
   sounds,

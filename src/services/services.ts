@@ -30,9 +30,7 @@ export interface Randomness {
 
 export type Haptic = 'press' | 'tick' | 'success';
 
-export interface Sharing {
-  /** Opens the share sheet. Resolving does not mean that anything was saved. */
-  shareText(file: { name: string; text: string }): Promise<void>;
+export interface Clipboard {
   /** False if the clipboard refused. */
   copyText(text: string): Promise<boolean>;
 }
@@ -46,7 +44,7 @@ export interface Services {
   readonly randomness: Randomness;
   /** In lower-case hex. */
   readonly sha256: (text: string) => Promise<string>;
-  readonly sharing: Sharing;
+  readonly clipboard: Clipboard;
   readonly files: Files;
   readonly reminders: ReminderScheduler;
   readonly sounds: SoundPlayer;

@@ -60,13 +60,14 @@ for (const [width, height] of [
   [375, 667],
   [390, 844],
 ]) {
-  test(`Join, and after a reinstall Restore, are in view at ${width} × ${height}`, async ({
+  test(`Join, Import, and after a reinstall Restore, are in view at ${width} × ${height}`, async ({
     app,
     page,
   }) => {
     await app.resize({ width, height });
     await app.open();
     await expectInSight(app.button(/join/i));
+    await expectInSight(app.button('Import a file'));
 
     await plant(page, 'sweephand-secrets', 'sync.key', keyFrom(new Uint8Array(KEY_RANDOM_BYTES)));
     await page.reload();

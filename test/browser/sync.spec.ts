@@ -48,7 +48,7 @@ test('a session recorded offline reaches a second device once back online', asyn
   await expect(app.text('On · Last synced 10:42')).toBeVisible({ timeout: 35_000 });
 
   await other.open('/', { time: '10:45' });
-  await other.button('Already use Sweephand? Join with a key').click();
+  await other.button('Join with a key').click();
   await join(other, serverUrl.replace('http://', ''), key.toLowerCase());
   await expect(other.text('Last synced 10:45')).toBeVisible();
   await other.button('Back').click();

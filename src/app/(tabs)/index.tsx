@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { DialScreen } from '@/features/dial/DialScreen';
+import { FirstLaunchImport } from '@/features/export/FirstLaunchImport';
 import { FirstLaunchSync } from '@/features/sync/FirstLaunchSync';
 import { TimerTab } from '@/features/timer/TimerTab';
 import { useData } from '@/hooks/useData';
@@ -9,6 +10,13 @@ export default function DialRoute(): ReactNode {
   return running ? (
     <TimerTab session={running} />
   ) : (
-    <DialScreen firstLaunchOffer={<FirstLaunchSync />} />
+    <DialScreen
+      firstLaunchOffer={
+        <>
+          <FirstLaunchSync />
+          <FirstLaunchImport />
+        </>
+      }
+    />
   );
 }

@@ -71,7 +71,9 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
             {isFirstLaunch ? (
               <>
                 <StartersCard isNeeded={hasTriedRing} />
-                {firstLaunchOffer}
+                <View style={tw`flex-row flex-wrap justify-center gap-x-6`}>
+                  {firstLaunchOffer}
+                </View>
               </>
             ) : (
               <>

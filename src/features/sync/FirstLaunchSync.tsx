@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Touchable } from '@/components/controls/Touchable';
-import { Text } from '@/components/text/Text';
+import { View } from 'react-native';
+import { LinkButton } from '@/components/controls/LinkButton';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { RestoreChoice } from './RestoreChoice';
@@ -16,12 +16,13 @@ export function FirstLaunchSync(): ReactNode {
   const isPaired = useSyncLink((link) => link.isPaired);
   const canRestore = useCanRestore();
   if (isPaired) return null;
-  if (canRestore) return <RestoreChoice onRestore={() => open('restore')} />;
+  if (!canRestore)
+    return (
+      <LinkButton icon="key-outline" label={t('sync.join.title')} onPress={() => open('join')} />
+    );
   return (
-    <Touchable onPress={() => open('join')} style={tw`min-h-11 justify-center`}>
-      <Text variant="row" color="action" style={tw`text-center`}>
-        {t('sync.join.firstLaunch')}
-      </Text>
-    </Touchable>
+    <View style={tw`w-full`}>
+      <RestoreChoice onRestore={() => open('restore')} />
+    </View>
   );
 }

@@ -16,12 +16,12 @@ const spokenKey = (groups: readonly string[]): string =>
 /** The key stays out of sight until it is asked for. */
 export function KeyPanel({ syncKey }: { readonly syncKey: string }): ReactNode {
   const { tw } = useTheme();
-  const { sharing } = useApp().services;
+  const { clipboard } = useApp().services;
   const [isShown, setIsShown] = useState(false);
   const groups = keyGroups(syncKey);
 
   async function copy(): Promise<void> {
-    const isCopied = await sharing.copyText(writtenKey(syncKey)).catch(() => false);
+    const isCopied = await clipboard.copyText(writtenKey(syncKey)).catch(() => false);
     if (!isCopied) setIsShown(true);
     showToast({ text: t(isCopied ? 'sync.key.copied' : 'sync.key.notCopied') });
   }

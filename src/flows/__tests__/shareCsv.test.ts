@@ -4,23 +4,18 @@ import { periodAround } from '@/domain/period';
 import { csvOf } from '@/domain/statistics/csv';
 import { hideToast, toastStore } from '@/state/toastStore';
 import { aCategory, aRecord, aRunningSession, iso } from '@test/rows';
+import { manyRecords } from '@test/sync/household';
 import { testDevice } from '@test/testDevice';
 import { shareCsv } from '../shareCsv';
 
 const study = aCategory('Study', 2);
+const year2026 = periodAround('2026-01-01', 'year', 'monday');
 const read = (text) => parse(text, { header: true, delimiter: ',', newline: '\r\n' }).data;
 
-async function share(
-  rows,
-  { day = '2027-01-07', unit = 'month', zone = 'UTC', shareText = jest.fn() } = {},
-) {
-  const { app } = await testDevice({
-    rows: [study, ...rows],
-    zone,
-    services: { sharing: { shareText } },
-  });
+async function share(rows, { day = '2027-01-07', unit = 'month', zone = 'UTC' } = {}) {
+  const { app, files } = await testDevice({ rows: [study, ...rows], zone });
   await shareCsv(app, periodAround(day, unit, 'monday'));
-  return shareText.mock.lastCall?.[0];
+  return files.shared[0];
 }
 
 function cellFor(text) {
@@ -45,7 +40,7 @@ test('each record is a row, with its plan apart, and nothing is claimed about th
     aRunningSession(study, '09:30', '10:30'),
   ]);
   expect(file.text.split('\r\n')).toEqual([
-    '"category","actual_start","actual_end","actual_minutes","planned_start","planned_end","planned_minutes","first_estimate_minutes","note"',
+    '\uFEFF"category","actual_start","actual_end","actual_minutes","planned_start","planned_end","planned_minutes","first_estimate_minutes","note"',
     '"Study","2027-01-07T07:00:00+00:00","2027-01-07T07:50:20+00:00",50.33,"2027-01-07T07:00:00+00:00","2027-01-07T07:45:00+00:00",45,30,"Chapter 4"',
     '"Study","2027-01-07T08:00:00+00:00","2027-01-07T09:00:00+00:00",60,,,,,',
   ]);
@@ -111,29 +106,58 @@ test('a record across two months is whole in the first, and not repeated in the 
 });
 
 test('a share sheet that fails to open is reported, and can be tried again', async () => {
-  const shareText = jest.fn().mockRejectedValueOnce(new Error('No activity'));
-  await share([aRecord(study, '08:00', '09:00')], { shareText });
+  const { app, files } = await testDevice({ rows: [study, ...manyRecords(study, 1)] });
+  jest.spyOn(files, 'openSheet').mockRejectedValueOnce(new Error('No activity'));
+  await shareCsv(app, year2026);
   const { text, action } = toastStore.getState().message;
   expect(text).toBe('Sharing didn’t open.');
   action.run();
-  expect(shareText).toHaveBeenCalledTimes(2);
+  await new Promise(setImmediate);
+  expect(files.shared).toHaveLength(1);
+});
+
+test('the file starts with a byte order mark, without which Excel garbles "Übung 勉強"', async () => {
+  const practice = aCategory('Übung 勉強', 1);
+  const { text } = await share([practice, aRecord(practice, '08:00', '09:00')]);
+  expect([...Buffer.from(text).subarray(0, 4)]).toEqual([0xef, 0xbb, 0xbf, 0x22]);
+  expect(read(text)).toMatchObject([{ category: 'Übung 勉強' }]);
+});
+
+describe('a long range', () => {
+  const records = manyRecords(study, 1001);
+
+  test('is one table, and a double tap shares it once', async () => {
+    const { app, files } = await testDevice({ rows: [study, ...records] });
+    await Promise.all([shareCsv(app, year2026), shareCsv(app, year2026)]);
+    const text = `\uFEFF${csvOf(records, () => 'Study', 'UTC')}`;
+    expect(files.shared).toEqual([{ name: 'sweephand-2026.csv', text }]);
+    expect(toastStore.getState().message).toBeNull();
+  });
+
+  test('shows its progress, and can be cancelled', async () => {
+    const { app, files } = await testDevice({ rows: [study, ...records] });
+    const sharing = shareCsv(app, year2026);
+    const { text, action } = toastStore.getState().message;
+    expect([text, action.label]).toEqual(['Making the file: 20%', 'Cancel']);
+    action.run();
+    await sharing;
+    expect(files.shared).toEqual([]);
+  });
 });
 
 test('one category’s file has its records alone, with those merged into it, and bears its name', async () => {
   const client = aCategory('R&D / Müller', 1);
   const former = aCategory('Müller', 1, { mergedInto: client.id });
-  const shareText = jest.fn();
-  const { app } = await testDevice({
+  const { app, files } = await testDevice({
     rows: [
       ...[study, client, former],
       aRecord(client, '06:00', '07:00'),
       aRecord(study, '07:00', '08:00'),
       aRecord(former, '08:00', '08:30'),
     ],
-    services: { sharing: { shareText } },
   });
   await shareCsv(app, { unit: 'custom', first: '2026-10-01', last: '2027-01-07' }, client.id);
-  const { name, text } = shareText.mock.lastCall[0];
+  const [{ name, text }] = files.shared;
   expect(name).toBe('sweephand-R-D-Müller-2026-10-01-to-2027-01-07.csv');
   expect(read(text).map((row) => row.actual_minutes)).toEqual(['60', '30']);
 });

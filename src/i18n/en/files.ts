@@ -1,5 +1,5 @@
 export const files = {
-  'files.title': 'Export and import',
+  'files.title': 'Import and export',
   'files.records.one': '1 record',
   'files.records.other': '{count, number} records',
   'files.planItems.one': '1 plan item',
@@ -9,14 +9,22 @@ export const files = {
   'files.timers': 'a running timer',
   'files.settings': 'settings',
 
+  'export.share': 'Share as CSV',
+  'export.nothingStarts': 'No record starts in this range.',
+  'export.failed': 'Sharing didn’t open.',
+  'export.notWritten': 'The file couldn’t be made. Free some storage.',
   'export.progress': 'Making the file: {percent}%',
-  'export.group': 'Spreadsheet',
+  'export.group': 'Export',
   'export.about': 'A CSV file, with each record’s category, actual and planned times, and note.',
   'export.range': 'Range',
   'export.range.month': 'Month',
   'export.range.year': 'Year',
   'export.range.all': 'All',
   'export.range.custom': 'Dates',
+  'export.first': 'First day',
+  'export.first.chosen': 'From {date}',
+  'export.last': 'Last day',
+  'export.last.chosen': 'To {date}',
 
   'backup.group': 'Backup',
   'backup.about':

@@ -49,15 +49,4 @@ export const statistics = {
   'estimates.week.one': '{dates}: {percent}% off in 1 session',
   'estimates.week.other': '{dates}: typically {percent}% off in {count} sessions',
   'estimates.emptyWeek': '{dates}: no planned sessions',
-
-  'export.title': 'Export',
-  'export.share': 'Share as CSV',
-  'export.intro': 'Share a month of records as CSV, which any spreadsheet can read.',
-  'export.count.one': '1 record',
-  'export.count.other': '{count, number} records',
-  'export.empty': 'No records in this month.',
-  'export.contents':
-    'Each row has the category, the actual and planned times and durations, and the note. An overnight record goes with the day it started.',
-  'export.nothingStarts': 'No record starts in this range.',
-  'export.failed': 'Sharing didn’t open.',
 } as const;

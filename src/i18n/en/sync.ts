@@ -83,7 +83,6 @@ export const sync = {
   'sync.join.erased': 'That key no longer works: its copy on the server was erased.',
   'sync.join.failed': 'Couldn’t join – {cause}. Nothing has changed.',
   'sync.join.confirm': 'Join',
-  'sync.join.firstLaunch': 'Already use Sweephand? Join with a key',
   'sync.join.enter': 'Enter your key',
   'sync.join.another': 'Join with another key',
   'sync.replace.title': 'Replace this device’s key?',

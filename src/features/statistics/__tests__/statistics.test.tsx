@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Share } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { sharing } from '@/phone/sharing';
 import { commit } from '@/state/commit';
 import { goToTab, press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aRecord } from '@test/rows';
@@ -34,14 +32,15 @@ test('a tap on the ribbon opens the record, and a cancelled one does not', async
   expect(screen).toHavePathname(`/session/${record.id}`);
 });
 
-test('the shown range goes to the system’s share sheet as text', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await renderApp('/statistics?range=day', { rows, services: { sharing } });
+test('the shown range goes to the share sheet as a file', async () => {
+  const { files } = await renderApp('/statistics?range=day', { rows });
   await press('Share as CSV');
-  expect(share.mock.lastCall[0]).toEqual({
-    title: 'sweephand-2027-01-07.csv',
-    message: expect.stringContaining('"Study","2027-01-07T08:00:00+00:00"'),
-  });
+  expect(files.shared).toEqual([
+    {
+      name: 'sweephand-2027-01-07.csv',
+      text: expect.stringContaining('"Study","2027-01-07T08:00:00+00:00"'),
+    },
+  ]);
 });
 
 test('the figures rest while out of view, catch up on return, and move on at midnight', async () => {

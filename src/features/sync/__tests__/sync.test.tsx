@@ -28,7 +28,7 @@ test('turning on shows the time of the sync, and the key only when asked', async
 
   const shownKey = keyGroups(keyOf(device)).join(' ');
   expect(screen.queryByText(shownKey)).toBeNull();
-  jest.spyOn(device.sharing, 'copyText').mockRejectedValue(new Error('No clipboard'));
+  jest.spyOn(device.clipboard, 'copyText').mockRejectedValue(new Error('No clipboard'));
   await tap('Copy key');
   expect(screen.getByText(/wasn’t copied/)).toBeOnTheScreen();
   expect(screen.getByText(shownKey)).toBeVisible();
