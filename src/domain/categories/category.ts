@@ -2,13 +2,15 @@ import { accepted, refused, type Outcome } from '@/core/outcome';
 import { countCodePoints } from '@/core/text';
 import { toIso, type Instant } from '@/core/time';
 import { MAX_NAME_LENGTH, type Slot } from '../limits';
-import type { Category } from '../rows';
+import type { Category, WeeklyTarget } from '../rows';
 import { newRow } from '../stamps';
 import type { Catalog } from './catalog';
 
 export interface CategoryDraft {
   readonly name: string;
   readonly slot: Slot;
+  /** Null takes the target away. Left out, it stays. */
+  readonly weeklyTarget?: WeeklyTarget | null;
 }
 
 export type NameProblem = 'empty' | 'tooLong' | 'taken' | 'takenByArchived';
@@ -66,13 +68,14 @@ export function addedCategory(
     isActiveInSlot: takesRing(catalog, draft.slot),
     archived: false,
     createdAt: toIso(now),
+    ...(draft.weeklyTarget && { weeklyTarget: draft.weeklyTarget }),
   });
 }
 
 export function editedCategory(
   catalog: Catalog,
   category: Category,
-  { name: typed, slot }: CategoryDraft,
+  { name: typed, slot, weeklyTarget = category.weeklyTarget }: CategoryDraft,
 ): Outcome<Category, NameProblem> {
   // Sync can bring a namesake, which must not block an edit that keeps the name.
   const name = checkName(typed, isSameName(typed, category.name) ? [] : catalog.all);
@@ -81,7 +84,7 @@ export function editedCategory(
     slot === category.slot
       ? category.isActiveInSlot
       : !category.archived && takesRing(catalog, slot);
-  return accepted({ ...category, name: name.value, slot, isActiveInSlot });
+  return accepted({ ...category, name: name.value, slot, isActiveInSlot, weeklyTarget });
 }
 
 export const archivedCategory = (category: Category): Category => ({

@@ -32,6 +32,7 @@ const foldedNamesakes: Step = ({ all, active }) =>
         archived: namesakes.every(({ archived }) => archived),
         slot: (onRing ?? oldest).slot,
         isActiveInSlot: onRing !== undefined,
+        weeklyTarget: namesakes.find(({ weeklyTarget }) => weeklyTarget)?.weeklyTarget,
       },
       ...others.map((other) => ({ ...other, mergedInto: oldest.id, mergedAs: other.name })),
     ];

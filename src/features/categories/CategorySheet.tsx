@@ -14,6 +14,8 @@ import { archiveCategory, saveCategory } from '@/state/categoryActions';
 import type { Undo } from '@/state/commit';
 import { offerUndo } from '@/state/toastStore';
 import { SlotField } from './SlotField';
+import { TargetField } from './TargetField';
+import { useTargetDraft } from './useTargetDraft';
 
 /** A category to edit or, with no id, a slot to add one to. */
 export interface CategoryTarget {
@@ -39,9 +41,12 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
   const [name = saved.name, setName] = useState<string>();
   const [slot = saved.slot, setSlot] = useState<Slot>();
   const [problem, setProblem] = useState<NameProblem>();
+  const weekly = useTargetDraft(existing?.weeklyTarget);
 
   function saveAnd(finish: (category: Category, undo: Undo) => void): void {
-    const outcome = saveCategory(app, { name, slot }, existing);
+    const weeklyTarget = weekly.submit();
+    if (weeklyTarget === undefined) return;
+    const outcome = saveCategory(app, { name, slot, weeklyTarget }, existing);
     if (!outcome.ok) return setProblem(outcome.problem);
     finish(outcome.value, outcome.undo);
     onClose();
@@ -64,7 +69,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
   return (
     <Sheet
       title={t(existing ? 'categories.editTitle' : 'categories.newTitle')}
-      hasUnsavedChanges={name !== saved.name || slot !== saved.slot}
+      hasUnsavedChanges={name !== saved.name || slot !== saved.slot || weekly.isChanged}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -94,6 +99,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
         onSubmitEditing={save}
       />
       <SlotField value={slot} onChange={setSlot} />
+      <TargetField {...weekly.field} />
     </Sheet>
   );
 }
