@@ -31,3 +31,10 @@ export const plant = (page: Page, ...entry: [store: string, key: string, value: 
       }),
     entry,
   );
+
+/** Launches the app again, as if it had last been open in another zone. */
+export async function arriveFrom(page: Page, zone: string) {
+  const hints = { format: 2, travel: { zone, homeZone: zone, isUnanswered: false } };
+  await plant(page, 'sweephand', 'sweephand/hints', JSON.stringify(hints));
+  await page.reload();
+}

@@ -22,6 +22,7 @@ export interface TargetFieldProps {
 
 export function TargetField(props: TargetFieldProps): ReactNode {
   const { bound, hours, minutes, isInvalid, onBound, onHours } = props;
+  const reading = minutes === undefined ? undefined : durationText(minutes * MINUTE);
   return (
     <>
       <Field label={t('target.label')}>
@@ -39,7 +40,7 @@ export function TargetField(props: TargetFieldProps): ReactNode {
       {bound !== 'none' && (
         <TextField
           label={t('target.hours')}
-          aside={minutes === undefined ? undefined : durationText(minutes * MINUTE)}
+          aside={reading === hours ? undefined : reading}
           error={isInvalid ? t('target.hours.problem') : undefined}
           value={hours}
           onChangeText={onHours}

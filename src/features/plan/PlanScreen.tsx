@@ -16,7 +16,6 @@ import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { Carrier } from './carry/carrier';
 import { HeldLabel } from './carry/HeldLabel';
-import { CarryOnCard } from './CarryOnCard';
 import { copyAndTell } from './copyAndTell';
 import { DueCard } from './DueCard';
 import { PlanItemSheet } from './editor/PlanItemSheet';
@@ -26,7 +25,7 @@ import { newItemTime, type ItemTime } from './itemTime';
 import { usePrefersList } from './list/usePrefersList';
 import { WeekList } from './list/WeekList';
 import { useShownDays } from './useShownDays';
-import { WeekTargets } from './WeekTargets';
+import { WeekOverview } from './WeekOverview';
 
 const MORNING_MINUTE = 9 * 60;
 
@@ -93,8 +92,7 @@ export function PlanScreen(): ReactNode {
         />
         <HeldLabel carrier={carrier} />
       </View>
-      <WeekTargets firstDay={week.first} />
-      <CarryOnCard />
+      {!isList && <WeekOverview firstDay={week.first} />}
       <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
         {isList ? (
           <WeekList firstDay={week.first} onCopy={copy} onEdit={setEdited} />

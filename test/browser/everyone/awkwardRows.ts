@@ -1,4 +1,4 @@
-import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '../../rows';
+import { aCategory, aPlanItem, aRecord, aRunningSession, iso, nextId } from '../../rows';
 
 export const long = aCategory('Wohnungsbaugenossenschaftswahl', 1);
 const emoji = aCategory('👩🏽‍💻 Side project 🎸🎧📚 at night', 2);
@@ -10,9 +10,10 @@ const archived = aCategory('An old job with a lengthy name', 5, {
 });
 const categories = [long, emoji, cjk, rightToLeft, archived];
 const note = 'Second draft, and all of its footnotes. '.repeat(5).trim();
+const label = 'Differentialgleichungen, Übungsgruppe im großen Hörsaal 0.12';
 
 /** What the user wrote, which alone may be cut short with an ellipsis. */
-export const USER_TEXTS = [...categories.map(({ name }) => name), note];
+export const USER_TEXTS = [...categories.map(({ name }) => name), note, label];
 
 export const record = aRecord(emoji, '07:00', '08:05', {
   plannedEnd: iso('08:15'),
@@ -41,4 +42,22 @@ export const rows = [
 export const withTimer = (start: string, plannedEnd: string) => [
   ...rows,
   aRunningSession(long, start, plannedEnd),
+];
+
+const seriesId = nextId();
+
+/** Weekly targets, and a daily series that runs long and is about to end. */
+export const withSeries = [
+  ...rows.flatMap((row) => {
+    if (row.kind === 'planItem') return [];
+    return row.kind === 'category'
+      ? { ...row, weeklyTarget: { bound: 'atLeast', minutes: 750 } }
+      : row;
+  }),
+  ...['03', '04', '05', '06', '08', '09'].map((date) =>
+    aPlanItem(long, `2027-01-${date}T09:00Z`, 60, {
+      label,
+      series: { id: seriesId, day: `2027-01-${date}`, weekdays: [0, 1, 2, 4, 5, 6] },
+    }),
+  ),
 ];

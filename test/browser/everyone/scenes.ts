@@ -2,8 +2,8 @@ import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
 import { aCategory, nextId } from '../../rows';
 import { join, turnOn } from '../../sync/syncPage';
 import type { AppDriver } from '../AppDriver';
-import { plant } from '../store';
-import { long, record, rows, withTimer } from './awkwardRows';
+import { arriveFrom, plant } from '../store';
+import { long, record, rows, withSeries, withTimer } from './awkwardRows';
 
 /** A button to press, by its name, or anything else to do. */
 type Step = string | RegExp | ((app: AppDriver) => Promise<unknown>);
@@ -50,6 +50,7 @@ const forgotten = { path: '/timer', rows: running, time: '2027-01-09T21:55Z' };
 /** Switched after 45 of its 75 minutes, so that the first timer can be resumed. */
 const switched = { path: '/', rows: running, steps: ['Switch', /^Switch to .*Side project/] };
 const thenSideProject = [`Start ${long.name}`, 'Then…', /^Then .*Side project/];
+const term = { path: '/plan', rows: withSeries };
 const editor = `/session/${record.id}`;
 
 /** Every screen, sheet and dialog. A scene without `rows` has the awkward ones. */
@@ -184,6 +185,25 @@ export const SCENES: Record<string, Scene> = {
   'Plan of one day': { path: '/plan', steps: [/^Show only Tue/], shows: '1 h' },
   'Plan as a list': { path: '/plan', steps: ['Show as a list'], shows: /15:00–16:30/ },
   'plan item sheet': { path: '/plan', steps: [/Thursday 10:10/], shows: 'Edit plan item' },
+  'Plan with targets and a series that ends': { ...term, shows: 'Carry on' },
+  'Plan as lived, as a list': { ...term, steps: ['Show as a list'], shows: 'Skipped' },
+  'sheet of a repeating item': { ...term, steps: [/Friday 09:00/], shows: 'Plan it that way' },
+  'dialog asking which of a series': {
+    ...term,
+    steps: [/Friday 09:00/, 'Delete'],
+    shows: 'This and following',
+  },
+  'Dial after a journey': {
+    path: '/',
+    steps: [({ page }) => arriveFrom(page, 'Asia/Tokyo')],
+    shows: 'Keep clock times',
+  },
+  'category sheet with a target': {
+    ...term,
+    path: '/categories',
+    steps: [`Edit ${long.name}`],
+    shows: 'Hours a week',
+  },
   'plan item sheet with no category': {
     path: '/plan',
     rows: [],

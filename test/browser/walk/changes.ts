@@ -23,6 +23,8 @@ export const CHANGES = {
   'add a plan item': (was, row) => !was.id && row.kind === 'planItem',
   'move a plan item': (was, row) => differs(was, row, 'start'),
   'delete a plan item': (was, row) => was.durationMin && row.deleted,
+  'start a series': (was, row) => !was.series && row.series,
+  'set a weekly target': (was, row) => !was.weeklyTarget && row.weeklyTarget,
   'add a category': (was, row) => !was.id && row.kind === 'category',
   'rename a category': (was, row) => differs(was, row, 'name'),
   'move a category': (was, row) => differs(was, row, 'slot'),

@@ -14,6 +14,7 @@ import {
   typeInstant,
 } from './forms';
 import { MENDING } from './mending';
+import { PLANNING, SCOPE } from './planning';
 import type { Walker } from './Walker';
 
 const PLAN_ITEM = /day \d\d:\d\d, /;
@@ -156,9 +157,12 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     if (!item) return;
     const by = { x: random.integer(-100, 100), y: random.pick([-90, -40, 40, 90]) };
     await walker.act('drag the grid', item.name, () => drag(walker, item, by));
+    await walker.tap(SCOPE);
     if (await walker.tap(PLAN_ITEM)) await walker.tap(/^Delete$/);
+    await walker.tap(SCOPE);
     await perhapsUndo(walker);
   },
+  ...PLANNING,
   async function addAndArchiveCategory(walker) {
     await openCategories(walker);
     await walker.tap(/^Add category/);

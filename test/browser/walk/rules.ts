@@ -71,6 +71,13 @@ export function brokenRules({ before, after, now, tapped }: Step) {
     'a plan item lasts 5 to 720 minutes': planItems.filter(
       ({ durationMin }) => !Number.isInteger(durationMin) || durationMin < 5 || durationMin > 720,
     ),
+    'a label has 60 characters at most': planItems.filter(
+      ({ label }) => lengthOf(label ?? '') > 60,
+    ),
+    'a series has one coming item a day': repeats(
+      planItems.filter(({ series, start }) => series && Date.parse(start) > now),
+      ({ series }) => series.id + series.day,
+    ),
     'each category referred to exists': [...sessions, ...planItems].filter(
       ({ categoryId }) => !categories.some(({ id }) => id === categoryId),
     ),

@@ -1,11 +1,14 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { daysFrom, type Day } from '@/core/days';
+import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { CopyOffer } from '../CopyOffer';
 import type { ItemTime } from '../itemTime';
 import { useIsWeekEmpty } from '../usePlan';
+import { WeekOverview } from '../WeekOverview';
 import { DayList } from './DayList';
 
 interface WeekListProps {
@@ -20,9 +23,13 @@ export const WeekList = memo(function WeekList({
   onCopy,
   onEdit,
 }: WeekListProps): ReactNode {
+  const { tw } = useTheme();
   const isEmpty = useIsWeekEmpty(firstDay);
   return (
     <ScrollBody key={firstDay} covered={0}>
+      <View style={tw`-mx-4 -mb-2`}>
+        <WeekOverview firstDay={firstDay} />
+      </View>
       {isEmpty ? (
         <EmptyState text={t('plan.emptyList')}>
           <CopyOffer firstDay={firstDay} onCopy={onCopy} />

@@ -1,0 +1,43 @@
+import { DAY } from '@/core/time';
+import { goTo, NOTES, perhapsUndo, submit, typeInstant } from './forms';
+import type { Walker } from './Walker';
+
+export const SCOPE = /^This (one|and following)$/;
+
+export const PLANNING: ((walker: Walker) => Promise<unknown>)[] = [
+  async function runASeries(walker) {
+    const label = `Term ${walker.trail.length}`;
+    const item = new RegExp(`${label}, `);
+    await goTo(walker, 'Plan');
+    await walker.tap(/^Show as a list$/);
+    await walker.tap(/^Add to plan$/);
+    await walker.type('Label', label);
+    await typeInstant(walker, 'Start', walker.now + DAY);
+    await walker.tap(/^Every week$/, '[role=switch]');
+    await walker.type('Until', new Date(walker.now + 10 * DAY).toISOString().slice(0, 10));
+    await walker.tap(/^Save$/);
+    await walker.tap(/^(Carry on|Let it end)$/);
+
+    if (!(await walker.tap(item))) return;
+    await walker.type('Duration', String(walker.random.integer(61, 180)));
+    await walker.tap(/^Save$/);
+    await walker.tap(SCOPE);
+    await perhapsUndo(walker);
+
+    await walker.tap(item);
+    if (walker.oneIn(2)) await walker.tap(/^Delete$/);
+    else await submit(walker, () => walker.type('Label', walker.random.pick(NOTES)));
+    await walker.tap(SCOPE);
+    await perhapsUndo(walker);
+  },
+  async function setATarget(walker) {
+    await goTo(walker, 'Dial');
+    await walker.tap(/^Categories$/);
+    await walker.tap(/^Edit /);
+    await walker.tap(/^At (least|most)$/, '[role=radio]');
+    for (const hours of [walker.random.pick(['0', '169', 'lots', '7,5']), '9']) {
+      await walker.type('Hours a week', hours);
+      await walker.tap(/^Save$/);
+    }
+  },
+];
