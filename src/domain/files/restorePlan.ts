@@ -2,6 +2,7 @@ import { firstPassing } from '@/core/search';
 import { eachSlice, type Steps } from '@/core/steps';
 import type { IsoTime } from '@/core/time';
 import { catalogOf, type Catalog } from '../categories/catalog';
+import { nameKey } from '../categories/category';
 import { duplicatesAmong } from '../merge/duplicates';
 import { mergeRow } from '../merge/mergeRow';
 import { changedParts } from '../merge/parts';
@@ -19,6 +20,8 @@ export interface RestorePlan {
   readonly deletedSince: readonly LiveRow[];
   /** Deletions of rows that the device never had, kept so that sync does not bring those back. */
   readonly deletions: readonly Row[];
+  /** Categories that the device has under another id. They are stored, and then folded. */
+  readonly namesakes: readonly LiveRow[];
   readonly alreadyHere: readonly LiveRow[];
 }
 
@@ -62,11 +65,13 @@ export function* planRestore(
   stored: Stored,
 ): Steps<RestorePlan> {
   const catalog = jointCatalog(data.categories, rows);
+  const ownNames = new Set(data.categories.all.map(({ name }) => nameKey(name)));
   const deletions: Row[] = [];
   const fates: Record<Exclude<keyof RestorePlan, 'deletions'>, LiveRow[]> = {
     added: [],
     updated: [],
     deletedSince: [],
+    namesakes: [],
     alreadyHere: [],
   };
 
@@ -76,6 +81,7 @@ export function* planRestore(
       return merged !== own && changedParts(own, merged).length > 0 ? 'updated' : 'alreadyHere';
     }
     if (hasTwin(row, data, catalog)) return 'alreadyHere';
+    if (row.kind === 'category' && ownNames.has(nameKey(row.name))) return 'namesakes';
     return own && wasDeletedByHand(own, row) ? 'deletedSince' : 'added';
   }
 

@@ -55,7 +55,12 @@ export async function restore(
 ): Promise<void> {
   app.archive.keepAside(backup.unknownRows);
   return runImport(app, {
-    rows: plan.deletions.concat(plan.updated, plan.added, bringsBack ? plan.deletedSince : []),
+    rows: plan.deletions.concat(
+      plan.namesakes,
+      plan.updated,
+      plan.added,
+      bringsBack ? plan.deletedSince : [],
+    ),
     store: (slice) => store(app, slice),
     establishedIds: establishedIds(await whenLoaded(app), backup),
   });
