@@ -1,4 +1,5 @@
 import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '../rows';
+import { expectInSight } from './everyone/bars';
 import { expect, test } from './fixtures';
 
 const work = aCategory('Work', 1);
@@ -59,7 +60,7 @@ test('a drag, an Extend and an overrun each say how far they run into the next i
   await expect(app.text('Runs 50 m into Study')).toBeVisible();
 });
 
-test('after such a Stop the rest of today can move later, with Undo, and the offer comes once', async ({
+test('after such a Stop the rest of today can move later, and the offer returns with Undo until it is declined', async ({
   app,
   page,
 }) => {
@@ -73,8 +74,33 @@ test('after such a Stop the rest of today can move later, with Undo, and the off
   await expect(app.text('11:10 · 1 h')).toBeVisible();
 
   await app.button('Undo').click();
+  await expect(app.button('Move later')).toBeVisible();
+  await app.button('Keep the plan').press('Enter');
   await expect(app.text('11:00 · 1 h')).toBeVisible();
   await page.reload();
   await expect(app.button('Start now')).toBeVisible();
   await expect(app.button('Move later')).toBeHidden();
 });
+
+for (const size of [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+]) {
+  test(`at ${size.width} wide, a late start’s offer is in sight on the timer and every tab`, async ({
+    app,
+  }) => {
+    await app.open('/plan', { rows: planned, time: '11:25' });
+    await app.resize(size);
+    await app.button('Start late').press('Enter');
+    for (const name of ['Move later', 'Stop', 'Switch']) await expectInSight(app.button(name));
+
+    await app.button(/^Hide/).click();
+    for (const tab of ['History', 'Statistics', 'Dial', 'Plan'] as const) {
+      await app.goToTab(tab);
+      await expectInSight(app.button('Move later'));
+    }
+    await app.button('Move later').press('Enter');
+    await expect(app.text('Moved the rest of today 25 m later')).toBeVisible();
+    await expect(app.button('Move later')).toBeHidden();
+  });
+}

@@ -33,15 +33,26 @@ function afterLateStart(timer: LivedSession, before: readonly LivedSession[]): S
   const delayMs = floorToMinute(timer.start - planned.start);
   // A drag that makes up for the late start with a shorter length delays nothing.
   const ms = Math.min(delayMs, floorToMinute(timer.end - planned.end));
-  return { id: `${timer.session.id} start`, cause: 'lateStart', item: planned.item, delayMs, ms };
+  const id = `${timer.session.id} start`;
+  return ms > 0 ? { id, cause: 'lateStart', item: planned.item, delayMs, ms } : null;
 }
 
 /** The item goes to when the user is free: now, or the end of the timer that they switched to. */
-function afterOverrun(data: SpanData, lately: readonly LivedSession[], now: Instant): Shift | null {
+function afterOverrun(
+  data: SpanData,
+  lately: readonly LivedSession[],
+  now: Instant,
+  answeredId?: string,
+): Shift | null {
   const freeAt = Math.max(now, ...lately.map(({ end }) => end));
-  for (const { session } of lately) {
-    if (session.state !== 'finished' || session.unplanned) continue;
-    const intrusion = intrusionOf(data, activitySpanOf(session, now), now);
+  const records = lately.filter(({ session }) => session.state === 'finished');
+  // Whoever has since been through another item has passed over the one that was run into.
+  const firstOpen = Math.max(
+    records.findLastIndex(({ begun }) => begun.length > 0),
+    records.findIndex(({ session }) => session.id === answeredId) + 1,
+  );
+  for (const { session } of records.slice(firstOpen)) {
+    const intrusion = !session.unplanned && intrusionOf(data, activitySpanOf(session, now), now);
     if (!intrusion) continue;
     const { item, ms: delayMs } = intrusion;
     const ms = floorToMinute(freeAt - fromIso(item.start));
@@ -50,10 +61,12 @@ function afterOverrun(data: SpanData, lately: readonly LivedSession[], now: Inst
   return null;
 }
 
+const restFrom = (data: SpanData, item: PlanItem, now: Instant, zone: Zone): PlanItem[] =>
+  waitingItems(data, { start: fromIso(item.start), end: midnightAfter(now, zone) }, now);
+
 /** None once the shift has been accepted. */
 function itemsToMove(data: SpanData, { id, item }: Shift, now: Instant, zone: Zone): PlanItem[] {
-  const rest = { start: fromIso(item.start), end: midnightAfter(now, zone) };
-  const items = waitingItems(data, rest, now);
+  const items = restFrom(data, item, now, zone);
   return items.some(({ movedFor }) => movedFor === id) ? [] : items;
 }
 
@@ -66,24 +79,19 @@ export function shiftToOffer(
 ): Shift | null {
   const since = now - OFFERED_FOR_MS - 1;
   const lately = livedSessions(data, { start: since, end: now + OFFERED_FOR_MS }, now);
-  const last = lately.at(-1);
-  if (!last) return null;
-
-  // Whoever has gone on to another item has passed over the one that was run into before that.
-  const unsettled = Math.max(
-    lately.findLastIndex(({ begun }) => begun.length > 0),
-    lately.findIndex(({ session }) => session.id === answeredId) + 1,
-  );
-  const hasJustStarted = last.session.state === 'running' && last.start > since;
+  const timer = lately.find(({ session, start }) => session.state === 'running' && start > since);
+  const late = timer && afterLateStart(timer, lately.slice(0, -1));
   const shift =
-    afterOverrun(data, lately.slice(unsettled), now) ??
-    (hasJustStarted ? afterLateStart(last, lately.slice(0, -1)) : null);
-  if (!shift || shift.ms <= 0 || shift.id === answeredId) return null;
+    late && restFrom(data, late.item, now, zone).length > 0
+      ? late
+      : afterOverrun(data, lately, now, answeredId);
+  if (!shift || shift.id === answeredId) return null;
 
-  const items = itemsToMove(data, shift, now, zone);
-  const staysToday = ({ start }: PlanItem): boolean =>
-    [0, shift.ms].every((ms) => dayOf(fromIso(start) + ms, zone) === dayOf(now, zone));
-  return items.length > 0 && items.every(staysToday) ? shift : null;
+  const last = itemsToMove(data, shift, now, zone).at(-1);
+  const isToday = (time: Instant): boolean => dayOf(time, zone) === dayOf(now, zone);
+  const staysToday =
+    last && [fromIso(shift.item.start), fromIso(last.start) + shift.ms].every(isToday);
+  return staysToday ? shift : null;
 }
 
 /** Today's items from the delayed one on that have not been begun, each later by as much. */

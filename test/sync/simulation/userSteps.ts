@@ -3,6 +3,9 @@ import { wallTimeOf } from '@/core/calendar';
 import { DAY, fromIso, MINUTE } from '@/core/time';
 import { APPEARANCES } from '@/domain/limits';
 import { draftOf } from '@/domain/plan/planItem';
+import { shiftToOffer } from '@/domain/plan/shift';
+import { sessionPlanFor } from '@/domain/plan/startFromPlan';
+import { startableItems } from '@/domain/plan/verdicts';
 import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
 import { historyLines } from '@/domain/sessions/historyLines';
 import { resumableRecords, resumedPlan } from '@/domain/sessions/resume';
@@ -25,6 +28,7 @@ import {
   splitRecord,
 } from '@/state/recordActions';
 import { changeSettings } from '@/state/settingsActions';
+import { acceptShift } from '@/state/shiftActions';
 import { runningSession, sendToTimer } from '@/state/timerActions';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { at } from '../../rows';
@@ -153,6 +157,25 @@ const changePlanItem = edit(planItems, (app, item, { random }) => {
   return savePlanItem(app, { ...draftOf(item), ...change }, { id: item.id }).undo;
 });
 
+/** One item that is overdue, and one after it. */
+function planToday(world: World, phone: Phone) {
+  const { categoryId } = aPlan(world, phone);
+  for (const minutes of [-20, 40])
+    savePlanItem(phone.app, {
+      categoryId,
+      start: phone.app.now() + minutes * MINUTE,
+      durationMin: 60,
+    });
+}
+
+const startItem = (world: World, phone: Phone) =>
+  withOneOf(world, startableItems(phone.device.data(), phone.app.now()), (item) =>
+    switchTo(phone, sessionPlanFor(item)),
+  );
+
+const shifts = ({ app, device }: Phone) =>
+  [shiftToOffer(device.data(), app.now(), 'UTC') ?? []].flat();
+
 const chooseSetting = ({ random }: World, { app }: Phone) =>
   changeSettings(
     app,
@@ -160,6 +183,7 @@ const chooseSetting = ({ random }: World, { app }: Phone) =>
       { appearance: random.pick(APPEARANCES) },
       { soundId: random.pick(SOUNDS) },
       { remindBefore5: random.pick([true, false]) },
+      { remindOfPlan: random.pick([true, false]) },
     ]),
   );
 
@@ -197,6 +221,9 @@ export const USER_STEPS: Steps = {
   ],
   deletePlanItem: [1, edit(planItems, (app, { id }) => deletePlanItem(app, id))],
   copyWeek: [2, by('edit', (_, { app }) => copyWeekBefore(app, '2027-01-11').undo)],
+  planToday: [2, by('edit', planToday)],
+  startItem: [4, by('stop', startItem)],
+  moveLater: [6, edit(shifts, acceptShift)],
   chooseSetting: [2, by('edit', chooseSetting)],
   turnOn: [4, (world, phone) => world.turnOn(phone)],
   turnOff: [1, (_, { app }) => void app.sync.turnOff()],
