@@ -48,6 +48,8 @@ const category = {
   mergedInto: z.nullish(z.guid()),
   /** The name that it was merged for, if the app merged it. */
   mergedAs: z.nullish(z.string()),
+  /** Deleted by the user, and kept in case sync brings a record that has it. */
+  removed: z.nullish(z.boolean()),
   weeklyTarget: z.nullish(z.looseObject(weeklyTarget)),
 };
 

@@ -10,6 +10,7 @@ import {
   type CategoryDraft,
   type NameProblem,
 } from '@/domain/categories/category';
+import { isInUse, mergedCategories, removedCategory } from '@/domain/categories/removal';
 import type { Category } from '@/domain/rows';
 import type { App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';
@@ -46,4 +47,17 @@ export const archiveCategory = (app: App, category: Category): Undo =>
 
 export function bringBackCategory(app: App, category: Category): void {
   commit(app, [returnedCategory(catalogIn(app), current(app, category))]);
+}
+
+export function mergeCategory(app: App, held: Category, target: Category): Undo {
+  const source = current(app, held);
+  commit(app, untickedRivals(catalogIn(app), archivedCategory(source)));
+  return commitWithUndo(app, mergedCategories(catalogIn(app), source, current(app, target)));
+}
+
+/** Null for one that is in use, or may be, as rows are still loading. */
+export function deleteCategory(app: App, held: Category): Undo | null {
+  const { all } = app.data.getState();
+  const category = current(app, held);
+  return all && !isInUse(all, category) ? commitCategory(app, removedCategory(category)) : null;
 }

@@ -1,3 +1,4 @@
+import { reinstatedCategories } from '@/domain/categories/removal';
 import { duplicatesAmong } from '@/domain/merge/duplicates';
 import { settledCategories } from '@/domain/merge/settleCategories';
 import { cutToNow, overtakenTimers } from '@/domain/merge/settleTimers';
@@ -32,6 +33,7 @@ function removeDuplicates(app: App, { categories, sessions, plan }: UserData): v
  * the categories that were there before keep their rings.
  */
 export function reconcile(app: App, establishedIds?: readonly string[]): void {
+  void withAllData(app, (data) => commit(app, reinstatedCategories(data), 'app'));
   reconcileDial(app, establishedIds);
   void withAllData(app, (data) => removeDuplicates(app, data));
 }

@@ -5,7 +5,7 @@ import type { Category } from '../rows';
 import { stampOf, stampsOf } from '../stamps';
 
 export interface Catalog {
-  /** Oldest first, archived ones included, without those merged into another. */
+  /** Oldest first, archived ones included, without those deleted or merged into another. */
   readonly all: readonly Category[];
   /** Of two that claim one ring, the one that was put on it last. */
   readonly active: Readonly<Partial<Record<Slot, Category>>>;
@@ -41,14 +41,15 @@ export function catalogOf(stored: readonly Category[]): Catalog {
       mergedInto && ids.has(mergedInto) ? [[id, mergedInto] as const] : [],
     ),
   );
-  const all = stored.filter(({ id }) => survivorId(id, merges) === id).sort(oldestFirst);
+  const survivors = stored.filter(({ id }) => survivorId(id, merges) === id);
+  const all = survivors.filter(({ removed }) => !removed).sort(oldestFirst);
 
   const active: Partial<Record<Slot, Category>> = {};
   const claimants = all.filter(({ isActiveInSlot, archived }) => isActiveInSlot && !archived);
   for (const category of claimants.sort((a, b) => putOnRingAt(a) - putOnRingAt(b)))
     active[category.slot] = category;
 
-  const byId = new Map(all.map((category) => [category.id, category]));
+  const byId = new Map(survivors.map((category) => [category.id, category]));
   for (const id of merges.keys()) {
     const survivor = byId.get(survivorId(id, merges));
     if (survivor) byId.set(id, survivor);

@@ -33,7 +33,7 @@ export function CategoriesScreen(): ReactNode {
         {[...slots].map((slot) => (
           <SlotGroup key={slot} slot={slot} onEdit={setTarget} />
         ))}
-        <ArchivedGroup />
+        <ArchivedGroup onEdit={setTarget} />
       </ScrollBody>
       {target && <CategorySheet target={target} onClose={() => setTarget(null)} />}
     </Screen>

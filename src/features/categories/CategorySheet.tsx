@@ -13,8 +13,10 @@ import { t } from '@/i18n/strings';
 import { archiveCategory, saveCategory } from '@/state/categoryActions';
 import type { Undo } from '@/state/commit';
 import { offerUndo } from '@/state/toastStore';
+import { MergeOrDelete } from './MergeOrDelete';
 import { SlotField } from './SlotField';
 import { TargetField } from './TargetField';
+import { useMergeStep } from './useMergeStep';
 import { useTargetDraft } from './useTargetDraft';
 
 /** A category to edit or, with no id, a slot to add one to. */
@@ -42,6 +44,8 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
   const [slot = saved.slot, setSlot] = useState<Slot>();
   const [problem, setProblem] = useState<NameProblem>();
   const weekly = useTargetDraft(existing?.weeklyTarget);
+  const merging = useMergeStep(existing, onClose);
+  const isChanged = name !== saved.name || slot !== saved.slot || weekly.isChanged;
 
   function saveAnd(finish: (category: Category, undo: Undo) => void): void {
     const weeklyTarget = weekly.submit();
@@ -66,14 +70,15 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
       ),
     );
 
+  if (merging.sheet) return <Sheet {...merging.sheet} hasUnsavedChanges={isChanged} />;
   return (
     <Sheet
       title={t(existing ? 'categories.editTitle' : 'categories.newTitle')}
-      hasUnsavedChanges={name !== saved.name || slot !== saved.slot || weekly.isChanged}
+      hasUnsavedChanges={isChanged}
       onClose={onClose}
       footer={
         <ButtonRow>
-          {existing && (
+          {existing && !existing.archived && (
             <Button
               kind="tinted"
               icon="archive-outline"
@@ -100,6 +105,7 @@ export function CategorySheet({ target, onClose }: CategorySheetProps): ReactNod
       />
       <SlotField value={slot} onChange={setSlot} />
       <TargetField {...weekly.field} />
+      {existing && <MergeOrDelete category={existing} onMerge={merging.open} onDeleted={onClose} />}
     </Sheet>
   );
 }

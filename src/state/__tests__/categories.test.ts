@@ -1,9 +1,11 @@
-import { aCategory, aRunningSession } from '@test/rows';
+import { aCategory, aPlanItem, aRecord, aRunningSession } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import {
   activateCategory,
   archiveCategory,
   bringBackCategory,
+  deleteCategory,
+  mergeCategory,
   saveCategory,
 } from '../categoryActions';
 
@@ -79,4 +81,34 @@ test.each([
 ])('the name %j', async (name, outcome) => {
   const { app } = await setUp([work, aCategory('Café', 2, { archived: true })]);
   expect(saveCategory(app, { name, slot: 3 })).toMatchObject(outcome);
+});
+
+test('a category that is merged into one of its own colour hands over its ring, until Undo', async () => {
+  const email = aCategory('Email', 1, { isActiveInSlot: false });
+  const { app, rings, named } = await setUp([work, email]);
+  const undo = mergeCategory(app, work, email);
+  mergeCategory(app, work, email);
+  expect([rings(), named('Work')]).toEqual([{ 1: 'Email' }, undefined]);
+  undo();
+  expect([rings(), named('Email').isActiveInSlot]).toEqual([{ 1: 'Work' }, false]);
+});
+
+test('an unused category can be deleted, and Undo puts it back on its ring', async () => {
+  const { app, data, rings } = await setUp();
+  const undo = deleteCategory(app, work);
+  expect(data().categories.all).toEqual([]);
+  undo();
+  expect(rings()).toEqual({ 1: 'Work' });
+});
+
+const former = aCategory('Job', 2, { mergedInto: work.id });
+
+test.each([
+  ['a record', aRecord(work, '2019-05-01T08:00Z', '2019-05-01T09:00Z')],
+  ['a plan item', aPlanItem(work, '15:00', 60)],
+  ['a running timer', aRunningSession(work, '09:30', '10:30')],
+  ['a merged category’s record', aRecord(former, '08:00', '09:00')],
+])('a category with %s is not deleted', async (_, row) => {
+  const { app, rings } = await setUp([work, former, row]);
+  expect([deleteCategory(app, work), rings()]).toEqual([null, { 1: 'Work' }]);
 });
