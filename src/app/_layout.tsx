@@ -25,7 +25,7 @@ const ROUTER_THEMES = {
 
 /** Screens rise like modals but stay cards, since a native modal would cover the toast. */
 const entranceOf = (route: string): 'slide_from_right' | 'slide_from_bottom' =>
-  /^settings\/(?!index)/.test(route) ? 'slide_from_right' : 'slide_from_bottom';
+  /^(category|settings)\/(?!index)/.test(route) ? 'slide_from_right' : 'slide_from_bottom';
 
 export { Loading as SuspenseFallback } from '@/components/Loading';
 

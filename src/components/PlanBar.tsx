@@ -16,6 +16,8 @@ const share = (ms: number, ofMs: number): DimensionValue => `${Math.min(100, (10
 
 interface PlanBarProps {
   readonly slot: Slot | null;
+  /** In place of the slot's own colour, where several categories share that. */
+  readonly shade?: string;
   readonly actualMs: number;
   /** Null where nothing was planned, so that nothing counts as over. */
   readonly plannedMs: number | null;
@@ -35,6 +37,7 @@ interface PlanBarProps {
 /** Actual time against the plan: solid within it, hatched past it, grey where it fell short. */
 export function PlanBar({
   slot,
+  shade,
   actualMs,
   plannedMs,
   unplannedMs = 0,
@@ -45,7 +48,7 @@ export function PlanBar({
   style,
 }: PlanBarProps): ReactNode {
   const { tw, slotColor } = useTheme();
-  const { fill } = slotColor(slot);
+  const fill = shade ?? slotColor(slot).fill;
   const planMs = plannedMs ?? actualMs;
   const wholeMs = Math.max(actualMs, planMs, 1);
   const pastPlanMs = plannedMs === null ? 0 : (overrunMs ?? Math.max(0, actualMs - planMs));

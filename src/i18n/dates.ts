@@ -23,9 +23,10 @@ function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
 
 export const weekdayText = dayStyle({ weekday: 'long' });
 export const shortWeekdayText = dayStyle({ weekday: 'short' });
-export const weekdayLetterText = dayStyle({ weekday: 'narrow' });
+const weekdayLetterText = dayStyle({ weekday: 'narrow' });
 /** "January 2027". */
 export const monthText = dayStyle({ month: 'long', year: 'numeric' });
+export const monthNameText = dayStyle({ month: 'long' });
 export const shortMonthText = dayStyle({ month: 'short' });
 export const monthLetterText = dayStyle({ month: 'narrow' });
 export const yearText = dayStyle({ year: 'numeric' });
@@ -39,10 +40,12 @@ const capitalised = (text: string): string => text.charAt(0).toUpperCase() + tex
 
 const A_MONDAY = '2024-01-01';
 
+const aDayOn = (weekday: Weekday): Day => addDays(A_MONDAY, WEEKDAYS.indexOf(weekday));
+
 /** A weekday as a title, so with a capital in French too. */
-export function weekdayTitle(weekday: Weekday): string {
-  return capitalised(weekdayText(addDays(A_MONDAY, WEEKDAYS.indexOf(weekday))));
-}
+export const weekdayTitle = (weekday: Weekday): string => capitalised(weekdayText(aDayOn(weekday)));
+
+export const weekdayLetter = (weekday: Weekday): string => weekdayLetterText(aDayOn(weekday));
 
 /** "Thursday 7". The order is the table's, since Intl gives an American "7 Thursday". */
 export const weekdayAndNumberText = (day: Day, nameOf = weekdayText): string =>

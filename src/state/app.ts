@@ -25,6 +25,8 @@ export interface Hints {
   readonly hasAnsweredPrompt: boolean;
   /** The length that each category was last started with, by id. */
   readonly lastLengthMin: Readonly<Record<string, number>>;
+  /** The categories that Statistics leaves out. */
+  readonly leftOutIds: readonly string[];
   /** The damaged chunks that the user has been told about. */
   readonly knownDamage: readonly string[];
   /** The session whose offer to move the plan has been answered. */
@@ -65,6 +67,7 @@ const NO_HINTS: Hints = {
   hasDeclinedStarters: false,
   hasAnsweredPrompt: false,
   lastLengthMin: {},
+  leftOutIds: [],
   knownDamage: [],
 };
 

@@ -89,3 +89,21 @@ export const RING_COLORS: Readonly<Record<Scheme, Record<Slot, string>>> = {
   light: { 1: '#D5E7F6', 2: '#EBE1CD', 3: '#CBE3D9', 4: '#F5E0E5', 5: '#E0D8EB' },
   dark: { 1: '#173B63', 2: '#503206', 3: '#033F33', 4: '#5C2537', 5: '#39296B' },
 };
+
+/** For a chart in which several categories share a slot. Each is 3:1 against a card. */
+export const SLOT_SHADES: Readonly<Record<Scheme, Record<Slot, readonly string[]>>> = {
+  light: {
+    1: ['#174A80', '#12939F', '#5A62D6'],
+    2: ['#5A3500', '#D2742C', '#7D7600'],
+    3: ['#35A06E', '#55791B', '#0A2A21'],
+    4: ['#971C3F', '#CB4329', '#B2509F'],
+    5: ['#A878D3', '#31104A', '#86588A'],
+  },
+  dark: {
+    1: ['#3F8FE0', '#4FC6D6', '#8C95F5'],
+    2: ['#F5CE84', '#AB642A', '#B5AD3C'],
+    3: ['#7FE0BC', '#7FAE45', '#5A8580'],
+    4: ['#E8647F', '#F08A5D', '#D98BC4'],
+    5: ['#D9C7FA', '#C95FD0', '#7466C4'],
+  },
+};

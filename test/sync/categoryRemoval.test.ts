@@ -32,11 +32,18 @@ describe.each(['A', 'B'] as const)('with %s back first', (firstBack) => {
     const undo = mergeCategory(a.app, study, work);
     studyHalfAnHour(b);
     await meet();
-    expect([listedOn(b), minutesOn(a), minutesOn(b)]).toEqual([['Work'], ['Work 110'], ['Work 110']]);
+    expect([listedOn(b), minutesOn(a), minutesOn(b)]).toEqual([
+      ['Work'],
+      ['Work 110'],
+      ['Work 110'],
+    ]);
 
     expect(undo()).toBe(true);
     await meet();
-    expect([dialOn(b), minutesOn(b)]).toEqual([['Work', 'Study'], ['Work 60', 'Study 50']]);
+    expect([dialOn(b), minutesOn(b)]).toEqual([
+      ['Work', 'Study'],
+      ['Work 60', 'Study 50'],
+    ]);
   });
 
   test('Study into Work meets Work into Study: one is left, on its ring, and can be merged on', async () => {
@@ -89,7 +96,11 @@ describe.each(['A', 'B'] as const)('with %s back first', (firstBack) => {
     expect(saveCategory(a.app, { name: 'Study', slot: 3 }).ok).toBe(true);
     studyHalfAnHour(b);
     await meet();
-    expect([listedOn(a), dialOn(a), minutesOn(a)]).toEqual([['Work', 'Study'], ['Work', 'Study'], ['Study 30']]);
+    expect([listedOn(a), dialOn(a), minutesOn(a)]).toEqual([
+      ['Work', 'Study'],
+      ['Work', 'Study'],
+      ['Study 30'],
+    ]);
   });
 
   test('records merged into a category that is deleted meanwhile keep it', async () => {

@@ -13,12 +13,15 @@ import { TimerPill } from './TimerPill';
  * react-native-screens 4.26 ends a tab's freeze with a timer, and a tab that is left before that
  * stays on top of the others (its issue 4518). So a switch queues behind the waiting timers.
  */
-function useTabSwitch(navigate: (route: string) => void): (route: string) => void {
+function useTabSwitch(
+  navigate: BottomTabBarProps['navigation']['navigate'],
+): (route: string) => void {
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
   return useCallback(
     (route) => {
       clearTimeout(waiting.current);
-      waiting.current = setTimeout(() => navigate(route));
+      // Merged, so that a tab keeps its parameters, such as the week that Statistics showed.
+      waiting.current = setTimeout(() => navigate(route, undefined, { merge: true }));
     },
     [navigate],
   );

@@ -1,19 +1,14 @@
 import type { Zone } from '@/core/calendar';
-import type { Day } from '@/core/days';
+import type { Day, Weekday } from '@/core/days';
 import { median } from '@/core/numbers';
-import { addPeriods, periodAround, type Period } from '../period';
-import type { Category } from '../rows';
-import type { UserData } from '../userData';
-import { paceOf, usualPace } from './habits';
+import { DAY } from '@/core/time';
+import { addPeriods, periodsOver, spanOfPeriod, wholeWeeksOver } from '../period';
+import type { Days, Period } from '../period';
+import type { SpanData, UserData } from '../userData';
+import { paceOf, usualPaces } from './habits';
 import { recordsOfPeriod } from './recordsOfPeriod';
 
 const WEEKS_SHOWN = 8;
-
-export interface CategoryDrift {
-  readonly category: Category;
-  /** How far it usually runs over its first estimate, or under if negative, in whole percent. */
-  readonly percentOver: number;
-}
 
 export interface WeekError {
   readonly week: Period;
@@ -22,30 +17,36 @@ export interface WeekError {
   readonly percentOff: number | null;
 }
 
-/** The categories in use that have enough sessions to tell, in the dial's order. */
-export const categoryDrifts = ({ categories, sessions }: UserData): CategoryDrift[] =>
-  categories.all
-    .filter(({ archived }) => !archived)
-    .sort((a, b) => a.slot - b.slot)
-    .flatMap((category) => {
-      const pace = usualPace(sessions.finished.all, categories, category.id);
-      return pace === null ? [] : { category, percentOver: Math.round(100 * pace) - 100 };
-    });
+/**
+ * How far each of these categories usually runs over its first estimate, or under if negative, in
+ * whole percent. Only those in use that have enough sessions to tell are there.
+ */
+export function categoryDrifts(
+  { categories, sessions }: UserData,
+  ids: readonly string[],
+): ReadonlyMap<string, number> {
+  const inUse = ids
+    .flatMap((id) => categories.byId.get(id) ?? [])
+    .filter(({ archived }) => !archived);
+  const paces = usualPaces(sessions.finished.all, categories, inUse);
+  return new Map([...paces].map(([{ id }, pace]) => [id, Math.round(100 * pace) - 100]));
+}
 
 /** The last eight weeks, ending with today's. */
-export const weeklyErrors = (
-  { sessions, settings }: UserData,
+export const recentWeeks = (today: Day, firstWeekday: Weekday): Days =>
+  wholeWeeksOver({ first: addPeriods(today, 1 - WEEKS_SHOWN, 'week'), last: today }, firstWeekday);
+
+export function weeklyErrors(
+  { sessions, settings }: SpanData,
   today: Day,
   zone: Zone,
-): WeekError[] =>
-  Array.from({ length: WEEKS_SHOWN }, (_, index) => {
-    const week = periodAround(
-      addPeriods(today, index + 1 - WEEKS_SHOWN, 'week'),
-      'week',
-      settings.firstWeekday,
-    );
+): WeekError[] {
+  const days = recentWeeks(today, settings.firstWeekday);
+  const { start, end } = spanOfPeriod(days, zone);
+  const nearby = sessions.finished.within({ start: start - DAY, end: end + DAY });
+  return periodsOver(days, 'week', settings.firstWeekday).map((week) => {
     const errors = recordsOfPeriod(sessions, week, zone)
-      .flatMap((record) => paceOf(record, sessions.finished.all) ?? [])
+      .flatMap((record) => paceOf(record, nearby) ?? [])
       .map((pace) => Math.abs(pace - 1));
     return {
       week,
@@ -53,3 +54,4 @@ export const weeklyErrors = (
       percentOff: errors.length > 0 ? Math.round(100 * median(errors)) : null,
     };
   });
+}

@@ -22,7 +22,7 @@ export interface RibbonDay {
   readonly planned: readonly RibbonBlock[];
 }
 
-function ribbonDay({ sessions, plan }: SpanData, day: Day, zone: Zone): RibbonDay {
+export function ribbonDay({ sessions, plan }: SpanData, day: Day, zone: Zone): RibbonDay {
   const whole = spanOfDays(day, 1, zone);
   function blockOf(
     { id, categoryId }: FinishedSession | PlanItem,

@@ -99,8 +99,19 @@ export const totalsDuring = (data: SpanData, span: Span): Totals =>
 export const actualMsDuring = (finished: SpanLookup<FinishedSession>, span: Span): number =>
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
 
-export const actualMsOfCategory = ({ byCategory }: Totals, id: string): number =>
-  byCategory.find(({ categoryId }) => categoryId === id)?.actualMs ?? 0;
+/** The same for each category that has any. It takes half the time of totals that include the plan. */
+export function actualMsByCategory(
+  { sessions, categories }: SpanData,
+  span: Span,
+): ReadonlyMap<string, number> {
+  const sums = new Map<string, number>();
+  for (const record of sessions.finished.within(span)) {
+    const id = canonicalId(categories, record.categoryId);
+    const ms = overlapOf(actualSpan(record), span);
+    if (ms > 0) sums.set(id, (sums.get(id) ?? 0) + ms);
+  }
+  return sums;
+}
 
 /** Whether any of it was timed. Its planned time can still be none, as for an overrun past midnight. */
 export const hasPlan = ({ actualMs, unplannedMs }: Total): boolean => actualMs > unplannedMs;

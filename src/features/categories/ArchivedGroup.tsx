@@ -33,13 +33,21 @@ export function ArchivedGroup({ onEdit }: ArchivedGroupProps): ReactNode {
             title={category.name}
             detail={t(`categories.ring.${category.slot}`)}
             control={
-<View style={tw`flex-row items-center`}><Button
-                kind="tinted"
-                isCompact
-                label={t('categories.bringBack')}
-                aria-label={t('categories.bringBackSpoken', { name: category.name })}
-                onPress={() => bringBackCategory(app, category)}
-              /><IconButton shape="bare" icon="create-outline" label={t('categories.edit', { name: category.name })} onPress={() => onEdit(category)} /></View>
+              <View style={tw`flex-row items-center`}>
+                <Button
+                  kind="tinted"
+                  isCompact
+                  label={t('categories.bringBack')}
+                  aria-label={t('categories.bringBackSpoken', { name: category.name })}
+                  onPress={() => bringBackCategory(app, category)}
+                />
+                <IconButton
+                  shape="bare"
+                  icon="create-outline"
+                  label={t('categories.edit', { name: category.name })}
+                  onPress={() => onEdit(category)}
+                />
+              </View>
             }
           />
         ))}

@@ -33,10 +33,22 @@ export function MergeOrDelete({ category, onMerge, onDeleted }: MergeOrDeletePro
   return (
     <ButtonRow>
       {canMerge && (
-        <Button kind="link" isCompact icon="git-merge-outline" label={t('categories.mergeInto')} onPress={onMerge} />
+        <Button
+          kind="link"
+          isCompact
+          icon="git-merge-outline"
+          label={t('categories.mergeInto')}
+          onPress={onMerge}
+        />
       )}
       {canDelete && (
-        <Button kind="destructive" isCompact icon="trash-outline" label={t('common.delete')} onPress={remove} />
+        <Button
+          kind="destructive"
+          isCompact
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={remove}
+        />
       )}
     </ButtonRow>
   );

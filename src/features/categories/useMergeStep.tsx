@@ -46,7 +46,12 @@ export function useMergeStep(source: Category | undefined, onClose: () => void):
   const children = (
     <ChipGroup label={title}>
       {targets.map((each) => (
-        <CategoryChip key={each.id} category={each} isSelected={each === target} onPress={() => setTargetId(each.id)} />
+        <CategoryChip
+          key={each.id}
+          category={each}
+          isSelected={each === target}
+          onPress={() => setTargetId(each.id)}
+        />
       ))}
     </ChipGroup>
   );

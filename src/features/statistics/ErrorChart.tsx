@@ -1,14 +1,16 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { Touchable } from '@/components/controls/Touchable';
 import { LiveText } from '@/components/text/LiveText';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
+import { chartScale } from '@/domain/statistics/chartScale';
 import type { WeekError } from '@/domain/statistics/estimates';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle, shortDateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { breakMark, DIMMED } from './charts/shapes';
 import { percentText } from './wording';
 
 const BAR = { width: 18, tallest: 90, shortest: 2, corner: 4 };
@@ -32,11 +34,14 @@ function Bar({
   const { colors } = useTheme();
   const size = {
     width: BAR.width,
-    height: Math.max(BAR.shortest, Math.round(share * BAR.tallest)),
+    height: Math.max(BAR.shortest, Math.round(Math.min(1, share) * BAR.tallest)),
   };
   return (
     <Svg {...size} aria-hidden>
-      <Rect {...size} rx={BAR.corner} fill={colors.action} opacity={isDimmed ? 0.45 : 1} />
+      <Rect {...size} rx={BAR.corner} fill={colors.action} opacity={isDimmed ? DIMMED : 1} />
+      {share > 1 && (
+        <Path d={breakMark({ x: 0, y: 0, ...size })} stroke={colors.card} strokeWidth={2} />
+      )}
     </Svg>
   );
 }
@@ -52,7 +57,10 @@ export function ErrorChart({ weeks, today }: ErrorChartProps): ReactNode {
   const [pickedWeek, setPickedWeek] = useState<Day | null>(null);
   const bars = useRef<ScrollView>(null);
   const picked = weeks.find(({ week }) => week.first === pickedWeek);
-  const scale = Math.max(LEAST_SCALE_PERCENT, ...weeks.map(({ percentOff }) => percentOff ?? 0));
+  const scale = chartScale(
+    weeks.map(({ percentOff }) => percentOff ?? 0),
+    LEAST_SCALE_PERCENT,
+  );
 
   return (
     <View style={tw`gap-2 py-4`}>

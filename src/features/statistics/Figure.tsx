@@ -6,7 +6,7 @@ import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 
 interface FigureProps {
-  readonly label: string;
+  readonly label?: string;
   readonly value: Words;
   readonly remark?: Words | false;
   readonly testID?: string;
@@ -19,16 +19,18 @@ export function Figure({ label, value, remark, testID }: FigureProps): ReactNode
     <View
       accessible
       role="group"
-      aria-label={spoken(dotted(t('common.labelled', { label, value }), remark))}
+      aria-label={spoken(dotted(label ? t('common.labelled', { label, value }) : value, remark))}
       style={tw`grow`}
     >
       <Text variant="figure" testID={testID}>
         {shown(value)}
       </Text>
       <View style={tw`flex-row flex-wrap gap-x-1.5`}>
-        <Text variant="small" weight="semibold" color="ink">
-          {label}
-        </Text>
+        {label ? (
+          <Text variant="small" weight="semibold" color="ink">
+            {label}
+          </Text>
+        ) : null}
         {remark && (
           <Text variant="small" style={tw`shrink`}>
             {shown(remark)}

@@ -1,41 +1,78 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { Loading } from '@/components/Loading';
 import type { Day } from '@/core/days';
-import { enclosing } from '@/core/time';
-import { periodAround, spanOfPeriod, type PeriodUnit } from '@/domain/period';
-import { totalsDuring } from '@/domain/statistics/totals';
+import { periodAround, type DateRange } from '@/domain/period';
+import { sumOfTotals } from '@/domain/statistics/totals';
+import { trendOf } from '@/domain/statistics/trend';
+import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
-import { useFirstWeekday } from '@/hooks/useData';
-import { useDataDuring } from '@/hooks/useDataDuring';
 import { t } from '@/i18n/strings';
 import { CategoryBars } from './CategoryBars';
+import { useFills } from './charts/useFills';
+import { DayChart } from './day/DayChart';
 import { PlanReviewCard } from './PlanReviewCard';
 import { RibbonCard } from './ribbon/RibbonCard';
 import { TotalTiles } from './TotalTiles';
+import { TrendChart } from './trend/TrendChart';
 
 interface RangeReportProps {
-  readonly unit: PeriodUnit;
+  /** Of the whole weeks that the range touches. */
+  readonly data: SpanData;
+  readonly range: DateRange;
   readonly date: Day;
+  readonly onLeaveOut: () => void;
 }
 
-/** Everything that depends on the chosen range. */
-export const RangeReport = memo(function RangeReport({ unit, date }: RangeReportProps): ReactNode {
+/** Everything that depends on the chosen range. Each kind of range leads with its own picture. */
+export const RangeReport = memo(function RangeReport({
+  data,
+  range,
+  date,
+  onLeaveOut,
+}: RangeReportProps): ReactNode {
   const { zone } = useLocalClock();
-  const firstWeekday = useFirstWeekday();
-  const range = spanOfPeriod(periodAround(date, unit, firstWeekday), zone);
-  const week = periodAround(date, 'week', firstWeekday);
-  const data = useDataDuring(enclosing(range, spanOfPeriod(week, zone)), (whole) => whole);
-  if (!data) return <Loading />;
+  const trend = useMemo(() => trendOf(data, range, zone), [data, range, zone]);
+  const totals = useMemo(() => sumOfTotals(trend.bars), [trend]);
+  const fillOf = useFills(totals.byCategory);
 
-  const totals = totalsDuring(data, range);
+  const { unit, first, last } = range;
   const hasRecords = totals.actualMs > 0;
+  const hasWeek = unit === 'day' || unit === 'week' || unit === 'month';
+  const ribbon = hasWeek && <RibbonCard data={data} unit={unit} date={date} fillOf={fillOf} />;
+
+  function leadingPicture(): ReactNode {
+    if (first === last) return <DayChart key={first} data={data} day={first} fillOf={fillOf} />;
+    if (unit === 'week') return ribbon;
+    return (
+      hasRecords && (
+        <TrendChart
+          key={first + last}
+          trend={trend}
+          range={range}
+          totals={totals}
+          fillOf={fillOf}
+        />
+      )
+    );
+  }
+
   return (
     <>
       {hasRecords ? <TotalTiles total={totals} /> : <EmptyState text={t('statistics.empty')} />}
-      <RibbonCard data={data} unit={unit} date={date} />
-      {hasRecords && <CategoryBars totals={totals.byCategory} categories={data.categories} />}
-      <PlanReviewCard data={data} week={week} />
+      {leadingPicture()}
+      {hasRecords && (
+        <CategoryBars
+          data={data}
+          range={range}
+          totals={totals.byCategory}
+          fillOf={fillOf}
+          onLeaveOut={onLeaveOut}
+        />
+      )}
+      {unit !== 'week' && ribbon}
+      {hasWeek && (
+        <PlanReviewCard data={data} week={periodAround(date, 'week', data.settings.firstWeekday)} />
+      )}
     </>
   );
 });

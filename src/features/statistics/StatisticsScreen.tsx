@@ -1,34 +1,38 @@
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/controls/IconButton';
 import { SettingsButton } from '@/components/controls/SettingsButton';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
-import { periodAround } from '@/domain/period';
+import { Loading } from '@/components/Loading';
+import { wholeWeeksOver } from '@/domain/period';
 import { shareCsv } from '@/flows/shareCsv';
 import { useApp } from '@/hooks/useApp';
-import { useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useData';
-import { useAllData } from '@/hooks/useDataDuring';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { Estimates } from './Estimates';
-import { RangePicker } from './RangePicker';
+import { LeftOutLine } from './leftOut/LeftOutLine';
+import { LeftOutSheet } from './leftOut/LeftOutSheet';
+import { useShownData } from './leftOut/useLeftOut';
+import { RangePicker } from './range/RangePicker';
+import { useChosenRange } from './range/useChosenRange';
 import { RangeReport } from './RangeReport';
-import { useChosenRange } from './useChosenRange';
 
 export function StatisticsScreen(): ReactNode {
   const app = useApp();
-  const today = useToday();
-  const { unit, date } = useChosenRange(today);
-  const period = periodAround(date, unit, useFirstWeekday());
-  const data = useAllData((all) => all);
+  const chosen = useChosenRange();
+  const { range, date, isLoading } = chosen;
+  const data = useShownData(wholeWeeksOver(range, useFirstWeekday()));
+  const [isLeavingOut, setIsLeavingOut] = useState(false);
+  const leaveOut = useCallback(() => setIsLeavingOut(true), []);
 
   const actions = (
     <>
       <IconButton
         icon="share-outline"
         label={t('export.share')}
-        onPress={() => void shareCsv(app, period)}
+        disabled={isLoading}
+        onPress={() => void shareCsv(app, range)}
       />
       <SettingsButton />
     </>
@@ -36,10 +40,18 @@ export function StatisticsScreen(): ReactNode {
   return (
     <Screen title={t('tabs.statistics')} actions={actions}>
       <ScrollBody covered={useDockHeight()}>
-        <RangePicker unit={unit} date={date} today={today} />
-        <RangeReport unit={unit} date={date} />
-        {data && <Estimates data={data} today={today} />}
+        <RangePicker {...chosen} />
+        <LeftOutLine onChange={leaveOut} />
+        {data && !isLoading ? (
+          <>
+            <RangeReport data={data} range={range} date={date} onLeaveOut={leaveOut} />
+            <Estimates />
+          </>
+        ) : (
+          <Loading />
+        )}
       </ScrollBody>
+      {isLeavingOut && <LeftOutSheet onClose={() => setIsLeavingOut(false)} />}
     </Screen>
   );
 }

@@ -66,6 +66,7 @@ export const common = {
   'period.next.month': 'Next month',
   'period.next.year': 'Next year',
   'period.next.custom': 'Next range',
+  'period.choose': '{title}, choose dates',
   'period.all': 'All time',
   'period.backToToday': 'Back to today',
 

@@ -1,5 +1,7 @@
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { categories } from './categories';
+import { categoryFigures } from './categoryFigures';
+import { charts } from './charts';
 import { common } from './common';
 import { dial } from './dial';
 import { files } from './files';
@@ -22,6 +24,8 @@ export const en = {
   ...history,
   ...plan,
   ...statistics,
+  ...charts,
+  ...categoryFigures,
   ...insights,
   ...settings,
   ...files,

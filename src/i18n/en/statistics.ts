@@ -17,7 +17,7 @@ export const statistics = {
   'statistics.notPlanned': 'not planned',
   'statistics.byCategory': 'By category',
   'statistics.ofPlan': 'of {duration, length}',
-  'statistics.ofPlanSpoken': 'planned {duration, length}',
+  'statistics.plannedLength': 'planned {duration, length}',
 
   'ribbon.title': 'Seven days',
   'ribbon.summary': 'Recorded time by day. {days}',
@@ -25,7 +25,6 @@ export const statistics = {
   'ribbon.hint': 'Tap a block to open it, or a past gap to fill it.',
   'ribbon.showPlan': 'Show plan',
   'ribbon.showList': 'Show as list',
-  'ribbon.hideList': 'Hide list',
   'ribbon.listedDay': 'Day to list',
   'ribbon.addSession': 'Add a session',
   'ribbon.planItem': 'Planned: {name}',
@@ -35,7 +34,7 @@ export const statistics = {
   'planReview.kept': 'Kept',
   'planReview.late': 'Started late',
   'planReview.skipped': 'Skipped',
-  'planReview.scheduled': 'Scheduled',
+  'planReview.scheduled': 'In your week plan',
   'planReview.outside': 'Outside the plan',
 
   'estimates.title': 'Estimates',
@@ -43,7 +42,6 @@ export const statistics = {
   'estimates.usually.over': 'usually {percent}% over',
   'estimates.usually.under': 'usually {percent}% under',
   'estimates.usually.onPlan': 'usually on plan',
-  'estimates.tooFew': 'Time five sessions of a category to see how it usually runs.',
   'estimates.chart': 'How far off, in the last eight weeks',
   'estimates.chartHint': 'Lower is closer. Tap a week for more.',
   'estimates.week.one': '{dates}: {percent}% off in 1 session',

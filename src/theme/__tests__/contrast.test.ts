@@ -1,5 +1,5 @@
 import { SLOTS } from '@/domain/limits';
-import { PALETTES, RING_COLORS, slotColorIn } from '../palette';
+import { PALETTES, RING_COLORS, SLOT_SHADES, slotColorIn } from '../palette';
 
 const channels = (hex) => [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16) / 255);
 
@@ -40,6 +40,7 @@ describe.each(['light', 'dark'])('%s', (scheme) => {
       [colors.edge, colors.toast, ...slots.map(({ fill }) => fill)],
       [colors.page, colors.card],
     );
+    pairs.push(...eachOn(Object.values(SLOT_SHADES[scheme]).flat(), [colors.card]));
     expect(pairs.filter((pair) => contrast(pair) < 3)).toEqual([]);
   });
 });

@@ -2,6 +2,7 @@ import { HOUR, MINUTE, toIso } from '@/core/time';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord, aRunningSession, at } from '@test/rows';
 import { endedAt, extendedSession } from '../../sessions/session';
+import { chartScale } from '../chartScale';
 import { categoryDrifts, weeklyErrors } from '../estimates';
 
 const work = aCategory('Work', 1);
@@ -16,11 +17,14 @@ const hoursTaking = (category, minutes, start = '2027-01-05T09:00Z', overrides =
     }),
   );
 const drifts = (...rows) =>
-  categoryDrifts(dataOf(...rows)).map(({ category, percentOver }) => [category.name, percentOver]);
+  [...categoryDrifts(dataOf(...rows), [work.id, study.id])].map(([id, percentOver]) => [
+    rows.find((row) => row.id === id).name,
+    percentOver,
+  ]);
 const weeks = (rows, zone = 'UTC') => weeklyErrors(dataOf(...rows), '2027-01-07', zone);
 const thisWeek = (rows) => weeks(rows).at(-1);
 
-test('each category says how far over or under it usually runs, in the dial’s order', () => {
+test('each category says how far over or under it usually runs', () => {
   const rows = [
     ...hoursTaking(study, [70, 75, 80, 85, 90]),
     ...hoursTaking(work, [30, 45, 45, 60, 60]),
@@ -97,4 +101,23 @@ test('extending four times does not make an estimate look right', () => {
     aRunningSession(work, '08:00', '09:00'),
   );
   expect(thisWeek([endedAt(extended, at(extended.plannedEnd))]).percentOff).toBe(100);
+});
+
+test('a week whose only timer was forgotten leaves the other weeks’ bars readable', () => {
+  const percents = weeks([
+    ...hoursTaking(work, [72], '2026-12-15T09:00Z'),
+    ...hoursTaking(work, [84], '2026-12-22T09:00Z'),
+    ...hoursTaking(work, [14 * 60]),
+  ]).map(({ percentOff }) => percentOff ?? 0);
+  expect(percents.filter(Boolean)).toEqual([20, 40, 1300]);
+  expect(chartScale(percents, 25)).toBe(50);
+});
+
+test.each([
+  [[], 25],
+  [[5, 10], 25],
+  [[10, 90], 90],
+  [[300, 400, 1000], 1000],
+])('with no such outlier, a chart of %j reaches to %d', (values, top) => {
+  expect(chartScale(values, 25)).toBe(top);
 });

@@ -1,42 +1,40 @@
 import { memo, type ReactNode } from 'react';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { MINUTES_PER_DAY } from '@/core/calendar';
-import type { Catalog } from '@/domain/categories/catalog';
 import type { RibbonBlock, RibbonDay } from '@/domain/statistics/ribbon';
 import { useTheme } from '@/hooks/useTheme';
-import { categoryLook } from '@/theme/categoryLook';
+import type { FillOf } from '@/theme/categoryFills';
 import { ribbonLayout, TRACK_HEIGHT } from './ribbonLayout';
 
 /** At its true width a three-minute record would be too thin to see. */
 const NARROWEST_MIN = 8;
 const OUTLINE = { height: 8, gap: 2 };
-const QUARTERS = ['25%', '50%', '75%'];
-
-const shareOfDay = (minutes: number): string => `${(100 * minutes) / MINUTES_PER_DAY}%`;
-
-function extentOf({ from, to }: RibbonBlock): { x: string; width: string } {
-  const minutes = Math.max(NARROWEST_MIN, to - from);
-  return { x: shareOfDay(Math.min(from, MINUTES_PER_DAY - minutes)), width: shareOfDay(minutes) };
-}
+const QUARTERS = [0.25, 0.5, 0.75];
 
 export interface RibbonDrawingProps {
   readonly days: readonly RibbonDay[];
-  readonly categories: Catalog;
+  readonly fillOf: FillOf;
   readonly showsPlan: boolean;
+  readonly width: number;
 }
 
 export const RibbonDrawing = memo(function RibbonDrawing({
   days,
-  categories,
+  fillOf,
   showsPlan,
+  width,
 }: RibbonDrawingProps): ReactNode {
-  const { colors, slotColor } = useTheme();
+  const { colors } = useTheme();
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
-  const colorOf = ({ categoryId }: RibbonBlock): string =>
-    slotColor(categoryLook(categories, categoryId).slot).fill;
+  const perMinute = width / MINUTES_PER_DAY;
+
+  function extentOf({ from, to }: RibbonBlock): { x: number; width: number } {
+    const minutes = Math.max(NARROWEST_MIN, to - from);
+    return { x: perMinute * Math.min(from, MINUTES_PER_DAY - minutes), width: perMinute * minutes };
+  }
 
   return (
-    <Svg width="100%" height={days.length * rowHeight} aria-hidden>
+    <Svg width={width} height={days.length * rowHeight} aria-hidden>
       {days.map(({ day, lived, planned }, row) => {
         const y = row * rowHeight + trackTop;
         return (
@@ -44,14 +42,15 @@ export const RibbonDrawing = memo(function RibbonDrawing({
             <Rect
               testID="track"
               y={y}
-              width="100%"
+              width={width}
               height={TRACK_HEIGHT}
               rx={4}
               fill={colors.recess}
             />
-            {QUARTERS.map((x) => (
-              <Line key={x} x1={x} x2={x} y1={y} y2={y + TRACK_HEIGHT} stroke={colors.card} />
-            ))}
+            <Path
+              d={QUARTERS.map((share) => `M${share * width} ${y}v${TRACK_HEIGHT}`).join('')}
+              stroke={colors.card}
+            />
             {lived.map((block) => (
               <Rect
                 key={block.id}
@@ -60,7 +59,7 @@ export const RibbonDrawing = memo(function RibbonDrawing({
                 y={y}
                 height={TRACK_HEIGHT}
                 rx={2.5}
-                fill={colorOf(block)}
+                fill={fillOf(block.categoryId)}
               />
             ))}
             {showsPlan &&
@@ -73,7 +72,7 @@ export const RibbonDrawing = memo(function RibbonDrawing({
                   height={OUTLINE.height}
                   rx={2}
                   fill="none"
-                  stroke={colorOf(block)}
+                  stroke={fillOf(block.categoryId)}
                   strokeWidth={1.5}
                 />
               ))}

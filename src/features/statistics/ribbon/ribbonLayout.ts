@@ -4,7 +4,7 @@ import type { Point } from '@/domain/dial/geometry';
 import type { RibbonBlock, RibbonDay } from '@/domain/statistics/ribbon';
 
 /** From a block's centre line. It ends where the next day's track begins. */
-const REACH = 22;
+export const REACH = 22;
 
 export const TRACK_HEIGHT = 20;
 export const TRACK_MARGIN = 6;
@@ -22,6 +22,18 @@ export function ribbonLayout(showsPlan: boolean): RibbonLayout {
   return { trackTop, rowHeight: trackTop + TRACK_HEIGHT + TRACK_MARGIN };
 }
 
+/** The middle half of a gap that is wide enough to aim at is the gap's, however near its blocks. */
+function isAimedAtGap(
+  x: number,
+  blocks: readonly (readonly [left: number, right: number])[],
+  width: number,
+): boolean {
+  const left = Math.max(0, ...blocks.filter(([from]) => from <= x).map(([, to]) => to));
+  const right = Math.min(width, ...blocks.filter(([from]) => from > x).map(([from]) => from));
+  const gap = right - left;
+  return gap >= REACH && Math.min(x - left, right - x) > gap / 4;
+}
+
 /** What a tap means: the nearest record within reach, or else the time under the finger. */
 export function ribbonTarget(
   days: readonly RibbonDay[],
@@ -30,15 +42,17 @@ export function ribbonTarget(
 ): { readonly block?: RibbonBlock; readonly time?: WallTime } {
   const xOf = (minute: number): number => (minute / MINUTES_PER_DAY) * width;
   const [nearest] = days
-    .flatMap(({ lived }, row) =>
-      lived.map((block) => ({
+    .flatMap(({ lived }, row) => {
+      const edges = lived.map(({ from, to }) => [xOf(from), xOf(to)] as const);
+      if (isAimedAtGap(x, edges, width)) return [];
+      return lived.map((block) => ({
         block,
         distance: Math.hypot(
           x - clamp(x, xOf(block.from), xOf(block.to)),
           y - (row * rowHeight + trackTop + TRACK_HEIGHT / 2),
         ),
-      })),
-    )
+      }));
+    })
     .filter(({ distance }) => distance <= REACH)
     // Where two overlap, the later one is drawn on top.
     .sort((a, b) => a.distance - b.distance || b.block.start - a.block.start);

@@ -31,3 +31,16 @@ describe.each([false, true])('with the plan shown: %s', (showsPlan) => {
     });
   });
 });
+
+test.each([190, 270, 430])(
+  'between two long records, a tap at 13:30 is the gap’s, %d points wide',
+  (width) => {
+    const afternoon = aRecord(work, '15:00', '18:00');
+    const week = ribbonOf(dataOf(aRecord(work, '09:00', '12:00'), afternoon), '2027-01-04', 'UTC');
+    const layout = { ...ribbonLayout(false), width };
+    const tap = (hour) =>
+      ribbonTarget(week, { x: (width * hour) / 24, y: 3.5 * layout.rowHeight }, layout);
+    expect(tap(13.5)).toEqual({ time: { day: '2027-01-07', minute: 810 } });
+    expect(tap(14.75).block.id).toBe(afternoon.id);
+  },
+);

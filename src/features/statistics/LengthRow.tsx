@@ -2,30 +2,34 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { Text } from '@/components/text/Text';
-import { lengthOf, type Span } from '@/core/time';
-import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
+import { shown, type Words } from '@/i18n/phrase';
 import { spokenList } from '@/i18n/strings';
-import { timeRangeText } from '@/i18n/times';
 import type { ColorName } from '@/theme/palette';
 
-export interface SpanRowProps {
+export interface LengthRowProps {
   readonly title: string;
   readonly color?: ColorName;
-  /** Within one day. */
-  readonly span: Span;
-  readonly leading: ReactNode;
+  readonly detail?: Words | false;
+  readonly lengthMs: number;
+  readonly leading?: ReactNode;
   readonly onPress?: () => void;
 }
 
-export function SpanRow({ title, color, span, leading, onPress }: SpanRowProps): ReactNode {
+/** A row of a list that ends in a length of time. */
+export function LengthRow({
+  title,
+  color,
+  detail,
+  lengthMs,
+  leading,
+  onPress,
+}: LengthRowProps): ReactNode {
   const { tw } = useTheme();
-  const local = useLocalClock();
-  const times = timeRangeText(span, local);
   const row = {
-    'aria-label': spokenList(title, times, spokenDuration(lengthOf(span))),
-    style: tw`min-h-14 flex-row items-center gap-3 px-4 py-2`,
+    'aria-label': spokenList(title, detail, spokenDuration(lengthMs)),
+    style: tw`min-h-13 flex-row items-center gap-3 px-4 py-2`,
     children: (
       <>
         {leading}
@@ -33,9 +37,9 @@ export function SpanRow({ title, color, span, leading, onPress }: SpanRowProps):
           <Text variant="row" color={color}>
             {title}
           </Text>
-          <Text variant="small">{times}</Text>
+          {detail ? <Text variant="small">{shown(detail)}</Text> : null}
         </View>
-        <Text variant="small">{durationText(lengthOf(span))}</Text>
+        <Text variant="row">{durationText(lengthMs)}</Text>
       </>
     ),
   };

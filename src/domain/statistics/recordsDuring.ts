@@ -1,0 +1,19 @@
+import { lengthOf, type Span } from '@/core/time';
+import type { FinishedSession } from '../rows';
+import { actualSpan } from '../sessions/session';
+import type { SpanSessions } from '../userData';
+
+/** The part of a record that lies in some span. */
+export interface RecordPart extends Span {
+  readonly record: FinishedSession;
+}
+
+/** Oldest first. Their lengths add up to the span's actual time. */
+export const recordsDuring = ({ finished }: SpanSessions, span: Span): RecordPart[] =>
+  finished
+    .within(span)
+    .map((record) => {
+      const { start, end } = actualSpan(record);
+      return { record, start: Math.max(start, span.start), end: Math.min(end, span.end) };
+    })
+    .filter((part) => lengthOf(part) > 0);

@@ -1,0 +1,54 @@
+import type { Zone } from '@/core/calendar';
+import { addDays, type Day } from '@/core/days';
+import { floorToMinute, MINUTE } from '@/core/time';
+import { dayCountOf, holdsDay, periodsOver, spanOfPeriod, type Days } from '../period';
+import type { WeeklyTarget } from '../rows';
+import type { SpanData } from '../userData';
+import { actualMsByCategory } from './totals';
+
+export interface WeekAgainstTarget {
+  /** In whole minutes, and negative below the target. */
+  readonly aboveMs: number;
+  readonly isMet: boolean;
+  readonly hasEnded: boolean;
+}
+
+/** How a weekly target stands in one week, or how many of a longer range's weeks met it. */
+export type TargetStanding = { readonly target: WeeklyTarget } & (
+  { readonly week: WeekAgainstTarget } | { readonly metCount: number; readonly weekCount: number }
+);
+
+/** By category id, for those that have a target. A range that has not begun has none. */
+export function targetStandings(
+  data: SpanData,
+  range: Days,
+  today: Day,
+  zone: Zone,
+): ReadonlyMap<string, TargetStanding> {
+  const standings = new Map<string, TargetStanding>();
+  if (!data.categories.all.some(({ weeklyTarget }) => weeklyTarget)) return standings;
+  const begun = periodsOver(range, 'week', data.settings.firstWeekday)
+    .filter(({ first }) => first <= today)
+    .map((week) => ({ ...week, actualMs: actualMsByCategory(data, spanOfPeriod(week, zone)) }));
+  // A week across two months goes with the one that has most of it.
+  const isOwn = begun.map(({ first }) => holdsDay(range, addDays(first, 3)));
+
+  for (const { id, weeklyTarget: target } of data.categories.all) {
+    if (!target) continue;
+    const isFloor = target.bound === 'atLeast';
+    const weeks = begun.map((week): WeekAgainstTarget => {
+      const aboveMs = floorToMinute(week.actualMs.get(id) ?? 0) - target.minutes * MINUTE;
+      return { aboveMs, isMet: isFloor ? aboveMs >= 0 : aboveMs <= 0, hasEnded: week.last < today };
+    });
+    // This week counts only once nothing can change its outcome.
+    const decided = weeks.filter(
+      ({ hasEnded, isMet }, index) => isOwn[index] && (hasEnded || isMet === isFloor),
+    );
+    const week = weeks.at(-1);
+    if (dayCountOf(range) > 7 && decided.length > 0) {
+      const metCount = decided.filter(({ isMet }) => isMet).length;
+      standings.set(id, { target, metCount, weekCount: decided.length });
+    } else if (week) standings.set(id, { target, week });
+  }
+  return standings;
+}

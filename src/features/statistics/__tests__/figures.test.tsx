@@ -1,0 +1,70 @@
+import { screen } from 'expo-router/testing-library';
+import { goToTab, press, renderApp, renderDevice } from '@test/renderApp';
+import { aCategory, aRecord, aRunningSession, iso } from '@test/rows';
+
+const work = aCategory('Work', 1);
+const sleep = aCategory('Sleep', 3);
+const actualTotal = () => screen.getByTestId('actual-total');
+const on = (day, from, to, more?) => aRecord(work, `${day}T${from}Z`, `${day}T${to}Z`, more);
+
+test('an overrun past midnight is over, and not unplanned, on the second day', async () => {
+  const record = aRecord(work, '2027-01-06T22:30Z', '00:40', {
+    plannedEnd: iso('2027-01-06T23:30Z'),
+  });
+  await renderApp('/statistics?range=day', { rows: [work, record] });
+  expect(screen.getByLabelText('Actual 40 minutes · 40 minutes over')).toBeVisible();
+  expect(screen.getByLabelText(/^Work, 40 minutes, 40 minutes over/)).toBeVisible();
+  expect(screen.queryByText(/not planned/)).toBeNull();
+});
+
+test('last week is still chosen after a visit to Plan', async () => {
+  await renderApp('/statistics');
+  await press('Previous week');
+  await goToTab('Plan');
+  await goToTab('Statistics');
+  expect(screen.getByText('28 December–3 January')).toBeVisible();
+});
+
+test('a category’s hours for last year are four taps from the dial', async () => {
+  await renderApp('/', {
+    rows: [work, on('2026-03-02', '09:00', '11:15'), on('2027-01-04', '09:00', '10:00')],
+  });
+  await goToTab('Statistics');
+  await press('Year', 'radio');
+  await press('Previous year');
+  await press(/^Work, 2 hours 15 minutes/);
+  expect(screen).toHavePathname(`/category/${work.id}`);
+  expect(screen.getByLabelText('2 hours 15 minutes · 2.25 hours · 1 record')).toBeVisible();
+});
+
+test('this week is measured against last week up to the start of the running timer', async () => {
+  await renderApp('/statistics', {
+    rows: [
+      work,
+      on('2026-12-28', '09:00', '10:00'),
+      on('2026-12-31', '08:00', '12:00'),
+      on('2027-01-04', '09:00', '10:30'),
+      aRunningSession(work, '08:00', '12:00'),
+    ],
+  });
+  expect(screen.getByText('30 m more than by now last week')).toBeVisible();
+});
+
+test('a category that is left out stays so after a relaunch, and the screen says it', async () => {
+  const device = await renderApp('/statistics', {
+    rows: [work, sleep, aRecord(sleep, '00:00', '07:00'), aRecord(work, '08:00', '09:00')],
+  });
+  await press('Leave out…');
+  await press('Sleep', 'switch');
+  await press('Done');
+  expect(actualTotal()).toHaveTextContent('1 h');
+
+  screen.unmount();
+  await renderDevice(await device.relaunch(), '/statistics');
+  expect(actualTotal()).toHaveTextContent('1 h');
+  await press('Sleep is left out, Change');
+  await press('Sleep', 'switch');
+  await press('Done');
+  expect(actualTotal()).toHaveTextContent('8 h');
+  expect(screen.queryByText(/left out/)).toBeNull();
+});

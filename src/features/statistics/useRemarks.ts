@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { fromIso } from '@/core/time';
+import { spanOfPeriod, type DateRange } from '@/domain/period';
+import { baselineOf } from '@/domain/statistics/comparison';
+import { categoryDrifts } from '@/domain/statistics/estimates';
+import { actualMsByCategory, type CategoryTotal } from '@/domain/statistics/totals';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { useData } from '@/hooks/useData';
+import { useAllData, useDataDuring } from '@/hooks/useDataDuring';
+import type { Words } from '@/i18n/phrase';
+import { dotted } from '@/i18n/strings';
+import { changeWords, driftText } from './wording';
+
+/**
+ * A category's change from the range before, and its usual pace. Both need older records, so each
+ * joins in once those are loaded, and nothing waits for them.
+ */
+export function useRemarks(
+  range: DateRange,
+  totals: readonly CategoryTotal[],
+): (total: CategoryTotal) => Words {
+  const { zone } = useLocalClock();
+  const now = useThisMinute();
+  // A running timer is in no total yet, so its hours are left out of the range before too.
+  const timedSince = useData(({ sessions }) => sessions.running?.actualStart);
+  const baseline = baselineOf(range, timedSince ? Math.min(now, fromIso(timedSince)) : now, zone);
+
+  const { start, end } = baseline ?? spanOfPeriod(range, zone);
+  const data = useDataDuring({ start, end }, (whole) => baseline && whole);
+  const before = useMemo(
+    () => data && actualMsByCategory(data, { start, end }),
+    [data, start, end],
+  );
+  const all = useAllData((whole) => whole);
+  const drifts = useMemo(
+    () =>
+      all &&
+      categoryDrifts(
+        all,
+        totals.map(({ categoryId }) => categoryId),
+      ),
+    [all, totals],
+  );
+
+  return ({ categoryId, actualMs }) => {
+    const drift = drifts?.get(categoryId);
+    // Someone's first week is not "more than" the weeks before they had the app.
+    const isComparable = baseline && before && before.size > 0;
+    return dotted(
+      isComparable && changeWords(actualMs, before.get(categoryId) ?? 0, baseline),
+      drift !== undefined && driftText(drift),
+    );
+  };
+}
