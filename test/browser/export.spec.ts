@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { parse } from 'papaparse';
 import { aCategory, aRecord } from '../rows';
+import { sharedFile } from './files';
 import { expect, test } from './fixtures';
 
 const formula = aCategory('=1+1', 1);
@@ -12,12 +12,9 @@ const rows = [
 ];
 
 async function share(app) {
-  const [file] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.button('Share as CSV').click(),
-  ]);
-  const { data } = parse(await readFile(await file.path(), 'utf8'), { header: true });
-  return { name: file.suggestedFilename(), data };
+  const { name, text } = await sharedFile(app, () => app.button('Share as CSV').click());
+  expect(text).toMatch(/^\uFEFF"category"/);
+  return { name, data: parse(text, { header: true }).data };
 }
 
 test('Statistics shares the range that it shows', async ({ app }) => {
@@ -30,7 +27,8 @@ test('Statistics shares the range that it shows', async ({ app }) => {
 
 test('Settings exports a chosen month, unless it is empty', async ({ app }) => {
   await app.open('/settings', { rows });
-  await app.button(/^Export/).click();
+  await app.button(/^Import and export/).click();
+  await app.choice('Month').click();
   await app.button('Previous month').click();
   await expect(app.text('December 2026')).toBeVisible();
   await expect(app.text('1 record')).toBeVisible();
@@ -40,6 +38,25 @@ test('Settings exports a chosen month, unless it is empty', async ({ app }) => {
   });
 
   await app.button('Previous month').click();
-  await expect(app.text('No records in this month.')).toBeVisible();
+  await expect(app.text('No record starts in this range.')).toBeVisible();
   await expect(app.button('Share as CSV')).toBeDisabled();
+});
+
+test('Settings exports everything, or the days between two dates', async ({ app }) => {
+  await app.open('/settings/export', { rows });
+  expect(await share(app)).toMatchObject({
+    name: 'sweephand-2026-12-30-to-2027-01-07.csv',
+    data: [{ actual_minutes: '45' }, { actual_minutes: '60' }],
+  });
+
+  await app.choice('Dates').click();
+  await app.button(/^To /).click();
+  await app.button('Previous month').click();
+  await app.button(/31 December/).click();
+  await app.button('From 31 Dec 2026').click();
+  await app.button(/29 December/).click();
+  expect(await share(app)).toMatchObject({
+    name: 'sweephand-2026-12-29-to-2026-12-31.csv',
+    data: [{ actual_minutes: '45' }],
+  });
 });

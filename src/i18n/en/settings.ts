@@ -47,8 +47,8 @@ export const settings = {
   'permission.allow': 'Allow notifications',
   'permission.open': 'Open system settings',
 
-  'settings.export': 'Export',
-  'settings.export.detail': 'Your records as CSV',
+  'settings.export': 'Import and export',
+  'settings.export.detail': 'Backups and CSV files',
   'settings.privacy': 'Privacy',
   'settings.privacy.detail': 'What is stored, and where',
 
@@ -64,5 +64,5 @@ export const settings = {
     'It stores your data encrypted and does not keep your key. It does get the key with each request, so this is not end-to-end encryption. It also sees your network address and when you make changes.',
   'privacy.outside.title': 'Outside the app',
   'privacy.outside.text':
-    'Reminders and widgets are made on the device. They show a category, its times and a plan item’s label, also on the Lock Screen, and never a note. An export includes notes, and goes only where you send it.',
+    'Reminders and widgets are made on the device. They show a category, its times and a plan item’s label, also on the Lock Screen, and never a note. An export or backup includes notes, is not encrypted, and goes only where you send it. It never holds your sync key. A file that you import is read on the device.',
 } as const;

@@ -2,6 +2,7 @@ import { KEY_RANDOM_BYTES, keyFrom } from '@/domain/sync/syncKey';
 import { aCategory, nextId } from '../../rows';
 import { join, turnOn } from '../../sync/syncPage';
 import type { AppDriver } from '../AppDriver';
+import { backupWith, chooseFile } from '../files';
 import { arriveFrom, plant } from '../store';
 import { long, record, rows, withSeries, withTimer } from './awkwardRows';
 
@@ -25,6 +26,9 @@ const reload = ({ page }: AppDriver) => page.reload();
 const denyNotifications = ({ page }: AppDriver) => page.context().grantPermissions([]);
 const storeChunk = (text: string) => (app: AppDriver) =>
   plant(app.page, 'sweephand', 'sweephand/rows/session/9', text);
+
+const chooseBackup = (app: AppDriver) =>
+  chooseFile(app, `${backupWith([...rows, aCategory('From the backup', 4)])}{"kind":`);
 
 const KEY = keyFrom(new Uint8Array(KEY_RANDOM_BYTES));
 const keepOldKey = ({ page }: AppDriver) => plant(page, 'sweephand-secrets', 'sync.key', KEY);
@@ -242,7 +246,17 @@ export const SCENES: Record<string, Scene> = {
   Sound: { path: '/settings/sound', shows: 'Marimba' },
   Language: { path: '/settings/language', shows: 'System' },
   'Week starts on': { path: '/settings/week', shows: 'Sunday' },
-  Export: { path: '/settings/export', shows: 'Share as CSV' },
+  'Export between dates, after a refused file': {
+    path: '/settings/export',
+    steps: [(app) => chooseFile(app, Buffer.of(0xff)), (app) => app.choice('Dates').click()],
+    shows: /isn’t UTF-8/,
+  },
+  'preview of a backup': { path: '/settings/export', steps: [chooseBackup], shows: 'Will add' },
+  'a finished import': {
+    path: '/settings/export',
+    steps: [chooseBackup, 'Import'],
+    shows: 'Undo the import',
+  },
   Privacy: { path: '/settings/privacy', shows: 'On this device' },
 
   'Sync when off': { path: '/settings/sync', shows: 'Turn on sync' },

@@ -15,6 +15,7 @@ import {
 } from './forms';
 import { MENDING } from './mending';
 import { PLANNING, SCOPE } from './planning';
+import { backUpAndRestore } from './restoring';
 import type { Walker } from './Walker';
 
 const PLAN_ITEM = /day \d\d:\d\d, /;
@@ -163,6 +164,7 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await perhapsUndo(walker);
   },
   ...PLANNING,
+  backUpAndRestore,
   async function addAndArchiveCategory(walker) {
     await openCategories(walker);
     await walker.tap(/^Add category/);
