@@ -48,6 +48,8 @@ export function iosChecks(project: string): Checks {
       assert.equal(info.UIBackgroundModes, undefined);
     },
 
+    'keeps its own folders out of the Files app': () => assert.ok(!info.UIFileSharingEnabled),
+
     'requires HTTPS outside the local network': () =>
       assert.deepEqual(info.NSAppTransportSecurity, {
         NSAllowsArbitraryLoads: false,

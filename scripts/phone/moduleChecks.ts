@@ -20,6 +20,11 @@ export const moduleChecks: Checks = {
     assert.ok(verdict.includes('Everything is fine'), verdict);
   },
 
+  'include files and the share sheet on both platforms': () => {
+    for (const name of ['expo-file-system', 'expo-sharing'])
+      assert.ok(isLinked(name, 'apple') && isLinked(name, 'android'), `${name} is not linked.`);
+  },
+
   'include expo-widgets on iOS only': () => {
     assert.ok(isLinked('expo-widgets', 'apple'), 'iOS would have no widgets.');
     assert.ok(

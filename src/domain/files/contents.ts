@@ -14,7 +14,7 @@ function thingOf(row: Row): keyof Contents | undefined {
     case 'planItem':
       return 'planItems';
     case 'category':
-      return row.mergedInto ? undefined : 'categories';
+      return row.mergedInto || row.removed ? undefined : 'categories';
     case 'settings':
       return 'settings';
   }

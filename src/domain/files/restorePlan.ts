@@ -28,6 +28,10 @@ export interface RestorePlan {
 type Stored = (row: Pick<Row, 'kind' | 'id'>) => Row | undefined;
 type Timed = FinishedSession | PlanItem;
 
+/** A deleted category keeps its row, in case another device has used it. */
+export const isGone = (row: Row): boolean =>
+  row.deleted || (row.kind === 'category' && Boolean(row.removed));
+
 /** As against taken away by the app, as when an import is undone. */
 export const wasDeletedByHand = (deletion: Row, row: Row): boolean =>
   stampsOf(deletion).hand > stampsOf(row).hand;
@@ -76,18 +80,18 @@ export function* planRestore(
   };
 
   function fateOf(row: LiveRow, own?: Row): keyof typeof fates {
-    if (own && !own.deleted) {
+    if (own && !own.deleted && !isGone(own)) {
       const merged = mergeRow(row, own, '') as LiveRow;
       return merged !== own && changedParts(own, merged).length > 0 ? 'updated' : 'alreadyHere';
     }
     if (hasTwin(row, data, catalog)) return 'alreadyHere';
-    if (row.kind === 'category' && ownNames.has(nameKey(row.name))) return 'namesakes';
-    return own && wasDeletedByHand(own, row) ? 'deletedSince' : 'added';
+    if (own && wasDeletedByHand(own, row)) return 'deletedSince';
+    return row.kind === 'category' && ownNames.has(nameKey(row.name)) ? 'namesakes' : 'added';
   }
 
   yield* eachSlice(rows, (slice) => {
     for (const row of slice) {
-      if (!row.deleted) fates[fateOf(row, stored(row))].push(row);
+      if (!row.deleted && !isGone(row)) fates[fateOf(row, stored(row))].push(row);
       else if (!stored(row)) deletions.push(row);
     }
   });

@@ -1,5 +1,4 @@
 import { contentsOf } from '@/domain/files/contents';
-import { tombstoneOf } from '@/domain/stamps';
 import { backupOf, previewOn, restoreOn, toItsEnd, undoImportOn } from '@test/backups';
 import {
   aCategory,
@@ -12,6 +11,7 @@ import {
 } from '@test/rows';
 import { aMoment, manyRecords, rowsOn } from '@test/sync/household';
 import { testDevice } from '@test/testDevice';
+import { deleteCategory } from '../categoryActions';
 import { commit } from '../commit';
 import { restore } from '../importing/restore';
 import { deleteRecord } from '../recordActions';
@@ -80,11 +80,17 @@ test('what was deleted since comes back only on request, and Undo deletes it aga
   expect(previewOn(device, text).plan).toMatchObject({ added: [], deletedSince: [lesson] });
 });
 
-test('a deleted category comes back unasked for a record that needs it', async () => {
+test('a deleted category is asked about too, unless a record needs it', async () => {
   const device = await testDevice({ rows: [work, study] });
-  commit(device.app, [tombstoneOf(study)]);
+  deleteCategory(device.app, study);
+  expect(previewOn(device, await aBackup([work, study])).plan.deletedSince).toEqual([study]);
+  const withoutStudy = await backupOf(device);
   await restoreOn(device, await aBackup());
-  expect(device.data().categories.byId.get(lesson.categoryId).name).toBe(study.name);
+  expect(dialOf(device)).toEqual(['1 Work', '2 Übung 勉強']);
+
+  const other = await testDevice({ rows: [work, study] });
+  await restoreOn(other, withoutStudy);
+  expect(rowsOn(other)).toEqual([work, study]);
 });
 
 describe('on a device with categories of its own', () => {

@@ -1,7 +1,12 @@
 import { accepted, type Outcome } from '@/core/outcome';
 import { asPart, type Steps } from '@/core/steps';
 import { readBackup, type Backup, type BackupProblem } from '@/domain/files/readBackup';
-import { planRestore, wasDeletedByHand, type RestorePlan } from '@/domain/files/restorePlan';
+import {
+  isGone,
+  planRestore,
+  wasDeletedByHand,
+  type RestorePlan,
+} from '@/domain/files/restorePlan';
 import type { Row } from '@/domain/rows';
 import type { App } from '../app';
 import { commit } from '../commit';
@@ -32,8 +37,8 @@ function store(app: App, rows: readonly Row[]): void {
   const [merged, byHand, byApp]: [Row[], Row[], Row[]] = [[], [], []];
   for (const row of rows) {
     const own = app.archive.get(row);
-    if (own && row.deleted) continue;
-    (own?.deleted ? (wasDeletedByHand(own, row) ? byHand : byApp) : merged).push(row);
+    if (own && isGone(row)) continue;
+    (own && isGone(own) ? (wasDeletedByHand(own, row) ? byHand : byApp) : merged).push(row);
   }
   mergeRows(app, merged, { isFromServer: false });
   commit(app, byHand, 'hand');
