@@ -66,7 +66,9 @@ function headerAmong(tops: readonly Top[]): (Top & { header: TableRow }) | undef
         timeColumnsOf(row).length === 0 &&
         times.every((column) => /\p{L}/u.test(cellAt(row, column)));
       const header = rows.findLast(isHeader) ?? NO_HEADER;
-      return { dialect, header, rows: rows.filter(({ line }) => line > header.line) };
+      // Without the totals, which can outnumber the records.
+      const records = rows.filter((row) => timeColumnsOf(row).length >= least);
+      return { dialect, header, rows: records };
     }
   }
   return undefined;

@@ -11,7 +11,8 @@ export const MAX_NEW_CATEGORIES = 1000;
 export type TableSource =
   'sweephand' | 'simpleTimeTracker' | 'toggl' | 'clockify' | 'aTimeLogger' | 'timeTagger' | 'other';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export const PICKED_ROLES = ['start', 'end', 'startDate', 'endDate', 'category', 'note'] as const;
 export type PickedRole = (typeof PICKED_ROLES)[number];

@@ -28,8 +28,10 @@ export const SLICE_LENGTH = 2 ** 15;
 const LONGEST_ROW = 2 ** 21;
 
 export function newlineOf(text: string): Dialect['newline'] {
-  const { linebreak } = parse(text.slice(0, SLICE_LENGTH), { delimiter: ',', preview: 1 }).meta;
-  return linebreak === '\r' ? '\r' : '\n';
+  const top = text.slice(0, SLICE_LENGTH);
+  const { linebreak } = parse(top, { delimiter: ',', preview: 1 }).meta;
+  // Papa Parse also answers \r for some mixes of the other two.
+  return linebreak === '\r' && !top.includes('\r\n') ? '\r' : '\n';
 }
 
 /** Papa Parse sees a quotation mark only at a cell's very start. The length stays the same. */

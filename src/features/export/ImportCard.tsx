@@ -14,8 +14,9 @@ import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { IDLE, type ImportStatus } from '@/state/importing/importStatus';
-import { BackupPreview } from './BackupPreview';
+import { BackupPreview, type FilePreviewProps } from './BackupPreview';
 import { ProgressBar } from './ProgressBar';
+import { TablePreview } from './table/TablePreview';
 import { useChosenText } from './useChosenText';
 
 function outcomeText(status: ImportStatus): string | undefined {
@@ -45,6 +46,10 @@ function Outcome({ status }: { readonly status: ImportStatus }): ReactNode {
       </View>
     </View>
   );
+}
+
+function FilePreview(props: FilePreviewProps): ReactNode {
+  return isBackup(props.text) ? <BackupPreview {...props} /> : <TablePreview {...props} />;
 }
 
 export function ImportCard(): ReactNode {
@@ -83,9 +88,7 @@ export function ImportCard(): ReactNode {
         isBusy={chosen.stage === 'choosing'}
         onPress={choose}
       />
-      {chosen.stage === 'read' && isBackup(chosen.text) && (
-        <BackupPreview text={chosen.text} onClose={drop} />
-      )}
+      {chosen.stage === 'read' && <FilePreview text={chosen.text} onClose={drop} />}
     </Card>
   );
 }

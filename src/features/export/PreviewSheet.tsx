@@ -12,6 +12,8 @@ interface PreviewSheetProps {
   readonly share?: number;
   /** Left out while there is nothing to import. */
   readonly onImport?: () => unknown;
+  /** A button in Import's place, while a question comes first. */
+  readonly next?: ReactNode;
   readonly onClose: () => void;
   readonly children?: ReactNode;
 }
@@ -21,6 +23,7 @@ export function PreviewSheet({
   title,
   share,
   onImport,
+  next,
   onClose,
   children,
 }: PreviewSheetProps): ReactNode {
@@ -40,11 +43,12 @@ export function PreviewSheet({
       footer={
         <ButtonRow>
           <Button
-            kind={onImport ? 'quiet' : 'tinted'}
+            kind={onImport || next ? 'quiet' : 'tinted'}
             label={t('common.cancel')}
             onPress={onClose}
           />
           {onImport && <Button label={t('import.action')} onPress={startImport} />}
+          {next}
         </ButtonRow>
       }
     >

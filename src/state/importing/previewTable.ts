@@ -1,0 +1,20 @@
+import type { Steps } from '@/core/steps';
+import { readTable } from '@/domain/tables/readTable';
+import type { TableAnswers, TableReading } from '@/domain/tables/tableReading';
+import { t } from '@/i18n/strings';
+import { zoneOf } from '../app';
+import type { LoadedApp } from '../loadData';
+
+/** Changes nothing. */
+export const previewTable = (
+  app: LoadedApp,
+  text: string,
+  answers: TableAnswers,
+): Steps<TableReading> =>
+  readTable(text, answers, {
+    data: app.data.getState().all,
+    stored: (row) => app.archive.get(row),
+    now: app.now(),
+    zone: zoneOf(app),
+    fallbackName: t('table.fallbackCategory'),
+  });
