@@ -1,6 +1,6 @@
 import { snap } from '@/core/numbers';
 import { remembering } from '@/core/remembering';
-import { shortened } from '@/core/text';
+import { countCodePoints, shortened } from '@/core/text';
 import { DAY, lengthOf, MINUTE, SECOND, type Instant, type Span } from '@/core/time';
 import { nameKey, tidyName } from '../categories/category';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from '../limits';
@@ -10,7 +10,7 @@ import { statedLength, type SpanReader } from './spans';
 import type { Destination, KeptReason, LeftOutReason } from './tableReading';
 import { cellAt, type TableRow } from './tableRows';
 
-/** A category's name, as it would be stored. */
+/** A category's name, however long. */
 export interface Name {
   readonly text: string;
   /** Shared by namesakes. Empty if the row names no category, whatever the device's language. */
@@ -54,10 +54,10 @@ export function entryReader(
 ): (row: TableRow) => Entry | LeftOutReason {
   const nameIn = remembering((cell: string): Name => {
     const written = layout.textOf(cell);
-    const whole = tidyName(layout.categoryOf?.(written) ?? written);
-    if (!nameKey(whole)) return { text: fallbackName, key: '', remark: 'noCategory' };
-    const text = shortened(whole, MAX_NAME_LENGTH);
-    return { text, key: nameKey(text), remark: text === whole ? undefined : 'longName' };
+    const text = tidyName(layout.categoryOf?.(written) ?? written);
+    const key = nameKey(text);
+    if (!key) return { text: fallbackName, key, remark: 'noCategory' };
+    return { text, key, remark: countCodePoints(text) > MAX_NAME_LENGTH ? 'longName' : undefined };
   });
 
   function planIn(row: TableRow): Plan | 'badPlan' | undefined {

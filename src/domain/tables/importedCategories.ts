@@ -1,8 +1,9 @@
+import { shortened } from '@/core/text';
 import { toIso, type Instant } from '@/core/time';
 import { canonicalId, type Catalog } from '../categories/catalog';
 import { nameKey } from '../categories/category';
 import { derivedId } from '../derivedId';
-import { SLOTS, type Slot } from '../limits';
+import { MAX_NAME_LENGTH, SLOTS, type Slot } from '../limits';
 import type { Category } from '../rows';
 import { newRow } from '../stamps';
 import type { Name } from './entries';
@@ -14,6 +15,19 @@ export interface Match {
   readonly isNew: boolean;
   /** How many records it gains. */
   uses: number;
+}
+
+const ENDING_LENGTH = 10;
+
+/** Two long names that begin alike, such as a course's lecture and its lab, must stay two. */
+function fittedName(name: string, takenKeys: Set<string>): string {
+  const endingIn = (ending: readonly string[]): string =>
+    shortened(name, MAX_NAME_LENGTH - ending.length) + ending.join('');
+  let fitted = endingIn([]);
+  for (let count = 1; takenKeys.has(nameKey(fitted)); count++)
+    fitted = endingIn(count === 1 ? [...name].slice(-ENDING_LENGTH) : [...` ${count}`]);
+  takenKeys.add(nameKey(fitted));
+  return fitted;
 }
 
 /** Finds the category for each name in a table, and makes those that are missing. */
@@ -44,16 +58,21 @@ export class CategoryMatcher {
     return match;
   }
 
+  /** Those that the records need and the device lacks, most used first. */
+  missing(): Match[] {
+    return [...this.matches.values()]
+      .filter(({ isNew, uses }) => isNew && uses > 0)
+      .sort((a, b) => b.uses - a.uses);
+  }
+
   /** The most used take the free rings. The rest stay off the dial, in each colour by turns. */
   newCategories(now: Instant): Category[] {
     const freeRings = SLOTS.filter((slot) => !this.catalog.active[slot]);
-    return [...this.matches.values()]
-      .filter(({ isNew, uses }) => isNew && uses > 0)
-      .sort((a, b) => b.uses - a.uses)
-      .map(({ id, name }, rank) => ({
+    const takenKeys = new Set(this.idsByName.keys());
+    return this.missing().map(({ id, name }, rank) => ({
         kind: 'category',
         ...newRow(id),
-        name,
+        name: fittedName(name, takenKeys),
         slot: freeRings[rank] ?? (SLOTS[rank % SLOTS.length] as Slot),
         isActiveInSlot: rank < freeRings.length,
         archived: false,

@@ -1,3 +1,4 @@
+import { accepted, refused, type Outcome } from '@/core/outcome';
 import { eachSlice, type Steps } from '@/core/steps';
 import { floorToMinute, fromIso, overlapOf, toIso, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
@@ -11,13 +12,18 @@ import { CategoryMatcher, type Match } from './importedCategories';
 import type { Entries } from './readEntries';
 import {
   addLine,
+  MAX_NEW_CATEGORIES,
+  refusal,
   type Destination,
+  type Interruption,
   type KeptReason,
   type LeftOutReason,
   type LinesByReason,
   type TableFindings,
   type TableSource,
 } from './tableReading';
+
+type Additions = Pick<TableFindings, 'categories' | 'records' | 'leftOut' | 'remarks'>;
 
 function recordOf(entry: Entry, id: string, categoryId: string): FinishedSession {
   const { note, plan } = entry;
@@ -49,7 +55,7 @@ export function* importedRecords(
   { entries, leftOut }: Entries,
   source: TableSource,
   { data, stored, now, fallbackName }: Destination,
-): Steps<Pick<TableFindings, 'categories' | 'records' | 'leftOut' | 'remarks'>> {
+): Steps<Outcome<Additions, Interruption>> {
   const matcher = new CategoryMatcher(data.categories, fallbackName);
   const records: FinishedSession[] = [];
   const remarks: LinesByReason<KeptReason> = {};
@@ -100,7 +106,9 @@ export function* importedRecords(
 
   entries.sort((a, b) => a.start - b.start);
   yield* eachSlice(entries, (slice) => slice.forEach(take));
+  if (matcher.missing().length > MAX_NEW_CATEGORIES)
+    return refused(refusal({ cause: 'tooManyCategories' }));
   for (const lines of [...Object.values(leftOut), ...Object.values(remarks)])
     lines.sort((a, b) => a - b);
-  return { categories: matcher.newCategories(now), records, leftOut, remarks };
+  return accepted({ categories: matcher.newCategories(now), records, leftOut, remarks });
 }

@@ -21,7 +21,8 @@ const isDate = (text: string): boolean => Object.values(readDay(text)).some(Bool
 
 export function contentOf(cell: string): Content {
   const time = readTime(cell);
-  if (time && isDate(time.date)) return 'dateAndTime';
+  // A spreadsheet's whole number of days says nothing of the time.
+  if (time && isDate(time.date)) return /^\d{5}$/.test(cell) ? 'date' : 'dateAndTime';
   if (isDate(cell)) return 'date';
   // 1.50 is far more often a number of hours than a time.
   return time && !time.date && Number.isNaN(Number(cell)) ? 'time' : 'text';

@@ -5,7 +5,6 @@ import { importedRecords } from './importedRecords';
 import { readEntries } from './readEntries';
 import { survey } from './survey';
 import {
-  MAX_NEW_CATEGORIES,
   refusal,
   type Destination,
   type TableAnswers,
@@ -34,7 +33,7 @@ export function* readTable(
 
   const { source } = table.value.layout;
   const added = yield* asPart(importedRecords(read, source, destination), 0.4, 1);
-  if (added.categories.length > MAX_NEW_CATEGORIES) return refusal({ cause: 'tooManyCategories' });
+  if (!added.ok) return added.problem;
   const assumedZone = read.isLocal ? destination.zone : null;
-  return { kind: 'findings', findings: { source, rowCount, assumedZone, ...added } };
+  return { kind: 'findings', findings: { source, rowCount, assumedZone, ...added.value } };
 }

@@ -112,6 +112,7 @@ describe('a refusal names its cause', () => {
     [{ cause: 'notATable' }, ['Dear diary', 'Nothing happened.']],
     [{ cause: 'noStarts' }, ['Date,Project,Hours,Rate', '2026-11-23,Study,1.50,20.00']],
     [{ cause: 'noStarts' }, ['Date,Project,Hours', '2026-11-23,Study,1:30']],
+    [{ cause: 'noStarts' }, ['Date,Project,Hours', '46349,Study,2']],
     [{ cause: 'noEnds' }, ['When,Project,Hours', '2026-11-23 09:05,Study,"1,5"']],
     [{ cause: 'noDates' }, ['From,To,Project', '09:05,10:35,Study']],
     [{ cause: 'badStarts', line: 2, text: '23 XI 26 9h05' }, [header, 'Study,23 XI 26 9h05,10h35']],

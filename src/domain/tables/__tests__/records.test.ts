@@ -86,6 +86,22 @@ describe('categories', () => {
     expect(categories).toEqual([]);
   });
 
+  test('long names that begin alike stay apart, and are found again by a later file', () => {
+    const [lecture, lab, other] = ['Lecture', 'Lab group', 'Other Lab group'].map(
+      (part) => `Introduction to Computer Science: ${part}`,
+    );
+    const { categories } = findingsOf(tableOf(lecture, lab, other));
+    expect(categories.map(({ name }) => name)).toEqual([
+      'Introduction to Computer Scie…',
+      'Introduction to Com… Lab group',
+      'Introduction to Computer Sc… 2',
+    ]);
+    expect(findingsOf(tableOf(lab), { rows: categories })).toMatchObject({
+      categories: [],
+      records: [{ categoryId: categories[1].id }],
+    });
+  });
+
   test('the most used new ones take the free rings', () => {
     const rows = [aCategory('Work', 1), aCategory('Rest', 3), aCategory('Gym', 4)];
     const lines = tableOf('Cook', 'Read', 'Walk', 'walk', 'WALK', 'Read', 'Work');
