@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { findingsOf, readingOf, SAMPLE_TABLES } from '@test/tables';
+import { SAMPLE_TABLES } from '@test/sampleTables';
+import { findingsOf, readingOf } from '@test/tables';
 import { rowSchema } from '../../rowSchema';
 import { hasValidTimes } from '../../rowTimes';
 

@@ -1,5 +1,6 @@
 import { parse, unparse } from 'papaparse';
-import { findingsOf, readingOf, recordsOf, SAMPLE_RECORDS, SAMPLE_TABLES } from '@test/tables';
+import { SAMPLE_RECORDS, SAMPLE_TABLES } from '@test/sampleTables';
+import { findingsOf, readingOf, recordsOf } from '@test/tables';
 import { rolesToPick, withPick } from '../pickedColumns';
 
 function gridOf(lines) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { aCategory, aRecord, at, iso } from '@test/rows';
-import { findingsOf, recordsOf, SAMPLE_TABLES } from '@test/tables';
+import { SAMPLE_TABLES } from '@test/sampleTables';
+import { findingsOf, recordsOf } from '@test/tables';
 import { csvOf } from '../../statistics/csv';
 
 const HEADER = 'activity name,time started,time ended,comment';

@@ -1,0 +1,119 @@
+import { periodAround } from '@/domain/period';
+import { shareCsv } from '@/flows/shareCsv';
+import { saveCategory } from '@/state/categoryActions';
+import { importRecords } from '@/state/importing/importRecords';
+import { previewTable } from '@/state/importing/previewTable';
+import { deleteRecord, editRecord } from '@/state/recordActions';
+import { atOnce, toItsEnd, undoImportOn } from '../backups';
+import { aCategory, aRecord, iso } from '../rows';
+import { SAMPLE_TABLES } from '../sampleTables';
+import { aMoment, createHousehold, manyRecords, rowsOn, syncInTurn } from './household';
+import { OFFLINE, ONLINE } from './Network';
+
+const household = createHousehold();
+const TABLE = SAMPLE_TABLES.toggl.join('\r\n');
+
+const previewOn = ({ app }, text = TABLE) => atOnce(previewTable(app, text, {})).findings;
+const importOn = (device, text) => toItsEnd(importRecords(device.app, previewOn(device, text)));
+const recordsOn = (device) => device.data().sessions.finished.all;
+const namesOn = (device) => device.data().categories.all.map(({ name }) => name);
+
+/** The records as a user sees them. */
+const historyOn = (device) =>
+  recordsOn(device).map(({ id, categoryId, updatedAt, rev, stamps, ...fields }) => ({
+    ...fields,
+    category: device.data().categories.byId.get(categoryId).name,
+  }));
+
+async function exportOf({ app, files }, day) {
+  await toItsEnd(shareCsv(app, periodAround(day, 'year', 'monday')));
+  return files.shared.at(-1).text;
+}
+
+test('a preview changes nothing', async () => {
+  const device = await household.device();
+  expect(previewOn(device).records).toHaveLength(2);
+  await aMoment();
+  expect(rowsOn(device)).toEqual([]);
+});
+
+test('an export gives the same records on another device, and adds nothing to its own', async () => {
+  const formula = aCategory("'=1+1", 1);
+  const rows = [
+    formula,
+    aRecord(formula, '05:00', '06:00', { note: "'twas; \"brillig\",\r\n勉強 📚", unplanned: true }),
+    aRecord(formula, '07:00', '07:50:20', {
+      note: '-2 pages',
+      plannedEnd: iso('07:45'),
+      firstPlannedEnd: iso('07:30'),
+    }),
+  ];
+  const own = await household.device({ rows, zone: 'Asia/Kathmandu' });
+  const other = await household.device({ zone: 'America/New_York' });
+  const text = await exportOf(own, '2027-01-07');
+  await importOn(other, text);
+  expect(historyOn(await other.relaunch())).toEqual(historyOn(own));
+  expect(previewOn(own, text)).toMatchObject({ categories: [], records: [] });
+});
+
+test('importing on two linked devices while apart adds the records once', async () => {
+  const [a, b] = await household.pair();
+  household.connect(b, OFFLINE);
+  saveCategory(b.app, { name: 'Study', slot: 4 });
+  await importOn(a);
+  await importOn(b);
+  household.connect(b, ONLINE);
+  await syncInTurn(a, b, a, b);
+  expect(rowsOn(a)).toEqual(rowsOn(b));
+  expect(historyOn(a)).toMatchObject([{ category: 'Study' }, { category: 'Sleep' }]);
+  expect(namesOn(a).sort()).toEqual(['Sleep', 'Study']);
+});
+
+test('importing again leaves a rename, an edit and a deletion as they are', async () => {
+  const [a, b] = await household.pair();
+  await importOn(a);
+  const [study, sleep] = recordsOn(a);
+  const category = a.data().categories.byId.get(study.categoryId);
+  saveCategory(a.app, { ...category, name: 'Thesis' }, category);
+  const changes = { note: 'Outline', finish: { day: '2026-11-23', minute: 11 * 60 } };
+  expect(editRecord(a.app, study, changes).ok).toBe(true);
+  deleteRecord(a.app, sleep);
+  await syncInTurn(a, b);
+
+  const longer = `${TABLE}\r\n${SAMPLE_TABLES.toggl[2].replaceAll('11-23', '11-30')}`;
+  expect(previewOn(b, longer).leftOut).toEqual({ deleted: [2], alreadyHere: [3] });
+  await importOn(b, longer);
+  expect(historyOn(b)).toMatchObject([{ note: 'Outline' }, { category: 'Thesis' }]);
+});
+
+test('after Undo, either device can import the table again', async () => {
+  const [a, b] = await household.pair();
+  for (const device of [a, b, a]) {
+    await importOn(device);
+    await syncInTurn(device, a, b);
+    expect([recordsOn(a).length, recordsOn(b).length, namesOn(b).length]).toEqual([2, 2, 2]);
+    await undoImportOn(device);
+    await syncInTurn(device, a, b);
+    expect([...recordsOn(a), ...recordsOn(b), ...namesOn(b)]).toEqual([]);
+  }
+});
+
+test('after a kill at any write, importing again completes the table', async () => {
+  const work = aCategory('Work', 1);
+  const source = await household.device({ rows: [work, ...manyRecords(work, 450)] });
+  const text = await exportOf(source, '2026-01-01');
+  const whole = await household.device();
+  await importOn(whole, text);
+  const countsAtKill = new Set();
+  for (let writes = 0; writes < whole.storage.writes.length; writes++) {
+    const killed = await household.device();
+    killed.storage.writesUntilKill = writes;
+    void importRecords(killed.app, previewOn(killed, text));
+    await aMoment();
+    const device = await killed.relaunch();
+    countsAtKill.add(recordsOn(device).length);
+    await importOn(device, text);
+    expect(historyOn(device)).toEqual(historyOn(source));
+  }
+  expect(countsAtKill.size).toBeGreaterThan(2);
+});
