@@ -77,10 +77,12 @@ function wholeRowsAt(text: string, at: number, dialect: Dialect, least: number):
 
 /** Parses as it is asked, so a large table's cells are never all in memory. */
 export function* slicesOf(
-  text: string,
+  untrimmed: string,
   dialect: Dialect,
   length = SLICE_LENGTH,
 ): Generator<Slice, void> {
+  // Papa Parse takes a space after the very last quotation mark for part of the cell.
+  const text = untrimmed.trimEnd();
   for (let at = 0, line = 1; at < text.length;) {
     // Papa Parse would drop a byte order mark without counting it.
     while (text[at] === '\uFEFF') at++;

@@ -12,6 +12,7 @@ import { reminders } from './reminders';
 import { settings } from './settings';
 import { statistics } from './statistics';
 import { sync } from './sync';
+import { tables } from './tables';
 import { timer } from './timer';
 import { widgets } from './widgets';
 
@@ -29,6 +30,7 @@ export const en = {
   ...insights,
   ...settings,
   ...files,
+  ...tables,
   ...reminders,
   ...sync,
   ...widgets,
