@@ -42,4 +42,3 @@ export function recordsOf(lines: string | string[], options: Options = {}) {
     ...(note ? [note] : []),
   ]);
 }
-

@@ -41,7 +41,7 @@ test('an export gives the same records on another device, and adds nothing to it
   const formula = aCategory("'=1+1", 1);
   const rows = [
     formula,
-    aRecord(formula, '05:00', '06:00', { note: "'twas; \"brillig\",\r\n勉強 📚", unplanned: true }),
+    aRecord(formula, '05:00', '06:00', { note: '\'twas; "brillig",\r\n勉強 📚', unplanned: true }),
     aRecord(formula, '07:00', '07:50:20', {
       note: '-2 pages',
       plannedEnd: iso('07:45'),

@@ -46,12 +46,20 @@ export class CategoryMatcher {
     this.fallbackKey = nameKey(fallbackName);
   }
 
+  /** By its derived id, a category from an earlier import is found even after a rename. */
+  private idFor(key: string): string {
+    let id = this.idsByName.get(key) ?? derivedId('category', key);
+    // One that was deleted is made anew, or it would come back archived and take no ring.
+    for (let count = 1; this.catalog.byId.get(id)?.removed; count++)
+      id = derivedId('category', key, count);
+    return canonicalId(this.catalog, id);
+  }
+
   matchOf(name: Name): Match {
     const key = name.key || this.fallbackKey;
     let match = this.matches.get(key);
     if (!match) {
-      // By its derived id, a category from an earlier import is found even after a rename.
-      const id = canonicalId(this.catalog, this.idsByName.get(key) ?? derivedId('category', key));
+      const id = this.idFor(key);
       match = { id, name: name.text, isNew: !this.catalog.byId.has(id), uses: 0 };
       this.matches.set(key, match);
     }
@@ -70,13 +78,13 @@ export class CategoryMatcher {
     const freeRings = SLOTS.filter((slot) => !this.catalog.active[slot]);
     const takenKeys = new Set(this.idsByName.keys());
     return this.missing().map(({ id, name }, rank) => ({
-        kind: 'category',
-        ...newRow(id),
-        name: fittedName(name, takenKeys),
-        slot: freeRings[rank] ?? (SLOTS[rank % SLOTS.length] as Slot),
-        isActiveInSlot: rank < freeRings.length,
-        archived: false,
-        createdAt: toIso(now),
-      }));
+      kind: 'category',
+      ...newRow(id),
+      name: fittedName(name, takenKeys),
+      slot: freeRings[rank] ?? (SLOTS[rank % SLOTS.length] as Slot),
+      isActiveInSlot: rank < freeRings.length,
+      archived: false,
+      createdAt: toIso(now),
+    }));
   }
 }

@@ -4,12 +4,7 @@ import { findTable } from './findTable';
 import { importedRecords } from './importedRecords';
 import { readEntries } from './readEntries';
 import { survey } from './survey';
-import {
-  refusal,
-  type Destination,
-  type TableAnswers,
-  type TableReading,
-} from './tableReading';
+import { refusal, type Destination, type TableAnswers, type TableReading } from './tableReading';
 
 /** What a CSV text would add to a device, which it does not change. */
 export function* readTable(

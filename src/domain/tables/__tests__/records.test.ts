@@ -87,6 +87,13 @@ describe('categories', () => {
     expect(categories).toEqual([]);
   });
 
+  test('one that was deleted is made anew', () => {
+    const deleted = aCategory('Work', 1, { removed: true, archived: true, isActiveInSlot: false });
+    const { records, categories } = findingsOf(tableOf('Work'), { rows: [deleted] });
+    expect(categories).toMatchObject([{ id: records[0].categoryId, isActiveInSlot: true }]);
+    expect(categories[0].id).not.toBe(deleted.id);
+  });
+
   test('long names that begin alike stay apart, and are found again by a later file', () => {
     const [lecture, lab, other] = ['Lecture', 'Lab group', 'Other Lab group'].map(
       (part) => `Introduction to Computer Science: ${part}`,
