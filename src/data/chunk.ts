@@ -1,7 +1,9 @@
 import type { Span } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
+import { mergeRow } from '@/domain/merge/mergeRow';
 import type { Row } from '@/domain/rows';
 import { ALL_TIME, hasValidTimes, monthOf, spanOfRows } from '@/domain/rowTimes';
+import { supersedes } from '@/domain/stamps';
 import type { StoredDocument } from './migrations';
 
 export interface Chunk<Item> {
@@ -23,6 +25,7 @@ export interface ChunkRules<Item> {
   readonly monthOf: (row: Item) => string;
   readonly spanOf: (rows: readonly Item[]) => Span;
   readonly isValid: (row: Item) => boolean;
+  readonly merge: (a: Item, b: Item) => Item;
 }
 
 export const KNOWN_ROWS: ChunkRules<Row> = {
@@ -31,6 +34,7 @@ export const KNOWN_ROWS: ChunkRules<Row> = {
   monthOf,
   spanOf: spanOfRows,
   isValid: hasValidTimes,
+  merge: (a, b) => mergeRow(a, b, a.rev),
 };
 
 export const UNKNOWN_ROWS: ChunkRules<Envelope> = {
@@ -39,6 +43,7 @@ export const UNKNOWN_ROWS: ChunkRules<Envelope> = {
   monthOf: () => '',
   spanOf: () => ALL_TIME,
   isValid: () => true,
+  merge: (a, b) => (supersedes(a, b) ? a : b),
 };
 
 export const documentOf = ({ month, rows, pending, damagedRows }: Chunk<unknown>): object => ({

@@ -46,6 +46,9 @@ async function readTexts(
   }
 }
 
+/** What writes to each storage: that of its latest opening. */
+const writers = new WeakMap<KeyValueStorage, Disk['write']>();
+
 export async function openDisk(
   storage: KeyValueStorage,
   { skipsUnreadable = false, onWriteAttempt }: DiskOptions = {},
@@ -54,8 +57,11 @@ export async function openDisk(
   const damagedTexts = new Map<string, string>();
   let skipped: readonly unknown[] = [];
   let hasReadAny = false;
+  writers.set(storage, write);
 
   function write(name: string, content: object): void {
+    // An import can outlive its screens, and would write its own chunks over the remade ones'.
+    if (writers.get(storage) !== write) return;
     const text = damagedTexts.get(name);
     // Turning sync on again replaces a damaged `sync`, and what that held is kept.
     if (damagedTexts.delete(name)) write(`damaged/${name}`, { text });
@@ -75,10 +81,12 @@ export async function openDisk(
     }
 
     const failed = names.filter((name, at) => texts[at] === undefined && !skipped.includes(name));
-    if (failed.length === 0) return accepted(documents);
-    if (!hasReadAny) return refused('unreadable');
-    if (!skipsUnreadable) return refused('partlyUnreadable');
-    skipped = [...skipped, ...failed];
+    if (failed.length > 0 && !hasReadAny) return refused('unreadable');
+    if (failed.length > 0 && !skipsUnreadable) return refused('partlyUnreadable');
+    // One that reads again takes new rows, so its next failure must not pass in silence.
+    const healed = names.filter((name, at) => texts[at] !== undefined && skipped.includes(name));
+    if (failed.length + healed.length === 0) return accepted(documents);
+    skipped = [...skipped.filter((name) => !healed.includes(String(name))), ...failed];
     write(SKIPPED, { names: skipped });
     return accepted(documents);
   }

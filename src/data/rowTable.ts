@@ -1,7 +1,7 @@
 import { sum } from '@/core/numbers';
 import type { Span } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
-import { supersedes } from '@/domain/stamps';
+import { isSameVersion } from '@/domain/stamps';
 import { chunkFrom, type Chunk, type ChunkRules } from './chunk';
 import type { ChunkFiles } from './chunkFiles';
 import type { Documents } from './disk';
@@ -66,7 +66,10 @@ export class RowTable<Item extends Envelope> {
     this.chunks.push(...chunks);
     this.chunks.sort((a, b) => a.number - b.number);
     const removed = chunks.flatMap((chunk) => this.register(chunk));
-    return { removed, added: rowsIn(chunks) };
+    const added = rowsIn(chunks);
+    if (removed.length === 0) return { removed, added };
+    const merged = removed.flatMap(({ id }) => this.get(id) ?? []);
+    return { removed, added: [...new Set(added.concat(merged))] };
   }
 
   rows(): Item[] {
@@ -147,24 +150,32 @@ export class RowTable<Item extends Envelope> {
     return chunk;
   }
 
-  /**
-   * Notes where each row is, and returns those that it displaces. A row is in two chunks if sync
-   * brought it back while its first chunk was unreadable.
-   */
+  /** Notes where each row is, and returns those that it displaces. */
   private register(chunk: Chunk<Item>): Item[] {
     const displaced: Item[] = [];
     for (const row of chunk.rows) {
-      const duplicate = this.get(row.id);
-      const loser = duplicate && (supersedes(row, duplicate) ? this.chunkOf.get(row.id) : chunk);
-      if (loser) {
-        loser.rows = loser.rows.filter((other) => other !== (loser === chunk ? row : duplicate));
-        loser.pending.delete(row.id);
-        this.unsaved.add(loser);
-      }
-      if (loser === chunk) continue;
-      this.chunkOf.set(row.id, chunk);
-      if (duplicate) displaced.push(duplicate);
+      const home = this.chunkOf.get(row.id);
+      if (home) displaced.push(this.mergeCopies(row, chunk, home));
+      else this.chunkOf.set(row.id, chunk);
     }
     return displaced;
+  }
+
+  /**
+   * A row is in two chunks if sync brought it back while its first chunk was unreadable, and each
+   * copy may hold an edit. It stays in the later chunk. Returns the copy that was loaded first.
+   */
+  private mergeCopies(row: Item, chunk: Chunk<Item>, home: Chunk<Item>): Item {
+    const held = this.get(row.id) ?? row;
+    const [earlier, later] = home.number < chunk.number ? [home, chunk] : [chunk, home];
+    if (earlier.pending.delete(row.id) || !isSameVersion(row, held)) later.pending.add(row.id);
+    for (const each of [earlier, later]) each.rows = each.rows.filter(({ id }) => id !== row.id);
+    later.rows.push(this.rules.merge(held, row));
+    later.span = this.rules.spanOf(later.rows);
+    this.chunkOf.set(row.id, later);
+    // Written in this order, so that a kill in between leaves the row in both and not in neither.
+    this.unsaved.delete(earlier);
+    this.unsaved.add(later).add(earlier);
+    return held;
   }
 }

@@ -166,6 +166,18 @@ test('what a full disk holds back survives Android remaking the screens', async 
   expect(categories.all.map(({ name }) => name).sort()).toEqual(['Work', 'X', 'Y']);
 });
 
+test('work that outlives its screens, as an import can, erases nothing of the remade ones', async () => {
+  const device = await testDevice({ rows: [work] });
+  device.app.close();
+  const { value: remade } = await openApp(device.app.services);
+  saveCategory(remade, { name: 'Mine', slot: 2 });
+  saveCategory(device.app, { name: 'Late', slot: 3 });
+  await remade.disk.saved();
+  remade.close();
+  const { categories } = (await device.relaunch()).data();
+  expect(categories.all.map(({ name }) => name)).toEqual(['Work', 'Mine']);
+});
+
 test.each([
   [
     'ending one session and starting the next',

@@ -90,8 +90,11 @@ export function createPuller(device: SyncDevice): Puller {
 export async function recoverRows(device: SyncDevice): Promise<void> {
   const { archive, link, services } = device;
   const { refetchedDamage } = link.getState();
-  if (archive.damaged.some((name) => !refetchedDamage.includes(name)))
-    link.setState({ cursor: null, refetchedDamage: archive.damaged });
+  const { damaged } = archive;
+  if (damaged.some((name) => !refetchedDamage.includes(name)))
+    link.setState({ cursor: null, refetchedDamage: damaged });
+  // A chunk that reads again may fail again, with newer rows in it.
+  else if (damaged.length < refetchedDamage.length) link.setState({ refetchedDamage: damaged });
 
   // An update of the app may have made these readable.
   const { readable } = await checkRows(services.foreground, archive.unreadRows());

@@ -5,6 +5,7 @@ import type { Envelope } from '@/domain/envelope';
 import { checkAddress } from '@/domain/sync/serverAddress';
 import type { Services } from '@/services/services';
 import type { App } from '../app';
+import { isLoaded } from '../loadData';
 import { createStoredStore } from '../storedStore';
 
 /** How this device stands with the server. It is saved here, and never syncs. */
@@ -43,6 +44,7 @@ export interface SyncStatus {
   readonly problem: SyncProblem | null;
   /** Set while a sync takes several requests. The server does not say how much is to come. */
   readonly progress: { readonly done: number; readonly total?: number } | null;
+  /** 0 until every row is loaded, since a count of some would be wrong. */
   readonly waitingCount: number;
   readonly unreadCount: number;
   /** What the server would not take. It stays pending, and is offered again once it changes. */
@@ -70,10 +72,10 @@ export const UNPAIRED = {
   joining: null,
 } satisfies Partial<SyncLink>;
 
-export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
-  link: createStoredStore<SyncLink>(disk, 'sync', {
+export const createSyncStores = (app: App): SyncStores => ({
+  link: createStoredStore<SyncLink>(app.disk, 'sync', {
     ...UNPAIRED,
-    wasDamaged: disk.documents.get('sync') === null,
+    wasDamaged: app.disk.documents.get('sync') === null,
     address: null,
     refetchedDamage: [],
   }),
@@ -82,8 +84,8 @@ export const createSyncStores = ({ disk, archive }: App): SyncStores => ({
     isChanging: false,
     problem: null,
     progress: null,
-    waitingCount: archive.pendingCount,
-    unreadCount: archive.unreadRows().length,
+    waitingCount: isLoaded(app) ? app.archive.pendingCount : 0,
+    unreadCount: app.archive.unreadRows().length,
     refusedRows: [],
     isKeyFull: false,
   })),
@@ -94,7 +96,9 @@ export function addressInUse(chosen: string | null, services: Services): string 
   return address.ok ? address.value : null;
 }
 
-export function countWaiting({ status, archive }: SyncDevice): void {
+export function countWaiting(device: SyncDevice): void {
+  if (!isLoaded(device)) return;
+  const { status, archive } = device;
   const { refusedRows, waitingCount } = status.getState();
   if (archive.pendingCount !== waitingCount)
     status.setState({ waitingCount: archive.pendingCount });
