@@ -6,7 +6,6 @@ import {
   archivedCategory,
   editedCategory,
   returnedCategory,
-  untickedRivals,
   type CategoryDraft,
   type NameProblem,
 } from '@/domain/categories/category';
@@ -20,12 +19,6 @@ const catalogIn = (app: App): Catalog => app.data.getState().categories;
 /** Sync can replace what a screen holds. */
 const current = (app: App, held: Category): Category => catalogIn(app).byId.get(held.id) ?? held;
 
-/** Undo brings back only this category, so that it has its ring to itself again. */
-function commitCategory(app: App, category: Category): Undo {
-  commit(app, untickedRivals(catalogIn(app), category));
-  return commitWithUndo(app, [category]);
-}
-
 /** Adds a category, or changes `existing`. */
 export function saveCategory(
   app: App,
@@ -35,7 +28,7 @@ export function saveCategory(
   const outcome = existing
     ? editedCategory(catalogIn(app), current(app, existing), draft)
     : addedCategory(catalogIn(app), draft, app.newId(), app.now());
-  return { ...outcome, undo: outcome.ok ? commitCategory(app, outcome.value) : () => true };
+  return { ...outcome, undo: outcome.ok ? commitWithUndo(app, [outcome.value]) : () => true };
 }
 
 export function activateCategory(app: App, category: Category): void {
@@ -43,21 +36,18 @@ export function activateCategory(app: App, category: Category): void {
 }
 
 export const archiveCategory = (app: App, category: Category): Undo =>
-  commitCategory(app, archivedCategory(current(app, category)));
+  commitWithUndo(app, [archivedCategory(current(app, category))]);
 
 export function bringBackCategory(app: App, category: Category): void {
   commit(app, [returnedCategory(catalogIn(app), current(app, category))]);
 }
 
-export function mergeCategory(app: App, held: Category, target: Category): Undo {
-  const source = current(app, held);
-  commit(app, untickedRivals(catalogIn(app), archivedCategory(source)));
-  return commitWithUndo(app, mergedCategories(catalogIn(app), source, current(app, target)));
-}
+export const mergeCategory = (app: App, source: Category, target: Category): Undo =>
+  commitWithUndo(app, mergedCategories(catalogIn(app), current(app, source), current(app, target)));
 
 /** Null for one that is in use, or may be, as rows are still loading. */
 export function deleteCategory(app: App, held: Category): Undo | null {
   const { all } = app.data.getState();
   const category = current(app, held);
-  return all && !isInUse(all, category) ? commitCategory(app, removedCategory(category)) : null;
+  return all && !isInUse(all, category) ? commitWithUndo(app, [removedCategory(category)]) : null;
 }

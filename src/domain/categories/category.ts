@@ -109,15 +109,3 @@ export function activatedCategory(catalog: Catalog, category: Category): Categor
   ];
 }
 
-/**
- * What keeps a ring empty when `changed` leaves it. Two devices can each tick their own category for
- * a ring, and the one that lost would otherwise take over unasked.
- */
-export function untickedRivals(catalog: Catalog, changed: Category): Category[] {
-  const held = Object.values(catalog.active).find(({ id }) => id === changed.id);
-  if (!held || (changed.isActiveInSlot && changed.slot === held.slot)) return [];
-  const rivals = categoriesOfSlot(catalog, held.slot).filter(
-    (category) => category.isActiveInSlot && category !== held,
-  );
-  return rivals.map((rival) => ({ ...rival, isActiveInSlot: false }));
-}
