@@ -1,5 +1,5 @@
 import { compareText } from '@/core/text';
-import { fromIso, toIso, type Instant } from '@/core/time';
+import { fromIso, SECOND, toIso, type Instant } from '@/core/time';
 import type { Envelope } from './envelope';
 import type { LiveRow, Row, StoredStamps, Tombstone } from './rows';
 
@@ -27,13 +27,33 @@ export const NO_STAMPS: Stamps = { parts: new Map(), rest: NEVER, hand: NEVER };
 
 export const stampOf = ({ parts, rest }: Stamps, part: string): Instant => parts.get(part) ?? rest;
 
-export function stampsOf({ stamps, rev, updatedAt }: Row): Stamps {
-  const written = fromIso(updatedAt);
-  // Its writer knew nothing of parts, and may have changed any of them.
-  if (stamps?.rev !== rev) return { ...NO_STAMPS, rest: written, hand: written };
+/** A session's parts are stored by a letter, so that stamps add at most a third to it. */
+const LETTERS = new Map(
+  Object.entries({ state: 'S', actualStart: 'A', plannedEnd: 'P', categoryId: 'C', note: 'N' }),
+);
+const LETTERED = new Map([...LETTERS].map(([part, letter]) => [letter, part]));
+
+/** A Stop is written at its finish, and an edit after it. Only an end that was worked out is before. */
+function likelyEnd(row: Row): Stamps['end'] {
+  if (row.deleted || row.kind !== 'session' || row.state !== 'finished') return undefined;
+  const delay = fromIso(row.updatedAt) - fromIso(row.actualEnd);
+  if (delay < 0) return 'app';
+  return delay < SECOND ? 'stop' : undefined;
+}
+
+export function stampsOf(row: Row): Stamps {
+  const { stamps } = row;
+  const written = fromIso(row.updatedAt);
+  if (stamps?.rev !== row.rev) {
+    // Its writer knew nothing of parts, and may have changed any of them.
+    const end = likelyEnd(row);
+    const hand = end ? NEVER : written;
+    return { ...NO_STAMPS, rest: written, hand, end, reopened: stamps?.reopened };
+  }
   const stamp = (age?: number): Instant => (age === undefined ? NEVER : written - age);
+  const ages = Object.entries(stamps.ago ?? {});
   return {
-    parts: new Map(Object.entries(stamps.ago ?? {}).map(([part, age]) => [part, stamp(age)])),
+    parts: new Map(ages.map(([name, age]) => [LETTERED.get(name) ?? name, stamp(age)])),
     rest: stamp(stamps.rest),
     hand: stamp(stamps.hand),
     end: stamps.end,
@@ -48,7 +68,7 @@ export function withStamps<Version extends Row>(
   written: Instant,
   rev: string,
 ): Version {
-  const ages = [...parts].flatMap(([part, at]) => (at === rest ? [] : [[part, written - at]]));
+  const ages = [...parts].flatMap(([part, at]) => (at === rest ? [] : [[LETTERS.get(part) ?? part, written - at]]));
   const stamps: StoredStamps = {
     rev,
     ...(ages.length > 0 && { ago: Object.fromEntries(ages) }),

@@ -34,7 +34,8 @@
  *   them last.
  *
  * Stamps name the `rev` that they were written for. A row without them, or with another `rev`, is
- * from a writer that knows nothing of parts, and counts as written whole at its `updatedAt`.
+ * from a writer that knows nothing of parts, and counts as written whole at its `updatedAt`. If
+ * that is also its finish, it was a Stop.
  *
  * What spans several rows, such as two running timers, is left to `state/reconcile.ts`.
  */

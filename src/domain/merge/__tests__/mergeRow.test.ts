@@ -85,6 +85,34 @@ test.each([
   );
 });
 
+describe('an end that was written without stamps', () => {
+  const unstamped = (row, end, written) => ({
+    ...endedAt(row, at(end)),
+    updatedAt: iso(written),
+    rev: 'other',
+  });
+  const staleStop = unstamped(timer, '11:00', '11:00');
+
+  test.each([
+    ['at its finish is a Stop, and the first stands', staleStop, '09:40'],
+    ['before its finish was worked out', unstamped(timer, '11:00', '09:00:00.100'), '09:40'],
+    ['after its finish was edited by hand', unstamped(record, '09:50', '11:00'), '09:50'],
+  ])('%s', (_, theirs, finish) => {
+    expect(bothWays(record, theirs)).toMatchObject(twice({ actualEnd: iso(finish) }));
+  });
+
+  test('by a stale Stop does not bring a deleted record back', () => {
+    expect(bothWays(deleted(record, '09:45'), staleStop)).toMatchObject(twice({ deleted: true }));
+  });
+
+  test('stops a timer whose earlier end was undone', () => {
+    const runningAgain = stamped(record, timer, '09:41');
+    expect(bothWays(runningAgain, unstamped(runningAgain, '10:00', '10:00'))).toMatchObject(
+      twice({ state: 'finished' }),
+    );
+  });
+});
+
 test('a setting that a row lacks has its default', () => {
   const row = rowSchema.parse(
     JSON.parse(JSON.stringify(aSettingsRow({ appearance: 'dark', remindAtEnd: undefined }))),
