@@ -59,7 +59,7 @@ function saved<Live extends LiveRow>(
 }
 
 function livedDay({ random, zone, routine }: Sampler, day: Day): FinishedSession[] {
-  let freeFrom = 0;
+  let freeFrom = -Infinity;
   return routine
     .filter(() => random.integer(0, 10) > 0)
     .map((entry) => {
