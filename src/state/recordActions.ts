@@ -113,6 +113,8 @@ export function correctSession(
     stored.state === 'running'
       ? correctedSession(stored, changes, surroundingsIn(app))
       : editedRecord(stored, changes, surroundingsIn(app));
-  if (outcome.ok) commit(app, [outcome.value]);
+  if (!outcome.ok) return outcome;
+  const [{ id, note }] = commit(app, [outcome.value]);
+  if (note !== stored.note) keepTypedNote(app, { id, note });
   return outcome;
 }
