@@ -68,7 +68,9 @@ export function withStamps<Version extends Row>(
   written: Instant,
   rev: string,
 ): Version {
-  const ages = [...parts].flatMap(([part, at]) => (at === rest ? [] : [[LETTERS.get(part) ?? part, written - at]]));
+  const ages = [...parts].flatMap(([part, at]) =>
+    at === rest ? [] : [[LETTERS.get(part) ?? part, written - at]],
+  );
   const stamps: StoredStamps = {
     rev,
     ...(ages.length > 0 && { ago: Object.fromEntries(ages) }),

@@ -1,6 +1,8 @@
+import type { Duplicate } from '@/domain/merge/duplicates';
 import { stampChange, versionBefore, type Cause } from '@/domain/merge/stampChange';
 import { undoChange, type Change } from '@/domain/merge/undoChange';
 import type { Row } from '@/domain/rows';
+import { tombstoneOf } from '@/domain/stamps';
 import type { App } from './app';
 
 /** False if some of the change stays, because it has been changed again since. */
@@ -64,8 +66,35 @@ export function commit<const Rows extends readonly Row[]>(
   return rows.map((row) => app.archive.get(row) ?? row) as readonly Row[] as Rows;
 }
 
+/** The deletions of duplicates, by each version of a row that had a part in one. */
+const deletionsDueTo = new WeakMap<Row, Change[]>();
+
+export function deleteDuplicates(app: App, duplicates: readonly Duplicate[]): void {
+  const deletions = commit(
+    app,
+    duplicates.map(({ row }) => tombstoneOf(row)),
+    'app',
+  );
+  duplicates.forEach(({ row, original }, index) => {
+    const deletion = { before: row, after: deletions[index] ?? row };
+    for (const cause of [row, original])
+      deletionsDueTo.set(cause, [...(deletionsDueTo.get(cause) ?? []), deletion]);
+  });
+}
+
+/** An item dragged onto its like is one with it after the next sync, and Undo must part them again. */
+function bringBackDuplicates(app: App, changes: readonly Change[]): void {
+  const deletions = new Set(changes.flatMap(({ after }) => deletionsDueTo.get(after) ?? []));
+  const standing = [...deletions].filter(({ after }) => app.archive.get(after) === after);
+  commit(
+    app,
+    standing.flatMap(({ before }) => before ?? []),
+  );
+}
+
 /** Each id may appear once. False if some of it stays, as for `Undo`. */
 export function undoChanges(app: App, changes: readonly Change[]): boolean {
+  bringBackDuplicates(app, changes);
   const reversals = changes.map((change) =>
     undoChange(change, app.archive.get(change.after) ?? change.after),
   );

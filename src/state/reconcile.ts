@@ -1,11 +1,10 @@
 import { reinstatedCategories } from '@/domain/categories/removal';
-import { duplicatesAmong } from '@/domain/merge/duplicates';
+import { duplicatesAmong, type Duplicate } from '@/domain/merge/duplicates';
 import { settledCategories } from '@/domain/merge/settleCategories';
 import { cutToNow, overtakenTimers } from '@/domain/merge/settleTimers';
-import { tombstoneOf } from '@/domain/stamps';
 import type { UserData } from '@/domain/userData';
 import type { App } from './app';
-import { commit } from './commit';
+import { commit, deleteDuplicates } from './commit';
 import { withAllData } from './loadData';
 import { lostTimer } from './lostTimer';
 
@@ -21,12 +20,8 @@ export function reconcileDial(app: App, establishedIds: readonly string[] = []):
   if (lost) commit(app, [cutToNow(lost, app.now())], 'app');
 }
 
-function removeDuplicates(app: App, { categories, sessions, plan }: UserData): void {
-  const duplicates = [sessions.finished, plan].flatMap(({ all }) =>
-    duplicatesAmong(all, categories),
-  );
-  commit(app, duplicates.map(tombstoneOf), 'app');
-}
+const duplicatesIn = ({ categories, sessions, plan }: UserData): Duplicate[] =>
+  [sessions.finished, plan].flatMap(({ all }) => duplicatesAmong(all, categories));
 
 /**
  * Puts right what spans several rows, after a complete pull, a restore or an import. At a join,
@@ -35,5 +30,5 @@ function removeDuplicates(app: App, { categories, sessions, plan }: UserData): v
 export function reconcile(app: App, establishedIds?: readonly string[]): void {
   void withAllData(app, (data) => commit(app, reinstatedCategories(data), 'app'));
   reconcileDial(app, establishedIds);
-  void withAllData(app, (data) => removeDuplicates(app, data));
+  void withAllData(app, (data) => deleteDuplicates(app, duplicatesIn(data)));
 }

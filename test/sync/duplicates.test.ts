@@ -96,6 +96,11 @@ describe.each(['A', 'B'] as const)('a week copied on both, with %s back first', 
     ],
     ['keeps a deletion too', (a) => deletePlanItem(a.app, planOn(a)[0].id), ['11:00']],
     ['stands if the first copy was undone', (_, undo) => undo(), ['09:00', '11:00']],
+    [
+      'stands if two copies were undone',
+      (a, undo) => undo() && copyWeekBefore(a.app, '2027-01-11').undo(),
+      ['09:00', '11:00'],
+    ],
   ])('%s', async (_, change, starts) => {
     const { a, b, meet } = await pairApart(home, week, first);
     change(a, (await copyWeekBefore(a.app, '2027-01-11')).undo);
@@ -117,6 +122,36 @@ test('the same item planned on both is one, and one of another length is kept', 
   await meet();
   expect(planOn(a)).toMatchObject([{ durationMin: 60 }, { durationMin: 30 }]);
 });
+
+test.each([0, 1])('Undo of dragging item %i onto its like brings both back', async (index) => {
+  const items = [aPlanItem(work, '14:00', 60), aPlanItem(work, '16:00', 60)];
+  const [a, b] = await home.pair({ rows: [work, ...items] });
+  const undo = movePlanItem(a.app, items[index].id, at(items[1 - index].start));
+  await syncInTurn(a, b);
+  expect([planOn(b).length, undo()]).toEqual([1, true]);
+  await syncInTurn(a, b, a);
+  for (const device of [a, b])
+    expect(planOn(device)).toMatchObject(items.map(({ id, start }) => ({ id, start })));
+});
+
+test.each(['0', 'f'])(
+  'Undo of adding an item twice leaves the first, with id %s…',
+  async (digit) => {
+    const item = aPlanItem(work, '14:00', 60, {
+      id: `${digit.repeat(8)}-0000-4000-8000-000000000000`,
+    });
+    const [a, b] = await home.pair({ rows: [work, item] });
+    const { undo } = savePlanItem(a.app, {
+      categoryId: work.id,
+      start: at('14:00'),
+      durationMin: 60,
+    });
+    await syncInTurn(a, b);
+    expect([planOn(b).length, undo()]).toEqual([1, true]);
+    await syncInTurn(a, b, a);
+    expect([planOn(a), planOn(b)]).toMatchObject(Array(2).fill([{ id: item.id }]));
+  },
+);
 
 test.each([
   ['is one with it, and keeps the plan', {}, [{ plannedEnd: iso('09:00') }]],

@@ -108,4 +108,3 @@ export function activatedCategory(catalog: Catalog, category: Category): Categor
     ...(holder ? [{ ...holder, isActiveInSlot: false }] : []),
   ];
 }
-

@@ -33,6 +33,12 @@ const seriesOf = (row: Timed): string => (row.kind === 'planItem' && row.series?
 const worthiestFirst = (a: Timed, b: Timed): number =>
   Number(isUnplanned(a)) - Number(isUnplanned(b)) || compareText(seriesOf(b), seriesOf(a));
 
+export interface Duplicate {
+  readonly row: Timed;
+  /** The row that it repeats, which stays. */
+  readonly original: Timed;
+}
+
 /** Most pulls bring nothing, and need not walk ten years again. */
 const foundCleanWith = new WeakMap<readonly Timed[], Catalog>();
 
@@ -40,16 +46,17 @@ const foundCleanWith = new WeakMap<readonly Timed[], Catalog>();
  * Takes rows in order of start and id, and returns those that repeat another. The one that stays
  * is the first that has a plan or a series, on every device.
  */
-export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Timed[] {
+export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Duplicate[] {
   if (foundCleanWith.get(rows) === catalog) return [];
-  const duplicates: Timed[] = [];
+  const duplicates: Duplicate[] = [];
   for (let from = 0, to = 1; from < rows.length; from = to++) {
     while (startOf(rows[to]) === startOf(rows[from])) to++;
     if (to - from === 1) continue;
     const peers = rows.slice(from, to).sort(worthiestFirst);
-    duplicates.push(
-      ...peers.filter((row) => peers.find((peer) => areOne(peer, row, catalog)) !== row),
-    );
+    for (const row of peers) {
+      const original = peers.find((peer) => areOne(peer, row, catalog)) ?? row;
+      if (original !== row) duplicates.push({ row, original });
+    }
   }
   if (duplicates.length === 0) foundCleanWith.set(rows, catalog);
   return duplicates;

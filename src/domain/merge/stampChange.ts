@@ -2,7 +2,15 @@ import { clamp } from '@/core/numbers';
 import { fromIso, type Instant } from '@/core/time';
 import { ROW_KINDS } from '../rowKinds';
 import type { LiveRow, Row, Session } from '../rows';
-import { EARLIEST_STAMP, newRow, NO_STAMPS, stampsOf, withStamps, type Stamps } from '../stamps';
+import {
+  EARLIEST_STAMP,
+  NEVER,
+  newRow,
+  NO_STAMPS,
+  stampsOf,
+  withStamps,
+  type Stamps,
+} from '../stamps';
 import { changedParts } from './parts';
 import { END, endBeats } from './sessionEnd';
 
@@ -60,6 +68,10 @@ function stampsOfChange(before: Row, after: Row, at: Instant, cause: Cause): Sta
   return before.deleted ? stampsOf(after) : stampsOfEdit(before, after, at, cause);
 }
 
+/** A week that is copied again after an Undo is still only a copy, which loses to any edit. */
+const isMadeAgain = (before: Row, after: Row): boolean =>
+  before.deleted && after.updatedAt === EARLIEST_STAMP && stampsOf(before).hand === NEVER;
+
 /** `after` as the version that follows `before`, or null if it changes nothing. */
 export function stampChange<Version extends Row>(
   before: Row | undefined,
@@ -71,6 +83,6 @@ export function stampChange<Version extends Row>(
 
   const at = Math.max(believableNow, fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
   const stamps = stampsOfChange(before, after, at, cause);
-  const hand = cause === 'hand' ? at : stampsOf(before).hand;
+  const hand = cause === 'hand' && !isMadeAgain(before, after) ? at : stampsOf(before).hand;
   return stamps && withStamps(after, { ...stamps, hand }, at, rev);
 }
