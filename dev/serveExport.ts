@@ -4,17 +4,15 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
-const EXPORT = 'dev/dist';
-
 export interface Site {
   readonly url: string;
   close(): void;
 }
 
-/** Serves the exported dev entry on a free loopback port. */
-export async function serveExport(): Promise<Site> {
-  if (!existsSync(EXPORT)) throw new Error('There is no export yet. Run `npm run build:dev`.');
-  const server = createServer(sirv(EXPORT, { single: true })).listen(0, '127.0.0.1');
+/** Serves an export on a free loopback port. */
+export async function serveExport(folder = 'dev/dist'): Promise<Site> {
+  if (!existsSync(folder)) throw new Error('There is no export yet. Run `npm run build:dev`.');
+  const server = createServer(sirv(folder, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
