@@ -96,3 +96,32 @@ test('with 12 categories a form shows the recent ones and the chosen one, and th
   await expect(choices).toHaveCount(7);
   await expect(app.choice('Client B')).toBeChecked();
 });
+
+test('a category with records is merged, one without is deleted, and each can be undone', async ({
+  app,
+  page,
+}) => {
+  const job = aCategory('Job', 2);
+  await app.open('/categories', { rows: [...rows, job, aRecord(job, '08:00', '09:00')] });
+  await app.button('Edit Work').click();
+  await app.button('Delete').click();
+  await expect(app.choice('Work')).toBeHidden();
+  await app.button('Undo').click();
+  await expect(app.choice('Work')).toBeChecked();
+
+  async function mergeJob() {
+    await app.button('Edit Job').click();
+    await expect(app.button('Merge into…')).toBeVisible();
+    await expect(app.button('Delete')).toBeHidden();
+    await app.button('Merge into…').click();
+    await page.getByRole('dialog').getByRole('radio', { name: 'Work' }).click();
+    await app.button('Merge').click();
+    await expect(app.button('Edit Job')).toBeHidden();
+  }
+  await mergeJob();
+  await app.button('Undo').click();
+  await mergeJob();
+  await app.button('Close').click();
+  await app.goToTab('Statistics');
+  await expect(app.button(/^Work, 1 hour/)).toBeVisible();
+});

@@ -28,7 +28,7 @@ test('the plan is outlined above the lived week, and each item is counted once i
     'Kept 1',
     'Started late 1',
     'Skipped 0',
-    'Scheduled 3 hours 30 minutes',
+    'In your week plan 3 hours 30 minutes',
     'Outside the plan 1 hour 45 minutes',
   ])
     await expect(figure(name)).toBeVisible();
@@ -55,14 +55,12 @@ test('the plan is outlined above the lived week, and each item is counted once i
   await expect(page.getByLabel('Planned: Study, 14:00–15:00, 1 hour')).toBeVisible();
 });
 
-test('Estimates says how a category usually runs, and a tap picks out one week', async ({
+test('a category’s bar says how it usually runs, and a tap picks out one week', async ({
   app,
   page,
 }) => {
   await app.open('/statistics', { rows, time: '16:00' });
-  await expect(
-    page.getByRole('list', { name: 'Estimates' }).getByRole('listitem'),
-  ).toHaveAccessibleName('Study, usually 33% over');
+  await expect(app.button(/^Study, .*usually 33% over$/)).toBeVisible();
 
   const chart = page.getByRole('radiogroup', { name: 'last eight weeks' });
   const lastWeek = '28 December–3 January: typically 33% off in 4 sessions';
@@ -79,6 +77,7 @@ test('Estimates says how a category usually runs, and a tap picks out one week',
 test('with no history there is no switch, no review and no Estimates', async ({ app, page }) => {
   await app.open('/statistics');
   await expect(app.text('Nothing recorded in this range.')).toBeVisible();
-  await expect(page.getByRole('heading')).toHaveText(['Statistics', '4–10 January', 'Seven days']);
+  await expect(page.getByRole('heading')).toHaveText(['Statistics', 'Seven days']);
+  await expect(app.button('4–10 January, choose dates')).toBeVisible();
   await expect(page.getByRole('switch')).toHaveCount(0);
 });

@@ -36,10 +36,11 @@ test('days, weeks and months each have their totals, and lead back to today', as
   await app.open('/statistics', { rows, time: '2027-01-10T12:00Z' });
   await expect(app.text('4–10 January')).toBeVisible();
   await expect(total).toHaveText('3 h 33 m');
-  await expect(page.getByLabel('Planned 3 hours 15 minutes · 18 minutes over')).toBeVisible();
+  await expect(page.getByLabel('Actual 3 hours 33 minutes · 18 minutes over')).toBeVisible();
+  await expect(page.getByLabel('Planned 3 hours 15 minutes')).toBeVisible();
   await expect(page.getByRole('list', { name: 'By category' }).getByRole('listitem')).toHaveText([
-    /Deep work2 h 30 m of 2 h$/,
-    /Study1 h 3 m of 1 h 15 m$/,
+    /Deep work2 h 30 m of 2 h.1 h 30 m less than by now last week$/,
+    /Study1 h 3 m of 1 h 15 m.1 h 3 m more than by now last week$/,
   ]);
 
   await app.button('Previous week').click();
@@ -62,7 +63,8 @@ test('days, weeks and months each have their totals, and lead back to today', as
 });
 
 for (const [query, title] of [
-  ['range=year&date=2027-02-30', '4–10 January'],
+  ['range=decade&date=2027-02-30', '4–10 January'],
+  ['range=custom&from=1000-01-01&to=2999-12-31', 'All time'],
   ['range=month&date=soon&date=later', 'January 2027'],
   ['range=month&date=1000-01-01', 'January 1000'],
 ]) {
@@ -77,6 +79,7 @@ test('a tap near a three-minute block opens its record, and the totals follow th
   page,
 }) => {
   await app.open('/statistics?range=day', { rows });
+  await page.getByTestId('ribbon').evaluate((ribbon) => ribbon.scrollIntoView({ block: 'center' }));
   await tapRibbon(page, '2027-01-07', 9);
   await expect(page).toHaveURL(new RegExp(`/session/${brief.id}$`));
   await page.getByLabel('Finish time').fill('08:45');

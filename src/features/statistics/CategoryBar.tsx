@@ -14,6 +14,8 @@ import { dotted, spokenList, t } from '@/i18n/strings';
 import type { CategoryLook } from '@/theme/categoryLook';
 import { plannedWords, targetWords } from './wording';
 
+const TARGET_MARK = <Icon name="caret-up" size={14} color="action" />;
+
 function againstPlan(total: Total): Words {
   const planned = plannedWords(total);
   if (planned)
@@ -84,15 +86,16 @@ export function CategoryBar(props: CategoryBarProps): ReactNode {
           marksPlan
         />
         {targetMs !== undefined && (
-          <View style={[tw`absolute -ml-1.5 top-1.5`, { left: `${(100 * targetMs) / scaleMs}%` }]}>
-            <Icon name="caret-up" size={12} color="action" />
+          <View style={[tw`absolute -ml-1.75 top-1.5`, { left: `${(100 * targetMs) / scaleMs}%` }]}>
+            {TARGET_MARK}
           </View>
         )}
       </View>
       {Boolean(remark || target) && (
         <View>
           {target && (
-            <Text variant="small" color="action">
+            <Text variant="small" color="ink">
+              {targetMs !== undefined && <>{TARGET_MARK} </>}
               {shown(target)}
             </Text>
           )}

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/text/Text';
+import { clamp } from '@/core/numbers';
 import { useTheme } from '@/hooks/useTheme';
 import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
+
+const SIZE = { usual: 24, least: 18, perCharacter: 0.52 };
+/** What the page's margins and a tile's padding take from half of the window. */
+const AROUND_FIGURE = 44;
 
 interface FigureProps {
   readonly label?: string;
@@ -15,6 +20,9 @@ interface FigureProps {
 /** A large figure over its small print, read out as one. */
 export function Figure({ label, value, remark, testID }: FigureProps): ReactNode {
   const { tw } = useTheme();
+  // A year's "3788 h 18 m" stays on one line.
+  const room = useWindowDimensions().width / 2 - AROUND_FIGURE;
+  const fitting = Math.floor(room / SIZE.perCharacter / shown(value).length);
   return (
     <View
       accessible
@@ -22,7 +30,11 @@ export function Figure({ label, value, remark, testID }: FigureProps): ReactNode
       aria-label={spoken(dotted(label ? t('common.labelled', { label, value }) : value, remark))}
       style={tw`grow`}
     >
-      <Text variant="figure" testID={testID}>
+      <Text
+        variant="figure"
+        testID={testID}
+        style={{ fontSize: clamp(fitting, SIZE.least, SIZE.usual) }}
+      >
         {shown(value)}
       </Text>
       <View style={tw`flex-row flex-wrap gap-x-1.5`}>

@@ -13,8 +13,12 @@ function sideOfPlan(over: number): 'over' | 'under' | 'onPlan' {
   return over > 0 ? 'over' : 'under';
 }
 
+/** It follows another fact, and goes to the next line whole. */
 export const driftText = (percentOver: number): string =>
-  t(`estimates.usually.${sideOfPlan(percentOver)}`, { percent: Math.abs(percentOver) });
+  t(`estimates.usually.${sideOfPlan(percentOver)}`, { percent: Math.abs(percentOver) }).replace(
+    / /g,
+    '\u00A0',
+  );
 
 /** Beside time that was added by hand, it says which sessions the margin is about. */
 export function marginWords(total: Total): Words {

@@ -16,6 +16,7 @@ import {
 import { MENDING } from './mending';
 import { PLANNING, SCOPE } from './planning';
 import { backUpAndRestore } from './restoring';
+import { REVIEWING } from './reviewing';
 import type { Walker } from './Walker';
 
 const PLAN_ITEM = /day \d\d:\d\d, /;
@@ -178,6 +179,7 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await submit(walker, () => fillCategory(walker));
     await walker.tap(/./, '[role=radio][aria-checked=false]');
   },
+  ...REVIEWING,
   async function changeSettings(walker) {
     await goTo(walker, 'Statistics');
     await choose(walker);

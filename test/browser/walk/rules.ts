@@ -26,7 +26,8 @@ export function brokenRules({ before, after, now, tapped }: Step) {
   const lived = sessions
     .filter(({ state }) => state !== 'discarded')
     .sort((a, b) => minutes(b.actualStart, a.actualStart));
-  const active = categories.filter(({ isActiveInSlot }) => isActiveInSlot);
+  const listed = categories.filter(({ mergedInto, removed }) => !mergedInto && !removed);
+  const active = listed.filter(({ isActiveInSlot }) => isActiveInSlot);
 
   const breakers: Record<string, Row[]> = {
     'no row vanishes': before.filter(({ id }) => !after.some((row) => row.id === id)),
@@ -67,7 +68,7 @@ export function brokenRules({ before, after, now, tapped }: Step) {
     'a name has 1 to 30 characters': categories.filter(
       ({ name }) => !name.trim() || lengthOf(name) > 30,
     ),
-    'no name is used twice': repeats(categories, ({ name }) => name.trim().toLowerCase()),
+    'no name is used twice': repeats(listed, ({ name }) => name.trim().toLowerCase()),
     'a plan item lasts 5 to 720 minutes': planItems.filter(
       ({ durationMin }) => !Number.isInteger(durationMin) || durationMin < 5 || durationMin > 720,
     ),
@@ -77,6 +78,9 @@ export function brokenRules({ before, after, now, tapped }: Step) {
     'a series has one coming item a day': repeats(
       planItems.filter(({ series, start }) => series && Date.parse(start) > now),
       ({ series }) => series.id + series.day,
+    ),
+    'a deleted category is not in use': [...lived, ...planItems].filter(({ categoryId }) =>
+      categories.some(({ id, removed }) => removed && id === categoryId),
     ),
     'each category referred to exists': [...sessions, ...planItems].filter(
       ({ categoryId }) => !categories.some(({ id }) => id === categoryId),

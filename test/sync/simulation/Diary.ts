@@ -27,7 +27,7 @@ const JOINT_PARTS: Record<string, string[]> = {
   plan: ['plannedEnd', 'firstPlannedEnd'],
   when: ['start', 'weekStart', 'usualStart', 'zone'],
 };
-const UNSEEN = ['kind', 'id', 'deleted', 'updatedAt', 'rev', 'stamps', 'mergedInto', 'mergedAs'];
+const UNSEEN = ['kind', 'id', 'deleted', 'updatedAt', 'rev', 'stamps', 'mergedAs'];
 
 const partOf = (field: string) =>
   Object.keys(JOINT_PARTS).find((part) => JOINT_PARTS[part]?.includes(field)) ?? field;

@@ -28,12 +28,17 @@ function shownOn({ device }: Phone) {
 }
 
 function checkRules({ device }: Phone) {
-  const { sessions, categories } = device.data();
+  const { sessions, categories, plan } = device.data();
   assert.ok(sessions.timers.all.length <= 1, 'Two timers run');
   const names = categories.all.map(({ name }) => name.toLowerCase());
   assert.equal(new Set(names).size, names.length, 'Two categories have one name');
   const slots = categories.all.filter((one) => one.isActiveInSlot).map(({ slot }) => slot);
   assert.equal(new Set(slots).size, slots.length, 'Two categories are active in one slot');
+  const made = new Set(rowsOn(device).map(({ id }) => id));
+  for (const { categoryId } of [...sessions.timers.all, ...sessions.finished.all, ...plan.all]) {
+    const isListed = categories.all.some((one) => one === categories.byId.get(categoryId));
+    assert.ok(isListed || !made.has(categoryId), 'A record or plan item has lost its category');
+  }
 }
 
 async function waitForSyncs(world: World, count: number) {

@@ -13,7 +13,7 @@ import { dotted, t } from '@/i18n/strings';
 import { Figure } from '../Figure';
 import { Tiles } from '../Tiles';
 import { useRemarks } from '../useRemarks';
-import { plannedWords, targetWords } from '../wording';
+import { targetWords } from '../wording';
 
 /** As an invoice wants it, from the whole minutes that are shown beside it. */
 function decimalHours(ms: number): Phrase {
@@ -51,7 +51,7 @@ export function CategoryFigures({
     range,
     useMemo(() => [total], [total]),
   );
-  const remark = dotted(remarkOn(total), target && plannedWords(total));
+  const remark = remarkOn(total);
 
   return (
     <>

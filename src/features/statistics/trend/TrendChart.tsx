@@ -8,11 +8,13 @@ import { chartScale } from '@/domain/statistics/chartScale';
 import type { Totals } from '@/domain/statistics/totals';
 import type { Trend, TrendBar } from '@/domain/statistics/trend';
 import { useToday } from '@/hooks/useClock';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import type { FillOf } from '@/theme/categoryFills';
+import { categoryLook } from '@/theme/categoryLook';
 import { AxisLabels } from '../charts/AxisLabels';
 import { ChartSection } from '../charts/ChartSection';
 import { ChartSurface } from '../charts/ChartSurface';
@@ -62,6 +64,11 @@ export function TrendChart({ trend, range, totals, fillOf, ...marks }: TrendChar
   const picked = bars.find(({ period }) => period.first === pickedDay);
   const tallest = bars.reduce((a, b) => (b.actualMs > a.actualMs ? b : a));
   const dayCount = Math.max(1, dayCountOf(today < range.last ? { ...range, last: today } : range));
+  const catalog = useData(({ categories }) => categories);
+  const slotOf = (id: string): number => categoryLook(catalog, id).slot ?? 0;
+  const order = totals.byCategory
+    .map(({ categoryId }) => categoryId)
+    .sort((a, b) => slotOf(a) - slotOf(b));
 
   const topOf = (bar: TrendBar): number =>
     Math.max(bar.actualMs, marks.marksPlan ? bar.plannedMs : 0);
@@ -93,7 +100,7 @@ export function TrendChart({ trend, range, totals, fillOf, ...marks }: TrendChar
               detail: t('trend.hint'),
             })}
       />
-      <View style={tw`flex-row gap-2 pt-1`}>
+      <View style={tw`flex-row gap-2 pt-2.5`}>
         <HoursScale scaleMs={scaleMs} />
         <View style={tw`flex-1`}>
           <ChartSurface
@@ -109,10 +116,7 @@ export function TrendChart({ trend, range, totals, fillOf, ...marks }: TrendChar
             onTap={({ x }, width) => tap(bars[Math.floor((bars.length * x) / width)])}
           >
             {(width) => (
-              <TrendDrawing
-                {...{ bars, fillOf, scaleMs, picked, width, ...marks }}
-                order={totals.byCategory.map(({ categoryId }) => categoryId)}
-              />
+              <TrendDrawing {...{ bars, order, fillOf, scaleMs, picked, width, ...marks }} />
             )}
           </ChartSurface>
           <AxisLabels labels={barLabels(trend)} />
