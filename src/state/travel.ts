@@ -22,8 +22,7 @@ export function keepClockTimes(app: LoadedApp): PlanChange {
   const { travel } = app.hints.getState();
   const items = travel ? [...itemsAtClockTimes(app.data.getState().all, app.now(), travel)] : [];
   dismissTravel(app);
-  // As an edit by hand, it would bring back each item that another device has deleted meanwhile.
-  return { count: items.length, undo: commitWithUndo(app, items, 'app') };
+  return { count: items.length, undo: commitWithUndo(app, items, 'travel') };
 }
 
 /** Notes each change of zone. It goes by the zone's name, so a change of the clocks is none. */

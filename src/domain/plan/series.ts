@@ -82,12 +82,15 @@ export function itemsAfter(
   const { minute } = usualTimeOf(model, zone);
   const like = draftOf(model);
   const { id: seriesId, day: modelDay } = model.series;
+  const isFromLikeSeries = (item: PlanItem): boolean =>
+    isInSeries(item) && item.durationMin === like.durationMin && draftOf(item).label === like.label;
   const days = daysFrom(addDays(modelDay, 1), daysBetween(modelDay, until));
   return days.flatMap((day) => {
     if (!weekdays.includes(weekdayIndex(day))) return [];
     const draft = { ...like, start: instantAt({ day, minute }, zone) };
-    const twin = twinsOf(draft, data).find(({ series }) => series?.id !== seriesId);
-    if (draft.start < now || twin?.series) return [];
+    const twins = twinsOf(draft, data).filter(({ series }) => series?.id !== seriesId);
+    if (draft.start < now || twins.some(isFromLikeSeries)) return [];
+    const twin = twins.find(({ series }) => !series);
     const item = twin
       ? editedPlanItem(twin, draft, zone)
       : addedPlanItem(draft, zone, freeId(itemById, 'repeat', seriesId, day));

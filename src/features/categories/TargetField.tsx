@@ -5,7 +5,7 @@ import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
 import { MINUTE } from '@/core/time';
 import { TARGET_BOUNDS } from '@/domain/limits';
-import { durationText } from '@/i18n/durations';
+import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 
 const CHOICES = ['none', ...TARGET_BOUNDS] as const;
@@ -22,7 +22,6 @@ export interface TargetFieldProps {
 
 export function TargetField(props: TargetFieldProps): ReactNode {
   const { bound, hours, minutes, isInvalid, onBound, onHours } = props;
-  const reading = minutes === undefined ? undefined : durationText(minutes * MINUTE);
   return (
     <>
       <Field label={t('target.label')}>
@@ -40,7 +39,7 @@ export function TargetField(props: TargetFieldProps): ReactNode {
       {bound !== 'none' && (
         <TextField
           label={t('target.hours')}
-          aside={reading === hours ? undefined : reading}
+          aside={minutes === undefined ? undefined : spokenDuration(minutes * MINUTE)}
           error={isInvalid ? t('target.hours.problem') : undefined}
           value={hours}
           onChangeText={onHours}

@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { MINUTE } from '@/core/time';
 import { MAX_TARGET_MIN, MIN_PLAN_MIN } from '@/domain/limits';
 import type { WeeklyTarget } from '@/domain/rows';
-import { durationText } from '@/i18n/durations';
 import { readHours } from '@/i18n/readDuration';
 import type { TargetFieldProps } from './TargetField';
 
@@ -13,10 +11,14 @@ interface TargetDraft {
   readonly field: TargetFieldProps;
 }
 
+/** "9" or "7:30", as one would type it. */
+const hoursText = (minutes: number): string =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`.replace(':00', '');
+
 /** The state behind a `TargetField`, which shows `saved` until it is changed. */
 export function useTargetDraft(saved?: WeeklyTarget | null): TargetDraft {
   const savedBound = saved?.bound ?? 'none';
-  const savedHours = saved ? durationText(saved.minutes * MINUTE) : '';
+  const savedHours = saved ? hoursText(saved.minutes) : '';
   const [bound = savedBound, setBound] = useState<TargetFieldProps['bound']>();
   const [hours = savedHours, setHours] = useState<string>();
   const [wasSubmitted, setWasSubmitted] = useState(false);

@@ -45,7 +45,7 @@ export const plan = {
   'series.scope.change': 'Change a repeating item',
   'series.scope.move': 'Move to {start}',
   'series.scope.delete': 'Delete a repeating item',
-  'series.scope.text': '{name} repeats until {date}. Earlier ones stay as they are.',
+  'series.scope.text': '{name} repeats until {date}. Earlier and past ones stay as they are.',
   'series.scope.single': 'This one',
   'series.scope.following': 'This and following',
   'series.changed': 'Changed this and the following ones',

@@ -137,6 +137,12 @@ test('a new series can take the place that another has moved from', async () => 
   expect(timetable(device)).toEqual(weeks(14, 'Mon 09:00', 'Mon 11:00', 'Wed 09:00', 'Wed 11:00'));
 });
 
+test('a second series at the same time is made whole, unless it is the same again', async () => {
+  const { app } = await aTerm();
+  expect(startSeries(app, { ...lecture, label: 'Lab' }, TERM).count).toBe(28);
+  expect(startSeries(app, { ...lecture, start: at('2027-01-08T09:00Z') }, TERM).count).toBe(15);
+});
+
 test('Copy last week leaves out a series that goes on, even at another time', async () => {
   const { app, data, monday, change } = await aTerm();
   change(monday(2), { later: 2 * HOUR });

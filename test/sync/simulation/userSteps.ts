@@ -3,6 +3,7 @@ import { wallTimeOf } from '@/core/calendar';
 import { DAY, fromIso, MINUTE } from '@/core/time';
 import { APPEARANCES } from '@/domain/limits';
 import { draftOf } from '@/domain/plan/planItem';
+import { isInSeries } from '@/domain/plan/series';
 import { shiftToOffer } from '@/domain/plan/shift';
 import { sessionPlanFor } from '@/domain/plan/startFromPlan';
 import { startableItems } from '@/domain/plan/verdicts';
@@ -12,13 +13,13 @@ import { resumableRecords, resumedPlan } from '@/domain/sessions/resume';
 import type { SessionPlan } from '@/domain/sessions/session';
 import { suggestedSplit } from '@/domain/sessions/split';
 import { SOUNDS } from '@/domain/sounds';
-import type { App } from '@/state/app';
 import {
   activateCategory,
   archiveCategory,
   bringBackCategory,
   saveCategory,
 } from '@/state/categoryActions';
+import type { LoadedApp } from '@/state/loadData';
 import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
 import {
   addRecord,
@@ -27,11 +28,19 @@ import {
   editRecord,
   splitRecord,
 } from '@/state/recordActions';
+import {
+  carryOnSeries,
+  changeSeries,
+  deleteWithFollowing,
+  startSeries,
+} from '@/state/seriesActions';
 import { changeSettings } from '@/state/settingsActions';
 import { acceptShift } from '@/state/shiftActions';
 import { runningSession, sendToTimer } from '@/state/timerActions';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
+import { keepClockTimes } from '@/state/travel';
 import { at } from '../../rows';
+import { flyTo } from '../../timetable';
 import type { Phone } from './Phone';
 import { by, withOneOf, type Steps } from './step';
 import type { World } from './World';
@@ -42,11 +51,12 @@ const archived = ({ device }: Phone) => device.data().categories.all.filter((one
 const records = ({ device }: Phone) => device.data().sessions.finished.all;
 const timer = ({ app }: Phone) => [runningSession(app) ?? []].flat();
 const planItems = ({ device }: Phone) => device.data().plan.all;
+const seriesItems = (phone: Phone) => planItems(phone).filter(isInSeries);
 
 /** An edit by hand of one of the things that a phone shows. */
 const edit = <Item>(
   shown: (phone: Phone) => readonly Item[],
-  act: (app: App, item: Item, world: World) => unknown,
+  act: (app: LoadedApp, item: Item, world: World) => unknown,
 ) =>
   by('edit', (world, phone) =>
     withOneOf(world, shown(phone), (item) => act(phone.app, item, world)),
@@ -56,6 +66,7 @@ const edit = <Item>(
 const aDraft = ({ random }: World) => ({
   name: random.pick(['Work', 'work', 'Study', random.uuid().slice(-8), random.uuid().slice(-8)]),
   slot: random.pick([1, 2] as const),
+  weeklyTarget: random.pick([undefined, null, { bound: 'atLeast', minutes: random.integer(5, 900) }] as const),
 });
 
 const near = (time: string, { random }: World) =>
@@ -176,6 +187,26 @@ const startItem = (world: World, phone: Phone) =>
 const shifts = ({ app, device }: Phone) =>
   [shiftToOffer(device.data(), app.now(), 'UTC') ?? []].flat();
 
+const planATerm = ({ random }: World, { app }: Phone) =>
+  startSeries(
+    app,
+    { ...LUNCH, start: at('2027-01-11T09:00Z'), durationMin: 90 },
+    { weekdays: [0], until: random.pick(['2027-01-18', '2027-01-25']) },
+  ).undo;
+
+const changeFollowing = edit(seriesItems, (app, item, { random }) => {
+  const change = random.pick([
+    { label: random.uuid() },
+    { start: fromIso(item.start) + random.integer(-1500, 1500) * MINUTE },
+  ]);
+  return changeSeries(app, { ...draftOf(item), ...change }, { id: item.id }).undo;
+});
+
+function travel({ random }: World, { app, device }: Phone) {
+  flyTo(device, random.pick(['UTC', 'UTC', 'Asia/Tokyo']));
+  return keepClockTimes(app).undo;
+}
+
 const chooseSetting = ({ random }: World, { app }: Phone) =>
   changeSettings(
     app,
@@ -224,6 +255,11 @@ export const USER_STEPS: Steps = {
   planToday: [2, by('edit', planToday)],
   startItem: [4, by('stop', startItem)],
   moveLater: [6, edit(shifts, acceptShift)],
+  startSeries: [2, by('edit', planATerm)],
+  changeFollowing: [2, changeFollowing],
+  deleteFollowing: [1, edit(seriesItems, (app, { id }) => deleteWithFollowing(app, id)?.undo)],
+  carryOn: [1, edit(seriesItems, (app, item) => carryOnSeries(app, item).undo)],
+  travel: [1, by('travel', travel)],
   chooseSetting: [2, by('edit', chooseSetting)],
   turnOn: [4, (world, phone) => world.turnOn(phone)],
   turnOff: [1, (_, { app }) => void app.sync.turnOff()],

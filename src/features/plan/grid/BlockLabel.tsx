@@ -13,8 +13,8 @@ const TYPE = {
 const TOP_INSET = 3;
 export const LEAST_LABEL_HEIGHT = 14;
 
-/** The least widths for level text, and for each larger type. */
-export const BLOCK_WIDTH = { level: 28, usual: 42, roomy: 64, wide: 130 };
+/** The least widths for level text, for an item's length, and for each larger type. */
+export const BLOCK_WIDTH = { level: 28, usual: 42, withLength: 50, roomy: 64, wide: 130 };
 
 interface BlockLabelProps {
   readonly name: string;

@@ -34,7 +34,7 @@ interface PlanBlockProps extends Block {
 /** A block that is drawn longer than its item says how long that really is. */
 function detailOf(item: PlanItem, width: number, local: LocalClock): string | undefined {
   if (width >= BLOCK_WIDTH.wide) return spanText(planItemSpan(item), local);
-  return width >= BLOCK_WIDTH.roomy || item.durationMin < SHORTEST_BLOCK_MIN
+  return width >= BLOCK_WIDTH.withLength || item.durationMin < SHORTEST_BLOCK_MIN
     ? durationText(item.durationMin * MINUTE)
     : undefined;
 }
