@@ -7,33 +7,40 @@ import { hourText } from '@/i18n/times';
 import { GUTTER, HOUR_HEIGHT } from './geometry';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
+/** One view draws two rules, with its top and its bottom. Opening Plan costs by the view. */
+const ODD_HOURS = HOURS.filter((hour) => hour % 2 === 1);
 const LABEL_HEIGHT = 15;
 
 export const HourRules = memo(function HourRules(): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
   return (
-    <View aria-hidden pointerEvents="none" style={tw`absolute inset-0`}>
-      {HOURS.map((hour) => (
+    <View aria-hidden pointerEvents="none" style={tw`absolute inset-0 overflow-hidden`}>
+      {ODD_HOURS.map((hour) => (
         <View
           key={hour}
           style={[
-            tw`absolute inset-x-0 flex-row items-center`,
-            { top: hour * HOUR_HEIGHT - (LABEL_HEIGHT - 1) / 2, height: LABEL_HEIGHT },
+            tw`absolute right-0 border-b border-t border-line`,
+            { left: GUTTER, top: hour * HOUR_HEIGHT, height: HOUR_HEIGHT + 1 },
+          ]}
+        />
+      ))}
+      {HOURS.map((hour) => (
+        <Text
+          key={hour}
+          variant="tiny"
+          allowFontScaling={false}
+          style={[
+            tw.style('absolute text-center', !local.uses24Hours && 'text-[10px]'),
+            {
+              top: hour * HOUR_HEIGHT - (LABEL_HEIGHT - 1) / 2,
+              width: GUTTER,
+              lineHeight: LABEL_HEIGHT,
+            },
           ]}
         >
-          <Text
-            variant="tiny"
-            allowFontScaling={false}
-            style={[
-              tw.style('text-center', !local.uses24Hours && 'text-[10px]'),
-              { width: GUTTER },
-            ]}
-          >
-            {hourText(hour, local)}
-          </Text>
-          <View style={tw`h-px flex-1 bg-line`} />
-        </View>
+          {hourText(hour, local)}
+        </Text>
       ))}
     </View>
   );
