@@ -7,6 +7,7 @@ import {
   NEVER,
   newRow,
   NO_STAMPS,
+  stampOf,
   stampsOf,
   withStamps,
   type Stamps,
@@ -22,6 +23,8 @@ export type Cause =
   | 'stop'
   | 'discard'
   | 'extend'
+  /** The plan kept its clock times in a new zone. Any move made elsewhere outweighs that. */
+  | 'travel'
   /** The app worked it out. */
   | 'app';
 
@@ -56,7 +59,8 @@ function stampsOfEdit(before: LiveRow, after: LiveRow, at: Instant, cause: Cause
   const changed = changedParts(before, after);
   if (changed.length === 0) return null;
   const old = stampsOf(before);
-  const parts = new Map([...old.parts, ...changed.map((part) => [part, at] as const)]);
+  const stampFor = (part: string): Instant => (cause === 'travel' ? stampOf(old, part) + 1 : at);
+  const parts = new Map([...old.parts, ...changed.map((part) => [part, stampFor(part)] as const)]);
   return before.kind === 'session' && after.kind === 'session' && changed.includes(END)
     ? withEnding(before, after, { ...old, parts }, cause)
     : { ...old, parts };
