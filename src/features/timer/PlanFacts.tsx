@@ -13,6 +13,9 @@ import { shown, type Words } from '@/i18n/phrase';
 import { spokenList, t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
 
+/** Beyond this the type is smaller, so that "tomorrow" beside a long name is not broken. */
+const ROOM_FOR_LETTERS = 28;
+
 export function PlanFacts({ session }: { readonly session: RunningSession }): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
@@ -27,6 +30,7 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
     [t('timer.plannedEnd'), timeAndDayText(planned.end, now, local)],
     next ? [t('then.label'), next] : [plannedCaption(session), lengthPhrase(plannedMs)],
   ];
+  const isCrowded = facts.map(([, value]) => shown(value)).join('').length > ROOM_FOR_LETTERS;
 
   return (
     <Card
@@ -40,9 +44,9 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       {facts.map(([label, value]) => (
         <View
           key={shown(label)}
-          style={tw.style(value === next ? 'min-w-[31%] max-w-[44%]' : 'flex-1')}
+          style={tw.style(value === next ? 'min-w-[31%] max-w-[42%]' : 'flex-1')}
         >
-          <Text variant="heading" style={tw`text-center`}>
+          <Text variant={isCrowded ? 'row' : 'heading'} weight="bold" style={tw`text-center`}>
             {shown(value)}
           </Text>
           <Text variant="small" style={tw`text-center`}>
