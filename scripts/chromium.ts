@@ -3,6 +3,19 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Preloading the address bar's pop-ups costs most of a second for each new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own, which keeps these from holding input back or calling home.
+  'PaintHolding',
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'Translate',
+];
+
 /** The installed Chromium, from `CHROMIUM` or the PATH, kept from calling home. */
 export function chromiumLaunchOptions(): LaunchOptions {
   const executablePath =
@@ -16,6 +29,7 @@ export function chromiumLaunchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
 }
