@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/core/together';
+import { together, type Unsubscribe } from '@/core/together';
 import { hasClockTimesToKeep, itemsAtClockTimes, spanOfTravel } from '@/domain/plan/travel';
 import { zoneOf, type App } from './app';
 import { commitWithUndo } from './commit';
@@ -28,6 +28,8 @@ export function keepClockTimes(app: LoadedApp): PlanChange {
 /** Notes each change of zone. It goes by the zone's name, so a change of the clocks is none. */
 export function watchZone(app: App): Unsubscribe {
   function noteZone(): void {
+    // A newcomer has no plan, and nothing is stored until they have a category.
+    if (app.data.getState().categories.stored.length === 0) return;
     const zone = zoneOf(app);
     const { travel: before } = app.hints.getState();
     if (zone !== before?.zone) {
@@ -41,7 +43,12 @@ export function watchZone(app: App): Unsubscribe {
     });
   }
   noteZone();
-  return app.clock.subscribe(({ local }, previous) => {
-    if (local.zone !== previous.local.zone) noteZone();
-  });
+  return together(
+    app.clock.subscribe(({ local }, previous) => {
+      if (local.zone !== previous.local.zone) noteZone();
+    }),
+    app.data.subscribe(() => {
+      if (!app.hints.getState().travel) noteZone();
+    }),
+  );
 }

@@ -1,3 +1,4 @@
+import { saveCategory } from '@/state/categoryActions';
 import { deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
 import { startSeries } from '@/state/seriesActions';
 import { dismissTravel, isTravelOffered, keepClockTimes } from '@/state/travel';
@@ -47,6 +48,14 @@ describe('on one device', () => {
       return isTravelOffered(device.app);
     });
     expect(offers).toEqual([false, false, true]);
+  });
+
+  test('a newcomer who plans and then flies is offered it too', async () => {
+    const device = await testDevice({ zone: BERLIN });
+    const { value } = saveCategory(device.app, { name: 'Study', slot: 1 });
+    savePlanItem(device.app, { ...lecture, categoryId: value.id });
+    flyTo(device, NEW_YORK);
+    expect(isTravelOffered(device.app)).toBe(true);
   });
 
   test('a change of the clocks is not travel, nor is a zone with the same time', async () => {

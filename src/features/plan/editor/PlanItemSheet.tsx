@@ -139,13 +139,6 @@ export function PlanItemSheet({
       ) : (
         <FirstCategoryField {...category.naming} />
       )}
-      <TextField
-        label={t('plan.label')}
-        placeholder={t('plan.label.example')}
-        error={form.isLabelTooLong ? t('plan.label.tooLong') : undefined}
-        returnKeyType="done"
-        {...form.label}
-      />
       <WallTimeField
         label={t('plan.start')}
         error={start === undefined ? skippedTimeText(time.value, local) : undefined}
@@ -153,6 +146,13 @@ export function PlanItemSheet({
       />
       <DurationField {...duration.field} />
       <RepeatField {...repeat.field} />
+      <TextField
+        label={t('plan.label')}
+        placeholder={t('plan.label.example')}
+        error={form.isLabelTooLong ? t('plan.label.tooLong') : undefined}
+        returnKeyType="done"
+        {...form.label}
+      />
     </Sheet>
   );
 }
