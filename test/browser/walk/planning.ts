@@ -1,4 +1,4 @@
-import { DAY } from '@/core/time';
+import { DAY, HOUR, MINUTE } from '@/core/time';
 import { goTo, NOTES, perhapsUndo, submit, typeInstant } from './forms';
 import type { Walker } from './Walker';
 
@@ -28,6 +28,22 @@ export const PLANNING: ((walker: Walker) => Promise<unknown>)[] = [
     if (walker.oneIn(2)) await walker.tap(/^Delete$/);
     else await submit(walker, () => walker.type('Label', walker.random.pick(NOTES)));
     await walker.tap(SCOPE);
+    await perhapsUndo(walker);
+  },
+  async function oversleep(walker) {
+    await goTo(walker, 'Dial');
+    await walker.tap(/^Discard$/);
+    await walker.tap(/^Discard$/);
+    // Early next morning, so that the rest of the day has room to move.
+    await walker.wait(DAY - (walker.now % DAY) + 5 * HOUR);
+    await goTo(walker, 'Plan');
+    for (const minutes of [-20, 40]) {
+      await walker.tap(/^Add to plan$/);
+      await typeInstant(walker, 'Start', walker.now + minutes * MINUTE);
+      await walker.tap(/^Save$/);
+    }
+    await walker.tap(/^Start late$/);
+    await walker.tap(/^Move later$/);
     await perhapsUndo(walker);
   },
   async function setATarget(walker) {
