@@ -1,5 +1,5 @@
 import { firstPassing } from '@/core/search';
-import { fromIso, lengthOf, MINUTE, toIso, type Instant } from '@/core/time';
+import { fromIso, lengthOf, MINUTE, type Instant } from '@/core/time';
 import type { RequestSubject } from './outsideRequests';
 import { DUE_WITHIN_MS } from './plan/planItem';
 import { planItemSpan } from './plan/planTimeline';
@@ -96,7 +96,7 @@ function itemReminders(item: PlanItem): Reminder[] {
 /** Those of the items that have not been begun, nearest first, as far ahead as `count` items. */
 function planReminders(data: UserData, now: Instant, count: number): Reminder[] {
   const items = data.plan.all;
-  const next = firstPassing(items, ({ start }) => start > toIso(now));
+  const next = firstPassing(items, ({ start }) => fromIso(start) > now);
   const last = items[next + count] ?? items.at(-1);
   if (!last || !data.settings.remindOfPlan) return [];
   const ahead = { start: now - DUE_WITHIN_MS, end: Math.max(now, fromIso(last.start)) + 1 };

@@ -9,7 +9,7 @@ import type { ListedReminder, ReminderMessage } from '@/services/reminderSchedul
 import type { App } from './app';
 import { keepInStep } from './keepInStep';
 import { askForReminderPermission, readReminderPermission } from './permissionActions';
-import { reminderMessage } from './reminderMessage';
+import { messageWriter } from './reminderMessage';
 import { playChosenSound } from './soundActions';
 
 interface Sources extends ReminderSources {
@@ -76,12 +76,13 @@ export function followReminders(app: App): Unsubscribe {
   }
 
   async function apply(sources: Sources, mayHaveDrifted: boolean): Promise<void> {
+    const messageOf = messageWriter(sources.categories);
     wanted = remindersFor(sources, clock.now(), system.capacity).map((reminder) => ({
       id: reminder.id,
       at: reminder.at,
       until: reminder.until,
       sound: soundFor(sources.settings.soundId),
-      message: reminderMessage(reminder, sources.categories),
+      message: messageOf(reminder),
     }));
     await readReminderPermission(app);
     if (sources.running && app.clock.getState().isInForeground) promptOnce();

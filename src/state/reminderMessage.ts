@@ -11,13 +11,23 @@ function labelOf(action: ReminderAction, { followedBy }: Reminder, categories: C
   return followedBy ? planWords('then.start', followedBy, categories).shown : '';
 }
 
-export const reminderMessage = (reminder: Reminder, categories: Catalog): ReminderMessage => ({
-  title: dotted(categoryName(categories, reminder.categoryId), reminder.label),
+type Wording = Pick<ReminderMessage, 'body' | 'buttons'>;
+
+const wordingOf = (reminder: Reminder, categories: Catalog): Wording => ({
   // A notification has no text of its own for a screen reader, so its units are written out.
   body: t(`reminders.${reminder.kind}`, { duration: reminder.plannedMs }).spoken,
   buttons: reminder.actions.map((action) => ({
     action,
     label: labelOf(action, reminder, categories),
   })),
-  ...reminder.subject,
 });
+
+/** Words one list of reminders. A plan has hundreds, which share a few sentences. */
+export function messageWriter(categories: Catalog): (reminder: Reminder) => ReminderMessage {
+  const wordings: Record<string, Wording> = {};
+  return (reminder) => {
+    const { kind, plannedMs, categoryId, label, subject } = reminder;
+    const { body, buttons } = (wordings[`${kind} ${plannedMs}`] ??= wordingOf(reminder, categories));
+    return { title: dotted(categoryName(categories, categoryId), label), body, buttons, ...subject };
+  };
+}

@@ -97,7 +97,8 @@ for (const size of [
     await app.button(/^Hide/).click();
     for (const tab of ['History', 'Statistics', 'Dial', 'Plan'] as const) {
       await app.goToTab(tab);
-      await expectInSight(app.button('Move later'));
+      await expect(app.button('Move later')).toBeInViewport({ ratio: 1 });
+      await app.button('Move later').click({ trial: true });
     }
     await app.button('Move later').press('Enter');
     await expect(app.text('Moved the rest of today 25 m later')).toBeVisible();

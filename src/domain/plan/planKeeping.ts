@@ -22,14 +22,15 @@ export interface ItemSpan extends Span {
   readonly item: PlanItem;
 }
 
-export const activitySpanOf = (
-  session: RunningSession | FinishedSession,
-  now: Instant,
-): ActivitySpan => ({
-  categoryId: session.categoryId,
-  sourcePlanItemId: session.sourcePlanItemId,
-  ...occupiedSpan(session, now),
-});
+export function activitySpanOf(session: RunningSession | FinishedSession, now: Instant): ActivitySpan {
+  const { start, end } = occupiedSpan(session, now);
+  return { start, end, categoryId: session.categoryId, sourcePlanItemId: session.sourcePlanItemId };
+}
+
+function itemSpanOf(item: PlanItem): ItemSpan {
+  const { start, end } = planItemSpan(item);
+  return { start, end, item };
+}
 
 /** From 15 minutes before the item until it ends, or 15 minutes in if that is later. */
 export const canBegin = ({ start, end }: Span, at: Instant): boolean =>
@@ -83,10 +84,7 @@ export function keepingDuring(
     end: end + DUE_WITHIN_MS + 1,
   });
   const categoryOf = ({ item }: ItemSpan): string => canonicalId(categories, item.categoryId);
-  const planned = planItemsStartingIn(plan, reachOf(span)).map((item) => ({
-    item,
-    ...planItemSpan(item),
-  }));
+  const planned = planItemsStartingIn(plan, reachOf(span)).map(itemSpanOf);
   const byCategory = new Map(
     groupsOf(planned, categoryOf).map((group) => [categoryOf(group[0]), group]),
   );

@@ -50,12 +50,10 @@ export function livedSessions(data: SpanData, span: Span, now: Instant): LivedSe
     .filter(({ activity }) => overlapOf(activity, span) > 0);
   const reach = sessions.reduce((all, { activity }) => enclosing(all, activity), span);
   const keepingOf = keepingDuring(data, reach, now);
-  return sessions.map(({ session, activity }) => ({
-    session,
-    start: activity.start,
-    end: activity.end,
-    ...keepingOf(activity),
-  }));
+  return sessions.map(({ session, activity }) => {
+    const { begun, done } = keepingOf(activity);
+    return { start: activity.start, end: activity.end, session, begun, done };
+  });
 }
 
 function verdictFor(item: PlanItem, firstSession: Span | undefined, now: Instant): Verdict {
