@@ -27,7 +27,15 @@ export function messageWriter(categories: Catalog): (reminder: Reminder) => Remi
   const wordings: Record<string, Wording> = {};
   return (reminder) => {
     const { kind, plannedMs, categoryId, label, subject } = reminder;
-    const { body, buttons } = (wordings[`${kind} ${plannedMs}`] ??= wordingOf(reminder, categories));
-    return { title: dotted(categoryName(categories, categoryId), label), body, buttons, ...subject };
+    const { body, buttons } = (wordings[`${kind} ${plannedMs}`] ??= wordingOf(
+      reminder,
+      categories,
+    ));
+    return {
+      title: dotted(categoryName(categories, categoryId), label),
+      body,
+      buttons,
+      ...subject,
+    };
   };
 }

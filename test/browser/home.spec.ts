@@ -36,7 +36,7 @@ test('the dial shows today’s records, overrun, gap and plan, and says them', a
   page,
 }) => {
   await app.open('/', { rows: day, time: '14:40' });
-  await expect(app.text('5 h 9 m recorded today')).toBeVisible();
+  await expect(app.text('5 h 9 m today · plan ends 19:30')).toBeVisible();
   expect(await hoursIn(page, 'record-arcs', 1, [8.9, 9.1, 10.9, 11.1])).toEqual([9.1, 10.9]);
   await expect(page.getByTestId('overrun-arcs')).toHaveCount(1);
   // The seam is at 06:40, 8 hours back, and cuts both the first record and the evening's plan.

@@ -22,7 +22,10 @@ export interface ItemSpan extends Span {
   readonly item: PlanItem;
 }
 
-export function activitySpanOf(session: RunningSession | FinishedSession, now: Instant): ActivitySpan {
+export function activitySpanOf(
+  session: RunningSession | FinishedSession,
+  now: Instant,
+): ActivitySpan {
   const { start, end } = occupiedSpan(session, now);
   return { start, end, categoryId: session.categoryId, sourcePlanItemId: session.sourcePlanItemId };
 }

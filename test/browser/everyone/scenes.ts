@@ -53,6 +53,7 @@ const running = withTimer('09:15', '10:30');
 const forgotten = { path: '/timer', rows: running, time: '2027-01-09T21:55Z' };
 /** Switched after 45 of its 75 minutes, so that the first timer can be resumed. */
 const switched = { path: '/', rows: running, steps: ['Switch', /^Switch to .*Side project/] };
+const late = { path: '/', time: '10:40' };
 const thenSideProject = [`Start ${long.name}`, 'Then…', /^Then .*Side project/];
 const term = { path: '/plan', rows: withSeries };
 const editor = `/session/${record.id}`;
@@ -95,6 +96,9 @@ export const SCENES: Record<string, Scene> = {
     steps: ['Stop'],
     shows: 'Move later',
   },
+  'Dial with a late item': { ...late, shows: 'Start late' },
+  'Timer after a late start': { ...late, steps: ['Start late'], shows: /began 30 m late$/ },
+  'Plan after a late start': { ...late, steps: ['Start late', tab('Plan')], shows: 'Move later' },
   'Dial with a timer': { path: '/', rows: running, steps: [/^Extend/], shows: /^Runs .* into/ },
   'start sheet': { path: '/', steps: [`Start ${long.name}`], shows: /usually takes/ },
 

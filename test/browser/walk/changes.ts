@@ -22,7 +22,8 @@ export const CHANGES = {
   'undo a deletion': (was, row) => was.deleted && !row.deleted,
   'add a plan item': (was, row) => !was.id && row.kind === 'planItem',
   'move a plan item': (was, row) => differs(was, row, 'start'),
-  'move the rest of today': (was, row) => was.start && row.movedFor && row.movedFor !== was.movedFor,
+  'move the rest of today': (was, row) =>
+    was.start && row.movedFor && row.movedFor !== was.movedFor,
   'delete a plan item': (was, row) => was.durationMin && row.deleted,
   'start a series': (was, row) => !was.series && row.series,
   'set a weekly target': (was, row) => !was.weeklyTarget && row.weeklyTarget,

@@ -110,7 +110,7 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await goTo(walker, 'Dial');
     await end(walker, /^Stop$/);
     await walker.wait(minutes(walker, 1, 60));
-    if (!(await walker.tap(/^Start(?! now$)/))) return;
+    if (!(await walker.tap(/^Start(?! (now|late)$)/))) return;
     await walker.tap(/^Since|earlier$/);
     if (walker.oneIn(5) && (await walker.tap(/^Only record/))) return;
     await walker.tap(/^Then/);
