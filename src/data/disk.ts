@@ -94,10 +94,11 @@ export async function openDisk(
   const keys = await queue.keys().catch(() => null);
   if (!keys) return refused('unreadable');
   const names = keys.filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length));
+  const list = names.includes(SKIPPED) ? await read([SKIPPED]) : undefined;
+  if (list?.ok) skipped = skipped.concat(list.value.get(SKIPPED)?.names ?? []);
   const documents = await read(names.filter((name) => !isChunkName(name)));
   if (!documents.ok) return documents;
 
-  skipped = skipped.concat(documents.value.get(SKIPPED)?.names ?? []);
   queue.onAttempt = onWriteAttempt;
   return accepted({ names, documents: documents.value, read, write, saved: queue.saved });
 }

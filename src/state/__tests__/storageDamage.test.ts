@@ -103,6 +103,20 @@ test('a chunk whose read always throws can be left alone, also at later launches
   expect(await launch()).toEqual([94, []]);
 });
 
+test('so can any other document', async () => {
+  const { app, storage } = await testDevice({ rows });
+  editRecord(app, rows[1], { note: 'Budget' });
+  await app.disk.saved();
+  storage.unreadableKeys.add('sweephand/typedNotes');
+  const opens = [];
+  for (const skipsUnreadable of [false, true, false]) {
+    const { ok, value: opened } = await openApp(app.services, { skipsUnreadable });
+    opened?.close();
+    opens.push(ok);
+  }
+  expect(opens).toEqual([false, true, true]);
+});
+
 describe('a chunk that was skipped and pulled again', () => {
   const record = rows[40];
 
