@@ -1,5 +1,6 @@
 import type { Row } from '@/domain/rows';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { Clashes } from './Clashes';
 
 /** What the person pressed. */
 export type Gesture = 'edit' | 'undo' | 'stop' | 'discard' | 'extend';
@@ -15,8 +16,8 @@ export interface Entry {
   readonly value: string;
   /** What their phone showed there until then. */
   readonly replaced?: string;
-  /** A value that a new row came with is `made`, and undoing a new row is `unmade`. */
-  readonly how: Exclude<Gesture, 'undo'> | 'made' | 'unmade';
+  /** A value that a new row came with is `made`. Undo leaves it `unmade`, and a new copy `remade`. */
+  readonly how: Exclude<Gesture, 'undo'> | 'made' | 'unmade' | 'remade';
   /** The true time, whatever the phone's clock said. */
   readonly time: number;
 }
@@ -54,19 +55,24 @@ function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time:
   const before = kind === 'settings' ? { ...DEFAULT_SETTINGS, ...stored } : stored;
   if (!before || before.deleted) {
     const values = [...partsOf(after)].map((part) => entry(part, valueOf(after, part), 'made'));
-    return [entry(EXISTS, 'yes', before ? 'edit' : 'made'), ...values];
+    const back = gesture === 'undo' ? 'edit' : 'remade';
+    return [entry(EXISTS, 'yes', before ? back : 'made'), ...values];
   }
   const isTooShort = gesture === 'stop' && after.kind === 'session' && after.state === 'discarded';
   const how = gesture === 'undo' ? 'edit' : isTooShort ? 'discard' : gesture;
   const values = [...partsOf({ ...before, ...after })]
     .map((part) => entry(part, valueOf(after, part), how, valueOf(before, part)))
     .filter(({ value, replaced }) => value !== replaced);
-  return [entry(EXISTS, 'yes', how), ...values];
+  // Deleting the rest of a series marks the item before, which is no wish to keep that one.
+  const onlyEndsSeries =
+    gesture === 'edit' && values.length === 1 && values[0]?.value.includes('isEnded');
+  return onlyEndsSeries ? values : [entry(EXISTS, 'yes', how), ...values];
 }
 
 /** What people did, on every phone. It knows nothing of stamps. */
 export class Diary {
   readonly entries: Entry[] = [];
+  readonly clashes = new Clashes();
   /** The earliest finish that any phone has shown for each record. */
   readonly earliestFinish = new Map<string, string>();
 

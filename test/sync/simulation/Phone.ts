@@ -15,7 +15,7 @@ export class Phone {
     public device: TestDevice,
     private readonly diary: Diary,
   ) {
-    this.watchRecords();
+    this.watchScreen();
   }
 
   get app() {
@@ -39,7 +39,7 @@ export class Phone {
   async kill() {
     this.undo = undefined;
     this.device = await this.device.relaunch();
-    this.watchRecords();
+    this.watchScreen();
   }
 
   backUp() {
@@ -63,8 +63,11 @@ export class Phone {
     await this.kill();
   }
 
-  private watchRecords() {
+  private watchScreen() {
     const { app, data } = this.device;
-    app.data.subscribe(() => this.diary.noteFinishes(data().sessions.finished.all));
+    app.data.subscribe(() => {
+      this.diary.noteFinishes(data().sessions.finished.all);
+      this.diary.clashes.note(data());
+    });
   }
 }

@@ -12,7 +12,7 @@ export interface Trial {
   readonly hasTrueClocks: boolean;
 }
 
-const WEIGHT = { made: 0, unmade: 0, extend: 1, discard: 1, stop: 2, edit: 3 };
+const WEIGHT = { made: 0, unmade: 0, remade: 0, extend: 1, discard: 1, stop: 2, edit: 3 };
 
 const plain = ({ value }: Entry): string => JSON.parse(value)[0];
 
@@ -33,24 +33,17 @@ function rightlyBeats(trial: Trial, winner: Entry, loser: Entry) {
     : couldBeLater(trial, winner, loser);
 }
 
-/** Whether any of these values was also given to another row. */
-const isShared = ({ diary }: Trial, entries: readonly Entry[]) =>
-  entries.some(({ id, part, value }) =>
-    diary.entries.some(
-      (other) =>
-        other.id !== id && other.part === part && other.value.toLowerCase() === value.toLowerCase(),
-    ),
-  );
-
-const hadTwin = (trial: Trial, row: Row) => isShared(trial, trial.diary.about(row, 'when'));
-
 /** Where changes to different things could not all stand, and the app had to settle it. */
 function mayBeSettled(trial: Trial, row: LiveRow, part: string) {
   const { diary } = trial;
   if (row.kind === 'category' && part !== 'name') {
-    const lostItsRing = part === 'isActiveInSlot' && !row.isActiveInSlot;
+    const wasArchived = diary.about(row, 'archived').some(plain);
+    const lostItsRing =
+      part === 'isActiveInSlot' &&
+      !row.isActiveInSlot &&
+      (wasArchived || diary.clashes.had(row, 'ring'));
     const cameBack = part === 'removed' && !row.removed;
-    return lostItsRing || cameBack || isShared(trial, diary.about(row, 'name'));
+    return lostItsRing || cameBack || diary.clashes.had(row, 'name');
   }
   const finish = Date.parse(diary.earliestFinish.get(row.id) ?? '');
   return (
@@ -59,16 +52,28 @@ function mayBeSettled(trial: Trial, row: LiveRow, part: string) {
   );
 }
 
+/** Of items that were taken for one, one must be left, unless someone took that one away. */
+const livesOnInATwin = ({ diary }: Trial, row: Row, rows: readonly Row[]) =>
+  diary.clashes
+    .rivalsOf(row, 'plan')
+    .some(
+      (id) =>
+        rows.some((twin) => twin.id === id && !twin.deleted) ||
+        diary.about({ id }, EXISTS).some(({ value }) => value === 'no'),
+    );
+
 function judgeExistence(trial: Trial, row: Row) {
   const entries = trial.diary.about(row, EXISTS);
   const outcome = row.deleted ? 'no' : 'yes';
   const causes = entries.filter(({ value }) => value === outcome);
-  if (row.deleted && hadTwin(trial, row)) return;
   assert.ok(causes.length > 0, `A ${row.kind} is gone that nobody deleted`);
   for (const loser of entries) {
     if (loser.value === outcome || loser.how !== 'edit' || !trial.promised.has(loser)) continue;
     assert.ok(
-      causes.some((one) => (row.deleted || one.how === 'edit') && couldBeLater(trial, one, loser)),
+      causes.some(
+        (one) =>
+          (row.deleted || ['edit', 'remade'].includes(one.how)) && couldBeLater(trial, one, loser),
+      ),
       row.deleted ? 'A deletion beat a later edit' : `A deleted ${row.kind} came back`,
     );
   }
@@ -80,13 +85,14 @@ function judgePart(trial: Trial, row: LiveRow, part: string) {
   const deletions = trial.diary.about(row, EXISTS).filter(({ value }) => value === 'no');
   for (const lost of entries) {
     if (standing.includes(lost) || !trial.promised.has(lost)) continue;
-    const isOvertakenTimer = part === 'end' && plain(lost) === 'running';
+    const isOvertakenTimer =
+      part === 'end' && plain(lost) === 'running' && trial.diary.clashes.had(row, 'timer');
     assert.ok(
       isOvertakenTimer ||
         standing.some((winner) => rightlyBeats(trial, winner, lost)) ||
         deletions.some((deletion) => lost.how !== 'edit' || couldBeLater(trial, deletion, lost)) ||
         mayBeSettled(trial, row, part) ||
-        hadTwin(trial, row),
+        trial.diary.clashes.had(row, 'plan'),
       `A ${row.kind} lost its ${part}`,
     );
   }
@@ -98,6 +104,7 @@ export function judge(trial: Trial, rows: readonly Row[]) {
   for (const { kind, id } of trial.promised) assert.ok(ids.has(id), `A saved ${kind} was lost`);
 
   for (const row of rows) {
+    if (row.deleted && livesOnInATwin(trial, row, rows)) continue;
     judgeExistence(trial, row);
     if (row.deleted) continue;
     const entered = trial.diary.entries.filter(({ id }) => id === row.id);
@@ -105,9 +112,11 @@ export function judge(trial: Trial, rows: readonly Row[]) {
       if (part !== EXISTS) judgePart(trial, row, part);
 
     if (row.kind === 'category' && row.mergedInto) {
-      const naming = entered.filter(({ value }) => value === valueOf(row, 'name'));
       const isByHand = entered.some(({ value }) => value === valueOf(row, 'mergedInto'));
-      assert.ok(isByHand || isShared(trial, naming), 'A category was merged for no reason');
+      assert.ok(
+        isByHand || trial.diary.clashes.had(row, 'name'),
+        'A category was merged for no reason',
+      );
     }
     if (row.kind === 'session' && row.state === 'finished') {
       const length = Date.parse(row.actualEnd) - Date.parse(row.actualStart);

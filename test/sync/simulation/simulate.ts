@@ -32,6 +32,12 @@ function checkRules({ device }: Phone) {
   assert.ok(sessions.timers.all.length <= 1, 'Two timers run');
   const names = categories.all.map(({ name }) => name.toLowerCase());
   assert.equal(new Set(names).size, names.length, 'Two categories have one name');
+  const items = device
+    .data()
+    .plan.all.map(({ categoryId, start, durationMin, label }) =>
+      [categoryId, start, durationMin, label].join(),
+    );
+  assert.equal(new Set(items).size, items.length, 'A plan item is there twice');
   const slots = categories.all.filter((one) => one.isActiveInSlot).map(({ slot }) => slot);
   assert.equal(new Set(slots).size, slots.length, 'Two categories are active in one slot');
   const made = new Set(rowsOn(device).map(({ id }) => id));

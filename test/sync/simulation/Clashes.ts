@@ -1,0 +1,44 @@
+import { groupsOf } from '@/core/groups';
+import type { UserData } from '@/domain/userData';
+
+type Over = 'timer' | 'ring' | 'name' | 'plan';
+
+/** The rows that some phone showed side by side, though only one could stand. */
+export class Clashes {
+  private readonly seen = new Map<string, { over: Over; ids: string[] }>();
+
+  note({ sessions, categories, plan }: UserData) {
+    const ticked = categories.all.filter(({ isActiveInSlot }) => isActiveInSlot);
+    this.add('timer', sessions.timers.all, () => '');
+    this.add('ring', ticked, ({ slot }) => String(slot));
+    this.add('name', categories.stored, ({ name }) => name.toLowerCase());
+    this.add('plan', plan.all, ({ categoryId, start, durationMin, label }) =>
+      [categories.byId.get(categoryId)?.id ?? categoryId, start, durationMin, label].join(),
+    );
+  }
+
+  /** The ids of the row's rivals, and of theirs in turn. */
+  rivalsOf({ id }: { id: string }, over: Over) {
+    const family = new Set([id]);
+    const clashes = [...this.seen.values()].filter((clash) => clash.over === over);
+    for (const member of family)
+      for (const { ids } of clashes)
+        if (ids.includes(member)) ids.forEach((one) => family.add(one));
+    return [...family].slice(1);
+  }
+
+  had(row: { id: string }, over: Over) {
+    return this.rivalsOf(row, over).length > 0;
+  }
+
+  private add<Item extends { id: string }>(
+    over: Over,
+    items: readonly Item[],
+    keyOf: (item: Item) => string,
+  ) {
+    for (const group of groupsOf(items, keyOf)) {
+      const ids = group.map(({ id }) => id);
+      if (ids.length > 1) this.seen.set([over, ...ids].join(), { over, ids });
+    }
+  }
+}
