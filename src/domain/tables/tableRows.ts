@@ -35,8 +35,8 @@ export function newlineOf(text: string): Dialect['newline'] {
 }
 
 /** Papa Parse sees a quotation mark only at a cell's very start. The length stays the same. */
-const withSpacesInsideQuotes = (text: string): string =>
-  text.replace(/([,;]) "(?!"[^,;\r\n])/g, '$1" ');
+const withSpacesInsideQuotes = (text: string, delimiter: string): string =>
+  text.replace(new RegExp(`([${delimiter}]) "(?!"[^${delimiter}\r\n])`, 'g'), '$1" ');
 
 function countOf(mark: string, text: string): number {
   let count = 0;
@@ -53,7 +53,7 @@ interface Parsed {
 function parsedRows(text: string, { delimiter, newline, isSpaced }: Dialect): Parsed[] {
   const rows: Parsed[] = [];
   let from = 0;
-  parse<string[]>(isSpaced ? withSpacesInsideQuotes(text) : text, {
+  parse<string[]>(isSpaced ? withSpacesInsideQuotes(text, delimiter) : text, {
     delimiter,
     newline,
     step({ data, errors, meta }) {
