@@ -6,6 +6,7 @@ import { backupWith, chooseFile } from '../files';
 import { arriveFrom, plant } from '../store';
 import { long, record, rows, withSeries, withTimer } from './awkwardRows';
 import { STATISTICS_SCENES } from './statisticsScenes';
+import { TABLE_SCENES } from './tableScenes';
 
 /** A button to press, by its name, or anything else to do. */
 type Step = string | RegExp | ((app: AppDriver) => Promise<unknown>);
@@ -255,6 +256,7 @@ export const SCENES: Record<string, Scene> = {
     steps: [chooseBackup, 'Import'],
     shows: 'Undo the import',
   },
+  ...TABLE_SCENES,
   Privacy: { path: '/settings/privacy', shows: 'On this device' },
 
   'Sync when off': { path: '/settings/sync', shows: 'Turn on sync' },
