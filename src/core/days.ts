@@ -11,8 +11,11 @@ export const utcDay = (instant: number): Day => toIso(instant).slice(0, 10);
 
 const asDateTime = (day: Day): DateTime => DateTime.fromISO(day, { zone: 'utc' });
 
+/** Date.parse rolls 30 February over into March. Luxon would tell, but slowly for an import. */
 export const isDay = (text: unknown): text is Day =>
-  typeof text === 'string' && /^[12]\d{3}-\d\d-\d\d$/.test(text) && asDateTime(text).isValid;
+  typeof text === 'string' &&
+  /^[12]\d{3}-\d\d-\d\d$/.test(text) &&
+  utcDay(utcMidnight(text) || 0) === text;
 
 export const addDays = (day: Day, count: number): Day => utcDay(utcMidnight(day) + count * DAY);
 

@@ -17,6 +17,7 @@ test('a first launch imports another tracker’s export, and its categories are 
   await app.button('Import a file').click();
   await chooseFile(app, text);
   await expect(app.text('An export from Toggl Track')).toBeVisible();
+  await expect(app.text(/^2 records, 2 categories\s23 November 2026$/)).toBeVisible();
   await expect(app.text(/this device’s: Europe\/Berlin$/)).toBeVisible();
   expect(await storedRows(app.page)).toEqual([]);
   await app.button('Import').click();

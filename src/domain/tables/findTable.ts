@@ -98,8 +98,9 @@ function askForColumns(columns: readonly Column[], named: Columns): Interruption
     const hasStart = times.some((one) => one.content !== 'time' || one.index === named.start);
     return refusal({ cause: hasStart ? 'noEnds' : 'noStarts' });
   }
+  const guessable = columns.filter(({ index }) => index !== named.person);
   return columns.some(({ content }) => suits('startDate', content))
-    ? asking({ topic: 'columns', columns, guess: guessedColumns(columns, named) })
+    ? asking({ topic: 'columns', columns, guess: guessedColumns(guessable, named) })
     : refusal({ cause: 'noDates' });
 }
 

@@ -126,12 +126,21 @@ const LAYOUTS: readonly Layout[] = [
 export const OTHER: Layout = {
   source: 'other',
   headings: {
-    category: ['category', 'activity', 'activity name', 'project', 'subject', 'type', 'task'],
+    category: [
+      'category',
+      'activity',
+      'activity name',
+      'project',
+      'subject',
+      'job',
+      'type',
+      'task',
+    ],
     startDate: ['start date', 'date', 'day'],
     start: ['start', 'start time', 'started', 'from', 'begin', 'clock in'],
     endDate: ['end date', 'stop date'],
     end: ['end', 'end time', 'ended', 'to', 'until', 'stop', 'stop time', 'finish', 'clock out'],
-    note: ['note', 'notes', 'description', 'comment', 'comments'],
+    note: ['note', 'notes', 'description', 'comment', 'comments', 'remarks'],
     person: ['user', 'username', 'member', 'person', 'employee'],
     duration: ['duration'],
   },

@@ -14,6 +14,7 @@ export function* readTable(
 ): Steps<TableReading> {
   const table = findTable(text, answers.columns);
   if (!table.ok) return table.problem;
+  yield 0;
   const dateOrder = yield* asPart(survey(table.value, answers), 0, 0.1);
   if (!dateOrder.ok) return dateOrder.problem;
 

@@ -21,9 +21,11 @@ class OrderOfDates {
   private readonly readingsOf = remembering(readDay);
   private readonly proven = new Set<DateOrder>();
   private doubt?: TableQuestion;
+  private lastSeen = '';
 
   see(cell: string, line: number): void {
-    if (STARTS_WITH_YEAR.test(cell)) return;
+    if (cell === this.lastSeen || STARTS_WITH_YEAR.test(cell)) return;
+    this.lastSeen = cell;
     const text = dateIn(cell);
     const { dayFirst, monthFirst } = this.readingsOf(text);
     if (dayFirst === monthFirst) return;
@@ -63,7 +65,7 @@ export function* survey(
     dates.see(cellAt(row, columns.endDate ?? columns.startDate ?? columns.end), row.line);
   }
 
-  for (const { rows, share, openQuote } of slicesOf(text, dialect, 4 * SLICE_LENGTH)) {
+  for (const { rows, share, openQuote } of slicesOf(text, dialect, 2 * SLICE_LENGTH)) {
     if (openQuote) return refused(refusal({ cause: 'openQuote', line: openQuote }));
     rows.forEach(see);
     if (count > MAX_FILE_ROWS) return refused(refusal({ cause: 'tooManyRows' }));

@@ -99,6 +99,11 @@ describe('any other table', () => {
     expect(rolesToPick(question.columns, question.guess)).not.toContain('startDate');
   });
 
+  test('does not take people for categories', () => {
+    const lines = ['Employee,What,In,Out', 'Owner,Study,2026-11-23 09:05,2026-11-23 10:35'];
+    expect(readingOf(lines).question.guess).toEqual({ category: 1, start: 2, end: 3 });
+  });
+
   test('has one role for a column', () => {
     expect(withPick({ category: 4, note: 5 }, 'category', 5)).toEqual({ category: 5 });
   });

@@ -14,7 +14,7 @@ import {
   type TableFindings,
 } from '@/domain/tables/tableReading';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { dateRangeText } from '@/i18n/dates';
+import { dateRangeText, dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { contentsText, linesText } from '../previewWords';
 import { personText, remarkText } from './tableWords';
@@ -58,7 +58,8 @@ function addedText({ categories, records }: TableFindings, zone: Zone, today: Da
   );
   if (!first || !last) return t('import.nothing');
   const contents = contentsText([...categories, ...records]);
-  return t('table.added', { contents, dates: dateRangeText(first, last, today) });
+  const dates = first === last ? dateText(first, today) : dateRangeText(first, last, today);
+  return t('table.added', { contents, dates });
 }
 
 interface FindingsProps {
@@ -100,7 +101,10 @@ export function Findings({ findings, answers, onAskAgain }: FindingsProps): Reac
           <ListRow title={t('table.onRings')} detail={onRings.join(t('common.comma'))} />
         )}
         {assumedZone && (
-          <ListRow title={t('table.zone')} detail={t('table.zone.detail', { zone: assumedZone })} />
+          <ListRow
+            title={t('table.zone')}
+            detail={t('table.zone.detail', { zone: assumedZone.replaceAll('_', ' ') })}
+          />
         )}
       </RowGroup>
       <Reasons
