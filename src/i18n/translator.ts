@@ -22,6 +22,8 @@ export interface Translator {
 type Values = Readonly<Record<string, unknown>> & { readonly count?: number };
 
 const HAS_TWO_FORMS = /, (?:length|phrase)\}/;
+/** Inside a length, so that no line ends on the "10" of "10 m". */
+const NO_BREAK_SPACE = '\u00a0';
 
 export function createTranslator(language: string, locale: string, table: Table): Translator {
   const entries: Readonly<Record<string, string | undefined>> = table;
@@ -53,12 +55,12 @@ export function createTranslator(language: string, locale: string, table: Table)
   function wordLength(hours: number, minutes: number): Phrase {
     const say = (unit: 'Hours' | 'Minutes', count: number): string =>
       fill(`duration.spoken${unit}`, { count });
-    if (hours === 0)
-      return { shown: fill('duration.minutes', { minutes }), spoken: say('Minutes', minutes) };
-    if (minutes === 0)
-      return { shown: fill('duration.hours', { hours }), spoken: say('Hours', hours) };
+    const show = (units: 'minutes' | 'hours' | 'both'): string =>
+      fill(`duration.${units}`, { hours, minutes }).replaceAll(' ', NO_BREAK_SPACE);
+    if (hours === 0) return { shown: show('minutes'), spoken: say('Minutes', minutes) };
+    if (minutes === 0) return { shown: show('hours'), spoken: say('Hours', hours) };
     return {
-      shown: fill('duration.both', { hours, minutes }),
+      shown: show('both'),
       spoken: fill('duration.spokenBoth', {
         hours: say('Hours', hours),
         minutes: say('Minutes', minutes),

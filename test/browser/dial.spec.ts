@@ -108,7 +108,7 @@ test('a tap on a ring opens its start sheet, which remembers the last length', a
 
   await app.button('Discard').click();
   await app.button('Start Study').click();
-  await expect(duration).toHaveValue('1 h 15 m');
+  await expect(duration).toHaveValue(/^1\sh\s15\sm$/);
 });
 
 test('the second half of a double tap on Start does not press what takes its place', async ({

@@ -69,6 +69,9 @@ test('records are listed newest first under their start date, with clipped day t
     - button "Work · 23:30–00:30 +1 · 1 hour · not planned · 30 minutes on this day"
   `);
   await expect(app.text('planned 1 h (first 30 m)')).toBeVisible();
+
+  await app.setTime('2027-01-08T10:00Z');
+  await expect(app.text('Work, from Wednesday until 00:30')).toBeVisible();
 });
 
 test('records that overlap after a merge are both marked, until one is mended', async ({

@@ -150,7 +150,7 @@ test('the finish follows the start’s date, and a record of over a day is asked
   await app.button('Work · 09:00–12:00 · 3 hours · planned 3 hours').click();
   await page.getByLabel('Finish date').fill('2026-09-13');
   await app.button('Save').click();
-  await expect(app.text(/^This record would last 27 h/)).toBeVisible();
+  await expect(app.text(/^This record would last 27\sh/)).toBeVisible();
   await app.button('Keep editing').click();
   await app.button('Save').click();
   await app.button('Save anyway').click();

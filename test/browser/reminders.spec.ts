@@ -41,7 +41,7 @@ for (const [permission, arrange] of Object.entries(PERMISSIONS)) {
       await app.button('Stop').click();
 
       await app.goToTab('History');
-      await expect(app.button(/^Deep work/)).toContainText(/12 m.*planned 10 m/);
+      await expect(app.button(/^Deep work/)).toContainText(/12\sm.*planned 10\sm/);
       expect(heard).toEqual(['chime at 10:10:00']);
     });
 

@@ -39,8 +39,8 @@ test('days, weeks and months each have their totals, and lead back to today', as
   await expect(page.getByLabel('Actual 3 hours 33 minutes · 18 minutes over')).toBeVisible();
   await expect(page.getByLabel('Planned 3 hours 15 minutes')).toBeVisible();
   await expect(page.getByRole('list', { name: 'By category' }).getByRole('listitem')).toHaveText([
-    /Deep work2 h 30 m of 2 h.1 h 30 m less than by now last week$/,
-    /Study1 h 3 m of 1 h 15 m.1 h 3 m more than by now last week$/,
+    /Deep work2\sh\s30\sm of 2\sh.1\sh\s30\sm less than by now last week$/,
+    /Study1\sh\s3\sm of 1\sh\s15\sm.1\sh\s3\sm more than by now last week$/,
   ]);
 
   await app.button('Previous week').click();

@@ -59,7 +59,7 @@ test('Switch lists recent categories first, with their last lengths', async ({ a
     rows: [...categories, ...earlier, aRunningSession(work, '09:00', '11:00')],
   });
   await app.button('Switch').click();
-  await expect(page.getByRole('dialog')).toContainText(/Garden10 m.{0,4}Study50 m.{0,4}Rest30 m/);
+  await expect(page.getByRole('dialog')).toContainText(/Garden10\sm.{0,4}Study50\sm.{0,4}Rest30\sm/);
 });
 
 test('Work of 2 h, a call after 37 m, and Resume make three records, and 2 h of 2 h', async ({
@@ -86,7 +86,7 @@ test('Work of 2 h, a call after 37 m, and Resume make three records, and 2 h of 
   ]);
   await expect(app.button(/^Resume/)).toHaveCount(0);
   await app.goToTab('Statistics');
-  await expect(page.getByLabel(/^Work, 2 hours/).first()).toContainText(/Work2 h\s*of 2 h/);
+  await expect(page.getByLabel(/^Work, 2 hours/).first()).toContainText(/Work2\sh\s*of 2\sh/);
 });
 
 test('resuming from the dial takes 1 tap, and leaves the last length as it was chosen', async ({
@@ -104,7 +104,7 @@ test('resuming from the dial takes 1 tap, and leaves the last length as it was c
 
   await app.setTime('10:30');
   await tap(app, 'Stop', 'Start Work');
-  await expect(page.getByRole('textbox', { name: 'Duration' })).toHaveValue('2 h');
+  await expect(page.getByRole('textbox', { name: 'Duration' })).toHaveValue(/^2\sh$/);
 });
 
 test('each later phase of work and rest takes 1 tap, and none starts by itself', async ({

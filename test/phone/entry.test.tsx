@@ -138,7 +138,7 @@ describe('a quick action', () => {
             { title: 'Rest', subtitle: '30 minutes' },
             { title: 'Study', subtitle: '1 hour 30 minutes' },
           ]
-        : [{ title: 'Rest · 30 m' }, { title: 'Study · 1 h 30 m' }],
+        : [{ title: 'Rest · 30\u00a0m' }, { title: 'Study · 1\u00a0h\u00a030\u00a0m' }],
     );
   });
 

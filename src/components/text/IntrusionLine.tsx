@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MINUTE } from '@/core/time';
 import type { Intrusion } from '@/domain/plan/restOfDay';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,7 +18,9 @@ export function IntrusionLine({ item, ms }: Intrusion): ReactNode {
       isTight
       style={tw`text-center`}
     >
-      {t('insights.runsInto', { name, duration: ms })}
+      {ms > item.durationMin * MINUTE
+        ? t('insights.runsThrough', { name })
+        : t('insights.runsInto', { name, duration: ms })}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { MINUTE } from '@/core/time';
 import { at } from '@test/rows';
+import { unbroken } from '@test/unbroken';
 import { dateRangeText, dayTitle } from '../dates';
 import { durationText, spokenDuration } from '../durations';
 import { readDuration, readingsOf } from '../readDuration';
@@ -14,9 +15,9 @@ test.each([
   [45, '45 m', '45 minutes'],
   [61, '1 h 1 m', '1 hour 1 minute'],
   [120, '2 h', '2 hours'],
-])('%d minutes read "%s" and are spoken "%s"', (minutes, text, spoken) => {
+])('%d minutes read "%s", on one line, and are spoken "%s"', (minutes, text, spoken) => {
   expect([durationText(minutes * MINUTE), spokenDuration(minutes * MINUTE)]).toEqual([
-    text,
+    unbroken(text),
     spoken,
   ]);
 });
@@ -101,6 +102,6 @@ test('a date names its year only if that is not this one', () => {
 
 test('a name that looks like a blank or a pattern stays as typed', () => {
   expect(t('timer.recorded', { name: '{duration} $&', duration: 5 * MINUTE }).shown).toBe(
-    'Recorded 5 m of {duration} $&',
+    unbroken('Recorded 5 m of {duration} $&'),
   );
 });

@@ -127,7 +127,7 @@ test('a name is shown and spoken as typed, whatever it looks like', () => {
   fc.assert(
     fc.property(fc.string({ unit: piece, minLength: 1, maxLength: 4 }), (name) => {
       expect(t('insights.usually', { name, planned: 30 * MINUTE, likely: 60 * MINUTE })).toEqual({
-        shown: `Your 30 m of ${name} usually takes 1 h`,
+        shown: `Your 30\u00a0m of ${name} usually takes 1\u00a0h`,
         spoken: `Your 30 minutes of ${name} usually takes 1 hour`,
       });
     }),

@@ -1,6 +1,7 @@
 export const insights = {
   'insights.usually': 'Your {planned, length} of {name} usually takes {likely, length}',
   'insights.runsInto': 'Runs {duration, length} into {name}',
+  'insights.runsThrough': 'Leaves no time for {name}',
   'insights.ranInto': 'That ran {duration, length} into {name}',
   'insights.startLate': 'Start late',
   'insights.startedLate': '{name} began {duration, length} late',

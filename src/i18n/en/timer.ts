@@ -22,6 +22,7 @@ export const timer = {
   'timer.discard.text': '{duration, length} of {name} will not be recorded.',
   'timer.discard.textNoLength': '{name} will not be recorded.',
   'timer.discard.keep': 'Keep going',
+  'timer.forgotten': 'Forgot to stop?',
   'timer.finishAtPlan': 'Finished at planned end',
   'timer.wasToEnd': 'It was planned to end at {time}.',
   'timer.recordAll': 'Record all {duration, length}',

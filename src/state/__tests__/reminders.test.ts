@@ -101,13 +101,13 @@ describe('scheduling', () => {
       (await pending(device)).map(({ buttons }) => buttons.map(({ label }) => label).join(', '));
     expect(await labels()).toEqual([
       'Stop, Extend +15 m',
-      'Start Rest 5 m, Stop, Extend +15 m',
-      'Start Rest 5 m, Stop, 15 m from now',
+      'Start Rest 5\u00a0m, Stop, Extend +15 m',
+      'Start Rest 5\u00a0m, Stop, 15 m from now',
     ]);
 
     pressTwice(device, 'remindAtEnd', 'next', '10:26');
     expect(await pendingTimes(device)).toEqual(['10:31', '11:01']);
-    expect((await labels())[0]).toBe('Start Study 25 m, Stop, Extend +15 m');
+    expect((await labels())[0]).toBe('Start Study 25\u00a0m, Stop, Extend +15 m');
   });
 
   test('at 30 minutes over, “15 m from now” makes it ring again', async () => {

@@ -9,6 +9,7 @@ import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
+import { unbroken } from '@test/unbroken';
 import { saveCategory } from '../categoryActions';
 import { correctSession, editRecord } from '../recordActions';
 import { runningSession } from '../timerActions';
@@ -40,7 +41,7 @@ test.each([
 ])('at %s a ten-minute plan reads "%s"', (time, text) => {
   expect(
     shown(countdownWords(countdownOf(aRunningSession(work, '10:00', '10:10'), at(time)))),
-  ).toBe(text);
+  ).toBe(unbroken(text));
 });
 
 test('Extend moves only the planned end, and the first estimate is kept', async () => {
@@ -70,7 +71,7 @@ test('two hours started at 10:00 in Berlin have 30 minutes left at 10:30 in Lond
 
   const { now, local } = device.app.clock.getState();
   const session = runningSession(device.app);
-  expect(shown(countdownWords(countdownOf(session, now)))).toBe('30 m left');
+  expect(shown(countdownWords(countdownOf(session, now)))).toBe(unbroken('30 m left'));
   expect(timeText(fromIso(session.plannedEnd), local)).toBe('11:00');
 });
 

@@ -6,6 +6,7 @@ import { durationText } from '@/i18n/durations';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '@test/rows';
 import { inEveryZone } from '@test/zones';
+import { unbroken } from '@test/unbroken';
 import { periodAround, periodsOver, spanOfPeriod } from '../../period';
 import { ribbonOf } from '../ribbon';
 import { actualMsDuring, msOverPlan, totalsDuring, totalsOfEach } from '../totals';
@@ -83,7 +84,7 @@ test('in every zone, a record’s parts add up to its plan, and a day without it
 
 test('seconds are added first, so three sessions of 220 s are 11 m', () => {
   const sessions = ['07', '08', '09'].map((hour) => aRecord(work, `${hour}:00`, `${hour}:03:40`));
-  expect(durationText(totalsToday(...sessions).actualMs)).toBe('11 m');
+  expect(durationText(totalsToday(...sessions).actualMs)).toBe(unbroken('11 m'));
 });
 
 test('running, discarded and deleted sessions and plan items count for nothing', () => {
