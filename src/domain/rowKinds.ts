@@ -2,7 +2,7 @@ import type * as z from 'zod/mini';
 import type { IsoTime } from '@/core/time';
 import { categorySchema, planItemSchema, sessionSchema, settingsSchema } from './rows';
 import type { LiveRow } from './rows';
-import { DEFAULT_SETTINGS } from './settings';
+import { settingsDefaultsFor } from './settings';
 
 export type Kind = LiveRow['kind'];
 
@@ -17,12 +17,12 @@ interface RowKind<Live> {
   /** The times that place a row in the calendar, its start first. Without, it loads at launch. */
   times?(row: Live): IsoTime[];
   /** What a field reads as while the row lacks it. A kind with defaults has them with no row too. */
-  readonly defaults?: Partial<Live>;
+  defaults?(row?: Live): Partial<Live>;
 }
 
 /** In the order of writing, so that a kill never leaves a row without the one that it refers to. */
 export const ROW_KINDS: { readonly [Name in Kind]: RowKind<Extract<LiveRow, { kind: Name }>> } = {
-  settings: { schema: () => settingsSchema, jointParts: [], defaults: DEFAULT_SETTINGS },
+  settings: { schema: () => settingsSchema, jointParts: [], defaults: settingsDefaultsFor },
   category: { schema: () => categorySchema, jointParts: [['mergedInto', 'mergedAs']] },
   planItem: {
     schema: () => planItemSchema,
@@ -46,3 +46,6 @@ export const ROW_KINDS: { readonly [Name in Kind]: RowKind<Extract<LiveRow, { ki
 };
 
 export const KINDS = Object.keys(ROW_KINDS) as readonly Kind[];
+
+export const defaultsOf = (row: LiveRow): Partial<LiveRow> =>
+  (ROW_KINDS[row.kind] as Pick<RowKind<LiveRow>, 'defaults'>).defaults?.(row) ?? {};

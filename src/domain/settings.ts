@@ -32,3 +32,9 @@ export type Settings = {
 export const DEFAULT_SETTINGS = Object.fromEntries(
   Object.entries(SETTINGS).map(([name, { byDefault }]) => [name, byDefault]),
 ) as Settings;
+
+/** Someone who had silenced the planned end before there was a later reminder wants neither. */
+export const settingsDefaultsFor = (stored?: Partial<Settings>): Settings => ({
+  ...DEFAULT_SETTINGS,
+  ...(stored?.remindAtEnd === false && { remindOver30: false }),
+});

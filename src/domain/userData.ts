@@ -2,7 +2,7 @@ import { catalogOf, changedCatalog, type Catalog } from './categories/catalog';
 import { EMPTY_PLAN } from './plan/planTimeline';
 import type { FinishedSession, LiveRow, PlanItem, Row } from './rows';
 import { changedSessionLog, EMPTY_SESSION_LOG, type SessionLog } from './sessions/sessionLog';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { DEFAULT_SETTINGS, settingsDefaultsFor, type Settings } from './settings';
 import type { SpanLookup, Timeline } from './timeline';
 
 /** The rows arranged for reading. A part keeps its identity until one of its rows changes. */
@@ -56,6 +56,6 @@ export function changedData(
     sessions: changedSessionLog(data.sessions, ...changesTo('session')),
     plan: data.plan.changed(...changesTo('planItem')),
     settings:
-      (newSettings ?? oldSettings) ? { ...DEFAULT_SETTINGS, ...newSettings } : data.settings,
+      (newSettings ?? oldSettings) ? { ...settingsDefaultsFor(newSettings), ...newSettings } : data.settings,
   };
 }

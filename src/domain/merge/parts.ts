@@ -1,5 +1,5 @@
 import { dequal } from 'dequal/lite';
-import { ROW_KINDS } from '../rowKinds';
+import { defaultsOf, ROW_KINDS } from '../rowKinds';
 import type { LiveRow } from '../rows';
 
 /** A field, or fields that only make sense together, named after the first. */
@@ -14,7 +14,7 @@ function fieldsWith(field: string, { kind }: LiveRow): readonly [string, ...stri
 }
 
 const valueOf = (row: LiveRow, field: string): unknown =>
-  Reflect.get(row, field) ?? Reflect.get(ROW_KINDS[row.kind].defaults ?? {}, field) ?? null;
+  Reflect.get(row, field) ?? Reflect.get(defaultsOf(row), field) ?? null;
 
 /** The parts of these versions of a row, with each field that this version does not know. */
 export function partsOf(...versions: readonly LiveRow[]): Part[] {

@@ -39,7 +39,7 @@ const BELIEVABLE = [fromIso(EARLIEST_STAMP), Date.UTC(2199, 0, 1)] as const;
 /** What a change is compared with. The first choice of a setting is a change to the defaults. */
 export const versionBefore = ({ kind, id }: Row, stored?: Row): Row | undefined =>
   stored ??
-  (ROW_KINDS[kind].defaults && ({ kind, ...newRow(id), ...ROW_KINDS[kind].defaults } as Row));
+  (ROW_KINDS[kind].defaults && ({ kind, ...newRow(id), ...ROW_KINDS[kind].defaults() } as Row));
 
 /** A Stop under three minutes counts as a Discard, so that it erases no record made elsewhere. */
 function endOf({ state }: Session, cause: Cause): Stamps['end'] {

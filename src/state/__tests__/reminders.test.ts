@@ -117,6 +117,20 @@ describe('scheduling', () => {
     expect(await pendingTimes(device)).toEqual(['10:57', '11:27']);
   });
 
+  test.each([
+    [true, ['10:10', '10:40'], ['10:10', '10:40']],
+    [false, [], ['10:40']],
+  ])(
+    'settings from before the later reminder, with the planned end’s %s, ring at %j',
+    async (remindAtEnd, times, timesOnceSwitchedOn) => {
+      const device = await phone({ remindAtEnd, remindOver30: undefined });
+      await start(device, 10);
+      expect(await pendingTimes(device)).toEqual(times);
+      changeSettings(device.app, { remindOver30: true });
+      expect(await pendingTimes(device)).toEqual(timesOnceSwitchedOn);
+    },
+  );
+
   test('a change of appearance leaves the reminders alone', async () => {
     const device = await phone();
     await start(device, 50);
