@@ -56,6 +56,8 @@ export function changedData(
     sessions: changedSessionLog(data.sessions, ...changesTo('session')),
     plan: data.plan.changed(...changesTo('planItem')),
     settings:
-      (newSettings ?? oldSettings) ? { ...settingsDefaultsFor(newSettings), ...newSettings } : data.settings,
+      (newSettings ?? oldSettings)
+        ? { ...settingsDefaultsFor(newSettings), ...newSettings }
+        : data.settings,
   };
 }

@@ -1,4 +1,4 @@
-import { aCategory, aRunningSession } from '../rows';
+import { aCategory, aPlanItem, aRunningSession } from '../rows';
 import { expectInSight } from './everyone/bars';
 import { expect, test } from './fixtures';
 import { finger } from './pointers';
@@ -137,6 +137,22 @@ test.describe('a 1 h timer after four days', () => {
     await page.getByRole('dialog').getByRole('button', { name: 'Finished at' }).click();
     await expect(app.text('Recorded 1 h of Deep work')).toBeVisible();
     await expect(app.text('30 m left')).toBeVisible();
+  });
+
+  test('offers only to end it, and says nothing of the plan items that it ran through', async ({
+    app,
+  }) => {
+    const rest = aCategory('Rest', 2);
+    const followedBy = { categoryId: rest.id, durationMin: 5, backMin: 60 };
+    const timer = aRunningSession(work, '09:00', '10:00', { followedBy });
+    const waysOn = app.button(/^(15 minutes from now|Start Rest 5 minutes)$/);
+    await app.open('/', { rows: [work, rest, timer, aPlanItem(rest, '10:00', 30)], time: '10:45' });
+    await expect(waysOn).toHaveCount(2);
+    await expect(app.text('Leaves no time for Rest')).toBeVisible();
+
+    await app.setTime(forgotten.time);
+    await expect(waysOn).toHaveCount(0);
+    await expect(app.text(/^(Runs|Leaves) /)).toHaveCount(0);
   });
 
   test('has every choice in view at 360 × 640, with a notch', async ({ app, page }) => {

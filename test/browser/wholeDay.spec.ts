@@ -59,7 +59,9 @@ test('Switch lists recent categories first, with their last lengths', async ({ a
     rows: [...categories, ...earlier, aRunningSession(work, '09:00', '11:00')],
   });
   await app.button('Switch').click();
-  await expect(page.getByRole('dialog')).toContainText(/Garden10\sm.{0,4}Study50\sm.{0,4}Rest30\sm/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Garden10\sm.{0,4}Study50\sm.{0,4}Rest30\sm/,
+  );
 });
 
 test('Work of 2 h, a call after 37 m, and Resume make three records, and 2 h of 2 h', async ({

@@ -1,7 +1,8 @@
+import { clashOf } from '@/domain/sessions/occupancy';
 import { activateCategory, archiveCategory, saveCategory } from '@/state/categoryActions';
 import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
-import { addRecord } from '@/state/recordActions';
-import { aCategory, aPlanItem, at, iso } from '../rows';
+import { addRecord, splitRecord } from '@/state/recordActions';
+import { aCategory, aPlanItem, aRecord, at, iso } from '../rows';
 import type { TestDevice } from '../testDevice';
 import { appAt, pairApart, recordsOn, start, stop, study, work } from './apart';
 import { createHousehold, join, keyOf, syncInTurn } from './household';
@@ -163,4 +164,21 @@ test.each([
   stop(a, '08:40');
   await meet();
   expect(recordsOn(b)).toMatchObject(records);
+});
+
+test.each([
+  ['10:00', ['09:00–10:00', '10:00–12:00']],
+  ['09:30', ['09:00–09:30', '09:30–12:00 overlaps', '10:00–12:00 overlaps']],
+])('apart, A splits a record at 10:00 and B at %s, and no time is lost', async (time, rows) => {
+  const record = aRecord(work, '09:00', '12:00');
+  const { a, b, meet } = await pairApart(home, [record]);
+  splitRecord(appAt(a, '13:00'), record, {}, { at: at('10:00'), categoryId: study.id });
+  splitRecord(appAt(b, '13:05'), record, {}, { at: at(time), categoryId: study.id });
+  await meet();
+  expect(
+    recordsOn(a).map((each) => {
+      const times = `${each.actualStart.slice(11, 16)}–${each.actualEnd.slice(11, 16)}`;
+      return clashOf(each, a.data().sessions.finished) ? `${times} overlaps` : times;
+    }),
+  ).toEqual(rows);
 });

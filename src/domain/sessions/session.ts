@@ -7,6 +7,7 @@ import {
   overlapOf,
   toIso,
   type Instant,
+  type IsoTime,
   type Span,
 } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../limits';
@@ -126,6 +127,18 @@ export const extendedSession = (
   plannedEnd: toIso(from + EXTENSION_MS),
   firstPlannedEnd: session.firstPlannedEnd ?? session.plannedEnd,
 });
+
+/** With its plan, so that its lengths and its overrun stay what they are. */
+export function movedBack(session: RunningSession, ms: number): RunningSession {
+  const back = (time: IsoTime): IsoTime => toIso(fromIso(time) - ms);
+  return {
+    ...session,
+    actualStart: back(session.actualStart),
+    plannedStart: back(session.plannedStart),
+    plannedEnd: back(session.plannedEnd),
+    ...(session.firstPlannedEnd && { firstPlannedEnd: back(session.firstPlannedEnd) }),
+  };
+}
 
 /** The three-minute rule. */
 export const endedAt = (session: RunningSession, end: Instant): EndedSession => ({

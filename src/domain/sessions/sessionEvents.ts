@@ -1,18 +1,18 @@
-import { fromIso, HOUR, SECOND, type Instant, type IsoTime } from '@/core/time';
+import { fromIso, SECOND, type Instant, type IsoTime } from '@/core/time';
 import type { FinishedSession, RunningSession } from '../rows';
+import { seemsForgotten } from './overrunOffers';
 import {
   discardedSession,
   endedAt,
   extendedSession,
   isLongEnough,
+  movedBack,
   nextPhaseOf,
   startedSession,
   type EndedSession,
   type SessionPlan,
 } from './session';
 
-/** A Stop this far past the planned end more likely finds a forgotten timer than a long session. */
-const DOUBTFUL_OVERRUN_MS = 3 * HOUR;
 const REPEAT_WITHIN_MS = 10 * SECOND;
 
 /** Sync can replace the running session under any button, so an event names the one that it saw. */
@@ -64,7 +64,7 @@ export type SessionOutcome =
   | SessionChange
   | EndQuestion
   | Confirmation
-  /** The event has been acted on already, or its session no longer runs. */
+  /** The event has been acted on already, comes too late, or its session no longer runs. */
   | { readonly type: 'stale' };
 
 export interface EventContext {
@@ -90,8 +90,7 @@ function endQuestionFor(
 ): EndQuestion | null {
   if (event.end !== undefined) return null;
   if (elapsedMsOf(session, context) === null) return { type: 'askLength', event };
-  const overrunMs = context.now - fromIso(session.plannedEnd);
-  return overrunMs >= DOUBTFUL_OVERRUN_MS ? { type: 'askWhichEnd', event } : null;
+  return seemsForgotten(session, context.now) ? { type: 'askWhichEnd', event } : null;
 }
 
 /** A double tap on Start, or Start now for the plan item that is running. */
@@ -117,6 +116,17 @@ function outcomeOfStart(
   );
 }
 
+/** 61 minutes from 09:00, on a clock set back to 09:01, would end in the future: they end now. */
+function endedOnThisClock(
+  session: RunningSession,
+  end: Instant,
+  { now, wasClockSetBack }: EventContext,
+): EndedSession {
+  return wasClockSetBack && end > now
+    ? endedAt(movedBack(session, end - now), now)
+    : endedAt(session, end);
+}
+
 function outcomeOfEnding(
   session: RunningSession,
   event: EndingEvent,
@@ -129,7 +139,7 @@ function outcomeOfEnding(
   return (
     endQuestionFor(session, event, context) ?? {
       type: 'changed',
-      ended: endedAt(session, event.end ?? now),
+      ended: endedOnThisClock(session, event.end ?? now, context),
       running: plan ? startedSession({ ...plan, start: now }, newId(), now) : undefined,
     }
   );
@@ -147,6 +157,8 @@ export function outcomeOf(
   switch (event.type) {
     case 'extend': {
       if (event.plannedEnd && event.plannedEnd !== session.plannedEnd) return STALE;
+      // Pressed on a reminder four days later, it would plan those 96 h, and Stop would ask nothing.
+      if (event.isFromNow && seemsForgotten(session, context.now)) return STALE;
       const from = Math.max(fromIso(session.plannedEnd), event.isFromNow ? context.now : 0);
       return { type: 'changed', running: extendedSession(session, from) };
     }

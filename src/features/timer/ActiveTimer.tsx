@@ -29,11 +29,11 @@ interface ActiveTimerProps {
 /** The running session, as both the Dial tab and the timer's own screen show it. */
 export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): ReactNode {
   const { tw } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const window = useWindowDimensions();
   const offers = useClock((now) => overrunOffers(session, now));
   const [offerHeight, setOfferHeight] = useState(0);
   const taken = useSafeAreaInsets().top + useNoticesHeight() + offerHeight + covered;
-  const layout = timerLayout(width, height - taken, offers);
+  const layout = timerLayout({ ...window, height: window.height - taken }, offers);
   const facts = <PlanFacts session={session} />;
 
   return (

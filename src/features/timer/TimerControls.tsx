@@ -9,7 +9,7 @@ import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { EndQuestionSheet } from './EndQuestionSheet';
-import { ForgottenButtons } from './ForgottenButtons';
+import { ForgottenCard } from './ForgottenCard';
 import { NextPhaseButton } from './NextPhaseButton';
 import { SwitchSheet } from './SwitchSheet';
 
@@ -30,6 +30,7 @@ export function TimerControls({ session, offers }: TimerControlsProps): ReactNod
 
   return (
     <View style={tw`gap-2`}>
+      {offers.earlierEnd && <ForgottenCard key={sessionId} session={session} />}
       {(offers.nextPhase || offers.fromNow) && (
         <ButtonRow>
           {offers.fromNow && (
@@ -44,7 +45,6 @@ export function TimerControls({ session, offers }: TimerControlsProps): ReactNod
           {offers.nextPhase && <NextPhaseButton session={session} onPress={() => send('next')} />}
         </ButtonRow>
       )}
-      {offers.earlierEnd && <ForgottenButtons key={sessionId} session={session} />}
       <ButtonRow>
         <Button
           kind="tinted"

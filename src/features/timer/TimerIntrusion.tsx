@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { IntrusionLine } from '@/components/text/IntrusionLine';
 import { activitySpanOf } from '@/domain/plan/planKeeping';
 import type { RunningSession } from '@/domain/rows';
+import { seemsForgotten } from '@/domain/sessions/overrunOffers';
 import { useThisMinute } from '@/hooks/useClock';
 import { useIntrusion } from '@/hooks/useIntrusion';
 
 /** What the session costs the next plan item, as planned or as it overruns. */
 export function TimerIntrusion({ session }: { readonly session: RunningSession }): ReactNode {
-  const intrusion = useIntrusion(activitySpanOf(session, useThisMinute()));
-  return intrusion && <IntrusionLine {...intrusion} />;
+  const now = useThisMinute();
+  const intrusion = useIntrusion(activitySpanOf(session, now));
+  return intrusion && !seemsForgotten(session, now) && <IntrusionLine {...intrusion} />;
 }

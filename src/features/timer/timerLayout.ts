@@ -1,3 +1,4 @@
+import type { ScaledSize } from 'react-native';
 import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
 import type { OverrunOffers } from '@/domain/sessions/overrunOffers';
 
@@ -9,6 +10,7 @@ const HEIGHTS = {
   facts: 76,
   buttons: 104,
   offer: 52,
+  forgotten: 72,
 };
 const FACE = { largest: 460, smallest: 150, readoutOnly: 72 };
 
@@ -21,10 +23,15 @@ export interface TimerLayout {
 }
 
 /** Gives the face whatever room is left once every button shows without scrolling. */
-export function timerLayout(width: number, height: number, offers: OverrunOffers): TimerLayout {
-  const { frame, activity, intrusion, facts, buttons, offer } = HEIGHTS;
-  const offerRows = Number(offers.nextPhase || offers.fromNow) + Number(offers.earlierEnd);
-  const room = height - frame - activity - intrusion - buttons - offerRows * offer;
+export function timerLayout(
+  { width, height, fontScale }: ScaledSize,
+  { nextPhase, fromNow, earlierEnd }: OverrunOffers,
+): TimerLayout {
+  const { frame, activity, intrusion, buttons, offer, forgotten } = HEIGHTS;
+  const scale = Math.max(1, fontScale);
+  const offered = (nextPhase || fromNow ? offer : 0) + (earlierEnd ? forgotten : 0);
+  const room = height - frame - scale * (activity + intrusion + buttons + offered);
+  const facts = scale * HEIGHTS.facts;
 
   // The face comes before the facts, but the facts before empty space.
   const areFactsLast = room - facts < (room >= FACE.smallest ? FACE.smallest : FACE.readoutOnly);

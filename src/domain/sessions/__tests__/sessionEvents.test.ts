@@ -46,6 +46,15 @@ describe.each(ENDINGS)('$type', (event) => {
   test('asks for the length once the clock has been seen to go back', () => {
     expect(send(event, '09:01', hour, true)).toEqual({ type: 'askLength', event });
   });
+
+  test('the 61 minutes then given end now, not in the future, and are still 1 m over', () => {
+    expect(send({ ...event, end: at('10:01') }, '09:01', hour, true).ended).toMatchObject({
+      actualStart: iso('08:00'),
+      actualEnd: iso('09:01'),
+      plannedStart: iso('08:00'),
+      plannedEnd: iso('09:00'),
+    });
+  });
 });
 
 test('a switch ends one session and starts the other at the same instant', () => {
@@ -119,4 +128,9 @@ test('whenever an event comes, its rows are valid and nothing long is dropped un
       if (ended) expect(ended.state).toBe(isBrief ? 'discarded' : 'finished');
     }),
   );
+});
+
+test('“15 m from now” on a reminder of four days ago does not plan those days', () => {
+  const event = { type: 'extend', sessionId, isFromNow: true };
+  expect(send(event, '2027-01-11T09:00Z')).toEqual({ type: 'stale' });
 });

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Card } from '@/components/Card';
 import { Button } from '@/components/controls/Button';
+import { Text } from '@/components/text/Text';
 import { fromIso, type Instant } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { isLongEnough } from '@/domain/sessions/session';
@@ -11,7 +13,7 @@ import { t } from '@/i18n/strings';
 import { FinishSheet } from './FinishSheet';
 
 /** The ways to end a timer that was left running after the session was over. */
-export function ForgottenButtons({ session }: { readonly session: RunningSession }): ReactNode {
+export function ForgottenCard({ session }: { readonly session: RunningSession }): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
   const [isPicking, setIsPicking] = useState(false);
@@ -19,11 +21,14 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
   const stopAt = (end: Instant): void =>
     void actOnTimer(app, { type: 'stop', sessionId: session.id, end });
   return (
-    <>
-      <View style={tw`flex-row flex-wrap gap-2`}>
+    <Card style={tw`px-0 pb-0 pt-2`}>
+      <Text variant="small" style={tw`-mb-1.5 text-center`}>
+        {t('timer.forgotten')}
+      </Text>
+      <View style={tw`flex-row flex-wrap`}>
         {isLongEnough(session, plannedEnd) && (
           <Button
-            kind="tinted"
+            kind="link"
             isCompact
             label={t('timer.finishAtPlan')}
             style={tw`grow px-2`}
@@ -31,7 +36,7 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
           />
         )}
         <Button
-          kind="tinted"
+          kind="link"
           isCompact
           label={t('correction.pickFinish')}
           style={tw`grow px-2`}
@@ -41,6 +46,6 @@ export function ForgottenButtons({ session }: { readonly session: RunningSession
       {isPicking && (
         <FinishSheet session={session} onEnd={stopAt} onClose={() => setIsPicking(false)} />
       )}
-    </>
+    </Card>
   );
 }
