@@ -23,9 +23,11 @@ export function useRemarks(
   const now = useThisMinute();
   // A running timer is in no total yet, so its hours are left out of the range before too.
   const timedSince = useData(({ sessions }) => sessions.running?.actualStart);
-  const baseline = baselineOf(range, timedSince ? Math.min(now, fromIso(timedSince)) : now, zone);
+  const span = spanOfPeriod(range, zone);
+  const recordedUntil = timedSince && now < span.end ? Math.min(now, fromIso(timedSince)) : now;
+  const baseline = baselineOf(range, recordedUntil, zone);
 
-  const { start, end } = baseline ?? spanOfPeriod(range, zone);
+  const { start, end } = baseline ?? span;
   const data = useDataDuring({ start, end }, (whole) => baseline && whole);
   const before = useMemo(
     () => data && actualMsByCategory(data, { start, end }),

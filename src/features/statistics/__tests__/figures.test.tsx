@@ -50,6 +50,18 @@ test('this week is measured against last week up to the start of the running tim
   expect(screen.getByText('30 m more than by now last week')).toBeVisible();
 });
 
+test('yesterday is measured against the whole day before, though its last timer still runs', async () => {
+  await renderApp('/statistics?range=day&date=2027-01-06', {
+    rows: [
+      work,
+      on('2027-01-05', '22:00', '23:30'),
+      on('2027-01-06', '09:00', '10:00'),
+      aRunningSession(sleep, '2027-01-06T22:30Z', '06:30'),
+    ],
+  });
+  expect(screen.getByText('30 m less than the day before')).toBeVisible();
+});
+
 test('a category that is left out stays so after a relaunch, and the screen says it', async () => {
   const device = await renderApp('/statistics', {
     rows: [work, sleep, aRecord(sleep, '00:00', '07:00'), aRecord(work, '08:00', '09:00')],
