@@ -51,6 +51,12 @@ export function clockMinute(instant: Instant, zone: Zone): number {
   return (onTheWall - Math.floor(onTheWall / DAY) * DAY) / MINUTE;
 }
 
+/** The same since 00:00 on Monday. The epoch fell on a Thursday. */
+export function minuteOfWeek(instant: Instant, zone: Zone): number {
+  const sinceAMonday = instant + offsetAt(instant, zone) + 3 * DAY;
+  return (sinceAMonday - Math.floor(sinceAMonday / (7 * DAY)) * 7 * DAY) / MINUTE;
+}
+
 export const wallTimeOf = (instant: Instant, zone: Zone): WallTime => ({
   day: dayOf(instant, zone),
   minute: Math.floor(clockMinute(instant, zone)),

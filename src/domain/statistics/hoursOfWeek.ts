@@ -1,5 +1,5 @@
-import { clockMinute, dayOf, type Zone } from '@/core/calendar';
-import { weekdayIndex, WEEKDAYS, type Weekday } from '@/core/days';
+import { minuteOfWeek, type Zone } from '@/core/calendar';
+import { WEEKDAYS, type Weekday } from '@/core/days';
 import { MINUTE, type Span } from '@/core/time';
 
 export interface WeekdayHours {
@@ -14,17 +14,20 @@ export function hoursOfWeek(
   firstWeekday: Weekday,
   zone: Zone,
 ): WeekdayHours[] {
-  const week = WEEKDAYS.map((weekday) => ({ weekday, msByHour: Array<number>(24).fill(0) }));
+  const hours = Array<number>(7 * 24).fill(0);
   for (const span of spans) {
-    for (let { start } = span; start < span.end;) {
-      const minute = clockMinute(start, zone);
+    for (let { start } = span; start < span.end; ) {
+      const minute = minuteOfWeek(start, zone);
       const hour = Math.floor(minute / 60);
       const end = Math.min(span.end, start + Math.round((60 - (minute % 60)) * MINUTE));
-      const { msByHour = [] } = week[weekdayIndex(dayOf(start, zone))] ?? {};
-      msByHour[hour] = (msByHour[hour] ?? 0) + end - start;
+      hours[hour] = (hours[hour] ?? 0) + end - start;
       start = end;
     }
   }
+  const week = WEEKDAYS.map((weekday, day) => ({
+    weekday,
+    msByHour: hours.slice(24 * day, 24 * (day + 1)),
+  }));
   const first = WEEKDAYS.indexOf(firstWeekday);
   return [...week.slice(first), ...week.slice(0, first)];
 }

@@ -7,6 +7,7 @@ import { trendOf } from '@/domain/statistics/trend';
 import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
+import { BelowTheFold } from './BelowTheFold';
 import { CategoryBars } from './CategoryBars';
 import { useFills } from './charts/useFills';
 import { DayChart } from './day/DayChart';
@@ -69,10 +70,10 @@ export const RangeReport = memo(function RangeReport({
           onLeaveOut={onLeaveOut}
         />
       )}
-      {unit !== 'week' && ribbon}
+<BelowTheFold>{unit !== 'week' && ribbon}
       {hasWeek && (
         <PlanReviewCard data={data} week={periodAround(date, 'week', data.settings.firstWeekday)} />
       )}
-    </>
+</BelowTheFold></>
   );
 });

@@ -10,6 +10,7 @@ import { useApp } from '@/hooks/useApp';
 import { useFirstWeekday } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
+import { BelowTheFold } from './BelowTheFold';
 import { Estimates } from './Estimates';
 import { LeftOutLine } from './leftOut/LeftOutLine';
 import { LeftOutSheet } from './leftOut/LeftOutSheet';
@@ -45,7 +46,7 @@ export function StatisticsScreen(): ReactNode {
         {data && !isLoading ? (
           <>
             <RangeReport data={data} range={range} date={date} onLeaveOut={leaveOut} />
-            <Estimates />
+            <BelowTheFold><Estimates /></BelowTheFold>
           </>
         ) : (
           <Loading />

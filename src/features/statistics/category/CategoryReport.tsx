@@ -9,6 +9,7 @@ import { trendOf } from '@/domain/statistics/trend';
 import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
+import { BelowTheFold } from '../BelowTheFold';
 import { useFills } from '../charts/useFills';
 import { DayChart } from '../day/DayChart';
 import { TrendChart } from '../trend/TrendChart';
@@ -47,7 +48,6 @@ export const CategoryReport = memo(function CategoryReport({
       {first === last ? (
         <DayChart data={data} day={first} fillOf={fillOf} />
       ) : (
-        <>
           <TrendChart
             trend={trend}
             range={range}
@@ -58,11 +58,8 @@ export const CategoryReport = memo(function CategoryReport({
               category.weeklyTarget ? category.weeklyTarget.minutes * MINUTE : undefined
             }
           />
-          <WhenChart parts={parts} fill={fillOf(category.id)} />
-        </>
       )}
-      <NoteTotals parts={parts} />
-      <RecordRows parts={parts} />
+<BelowTheFold>{first !== last && <WhenChart parts={parts} fill={fillOf(category.id)} />}<NoteTotals parts={parts} /><RecordRows parts={parts} /></BelowTheFold>
     </Fragment>
   );
 });
