@@ -16,7 +16,7 @@ export function hoursOfWeek(
 ): WeekdayHours[] {
   const hours = Array<number>(7 * 24).fill(0);
   for (const span of spans) {
-    for (let { start } = span; start < span.end; ) {
+    for (let { start } = span; start < span.end;) {
       const minute = minuteOfWeek(start, zone);
       const hour = Math.floor(minute / 60);
       const end = Math.min(span.end, start + Math.round((60 - (minute % 60)) * MINUTE));

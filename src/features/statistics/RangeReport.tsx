@@ -70,10 +70,15 @@ export const RangeReport = memo(function RangeReport({
           onLeaveOut={onLeaveOut}
         />
       )}
-<BelowTheFold>{unit !== 'week' && ribbon}
-      {hasWeek && (
-        <PlanReviewCard data={data} week={periodAround(date, 'week', data.settings.firstWeekday)} />
-      )}
-</BelowTheFold></>
+      <BelowTheFold>
+        {unit !== 'week' && ribbon}
+        {hasWeek && (
+          <PlanReviewCard
+            data={data}
+            week={periodAround(date, 'week', data.settings.firstWeekday)}
+          />
+        )}
+      </BelowTheFold>
+    </>
   );
 });

@@ -46,7 +46,9 @@ export function StatisticsScreen(): ReactNode {
         {data && !isLoading ? (
           <>
             <RangeReport data={data} range={range} date={date} onLeaveOut={leaveOut} />
-            <BelowTheFold><Estimates /></BelowTheFold>
+            <BelowTheFold>
+              <Estimates />
+            </BelowTheFold>
           </>
         ) : (
           <Loading />

@@ -31,7 +31,9 @@ export const CHANGES = {
   'rename a category': (was, row) => differs(was, row, 'name'),
   'move a category': (was, row) => differs(was, row, 'slot'),
   'put a category on its ring': (was, row) => was.isActiveInSlot === false && row.isActiveInSlot,
-  'archive a category': (was, row) => !was.archived && row.archived,
+  'archive a category': (was, row) => !was.archived && row.archived && !row.removed,
+  'merge a category': (was, row) => !was.mergedInto && row.mergedInto,
+  'delete a category': (was, row) => !was.removed && row.removed,
   'change a setting': (was, row) => row.kind === 'settings' && row.rev !== was.rev,
 };
 

@@ -48,18 +48,22 @@ export const CategoryReport = memo(function CategoryReport({
       {first === last ? (
         <DayChart data={data} day={first} fillOf={fillOf} />
       ) : (
-          <TrendChart
-            trend={trend}
-            range={range}
-            totals={totals}
-            fillOf={fillOf}
-            marksPlan={total.plannedMs > 0}
-            weeklyTargetMs={
-              category.weeklyTarget ? category.weeklyTarget.minutes * MINUTE : undefined
-            }
-          />
+        <TrendChart
+          trend={trend}
+          range={range}
+          totals={totals}
+          fillOf={fillOf}
+          marksPlan={total.plannedMs > 0}
+          weeklyTargetMs={
+            category.weeklyTarget ? category.weeklyTarget.minutes * MINUTE : undefined
+          }
+        />
       )}
-<BelowTheFold>{first !== last && <WhenChart parts={parts} fill={fillOf(category.id)} />}<NoteTotals parts={parts} /><RecordRows parts={parts} /></BelowTheFold>
+      <BelowTheFold>
+        {first !== last && <WhenChart parts={parts} fill={fillOf(category.id)} />}
+        <NoteTotals parts={parts} />
+        <RecordRows parts={parts} />
+      </BelowTheFold>
     </Fragment>
   );
 });
