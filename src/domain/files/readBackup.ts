@@ -72,7 +72,7 @@ export function* readBackup(text: string): Steps<Outcome<Backup, BackupProblem>>
   let foundCount = 0;
   for (let number = 2; position < text.length; number++) {
     if (number - 1 > MAX_FILE_ROWS) return refused('tooManyRows');
-    if (number % ROWS_PER_STEP === 0) yield position / text.length;
+    if ((number - 2) % ROWS_PER_STEP === 0) yield position / text.length;
     const line = nextLine();
     if (!line) continue;
     foundCount++;

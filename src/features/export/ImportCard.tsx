@@ -7,14 +7,13 @@ import { LinkButton } from '@/components/controls/LinkButton';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/text/Text';
-import { isBackup } from '@/domain/files/backup';
 import { MAX_FILE_MEGABYTES } from '@/domain/files/fileText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { IDLE, type ImportStatus } from '@/state/importing/importStatus';
-import { BackupPreview, type FilePreviewProps } from './BackupPreview';
+import { BackupPreview } from './BackupPreview';
 import { ProgressBar } from './ProgressBar';
 import { TablePreview } from './table/TablePreview';
 import { useChosenText } from './useChosenText';
@@ -48,14 +47,11 @@ function Outcome({ status }: { readonly status: ImportStatus }): ReactNode {
   );
 }
 
-function FilePreview(props: FilePreviewProps): ReactNode {
-  return isBackup(props.text) ? <BackupPreview {...props} /> : <TablePreview {...props} />;
-}
-
 export function ImportCard(): ReactNode {
   const { tw } = useTheme();
   const status = useStore(useApp().importStatus);
   const { chosen, choose, drop } = useChosenText();
+  const FilePreview = chosen.stage === 'read' && chosen.isBackup ? BackupPreview : TablePreview;
   const work = 'share' in status ? status : 'share' in chosen && { ...chosen, cancel: drop };
   const refusal =
     chosen.stage === 'refused'

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { isBackup } from '@/domain/files/backup';
 import { decodeText } from '@/domain/files/fileText';
 import { useApp } from '@/hooks/useApp';
 import { chooseFile, type FileProblem } from '@/state/importing/chooseFile';
@@ -8,7 +9,7 @@ export type Chosen =
   | { readonly stage: 'none' | 'choosing' }
   | { readonly stage: 'reading'; readonly share: number }
   | { readonly stage: 'refused'; readonly problem: FileProblem | 'notText' }
-  | { readonly stage: 'read'; readonly text: string };
+  | { readonly stage: 'read'; readonly text: string; readonly isBackup: boolean };
 
 interface ChosenText {
   readonly chosen: Chosen;
@@ -32,7 +33,8 @@ export function useChosenText(): ChosenText {
       ? (await runSteps(app, decodeText(bytes.value), { signal, onProgress }))?.value
       : bytes;
     if (!text) setChosen({ stage: 'none' });
-    else if (text.ok) setChosen({ stage: 'read', text: text.value });
+    else if (text.ok)
+      setChosen({ stage: 'read', text: text.value, isBackup: isBackup(text.value) });
     else setChosen({ stage: 'refused', problem: text.problem });
   }
 

@@ -25,6 +25,8 @@ export function* previewRestore(
   app: LoadedApp,
   text: string,
 ): Steps<Outcome<RestorePreview, BackupProblem>> {
+  // The first row loads the schemas, which must not share a task with the sheet's opening.
+  yield 0;
   const read = yield* asPart(readBackup(text), 0, 0.7);
   if (!read.ok) return read;
   const backup = read.value;
