@@ -41,7 +41,7 @@
  */
 import { fromIso, type Instant } from '@/core/time';
 import type { LiveRow, Row } from '../rows';
-import { isSameVersion, stampOf, stampsOf, supersedes, withStamps, type Stamps } from '../stamps';
+import { isSameVersion, NEVER, stampOf, stampsOf, supersedes, withStamps, type Stamps } from '../stamps';
 import { changedParts, partsOf, withParts, type Part } from './parts';
 import { END, endBeats, isTooShort, START } from './sessionEnd';
 
@@ -113,7 +113,18 @@ function mergeEdits(own: LiveRow, pulled: LiveRow, rev: string): Row {
   return withStamps(merged.row, merged.stamps, pastBoth(own, pulled), rev);
 }
 
+function isAsMade(row: Row): boolean {
+  const { parts, rest } = stampsOf(row);
+  return !row.deleted && parts.size === 0 && rest === NEVER;
+}
+
+/** A deletion whose stamps were dropped may have been an Undo, so a copy made after it stands. */
+const isCopyAfter = (row: Row, deletion: Row): boolean =>
+  !deletion.stamps && isAsMade(row) && supersedes(row, deletion);
+
 function mergeWithDeletion(own: Row, pulled: Row, rev: string): Row {
+  if (isCopyAfter(own, pulled)) return own;
+  if (isCopyAfter(pulled, own)) return pulled;
   const stamps = stampsOf(own);
   const lead = stamps.hand - stampsOf(pulled).hand;
   if (lead >= 0 && supersedes(own, pulled)) return own;

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { MINUTE, toIso } from '@/core/time';
 import { dataOf } from '@test/dataOf';
-import { aCategory, aRunningSession, aSettingsRow, at, iso, nextId } from '@test/rows';
+import { aCategory, aPlanItem, aRunningSession, aSettingsRow, at, iso, nextId } from '@test/rows';
 import { rowSchema } from '../../rowSchema';
 import { discardedSession, endedAt, extendedSession } from '../../sessions/session';
-import { replaces, tombstoneOf } from '../../stamps';
+import { newRow, replaces, tombstoneOf } from '../../stamps';
 import { mergeRow } from '../mergeRow';
 import { isTooShort } from '../sessionEnd';
 import { stampChange } from '../stampChange';
@@ -111,6 +111,15 @@ describe('an end that was written without stamps', () => {
       twice({ state: 'finished' }),
     );
   });
+});
+
+test('a copy made again beats its Undo, even where that has lost its stamps', () => {
+  const copy = { ...aPlanItem(work, '14:00', 60), ...newRow(nextId()) };
+  const first = stamped(undefined, copy, '10:00');
+  const undone = stamped(first, tombstoneOf(first), '10:01', 'app');
+  const again = stamped(undone, copy, '10:02');
+  const bare = { ...undone, stamps: undefined };
+  expect([bothWays(bare, first), bothWays(bare, again)]).toEqual([twice(bare), twice(again)]);
 });
 
 test('a setting that a row lacks has its default', () => {
