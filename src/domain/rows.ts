@@ -26,6 +26,7 @@ const stamps = {
   hand: z.optional(age),
   end: z.optional(z.enum(['app', 'stop'])),
   reopened: z.optional(z.int()),
+  unmade: z.optional(z.boolean()),
 };
 
 const anyRow = { ...envelopeSchema.shape, stamps: z.optional(z.object(stamps)) };

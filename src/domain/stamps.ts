@@ -21,6 +21,8 @@ export interface Stamps {
   readonly end?: StoredStamps['end'];
   /** How often a session's end has been taken back. */
   readonly reopened?: number;
+  /** The deletion only takes back the making of the row, whose `rev` it keeps. */
+  readonly unmade?: boolean;
 }
 
 export const NO_STAMPS: Stamps = { parts: new Map(), rest: NEVER, hand: NEVER };
@@ -58,13 +60,20 @@ export function stampsOf(row: Row): Stamps {
     hand: stamp(stamps.hand),
     end: stamps.end,
     reopened: stamps.reopened,
+    unmade: stamps.unmade,
   };
+}
+
+/** Whether the row is there, with no part changed since it was made. */
+export function isAsMade(row: Row): boolean {
+  const { parts, rest } = stampsOf(row);
+  return !row.deleted && parts.size === 0 && rest === NEVER;
 }
 
 /** A new version of the row. Stamps are stored as milliseconds before `updatedAt`, which is short. */
 export function withStamps<Version extends Row>(
   row: Version,
-  { parts, rest, hand, end, reopened }: Stamps,
+  { parts, rest, hand, end, reopened, unmade }: Stamps,
   written: Instant,
   rev: string,
 ): Version {
@@ -78,6 +87,7 @@ export function withStamps<Version extends Row>(
     ...(hand !== NEVER && { hand: written - hand }),
     ...(end && { end }),
     ...(reopened && { reopened }),
+    ...(unmade && { unmade }),
   };
   return { ...row, updatedAt: toIso(written), rev, stamps };
 }

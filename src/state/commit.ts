@@ -100,8 +100,7 @@ export function undoChanges(app: App, changes: readonly Change[]): boolean {
   );
   const restored = reversals.flatMap(({ row }) => (row.deleted ? [] : row));
   const withdrawn = reversals.flatMap(({ row }) => (row.deleted ? row : []));
-  // Not as a deletion by hand, which would beat the same week copied later on another device.
-  const deletions = changesOf(app, withdrawn, 'app');
+  const deletions = changesOf(app, withdrawn, 'unmake');
   storeChanges(app, [...changesOf(app, restored, 'hand'), ...deletions]);
   return reversals.every(({ isWhole }) => isWhole);
 }

@@ -113,6 +113,31 @@ describe.each(['A', 'B'] as const)('a week copied on both, with %s back first', 
         .map((item) => item.start),
     ).toEqual(starts.map(nextWeek));
   });
+
+  test('stands if the second copy was undone', async () => {
+    const { a, b, meet } = await pairApart(home, week, first);
+    copyWeekBefore(a.app, '2027-01-11');
+    copyWeekBefore(appAt(b, '10:05'), '2027-01-11').undo();
+    await meet();
+    expect(planOn(b)).toHaveLength(4);
+  });
+
+  test('is gone if both were undone', async () => {
+    const { a, b, meet } = await pairApart(home, week, first);
+    for (const { app } of [a, b]) copyWeekBefore(app, '2027-01-11').undo();
+    await meet();
+    expect(planOn(b)).toEqual(week);
+  });
+});
+
+test('a copy that another device has pulled goes with Undo, also after a second try', async () => {
+  const { a, b, meet } = await pairApart(home, [aPlanItem(work, '09:00', 60)]);
+  const { undo } = copyWeekBefore(a.app, '2027-01-11');
+  await meet();
+  expect([planOn(b).length, undo()]).toEqual([2, true]);
+  copyWeekBefore(a.app, '2027-01-11').undo();
+  await meet();
+  expect(planOn(b)).toHaveLength(1);
 });
 
 test('the same item planned on both is one, and one of another length is kept', async () => {

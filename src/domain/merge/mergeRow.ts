@@ -30,6 +30,7 @@
  *   first wins, because the second stopped nothing.
  * - A deletion. It loses only to a later edit by hand, or to Undo, and never to a stale Stop. Each
  *   row carries the stamp of the last thing that was done to it by hand, and those are compared.
+ *   Undoing a copy deletes only that copy, and not the same one made on another device.
  * - A start and a finish that make no record together. Both come from the side that changed one of
  *   them last.
  *
@@ -41,7 +42,7 @@
  */
 import { fromIso, type Instant } from '@/core/time';
 import type { LiveRow, Row } from '../rows';
-import { isSameVersion, NEVER, stampOf, stampsOf, supersedes, withStamps, type Stamps } from '../stamps';
+import { isAsMade, isSameVersion, stampOf, stampsOf, supersedes, withStamps, type Stamps } from '../stamps';
 import { changedParts, partsOf, withParts, type Part } from './parts';
 import { END, endBeats, isTooShort, START } from './sessionEnd';
 
@@ -113,19 +114,19 @@ function mergeEdits(own: LiveRow, pulled: LiveRow, rev: string): Row {
   return withStamps(merged.row, merged.stamps, pastBoth(own, pulled), rev);
 }
 
-function isAsMade(row: Row): boolean {
-  const { parts, rest } = stampsOf(row);
-  return !row.deleted && parts.size === 0 && rest === NEVER;
+function outlives(copy: Row, deletion: Row): boolean {
+  if (!isAsMade(copy)) return false;
+  // One whose stamps were dropped may have been an Undo, with this copy made after it.
+  if (!deletion.stamps) return supersedes(copy, deletion);
+  return Boolean(stampsOf(deletion).unmade) && copy.rev !== deletion.rev;
 }
 
-/** A deletion whose stamps were dropped may have been an Undo, so a copy made after it stands. */
-const isCopyAfter = (row: Row, deletion: Row): boolean =>
-  !deletion.stamps && isAsMade(row) && supersedes(row, deletion);
-
 function mergeWithDeletion(own: Row, pulled: Row, rev: string): Row {
-  if (isCopyAfter(own, pulled)) return own;
-  if (isCopyAfter(pulled, own)) return pulled;
   const stamps = stampsOf(own);
+  if (outlives(pulled, own)) return pulled;
+  if (outlives(own, pulled))
+    return supersedes(own, pulled) ? own : withStamps(own, stamps, pastBoth(own, pulled), own.rev);
+
   const lead = stamps.hand - stampsOf(pulled).hand;
   if (lead >= 0 && supersedes(own, pulled)) return own;
   if (lead <= 0) return pulled;

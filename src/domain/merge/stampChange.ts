@@ -4,6 +4,7 @@ import { ROW_KINDS } from '../rowKinds';
 import type { LiveRow, Row, Session } from '../rows';
 import {
   EARLIEST_STAMP,
+  isAsMade,
   NEVER,
   newRow,
   NO_STAMPS,
@@ -25,6 +26,8 @@ export type Cause =
   | 'extend'
   /** The plan kept its clock times in a new zone. Any move made elsewhere outweighs that. */
   | 'travel'
+  /** Undo of adding the row, which says nothing against the same row added elsewhere. */
+  | 'unmake'
   /** The app worked it out. */
   | 'app';
 
@@ -72,10 +75,6 @@ function stampsOfChange(before: Row, after: Row, at: Instant, cause: Cause): Sta
   return before.deleted ? stampsOf(after) : stampsOfEdit(before, after, at, cause);
 }
 
-/** A week that is copied again after an Undo is still only a copy, which loses to any edit. */
-const isMadeAgain = (before: Row, after: Row): boolean =>
-  before.deleted && after.updatedAt === EARLIEST_STAMP && stampsOf(before).hand === NEVER;
-
 /** `after` as the version that follows `before`, or null if it changes nothing. */
 export function stampChange<Version extends Row>(
   before: Row | undefined,
@@ -87,6 +86,10 @@ export function stampChange<Version extends Row>(
 
   const at = Math.max(believableNow, fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
   const stamps = stampsOfChange(before, after, at, cause);
-  const hand = cause === 'hand' && !isMadeAgain(before, after) ? at : stampsOf(before).hand;
-  return stamps && withStamps(after, { ...stamps, hand }, at, rev);
+  if (!stamps) return null;
+  const old = stampsOf(before);
+  const unmade = cause === 'unmake' && isAsMade(before) && old.hand === NEVER;
+  // A copy, its Undo and the next copy share a `rev`, which tells them from one made elsewhere.
+  if (unmade || old.unmade) return withStamps(after, { ...stamps, unmade }, at, before.rev);
+  return withStamps(after, { ...stamps, hand: cause === 'hand' ? at : old.hand }, at, rev);
 }
