@@ -42,7 +42,15 @@
  */
 import { fromIso, type Instant } from '@/core/time';
 import type { LiveRow, Row } from '../rows';
-import { isAsMade, isSameVersion, stampOf, stampsOf, supersedes, withStamps, type Stamps } from '../stamps';
+import {
+  isAsMade,
+  isSameVersion,
+  stampOf,
+  stampsOf,
+  supersedes,
+  withStamps,
+  type Stamps,
+} from '../stamps';
 import { changedParts, partsOf, withParts, type Part } from './parts';
 import { END, endBeats, isTooShort, START } from './sessionEnd';
 

@@ -123,7 +123,9 @@ test('after any moves and a kill at any write, a span is loading or whole', asyn
 });
 
 test('the changes waiting for sync are counted only once all are loaded', async () => {
-  const { storage } = await testDevice({ rows: [work, ...daily(100, (day) => recordOn(-day - 1))] });
+  const { storage } = await testDevice({
+    rows: [work, ...daily(100, (day) => recordOn(-day - 1))],
+  });
   const app = await justLaunched(storage);
   const counts = new Set([app.sync.status.getState().waitingCount]);
   app.sync.status.subscribe(({ waitingCount }) => counts.add(waitingCount));
