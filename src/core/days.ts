@@ -1,13 +1,16 @@
 import { DateTime } from 'luxon';
+import { remembering } from './remembering';
 import { DAY, toIso } from './time';
 
 /** A date on the calendar, as `YYYY-MM-DD`. It belongs to no zone. */
 export type Day = string;
 
 /** The day's midnight if it were in UTC, where every day is 24 hours long. */
-export const utcMidnight = (day: Day): number => Date.parse(`${day}T00:00:00.000Z`);
+export const utcMidnight = remembering((day: Day): number => Date.parse(`${day}T00:00:00.000Z`));
 
-export const utcDay = (instant: number): Day => toIso(instant).slice(0, 10);
+const dayAfterEpoch = remembering((count: number): Day => toIso(count * DAY).slice(0, 10));
+
+export const utcDay = (instant: number): Day => dayAfterEpoch(Math.floor(instant / DAY));
 
 const asDateTime = (day: Day): DateTime => DateTime.fromISO(day, { zone: 'utc' });
 

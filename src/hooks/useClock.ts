@@ -14,8 +14,13 @@ export const useClock = <Reading>(read: (now: Instant, local: LocalClock) => Rea
     useShallow(({ now, local }: ClockState) => read(now, local)),
   );
 
-export const useLocalClock = (): LocalClock => useClock((_, local) => local);
+// Most components use these. A selector that lasts spares each of their renders an effect.
+const localOf = ({ local }: ClockState): LocalClock => local;
+const todayOf = ({ now, local }: ClockState): Day => dayOf(now, local.zone);
+const minuteOf = ({ now }: ClockState): Instant => floorToMinute(now);
 
-export const useToday = (): Day => useClock((now, { zone }) => dayOf(now, zone));
+export const useLocalClock = (): LocalClock => useStore(useApp().clock, localOf);
 
-export const useThisMinute = (): Instant => useClock(floorToMinute);
+export const useToday = (): Day => useStore(useApp().clock, todayOf);
+
+export const useThisMinute = (): Instant => useStore(useApp().clock, minuteOf);

@@ -5,25 +5,35 @@ import type { Instant, Span } from '@/core/time';
 import { together } from '@/core/together';
 import { daysAround } from '@/domain/partialData';
 import type { SpanData } from '@/domain/userData';
-import type { ClockState } from '@/state/clockStore';
 import { useApp } from './useApp';
+
+type Read<Reading> = (data: SpanData, now: Instant, zone: Zone) => Reading;
+type Inputs = Parameters<Read<unknown>>;
+
+const lastReadings = new WeakMap<Read<unknown>, { inputs: Inputs; reading: unknown }>();
+
+/** React asks several times for each render, and several components ask the same. */
+function readOnce<Reading>(read: Read<Reading>, ...inputs: Inputs): Reading {
+  let last = lastReadings.get(read);
+  if (!last?.inputs.every((input, index) => input === inputs[index]))
+    lastReadings.set(read, (last = { inputs, reading: read(...inputs) }));
+  return last.reading as Reading;
+}
 
 /**
  * Reads a span's data as time passes, and renders only when the result shallowly changes. Undefined
  * while the span is loading. By default that is yesterday to tomorrow, which the launch loads.
  */
-export function useDataNow<Reading>(
-  read: (data: SpanData, now: Instant, zone: Zone) => Reading,
-  span?: Span,
-): Reading | undefined {
+export function useDataNow<Reading>(read: Read<Reading>, span?: Span): Reading | undefined {
   const { data, clock } = useApp();
-  const select = useShallow(({ now, local }: ClockState) => {
-    const whole = data.getState().during(span ?? daysAround(now));
-    return whole && read(whole, now, local.zone);
-  });
+  const keepIfAlike = useShallow((reading: Reading | undefined) => reading);
   const subscribe = useCallback(
     (onChange: () => void) => together(data.subscribe(onChange), clock.subscribe(onChange)),
     [data, clock],
   );
-  return useSyncExternalStore(subscribe, () => select(clock.getState()));
+  return useSyncExternalStore(subscribe, () => {
+    const { now, local } = clock.getState();
+    const whole = data.getState().during(span ?? daysAround(now));
+    return keepIfAlike(whole && readOnce(read, whole, now, local.zone));
+  });
 }

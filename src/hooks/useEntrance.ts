@@ -9,6 +9,7 @@ export function useEntrance(from: number, to: number): Animated.Value {
   const isCalm = useCalmMotion();
   const [value] = useState(() => new Animated.Value(isCalm ? to : from));
   useEffect(() => {
+    if (isCalm) return value.setValue(to);
     const easing = Easing.out(Easing.cubic);
     const entrance = Animated.timing(value, {
       toValue: to,
@@ -18,6 +19,6 @@ export function useEntrance(from: number, to: number): Animated.Value {
     });
     entrance.start();
     return entrance.stop;
-  }, [value, to]);
+  }, [value, to, isCalm]);
   return value;
 }

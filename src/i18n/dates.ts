@@ -1,24 +1,28 @@
 import { addDays, daysBetween, utcMidnight, WEEKDAYS, type Day, type Weekday } from '@/core/days';
+import { remembering } from '@/core/remembering';
 import type { DateRange } from '@/domain/period';
 import { t, translator } from './strings';
 
-/** Making a formatter is slow, so each is made once for a locale, at its first use. */
-function lazyFormatter(options: Intl.DateTimeFormatOptions): () => Intl.DateTimeFormat {
-  const formatters: Record<string, Intl.DateTimeFormat> = {};
-  return () => {
-    const { locale } = translator();
-    // The app's months are Gregorian, also in a region whose usual calendar is another.
-    return (formatters[locale] ??= new Intl.DateTimeFormat(locale, {
-      ...options,
-      timeZone: 'UTC',
-      calendar: 'gregory',
-    }));
-  };
+/** `make`, done once for each locale, at its first use. */
+function forEachLocale<Made>(make: (locale: string) => Made): () => Made {
+  const madeFor = remembering(make);
+  return () => madeFor(translator().locale);
 }
 
+/** The app's months are Gregorian, also in a region whose usual calendar is another. */
+const lazyFormatter = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
+  forEachLocale(
+    (locale) =>
+      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
+  );
+
+/** Intl is slow, and each item of a plan asks for its day's name. */
 function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   const formatter = lazyFormatter(options);
-  return (day) => formatter().format(utcMidnight(day));
+  const writer = forEachLocale(() =>
+    remembering((day: Day) => formatter().format(utcMidnight(day))),
+  );
+  return (day) => writer()(day);
 }
 
 export const weekdayText = dayStyle({ weekday: 'long' });

@@ -1,6 +1,7 @@
-import { create, plugin, type TailwindFn } from 'twrnc';
+import { plugin } from 'twrnc';
 import type { Slot } from '@/domain/limits';
 import { PALETTES, slotColorIn, type Palette, type Scheme, type SlotColor } from './palette';
+import { createTw, type Tw } from './tw';
 
 /** The widest that a screen's content grows. */
 export const COLUMN_WIDTH = 552;
@@ -10,7 +11,7 @@ export const WIDE_COLUMN_WIDTH = 920;
 export interface Theme {
   readonly scheme: Scheme;
   /** Knows only the palette's colours: `bg-card`, `border-line`, `text-soft`. */
-  readonly tw: TailwindFn;
+  readonly tw: Tw;
   readonly colors: Palette;
   slotColor(slot: Slot | null): SlotColor;
 }
@@ -24,7 +25,7 @@ function createTheme(scheme: Scheme): Theme {
     floating: { boxShadow: `0 4px 14px ${colors.shadow}` },
     field: 'min-h-12 rounded-control border border-edge bg-card px-3',
   };
-  const tw = create({
+  const tw = createTw({
     theme: {
       colors,
       borderRadius: { small: '6px', control: '10px', card: '12px', sheet: '16px', full: '999px' },

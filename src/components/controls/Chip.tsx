@@ -26,7 +26,7 @@ export function Chip({ label, isSelected, leading, style, ...props }: ChipProps)
         tw.style(
           'min-h-11 max-w-full flex-row items-center gap-2 rounded-full border border-solid',
           leading ? 'pl-2.5 pr-3.5' : 'justify-center px-4',
-          isSelected ? ['border-action', selected.fill] : 'border-line bg-card',
+          isSelected ? `border-action ${selected.fill}` : 'border-line bg-card',
         ),
         style,
       ]}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
@@ -10,7 +10,11 @@ import { Text } from '../text/Text';
 const TIME_TO_READ_MS = 4000;
 const TIME_TO_ACT_MS = 7000;
 
-export function Toast({ message }: { readonly message: ToastMessage }): ReactNode {
+export const Toast = memo(function Toast({
+  message,
+}: {
+  readonly message: ToastMessage;
+}): ReactNode {
   const { tw } = useTheme();
   const translateY = useEntrance(12, 0);
   const { text, action } = message;
@@ -47,4 +51,4 @@ export function Toast({ message }: { readonly message: ToastMessage }): ReactNod
       )}
     </Animated.View>
   );
-}
+});

@@ -1,20 +1,34 @@
 import { memo, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { isPhrase, type Phrase } from '@/i18n/phrase';
 import type { ColorName } from '@/theme/palette';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
 
+const typeOf = (fontSize: number, more?: TextStyle): TextStyle => ({
+  fontSize,
+  fontVariant: ['tabular-nums'],
+  textAlign: 'left',
+  minWidth: 0,
+  ...more,
+});
+
+const CAPITALS = { letterSpacing: 1, textTransform: 'uppercase' } as const;
+
 const VARIANTS = {
-  title: { classes: 'text-[28px] tracking-[-0.3px]', weight: 'heavy', color: 'ink' },
-  figure: { classes: 'text-[24px]', weight: 'bold', color: 'ink' },
-  heading: { classes: 'text-[18px]', weight: 'bold', color: 'ink' },
-  body: { classes: 'text-[16px]', weight: 'regular', color: 'ink' },
-  row: { classes: 'text-[15px]', weight: 'semibold', color: 'ink' },
-  small: { classes: 'text-[13px]', weight: 'regular', color: 'soft' },
-  label: { classes: 'text-[12px] tracking-[1px] uppercase', weight: 'bold', color: 'soft' },
-  tiny: { classes: 'text-[11px]', weight: 'regular', color: 'soft' },
-} satisfies Record<string, { classes: string; weight: Weight; color: ColorName }>;
+  title: { type: typeOf(28, { letterSpacing: -0.3 }), weight: 'heavy', color: 'ink' },
+  figure: { type: typeOf(24), weight: 'bold', color: 'ink' },
+  heading: { type: typeOf(18), weight: 'bold', color: 'ink' },
+  body: { type: typeOf(16), weight: 'regular', color: 'ink' },
+  row: { type: typeOf(15), weight: 'semibold', color: 'ink' },
+  small: { type: typeOf(13), weight: 'regular', color: 'soft' },
+  label: { type: typeOf(12, CAPITALS), weight: 'bold', color: 'soft' },
+  tiny: { type: typeOf(11), weight: 'regular', color: 'soft' },
+} satisfies Record<string, { type: TextStyle; weight: Weight; color: ColorName }>;
 
 export const TIGHT_SCALE = 1.25;
 
@@ -36,14 +50,14 @@ export const Text = memo(function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const { tw } = useTheme();
+  const { colors } = useTheme();
   const preset = VARIANTS[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={isTight ? TIGHT_SCALE : undefined}
       style={[
-        tw.style(preset.classes, `text-${color ?? preset.color} min-w-0 text-left tabular-nums`),
-        { fontFamily: TYPEFACES[weight ?? preset.weight] },
+        preset.type,
+        { color: colors[color ?? preset.color], fontFamily: TYPEFACES[weight ?? preset.weight] },
         style,
       ]}
       // A browser reads a label only on an element that has a role.

@@ -18,8 +18,10 @@ import { RecordRow } from './RecordRow';
 /** Each change works the lines out again, so there are only as many as scrolling has called for. */
 const FIRST_LINES = 60;
 const LINES_ON_A_SCREEN = 11;
-/** Around the one in view. Most visits never scroll, and pay for little that they do not see. */
-const SCREENS_MOUNTED = { atFirst: 1.5, scrolling: 3.5 };
+/** In points, and a little less than any line is. */
+const SHORTEST_LINE = 36;
+/** The one in view, and those around it, which follow after the first frame. */
+const SCREENS_MOUNTED = 3.5;
 
 function keyOf(line: HistoryLine): string {
   if (line.kind === 'heading') return line.day;
@@ -46,7 +48,6 @@ export const RecordList = memo(function RecordList({
   const { zone } = useLocalClock();
   const covered = useDockHeight();
   const [count, setCount] = useState(FIRST_LINES);
-  const [screens, setScreens] = useState(SCREENS_MOUNTED.atFirst);
   const lines = useMemo(
     () => historyLines({ log, found, zone }, count, { first: firstDay, last: lastDay }),
     [log, found, zone, count, firstDay, lastDay],
@@ -76,6 +77,11 @@ export const RecordList = memo(function RecordList({
     [lines, log],
   );
 
+  /** The list grows as its rows are measured. `onEndReached` would wait until they had run out. */
+  function stayAhead(_width: number, height: number): void {
+    if (height / SHORTEST_LINE > count) setCount(2 * count);
+  }
+
   const [top] = lines;
   const isLastDayEmpty = lastDay && (!top || keyOf(top) !== lastDay);
   return (
@@ -92,13 +98,12 @@ export const RecordList = memo(function RecordList({
       }
       ListFooterComponent={firstDay ? <Loading /> : null}
       initialNumToRender={LINES_ON_A_SCREEN}
-      windowSize={screens}
-      onScroll={() => setScreens(SCREENS_MOUNTED.scrolling)}
+      maxToRenderPerBatch={2 * LINES_ON_A_SCREEN}
+      windowSize={SCREENS_MOUNTED}
       // With the usual pauses of 50 ms, a fling would outrun the rows.
       scrollEventThrottle={1}
       updateCellsBatchingPeriod={0}
-      onEndReached={() => lines.length >= count && setCount(lines.length * 2)}
-      onEndReachedThreshold={screens}
+      onContentSizeChange={stayAhead}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
