@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { wallTimeOf } from '@/core/calendar';
 import { DAY, fromIso, MINUTE } from '@/core/time';
+import { mergeTargetsOf } from '@/domain/categories/removal';
 import { APPEARANCES } from '@/domain/limits';
 import { draftOf } from '@/domain/plan/planItem';
 import { isInSeries } from '@/domain/plan/series';
@@ -17,6 +18,8 @@ import {
   activateCategory,
   archiveCategory,
   bringBackCategory,
+  deleteCategory,
+  mergeCategory,
   saveCategory,
 } from '@/state/categoryActions';
 import type { LoadedApp } from '@/state/loadData';
@@ -204,6 +207,12 @@ const changeFollowing = edit(seriesItems, (app, item, { random }) => {
   return changeSeries(app, { ...draftOf(item), ...change }, { id: item.id }).undo;
 });
 
+const mergeIntoAnother = edit(categories, (app, source, world) =>
+  withOneOf(world, mergeTargetsOf(app.data.getState().categories, source), (target) =>
+    mergeCategory(app, source, target),
+  ),
+);
+
 const chooseSetting = ({ random }: World, { app }: Phone) =>
   changeSettings(
     app,
@@ -240,6 +249,8 @@ export const USER_STEPS: Steps = {
   changeCategory: [2, edit(categories, (app, one, world) => saveCategory(app, aDraft(world), one))],
   activate: [2, edit(categories, activateCategory)],
   archive: [1, edit(categories, archiveCategory)],
+  mergeCategory: [2, mergeIntoAnother],
+  deleteCategory: [2, edit(categories, deleteCategory)],
   bringBack: [1, edit(archived, bringBackCategory)],
   addPlanItem: [2, by('edit', addPlanItem)],
   changePlanItem: [2, changePlanItem],
