@@ -1,4 +1,4 @@
-import type { Zone } from '@/core/calendar';
+import { instantAt, type Zone } from '@/core/calendar';
 import type { Span } from '@/core/time';
 import { dayCountOf, periodsOver, spanOfPeriod, type Days, type Period } from '../period';
 import type { SpanData } from '../userData';
@@ -28,9 +28,12 @@ function unitFor(dayCount: number): TrendUnit {
 export function trendOf(data: SpanData, range: Days, zone: Zone): Trend {
   const unit = unitFor(dayCountOf(range));
   const whole = spanOfPeriod(range, zone);
-  const spans = periodsOver(range, unit, data.settings.firstWeekday).map((period) => {
-    const { start, end } = spanOfPeriod(period, zone);
-    return { period, start: Math.max(start, whole.start), end: Math.min(end, whole.end) };
-  });
+  const spans = periodsOver(range, unit, data.settings.firstWeekday)
+    .map((period) => ({ period, start: instantAt({ day: period.first, minute: 0 }, zone) }))
+    .map(({ period, start }, index, all) => ({
+      period,
+      start: Math.max(start, whole.start),
+      end: all[index + 1]?.start ?? whole.end,
+    }));
   return { unit, bars: totalsOfEach(data, spans) };
 }
