@@ -6,7 +6,7 @@ export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b
 
 /** At most `length` code points, the last an ellipsis if any were cut. */
 export const shortened = (text: string, length: number): string =>
-  countCodePoints(text) > length
+  text.length > length && countCodePoints(text) > length
     ? `${[...text]
         .slice(0, length - 1)
         .join('')

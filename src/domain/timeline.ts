@@ -32,6 +32,7 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
   ) {}
 
   within(span: Span): Item[] {
+    if (this.all.length === 0) return [];
     const [start, end] = [toIso(span.start), toIso(span.end)];
     const { earliest, latest } = this.keys;
     const { latestSoFar, earliestToCome } = this.bounds;

@@ -11,7 +11,8 @@ import { cellAt, type TableRow } from './tableRows';
 import { readDay, readTime } from './writtenTimes';
 
 const MAX_COLUMNS = 60;
-const SHOWN_LENGTH = 40;
+/** As much as a chip shows on a small phone. */
+const SHOWN_LENGTH = 30;
 
 /** Enough of a cell to know it by. */
 export const excerptOf = (cell: string): string =>
