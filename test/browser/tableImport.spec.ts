@@ -69,6 +69,13 @@ test('an unknown table asks for its columns, its person and its dates, and an an
   );
 });
 
+test('the preview of several years names the first and the last', async ({ app }) => {
+  const [header, sleep, study] = SAMPLE_TABLES.toggl;
+  await app.open('/settings/export');
+  await chooseFile(app, [header, sleep, study.replaceAll('2026', '2023')].join('\n'));
+  await expect(app.text(/23 Nov 2023–23 Nov 2026$/)).toBeVisible();
+});
+
 test('a timesheet of hours is refused, with the way forward', async ({ app }) => {
   await app.open('/settings/export');
   await chooseFile(app, 'Date,Project,Hours\n2026-11-23,Study,1.5');

@@ -14,7 +14,7 @@ import {
   type TableFindings,
 } from '@/domain/tables/tableReading';
 import { useLocalClock, useToday } from '@/hooks/useClock';
-import { dateRangeText, dateText } from '@/i18n/dates';
+import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { contentsText, linesText } from '../previewWords';
 import { personText, remarkText } from './tableWords';
@@ -58,7 +58,7 @@ function addedText({ categories, records }: TableFindings, zone: Zone, today: Da
   );
   if (!first || !last) return t('import.nothing');
   const contents = contentsText([...categories, ...records]);
-  const dates = first === last ? dateText(first, today) : dateRangeText(first, last, today);
+  const dates = periodTitle({ unit: 'custom', first, last }, today);
   return t('table.added', { contents, dates });
 }
 
