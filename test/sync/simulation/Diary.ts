@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { Clashes } from './Clashes';
 
 /** What the person pressed. */
-export type Gesture = 'edit' | 'undo' | 'stop' | 'discard' | 'extend';
+export type Gesture = 'edit' | 'undo' | 'stop' | 'discard' | 'extend' | 'travel';
 
 /** The part whose value says whether the row is there. */
 export const EXISTS = 'exists';
@@ -54,7 +54,9 @@ function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time:
 
   const before = kind === 'settings' ? { ...DEFAULT_SETTINGS, ...stored } : stored;
   if (!before || before.deleted) {
-    const values = [...partsOf(after)].map((part) => entry(part, valueOf(after, part), 'made'));
+    // Of two copies made apart, one can have no label, and that one may stand too.
+    const parts = partsOf(kind === 'planItem' ? { label: null, ...after } : after);
+    const values = [...parts].map((part) => entry(part, valueOf(after, part), 'made'));
     const back = gesture === 'undo' ? 'edit' : 'remade';
     return [entry(EXISTS, 'yes', before ? back : 'made'), ...values];
   }

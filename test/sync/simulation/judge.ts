@@ -12,17 +12,34 @@ export interface Trial {
   readonly hasTrueClocks: boolean;
 }
 
-const WEIGHT = { made: 0, unmade: 0, remade: 0, extend: 1, discard: 1, stop: 2, edit: 3 };
+const WEIGHT = {
+  made: 0,
+  unmade: 0,
+  remade: 0,
+  travel: 1,
+  extend: 1,
+  discard: 1,
+  stop: 2,
+  edit: 3,
+};
 
 const plain = ({ value }: Entry): string => JSON.parse(value)[0];
 
 const couldBeLater = ({ hasTrueClocks }: Trial, a: Entry, b: Entry) =>
   !hasTrueClocks || a.time > b.time;
 
-function rightlyBeats(trial: Trial, winner: Entry, loser: Entry) {
+function rightlyBeats(trial: Trial, winner: Entry, loser: Entry): boolean {
+  // Keeping a clock time beats only the edits that this clock time had beaten.
+  if (winner.how === 'travel' && loser.how === 'edit') {
+    const entries = trial.diary.about(winner, winner.part);
+    return entries
+      .slice(0, entries.indexOf(winner))
+      .filter(({ value }) => value === winner.replaced)
+      .some((source) => source === loser || rightlyBeats(trial, source, loser));
+  }
   if (winner.how !== loser.how) return WEIGHT[winner.how] > WEIGHT[loser.how];
-  // Of two copies made apart, neither is an edit, and either may stand.
-  if (winner.how === 'made') return true;
+  // Of two copies or journeys made apart, neither is an edit, and either may stand.
+  if (winner.how === 'made' || winner.how === 'travel') return true;
   const shown = trial.diary
     .about(loser, loser.part)
     .filter(({ value, time }) => value === loser.replaced && time < loser.time);

@@ -1,9 +1,11 @@
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
+import { keepClockTimes } from '@/state/travel';
 import { settled } from '../../settled';
+import { flyTo } from '../../timetable';
 import { hostOf } from '../household';
 import type { Call } from '../Network';
-import { withOneOf, type Steps } from './step';
+import { by, withOneOf, type Steps } from './step';
 import type { World } from './World';
 
 const CLOCK_ERRORS = [0, 0, -10 * MINUTE, 2 * HOUR, -DAY, 365 * DAY, -40 * 365 * DAY];
@@ -41,6 +43,13 @@ async function killOnReply(call: Call, { phones, random }: World) {
 }
 
 export const WORLD_STEPS: Steps = {
+  travel: [
+    1,
+    by('travel', ({ random }, { app, device }) => {
+      flyTo(device, random.pick(['UTC', 'UTC', 'Asia/Tokyo']));
+      return keepClockTimes(app).undo;
+    }),
+  ],
   reply: [60, settleCall((call) => call.reply())],
   replyInShortPages: [10, settleCall(replyInShortPages)],
   serveAndDelayReply: [8, (world) => withOneOf(world, world.inFlight, (call) => call.serve())],
