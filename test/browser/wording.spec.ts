@@ -53,6 +53,8 @@ test('weeks from Sunday reach Statistics and the plan, with its repeats and copi
   await page.touchscreen.tap(x, y);
   await page.getByRole('checkbox', { name: 'Sunday' }).check();
   await app.button('Save').click();
+  // Only what is still to come is copied.
+  await app.setTime('2027-01-03T11:30Z');
   await app.button('Copy last week').click();
   for (const item of ['Friday 11:00, 1 hour', 'Sunday 11:00, 1 hour', 'Sunday 12:00, 30 minutes'])
     await expect(app.button(new RegExp(`^Study, ${item}`))).toBeVisible();
