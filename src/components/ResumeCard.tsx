@@ -23,12 +23,13 @@ export function ResumeCard({ record, onResume }: ResumeCardProps): ReactNode {
     t('resume.stopped', { time: timeText(fromIso(record.actualEnd), useLocalClock()) }),
   );
   return (
-    <OfferCard slot={slot} title={name} detail={detail}>
+    <OfferCard slot={slot} title={dotted(name, record.note)} detail={detail}>
       <Button
         isCompact
         icon="play"
         label={t('resume.action')}
         aria-label={t('resume.named', { name })}
+        accessibilityHint={record.note ?? undefined}
         onPress={() => onResume(resumedPlan(record))}
       />
     </OfferCard>

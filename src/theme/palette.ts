@@ -87,7 +87,7 @@ export const slotColorIn = (scheme: Scheme, slot: Slot | null): SlotColor =>
 /** The dial's rings, under their slot's arcs. A mere tint of those would turn grey on a dark page. */
 export const RING_COLORS: Readonly<Record<Scheme, Record<Slot, string>>> = {
   light: { 1: '#D5E7F6', 2: '#EBE1CD', 3: '#CBE3D9', 4: '#F5E0E5', 5: '#E0D8EB' },
-  dark: { 1: '#173B63', 2: '#503206', 3: '#033F33', 4: '#5C2537', 5: '#39296B' },
+  dark: { 1: '#152B42', 2: '#31240F', 3: '#0B2F28', 4: '#3B1C2A', 5: '#272147' },
 };
 
 /** For a chart in which several categories share a slot. Each is 3:1 against a card. */

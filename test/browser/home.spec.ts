@@ -101,6 +101,7 @@ test('the hint goes for good once a timer has been started, also without a drag'
 for (const [width, height] of [
   [390, 844],
   [375, 667],
+  [320, 568],
 ]) {
   test(`at ${width} × ${height} the chips never move, and one card at a time is in view under them`, async ({
     app,
@@ -125,6 +126,17 @@ for (const [width, height] of [
     expect(await boxesOf(fixtures)).toEqual(places);
   });
 }
+
+test('long names that begin alike show whole on their chips', async ({ app }) => {
+  const names = ['Northwind Traders', 'Northwind Logistics', 'Northwind Cargo'];
+  await app.open('/', { rows: names.map((name, index) => aCategory(name, index + 1)) });
+  for (const name of names) {
+    const label = app.button(`Start ${name}`).getByText(name);
+    const isCut = (text) =>
+      text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 1;
+    await expect.poll(() => label.evaluate(isCut), name).toBe(false);
+  }
+});
 
 test('a toast lies clear of the rings and the card, and gives way to a drag’s label', async ({
   app,

@@ -1,6 +1,7 @@
 import { aCategory, aPlanItem, aRunningSession } from '../rows';
 import { expectInSight } from './everyone/bars';
 import { expect, test } from './fixtures';
+import { atRest } from './front';
 import { finger } from './pointers';
 
 const work = aCategory('Deep work', 1);
@@ -139,16 +140,22 @@ test.describe('a 1 h timer after four days', () => {
     await expect(app.text('30 m left')).toBeVisible();
   });
 
-  test('offers only to end it, and says nothing of the plan items that it ran through', async ({
+  test('has dropped its ways to go on, and the plan item that it ran through', async ({
     app,
   }) => {
     const rest = aCategory('Rest', 2);
     const followedBy = { categoryId: rest.id, durationMin: 5, backMin: 60 };
     const timer = aRunningSession(work, '09:00', '10:00', { followedBy });
     const waysOn = app.button(/^(15 minutes from now|Start Rest 5 minutes)$/);
-    await app.open('/', { rows: [work, rest, timer, aPlanItem(rest, '10:00', 30)], time: '10:45' });
+    await app.open('/', { rows: [work, rest, timer, aPlanItem(rest, '10:00', 15)], time: '10:20' });
     await expect(waysOn).toHaveCount(2);
     await expect(app.text('Leaves no time for Rest')).toBeVisible();
+
+    await app.resize({ width: 320, height: 568 });
+    await expectInSight(app.button('Switch'));
+
+    await app.setTime('10:30');
+    await expect(waysOn).toHaveText(['15 m from now']);
 
     await app.setTime(forgotten.time);
     await expect(waysOn).toHaveCount(0);
@@ -166,14 +173,16 @@ test.describe('a 1 h timer after four days', () => {
 
 test('Extend always adds 15, and from 15 m over “15 m from now” is offered too', async ({
   app,
+  page,
 }) => {
   await app.open('/', { rows: [work, aRunningSession(work, '09:00', '09:40')] });
   await expect(app.button('15 minutes from now')).toBeVisible();
+  await atRest(page);
   const stopAt = await app.button('Stop').boundingBox();
   await app.button(/^Extend/).click();
   await expect(app.text('+5 m over')).toBeVisible();
   await expect(app.button('15 minutes from now')).toHaveCount(0);
-  expect(await app.button('Stop').boundingBox(), 'where Stop is').toEqual(stopAt);
+  await expect.poll(() => app.button('Stop').boundingBox(), 'where Stop is').toEqual(stopAt);
 
   await app.setTime('10:15');
   await app.button('15 minutes from now').click();

@@ -17,6 +17,8 @@ const SEAM_MARGIN_DEGREES = 10;
 export interface FaceArc extends Sector {
   readonly kind: 'record' | 'overrun' | 'plan';
   readonly slot: Slot;
+  /** False for another category of the colour, which must not pass for the one that the ring names. */
+  readonly isRingsOwn: boolean;
 }
 
 /** The 12 hours around now, as the dial draws them. */
@@ -65,8 +67,10 @@ export function faceOf({ records, items, categories }: FaceRows, now: Instant, z
   }
 
   function arcOf(kind: FaceArc['kind'], categoryId: string, span: Span): FaceArc[] {
-    const slot = categories.byId.get(categoryId)?.slot;
-    return slot ? [{ kind, slot, ...place(span) }] : [];
+    const category = categories.byId.get(categoryId);
+    if (!category) return [];
+    const { id, slot } = category;
+    return [{ kind, slot, isRingsOwn: categories.active[slot]?.id === id, ...place(span) }];
   }
 
   const lived = records.flatMap((record) => [

@@ -10,6 +10,7 @@ export const seemsForgotten = (session: RunningSession, now: Instant): boolean =
 
 /** What the timer offers beyond its usual buttons, as the planned end falls further behind. */
 export interface OverrunOffers {
+  /** Until `earlierEnd` needs the room. Switch offers it at any time. */
   readonly nextPhase: boolean;
   /** Once Extend would leave the planned end in the past, where nothing rings again. */
   readonly fromNow: boolean;
@@ -19,10 +20,10 @@ export interface OverrunOffers {
 
 export function overrunOffers(session: RunningSession, now: Instant): OverrunOffers {
   const overMs = now - fromIso(session.plannedEnd);
-  const isUnderWay = !seemsForgotten(session, now);
+  const earlierEnd = overMs >= FORGOTTEN_AFTER_MS.perhaps;
   return {
-    nextPhase: isUnderWay && overMs >= 0 && Boolean(session.followedBy),
-    fromNow: isUnderWay && overMs >= EXTENSION_MS,
-    earlierEnd: overMs >= FORGOTTEN_AFTER_MS.perhaps,
+    nextPhase: overMs >= 0 && !earlierEnd && Boolean(session.followedBy),
+    fromNow: overMs >= EXTENSION_MS && !seemsForgotten(session, now),
+    earlierEnd,
   };
 }

@@ -39,7 +39,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const hasCategories = useData(({ categories }) => categories.all.length > 0);
   const isFirstLaunch =
     !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
-  const { size, listsWidth, isShort } = useDialLayout(isFirstLaunch);
+  const { size, listsWidth, hasOneRow } = useDialLayout(isFirstLaunch);
   const dockHeight = useDockHeight({ hasPill: false });
   const isNaming = useIsTyping() && isFirstLaunch;
 
@@ -67,7 +67,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
               />
             </>
           )}
-          <ScrollBody alwaysBounceVertical={false} contentContainerStyle={tw`gap-2 pb-2 pt-2`}>
+          <ScrollBody alwaysBounceVertical={false} contentContainerStyle={tw.style('gap-2 pb-2', hasOneRow ? 'pt-0' : 'pt-2')}>
             {isFirstLaunch ? (
               <>
                 <StartersCard isNeeded={hasTriedRing} />
@@ -77,7 +77,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
               </>
             ) : (
               <>
-                <SlotChips isOneRow={isShort} onChoose={setCategoryToStart} />
+                <SlotChips isOneRow={hasOneRow} onChoose={setCategoryToStart} />
                 <DialCard />
               </>
             )}

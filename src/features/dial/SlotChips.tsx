@@ -1,7 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
-import { CategoryChip } from '@/components/controls/CategoryChip';
+import { Touchable } from '@/components/controls/Touchable';
+import { SlotBadge } from '@/components/SlotBadge';
+import { Text } from '@/components/text/Text';
+import { countCodePoints } from '@/core/text';
 import { usualCategory } from '@/domain/categories/catalog';
 import { SLOTS, type Slot } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
@@ -11,6 +14,10 @@ import { openSlot } from './emptyRing';
 import { RingSheet } from './RingSheet';
 
 const IN_A_ROW = 3;
+/** A longer name takes two lines, or "Northwind Traders" and "Northwind Cargo" would read alike. */
+const LETTERS_IN_A_LINE = 10;
+/** Leaves part of a third chip showing on the narrowest phone, as a sign that the row scrolls. */
+const SCROLLING_WIDTH = 124;
 
 interface SlotChipsProps {
   /** On a short screen the chips scroll sideways, to leave room for the dial and its card. */
@@ -27,29 +34,41 @@ export const SlotChips = memo(function SlotChips({
   const categories = useData((data) => data.categories);
   const anyCategory = usualCategory(categories);
   const [ringToChange, setRingToChange] = useState<Slot | null>(null);
-  const cell = tw.style(
-    'gap-1.5 pl-2 pr-2.5',
-    isOneRow ? 'min-w-22 max-w-36 grow' : 'min-w-[30%] shrink grow',
-  );
+  const { fontScale } = useWindowDimensions();
+  const cell = tw.style('grow gap-1.5 pl-2 pr-2.5', isOneRow ? 'min-w-22' : 'min-w-[30%] shrink');
+  const twoLineCell = [tw`gap-1 pr-1.5`, isOneRow ? { width: SCROLLING_WIDTH * fontScale } : tw`basis-0`];
 
   const chips = SLOTS.map((slot) => {
     const category = categories.active[slot];
+    const name = category?.name ?? t('dial.emptySlot');
+    const isLong = countCodePoints(name) > LETTERS_IN_A_LINE;
     const changeRing = (): void => setRingToChange(slot);
     return (
-      <CategoryChip
+      <Touchable
         key={slot}
-        category={category ?? { name: t('dial.emptySlot'), slot }}
+        haptic="tick"
         aria-label={
           category
             ? t('dial.startCategory', { name: category.name })
             : t('dial.emptySlotSpoken', { slot })
         }
-        style={[cell, !category && tw`border-dashed border-edge bg-page`]}
+        style={[tw`outlined min-h-11 flex-row items-center rounded-full`, cell, isLong && twoLineCell, !category && tw`border-dashed border-edge bg-page`]}
         onPress={() => (category ? onChoose(category.id) : openSlot(slot))}
         onLongPress={changeRing}
         accessibilityActions={[{ name: 'changeRing', label: t('dial.changeRing') }]}
         onAccessibilityAction={changeRing}
-      />
+      >
+        <SlotBadge slot={slot} />
+        <Text
+          variant={isLong ? 'small' : 'row'}
+          weight="semibold"
+          color="ink"
+          numberOfLines={isLong && name.includes(' ') ? 2 : 1}
+          style={tw`shrink`}
+        >
+          {name}
+        </Text>
+      </Touchable>
     );
   });
   if (anyCategory) {

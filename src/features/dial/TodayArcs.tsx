@@ -8,6 +8,7 @@ import { SLOTS, type Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
 
 const ALL_RINGS = { radius: (RINGS.hole + RINGS.rim) / 2, width: RINGS.rim - RINGS.hole };
+const NARROW_WIDTH = 10;
 
 interface RingArcsProps {
   readonly slot: Slot;
@@ -20,7 +21,7 @@ function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
   const ofKind = (kind: FaceArc['kind'], width: number): Arc[] =>
     arcs
       .filter((arc) => arc.slot === slot && arc.kind === kind)
-      .map((arc) => ({ ...arc, radius: ringRadius(slot), width }));
+      .map((arc) => ({ ...arc, radius: ringRadius(slot), width: arc.isRingsOwn ? width : NARROW_WIDTH }));
   const solid = ofKind('record', BAND_WIDTH).map(bandPath).join('');
   const hatched = ofKind('overrun', BAND_WIDTH - 1)
     .map(hatchPath)

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
+import { TIGHT_SCALE } from '@/components/text/Text';
 import { clamp } from '@/core/numbers';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useNoticesHeight } from '@/hooks/useNoticesHeight';
@@ -8,16 +9,16 @@ import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
 import { CAPTION_HEIGHT } from './DialCaption';
 
 /** Under `usable` a finger cannot pick a ring, which matters only once the rings have names. */
-const SIZE = { smallest: 140, usable: 240, comfortable: 300, largest: 520 };
+const SIZE = { smallest: 140, usable: 208, comfortable: 300, largest: 520 };
 /** The height of what stands under the dial. The chips keep room for a card, shown or not. */
-const BELOW = { starters: 240, twoRows: 182, oneRow: 130 };
+const BELOW = { starters: 240, twoRows: 182, oneRow: 122 };
 const SIDE_MARGIN = 8;
 const LISTS = { fromWidth: 700, share: 0.4 };
 
 interface DialLayout {
   readonly size: number;
-  /** There is room for only one row of chips. */
-  readonly isShort: boolean;
+  /** The chips scroll sideways, where two rows have no room or large text would not fit three. */
+  readonly hasOneRow: boolean;
   /** Of today's lists beside the dial. Zero on a phone. */
   readonly listsWidth: number;
 }
@@ -32,10 +33,10 @@ export function useDialLayout(isFirstLaunch: boolean): DialLayout {
     useSafeAreaInsets().top + HEADER_HEIGHT + CAPTION_HEIGHT + useDockHeight({ hasPill: false });
   const notices = useNoticesHeight();
   const room = window.height - taken - notices;
-  const isShort = room - BELOW.twoRows < SIZE.comfortable;
-  const below = BELOW[isFirstLaunch ? 'starters' : isShort ? 'oneRow' : 'twoRows'];
+  const hasOneRow = window.fontScale > TIGHT_SCALE || room - BELOW.twoRows < SIZE.comfortable;
+  const below = BELOW[isFirstLaunch ? 'starters' : hasOneRow ? 'oneRow' : 'twoRows'];
 
-  const fitting = Math.min(width - listsWidth - 2 * SIDE_MARGIN, room - below);
+  const fitting = Math.min(width - listsWidth - 2 * SIDE_MARGIN, room - below * Math.max(1, window.fontScale));
   const least = isFirstLaunch || notices > 0 ? SIZE.smallest : SIZE.usable;
-  return { size: clamp(fitting, least, SIZE.largest), isShort, listsWidth };
+  return { size: clamp(fitting, least, SIZE.largest), hasOneRow, listsWidth };
 }

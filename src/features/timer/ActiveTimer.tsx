@@ -5,8 +5,6 @@ import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { ShiftOffer } from '@/components/ShiftOffer';
 import type { RunningSession } from '@/domain/rows';
-import { overrunOffers } from '@/domain/sessions/overrunOffers';
-import { useClock } from '@/hooks/useClock';
 import { useNoticesHeight } from '@/hooks/useNoticesHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -16,7 +14,7 @@ import { TimerBackdrop } from './TimerBackdrop';
 import { TimerControls } from './TimerControls';
 import { TimerFace } from './TimerFace';
 import { TimerIntrusion } from './TimerIntrusion';
-import { timerLayout } from './timerLayout';
+import { timerLayout, USUAL_CONTROLS_HEIGHT } from './timerLayout';
 import { TimerNote } from './TimerNote';
 
 interface ActiveTimerProps {
@@ -30,10 +28,10 @@ interface ActiveTimerProps {
 export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): ReactNode {
   const { tw } = useTheme();
   const window = useWindowDimensions();
-  const offers = useClock((now) => overrunOffers(session, now));
+  const [controlsHeight, setControlsHeight] = useState(USUAL_CONTROLS_HEIGHT);
   const [offerHeight, setOfferHeight] = useState(0);
   const taken = useSafeAreaInsets().top + useNoticesHeight() + offerHeight + covered;
-  const layout = timerLayout({ ...window, height: window.height - taken }, offers);
+  const layout = timerLayout({ ...window, height: window.height - taken }, controlsHeight);
   const facts = <PlanFacts session={session} />;
 
   return (
@@ -50,7 +48,7 @@ export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): Re
         <ShiftOffer onHeight={setOfferHeight} style={tw`pb-2`} />
         <View style={tw`gap-2`}>
           {!layout.areFactsLast && facts}
-          <TimerControls session={session} offers={offers} />
+          <TimerControls session={session} onHeight={setControlsHeight} />
           {layout.areFactsLast && facts}
         </View>
       </ScrollBody>

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import type { RunningSession } from '@/domain/rows';
-import type { OverrunOffers } from '@/domain/sessions/overrunOffers';
+import { overrunOffers } from '@/domain/sessions/overrunOffers';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
+import { useClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { EndQuestionSheet } from './EndQuestionSheet';
@@ -15,21 +16,22 @@ import { SwitchSheet } from './SwitchSheet';
 
 interface TimerControlsProps {
   readonly session: RunningSession;
-  readonly offers: OverrunOffers;
+  readonly onHeight: (height: number) => void;
 }
 
 /** What an overrun adds goes on top, so that Stop stays where the thumb expects it. */
-export function TimerControls({ session, offers }: TimerControlsProps): ReactNode {
+export function TimerControls({ session, onHeight }: TimerControlsProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
   const sessionId = session.id;
+  const offers = useClock((now) => overrunOffers(session, now));
   // An id, so that the sheet closes if sync replaces the session under it.
   const [switchingFrom, setSwitchingFrom] = useState<string>();
   const send = (type: 'next' | 'extend' | 'stop' | 'discard'): void =>
     void actOnTimer(app, { type, sessionId });
 
   return (
-    <View style={tw`gap-2`}>
+    <View style={tw`gap-2`} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       {offers.earlierEnd && <ForgottenCard key={sessionId} session={session} />}
       {(offers.nextPhase || offers.fromNow) && (
         <ButtonRow>

@@ -1,17 +1,10 @@
 import type { ScaledSize } from 'react-native';
 import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
-import type { OverrunOffers } from '@/domain/sessions/overrunOffers';
 
 /** The heights of what surrounds the face, each with its gap, at the usual text size. */
-const HEIGHTS = {
-  frame: HEADER_HEIGHT + 16,
-  activity: 44,
-  intrusion: 24,
-  facts: 76,
-  buttons: 104,
-  offer: 52,
-  forgotten: 72,
-};
+const HEIGHTS = { frame: HEADER_HEIGHT + 16, activity: 44, intrusion: 24, facts: 76 };
+/** Until they are measured: an overrun, a language or large text can each add a row. */
+export const USUAL_CONTROLS_HEIGHT = 104;
 const FACE = { largest: 460, smallest: 150, readoutOnly: 72 };
 
 export interface TimerLayout {
@@ -25,12 +18,11 @@ export interface TimerLayout {
 /** Gives the face whatever room is left once every button shows without scrolling. */
 export function timerLayout(
   { width, height, fontScale }: ScaledSize,
-  { nextPhase, fromNow, earlierEnd }: OverrunOffers,
+  controlsHeight: number,
 ): TimerLayout {
-  const { frame, activity, intrusion, buttons, offer, forgotten } = HEIGHTS;
+  const { frame, activity, intrusion } = HEIGHTS;
   const scale = Math.max(1, fontScale);
-  const offered = (nextPhase || fromNow ? offer : 0) + (earlierEnd ? forgotten : 0);
-  const room = height - frame - scale * (activity + intrusion + buttons + offered);
+  const room = height - frame - scale * activity - intrusion - controlsHeight;
   const facts = scale * HEIGHTS.facts;
 
   // The face comes before the facts, but the facts before empty space.

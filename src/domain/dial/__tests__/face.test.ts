@@ -111,3 +111,9 @@ test('no arc is empty or crosses the seam, on any day', () => {
     { numRuns: 1000 },
   );
 });
+
+test('a record of another category of the colour is told apart from the ring’s own', () => {
+  const client = aCategory('Client', 1, { isActiveInSlot: false });
+  const rows = [client, aRecord(work, '09:00', '10:00'), aRecord(client, '10:00', '11:00')];
+  expect(faceAt(at('12:00'), rows).arcs.map(({ isRingsOwn }) => isRingsOwn)).toEqual([true, false]);
+});
