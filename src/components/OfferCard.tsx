@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
 import type { Words } from '@/i18n/phrase';
@@ -8,6 +8,9 @@ import { Touchable } from './controls/Touchable';
 import { Icon } from './Icon';
 import { SlotBadge } from './SlotBadge';
 import { Text } from './text/Text';
+
+/** With less room for the words, as with large text, the buttons go under them. */
+const NARROWEST_WORDS = 116;
 
 interface OfferCardProps {
   readonly slot?: Slot | null;
@@ -22,7 +25,11 @@ interface OfferCardProps {
 /** The shape of every card under the chips: one row, so that it fits above the tab bar. */
 export function OfferCard({ slot, title, detail, onOpen, children }: OfferCardProps): ReactNode {
   const { tw } = useTheme();
-  const layout = tw`min-h-15 flex-1 flex-row items-center gap-3 py-1 pl-3 pr-2`;
+  const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
+  const layout = [
+    tw`min-h-15 shrink grow flex-row items-center gap-3 py-1 pl-3 pr-2`,
+    { flexBasis },
+  ];
   const words = (
     <>
       {slot !== undefined && <SlotBadge slot={slot} size={26} />}
@@ -36,7 +43,7 @@ export function OfferCard({ slot, title, detail, onOpen, children }: OfferCardPr
     </>
   );
   return (
-    <Card style={tw`flex-row items-center p-0 pr-2`}>
+    <Card style={tw`flex-row flex-wrap items-center justify-end p-0 pr-2`}>
       {onOpen ? (
         <Touchable onPress={onOpen} style={layout}>
           {words}
@@ -44,7 +51,7 @@ export function OfferCard({ slot, title, detail, onOpen, children }: OfferCardPr
       ) : (
         <View style={layout}>{words}</View>
       )}
-      {children}
+      {children && <View style={tw`flex-row items-center py-2`}>{children}</View>}
     </Card>
   );
 }

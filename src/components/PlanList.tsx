@@ -40,7 +40,7 @@ function PlanRow({
           style={tw`min-h-12 flex-1 flex-row items-center gap-3 pl-3`}
         >
           <SlotBadge slot={slot} size={26} />
-          <Text variant="row" numberOfLines={1} style={tw`flex-1`}>
+          <Text variant="row" numberOfLines={2} style={tw`flex-1`}>
             {name}
           </Text>
         </Touchable>

@@ -12,11 +12,12 @@ import { OfferCard } from './OfferCard';
 
 interface ResumeCardProps {
   readonly record: FinishedSession;
+  readonly kind?: 'solid' | 'tinted';
   readonly onResume: (plan: SessionPlan) => void;
 }
 
 /** Offers what is left of a record's plan. */
-export function ResumeCard({ record, onResume }: ResumeCardProps): ReactNode {
+export function ResumeCard({ record, kind, onResume }: ResumeCardProps): ReactNode {
   const { name, slot } = useCategoryLook(record.categoryId);
   const detail = dotted(
     t('countdown.left', { duration: ceilToMinute(leftMsOf(record)) }),
@@ -25,6 +26,7 @@ export function ResumeCard({ record, onResume }: ResumeCardProps): ReactNode {
   return (
     <OfferCard slot={slot} title={dotted(name, record.note)} detail={detail}>
       <Button
+        kind={kind}
         isCompact
         icon="play"
         label={t('resume.action')}

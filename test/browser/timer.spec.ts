@@ -140,9 +140,7 @@ test.describe('a 1 h timer after four days', () => {
     await expect(app.text('30 m left')).toBeVisible();
   });
 
-  test('has dropped its ways to go on, and the plan item that it ran through', async ({
-    app,
-  }) => {
+  test('has dropped its ways to go on, and the plan item that it ran through', async ({ app }) => {
     const rest = aCategory('Rest', 2);
     const followedBy = { categoryId: rest.id, durationMin: 5, backMin: 60 };
     const timer = aRunningSession(work, '09:00', '10:00', { followedBy });

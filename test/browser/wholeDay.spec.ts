@@ -1,4 +1,4 @@
-import { aCategory, aRecord, aRunningSession } from '../rows';
+import { aCategory, aRecord, aRunningSession, iso } from '../rows';
 import { expectInSight } from './everyone/bars';
 import { expect, test } from './fixtures';
 import { storedRows } from './store';
@@ -89,6 +89,23 @@ test('Work of 2 h, a call after 37 m, and Resume make three records, and 2 h of 
   await expect(app.button(/^Resume/)).toHaveCount(0);
   await app.goToTab('Statistics');
   await expect(page.getByLabel(/^Work, 2 hours/).first()).toContainText(/Work2\sh\s*of 2\sh/);
+});
+
+test('after many interruptions Switch still shows the categories, and offers each Resume', async ({
+  app,
+}) => {
+  const interrupted = [0, 1, 2, 3, 4].map((tens) =>
+    aRecord(study, `09:${tens}0`, `09:${tens + 1}0`, {
+      plannedEnd: iso('11:00'),
+      note: `Part ${tens}`,
+    }),
+  );
+  const rows = [...categories, ...interrupted, aRunningSession(work, '09:50', '10:30')];
+  await app.resize({ width: 320, height: 568 });
+  await app.open('/', { rows });
+  await tap(app, 'Switch');
+  await expectInSight(app.button('Switch to Study'));
+  await expect(app.text(/^Study · Part \d$/)).toHaveCount(5);
 });
 
 test('resuming from the dial takes 1 tap, and leaves the last length as it was chosen', async ({

@@ -67,7 +67,10 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
               />
             </>
           )}
-          <ScrollBody alwaysBounceVertical={false} contentContainerStyle={tw.style('gap-2 pb-2', hasOneRow ? 'pt-0' : 'pt-2')}>
+          <ScrollBody
+            alwaysBounceVertical={false}
+            contentContainerStyle={tw.style('gap-2 pb-2', hasOneRow ? 'pt-0' : 'pt-2')}
+          >
             {isFirstLaunch ? (
               <>
                 <StartersCard isNeeded={hasTriedRing} />

@@ -21,7 +21,9 @@ export const Rings = memo(function Rings(): ReactNode {
           <G key={slot} fill="none">
             <Circle {...band} stroke={RING_COLORS[scheme][slot]} />
             {/* A dark band with enough colour to name is heavy, so a fine rim carries the hue. */}
-            {scheme === 'dark' && <Circle r={rim} stroke={slotColor(slot).fill} strokeOpacity={0.55} />}
+            {scheme === 'dark' && (
+              <Circle r={rim} stroke={slotColor(slot).fill} strokeOpacity={0.55} />
+            )}
           </G>
         ) : (
           <G key={slot} fill="none" stroke={colors.edge}>

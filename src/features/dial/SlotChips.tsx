@@ -36,7 +36,10 @@ export const SlotChips = memo(function SlotChips({
   const [ringToChange, setRingToChange] = useState<Slot | null>(null);
   const { fontScale } = useWindowDimensions();
   const cell = tw.style('grow gap-1.5 pl-2 pr-2.5', isOneRow ? 'min-w-22' : 'min-w-[30%] shrink');
-  const twoLineCell = [tw`gap-1 pr-1.5`, isOneRow ? { width: SCROLLING_WIDTH * fontScale } : tw`basis-0`];
+  const twoLineCell = [
+    tw`gap-1 pr-1.5`,
+    isOneRow ? { width: SCROLLING_WIDTH * fontScale } : tw`basis-0`,
+  ];
 
   const chips = SLOTS.map((slot) => {
     const category = categories.active[slot];
@@ -52,7 +55,12 @@ export const SlotChips = memo(function SlotChips({
             ? t('dial.startCategory', { name: category.name })
             : t('dial.emptySlotSpoken', { slot })
         }
-        style={[tw`outlined min-h-11 flex-row items-center rounded-full`, cell, isLong && twoLineCell, !category && tw`border-dashed border-edge bg-page`]}
+        style={[
+          tw`outlined min-h-11 flex-row items-center rounded-full`,
+          cell,
+          isLong && twoLineCell,
+          !category && tw`border-dashed border-edge bg-page`,
+        ]}
         onPress={() => (category ? onChoose(category.id) : openSlot(slot))}
         onLongPress={changeRing}
         accessibilityActions={[{ name: 'changeRing', label: t('dial.changeRing') }]}

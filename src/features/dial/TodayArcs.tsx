@@ -21,7 +21,11 @@ function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
   const ofKind = (kind: FaceArc['kind'], width: number): Arc[] =>
     arcs
       .filter((arc) => arc.slot === slot && arc.kind === kind)
-      .map((arc) => ({ ...arc, radius: ringRadius(slot), width: arc.isRingsOwn ? width : NARROW_WIDTH }));
+      .map((arc) => ({
+        ...arc,
+        radius: ringRadius(slot),
+        width: arc.isRingsOwn ? width : NARROW_WIDTH,
+      }));
   const solid = ofKind('record', BAND_WIDTH).map(bandPath).join('');
   const hatched = ofKind('overrun', BAND_WIDTH - 1)
     .map(hatchPath)

@@ -36,7 +36,10 @@ export function useDialLayout(isFirstLaunch: boolean): DialLayout {
   const hasOneRow = window.fontScale > TIGHT_SCALE || room - BELOW.twoRows < SIZE.comfortable;
   const below = BELOW[isFirstLaunch ? 'starters' : hasOneRow ? 'oneRow' : 'twoRows'];
 
-  const fitting = Math.min(width - listsWidth - 2 * SIDE_MARGIN, room - below * Math.max(1, window.fontScale));
+  const fitting = Math.min(
+    width - listsWidth - 2 * SIDE_MARGIN,
+    room - below * Math.max(1, window.fontScale),
+  );
   const least = isFirstLaunch || notices > 0 ? SIZE.smallest : SIZE.usable;
   return { size: clamp(fitting, least, SIZE.largest), hasOneRow, listsWidth };
 }

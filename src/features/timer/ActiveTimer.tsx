@@ -37,7 +37,10 @@ export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): Re
   return (
     <Screen title={t('timer.title')} actions={actions} backdrop={<TimerBackdrop />}>
       <ScrollBody covered={covered}>
-        <View key={session.id} style={tw`flex-row items-center justify-center gap-3`}>
+        <View
+          key={session.id}
+          style={tw.style('items-center justify-center', !layout.isNoteBelow && 'flex-row gap-3')}
+        >
           <ActivityPill session={session} />
           <TimerNote session={session} />
         </View>

@@ -20,7 +20,7 @@ export function ActivityPill({ session }: { readonly session: RunningSession }):
         aria-label={t('correction.open', { name })}
         haptic="tick"
         onPress={() => setIsCorrecting(true)}
-        style={tw`outlined min-h-11 max-w-[62%] flex-row items-center gap-2 rounded-full px-3`}
+        style={tw`outlined min-h-11 max-w-full shrink flex-row items-center gap-2 rounded-full px-3`}
       >
         <SlotBadge slot={slot} />
         <Text weight="semibold" numberOfLines={1} style={tw`shrink`}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/text/Text';
 import { ceilToMinute, lengthOf } from '@/core/time';
@@ -15,10 +15,12 @@ import { timeAndDayText } from '@/i18n/times';
 
 /** Beyond this the type is smaller, so that "tomorrow" beside a long name is not broken. */
 const ROOM_FOR_LETTERS = 28;
+const NARROWEST_FACT = 72;
 
 export function PlanFacts({ session }: { readonly session: RunningSession }): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
+  const flexBasis = NARROWEST_FACT * useWindowDimensions().fontScale;
   const now = useThisMinute();
   const planned = plannedSpan(session);
   // Rounded as the time left is, since a resumed plan has seconds.
@@ -39,13 +41,10 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       aria-label={spokenList(
         ...facts.map(([label, value]) => t('common.labelled', { label, value })),
       )}
-      style={tw`flex-row gap-2 px-2 py-2.5`}
+      style={tw`flex-row flex-wrap gap-2 px-2 py-2.5`}
     >
       {facts.map(([label, value]) => (
-        <View
-          key={shown(label)}
-          style={tw.style(value === next ? 'min-w-[31%] max-w-[42%]' : 'flex-1')}
-        >
+        <View key={shown(label)} style={{ flexBasis, flexGrow: value === next ? 2 : 1 }}>
           <Text variant={isCrowded ? 'row' : 'heading'} weight="bold" style={tw`text-center`}>
             {shown(value)}
           </Text>

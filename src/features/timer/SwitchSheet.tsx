@@ -18,6 +18,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { NextPhaseButton } from './NextPhaseButton';
 
+/** A morning of interruptions leaves more, which would push the categories out of sight. */
+const RESUMES_ON_TOP = 2;
+
 interface SwitchSheetProps {
   readonly session: RunningSession;
   readonly onClose: () => void;
@@ -29,7 +32,7 @@ export function SwitchSheet({ session, onClose }: SwitchSheetProps): ReactNode {
   const app = useApp();
   const { name } = useCategoryLook(session.categoryId);
   const isRecorded = useClock((now) => isLongEnough(session, now));
-  const resumable = useDataNow(resumableRecords);
+  const resumable = useDataNow(resumableRecords) ?? [];
   const runningId = useData(({ categories }) => canonicalId(categories, session.categoryId));
   const recent = useRecentPlans();
   // The running category is the most recent of all, and the least likely to be wanted.
@@ -41,6 +44,9 @@ export function SwitchSheet({ session, onClose }: SwitchSheetProps): ReactNode {
   }
   const switchTo = (plan: SessionPlan): void =>
     send({ type: 'switch', sessionId: session.id, plan });
+  const resumes = resumable.map((record) => (
+    <ResumeCard key={record.id} record={record} kind="tinted" onResume={switchTo} />
+  ));
 
   return (
     <Sheet
@@ -53,14 +59,13 @@ export function SwitchSheet({ session, onClose }: SwitchSheetProps): ReactNode {
           session={session}
           onPress={() => send({ type: 'next', sessionId: session.id })}
         />
-        {resumable?.map((record) => (
-          <ResumeCard key={record.id} record={record} onResume={switchTo} />
-        ))}
+        {resumes.slice(0, RESUMES_ON_TOP)}
         <PlanList
           plans={recent && [...recent].sort((a, b) => rankOf(a) - rankOf(b))}
           labelFor={(other) => t('switch.to', { name: other })}
           onChoose={switchTo}
         />
+        {resumes.slice(RESUMES_ON_TOP)}
       </View>
     </Sheet>
   );

@@ -11,6 +11,8 @@ import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/recordActions';
 
+const LEAST_WIDTH = 88;
+
 interface NoteSheetProps {
   readonly session: RunningSession;
   readonly onClose: () => void;
@@ -50,7 +52,7 @@ export function TimerNote({ session }: { readonly session: RunningSession }): Re
         label={note || t('note.add')}
         aria-label={note ? t('note.change', { note }) : t('note.add')}
         // A long note gives way to the category's name, but the invitation to write one does not.
-        style={{ flexShrink: note ? 100 : 0 }}
+        style={{ flexShrink: note ? 100 : 0, minWidth: LEAST_WIDTH }}
         onPress={() => setIsWriting(true)}
       />
       {isWriting && <NoteSheet session={session} onClose={() => setIsWriting(false)} />}
