@@ -89,12 +89,14 @@ export function* planRestore(
     return row.kind === 'category' && ownNames.has(nameKey(row.name)) ? 'namesakes' : 'added';
   }
 
+  yield 0;
   yield* eachSlice(rows, (slice) => {
     for (const row of slice) {
       if (!row.deleted && !isGone(row)) fates[fateOf(row, stored(row))].push(row);
       else if (!stored(row)) deletions.push(row);
     }
   });
+  yield 1;
 
   // A record that is added needs its category, whatever the answer about the rest.
   const usedIds = new Set(fates.added.map((row) => 'categoryId' in row && row.categoryId));

@@ -43,13 +43,20 @@ export function csvOf(
 /** Without it, Excel reads "Übung" in the computer's old code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
+/** Fewer than other work takes, since each has four times to put in the zone. */
+const RECORDS_PER_STEP = 200;
+
 export const writeCsv = (
   records: readonly FinishedSession[],
   nameOf: (categoryId: string) => string,
   zone: Zone,
   append: (text: string) => void,
 ): Steps<void> =>
-  eachSlice(records, (slice) => {
-    const header = slice[0] === records[0];
-    append((header ? BYTE_ORDER_MARK : '\r\n') + csvOf(slice, nameOf, zone, { header }));
-  });
+  eachSlice(
+    records,
+    (slice) => {
+      const header = slice[0] === records[0];
+      append((header ? BYTE_ORDER_MARK : '\r\n') + csvOf(slice, nameOf, zone, { header }));
+    },
+    RECORDS_PER_STEP,
+  );

@@ -16,7 +16,10 @@ const neverHad = ({ kind, id }: Row): Row => ({ kind, ...newRow(id), deleted: tr
 
 function isUnsent({ archive }: App, batches: Batches): boolean {
   const pending = new Set<unknown>(archive.pendingRows());
-  return batches.every((batch) => batch.every(({ after }) => pending.has(archive.get(after))));
+  // Nearly all are still the very objects that were stored, which spares a slow look-up.
+  const isPending = ({ after }: Change): boolean =>
+    pending.has(after) || pending.has(archive.get(after));
+  return batches.every((batch) => batch.every(isPending));
 }
 
 /**
@@ -42,6 +45,7 @@ function withoutUsedCategories({ archive }: App, changes: readonly Change[]): re
 }
 
 function* lastToFirst(app: App, batches: Batches): Steps<boolean> {
+  yield 0;
   const reverse = isUnsent(app, batches) ? putBack : undoChanges;
   let isWhole = true;
   for (const [index, batch] of [...batches].reverse().entries()) {
