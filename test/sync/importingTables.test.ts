@@ -105,7 +105,7 @@ test('after a kill at any write, importing again completes the table', async () 
   const whole = await household.device();
   await importOn(whole, text);
   const countsAtKill = new Set();
-  for (let writes = 0; writes < whole.storage.writes.length; writes++) {
+  for (let writes = 0; writes <= whole.storage.writes.length; writes++) {
     const killed = await household.device();
     killed.storage.writesUntilKill = writes;
     void importRecords(killed.app, previewOn(killed, text));
