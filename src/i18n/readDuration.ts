@@ -7,7 +7,8 @@ export type DurationProblem = 'unreadable' | 'ambiguous' | 'outOfRange';
 /** The sign that stands for each kind of word in the patterns below. */
 const SIGNS = { hours: 'h', minutes: 'm', and: '&', half: '½' } as const;
 
-const WITH_UNITS = /^(?:(\d*\.?\d+)h[.&]*)?(?:(½)|(\d+)m?)?\.?$/;
+/** The unit can come before a half, as in "1 hour and a half", or after: "1 and a half hours". */
+const WITH_UNITS = /^(?:(\d*\.?\d+)(?:h[.&]*|&?(?=½)))?(?:(½)h?|(\d+)m?)?\.?$/;
 const ON_A_CLOCK = /^(\d*):(\d+)?(?::([0-5]\d))?[hm]?\.?$/;
 const BARE_DECIMAL = /^(\d*)\.(\d\d?)$/;
 const PLAIN_FRACTIONS = ['25', '75'];
@@ -41,7 +42,7 @@ export function readingsOf(typed: string): number[] {
   // "1 30" must not be read as 130.
   if (/\d\s+\d/.test(typed.normalize('NFKC'))) return [];
   const text = inSigns(typed);
-  if (!/\d/.test(text)) return [];
+  if (!/[\d½]/.test(text)) return [];
 
   const decimal = BARE_DECIMAL.exec(text);
   if (decimal) {

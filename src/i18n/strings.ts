@@ -46,6 +46,10 @@ export function dotted(...facts: (Words | Absent)[]): Words {
   return present.some(isPhrase) ? { shown: text, spoken: present.map(spoken).join(' · ') } : text;
 }
 
+/** Joins things of one kind, as in "Work, Study, Rest". Hermes has no `Intl.ListFormat`. */
+export const listText = (things: readonly (string | number)[]): string =>
+  things.join(t('common.listSeparator'));
+
 /** Joins facts for a screen reader, which pauses at each comma. */
 export const spokenList = (...facts: (Words | Absent)[]): string =>
   facts.flatMap((fact) => (fact ? spoken(fact) : [])).join(t('common.comma'));

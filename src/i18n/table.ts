@@ -25,15 +25,13 @@ type BlanksIn<Text> = Text extends `${string}{${infer Blank}}${infer Rest}`
   ? Blank | BlanksIn<Rest>
   : never;
 type Blanks<Key extends StringKey> = Key extends CountedKey
-  ? Exclude<BlanksIn<English[CountedEntry<Key> & Entry]>, 'count'> | 'count, number'
+  ? BlanksIn<English[CountedEntry<Key> & Entry]> | 'count, number'
   : BlanksIn<English[Key & Entry]>;
 
 type Values<Blank extends string> = {
   readonly [
     Each in Blank as Each extends `${infer Name}, ${string}` ? Name : Each
-  ]: Each extends `${string}, ${infer Format extends keyof Formats}`
-    ? Formats[Format]
-    : string | number;
+  ]: Each extends `${string}, ${infer Format extends keyof Formats}` ? Formats[Format] : string;
 };
 
 export type ValuesFor<Key extends StringKey> = [Blanks<Key>] extends [never]

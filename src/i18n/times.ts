@@ -7,19 +7,24 @@ import { t } from './strings';
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-const onTwelveHours = (hour: number, minutes = ''): string =>
-  t(hour % 24 < 12 ? 'time.am' : 'time.pm', { time: `${hour % 12 || 12}${minutes}` });
+const halfOfDay = (hour: number): 'am' | 'pm' => (hour % 24 < 12 ? 'am' : 'pm');
+
+const onTwelveHours = (hour: number): number => hour % 12 || 12;
 
 /** "15:40" or "3:40 PM", for minutes on the clock since 00:00. */
 export function clockText(minuteOfDay: number, { uses24Hours }: LocalClock): string {
   const hour = Math.floor(minuteOfDay / 60) % 24;
-  const minutes = `:${twoDigits(Math.floor(minuteOfDay % 60))}`;
-  return uses24Hours ? twoDigits(hour) + minutes : onTwelveHours(hour, minutes);
+  const minutes = twoDigits(Math.floor(minuteOfDay % 60));
+  return uses24Hours
+    ? `${twoDigits(hour)}:${minutes}`
+    : t(`time.${halfOfDay(hour)}`, { time: `${onTwelveHours(hour)}:${minutes}` });
 }
 
 /** "09" or "9 AM". */
 export const hourText = (hour: number, { uses24Hours }: LocalClock): string =>
-  uses24Hours ? twoDigits(hour % 24) : onTwelveHours(hour);
+  uses24Hours
+    ? twoDigits(hour % 24)
+    : t(`time.hour.${halfOfDay(hour)}`, { hour: onTwelveHours(hour) });
 
 export const timeText = (instant: Instant, local: LocalClock): string =>
   clockText(clockMinute(instant, local.zone), local);

@@ -79,6 +79,15 @@ export function createTranslator(language: string, locale: string, table: Table)
   return translator;
 }
 
+/** Intl is slow to start on a phone, and "45" is the same in every region that the app writes for. */
+function numberWriter(locale: string): (value: number) => string {
+  let format: Intl.NumberFormat | undefined;
+  return (value) =>
+    Number.isInteger(value) && value < 1000
+      ? String(value)
+      : (format ??= new Intl.NumberFormat(locale)).format(value);
+}
+
 function startLibrary({ language, locale, lengthPhrase }: Translator, table: Table): i18n {
   const library = createInstance();
   void library.init({
@@ -91,7 +100,7 @@ function startLibrary({ language, locale, lengthPhrase }: Translator, table: Tab
     interpolation: { prefix: '{', suffix: '}', escapeValue: false },
   });
   const { formatter } = library.services;
-  formatter?.add('number', (count: number) => count.toLocaleString(locale));
+  formatter?.add('number', numberWriter(locale));
   formatter?.add('length', (ms: number, _, { form }) => form(lengthPhrase(ms)));
   formatter?.add('phrase', (words: Words, _, { form }) => form(words));
   return library;

@@ -12,7 +12,7 @@ import { durationText, spokenDuration } from '@/i18n/durations';
 import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, spokenList, t } from '@/i18n/strings';
 import type { CategoryLook } from '@/theme/categoryLook';
-import { plannedWords, targetWords } from './wording';
+import { plannedWords, targetLine } from './wording';
 
 const TARGET_MARK = <Icon name="caret-up" size={14} color="action" />;
 
@@ -26,13 +26,6 @@ function againstPlan(total: Total): Words {
   return hasPlan(total)
     ? t('statistics.margin.over', { duration: total.actualMs - total.unplannedMs })
     : t('statistics.notPlanned');
-}
-
-function againstTarget(standing: TargetStanding): Words {
-  const { value, label } = targetWords(standing);
-  return 'week' in standing
-    ? dotted(label, value)
-    : t('common.labelled', { label: value, value: label });
 }
 
 interface CategoryBarProps {
@@ -53,7 +46,7 @@ export function CategoryBar(props: CategoryBarProps): ReactNode {
   const { tw } = useTheme();
   const { actualMs, plannedMs, unplannedMs } = total;
   const plan = againstPlan(total);
-  const target = standing && againstTarget(standing);
+  const target = standing && targetLine(standing);
   return (
     <Touchable
       aria-label={spokenList(category.name, spokenDuration(actualMs), plan, remark, target)}

@@ -4,7 +4,7 @@ import type { TargetStanding } from '@/domain/statistics/targetStanding';
 import { msOverPlan, type Total } from '@/domain/statistics/totals';
 import { monthNameText, yearText } from '@/i18n/dates';
 import type { Words } from '@/i18n/phrase';
-import { t } from '@/i18n/strings';
+import { dotted, t } from '@/i18n/strings';
 
 export const percentText = (percent: number): string => t('estimates.percent', { percent });
 
@@ -60,4 +60,14 @@ export function targetWords(standing: TargetStanding): { value: Words; label: Wo
     }),
     label: t(`standing.${bound}`, { duration }),
   };
+}
+
+/** The same as one line: "38 of 52 weeks reached 9 h". */
+export function targetLine(standing: TargetStanding): Words {
+  if ('week' in standing) {
+    const { value, label } = targetWords(standing);
+    return dotted(label, value);
+  }
+  const { target, metCount: met, weekCount: count } = standing;
+  return t(`standing.line.${target.bound}`, { met, count, duration: target.minutes * MINUTE });
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { MINUTE } from '@/core/time';
+import { HOUR, MINUTE } from '@/core/time';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { dateRangeText, dateText, dayTitle, weekdayAndNumberText, weekdayTitle } from '../dates';
-import { spokenDuration } from '../durations';
+import { lengthPhrase, spokenDuration } from '../durations';
 import { en } from '../en';
 import { readDuration } from '../readDuration';
 import { setLanguage, t } from '../strings';
@@ -21,7 +21,10 @@ const withUnits = (code, region, [hours, minutes, and, half]) => ({
 });
 const GERMAN = withUnits('de', 'DE', ['Std|Stunde|Stunden', 'Min|Minuten', 'und', 'einhalb']);
 const JAPANESE = withUnits('ja', 'JP', ['時間', '分|分間', 'と', '半']);
-const CHINESE = { ...withUnits('zh', 'CN', ['小时', '分|分钟', '零', '半']), script: 'Hans' };
+const CHINESE = {
+  ...withUnits('zh', 'CN', ['小时|个小时|个', '分|分钟', '零', '半']),
+  script: 'Hans',
+};
 const TODAY = '2027-01-07';
 
 offerLanguages(MADE_UP, GERMAN, JAPANESE, CHINESE);
@@ -91,6 +94,11 @@ test.each([
   expect(t('sync.waiting', { count: 3650 })).toBe(text);
 });
 
+test('so do the hours of a long total', () => {
+  setLanguage(undefined, deviceIn('en-DE'));
+  expect(lengthPhrase(3788 * HOUR)).toEqual({ shown: '3.788\u00a0h', spoken: '3.788 hours' });
+});
+
 test('a language with three plural forms gets each', () => {
   setLanguage(MADE_UP.code, []);
   expect([1, 3, 11, 21, 125].map((minutes) => spokenDuration(minutes * MINUTE))).toEqual([
@@ -114,6 +122,11 @@ test.each([
   ['ja', '４５分間', 45],
   ['ja', '１：３０', 90],
   ['zh', '1。5小时', 90],
+  ['zh', '1个半小时', 90],
+  ['zh', '半小时', 30],
+  ['de', '2 einhalb Stunden', 150],
+  ['en', '1 and a half hours', 90],
+  ['en', 'half an hour', 30],
 ])('in %s, %j is %d minutes', (code, typed, value) => {
   setLanguage(code, []);
   expect(readDuration(typed)).toEqual({ ok: true, value });

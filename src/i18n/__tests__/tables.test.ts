@@ -42,6 +42,9 @@ describe.each([...LANGUAGES, MADE_UP])('$name', ({ code, table: load }) => {
     }
   });
 
+  test('writes every count as the region does', () =>
+    expect(Object.keys(table).filter((key) => table[key].includes('{count}'))).toEqual([]));
+
   // English may write "1 record", but in French 0 takes that form too.
   test('gives the count in each form that stands for several', () => {
     const keys = forms

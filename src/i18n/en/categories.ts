@@ -9,7 +9,7 @@ export const categories = {
   'categories.more': 'More',
   'categories.fewer': 'Fewer',
   'categories.add': 'Add category',
-  'categories.addTo': 'Add category to colour {slot}',
+  'categories.addTo': 'Add category to colour {slot, number}',
   'categories.edit': 'Edit {name}',
   'categories.newTitle': 'New category',
   'categories.editTitle': 'Edit category',
@@ -19,6 +19,7 @@ export const categories = {
   'categories.archivedToast': 'Archived {name}. Its records stay.',
   'categories.leftDialToast': '{name} left the dial, since its new ring is taken.',
   'categories.mergeInto': 'Merge into…',
+  // Over a list of the categories to choose from.
   'categories.mergeTitle': 'Merge {name} into',
   'categories.mergeHint': 'Its records and plan items go to the category that you choose.',
   'categories.merge': 'Merge',

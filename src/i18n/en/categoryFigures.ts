@@ -1,4 +1,5 @@
 export const categoryFigures = {
+  // A decimal, such as 12.75.
   'categoryPage.hours': '{count, number} h',
   'categoryPage.spokenHours.one': '1 hour',
   'categoryPage.spokenHours.other': '{count, number} hours',
@@ -23,11 +24,17 @@ export const categoryFigures = {
   'standing.atMost.running.missed': '{duration, length} above',
   'standing.atMost.ended.met': 'Kept',
   'standing.atMost.ended.missed': '{duration, length} above',
-  'standing.share': '{met} of {count}',
+  // A large figure, over one of the captions that follow.
+  'standing.share': '{met, number} of {count, number}',
   'standing.weeks.atLeast.one': 'week reached {duration, length}',
   'standing.weeks.atLeast.other': 'weeks reached {duration, length}',
   'standing.weeks.atMost.one': 'week within {duration, length}',
   'standing.weeks.atMost.other': 'weeks within {duration, length}',
+  'standing.line.atLeast.one': '{met, number} of 1 week reached {duration, length}',
+  'standing.line.atLeast.other':
+    '{met, number} of {count, number} weeks reached {duration, length}',
+  'standing.line.atMost.one': '{met, number} of 1 week within {duration, length}',
+  'standing.line.atMost.other': '{met, number} of {count, number} weeks within {duration, length}',
 
   'change.day.whole.more': '{duration, length} more than the day before',
   'change.day.whole.less': '{duration, length} less than the day before',
@@ -41,6 +48,7 @@ export const categoryFigures = {
   'change.week.soFar.more': '{duration, length} more than by now last week',
   'change.week.soFar.less': '{duration, length} less than by now last week',
   'change.week.soFar.same': 'As much as by now last week',
+  // The name is a month's, such as "November", and below a year, such as "2026".
   'change.month.whole.more': '{duration, length} more than {name}',
   'change.month.whole.less': '{duration, length} less than {name}',
   'change.month.whole.same': 'As in {name}',

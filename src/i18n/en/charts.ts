@@ -37,7 +37,7 @@ export const charts = {
   'trend.hint': 'Tap a bar to see it, and again to open it.',
   'trend.target': 'Target',
   'trend.more.one': '1 more',
-  'trend.more.other': '{count} more',
+  'trend.more.other': '{count, number} more',
 
   'when.title': 'When',
   'when.list': 'List the weekdays',
@@ -51,5 +51,5 @@ export const charts = {
   'leftOut.change': 'Change',
   'leftOut.named': '{name} is left out',
   'leftOut.counted.one': '1 category is left out',
-  'leftOut.counted.other': '{count} categories are left out',
+  'leftOut.counted.other': '{count, number} categories are left out',
 } as const;

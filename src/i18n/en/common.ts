@@ -18,42 +18,53 @@ export const common = {
   'common.unknownCategory': 'Unknown category',
   'common.categories': 'Categories',
   'common.settings': 'Settings',
+  // A pause between facts that a screen reader says.
   'common.comma': ', ',
+  // Between things of one kind, as in "Work, Study, Rest".
+  'common.listSeparator': ', ',
+  // A name and its figure, as in "Planned 45 m".
   'common.labelled': '{label, phrase} {value, phrase}',
-  'common.slot': 'Colour {slot}',
+  'common.slot': 'Colour {slot, number}',
 
   'tabs.dial': 'Dial',
   'tabs.history': 'History',
   'tabs.plan': 'Plan',
   'tabs.statistics': 'Statistics',
 
-  'duration.hours': '{hours} h',
-  'duration.minutes': '{minutes} m',
-  'duration.both': '{hours} h {minutes} m',
+  'duration.hours': '{hours, number} h',
+  'duration.minutes': '{minutes, number} m',
+  'duration.both': '{hours, number} h {minutes, number} m',
   'duration.spokenBoth': '{hours} {minutes}',
   'duration.spokenHours.one': '1 hour',
-  'duration.spokenHours.other': '{count} hours',
+  'duration.spokenHours.other': '{count, number} hours',
   'duration.spokenMinutes.one': '1 minute',
-  'duration.spokenMinutes.other': '{count} minutes',
+  'duration.spokenMinutes.other': '{count, number} minutes',
   // What people may type, with | between the words. Case, spaces and a final full stop are ignored.
   'duration.typed.hours': 'h|hr|hrs|hour|hours',
   'duration.typed.minutes': 'm|min|mins|minute|minutes',
   'duration.typed.and': 'and',
-  'duration.typed.half': 'a half',
+  'duration.typed.half': 'a half|half an',
   'countdown.left': '{duration, length} left',
   'countdown.over': '+{duration, length} over',
   'countdown.due': 'Time’s up',
 
   'time.am': '{time} AM',
   'time.pm': '{time} PM',
+  // A whole hour on a chart's axis.
+  'time.hour.am': '{hour, number} AM',
+  'time.hour.pm': '{hour, number} PM',
+  // These three also fill the {time} of the timer's start and end, `settings.nextAt` and
+  // `sync.lastSynced`, so those must read well with a day in them.
   'time.tomorrow': '{time} tomorrow',
   'time.yesterday': '{time} yesterday',
   'time.onDay': '{day} {time}',
   'time.range': '{start}–{end}',
-  'time.overnight': '{times} +{nights}',
+  // The number of midnights crossed, as on a timetable.
+  'time.overnight': '{times} +{nights, number}',
 
   'date.weekdayAndNumber': '{weekday} {number}',
   'date.range': '{first}–{last}',
+  // Takes the place of the day's number in a date: "10 January" becomes "4–10 January".
   'date.rangeOfNumbers': '{first}–{last}',
 
   'period.previous.day': 'Previous day',
@@ -70,6 +81,7 @@ export const common = {
   'period.all': 'All time',
   'period.backToToday': 'Back to today',
 
+  // Only spoken. The label is a field's name, such as "Start" or "Split at".
   'field.date': '{label} date',
   'field.time': '{label} time',
   'field.pickerFailed': 'The picker didn’t open. Try again.',

@@ -27,7 +27,7 @@ export const history = {
   'history.overlapMark': 'Overlaps another record',
   'history.deleted': 'Deleted {duration, length} of {name}',
   'history.deletedSeveral.one': 'Deleted 1 record',
-  'history.deletedSeveral.other': 'Deleted {count} records',
+  'history.deletedSeveral.other': 'Deleted {count, number} records',
 
   'calendar.previousYear': 'Previous year',
   'calendar.nextYear': 'Next year',
@@ -36,13 +36,14 @@ export const history = {
 
   'record.editTitle': 'Edit session',
   'record.addTitle': 'Add session',
+  // Nouns: the names of two fields.
   'record.start': 'Start',
   'record.finish': 'Finish',
   'record.note': 'Note',
   'record.actual': 'Actual',
-  'record.seconds': '{seconds} s',
+  'record.seconds': '{seconds, number} s',
   'record.spokenWithSeconds.one': '{duration, length} 1 second',
-  'record.spokenWithSeconds.other': '{duration, length} {count} seconds',
+  'record.spokenWithSeconds.other': '{duration, length} {count, number} seconds',
   'record.planned': 'Planned',
   'record.plannedAndFirst': 'Planned (first {first, length})',
   'record.notPlanned': 'Not planned',
@@ -71,14 +72,16 @@ export const history = {
   'wayOut.shorten': 'Shorten {name} to {times}',
   'wayOut.shortenAround': 'Shorten {name} to {times} and {laterTimes}',
   'wayOut.shortenSeveral.one': 'Shorten the other record',
-  'wayOut.shortenSeveral.other': 'Shorten the {count} other records',
+  'wayOut.shortenSeveral.other': 'Shorten the {count, number} other records',
 
   'split.open': 'Split',
   'split.title': 'Split session',
   'split.hint': 'The plan stays with the first part.',
+  // The name of a time field.
   'split.at': 'Split at',
   'split.secondCategory': 'Second part',
   'split.confirm': 'Split in two',
+  // Said once it is done.
   'split.done': 'Split at {time}',
   'split.outOfRange': 'Choose a time from {first} to {last}, so that each part has 3 minutes.',
 

@@ -20,9 +20,10 @@ export const settings = {
 
   'settings.categories.none': 'None on the dial',
   'settings.categories.onDial.one': '1 on the dial',
-  'settings.categories.onDial.other': '{count} on the dial',
+  'settings.categories.onDial.other': '{count, number} on the dial',
+  // Follows one of the three above.
   'settings.categories.more.one': '{onDial}, 1 more',
-  'settings.categories.more.other': '{onDial}, {count} more',
+  'settings.categories.more.other': '{onDial}, {count, number} more',
 
   'settings.sound': 'Sound',
   'settings.sound.hint':

@@ -16,6 +16,7 @@ export const statistics = {
   'statistics.partNotPlanned': '{duration, length} not planned',
   'statistics.notPlanned': 'not planned',
   'statistics.byCategory': 'By category',
+  // The planned length, in small type after the actual one: "45 m of 1 h".
   'statistics.ofPlan': 'of {duration, length}',
   'statistics.plannedLength': 'planned {duration, length}',
 
@@ -38,13 +39,13 @@ export const statistics = {
   'planReview.outside': 'Outside the plan',
 
   'estimates.title': 'Estimates',
-  'estimates.percent': '{percent}%',
-  'estimates.usually.over': 'usually {percent}% over',
-  'estimates.usually.under': 'usually {percent}% under',
+  'estimates.percent': '{percent, number}%',
+  'estimates.usually.over': 'usually {percent, number}% over',
+  'estimates.usually.under': 'usually {percent, number}% under',
   'estimates.usually.onPlan': 'usually on plan',
   'estimates.chart': 'How far off, in the last eight weeks',
   'estimates.chartHint': 'Lower is closer. Tap a week for more.',
-  'estimates.week.one': '{dates}: {percent}% off in 1 session',
-  'estimates.week.other': '{dates}: typically {percent}% off in {count} sessions',
+  'estimates.week.one': '{dates}: {percent, number}% off in 1 session',
+  'estimates.week.other': '{dates}: typically {percent, number}% off in {count, number} sessions',
   'estimates.emptyWeek': '{dates}: no planned sessions',
 } as const;

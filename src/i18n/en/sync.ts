@@ -25,6 +25,7 @@ export const sync = {
   'sync.about.restore': 'Welcome back. This device still has the key to your synced records.',
   'sync.about.busy': 'You can keep using Sweephand meanwhile.',
 
+  // Each is a whole clause, which fills a {cause} after a dash.
   'sync.cause.unreachable': 'can’t reach the server',
   'sync.cause.slow': 'the server is too slow to answer',
   'sync.cause.busy': 'the server is busy',

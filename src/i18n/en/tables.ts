@@ -1,5 +1,6 @@
 export const tables = {
   'table.title': 'Import records',
+  // The name of the category that rows without one are filed under.
   'table.fallbackCategory': 'Imported',
   'table.continue': 'Continue',
   'table.rows.one': '1 row',
@@ -11,6 +12,7 @@ export const tables = {
   'table.from.clockify': 'An export from Clockify',
   'table.from.aTimeLogger': 'An export from aTimeLogger',
   'table.from.timeTagger': 'An export from TimeTagger',
+  // Any other source. This is no plural form.
   'table.from.other': 'A table, with the columns you chose',
   'table.added': '{contents}\n{dates}',
   'table.onRings': 'New on the dial',

@@ -2,9 +2,9 @@ export const timer = {
   'timer.title': 'Timer',
   'timer.hide': 'Hide timer',
   'timer.soFar': '{duration, length} so far',
-  'timer.secondsLeft': '{seconds} s left',
+  'timer.secondsLeft': '{seconds, number} s left',
   'timer.secondsLeftSpoken.one': '1 second left',
-  'timer.secondsLeftSpoken.other': '{count} seconds left',
+  'timer.secondsLeftSpoken.other': '{count, number} seconds left',
   'timer.started': 'Started {time}',
   'timer.plannedStart': 'Planned start',
   'timer.plannedEnd': 'Planned end',
@@ -30,6 +30,7 @@ export const timer = {
   'timer.length.hint': 'The clock was set back, so it can’t tell this session’s length.',
 
   'switch.open': 'Switch',
+  // Over a list of the categories to choose from.
   'switch.title': 'Switch to',
   'switch.hint': '{name} is recorded up to now.',
   'switch.hintTooShort': '{name} is under 3 minutes, so it will not be recorded.',
@@ -49,6 +50,7 @@ export const timer = {
   'then.named': 'Then {name} {duration, length}',
   'then.start': 'Start {name} {duration, length}',
 
+  // The name of a choice between "Now" and earlier times.
   'start.from': 'From',
   'start.now': 'Now',
   'start.earlier': 'Earlier starts',

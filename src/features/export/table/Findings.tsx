@@ -15,7 +15,7 @@ import {
 } from '@/domain/tables/tableReading';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { periodTitle } from '@/i18n/dates';
-import { t } from '@/i18n/strings';
+import { listText, t } from '@/i18n/strings';
 import { contentsText, linesText } from '../previewWords';
 import { personText, remarkText } from './tableWords';
 
@@ -97,9 +97,7 @@ export function Findings({ findings, answers, onAskAgain }: FindingsProps): Reac
           />
         )}
         <ListRow title={t('import.willAdd')} detail={addedText(findings, zone, today)} />
-        {onRings.length > 0 && (
-          <ListRow title={t('table.onRings')} detail={onRings.join(t('common.comma'))} />
-        )}
+        {onRings.length > 0 && <ListRow title={t('table.onRings')} detail={listText(onRings)} />}
         {assumedZone && (
           <ListRow
             title={t('table.zone')}

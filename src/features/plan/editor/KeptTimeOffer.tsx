@@ -6,7 +6,6 @@ import { usualStartOf } from '@/domain/plan/planItem';
 import { SERIES_MEMORY_MS, type SeriesItem } from '@/domain/plan/series';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
-import { spokenDuration } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 
@@ -28,10 +27,12 @@ export function KeptTimeOffer({ item, onAccept }: KeptTimeOfferProps): ReactNode
   return (
     <Notice
       tone="action"
-      text={t('series.kept', {
-        time: timeText(kept.start, local),
-        duration: spokenDuration(kept.durationMin * MINUTE),
-      })}
+      text={
+        t('series.kept', {
+          time: timeText(kept.start, local),
+          duration: kept.durationMin * MINUTE,
+        }).spoken
+      }
       action={{ label: t('series.kept.accept'), run: () => onAccept(kept) }}
     />
   );
