@@ -3,33 +3,22 @@ import { remembering } from '@/core/remembering';
 import type { DateRange } from '@/domain/period';
 import { t, translator } from './strings';
 
-/** `make`, done once for each locale, at its first use. */
-function forEachLocale<Made>(make: (locale: string) => Made): () => Made {
-  const madeFor = remembering(make);
-  return () => madeFor(translator().locale);
-}
-
 /** The app's months are Gregorian, also in a region whose usual calendar is another. */
-const lazyFormatter = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
-  forEachLocale(
-    (locale) =>
-      new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC', calendar: 'gregory' }),
-  );
+const CALENDAR = { timeZone: 'UTC', calendar: 'gregory' };
 
 /** Intl is slow, and each item of a plan asks for its day's name. */
 function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  const formatter = lazyFormatter(options);
-  const writer = forEachLocale(() =>
-    remembering((day: Day) => formatter().format(utcMidnight(day))),
-  );
-  return (day) => writer()(day);
+  const writerFor = remembering((locale: string) => {
+    const formatter = new Intl.DateTimeFormat(locale, { ...options, ...CALENDAR });
+    return remembering((day: Day) => formatter.format(utcMidnight(day)));
+  });
+  return (day) => writerFor(translator().locale)(day);
 }
 
 export const weekdayText = dayStyle({ weekday: 'long' });
 export const shortWeekdayText = dayStyle({ weekday: 'short' });
 const weekdayLetterText = dayStyle({ weekday: 'narrow' });
-/** "January 2027". */
-export const monthText = dayStyle({ month: 'long', year: 'numeric' });
+const monthAndYearText = dayStyle({ month: 'long', year: 'numeric' });
 export const monthNameText = dayStyle({ month: 'long' });
 export const shortMonthText = dayStyle({ month: 'short' });
 export const monthLetterText = dayStyle({ month: 'narrow' });
@@ -41,6 +30,9 @@ export const shortDateWithYearText = dayStyle({ day: 'numeric', month: 'short', 
 export const dayNumberText = (day: Day): string => String(Number(day.slice(8)));
 
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "January 2027", as a title. */
+export const monthText = (day: Day): string => capitalised(monthAndYearText(day));
 
 const A_MONDAY = '2024-01-01';
 
@@ -56,19 +48,16 @@ export const weekdayAndNumberText = (day: Day, nameOf = weekdayText): string =>
   t('date.weekdayAndNumber', { weekday: nameOf(day), number: dayNumberText(day) });
 
 const DATE = { day: 'numeric', month: 'long' } as const;
-const withoutYear = lazyFormatter(DATE);
-const withYear = lazyFormatter({ ...DATE, year: 'numeric' });
+const withoutYear = dayStyle(DATE);
+const withYear = dayStyle({ ...DATE, year: 'numeric' });
 const withWeekday = dayStyle({ ...DATE, weekday: 'long' });
 const withWeekdayAndYear = dayStyle({ ...DATE, weekday: 'long', year: 'numeric' });
 
 const isSameYear = (day: Day, other: Day): boolean => day.slice(0, 4) === other.slice(0, 4);
 
-const dateFormatter = (day: Day, today: Day): Intl.DateTimeFormat =>
-  isSameYear(day, today) ? withoutYear() : withYear();
-
 /** "6 January" or "January 6", with the year unless it is today's. */
 export const dateText = (day: Day, today: Day): string =>
-  dateFormatter(day, today).format(utcMidnight(day));
+  isSameYear(day, today) ? withoutYear(day) : withYear(day);
 
 /** "Wednesday 6 January", with the year unless it is today's. */
 export function weekdayAndDateText(day: Day, today: Day): string {
@@ -85,18 +74,25 @@ export function dayTitle(day: Day, today: Day): string {
   return capitalised(weekdayAndDateText(day, today));
 }
 
+/** Japanese and Chinese begin a date with its year, so there the first date carries it. */
+function acrossMonthsText(first: Day, last: Day, today: Day): string {
+  const yearLeads = withYear(last).startsWith(last.slice(0, 4));
+  return t('date.range', {
+    first: dateText(first, yearLeads ? today : first),
+    last: dateText(last, yearLeads ? first : today),
+  });
+}
+
+/** A date's last short number. On iOS, Hermes's `formatToParts` finds no day in "10月10日". */
+const DAY_NUMBER = /\b\d\d?\b(?!.*\b\d\d?\b)/;
+
 /** "4–10 January", "January 4–10" or "28 December–3 January". Hermes has no `formatRange`. */
 export function dateRangeText(first: Day, last: Day, today: Day): string {
-  if (first.slice(0, 7) !== last.slice(0, 7))
-    return t('date.range', { first: dateText(first, first), last: dateText(last, today) });
-  return dateFormatter(last, today)
-    .formatToParts(utcMidnight(last))
-    .map(({ type, value }) =>
-      type === 'day'
-        ? t('date.rangeOfNumbers', { first: dayNumberText(first), last: value })
-        : value,
-    )
-    .join('');
+  if (first.slice(0, 7) !== last.slice(0, 7)) return acrossMonthsText(first, last, today);
+  return dateText(last, today).replace(
+    DAY_NUMBER,
+    t('date.rangeOfNumbers', { first: dayNumberText(first), last: dayNumberText(last) }),
+  );
 }
 
 /** A week's two years go without saying, but those of a longer range do not. */

@@ -10,7 +10,7 @@ import { hasPlan, type Total } from '@/domain/statistics/totals';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
 import { shown, spoken, type Words } from '@/i18n/phrase';
-import { dotted, spokenList, t } from '@/i18n/strings';
+import { spokenList, t } from '@/i18n/strings';
 import type { CategoryLook } from '@/theme/categoryLook';
 import { plannedWords, targetLine } from './wording';
 

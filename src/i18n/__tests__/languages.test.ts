@@ -86,6 +86,16 @@ test('in Japanese the weekday comes last', () => {
   expect(dayTitle('2026-12-31', TODAY)).toBe('2026年12月31日木曜日');
 });
 
+test('a Japanese range has both of its days, and its year in front', () => {
+  setLanguage('ja', []);
+  expect([
+    dateRangeText('2027-10-04', '2027-10-10', TODAY),
+    dateRangeText('2026-12-07', '2026-12-12', TODAY),
+    dateRangeText('2026-06-29', '2026-07-05', TODAY),
+    dateRangeText('2027-06-28', '2027-07-04', TODAY),
+  ]).toEqual(['10月4–10日', '2026年12月7–12日', '2026年6月29日–7月5日', '6月28日–7月4日']);
+});
+
 test.each([
   ['en-GB', '3,650 changes waiting'],
   ['en-DE', '3.650 changes waiting'],
