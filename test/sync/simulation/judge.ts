@@ -102,12 +102,16 @@ function judgePart(trial: Trial, row: LiveRow, part: string) {
   const deletions = trial.diary.about(row, EXISTS).filter(({ value }) => value === 'no');
   for (const lost of entries) {
     if (standing.includes(lost) || !trial.promised.has(lost)) continue;
+    const keepsRow =
+      trial.diary
+        .about(row, EXISTS)
+        .some(({ how, time }) => how === 'edit' && time === lost.time) && lost.how === 'edit';
     const isOvertakenTimer =
       part === 'end' && plain(lost) === 'running' && trial.diary.clashes.had(row, 'timer');
     assert.ok(
       isOvertakenTimer ||
         standing.some((winner) => rightlyBeats(trial, winner, lost)) ||
-        deletions.some((deletion) => lost.how !== 'edit' || couldBeLater(trial, deletion, lost)) ||
+        deletions.some((deletion) => !keepsRow || couldBeLater(trial, deletion, lost)) ||
         mayBeSettled(trial, row, part) ||
         trial.diary.clashes.had(row, 'plan'),
       `A ${row.kind} lost its ${part}`,
