@@ -35,17 +35,14 @@ test('an old chunk that cannot be read is left out after a retry', async ({ app,
   await expect(page.getByText('This morning')).toBeVisible();
 });
 
-test('Statistics waits for its own range alone, and History for everything', async ({
-  app,
-  page,
-}) => {
+test('Statistics and History show their last days while older ones load', async ({ app, page }) => {
   await app.open('/statistics', { rows });
   await page.addInitScript(breakRead, [OCTOBER, 'hangs'] as const);
   await page.reload();
   await expect(page.getByTestId('actual-total')).toHaveText(/40\sm/);
   await app.goToTab('History');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await expect(page.getByText('This morning')).toBeHidden();
+  await expect(page.getByText('This morning')).toBeVisible();
 
   await page.goto(new URL('/session/new', page.url()).href);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
