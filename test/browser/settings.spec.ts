@@ -69,6 +69,8 @@ test('the switches say when they ring next, and work by keyboard', async ({ app,
   const before = page.getByRole('switch', { name: '5 minutes before' });
   await expect(atEnd).toBeChecked();
   await expect(before).not.toBeChecked();
+  await expect(app.text(/^Next at/)).toHaveText(['Next at 15:40', 'Next at 16:10']);
+  await page.getByRole('switch', { name: '30 minutes over' }).press('Enter');
   await expect(app.text(/^Next at/)).toHaveText(['Next at 15:40']);
 
   await before.press('Enter');
