@@ -75,9 +75,9 @@ export function deleteDuplicates(app: App, duplicates: readonly Duplicate[]): vo
     duplicates.map(({ row }) => tombstoneOf(row)),
     'app',
   );
-  duplicates.forEach(({ row, original }, index) => {
+  duplicates.forEach(({ row, original, merges }, index) => {
     const deletion = { before: row, after: deletions[index] ?? row };
-    for (const cause of [row, original])
+    for (const cause of [row, original, ...merges])
       deletionsDueTo.set(cause, [...(deletionsDueTo.get(cause) ?? []), deletion]);
   });
 }

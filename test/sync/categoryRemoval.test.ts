@@ -46,6 +46,21 @@ describe.each(['A', 'B'] as const)('with %s back first', (firstBack) => {
     ]);
   });
 
+  test('Undo of a merge brings back the item and the record that it had made one with others', async () => {
+    const twins = [work, study].flatMap((category) => [
+      aPlanItem(category, '15:00', 60),
+      aRecord(category, '08:00', '08:30'),
+    ]);
+    const { a, b, meet } = await pairApart(home, twins, firstBack);
+    const undo = mergeCategory(a.app, study, work);
+    await meet();
+    expect([minutesOn(b), b.data().plan.all.length]).toEqual([['Work 30'], 1]);
+
+    expect(undo()).toBe(true);
+    await meet();
+    expect([minutesOn(b), b.data().plan.all.length]).toEqual([['Work 30', 'Study 30'], 2]);
+  });
+
   test('Study into Work meets Work into Study: one is left, on its ring, and can be merged on', async () => {
     const thesis = aCategory('Thesis', 3);
     const { a, b, meet } = await pairApart(home, [thesis, ...records], firstBack);

@@ -1,6 +1,6 @@
 import { compareText } from '@/core/text';
 import { canonicalId, type Catalog } from '../categories/catalog';
-import type { FinishedSession, PlanItem } from '../rows';
+import type { Category, FinishedSession, PlanItem } from '../rows';
 import { changedParts, type Part } from './parts';
 
 /** A record that was timed and a copy that was typed or imported differ in these, and are one. */
@@ -37,7 +37,17 @@ export interface Duplicate {
   readonly row: Timed;
   /** The row that it repeats, which stays. */
   readonly original: Timed;
+  /** The merged categories without which the two might differ. */
+  readonly merges: readonly Category[];
 }
+
+const mergesBetween = (a: Timed, b: Timed, catalog: Catalog): Category[] =>
+  a.categoryId === b.categoryId
+    ? []
+    : catalog.stored.filter(
+        ({ id, mergedInto }) =>
+          mergedInto && canonicalId(catalog, id) === canonicalId(catalog, a.categoryId),
+      );
 
 /** Most pulls bring nothing, and need not walk ten years again. */
 const foundCleanWith = new WeakMap<readonly Timed[], Catalog>();
@@ -55,7 +65,8 @@ export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Dupli
     const peers = rows.slice(from, to).sort(worthiestFirst);
     for (const row of peers) {
       const original = peers.find((peer) => areOne(peer, row, catalog)) ?? row;
-      if (original !== row) duplicates.push({ row, original });
+      if (original !== row)
+        duplicates.push({ row, original, merges: mergesBetween(row, original, catalog) });
     }
   }
   if (duplicates.length === 0) foundCleanWith.set(rows, catalog);

@@ -56,7 +56,7 @@ export const settings = {
   'privacy.intro': 'Sweephand has no account, adverts, analytics or tracking.',
   'privacy.device.title': 'On this device',
   'privacy.device.text':
-    'Your categories, records, notes, plans and settings are stored here. Your phone’s own backup includes them, if you use it. Deleting the app removes them from the device.',
+    'Your categories, records, notes, plans and settings are stored here. So is the name of a deleted category, in case another device has records of it. Your phone’s own backup includes them, if you use it. Deleting the app removes them from the device.',
   'privacy.sync.title': 'Only if you turn on sync',
   'privacy.sync.text':
     'Until then, the app sends nothing. With sync on, the same data goes to the server named under Sync, and anyone who has your key can read and change it. You can erase the server’s copy there.',
