@@ -1,4 +1,5 @@
 import type { Steps } from '@/core/steps';
+import { BackupTooLarge } from '@/domain/files/backup';
 import { t } from '@/i18n/strings';
 import type { FileKind, NewFile } from '@/services/files';
 import type { App } from '@/state/app';
@@ -49,9 +50,10 @@ export async function shareFile(app: App, file: FileToShare): Promise<boolean> {
     made = await written(app, file);
     await made?.share();
     return made !== null;
-  } catch {
+  } catch (error) {
     const action = { label: t('common.tryAgain'), run: file.tryAgain };
-    showToast({ text: t(made ? 'export.failed' : 'export.notWritten'), action });
+    if (error instanceof BackupTooLarge) showToast({ text: t('backup.tooLarge') });
+    else showToast({ text: t(made ? 'export.failed' : 'export.notWritten'), action });
     return false;
   } finally {
     isSharing = false;

@@ -2,7 +2,9 @@ import { eachSlice, type Steps } from '@/core/steps';
 import type { IsoTime } from '@/core/time';
 import type { Envelope } from '../envelope';
 import type { Row } from '../rows';
+import { EARLIEST_STAMP } from '../stamps';
 import { isLive, type UserData } from '../userData';
+import { isTooLarge, MAX_FILE_ROWS } from './fileText';
 
 /** A new field or kind needs no new version: an older app keeps those as they came. */
 export const BACKUP_VERSION = 1;
@@ -13,9 +15,17 @@ export const isBackup = (text: string): boolean => /^\{\s*"sweephandBackup"/.tes
 const isOnTimeline = (row: Row): boolean =>
   isLive(row, 'planItem') || (isLive(row, 'session') && row.state === 'finished');
 
+/** What an undone import leaves of each row. */
+const wasNeverHad = (row: Row): boolean => row.deleted && row.updatedAt === EARLIEST_STAMP;
+
 /** Plan items and records last and oldest first, which is the quickest order to store them in. */
 export const inBackupOrder = (rows: readonly Row[], { plan, sessions }: UserData): Envelope[] =>
-  rows.filter((row) => !isOnTimeline(row)).concat(plan.all, sessions.finished.all);
+  rows
+    .filter((row) => !isOnTimeline(row) && !wasNeverHad(row))
+    .concat(plan.all, sessions.finished.all);
+
+/** Better no file than one that is found to be useless on the day that it is needed. */
+export class BackupTooLarge extends Error {}
 
 /** JSON Lines, so that it is written and read in slices, and one damaged line costs one row. */
 export function* writeBackup(
@@ -23,7 +33,13 @@ export function* writeBackup(
   madeAt: IsoTime,
   append: (text: string) => void,
 ): Steps<void> {
-  const lineOf = (value: object): string => `${JSON.stringify(value)}\n`;
-  append(lineOf({ sweephandBackup: BACKUP_VERSION, madeAt, rowCount: rows.length }));
-  yield* eachSlice(rows, (slice) => append(slice.map(lineOf).join('')));
+  let size = 0;
+  function write(values: readonly object[]): void {
+    const text = values.map((value) => `${JSON.stringify(value)}\n`).join('');
+    size += new TextEncoder().encode(text).length;
+    if (rows.length > MAX_FILE_ROWS || isTooLarge(size)) throw new BackupTooLarge();
+    append(text);
+  }
+  write([{ sweephandBackup: BACKUP_VERSION, madeAt, rowCount: rows.length }]);
+  yield* eachSlice(rows, write);
 }

@@ -31,6 +31,7 @@ export const files = {
   'backup.about':
     'One file with every category, record, plan item and setting. Your sync key is never in it.',
   'backup.action': 'Back up everything',
+  'backup.tooLarge': 'This is too much for one backup. Use sync, or export a year at a time.',
   'backup.never': 'No backup made on this device yet',
   'backup.last.today': 'Last made today at {time}',
   'backup.last': 'Last made on {date}',

@@ -16,6 +16,7 @@ import { commit } from '../commit';
 import { restore } from '../importing/restore';
 import { deleteRecord } from '../recordActions';
 import { changeSettings } from '../settingsActions';
+import { toastStore } from '../toastStore';
 
 const work = aCategory('Work', 1, { glyph: { from: 'a later version' } });
 const study = aCategory('Übung 勉強', 2);
@@ -147,6 +148,24 @@ test('Undo spares a record that has been edited since, with its category, and sa
   await undoImportOn(device);
   expect(liveRowsOn(device)).toMatchObject([study, { id: lesson.id, note: 'Keep this' }]);
   expect(statusOn(device)).toEqual({ stage: 'undone', isWhole: false });
+});
+
+test('an undone import takes up no room in a backup', async () => {
+  const device = await testDevice();
+  await restoreOn(device, await aBackup());
+  await undoImportOn(device);
+  expect(previewOn(device, await backupOf(device)).backup.rows).toEqual([]);
+});
+
+test('a backup that would be refused for its size is not made', async () => {
+  const device = await testDevice();
+  const text = '勉'.repeat(5000);
+  device.app.archive.keepAside(
+    Array.from({ length: 7000 }, () => ({ ...goal, id: nextId(), text })),
+  );
+  expect(await backupOf(device)).toBe('');
+  expect(toastStore.getState().message.text).toMatch(/too much for one backup/);
+  expect(device.app.hints.getState().lastBackupAt).toBeFalsy();
 });
 
 describe('a long restore', () => {
