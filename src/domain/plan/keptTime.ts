@@ -4,7 +4,7 @@ import { lengthOf, MINUTE, type Instant } from '@/core/time';
 import { MAX_PLAN_MIN, MIN_PLAN_MIN, PLAN_STEP_MIN } from '../limits';
 import type { PlanItem } from '../rows';
 import type { SpanData } from '../userData';
-import { usualStartOf, usualTimeOf, type PlanDraft } from './planItem';
+import { DUE_WITHIN_MS, usualStartOf, usualTimeOf, type PlanDraft } from './planItem';
 import { planItemSpan, planItemsStartingIn } from './planTimeline';
 import { SERIES_MEMORY_MS, type SeriesItem } from './series';
 import { isStartable, planAsLived, type JudgedItem, type LivedSession } from './verdicts';
@@ -50,12 +50,13 @@ export function keptTimeOf(
     past.durationMin === item.durationMin &&
     usualTimeOf(past, zone).minute === usualTimeOf(item, zone).minute;
 
-  const times = lastTimes(item, data, now).flatMap(({ item: past, verdict, doneBy }) => {
+  const times = lastTimes(item, data, now).flatMap(({ item: past, doneBy }) => {
     const [first] = doneBy;
     if (!first || !wasPlannedAlike(past)) return [];
     const delayMs = first.done[0]?.item === past ? first.start - usualStartOf(past) : 0;
     const minutes = sum(doneBy.map((lived) => minutesSpentOn(past, lived)));
-    const isOffPlan = verdict === 'late' || minutes >= past.durationMin + PLAN_STEP_MIN;
+    // Against its usual start, since an item that "Move later" pushes every time is kept, yet late.
+    const isOffPlan = delayMs > DUE_WITHIN_MS || minutes >= past.durationMin + PLAN_STEP_MIN;
     return { delayMs, minutes, isOffPlan };
   });
   if (times.filter(({ isOffPlan }) => isOffPlan).length < TIMES_OFF_PLAN) return null;

@@ -31,6 +31,10 @@ export function comingItems(data: SpanData, now: Instant, zone: Zone): PlanItem[
     .map(({ item }) => item);
 }
 
+/** A drag at 11:00:20 is in the way of the item at 11:00 as much as one at 10:59. */
+export const itemsReachedBy = (data: SpanData, { start, end }: Span, now: Instant): PlanItem[] =>
+  waitingItems(data, { start: floorToMinute(start), end }, now);
+
 /** The first item that starts during the activity, and that neither it nor any session does. */
 export function intrusionOf(
   data: SpanData,
@@ -38,9 +42,7 @@ export function intrusionOf(
   now: Instant,
 ): Intrusion | null {
   const done = keepingOf(activity, data, now).done.map(({ item }) => item);
-  // A drag at 11:00:20 is in the way of the item at 11:00 as much as one at 10:59.
-  const reached = { start: floorToMinute(activity.start), end: activity.end };
-  const item = waitingItems(data, reached, now).find((next) => !done.includes(next));
+  const item = itemsReachedBy(data, activity, now).find((next) => !done.includes(next));
   const ms = item ? floorToMinute(activity.end - fromIso(item.start)) : 0;
   return item && ms > 0 ? { item, ms } : null;
 }

@@ -3,8 +3,8 @@ import { floorToMinute, fromIso, MINUTE, type Instant } from '@/core/time';
 import type { PlanItem } from '../rows';
 import type { SpanData } from '../userData';
 import { DUE_WITHIN_MS, movedPlanItem } from './planItem';
-import { activitySpanOf } from './planKeeping';
-import { intrusionOf, midnightAfter, waitingItems } from './restOfDay';
+import { planItemSpan } from './planTimeline';
+import { itemsReachedBy, midnightAfter, waitingItems } from './restOfDay';
 import { livedSessions, type LivedSession } from './verdicts';
 
 /** After this long, the user has dealt with the delay some other way. */
@@ -37,6 +37,14 @@ function afterLateStart(timer: LivedSession, before: readonly LivedSession[]): S
   return ms > 0 ? { id, cause: 'lateStart', item: planned.item, delayMs, ms } : null;
 }
 
+/** Lunch that is planned inside a working day was not delayed by it, however long the day ran. */
+const itemHeldUpBy = (lived: LivedSession, data: SpanData, now: Instant): PlanItem | undefined =>
+  itemsReachedBy(data, lived, now).find((item) =>
+    lived.done.every(
+      ({ start, end }) => planItemSpan(item).end > end || fromIso(item.start) < start,
+    ),
+  );
+
 /** The item goes to when the user is free: now, or the end of the timer that they switched to. */
 function afterOverrun(
   data: SpanData,
@@ -51,12 +59,12 @@ function afterOverrun(
     records.findLastIndex(({ begun }) => begun.length > 0),
     records.findIndex(({ session }) => session.id === answeredId) + 1,
   );
-  for (const { session } of records.slice(firstOpen)) {
-    const intrusion = !session.unplanned && intrusionOf(data, activitySpanOf(session, now), now);
-    if (!intrusion) continue;
-    const { item, ms: delayMs } = intrusion;
+  for (const lived of records.slice(firstOpen)) {
+    const item = !lived.session.unplanned && itemHeldUpBy(lived, data, now);
+    if (!item) continue;
+    const delayMs = floorToMinute(lived.end - fromIso(item.start));
     const ms = floorToMinute(freeAt - fromIso(item.start));
-    return { id: session.id, cause: 'overrun', item, delayMs, ms };
+    if (delayMs > 0) return { id: lived.session.id, cause: 'overrun', item, delayMs, ms };
   }
   return null;
 }
@@ -65,9 +73,17 @@ const restFrom = (data: SpanData, item: PlanItem, now: Instant, zone: Zone): Pla
   waitingItems(data, { start: fromIso(item.start), end: midnightAfter(now, zone) }, now);
 
 /** None once the shift has been accepted. */
-function itemsToMove(data: SpanData, { id, item }: Shift, now: Instant, zone: Zone): PlanItem[] {
-  const items = restFrom(data, item, now, zone);
-  return items.some(({ movedFor }) => movedFor === id) ? [] : items;
+function itemsToMove(data: SpanData, shift: Shift, now: Instant, zone: Zone): PlanItem[] {
+  const items = restFrom(data, shift.item, now, zone);
+  if (items.some(({ movedFor }) => movedFor === shift.id)) return [];
+  // Bed at 23:30 stays rather than go to tomorrow, and so does whatever would then pass it.
+  const limit = items
+    .map(({ start }) => fromIso(start))
+    .reduceRight(
+      (next, start) => (start + shift.ms < next ? next : start),
+      midnightAfter(now, zone),
+    );
+  return items.filter(({ start }) => fromIso(start) < limit);
 }
 
 /** The move that would make room for today's plan again, after an overrun or a late start. */
@@ -87,11 +103,8 @@ export function shiftToOffer(
       : afterOverrun(data, lately, now, answeredId);
   if (!shift || shift.id === answeredId) return null;
 
-  const last = itemsToMove(data, shift, now, zone).at(-1);
-  const isToday = (time: Instant): boolean => dayOf(time, zone) === dayOf(now, zone);
-  const staysToday =
-    last && [fromIso(shift.item.start), fromIso(last.start) + shift.ms].every(isToday);
-  return staysToday ? shift : null;
+  const isTodays = dayOf(fromIso(shift.item.start), zone) === dayOf(now, zone);
+  return isTodays && itemsToMove(data, shift, now, zone).length > 0 ? shift : null;
 }
 
 /** Today's items from the delayed one on that have not been begun, each later by as much. */

@@ -45,3 +45,12 @@ test('working on through the next item is not running long', () => {
 test('the offer goes once the series has another time', () => {
   expect(offerAfter(Array(5).fill(LATE), { coming: itemOn(8, '09:20') })).toBeNull();
 });
+
+test('an item that was moved later each time, and then begun on the dot, has started late', () => {
+  const rows = [3, 4, 5].flatMap((date) => [
+    { ...itemOn(date, '09:25'), usualStart: itemOn(date).start },
+    aRecord(study, `${dayOf(date)}T09:25Z`, `${dayOf(date)}T10:25Z`),
+  ]);
+  const kept = keptTimeOf(itemOn(8), dataOf(study, ...rows), at('08:00'), 'UTC');
+  expect(kept).toEqual(offer('09:25', 60));
+});

@@ -44,3 +44,20 @@ test('last night’s item, begun after midnight, does not move the whole new day
   ];
   expect(offeredAt('00:10', [...plan, ...night])).toBeNull();
 });
+
+test('an item that would pass midnight stays, and the rest of the day still moves', () => {
+  const bed = aPlanItem(rest, '23:30', 480);
+  const late = aRunningSession(study, '10:40', '11:40');
+  expect(offeredAt('10:40', [...plan, bed, late])).toEqual(['11:40']);
+  expect(offeredAt('10:40', [plan[0], aPlanItem(study, '23:00', 20), bed, late])).toBeNull();
+});
+
+test('an untimed lunch inside a working day moves nothing, and hides no real overrun', () => {
+  const day = [
+    aPlanItem(work, '09:00', 480),
+    aPlanItem(rest, '12:00', 30),
+    aPlanItem(study, '17:15', 60),
+  ];
+  expect(offeredAt('17:00', [...day, aRecord(work, '09:00', '17:00')])).toBeNull();
+  expect(offeredAt('17:35', [...day, aRecord(work, '09:00', '17:35')])).toEqual(['17:35']);
+});
