@@ -12,7 +12,7 @@ import {
   type Repeat,
   type SeriesItem,
 } from '@/domain/plan/series';
-import { changedSeries } from '@/domain/plan/seriesChange';
+import { changedSeries, isOver } from '@/domain/plan/seriesChange';
 import type { Row } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';
 import { zoneOf } from './app';
@@ -37,9 +37,9 @@ function asCutShort(app: LoadedApp, seriesId: string, { count, undo }: PlanChang
   return { count, undo: () => [reopen(), undo()].every(Boolean) };
 }
 
-function endSeriesAt(app: LoadedApp, item: SeriesItem, inItsPlace: Row): PlanChange {
+function endSeriesAt(app: LoadedApp, item: SeriesItem, inItsPlace: readonly Row[]): PlanChange {
   const following = followingItems(item, app.data.getState().all, app.now());
-  const change = changePlan(app, [inItsPlace, ...following.map(tombstoneOf)]);
+  const change = changePlan(app, [...inItsPlace, ...following.map(tombstoneOf)]);
   return asCutShort(app, item.series.id, change);
 }
 
@@ -75,13 +75,14 @@ export function changeSeries(
 export function stopRepeating(app: LoadedApp, draft: PlanDraft, id: string): PlanChange {
   const item = currentItem(app, id);
   return isInSeries(item)
-    ? endSeriesAt(app, item, { ...editedPlanItem(item, draft, zoneOf(app)), series: null })
+    ? endSeriesAt(app, item, [{ ...editedPlanItem(item, draft, zoneOf(app)), series: null }])
     : savePlanItem(app, draft, { id });
 }
 
 export function deleteWithFollowing(app: LoadedApp, id: string): PlanChange | undefined {
   const item = currentItem(app, id);
-  return isInSeries(item) ? endSeriesAt(app, item, tombstoneOf(item)) : undefined;
+  if (!isInSeries(item)) return undefined;
+  return endSeriesAt(app, item, isOver(item, app.now()) ? [] : [tombstoneOf(item)]);
 }
 
 /** Takes the item that was shown as the last, so that a second press adds nothing. */

@@ -1,9 +1,11 @@
 import { instantAt, wallTimeOf, type Zone } from '@/core/calendar';
 import { addDays, daysBetween, weekdayIndex, type Day } from '@/core/days';
 import { groupsOf } from '@/core/groups';
-import type { Row, PlaceInSeries } from '../rows';
+import type { Instant } from '@/core/time';
+import type { PlaceInSeries, PlanItem, Row } from '../rows';
 import { tombstoneOf } from '../stamps';
 import { draftOf, editedPlanItem, usualTimeOf, type PlanDraft, type Planning } from './planItem';
+import { planItemSpan } from './planTimeline';
 import {
   bySeriesDay,
   carriedOn,
@@ -13,6 +15,10 @@ import {
   type Repeat,
   type SeriesItem,
 } from './series';
+import { isStarted } from './verdicts';
+
+/** "This and following" leaves such an item as it was, even the one that was opened. */
+export const isOver = (item: PlanItem, now: Instant): boolean => planItemSpan(item).end <= now;
 
 /** How many days later the items of a weekday go. */
 type DayShift = (weekday: number) => number;
@@ -101,8 +107,10 @@ export function changedSeries(
     .map(([one]) => one)
     .sort(bySeriesDay);
   const staying = new Set(oneADay);
+  // This morning's lecture, if it was missed, can still be put off until the afternoon.
+  const isSettled = isOver(item, now) && (isOver(first, now) || isStarted(item, data, now));
   return [
-    ...oneADay,
+    ...oneADay.filter((one) => one !== first || !isSettled),
     ...following.filter((other) => !staying.has(other)).map(tombstoneOf),
     ...carriedOn(oneADay, until, planning).filter(({ series }) => series.day > lastDay),
   ];

@@ -4,7 +4,7 @@ import { isInSeries, type Repeat } from '@/domain/plan/series';
 import type { PlanItem } from '@/domain/rows';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
-import { whenLoaded } from '@/state/loadData';
+import { whenLoaded, type LoadedApp } from '@/state/loadData';
 import {
   currentItem,
   deletePlanItem,
@@ -35,6 +35,17 @@ export function saveAndTell(app: App, draft: PlanDraft, id?: string): void {
   if (id) offerUndo(t('plan.changed'), undo);
 }
 
+function changeFollowing(
+  app: LoadedApp,
+  draft: PlanDraft,
+  change: Partial<Repeat> & { readonly id: string },
+  text: string,
+): void {
+  const opened = currentItem(app, change.id);
+  const { undo } = changeSeries(app, draft, change);
+  offerUndo(currentItem(app, change.id) === opened ? t('series.changedComing') : text, undo);
+}
+
 export async function repeatAndTell(
   app: App,
   draft: PlanDraft,
@@ -51,7 +62,7 @@ export async function repeatAndTell(
       return offerUndo(t('series.started', { date: dateTextNow(app, change.until) }), undo);
     }
     case 'changeSeries':
-      return offerUndo(t('series.changed'), changeSeries(loaded, draft, change).undo);
+      return changeFollowing(loaded, draft, change, t('series.changed'));
     case 'stopRepeating':
       return offerUndo(t('series.stopped'), stopRepeating(loaded, draft, change.id).undo);
   }
@@ -68,11 +79,11 @@ export async function moveAndTell(app: App, held: PlanItem, start: Instant): Pro
 
   const loaded = scope === 'following' && (await whenLoaded(app));
   const item = currentItem(app, held.id);
-  const undo =
-    loaded && item
-      ? changeSeries(loaded, { ...draftOf(item), start }, { id: item.id }).undo
-      : movePlanItem(app, held.id, start);
-  if (undo) offerUndo(t('plan.moved', words), undo);
+  const text = t('plan.moved', words);
+  if (loaded && item)
+    return changeFollowing(loaded, { ...draftOf(item), start }, { id: item.id }, text);
+  const undo = movePlanItem(app, held.id, start);
+  if (undo) offerUndo(text, undo);
 }
 
 export async function deleteAndTell(app: App, item: PlanItem, scope: Scope): Promise<void> {

@@ -52,6 +52,8 @@ export const plan = {
   'series.scope.single': 'This one',
   'series.scope.following': 'This and following',
   'series.changed': 'Changed this and the following ones',
+  // In place of the above, when the item that was opened is over and so stays as it was.
+  'series.changedComing': 'Changed the ones still to come',
   'series.stopped': 'It no longer repeats',
   'series.deleted.one': 'Deleted 1 item from the plan',
   'series.deleted.other': 'Deleted {count, number} items from the plan',
@@ -60,6 +62,12 @@ export const plan = {
   'series.carriedOn': 'Carried on until {date}',
   'series.letEnd': 'Let it end',
   'series.ends': '{name} ends on {date}',
+  // Several repeating items run out in the same week, as at the end of a term.
+  'series.several.title.one': '{name} and 1 more',
+  'series.several.title.other': '{name} and {count, number} more',
+  'series.several.ending': 'They end by {date}',
+  'series.several.letEnd': 'Let them end',
+  'series.several.hint': 'Choose the ones to repeat for 12 more weeks.',
   'series.kept': 'Lately this has begun at {time} and taken {duration, length}.',
   'series.kept.accept': 'Plan it that way',
 

@@ -4,7 +4,7 @@ import { DAY, fromIso, HOUR, toIso } from '@/core/time';
 import { draftOf } from '@/domain/plan/planItem';
 import { endingSeries, untilProblem } from '@/domain/plan/series';
 import { rowSchema } from '@/domain/rowSchema';
-import { aCategory, aPlanItem, at, iso } from '@test/rows';
+import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import { timetable, weeks } from '@test/timetable';
 import { copyWeekBefore, deletePlanItem, movePlanItem } from '../planActions';
@@ -99,6 +99,32 @@ test('a change passes on only what it changes, and brings back no deleted week',
     ...weeks(4, undefined),
     ...weeks(23, 'Room 12'),
   ]);
+});
+
+describe('"This and following" from a Monday that is over', () => {
+  const attended = aRecord(study, '2027-01-11T09:00Z', '2027-01-11T10:30Z');
+
+  test.each([
+    ['leaves it, if it was kept', [attended], 6, 'Mon 09:00'],
+    ['leaves it, if its new time is over too', [], 1, 'Mon 09:00'],
+    ['puts it off, if it was missed and can still be done', [], 6, 'Mon 15:00'],
+  ])('%s', async (_, records, hours, first) => {
+    const { device, monday, change } = await aTerm(records);
+    device.setTime('2027-01-11T12:00Z');
+    change(monday(1), { later: hours * HOUR });
+    expect(timetable(device).slice(0, 3)).toEqual([
+      first,
+      `Wed ${9 + hours}:00`,
+      `Mon ${9 + hours}:00`,
+    ]);
+  });
+
+  test('deletes only the ones to come', async () => {
+    const { device, app, monday } = await aTerm([attended]);
+    device.setTime('2027-01-11T12:00Z');
+    expect(deleteWithFollowing(app, monday(1).id).count).toBe(27);
+    expect(timetable(device)).toEqual(['Mon 09:00']);
+  });
 });
 
 test('its days and its end can be changed, and it goes on as it last was', async () => {
