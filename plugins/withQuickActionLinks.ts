@@ -25,9 +25,12 @@ const ANDROID_METHODS = `  private fun asLink(intent: android.content.Intent): a
     super.onNewIntent(asLink(intent))
   }`;
 
-/** Android hands a remade activity its first intent again, which would start another timer. */
+/**
+ * From Recents, or after a change of font size, Android hands the activity its last intent again,
+ * also one that was set here. Its link would start another timer.
+ */
 const ANDROID_LAUNCH = `    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
-    if (savedInstanceState == null && !isFromRecents) setIntent(asLink(intent))`;
+    if (savedInstanceState != null || isFromRecents) intent.setData(null) else setIntent(asLink(intent))`;
 
 function insertBefore(file: { contents: string }, anchor: RegExp, tag: string, code: string): void {
   const options = { src: file.contents, newSrc: code, anchor, tag, offset: 0, comment: '//' };

@@ -62,6 +62,12 @@ export async function androidChecks(project: string): Promise<Checks> {
         'super.onNewIntent(asLink(intent))',
       ]),
 
+    'forgets the link that launched it before a remade activity can read it': () =>
+      assert.match(
+        read('java/app/sweephand/MainActivity.kt'),
+        /savedInstanceState != null \|\| isFromRecents\) intent\.setData\(null\).*super\.onCreate/s,
+      ),
+
     'lays out left to right in every language': () =>
       assert.match(read('res/values/strings.xml'), /"ExpoLocalization_supportsRTL"[^>]*>false</),
 
