@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileKind, Files } from '@/services/files';
 
@@ -7,6 +7,16 @@ const MIME_TYPES: Record<FileKind, string> = {
   // JSON Lines has no registered type, and Android offers only the apps that take the one named.
   backup: 'application/octet-stream',
 };
+
+/** On a full iPhone, `file.write` with `append` raises an exception that Swift cannot catch. */
+function append(file: File, text: string): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
 
 export const files: Files = {
   create(name, kind) {
@@ -17,7 +27,7 @@ export const files: Files = {
     const file = new File(folder, name);
     file.create();
     return {
-      append: (text) => file.write(new TextEncoder().encode(text), { append: true }),
+      append: (text) => append(file, text),
       share: () => shareAsync(file.uri, { mimeType: MIME_TYPES[kind], dialogTitle: name }),
     };
   },

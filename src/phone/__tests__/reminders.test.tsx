@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
+import { addDays } from '@/core/days';
 import { chooseLanguage } from '@/state/followLanguage';
 import { changeSettings } from '@/state/settingsActions';
 import * as library from '@test/fakeNotifications';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
-import { aCategory, aSettingsRow, at } from '@test/rows';
+import { aCategory, aPlanItem, aSettingsRow, at } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { extendSession, startSession, stopSession } from '@test/timerSteps';
@@ -51,6 +52,25 @@ test('a first start prompts, and sets two time-sensitive reminders whose buttons
     { buttonTitle: 'Stop', options: { opensAppToForeground: true } },
     { buttonTitle: 'Extend +15 m', options: { opensAppToForeground: true } },
   ]);
+});
+
+test('a year’s plan fills the system’s room but for the timer’s, and names its button sparingly', async () => {
+  const days = Array.from({ length: 365 }, (_, index) => addDays('2027-01-08', index));
+  const named = jest.spyOn(system.categories, 'set');
+  const { app } = await testDevice({
+    rows: [study, ...days.map((day) => aPlanItem(study, `${day}T09:00Z`, 60))],
+    services: { reminders, clock: { now: clock.now, local: () => ({ zone: 'UTC' }) } },
+  });
+  changeSettings(app, { remindOfPlan: true, remindBefore5: true, remindOver30: true });
+  startSession(app, { categoryId: study.id, durationMin: 50 });
+  await settled();
+
+  expect(system.pending.size).toBe(IS_IOS ? 64 : 400);
+  expect(ringTimes().slice(0, 4)).toEqual(
+    ['10:45', '10:50', '11:20', '2027-01-08T09:00Z'].map((time) => at(time)),
+  );
+  expect(system.categories.get('startItem')).toMatchObject([{ buttonTitle: 'Start now' }]);
+  expect(named.mock.calls.length).toBeLessThan(20);
 });
 
 test.each([
