@@ -59,7 +59,10 @@ export const clippings = (page: Page, userTexts: string[]) =>
       for (let node = texts.nextNode(); node; node = texts.nextNode()) {
         const { textContent: text, parentElement: holder } = node;
         if (!isShown(holder)) continue;
-        const usersPart = mayBeShortened.find((each) => text.includes(each)) ?? '';
+        const isAllUsers = text.split(' · ').every((fact) => mayBeShortened.includes(fact));
+        const usersPart = isAllUsers
+          ? text
+          : (mayBeShortened.find((each) => text.includes(each)) ?? '');
         const usersFrom = text.indexOf(usersPart);
         const lost = [...text.matchAll(/[^\s\p{Cf}]+/gu)].filter(({ 0: word, index }) => {
           const range = new Range();
