@@ -4,7 +4,7 @@ import type { Instant, IsoTime } from '@/core/time';
 import type { Disk } from '@/data/disk';
 import { RowArchive } from '@/data/rowArchive';
 import { nothingLoaded, type PartialData } from '@/domain/partialData';
-import type { Whereabouts } from '@/domain/plan/travel';
+import type { DeviceZones } from '@/domain/plan/travel';
 import type { ClockWatch } from '@/domain/sessions/clockWatch';
 import type { ReminderPermission } from '@/services/reminderScheduler';
 import type { Services } from '@/services/services';
@@ -35,7 +35,7 @@ export interface Hints {
   readonly lostTimerId?: string;
   readonly clockWatch?: ClockWatch;
   /** The zone last seen, and whether the offer that came with it is still open. */
-  readonly travel?: Whereabouts & { readonly isUnanswered: boolean };
+  readonly travel?: DeviceZones & { readonly isUnanswered: boolean };
   /** When a backup last reached the share sheet. */
   readonly lastBackupAt?: IsoTime;
 }

@@ -49,7 +49,7 @@ function jointCatalog(own: Catalog, rows: readonly Row[]): Catalog {
 const startOf = (row: Timed): IsoTime => (row.kind === 'session' ? row.actualStart : row.start);
 
 /** Whether the device has the same record or plan item under another id. */
-function hasTwin(row: LiveRow, { plan, sessions }: UserData, catalog: Catalog): boolean {
+function hasDuplicate(row: LiveRow, { plan, sessions }: UserData, catalog: Catalog): boolean {
   if (row.kind !== 'planItem' && !(row.kind === 'session' && row.state === 'finished'))
     return false;
   const all: readonly Timed[] = row.kind === 'session' ? sessions.finished.all : plan.all;
@@ -84,7 +84,7 @@ export function* planRestore(
       const merged = mergeRow(row, own, '') as LiveRow;
       return merged !== own && changedParts(own, merged).length > 0 ? 'updated' : 'alreadyHere';
     }
-    if (hasTwin(row, data, catalog)) return 'alreadyHere';
+    if (hasDuplicate(row, data, catalog)) return 'alreadyHere';
     if (own && wasDeletedByHand(own, row)) return 'deletedSince';
     return row.kind === 'category' && ownNames.has(nameKey(row.name)) ? 'namesakes' : 'added';
   }

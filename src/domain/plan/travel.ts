@@ -6,7 +6,7 @@ import { DUE_WITHIN_MS, movedPlanItem, zoneOfItem } from './planItem';
 import { onwardFrom, planItemsStartingIn } from './planTimeline';
 import { isStarted } from './verdicts';
 
-export interface Whereabouts {
+export interface DeviceZones {
   readonly zone: Zone;
   /** The first zone that this device knew. An item that names no zone was planned there. */
   readonly homeZone: Zone;
@@ -22,7 +22,7 @@ export const spanOfTravel = (now: Instant): Span => onwardFrom(now - 2 * DAY);
 export function* itemsAtClockTimes(
   data: SpanData,
   now: Instant,
-  { zone, homeZone }: Whereabouts,
+  { zone, homeZone }: DeviceZones,
 ): Generator<PlanItem> {
   for (const item of planItemsStartingIn(data.plan, spanOfTravel(now))) {
     const from = zoneOfItem(item, homeZone);
@@ -36,5 +36,5 @@ export function* itemsAtClockTimes(
   }
 }
 
-export const hasClockTimesToKeep = (data: SpanData, now: Instant, where: Whereabouts): boolean =>
+export const hasClockTimesToKeep = (data: SpanData, now: Instant, where: DeviceZones): boolean =>
   !itemsAtClockTimes(data, now, where).next().done;

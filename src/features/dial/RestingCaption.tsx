@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/text/Text';
 import { spanOfDays } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
-import type { Outlook } from '@/domain/plan/outlook';
+import type { PlanEnd } from '@/domain/plan/planEnd';
 import { actualMsDuring } from '@/domain/statistics/totals';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
@@ -11,9 +11,9 @@ import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { dotted, t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
-import { useOutlook } from './useOutlook';
+import { usePlanEnd } from './usePlanEnd';
 
-function outlookText({ plannedEnd, likelyEnd }: Outlook, local: LocalClock): string {
+function planEndText({ plannedEnd, likelyEnd }: PlanEnd, local: LocalClock): string {
   const time = timeText(plannedEnd, local);
   return likelyEnd === null
     ? t('dial.planEnds', { time })
@@ -26,7 +26,7 @@ export function RestingCaption(): ReactNode {
   const local = useLocalClock();
   const now = useThisMinute();
   const today = useToday();
-  const outlook = useOutlook();
+  const planEnd = usePlanEnd();
   const hasSwept = useStore(useApp().hints, (hints) => hints.hasSwept);
   const finished = useDataDuring(
     spanOfDays(today, 1, local.zone),
@@ -37,8 +37,8 @@ export function RestingCaption(): ReactNode {
     [finished, today, local],
   );
   const day = dotted(
-    duration > 0 && t(outlook ? 'dial.recordedBriefly' : 'dial.recordedToday', { duration }),
-    outlook && outlookText(outlook, local),
+    duration > 0 && t(planEnd ? 'dial.recordedBriefly' : 'dial.recordedToday', { duration }),
+    planEnd && planEndText(planEnd, local),
   );
 
   return (

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { outlookOf, type Outlook } from '@/domain/plan/outlook';
+import { planEndOf, type PlanEnd } from '@/domain/plan/planEnd';
 import { comingItems } from '@/domain/plan/restOfDay';
 import type { PlanItem } from '@/domain/rows';
 import { usualPaces } from '@/domain/statistics/habits';
@@ -9,7 +9,7 @@ import { useAllData } from '@/hooks/useDataDuring';
 import { useDataNow } from '@/hooks/useDataNow';
 
 /** When today's plan ends. What is likely waits for the older records, which the paces come from. */
-export function useOutlook(): Outlook | null {
+export function usePlanEnd(): PlanEnd | null {
   const items = useDataNow(comingItems);
   const finished = useAllData(({ sessions }) => sessions.finished);
   const categories = useData((data) => data.categories);
@@ -23,6 +23,6 @@ export function useOutlook(): Outlook | null {
     return category && paces?.get(category);
   }
 
-  const outlook = outlookOf(items ?? [], paceOf, useThisMinute(), useLocalClock().zone);
-  return outlook && !paces ? { ...outlook, likelyEnd: null } : outlook;
+  const planEnd = planEndOf(items ?? [], paceOf, useThisMinute(), useLocalClock().zone);
+  return planEnd && !paces ? { ...planEnd, likelyEnd: null } : planEnd;
 }

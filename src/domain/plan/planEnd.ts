@@ -9,7 +9,7 @@ import { midnightAfter } from './restOfDay';
 const STEP_MS = PLAN_STEP_MIN * MINUTE;
 
 /** When the rest of today's plan is over. */
-export interface Outlook {
+export interface PlanEnd {
   readonly plannedEnd: Instant;
   /** To 5 minutes. Null if that is under 5 minutes off. */
   readonly likelyEnd: Instant | null;
@@ -19,12 +19,12 @@ export interface Outlook {
  * Gives each coming item its category's usual pace. One that runs long holds up the next, a gap
  * takes up the delay, and nothing starts early. Null with nothing left of today.
  */
-export function outlookOf(
+export function planEndOf(
   coming: readonly PlanItem[],
   paceOf: (item: PlanItem) => number | undefined,
   now: Instant,
   zone: Zone,
-): Outlook | null {
+): PlanEnd | null {
   const midnight = midnightAfter(now, zone);
   const items = coming.filter(({ start }) => fromIso(start) < midnight);
   if (items.length === 0) return null;

@@ -1,11 +1,11 @@
 import { aCategory, aPlanItem, at } from '@test/rows';
-import { outlookOf } from '../outlook';
+import { planEndOf } from '../planEnd';
 
 const [slow, quick, unknown] = [aCategory('Work', 1), aCategory('Study', 2), aCategory('Rest', 3)];
 const PACES = { [slow.id]: 1.25, [quick.id]: 0.5 };
 
-const outlookAt = (now, ...planned) =>
-  outlookOf(
+const planEndAt = (now, ...planned) =>
+  planEndOf(
     planned.map((item) => aPlanItem(...item)),
     ({ categoryId }) => PACES[categoryId],
     at(now),
@@ -23,13 +23,13 @@ test.each([
   ['under 5 minutes is not worth saying', [[slow, '09:00', 15]], '09:15', null],
   ['an overdue item starts now', [[unknown, '07:35', 120], [unknown, '09:35', 25]], '10:00', '10:25'],
 ])('%s', (_, planned, plannedEnd, likelyEnd) => {
-  expect(outlookAt('08:00', ...planned)).toEqual({
+  expect(planEndAt('08:00', ...planned)).toEqual({
     plannedEnd: at(plannedEnd),
     likelyEnd: likelyEnd && at(likelyEnd),
   });
 });
 
 test('tonight’s item may end tomorrow, but tomorrow’s is no part of today', () => {
-  expect(outlookAt('22:00', [slow, '23:00', 120]).likelyEnd).toBe(at('2027-01-08T01:30Z'));
-  expect(outlookAt('23:30', [slow, '2027-01-08T00:30Z', 60])).toBeNull();
+  expect(planEndAt('22:00', [slow, '23:00', 120]).likelyEnd).toBe(at('2027-01-08T01:30Z'));
+  expect(planEndAt('23:30', [slow, '2027-01-08T00:30Z', 60])).toBeNull();
 });
