@@ -4,9 +4,11 @@ import { registerRootComponent } from 'expo';
 import { DevRoot } from './DevRoot';
 import { claimCarryingTouches } from './page/carrying';
 import { supportKeyboard } from './page/keyboard';
+import { speakTextLabels } from './page/spokenText';
 import './page/page.css';
 
 supportKeyboard();
 claimCarryingTouches();
+speakTextLabels();
 onLanguageChange(() => (document.documentElement.lang = translator().locale));
 registerRootComponent(DevRoot);

@@ -60,8 +60,7 @@ export const Text = memo(function Text({
         { color: colors[color ?? preset.color], fontFamily: TYPEFACES[weight ?? preset.weight] },
         style,
       ]}
-      // A browser reads a label only on an element that has a role.
-      {...(isPhrase(children) && { role: 'note', 'aria-label': children.spoken })}
+      aria-label={isPhrase(children) ? children.spoken : undefined}
       {...props}
     >
       {isPhrase(children) ? children.shown : children}
