@@ -21,7 +21,15 @@ export const ENGLISH: Language = {
 };
 
 /** In the order that Settings lists them. */
-export const LANGUAGES: readonly Language[] = [ENGLISH];
+export const LANGUAGES: readonly Language[] = [
+  { code: 'de', region: 'DE', name: 'Deutsch', table: () => require('./de').de },
+  ENGLISH,
+  { code: 'es', region: 'ES', name: 'Español', table: () => require('./es').es },
+  { code: 'fr', region: 'FR', name: 'Français', table: () => require('./fr').fr },
+  { code: 'pt', region: 'BR', name: 'Português (Brasil)', table: () => require('./pt').pt },
+  { code: 'ja', region: 'JP', name: '日本語', table: () => require('./ja').ja },
+  { code: 'zh', script: 'Hans', region: 'CN', name: '简体中文', table: () => require('./zh').zh },
+];
 
 /** One of the languages that the user has listed in the device's settings. */
 export interface DeviceLocale {

@@ -1,0 +1,23 @@
+export const reminders = {
+  'reminders.remindAtEnd': '予定の{duration, length}が経ちました。タイマーは動き続けます。',
+  'reminders.remindBefore5': '予定の{duration, length}まで、あと5分です。',
+  'reminders.remindOver30': 'まだ続けていますか？予定の{duration, length}を30分過ぎました。',
+  'reminders.itemStarts': '今から{duration, length}の予定です。',
+  'reminders.itemWaits': '準備ができたら始めましょう。10分前から{duration, length}の予定です。',
+  'reminders.itemGone': 'この予定は変更または削除されました',
+  'reminders.itemBegun': 'この予定は開始済みです',
+  'reminders.channel': 'リマインダー：{sound}',
+
+  'sound.chime': 'チャイム',
+  'sound.marimba': 'マリンバ',
+  'sound.bowl': 'おりん',
+  'sound.harp': 'ハープ',
+  'sound.pulse': 'パルス',
+  'sound.silent': '無音',
+  'sound.chime.detail': '澄んだ2つの下降音',
+  'sound.marimba.detail': '軽やかに弾む木の音',
+  'sound.bowl.detail': '余韻の残るやさしい一打',
+  'sound.harp.detail': '駆け上がる弦の音',
+  'sound.pulse.detail': '控えめな電子音が2回ずつ',
+  'sound.silent.detail': '音を鳴らさずに通知',
+};

@@ -1,0 +1,23 @@
+export const reminders = {
+  'reminders.remindAtEnd': '计划的{duration, length}已到，计时仍在继续。',
+  'reminders.remindBefore5': '计划的{duration, length}还剩5分钟。',
+  'reminders.remindOver30': '还在继续吗？已比计划的{duration, length}超出30分钟。',
+  'reminders.itemStarts': '现在开始，计划用时{duration, length}。',
+  'reminders.itemWaits': '准备好就开始吧：原定10分钟前开始，用时{duration, length}。',
+  'reminders.itemGone': '这项日程已不在此时',
+  'reminders.itemBegun': '这项日程已经开始了',
+  'reminders.channel': '提醒：{sound}',
+
+  'sound.chime': '钟声',
+  'sound.marimba': '马林巴',
+  'sound.bowl': '颂钵',
+  'sound.harp': '竖琴',
+  'sound.pulse': '脉冲',
+  'sound.silent': '无声',
+  'sound.chime.detail': '两个清亮的下行音',
+  'sound.marimba.detail': '轻快跳跃的木音',
+  'sound.bowl.detail': '轻敲一下，余音悠长',
+  'sound.harp.detail': '上行的琴弦声',
+  'sound.pulse.detail': '两组轻柔的嘀嘀声',
+  'sound.silent.detail': '只通知，不响铃',
+};

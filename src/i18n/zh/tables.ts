@@ -1,0 +1,82 @@
+export const tables = {
+  'table.title': '导入记录',
+  'table.fallbackCategory': '导入的记录',
+  'table.continue': '继续',
+  'table.rows.other': '{count, number}行',
+
+  'table.from.sweephand': '来自Sweephand',
+  'table.from.simpleTimeTracker': '来自Simple Time Tracker',
+  'table.from.toggl': '来自Toggl Track',
+  'table.from.clockify': '来自Clockify',
+  'table.from.aTimeLogger': '来自aTimeLogger',
+  'table.from.timeTagger': '来自TimeTagger',
+  'table.from.other': '按所选列读取的表格',
+  'table.added': '{contents}\n{dates}',
+  'table.onRings': '新加入表盘',
+  'table.zone': '时区',
+  'table.zone.detail': '文件未注明时区，将按本机时区读取：{zone}',
+
+  'table.leftOut': '不导入',
+  'table.leftOut.badStart': '无法识别开始时间',
+  'table.leftOut.badEnd': '无法识别结束时间',
+  'table.leftOut.backwards': '结束早于开始',
+  'table.leftOut.ancient': '早于2000年',
+  'table.leftOut.future': '时间在未来',
+  'table.leftOut.tooShort': '不足3分钟',
+  'table.leftOut.repeated': '与前面的行重复',
+  'table.leftOut.deleted': '上次导入后已删除',
+  'table.leftOut.alreadyHere': '已存在',
+
+  'table.kept': '会添加，但建议检查',
+  'table.kept.longName': '分类名称已截为{nameLength, number}个字符',
+  'table.kept.longNote': '备注已截为{noteLength, number}个字符',
+  'table.kept.noCategory': '没有分类，归入“{name}”',
+  'table.kept.badPlan': '无法识别计划，按未计划添加',
+  'table.kept.otherDuration': '时长不一致，以起止时间为准',
+  'table.kept.clockChange': '因夏令时调整，可能相差一小时',
+  'table.kept.overADay': '超过一天',
+  'table.kept.overlap': '与其他记录重叠',
+  'table.reason.detail': '{rows} · {lines}',
+
+  'table.dateOrder.question': '{text}是哪一天？',
+  'table.dateOrder.hint': '它在第{line}行。你的选择将用于文件中的所有日期。',
+  'table.dateOrder.chosen': '日期格式',
+  'table.dateOrder.dayFirst': '日在前',
+  'table.dateOrder.monthFirst': '月在前',
+
+  'table.person.question': '哪些记录是你的？',
+  'table.person.hint': '这个文件包含多个人的时间记录。',
+  'table.person.unnamed': '无姓名',
+  'table.person.chosen': '所属人员',
+  'table.person.more': '如果列表中没有你，请只导出自己的记录，再选择该文件。',
+
+  'table.columns.question': '各列分别是什么？',
+  'table.columns.hint': 'Sweephand不认识这种表格，请核对推测结果。',
+  'table.columns.start': '开始',
+  'table.columns.end': '结束',
+  'table.columns.startDate': '日期',
+  'table.columns.endDate': '结束日期',
+  'table.columns.category': '分类',
+  'table.columns.note': '备注',
+  'table.columns.none': '无',
+  'table.columns.unnamed': '第{number, number}列',
+  'table.columns.example': '例如：{example}',
+  'table.columns.again': '重新选择列',
+  'table.columns.missing': '请选择一列。',
+
+  'table.problem.notATable':
+    '这个文件不是表格，也不是Sweephand备份。请将记录导出为CSV，再选择该文件。',
+  'table.problem.noRows': '文件中没有数据。请选择有记录的时段重新导出。',
+  'table.problem.noStarts':
+    '表格中没有开始时间，而记录需要起止时间。请导出包含两者的详细报告，或用表格软件补上。',
+  'table.problem.noEnds':
+    '表格中没有结束时间，而记录需要起止时间。请导出包含两者的详细报告，或用表格软件补上。',
+  'table.problem.noDates':
+    '表格中有时间，但没有可识别的日期。请用表格软件为每行填上日期，如2027-01-31。',
+  'table.problem.badStarts':
+    '无法识别任何开始时间：第{line}行是“{text}”。请用表格软件将日期写成2027-01-31，时间写成09:30。',
+  'table.problem.openQuote': '第{line}行的引号没有闭合。请补全或删除后重新选择文件。',
+  'table.problem.tooManyRows': '表格超过{rows, number}行。请按更短的时段导出，再逐个导入。',
+  'table.problem.tooManyCategories':
+    '这个表格会添加超过{categories, number}个分类。请检查分类所在的列，或导入更短的时段。',
+};
