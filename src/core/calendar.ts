@@ -1,6 +1,8 @@
 import { FixedOffsetZone, IANAZone } from 'luxon';
 import { addDays, utcDay, utcMidnight, type Day } from './days';
-import { DAY, lengthOf, MINUTE, toIso, type Instant, type Span } from './time';
+import { snap } from './numbers';
+import { remembering } from './remembering';
+import { DAY, lengthOf, MINUTE, SECOND, toIso, type Instant, type Span } from './time';
 
 /** An IANA name such as `Europe/Berlin`. */
 export type Zone = string;
@@ -24,22 +26,34 @@ export const isKnownZone = (name: string): boolean => IANAZone.create(name).isVa
 const lookUpOffset = (instant: Instant, zone: Zone): number =>
   IANAZone.create(zone).offset(instant) * MINUTE;
 
-const midnightOffsets = new Map<string, number>();
+/** No zone changes its clocks twice in this time. */
+const STRETCH_MS = 6 * DAY;
 
-function offsetAtUtcMidnight(midnight: Instant, zone: Zone): number {
-  const key = `${zone} ${midnight}`;
-  const offset = midnightOffsets.get(key) ?? lookUpOffset(midnight, zone);
-  midnightOffsets.set(key, offset);
-  return offset;
+interface Offsets {
+  readonly before: number;
+  readonly changesAt: Instant;
+  readonly after: number;
 }
 
-/** Milliseconds ahead of UTC. Intl is slow, so it is asked once a day unless the clocks change. */
+/** By zone, and then by the number of a stretch since the epoch. Intl is too slow to ask more often. */
+const offsetsIn = remembering((zone: Zone) => {
+  const atStartOf = remembering((stretch: number) => lookUpOffset(stretch * STRETCH_MS, zone));
+  return remembering((stretch: number): Offsets => {
+    const [before, after] = [atStartOf(stretch), atStartOf(stretch + 1)];
+    let [unchangedAt, changesAt] = [stretch * STRETCH_MS, (stretch + 1) * STRETCH_MS];
+    while (before !== after && changesAt - unchangedAt > SECOND) {
+      const middle = snap((unchangedAt + changesAt) / 2, SECOND);
+      if (lookUpOffset(middle, zone) === before) unchangedAt = middle;
+      else changesAt = middle;
+    }
+    return { before, changesAt, after };
+  });
+});
+
+/** Milliseconds ahead of UTC. */
 function offsetAt(instant: Instant, zone: Zone): number {
-  const midnight = Math.floor(instant / DAY) * DAY;
-  const offset = offsetAtUtcMidnight(midnight, zone);
-  return offset === offsetAtUtcMidnight(midnight + DAY, zone)
-    ? offset
-    : lookUpOffset(instant, zone);
+  const { before, changesAt, after } = offsetsIn(zone)(Math.floor(instant / STRETCH_MS));
+  return instant < changesAt ? before : after;
 }
 
 export const dayOf = (instant: Instant, zone: Zone): Day =>

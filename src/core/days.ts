@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { remembering } from './remembering';
 import { DAY, toIso } from './time';
 
@@ -12,8 +11,6 @@ const dayAfterEpoch = remembering((count: number): Day => toIso(count * DAY).sli
 
 export const utcDay = (instant: number): Day => dayAfterEpoch(Math.floor(instant / DAY));
 
-const asDateTime = (day: Day): DateTime => DateTime.fromISO(day, { zone: 'utc' });
-
 /** Date.parse rolls 30 February over into March. Luxon would tell, but slowly for an import. */
 export const isDay = (text: unknown): text is Day =>
   typeof text === 'string' &&
@@ -22,8 +19,12 @@ export const isDay = (text: unknown): text is Day =>
 
 export const addDays = (day: Day, count: number): Day => utcDay(utcMidnight(day) + count * DAY);
 
-export const addMonths = (day: Day, months: number): Day =>
-  utcDay(asDateTime(day).plus({ months }).toMillis());
+/** A month after 31 January is the last of February. */
+export function addMonths(day: Day, months: number): Day {
+  const date = new Date(utcMidnight(day));
+  const [year, month] = [date.getUTCFullYear(), date.getUTCMonth() + months];
+  return utcDay(Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)));
+}
 
 export const daysBetween = (from: Day, to: Day): number =>
   (utcMidnight(to) - utcMidnight(from)) / DAY;

@@ -1,4 +1,4 @@
-import { DAY, overlapOf, type Instant, type Span } from '@/core/time';
+import { DAY, type Instant, type Span } from '@/core/time';
 import type { Row } from './rows';
 import { changedData, NO_DATA, type SpanData, type UserData } from './userData';
 
@@ -10,7 +10,7 @@ export const daysAround = (now: Instant): Span => ({ start: now - 2 * DAY, end: 
 
 /** Whether an answer about `asked` depends on rows that lie in `stored`. */
 export const dependsOn = (asked: Span, stored: Span): boolean =>
-  overlapOf({ start: asked.start - MARGIN_MS, end: asked.end + MARGIN_MS }, stored) > 0;
+  stored.start < asked.end + MARGIN_MS && stored.end > asked.start - MARGIN_MS;
 
 /**
  * What has been loaded so far. The categories, the settings and the running session are always

@@ -1,6 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Zone } from '@/core/calendar';
+import { rememberingLast } from '@/core/remembering';
 import type { Instant, Span } from '@/core/time';
 import { together } from '@/core/together';
 import { daysAround } from '@/domain/partialData';
@@ -8,16 +9,13 @@ import type { SpanData } from '@/domain/userData';
 import { useApp } from './useApp';
 
 type Read<Reading> = (data: SpanData, now: Instant, zone: Zone) => Reading;
-type Inputs = Parameters<Read<unknown>>;
 
-const lastReadings = new WeakMap<Read<unknown>, { inputs: Inputs; reading: unknown }>();
+const sharedReads = new WeakMap<Read<unknown>, Read<unknown>>();
 
 /** React asks several times for each render, and several components ask the same. */
-function readOnce<Reading>(read: Read<Reading>, ...inputs: Inputs): Reading {
-  let last = lastReadings.get(read);
-  if (!last?.inputs.every((input, index) => input === inputs[index]))
-    lastReadings.set(read, (last = { inputs, reading: read(...inputs) }));
-  return last.reading as Reading;
+function shared<Reading>(read: Read<Reading>): Read<Reading> {
+  if (!sharedReads.has(read)) sharedReads.set(read, rememberingLast(read));
+  return sharedReads.get(read) as Read<Reading>;
 }
 
 /**
@@ -34,6 +32,6 @@ export function useDataNow<Reading>(read: Read<Reading>, span?: Span): Reading |
   return useSyncExternalStore(subscribe, () => {
     const { now, local } = clock.getState();
     const whole = data.getState().during(span ?? daysAround(now));
-    return keepIfAlike(whole && readOnce(read, whole, now, local.zone));
+    return keepIfAlike(whole && shared(read)(whole, now, local.zone));
   });
 }

@@ -1,4 +1,5 @@
 import { createInstance, type i18n } from 'i18next';
+import { remembering } from '@/core/remembering';
 import { MINUTE } from '@/core/time';
 import { shown, spoken, type Phrase, type Words } from './phrase';
 import type { StringKey, Table, ValuesFor, WordsFor } from './table';
@@ -27,12 +28,14 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function createTranslator(language: string, locale: string, table: Table): Translator {
   const entries: Readonly<Record<string, string | undefined>> = table;
-  // A drag and a list ask for the same few lengths again and again.
-  const lengths = new Map<number, Phrase>();
   let library: i18n | undefined;
 
   function fill(key: string, values: Values, form = shown): string {
     library ??= startLibrary(translator, table);
+    const text = entries[key];
+    // Only a counted key needs looking up, which takes longer than filling its blanks.
+    if (text)
+      return library.services.interpolator.interpolate(text, { ...values, form }, language, {});
     // Spanish has a form for exact millions, which no table needs to spell out.
     const defaultValue = entries[`${key}.other`] ?? key;
     // As `replace`, no value is taken for an option. Without `nest`, a name "$t(x)" stays a name.
@@ -52,28 +55,26 @@ export function createTranslator(language: string, locale: string, table: Table)
     return { shown: fill(key, values), spoken: fill(key, values, spoken) };
   }
 
-  function wordLength(hours: number, minutes: number): Phrase {
-    const say = (unit: 'Hours' | 'Minutes', count: number): string =>
-      fill(`duration.spoken${unit}`, { count });
+  const sayHours = remembering((count: number) => fill('duration.spokenHours', { count }));
+  const sayMinutes = remembering((count: number) => fill('duration.spokenMinutes', { count }));
+
+  // A drag and a list ask for the same few lengths again and again.
+  const wordLength = remembering((totalMinutes: number): Phrase => {
+    const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
     const show = (units: 'minutes' | 'hours' | 'both'): string =>
       fill(`duration.${units}`, { hours, minutes }).replaceAll(' ', NO_BREAK_SPACE);
-    if (hours === 0) return { shown: show('minutes'), spoken: say('Minutes', minutes) };
-    if (minutes === 0) return { shown: show('hours'), spoken: say('Hours', hours) };
+    if (hours === 0) return { shown: show('minutes'), spoken: sayMinutes(minutes) };
+    if (minutes === 0) return { shown: show('hours'), spoken: sayHours(hours) };
     return {
       shown: show('both'),
       spoken: fill('duration.spokenBoth', {
-        hours: say('Hours', hours),
-        minutes: say('Minutes', minutes),
+        hours: sayHours(hours),
+        minutes: sayMinutes(minutes),
       }),
     };
-  }
+  });
 
-  function lengthPhrase(ms: number): Phrase {
-    const minutes = Math.floor(Math.max(0, ms) / MINUTE);
-    const phrase = lengths.get(minutes) ?? wordLength(Math.floor(minutes / 60), minutes % 60);
-    lengths.set(minutes, phrase);
-    return phrase;
-  }
+  const lengthPhrase = (ms: number): Phrase => wordLength(Math.floor(Math.max(0, ms) / MINUTE));
 
   const translator = { language, locale, t: translate as Translate, lengthPhrase };
   return translator;

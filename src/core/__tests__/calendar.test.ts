@@ -30,6 +30,12 @@ describe('in every zone, around its clock changes', () => {
     });
   });
 
+  test('the clock changes at the very millisecond', () => {
+    for (const { zone, changes, reading } of ZONES)
+      for (const instant of changes.flatMap((change) => [change - 1, change]))
+        expect(toLocalIso(instant, zone).slice(0, 19)).toBe(reading(instant));
+  });
+
   test('a span’s pieces add up to its length, each within its own day and its 24-hour axis', () => {
     inEveryZone(10, (span, { zone, reading }) => {
       const pieces = splitByDay(span, zone);

@@ -1,3 +1,4 @@
+import { rememberingLast } from '@/core/remembering';
 import { MINUTE } from '@/core/time';
 import type { Category, Session } from '../rows';
 import { firstEstimateMs } from '../sessions/session';
@@ -14,11 +15,10 @@ export interface CategoryUse {
 const chosenLengthMin = (session: Session): number | null =>
   session.unplanned || session.continuesId ? null : Math.round(firstEstimateMs(session) / MINUTE);
 
-/** Every category that is not archived: the last used first, then those never used, oldest first. */
-export function categoriesByRecentUse(
+function orderByRecentUse(
   catalog: Catalog,
   { running, finished }: Pick<SessionLog, 'running' | 'finished'>,
-): CategoryUse[] {
+): readonly CategoryUse[] {
   const categories = catalog.all.filter(({ archived }) => !archived);
   const lackingLength = new Map(categories.map((category) => [category.id, category]));
   const uses = new Map<string, CategoryUse>();
@@ -38,3 +38,9 @@ export function categoriesByRecentUse(
   const unused = categories.filter(({ id }) => !uses.has(id));
   return [...uses.values(), ...unused.map((category) => ({ category, lastLengthMin: null }))];
 }
+
+/**
+ * Every category that is not archived: the last used first, then those never used, oldest first.
+ * One of those takes a look at every record, and several parts of a form ask at once.
+ */
+export const categoriesByRecentUse = rememberingLast(orderByRecentUse);

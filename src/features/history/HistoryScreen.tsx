@@ -34,7 +34,8 @@ export function HistoryScreen(): ReactNode {
   const covered = useDockHeight();
   const today = useToday();
   const { zone } = useLocalClock();
-  const { log, firstDay } = useListedSessions();
+  // A saved form starts to slide away before the list under it is drawn again.
+  const { log, firstDay } = useDeferredValue(useListedSessions());
   const categories = useData((data) => data.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const [jump, setJump] = useState<Jump>({ number: 0 });

@@ -12,6 +12,7 @@ import { useCalmMotion } from '@/hooks/useCalmMotion';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { LeaveGuard } from './LeaveGuard';
 import { OverlapChoices } from './OverlapChoices';
 import type { RecordFormState } from './useRecordForm';
 
@@ -56,6 +57,7 @@ export function RecordForm({ title, form, footer, children }: RecordFormProps): 
 
   return (
     <Screen title={title} actions={<CloseButton />}>
+      <LeaveGuard form={form} />
       <ScrollView
         ref={body}
         keyboardShouldPersistTaps="handled"

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import { dayOf } from '@/core/calendar';
 import { lengthOf, type Instant, type Span } from '@/core/time';
 import type { Surroundings } from '@/domain/sessions/pickedTimes';
@@ -8,19 +10,21 @@ import {
   type SessionFacts,
 } from '@/domain/sessions/sessionEdits';
 import { spanByWayOut, type WayOut } from '@/domain/sessions/waysOut';
+import { goBack } from '@/flows/navigation';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft, type SessionDraft } from '@/hooks/useSessionDraft';
 import { dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { ask } from '@/state/questionStore';
 import { surroundingsIn } from '@/state/recordActions';
-import { useLeaveGuard } from './useLeaveGuard';
 
 export interface RecordFormState {
   readonly facts: SessionFacts;
   readonly draft: SessionDraft;
   readonly save: (wayOut?: WayOut) => void;
+  /** Runs a last step and, unless that returns false, leaves without asking, and only once. */
   readonly leaveAfter: (lastStep: () => boolean) => void;
+  readonly isDone: () => boolean;
 }
 
 function askAboutLength(span: Span, { now, zone }: Surroundings): Promise<boolean> {
@@ -45,7 +49,16 @@ export function useRecordForm(
 ): RecordFormState {
   const app = useLoadedApp();
   const draft = useSessionDraft(facts);
-  const leaveAfter = useLeaveGuard(draft.hasChanges);
+  const navigation = useNavigation();
+  const isDone = useRef(false);
+
+  function leaveAfter(lastStep: () => boolean): void {
+    if (isDone.current || !lastStep()) return;
+    isDone.current = true;
+    // The router's own way back waits a render, in which the whole form would be drawn again.
+    if (navigation.canGoBack()) navigation.goBack();
+    else goBack();
+  }
 
   async function save(wayOut?: WayOut): Promise<void> {
     const changes = { ...draft.changes, wayOut };
@@ -60,5 +73,5 @@ export function useRecordForm(
     });
   }
 
-  return { facts, draft, save, leaveAfter };
+  return { facts, draft, save, leaveAfter, isDone: () => isDone.current };
 }

@@ -27,11 +27,13 @@ interface Grip {
 export class Carrier {
   /** Where it would land, or null. It changes at each step of the grid, not at each move. */
   readonly held: StoreApi<ItemTime | null> = createStore<ItemTime | null>(() => null);
-  readonly scroller = new GridScroller();
+  readonly scroller: GridScroller;
   private grip: Grip | null = null;
   private finger: Touch = { x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
 
-  constructor(private readonly app: App) {}
+  constructor(private readonly app: App) {
+    this.scroller = new GridScroller(app.clock);
+  }
 
   touch(finger: Touch): void {
     this.finger = finger;

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { Text } from '@/components/text/Text';
@@ -13,7 +13,7 @@ import { t } from '@/i18n/strings';
 import type { Carrier } from '../carry/carrier';
 import type { ItemTime } from '../itemTime';
 import { useDayAsLived } from '../usePlan';
-import { frameOf, mostLanesIn, type Grid } from './geometry';
+import { frameOf, heightOf, mostLanesIn, type Grid } from './geometry';
 import { PlanBlock } from './PlanBlock';
 import { RecordBars } from './RecordBars';
 
@@ -39,13 +39,17 @@ export const DayColumn = memo(function DayColumn({
   const { zone } = useLocalClock();
   const now = useThisMinute();
   const lived = useDayAsLived(day);
-  const { places, bars } = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) });
+  const column = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) });
+  // The hours that take a scroll to reach are filled in after the first frame.
+  const isWhole = useDeferredValue(true, false);
+  const isDrawn = ({ from, to }: Place): boolean =>
+    isWhole || carrier.scroller.shows(heightOf(from), heightOf(to));
   const started = lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : []));
   return (
     <View pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
       <View pointerEvents="none" style={tw`absolute inset-y-0 w-px bg-recess`} />
-      <RecordBars bars={bars} columnWidth={grid.columnWidth} />
-      {places.map((place) =>
+      <RecordBars bars={column.bars.filter(isDrawn)} columnWidth={grid.columnWidth} />
+      {column.places.filter(isDrawn).map((place) =>
         'item' in place ? (
           <PlanBlock
             key={keyOf(place)}

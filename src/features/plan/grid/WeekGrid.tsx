@@ -1,7 +1,6 @@
 import { memo, useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Card } from '@/components/Card';
-import { clockMinute } from '@/core/calendar';
 import { daysFrom, type Day } from '@/core/days';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,7 +15,7 @@ import { DayColumn } from './DayColumn';
 import { DayHeadings } from './DayHeadings';
 import { EmptyPlaces } from './EmptyPlaces';
 import { EmptyWeekHint } from './EmptyWeekHint';
-import { GRID_HEIGHT, GUTTER, heightOf, type Grid } from './geometry';
+import { GRID_HEIGHT, GUTTER, type Grid } from './geometry';
 import { HourRules } from './HourRules';
 import { NowLine } from './NowLine';
 
@@ -52,10 +51,7 @@ export const WeekGrid = memo(function WeekGrid({
     return { days, columnWidth: (width - GUTTER) / days.length };
   }, [firstDay, zoomedDay, width]);
 
-  useLayoutEffect(() => {
-    const { now, local } = app.clock.getState();
-    scroller.focusOn(heightOf(clockMinute(now, local.zone)));
-  }, [app, scroller, isMeasured]);
+  useLayoutEffect(() => scroller.focusOnNow(), [scroller, isMeasured]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scroller.resize(layout.height);

@@ -1,7 +1,9 @@
-import type { ScrollView } from 'react-native';
+import { Dimensions, type ScrollView } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { clockMinute } from '@/core/calendar';
 import { clamp } from '@/core/numbers';
-import { GRID_HEIGHT, HOUR_HEIGHT } from './geometry';
+import type { ClockStore } from '@/state/clockStore';
+import { GRID_HEIGHT, heightOf, HOUR_HEIGHT } from './geometry';
 
 const EDGE = 44;
 /** Points a millisecond, at the very edge. */
@@ -9,6 +11,8 @@ const TOP_SPEED = 0.3;
 const LONGEST_FRAME_MS = 50;
 const TREMBLE = 8;
 const AT_REST_AFTER_MS = 80;
+/** The height of the screen's header, the pager, the days' names and the tab bar. */
+const LEAST_AROUND_WINDOW = 280;
 
 /**
  * How hard a finger at `y` of the window pulls the grid, from -1 (up) to 1. An item that is picked
@@ -25,12 +29,17 @@ export class GridScroller {
   /** The offset at which scrolling last came to rest. It waits for a drag to end. */
   readonly rest: StoreApi<number> = createStore(() => 0);
   offset = 0;
-  height = 0;
+  /** A guess until the window is measured. */
+  height = Dimensions.get('window').height - LEAST_AROUND_WINDOW;
   private view: ScrollView | null = null;
   private isPulled = false;
   /** The next frame's request, for as long as an item is held. */
   private frame?: number;
   private restTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(private readonly clock: ClockStore) {
+    this.focusOnNow();
+  }
 
   attach(view: ScrollView | null): void {
     this.view = view;
@@ -51,6 +60,15 @@ export class GridScroller {
   focusOn(y: number): void {
     this.scrollTo(y - this.height / 3);
     this.settle();
+  }
+
+  focusOnNow(): void {
+    const { now, local } = this.clock.getState();
+    this.focusOn(heightOf(clockMinute(now, local.zone)));
+  }
+
+  shows(top: number, bottom: number): boolean {
+    return bottom > this.offset && top < this.offset + this.height;
   }
 
   reveal(y: number): void {
