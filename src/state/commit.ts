@@ -93,15 +93,15 @@ function bringBackDuplicates(app: App, changes: readonly Change[]): void {
 }
 
 /** Each id may appear once. False if some of it stays, as for `Undo`. */
-export function undoChanges(app: App, changes: readonly Change[]): boolean {
+export function undoChanges(app: App, changes: readonly Change[], cause?: Cause): boolean {
   bringBackDuplicates(app, changes);
   const reversals = changes.map((change) =>
     undoChange(change, app.archive.get(change.after) ?? change.after),
   );
   const restored = reversals.flatMap(({ row }) => (row.deleted ? [] : row));
   const withdrawn = reversals.flatMap(({ row }) => (row.deleted ? row : []));
-  const deletions = changesOf(app, withdrawn, 'unmake');
-  storeChanges(app, [...changesOf(app, restored, 'hand'), ...deletions]);
+  const deletions = changesOf(app, withdrawn, cause ?? 'unmake');
+  storeChanges(app, [...changesOf(app, restored, cause ?? 'hand'), ...deletions]);
   return reversals.every(({ isWhole }) => isWhole);
 }
 

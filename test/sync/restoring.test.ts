@@ -1,9 +1,13 @@
+import { newRow } from '@/domain/stamps';
+import { commit } from '@/state/commit';
 import { deleteRecord } from '@/state/recordActions';
 import { backupOf, previewOn, restoreOn, undoImportOn } from '../backups';
-import { aCategory } from '../rows';
+import { aCategory, aRecord, aRunningSession, iso, nextId } from '../rows';
 import {
   addressOf,
+  aMoment,
   createHousehold,
+  done,
   join,
   keyOf,
   manyRecords,
@@ -74,6 +78,83 @@ test('a record that is brought back returns on every device', async () => {
   expect(await countsOnceSynced(a, b)).toEqual([1, 3]);
 });
 
+describe('Undo on a linked device never takes away what another device made', () => {
+  const noteOn = (device) => device.data().sessions.finished.all[0].note;
+
+  /** `a` has since made a category, timed a session, added two and typed a note. */
+  async function behindWithNewerBackup(routeOfA) {
+    const [a, b] = await household.pair({ rows: [work, records[0]] });
+    household.connect(a, routeOfA);
+    household.connect(b, OFFLINE);
+    const study = { ...aCategory('Study', 2), ...newRow(nextId()) };
+    const [, timer] = commit(a.app, [study, aRunningSession(study, '09:00', '10:00')]);
+    commit(a.app, [{ ...timer, state: 'finished', actualEnd: iso('10:00') }], 'stop');
+    commit(a.app, [{ ...records[0], note: 'Budget' }, records[1], records[2]]);
+    await aMoment();
+    await restoreOn(b, await backupOf(a));
+    return [a, b];
+  }
+
+  async function expectNothingLost(a, b) {
+    for (const device of [a, b]) household.connect(device, ONLINE);
+    expect(await countsOnceSynced(b, a)).toEqual([2, 4]);
+    expect(noteOn(b)).toBe('Budget');
+  }
+
+  test('that the server already had', async () => {
+    const [a, b] = await behindWithNewerBackup(ONLINE);
+    household.connect(b, ONLINE);
+    await syncInTurn(b);
+    await undoImportOn(b);
+    expect(b.app.importStatus.getState()).toEqual({ stage: 'undone', isWhole: false });
+    await expectNothingLost(a, b);
+  });
+
+  test('that the server had, though only the push got through', async () => {
+    const [a, b] = await behindWithNewerBackup(ONLINE);
+    household.connect(b, (call) => (call.name === 'push' ? ONLINE : OFFLINE)(call));
+    await syncInTurn(b);
+    await undoImportOn(b);
+    await syncInTurn(b);
+    await expectNothingLost(a, b);
+  });
+
+  test('that it sends before the Undo', async () => {
+    const [a, b] = await behindWithNewerBackup(OFFLINE);
+    await expectNothingLost(a, b);
+    await undoImportOn(b);
+    await expectNothingLost(a, b);
+  });
+
+  test('that it sends only after two rounds of restore and Undo', async () => {
+    const [a, b] = await behindWithNewerBackup(OFFLINE);
+    household.connect(b, ONLINE);
+    for (const isSecond of [false, true]) {
+      if (isSecond) await restoreOn(b, await backupOf(a));
+      await syncInTurn(b);
+      expect(noteOn(b)).toBe('Budget');
+      await undoImportOn(b);
+      await syncInTurn(b);
+      expect(b.data().sessions.finished.all).toHaveLength(1);
+      expect(noteOn(b)).toBeFalsy();
+    }
+    await expectNothingLost(a, b);
+  });
+
+  test('that it brings when it joins later, in a category that had lost its ring', async () => {
+    const sport = aCategory('Sport', 1);
+    const linked = await household.syncing({ rows: [sport, aRecord(sport, '07:00', '08:00')] });
+    const old = await household.device({ rows });
+    await restoreOn(linked, await backupOf(old));
+    await syncInTurn(linked);
+    await undoImportOn(linked);
+    await syncInTurn(linked);
+    expect(linked.data().categories.all).toEqual([sport]);
+    await join(old, keyOf(linked));
+    expect(await countsOnceSynced(old, linked)).toEqual([2, 4]);
+  });
+});
+
 describe('Undo on a new phone never deletes the history of the old one', () => {
   async function restoredOnNewPhone() {
     const [old, fresh] = [await household.syncing({ rows }), await household.device()];
@@ -86,6 +167,12 @@ describe('Undo on a new phone never deletes the history of the old one', () => {
     await undoImportOn(fresh);
     await join(fresh, keyOf(old));
     expect(await countsOnceSynced(fresh, old)).toEqual([1, 3]);
+  });
+
+  test('once it has a key of its own, which the old one may join, Undo is not offered', async () => {
+    const [, fresh] = await restoredOnNewPhone();
+    await done(fresh.app.sync.turnOn());
+    expect(fresh.app.importStatus.getState().stage).toBe('idle');
   });
 
   test('and after it has joined, Undo is not offered', async () => {

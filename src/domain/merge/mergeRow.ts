@@ -52,6 +52,7 @@ import {
   type Stamps,
 } from '../stamps';
 import { changedParts, partsOf, withParts, type Part } from './parts';
+import { isRestoredCopyOf } from './restoredCopy';
 import { END, endBeats, isTooShort, START } from './sessionEnd';
 
 interface Side {
@@ -114,6 +115,8 @@ function withTimesOfOneSide(merged: Side, own: Side, pulled: Side): Side {
 }
 
 function mergeEdits(own: LiveRow, pulled: LiveRow, rev: string): Row {
+  if (isRestoredCopyOf(pulled, own)) return pulled;
+  if (isRestoredCopyOf(own, pulled)) return own;
   const [ours, theirs] = [sideOf(own), sideOf(pulled)];
   const mixed = partByPart(ours, theirs);
   const merged = isTooShort(mixed.row) ? withTimesOfOneSide(mixed, ours, theirs) : mixed;

@@ -28,6 +28,8 @@ export type Cause =
   | 'travel'
   /** Undo of adding the row, which says nothing against the same row added elsewhere. */
   | 'unmake'
+  /** Undo of an import. It follows right on the imported version, so any other outweighs it. */
+  | 'unimport'
   /** The app worked it out. */
   | 'app';
 
@@ -62,7 +64,8 @@ function stampsOfEdit(before: LiveRow, after: LiveRow, at: Instant, cause: Cause
   const changed = changedParts(before, after);
   if (changed.length === 0) return null;
   const old = stampsOf(before);
-  const stampFor = (part: string): Instant => (cause === 'travel' ? stampOf(old, part) + 1 : at);
+  const givesWay = cause === 'travel' || cause === 'unimport';
+  const stampFor = (part: string): Instant => (givesWay ? stampOf(old, part) + 1 : at);
   const parts = new Map([...old.parts, ...changed.map((part) => [part, stampFor(part)] as const)]);
   return before.kind === 'session' && after.kind === 'session' && changed.includes(END)
     ? withEnding(before, after, { ...old, parts }, cause)
@@ -84,11 +87,13 @@ export function stampChange<Version extends Row>(
   const believableNow = clamp(now, ...BELIEVABLE);
   if (!before) return withStamps(after, NO_STAMPS, believableNow, rev);
 
-  const at = Math.max(believableNow, fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
+  const earliest = Math.max(fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
+  const at = cause === 'unimport' ? earliest : Math.max(believableNow, earliest);
   const stamps = stampsOfChange(before, after, at, cause);
   if (!stamps) return null;
   const old = stampsOf(before);
-  const unmade = cause === 'unmake' && isAsMade(before) && old.hand === NEVER;
+  const unmakes = after.deleted && (cause === 'unmake' || cause === 'unimport');
+  const unmade = unmakes && isAsMade(before) && old.hand === NEVER;
   // A copy, its Undo and the next copy share a `rev`, which tells them from one made elsewhere.
   if (unmade || old.unmade) return withStamps(after, { ...stamps, unmade }, at, before.rev);
   return withStamps(after, { ...stamps, hand: cause === 'hand' ? at : old.hand }, at, rev);

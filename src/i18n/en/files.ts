@@ -60,7 +60,8 @@ export const files = {
   'import.done.hint': 'You can undo this here until Sweephand closes.',
   'import.undo': 'Undo the import',
   'import.undone': 'The import is undone.',
-  'import.undone.partly': 'The import is undone, except what has been changed or used since.',
+  'import.undone.partly':
+    'The import is undone, except what has since been changed, used or brought by sync.',
 
   'import.problem.tooLarge':
     'This file is over {megabytes, number} MB. Export a shorter range, and import one at a time.',

@@ -7,8 +7,9 @@ import {
   wasDeletedByHand,
   type RestorePlan,
 } from '@/domain/files/restorePlan';
+import { restoredCopy } from '@/domain/merge/restoredCopy';
 import type { Row } from '@/domain/rows';
-import type { App } from '../app';
+import { supersedes } from '@/domain/stamps';
 import { commit } from '../commit';
 import { whenLoaded, type LoadedApp } from '../loadData';
 import { mergeRows } from '../mergeRows';
@@ -35,12 +36,16 @@ export function* previewRestore(
 }
 
 /** A row that was deleted needs a new version, to beat that deletion on the other devices too. */
-function store(app: App, rows: readonly Row[]): void {
+function store(app: OpenApp, rows: readonly Row[]): void {
+  const { isPaired } = app.sync.link.getState();
   const [merged, byHand, byApp]: [Row[], Row[], Row[]] = [[], [], []];
   for (const row of rows) {
     const own = app.archive.get(row);
     if (own && isGone(row)) continue;
-    (own && isGone(own) ? (wasDeletedByHand(own, row) ? byHand : byApp) : merged).push(row);
+    const deletion = own && isGone(own) ? own : undefined;
+    if (deletion && wasDeletedByHand(deletion, row)) byHand.push(row);
+    else if (deletion && !(deletion.deleted && supersedes(row, deletion))) byApp.push(row);
+    else merged.push(isPaired && !row.deleted ? restoredCopy(row, own) : row);
   }
   mergeRows(app, merged, { isFromServer: false });
   commit(app, byHand, 'hand');

@@ -87,8 +87,10 @@ export async function runImport(app: OpenApp, job: Import): Promise<void> {
     undo: async () => (importStatus.getState() === imported ? undo() : undefined),
   };
   show(imported);
-  // After a restore and then a join, Undo would delete the other devices' own history.
-  const stopWatching = sync.link.subscribe(({ joining }) => joining && show(IDLE));
+  // What was restored before pairing is no `restoredCopy`, so Undo would delete its originals too.
+  const stopWatching = sync.link.subscribe(
+    (link, before) => (link.joining || (link.isPaired && !before.isPaired)) && show(IDLE),
+  );
   const unsubscribe = importStatus.subscribe(() => {
     stopWatching();
     unsubscribe();

@@ -1,10 +1,12 @@
 import type { Steps } from '@/core/steps';
+import { removedCategory } from '@/domain/categories/removal';
+import { changedParts } from '@/domain/merge/parts';
 import type { Change } from '@/domain/merge/undoChange';
-import type { Row } from '@/domain/rows';
-import { newRow } from '@/domain/stamps';
+import type { Category, Row } from '@/domain/rows';
+import { isSameVersion, newRow } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import type { App } from '../app';
-import { storeRows, undoChanges } from '../commit';
+import { commit, storeRows, undoChanges } from '../commit';
 import type { OpenApp } from '../openApp';
 import { reconcile } from '../reconcile';
 import { runSteps } from '../runSteps';
@@ -44,9 +46,39 @@ function withoutUsedCategories({ archive }: App, changes: readonly Change[]): re
   return changes.filter((change) => !(addsCategory(change) && usedIds.has(change.after.id)));
 }
 
+/** The stored row says what the change made it say, in a version that came later. */
+function isRewritten({ archive }: App, { after }: Change): boolean {
+  const stored = archive.get(after);
+  if (!stored || stored.deleted || after.deleted) return false;
+  return !isSameVersion(after, stored) && changedParts(after, stored).length === 0;
+}
+
+/** Takes back changes that the server may have, which it must be given last to first. */
+function withdrawer(): typeof putBack {
+  /** By id. A row that sync has brought as well belongs to another device's history. */
+  const isShared = new Map<string, boolean>();
+  return (app, changes) => {
+    const own = changes.filter((change) => {
+      const { id } = change.after;
+      if (!isShared.has(id)) isShared.set(id, isRewritten(app, change));
+      return !isShared.get(id);
+    });
+    // One that the import also took off a ring is now newer than its original, so a tombstone
+    // would leave the records on the backup's own device without their category.
+    const moved = own.filter((change) => addsCategory(change) && isRewritten(app, change));
+    commit(
+      app,
+      moved.map(({ after }) => removedCategory(after as Category)),
+      'app',
+    );
+    const rest = own.filter((change) => !moved.includes(change));
+    return undoChanges(app, rest, 'unimport') && own.length === changes.length;
+  };
+}
+
 function* lastToFirst(app: App, batches: Batches): Steps<boolean> {
   yield 0;
-  const reverse = isUnsent(app, batches) ? putBack : undoChanges;
+  const reverse = isUnsent(app, batches) ? putBack : withdrawer();
   let isWhole = true;
   for (const [index, batch] of [...batches].reverse().entries()) {
     yield index / batches.length;
@@ -57,7 +89,7 @@ function* lastToFirst(app: App, batches: Batches): Steps<boolean> {
   return isWhole;
 }
 
-/** Undoes an import. False if some of it stays, because it has been changed or used since. */
+/** Undoes an import. False if some of it stays, as changed, used or brought by sync since. */
 export const takeBack = (
   app: OpenApp,
   batches: Batches,
