@@ -33,7 +33,7 @@ export type Cause =
   /** The app worked it out. */
   | 'app';
 
-export interface Occasion {
+export interface StampContext {
   readonly cause: Cause;
   readonly now: Instant;
   readonly rev: string;
@@ -82,7 +82,7 @@ function stampsOfChange(before: Row, after: Row, at: Instant, cause: Cause): Sta
 export function stampChange<Version extends Row>(
   before: Row | undefined,
   after: Version,
-  { cause, now, rev }: Occasion,
+  { cause, now, rev }: StampContext,
 ): Version | null {
   const believableNow = clamp(now, ...BELIEVABLE);
   if (!before) return withStamps(after, NO_STAMPS, believableNow, rev);
