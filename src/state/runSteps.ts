@@ -15,9 +15,11 @@ export async function runSteps<Result>(
   { signal, onProgress }: Watchers = {},
 ): Promise<{ value: Result } | undefined> {
   while (!signal?.aborted) {
+    // Asked for first, so that a timer's least delay passes during the step and not after it.
+    const turn = nextTask(services.foreground);
     const step = steps.next();
     if (step.done) return step;
-    await Promise.all([onProgress?.(step.value), nextTask(services.foreground)]);
+    await Promise.all([onProgress?.(step.value), turn]);
   }
   return undefined;
 }
