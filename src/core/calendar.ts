@@ -76,11 +76,11 @@ export const wallTimeOf = (instant: Instant, zone: Zone): WallTime => ({
   minute: Math.floor(clockMinute(instant, zone)),
 });
 
-/** The local time to the second, with its offset: `2027-10-31T02:45:00+02:00`. */
+/** The local time with its offset, and with milliseconds if it has any: `2027-10-31T02:45:00+02:00`. */
 export function toLocalIso(instant: Instant, zone: Zone): string {
   const offset = offsetAt(instant, zone);
   const suffix = FixedOffsetZone.instance(offset / MINUTE).formatOffset(instant, 'short');
-  return toIso(instant + offset).slice(0, 19) + suffix;
+  return toIso(instant + offset).replace(/(\.000)?Z$/, suffix);
 }
 
 const asIfUtc = ({ day, minute }: WallTime): number => utcMidnight(day) + minute * MINUTE;

@@ -20,8 +20,9 @@ const namesOn = (device) => device.data().categories.all.map(({ name }) => name)
 
 /** The records as a user sees them. */
 const historyOn = (device) =>
-  recordsOn(device).map(({ id, categoryId, updatedAt, rev, stamps, ...fields }) => ({
+  recordsOn(device).map(({ id, categoryId, updatedAt, rev, stamps, continuesId, ...fields }) => ({
     ...fields,
+    resumes: recordsOn(device).findIndex((one) => one.id === continuesId),
     category: device.data().categories.byId.get(categoryId).name,
   }));
 
@@ -54,6 +55,33 @@ test('an export gives the same records on another device, and adds nothing to it
   await importOn(other, text);
   expect(historyOn(await other.relaunch())).toEqual(historyOn(own));
   expect(previewOn(own, text)).toMatchObject({ categories: [], records: [] });
+});
+
+test('an export keeps milliseconds, and which record resumed which', async () => {
+  const work = aCategory('Work', 1);
+  const first = aRecord(work, '05:00:10.250', '05:37:02.917', { plannedEnd: iso('07:00:10.250') });
+  const second = aRecord(work, '06:00:00.400', '06:30:00.001', {
+    continuesId: first.id,
+    plannedEnd: iso('07:23:07.733'),
+  });
+  const afresh = aRecord(work, '06:35:00.500', '07:28:00.500');
+  const extended = aRecord(work, '07:30', '08:40:00.999', {
+    continuesId: second.id,
+    firstPlannedEnd: iso('08:23:07.732'),
+    plannedEnd: iso('08:38:07.732'),
+  });
+  const own = await household.device({ rows: [work, first, second, afresh, extended] });
+  const other = await household.device();
+  await importOn(other, await exportOf(own, '2027-01-07'));
+  expect(historyOn(other)).toEqual(historyOn(own));
+  expect(historyOn(other).map(({ resumes }) => resumes)).toEqual([-1, 0, -1, 1]);
+});
+
+test('a table with no zone adds nothing on a linked device in another zone', async () => {
+  const [a, b] = await household.pair({ zone: 'Europe/Berlin' }, { zone: 'America/New_York' });
+  await importOn(a);
+  await syncInTurn(a, b);
+  expect(previewOn(b)).toMatchObject({ records: [], leftOut: { alreadyHere: [2, 3] } });
 });
 
 test('importing on two linked devices while apart adds the records once', async () => {

@@ -25,7 +25,7 @@ describe('in every zone, around its clock changes', () => {
     inEveryZone(10, ({ start }, { zone, reading }) => {
       expect(dayOf(start, zone)).toBe(reading(start).slice(0, 10));
       expect(toLocalIso(start, zone).slice(0, 19)).toBe(reading(start));
-      expect(Date.parse(toLocalIso(start, zone))).toBe(start - (start % 1000));
+      expect(Date.parse(toLocalIso(start, zone))).toBe(start);
       expect(instantsAt(wallTimeOf(start, zone), zone)).toContain(floorToMinute(start));
     });
   });

@@ -6,7 +6,7 @@ import type { SpanData } from '../userData';
 import { gapsDuring } from './gaps';
 import type { SessionPlan } from './session';
 
-const OFFERED_FOR_MS = 3 * HOUR;
+export const RESUMABLE_FOR_MS = 3 * HOUR;
 
 /** What the timer showed as left when the session ended. */
 export const leftMsOf = (record: FinishedSession): number =>
@@ -23,7 +23,7 @@ export function resumableRecords(
   { sessions, categories }: SpanData,
   now: Instant,
 ): FinishedSession[] {
-  const since = now - OFFERED_FOR_MS;
+  const since = now - RESUMABLE_FOR_MS;
   const recent = sessions.finished.within({ start: since, end: now });
 
   /** Starting the same activity afresh, with the same note, takes it up as well as Resume does. */

@@ -6,7 +6,7 @@ import { nameKey, tidyName } from '../categories/category';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from '../limits';
 import { EARLIEST_START } from '../sessions/pickedTimes';
 import type { Table } from './findTable';
-import { statedLength, type SpanReader } from './spans';
+import { statedLength, type SpanReader, type WrittenSpan } from './spans';
 import type { Destination, KeptReason, LeftOutReason } from './tableReading';
 import { cellAt, type TableRow } from './tableRows';
 
@@ -24,7 +24,7 @@ export interface Plan extends Span {
 }
 
 /** A row that would make a valid record. */
-export interface Entry extends Span {
+export interface Entry extends WrittenSpan {
   readonly line: number;
   readonly name: Name;
   readonly note: string;
@@ -71,7 +71,7 @@ export function entryReader(
       return 'badPlan';
     const { start, end } = span;
     const firstEnd = start + (lengthInMinutes(cellAt(row, columns.firstEstimate)) ?? Infinity);
-    // The times are written to the second, and the minutes to two places.
+    // The minutes are written to two places, and the first release wrote no milliseconds.
     return end - firstEnd > 2 * SECOND ? { start, end, firstEnd } : { start, end };
   }
 
@@ -100,8 +100,17 @@ export function entryReader(
     if (span.isAtClockChange) remarks.push('clockChange');
     if (lengthOf(span) > DAY) remarks.push('overADay');
     if (plan === 'badPlan') remarks.push(plan);
-    const { start, end } = span;
-    const { line } = row;
-    return { line, start, end, name, note, plan: plan === 'badPlan' ? undefined : plan, remarks };
+    const { start, end, writtenStart, writtenEnd } = span;
+    return {
+      line: row.line,
+      start,
+      end,
+      writtenStart,
+      writtenEnd,
+      name,
+      note,
+      plan: plan === 'badPlan' ? undefined : plan,
+      remarks,
+    };
   };
 }

@@ -6,10 +6,11 @@ import { derivedId } from '../derivedId';
 import type { FinishedSession, Row } from '../rows';
 import { actualSpan } from '../sessions/session';
 import { actualTimes, unplannedRecord } from '../sessions/sessionEdits';
-import { stampsOf } from '../stamps';
+import { newRow, stampsOf } from '../stamps';
 import type { Entry } from './entries';
 import { CategoryMatcher, type Match } from './importedCategories';
 import type { Entries } from './readEntries';
+import { resumeFinder, type Interrupted } from './resumeLinks';
 import {
   addLine,
   MAX_NEW_CATEGORIES,
@@ -25,16 +26,25 @@ import {
 
 type Additions = Pick<TableFindings, 'categories' | 'records' | 'leftOut' | 'remarks'>;
 
-function recordOf(entry: Entry, id: string, categoryId: string): FinishedSession {
+function recordOf(
+  entry: Entry,
+  id: string,
+  categoryId: string,
+  resumed?: Interrupted,
+): FinishedSession {
   const { note, plan } = entry;
-  const record = unplannedRecord(id, { categoryId, ...actualTimes(entry), ...(note && { note }) });
-  if (!plan) return record;
-  const { unplanned: _, ...timed } = record;
+  const fields = { categoryId, ...actualTimes(entry), ...(note && { note }) };
+  if (!plan) return unplannedRecord(id, fields);
+  const firstEnd = plan.firstEnd && (resumed ? plan.start + resumed.leftMs : plan.firstEnd);
   return {
-    ...timed,
-    plannedStart: toIso(plan.start),
+    kind: 'session',
+    ...newRow(id),
+    ...fields,
+    plannedStart: plan.start === entry.start ? fields.actualStart : toIso(plan.start),
     plannedEnd: toIso(plan.end),
-    ...(plan.firstEnd && { firstPlannedEnd: toIso(plan.firstEnd) }),
+    state: 'finished',
+    ...(firstEnd && { firstPlannedEnd: toIso(firstEnd) }),
+    ...(resumed && { continuesId: resumed.id }),
   };
 }
 
@@ -57,6 +67,7 @@ export function* importedRecords(
   { data, stored, now, fallbackName }: Destination,
 ): Steps<Outcome<Additions, Interruption>> {
   const matcher = new CategoryMatcher(data.categories, fallbackName);
+  const resumedBy = resumeFinder();
   const records: FinishedSession[] = [];
   const remarks: LinesByReason<KeptReason> = {};
   /** The ids of the entries so far that share the latest start. */
@@ -82,12 +93,12 @@ export function* importedRecords(
     latestEnd = Math.max(latestEnd, entry.end);
   }
 
-  function add(entry: Entry, id: string): LeftOutReason | null {
+  function add(entry: Entry, id: string, resumed?: Interrupted): LeftOutReason | null {
     const match = matcher.matchOf(entry.name);
     const neighbours = data.sessions.finished.within(entry);
     if (neighbours.some((record) => isTwin(record, entry, match))) return 'alreadyHere';
     match.uses++;
-    records.push(recordOf(entry, id, match.id));
+    records.push(recordOf(entry, id, match.id, resumed));
     for (const remark of entry.remarks) addLine(remarks, remark, entry.line);
     markOverlaps(entry, neighbours);
     return null;
@@ -96,10 +107,17 @@ export function* importedRecords(
   function take(entry: Entry): void {
     if (entry.start !== latestStart) peers.clear();
     latestStart = entry.start;
-    const id = derivedId('record', entry.name.key, entry.start, entry.end, entry.note);
+    const id = derivedId(
+      'record',
+      entry.name.key,
+      entry.writtenStart,
+      entry.writtenEnd,
+      entry.note,
+    );
+    const resumed = resumedBy(entry, id);
     const reason = peers.has(id)
       ? 'repeated'
-      : (fateOf(stored({ kind: 'session', id })) ?? add(entry, id));
+      : (fateOf(stored({ kind: 'session', id })) ?? add(entry, id, resumed));
     if (reason) addLine(leftOut, reason, entry.line);
     peers.add(id);
   }

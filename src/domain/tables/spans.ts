@@ -13,7 +13,13 @@ export interface TimeCells {
   readonly endDate?: string;
 }
 
-export interface ReadSpan extends Span {
+/** A span, and its times with UTC for a missing zone, which are the same on every device. */
+export interface WrittenSpan extends Span {
+  readonly writtenStart: number;
+  readonly writtenEnd: number;
+}
+
+export interface ReadSpan extends WrittenSpan {
   /** It names no zone, so it was read in the device's. */
   readonly isLocal: boolean;
   /** The clocks showed its start or end twice, or never. */
@@ -51,8 +57,12 @@ export function spanReader(order: DateOrder, zone: Zone): SpanReader {
   const midnightInUtc = remembering(utcMidnight);
   const spanOfDay = remembering((day: Day) => spanOfDays(day, 1, zone));
 
-  function instantsOf(day: Day, { ms, offset }: WrittenTime): { at: Instant[]; isSure: boolean } {
-    if (offset !== undefined) return { at: [midnightInUtc(day) + ms - offset], isSure: true };
+  const asWritten = (day: Day, { ms, offset = 0 }: WrittenTime): number =>
+    midnightInUtc(day) + ms - offset;
+
+  function instantsOf(day: Day, time: WrittenTime): { at: Instant[]; isSure: boolean } {
+    if (time.offset !== undefined) return { at: [asWritten(day, time)], isSure: true };
+    const { ms } = time;
     const whole = spanOfDay(day);
     if (lengthOf(whole) === DAY) return { at: [whole.start + ms], isSure: true };
     const wallTime = { day, minute: Math.floor(ms / MINUTE) };
@@ -77,6 +87,8 @@ export function spanReader(order: DateOrder, zone: Zone): SpanReader {
       return {
         start: span.start,
         end: span.end,
+        writtenStart: asWritten(startDay, start),
+        writtenEnd: asWritten(day, end),
         isLocal: start.offset === undefined || end.offset === undefined,
         isAtClockChange: !starts.isSure || !ends.isSure,
       };
