@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { instantAt } from '@/core/calendar';
 import { addDays } from '@/core/days';
-import { toIso } from '@/core/time';
-import { aCategory, aPlanItem } from './rows';
+import { fromIso, MINUTE, toIso } from '@/core/time';
+import { aCategory, aPlanItem, aRecord, aRunningSession, at } from './rows';
 
 export const PLAN_CATEGORIES = [aCategory('Work', 1), aCategory('Study', 2)];
+
+const anyCategory = fc.constantFrom(...PLAN_CATEGORIES);
 
 /** Mostly weeks in which the clocks change: by an hour, by half an hour, or at midnight. */
 export const anyWeek = fc.constantFrom(
@@ -28,14 +30,10 @@ export const anyTimeIn = (monday: string) =>
 
 export const anyPlannedWeek = anyWeek.chain(({ zone, monday }) =>
   fc
-    .array(
-      fc.tuple(
-        fc.constantFrom(...PLAN_CATEGORIES),
-        anyTimeIn(monday),
-        fc.integer({ min: 5, max: 720 }),
-      ),
-      { maxLength: 30, size: 'max' },
-    )
+    .array(fc.tuple(anyCategory, anyTimeIn(monday), fc.integer({ min: 5, max: 720 })), {
+      maxLength: 30,
+      size: 'max',
+    })
     .map((entries) => ({
       zone,
       monday,
@@ -44,3 +42,30 @@ export const anyPlannedWeek = anyWeek.chain(({ zone, monday }) =>
       ),
     })),
 );
+
+const minutes = (min, max) => fc.integer({ min, max });
+
+/** A crowded morning: sessions one after another, the last perhaps still running. */
+export const anyMorning = fc
+  .record({
+    planned: fc.array(fc.tuple(anyCategory, minutes(0, 72), minutes(1, 24)), { maxLength: 8 }),
+    lived: fc.array(fc.tuple(anyCategory, minutes(0, 40), minutes(3, 120), fc.nat(15)), {
+      maxLength: 5,
+    }),
+    isRunning: fc.boolean(),
+    sinceLastStart: minutes(0, 150),
+  })
+  .map(({ planned, lived, isRunning, sinceLastStart }) => {
+    const timeAt = (minute) => toIso(at('06:00') + minute * MINUTE);
+    const items = planned.map(([category, start, length]) =>
+      aPlanItem(category, timeAt(start * 5), length * 5),
+    );
+    let [start, end] = [0, 0];
+    const sessions = lived.map(([category, gap, length, source], index) => {
+      [start, end] = [end + gap, end + gap + length];
+      const make = isRunning && index === lived.length - 1 ? aRunningSession : aRecord;
+      return make(category, timeAt(start), timeAt(end), { sourcePlanItemId: items[source]?.id });
+    });
+    const now = fromIso(timeAt(Math.max(isRunning ? 0 : end, start + sinceLastStart)));
+    return { items, sessions, now };
+  });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Shift } from '@/domain/plan/shift';
 import { useApp } from '@/hooks/useApp';
-import { useCategoryLook } from '@/hooks/useData';
+import { useItemTitle } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { whenLoaded } from '@/state/loadData';
 import { acceptShift, dismissShift } from '@/state/shiftActions';
@@ -14,7 +14,7 @@ import { OfferCard } from './OfferCard';
 export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
   const app = useApp();
   const { cause, item, delayMs, ms } = shift;
-  const { name } = useCategoryLook(item.categoryId);
+  const name = useItemTitle(item);
 
   async function accept(): Promise<void> {
     const undo = acceptShift(await whenLoaded(app), shift);

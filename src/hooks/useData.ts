@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 import type { Weekday } from '@/core/days';
 import type { PartialData } from '@/domain/partialData';
+import type { PlanItem } from '@/domain/rows';
+import { itemTitle } from '@/i18n/planWords';
 import { categoryLook, type CategoryLook } from '@/theme/categoryLook';
 import { useApp } from './useApp';
 
@@ -12,3 +14,6 @@ export const useFirstWeekday = (): Weekday => useData(({ settings }) => settings
 
 export const useCategoryLook = (id: string): CategoryLook =>
   useData(({ categories }) => categoryLook(categories, id));
+
+export const useItemTitle = (item: PlanItem): string =>
+  useData(({ categories }) => itemTitle(item, categories));

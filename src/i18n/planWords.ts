@@ -1,6 +1,8 @@
 import { shortened } from '@/core/text';
 import { MINUTE } from '@/core/time';
 import type { Catalog } from '@/domain/categories/catalog';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import type { PlanItem } from '@/domain/rows';
 import type { SessionPlan } from '@/domain/sessions/session';
 import { categoryName } from './categoryName';
 import type { Phrase } from './phrase';
@@ -20,3 +22,7 @@ export function planWords(key: PlanKey, plan: SessionPlan, categories: Catalog):
     spoken: t(key, { name, duration }).spoken,
   };
 }
+
+/** What to call an item where there is room for one name: "Physics" says more than "Lectures". */
+export const itemTitle = ({ label, categoryId }: PlanItem, categories: Catalog): string =>
+  label ? shortened(label, MAX_NAME_LENGTH) : categoryName(categories, categoryId);

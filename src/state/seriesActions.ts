@@ -91,3 +91,21 @@ export function carryOnSeries(app: LoadedApp, { series }: SeriesItem): PlanChang
   const items = itemsOfSeries(planning.data, series.id, planning.now - SERIES_MEMORY_MS);
   return changePlan(app, carriedOn(items, addDays(series.day, SERIES_DAYS), planning));
 }
+
+/** Carries on the chosen series and lets the others end. Null if a first tap has done so already. */
+export function settleEndings(
+  app: LoadedApp,
+  ending: readonly SeriesItem[],
+  chosen: readonly SeriesItem[],
+): Undo | null {
+  const isOpen = ({ id, series }: SeriesItem): boolean => {
+    const last = lastComing(app, series.id);
+    return last?.id === id && !last.series.isEnded;
+  };
+  const undos = ending.filter(isOpen).map((last) => {
+    const carried = chosen.includes(last) && carryOnSeries(app, last);
+    // Where next term's series has those weeks already there is nothing to add, or to ask again.
+    return carried && carried.count > 0 ? carried.undo : letSeriesEnd(app, last.series.id);
+  });
+  return undos.length > 0 ? () => undos.map((undo) => undo()).every(Boolean) : null;
+}

@@ -107,6 +107,36 @@ test('a series in its last two weeks is carried on, or let end', async ({ app, p
   await expectStored(page, [3, '09:00 60']);
 });
 
+test('series that end together are one card, and a sheet chooses among them', async ({
+  app,
+  page,
+}) => {
+  const shifts = fridays('2027-01-01', 3).map((item) => ({
+    ...item,
+    categoryId: work.id,
+    label: 'Café',
+  }));
+  await app.open('/plan', { rows: [work, study, ...fridays('2027-01-01', 3), ...shifts] });
+  await expect(app.text('Algebra and 1 more')).toBeVisible();
+  await app.button('Carry on').click();
+  await page.getByRole('switch', { name: 'Algebra' }).press('Enter');
+  await app.button('Save').press('Enter');
+  await expect(app.text('Carried on until 9 April')).toBeVisible();
+  await expect(app.button('Carry on')).toBeHidden();
+  const countOf = async (label) =>
+    (await storedRows(page)).filter((row) => row.label === label).length;
+  await expect.poll(() => Promise.all(['Algebra', 'Café'].map(countOf))).toEqual([3, 15]);
+});
+
+test('the list opens at today, below a full week so far', async ({ app, page }) => {
+  const items = [4, 5, 6, 7, 8].flatMap((date) =>
+    [11, 12, 13, 14, 15].map((hour) => aPlanItem(study, `2027-01-0${date}T${hour}:00Z`, 60)),
+  );
+  await app.open('/plan', { rows: [study, ...items] });
+  await app.button('Show as a list').click();
+  await expect(page.getByRole('list', { name: 'Today' })).toBeInViewport({ ratio: 1 });
+});
+
 test('one tap gives a series the time and length that were really kept', async ({ app, page }) => {
   const items = fridays('2026-12-11', 8);
   const records = items

@@ -1,6 +1,6 @@
 import { DAY, fromIso, HOUR } from '@/core/time';
+import { endingSeries } from '@/domain/plan/endingSeries';
 import { draftOf } from '@/domain/plan/planItem';
-import { endingSeries } from '@/domain/plan/series';
 import {
   carryOnSeries,
   changeSeries,
@@ -99,7 +99,7 @@ describe.each(['A', 'B'] as const)('with %s back first, a series', (first) => {
   test('carried on by both, days apart, goes on once', async () => {
     const { a, b, meet } = await shared();
     for (const app of [appAt(a, '2027-04-02T10:00Z'), appAt(b, '2027-04-09T10:00Z')])
-      carryOnSeries(app, endingSeries(app.data.getState().all, app.now(), 'UTC'));
+      carryOnSeries(app, endingSeries(app.data.getState().all, app.now(), 'UTC')[0]);
     await meet();
     expect([timetable(b), seriesOn(b).size]).toEqual([weeks(26, ...AT_NINE), 1]);
   });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -8,6 +8,7 @@ import { toastStore } from '@/state/toastStore';
 const TOAST_ROOM = 64;
 
 interface ScrollBodyProps extends ScrollViewProps {
+  readonly ref?: Ref<ScrollView>;
   /** What floats over the bottom edge: `useDockHeight()` on a tab, else the home bar. */
   readonly covered?: number;
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { MINUTE } from '@/core/time';
 import type { Intrusion } from '@/domain/plan/restOfDay';
-import { useCategoryLook } from '@/hooks/useData';
+import { useItemTitle } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { Text } from './Text';
 
 export function IntrusionLine({ item, ms }: Intrusion): ReactNode {
   const { tw } = useTheme();
-  const { name } = useCategoryLook(item.categoryId);
+  const name = useItemTitle(item);
   return (
     <Text
       variant="small"

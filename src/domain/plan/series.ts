@@ -3,9 +3,8 @@
  * "this and following" keeps the id. So two devices that change it from different weeks on edit the
  * same rows, and the usual merge keeps both changes.
  */
-import { dayOf, instantAt, type Zone } from '@/core/calendar';
+import { instantAt, type Zone } from '@/core/calendar';
 import { addDays, addMonths, daysBetween, daysFrom, weekdayIndex, type Day } from '@/core/days';
-import { groupsOf } from '@/core/groups';
 import { compareText } from '@/core/text';
 import { DAY, type Instant } from '@/core/time';
 import { derivedId } from '../derivedId';
@@ -25,7 +24,6 @@ import { onwardFrom, planItemsStartingIn } from './planTimeline';
 
 /** How long a series runs unless a date is chosen, and how much longer when it is carried on. */
 export const SERIES_DAYS = 12 * 7;
-const ENDING_DAYS = 14;
 
 export type SeriesItem = PlanItem & { readonly series: PlaceInSeries };
 
@@ -131,21 +129,6 @@ export function carriedOn(
   if (!model || !series) return [];
   const repeat = { weekdays: series.weekdays, until };
   return itemsAfter({ ...model, series }, repeat, { ...planning, zone: zoneOf(model) });
-}
-
-/** The last item of the series that runs out first, if that is within two weeks. */
-export function endingSeries(
-  { plan, categories }: SpanData,
-  now: Instant,
-  zone: Zone,
-): SeriesItem | undefined {
-  const horizon = addDays(dayOf(now, zone), ENDING_DAYS);
-  const coming = planItemsStartingIn(plan, onwardFrom(now)).filter(isInSeries);
-  return groupsOf(coming, ({ series }) => series.id)
-    .map((items) => items.reduce((a, b) => (bySeriesDay(a, b) > 0 ? a : b)))
-    .filter(({ series }) => series.day < horizon && !series.isEnded)
-    .filter(({ categoryId }) => !categories.byId.get(categoryId)?.archived)
-    .sort(bySeriesDay)[0];
 }
 
 /** Far enough back to hold the last few times of a series that has had a break. */

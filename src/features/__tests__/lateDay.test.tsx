@@ -21,7 +21,7 @@ test('a late item stays on the dial, starts with its whole length, and offers to
 
   await waitUntil(device, '11:25');
   expect(screen.getAllByTestId('plan-outline', { includeHiddenElements: true })).toHaveLength(2);
-  expect(screen.getByText('Study · Algebra')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Algebra' })).toBeTruthy();
   await press('Start late');
   expect(device.data().sessions.running).toMatchObject({
     plannedEnd: iso('13:25'),
@@ -52,16 +52,19 @@ test('Start now in Plan, an overrun and Stop lead back to Plan with the offer', 
   await press('Stop');
   expect(screen).toHavePathname('/plan');
   expect(offerOf('23 m')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Start late' })).toBeNull();
   await goToTab('History');
   await press('Keep the plan');
   expect([startsOn(device), offerOf('23 m')]).toEqual([['09:00', '10:00', '11:00'], null]);
+  await goToTab('Plan');
+  expect(screen.getByRole('button', { name: 'Start late' })).toBeTruthy();
 });
 
 test('"Stop and start" after an overrun offers to move what comes after', async () => {
   const device = await open('/plan', '10:10', [...morning, overrunning]);
   await press('Start now');
   await press('Stop and start');
-  expect(screen.getByText('Study began 10 m late')).toBeTruthy();
+  expect(screen.getByText('Algebra began 10 m late')).toBeTruthy();
   await press('Move later');
   expect(startsOn(device)).toEqual(['09:00', '10:00', '11:10']);
 });
@@ -70,7 +73,7 @@ test('a switch to something else offers to move the plan to the end of that', as
   const device = await open('/', '10:23', [...morning, overrunning]);
   const plan = { categoryId: rest.id, durationMin: 10 };
   await act(() => actFromOutside(device.app, { type: 'switch', sessionId: overrunning.id, plan }));
-  expect(screen.getByText('That ran 23 m into Study')).toBeTruthy();
+  expect(screen.getByText('That ran 23 m into Algebra')).toBeTruthy();
   await press('Move later');
   expect(startsOn(device)).toEqual(['09:00', '10:33', '11:33']);
 });

@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DueCard } from '@/components/DueCard';
 import { ResumeCard } from '@/components/ResumeCard';
 import { ShiftCard } from '@/components/ShiftCard';
 import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
@@ -11,6 +13,8 @@ import { useDataNow } from '@/hooks/useDataNow';
 import { useShiftOffer } from '@/hooks/useShiftOffer';
 import { NextItemCard } from './NextItemCard';
 
+const openPlan = (): void => router.navigate('/plan');
+
 /** The one card under the chips, if there is anything to offer. */
 export function DialCard(): ReactNode {
   const app = useApp();
@@ -21,13 +25,13 @@ export function DialCard(): ReactNode {
 
   return mostUsefulCard({
     shift: shift && <ShiftCard shift={shift} />,
-    dueItem: due && <NextItemCard item={due} canStart />,
+    dueItem: due && <DueCard item={due} onOpen={openPlan} />,
     resume: record && (
       <ResumeCard
         record={record}
         onResume={(plan) => void actOnTimer(app, { type: 'start', plan })}
       />
     ),
-    nextItem: next && <NextItemCard item={next} canStart={false} />,
+    nextItem: next && <NextItemCard item={next} onOpen={openPlan} />,
   });
 }

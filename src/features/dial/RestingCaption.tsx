@@ -46,14 +46,9 @@ export function RestingCaption(): ReactNode {
       <Text variant="heading" isTight>
         {timeText(now, local)}
       </Text>
-      {!hasSwept && duration === 0 && (
-        <Text variant="small" isTight>
-          {t('dial.hint')}
-        </Text>
-      )}
-      {day !== '' && (
+      {(day !== '' || !hasSwept) && (
         <Text variant="small" isTight style={tw`text-center`}>
-          {day}
+          {day || t('dial.hint')}
         </Text>
       )}
     </>

@@ -17,15 +17,15 @@ import { t } from '@/i18n/strings';
 import { Carrier } from './carry/carrier';
 import { HeldLabel } from './carry/HeldLabel';
 import { copyAndTell } from './copyAndTell';
-import { DueCard } from './DueCard';
 import { PlanItemSheet } from './editor/PlanItemSheet';
 import { heightOf } from './grid/geometry';
 import { WeekGrid } from './grid/WeekGrid';
 import { newItemTime, type ItemTime } from './itemTime';
 import { usePrefersList } from './list/usePrefersList';
 import { WeekList } from './list/WeekList';
+import { PlanCard } from './PlanCard';
 import { useShownDays } from './useShownDays';
-import { WeekOverview } from './WeekOverview';
+import { WeekTargets } from './WeekTargets';
 
 const MORNING_MINUTE = 9 * 60;
 
@@ -92,10 +92,10 @@ export function PlanScreen(): ReactNode {
         />
         <HeldLabel carrier={carrier} />
       </View>
-      {!isList && <WeekOverview firstDay={week.first} />}
+      {!isList && <WeekTargets firstDay={week.first} />}
       <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
         {isList ? (
-          <WeekList firstDay={week.first} onCopy={copy} onEdit={setEdited} />
+          <WeekList key={week.first} firstDay={week.first} onCopy={copy} onEdit={setEdited} />
         ) : (
           <WeekGrid
             firstDay={week.first}
@@ -106,7 +106,7 @@ export function PlanScreen(): ReactNode {
             onEdit={setEdited}
           />
         )}
-        <DueCard />
+        <PlanCard />
       </View>
       {edited && (
         <PlanItemSheet

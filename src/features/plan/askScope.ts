@@ -1,10 +1,11 @@
 import { onwardFrom } from '@/domain/plan/planTimeline';
 import { followingItems, type SeriesItem } from '@/domain/plan/series';
+import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { withDataDuring } from '@/state/loadData';
 import { choose, type Question } from '@/state/questionStore';
-import { dateTextNow, itemTitle } from './planWords';
+import { dateTextNow } from './planWords';
 
 /** How much of a series a change is for. */
 export type Scope = 'single' | 'following';

@@ -2,6 +2,7 @@ import { fromIso, type Instant } from '@/core/time';
 import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
 import { isInSeries, type Repeat } from '@/domain/plan/series';
 import type { PlanItem } from '@/domain/rows';
+import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import { whenLoaded, type LoadedApp } from '@/state/loadData';
@@ -20,7 +21,7 @@ import {
 } from '@/state/seriesActions';
 import { offerUndo } from '@/state/toastStore';
 import { askScope, type Scope } from './askScope';
-import { dateTextNow, itemTitle, weekdayAndTimeText } from './planWords';
+import { dateTextNow, weekdayAndTimeText } from './planWords';
 
 /** What a save does beyond its own item. */
 export type RepeatChange =

@@ -2,9 +2,7 @@ import { dayOf } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import type { LocalClock } from '@/core/localClock';
 import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
-import type { Catalog } from '@/domain/categories/catalog';
 import type { PlanItem } from '@/domain/rows';
-import { categoryName } from '@/i18n/categoryName';
 import { dateText, shortWeekdayText, weekdayText } from '@/i18n/dates';
 import { spokenList, t } from '@/i18n/strings';
 import { spanText, timeText } from '@/i18n/times';
@@ -13,10 +11,6 @@ import { zoneOf, type App } from '@/state/app';
 /** "7 April", for a toast or a question. */
 export const dateTextNow = (app: App, day: Day): string =>
   dateText(day, dayOf(app.now(), zoneOf(app)));
-
-/** What to call an item in a sentence. */
-export const itemTitle = (item: PlanItem, categories: Catalog): string =>
-  item.label || categoryName(categories, item.categoryId);
 
 /** "Friday 09:15". */
 export const weekdayAndTimeText = (instant: Instant, local: LocalClock): string =>

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import { planItemsDuring } from '@/domain/plan/planTimeline';
+import { endingSeries } from '@/domain/plan/endingSeries';
+import { onwardFrom, planItemsDuring } from '@/domain/plan/planTimeline';
+import type { SeriesItem } from '@/domain/plan/series';
 import { planAsLived, type PlanAsLived } from '@/domain/plan/verdicts';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
@@ -21,4 +23,12 @@ export function useDayAsLived(day: Day): PlanAsLived {
 export function useIsWeekEmpty(firstDay: Day): boolean | undefined {
   const span = spanOfDays(firstDay, 7, useLocalClock().zone);
   return useDataDuring(span, ({ plan }) => planItemsDuring(plan, span).length === 0);
+}
+
+/** None while the coming weeks are loading. */
+export function useEndingSeries(): SeriesItem[] {
+  const { zone } = useLocalClock();
+  const now = useThisMinute();
+  const data = useDataDuring(onwardFrom(now), (coming) => coming);
+  return useMemo(() => (data ? endingSeries(data, now, zone) : []), [data, now, zone]);
 }

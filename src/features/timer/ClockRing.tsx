@@ -49,6 +49,7 @@ export function ClockRing({ session }: { readonly session: RunningSession }): Re
       {outlined.map((item) => (
         <Path
           key={item.id}
+          testID="plan-outline"
           d={bandPath(arc(planItemSpan(item)))}
           fill="none"
           stroke={colorOf(item.categoryId)}

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { addDays, weekdayIndex } from '@/core/days';
 import { DAY, fromIso, HOUR, toIso } from '@/core/time';
+import { endingSeries } from '@/domain/plan/endingSeries';
 import { draftOf } from '@/domain/plan/planItem';
-import { endingSeries, untilProblem } from '@/domain/plan/series';
+import { untilProblem } from '@/domain/plan/series';
 import { rowSchema } from '@/domain/rowSchema';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
@@ -13,6 +14,7 @@ import {
   changeSeries,
   deleteWithFollowing,
   letSeriesEnd,
+  settleEndings,
   startSeries,
   stopRepeating,
 } from '../seriesActions';
@@ -33,7 +35,7 @@ async function aTerm(rows = []) {
       { ...draftOf(item), start: fromIso(item.start) + later, ...fields },
       { id: item.id, ...repeat },
     );
-  const ending = () => endingSeries(data(), app.now(), 'UTC');
+  const ending = () => endingSeries(data(), app.now(), 'UTC')[0];
   return { device, app, data, made, monday, change, ending };
 }
 
@@ -205,6 +207,40 @@ describe('the offer to carry on', () => {
     expect(ending()).toBeUndefined();
     undo();
     expect(ending()).toBe(last);
+  });
+
+  test('is one question for all that end in a week, answered once and with one Undo', async () => {
+    const { device, app, data } = await aTerm();
+    const repeat = (label, days, until) =>
+      startSeries(
+        app,
+        { ...lecture, label, start: lecture.start + days * DAY },
+        { weekdays: [], until },
+      );
+    repeat('Gym', 5, TERM.until);
+    repeat('Choir', 3, '2027-04-25');
+    device.setTime('2027-04-01T12:00Z');
+    const offered = () => endingSeries(data(), app.now(), 'UTC');
+    const ending = offered();
+    expect(ending.map(({ label }) => label)).toEqual([undefined, 'Gym']);
+
+    const [undo, again] = [1, 2].map(() => settleEndings(app, ending, [ending[1]]));
+    const afterTerm = data().plan.all.filter(({ start }) => start > '2027-04-26');
+    expect([again, offered()]).toEqual([null, []]);
+    expect(afterTerm.map(({ label }) => label)).toEqual(weeks(11, 'Gym'));
+    expect([undo(), offered().map(({ id }) => id)]).toEqual([true, ending.map(({ id }) => id)]);
+  });
+
+  test('goes when it is taken up, even if the next term has those weeks already', async () => {
+    const { device, app, ending } = await aTerm();
+    startSeries(
+      app,
+      { ...lecture, start: at('2027-04-19T09:00Z') },
+      { ...TERM, until: '2027-07-31' },
+    );
+    device.setTime('2027-04-01T12:00Z');
+    settleEndings(app, [ending()], [ending()]);
+    expect(ending()).toBeUndefined();
   });
 
   test.each([

@@ -61,3 +61,11 @@ export const withSeries = [
     }),
   ),
 ];
+
+/** A second series, which ends with that one. */
+export const withTwoSeries = [
+  ...withSeries,
+  aPlanItem(long, '2027-01-10T18:00Z', 60, {
+    series: { id: nextId(), day: '2027-01-10', weekdays: [6] },
+  }),
+];

@@ -4,7 +4,7 @@ import { join, turnOn } from '../../sync/syncPage';
 import type { AppDriver } from '../AppDriver';
 import { backupWith, chooseFile } from '../files';
 import { arriveFrom, plant } from '../store';
-import { long, record, rows, withSeries, withTimer } from './awkwardRows';
+import { long, record, rows, withSeries, withTimer, withTwoSeries } from './awkwardRows';
 import { STATISTICS_SCENES } from './statisticsScenes';
 import { TABLE_SCENES } from './tableScenes';
 
@@ -195,6 +195,12 @@ export const SCENES: Record<string, Scene> = {
   'Plan as a list': { path: '/plan', steps: ['Show as a list'], shows: /15:00–16:30/ },
   'plan item sheet': { path: '/plan', steps: [/Thursday 10:10/], shows: 'Edit plan item' },
   'Plan with targets and a series that ends': { ...term, shows: 'Carry on' },
+  'sheet of series to carry on': {
+    ...term,
+    rows: withTwoSeries,
+    steps: ['Carry on'],
+    shows: /^Choose the ones/,
+  },
   'Plan as lived, as a list': { ...term, steps: ['Show as a list'], shows: 'Skipped' },
   'sheet of a repeating item': { ...term, steps: [/Friday 09:00/], shows: 'Plan it that way' },
   'dialog asking which of a series': {

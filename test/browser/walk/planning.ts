@@ -1,8 +1,23 @@
 import { DAY, HOUR, MINUTE } from '@/core/time';
+import { PHONE } from '../../../scripts/chromium';
 import { goTo, NOTES, perhapsUndo, submit, typeInstant } from './forms';
 import type { Walker } from './Walker';
 
 export const SCOPE = /^This (one|and following)$/;
+
+/** Playwright fixes a page's zone for good, so this changes what the page is told of it. */
+const flyTo = (walker: Walker, timeZone: string) =>
+  walker.act('leave and return', `in ${timeZone}`, async () => {
+    await walker.app.setForeground(false);
+    await walker.app.page.evaluate((zone) => {
+      const { prototype } = Intl.DateTimeFormat;
+      const { resolvedOptions } = prototype;
+      prototype.resolvedOptions = function () {
+        return { ...resolvedOptions.call(this), timeZone: zone };
+      };
+    }, timeZone);
+    await walker.app.setForeground(true);
+  });
 
 export const PLANNING: ((walker: Walker) => Promise<unknown>)[] = [
   async function runASeries(walker) {
@@ -45,6 +60,17 @@ export const PLANNING: ((walker: Walker) => Promise<unknown>)[] = [
     await walker.tap(/^Start late$/);
     await walker.tap(/^Move later$/);
     await perhapsUndo(walker);
+  },
+  async function travel(walker) {
+    await goTo(walker, 'Plan');
+    await walker.tap(/^Add to plan$/);
+    await typeInstant(walker, 'Start', walker.now + 3 * DAY);
+    await walker.tap(/^Save$/);
+    await flyTo(walker, walker.random.pick(['America/New_York', 'Asia/Kathmandu']));
+    await walker.tap(/^Keep clock times$/);
+    await perhapsUndo(walker);
+    await flyTo(walker, PHONE.timezoneId);
+    await walker.tap(/^Keep clock times$/);
   },
   async function setATarget(walker) {
     await goTo(walker, 'Dial');

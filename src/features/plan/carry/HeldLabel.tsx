@@ -5,8 +5,8 @@ import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
+import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
-import { categoryLook } from '@/theme/categoryLook';
 import { itemTimeSpan } from '../itemTime';
 import { weekdayAndSpanText } from '../planWords';
 import type { Carrier } from './carrier';
@@ -22,7 +22,7 @@ export function HeldLabel({ carrier }: { readonly carrier: Carrier }): ReactNode
   return (
     <View testID="held-label" style={tw`absolute inset-0 items-center justify-center bg-page px-4`}>
       <NameAndFacts
-        name={held.item ? categoryLook(categories, held.item.categoryId).name : t('plan.newTitle')}
+        name={held.item ? itemTitle(held.item, categories) : t('plan.newTitle')}
         facts={weekdayAndSpanText(itemTimeSpan(held), local)}
         weight="bold"
         isTight

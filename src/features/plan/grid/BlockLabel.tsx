@@ -18,6 +18,7 @@ export const BLOCK_WIDTH = { level: 28, usual: 42, withLength: 50, roomy: 64, wi
 
 interface BlockLabelProps {
   readonly name: string;
+  /** Stands for the name, unless there is room for both. */
   readonly label?: string | null;
   /** A last line, shown where it fits. */
   readonly detail?: string;
@@ -36,7 +37,7 @@ function linesOf(name: string, most: number): string[] {
 }
 
 /** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
-function SpineLabel({ name, label, color, top, width, height }: BlockLabelProps): ReactNode {
+function SpineLabel({ name, color, top, width, height }: BlockLabelProps): ReactNode {
   const middle = top + (height - TYPE.usual.lineHeight) / 2;
   const isTall = height >= BLOCK_WIDTH.level;
   const placing: TextStyle = isTall
@@ -54,7 +55,7 @@ function SpineLabel({ name, label, color, top, width, height }: BlockLabelProps)
       allowFontScaling={false}
       style={[TYPE.usual, { position: 'absolute', top: middle, color }, placing]}
     >
-      {isTall ? dotted(name, label) : [...name][0]}
+      {isTall ? name : [...name][0]}
     </Text>
   );
 }
@@ -62,19 +63,16 @@ function SpineLabel({ name, label, color, top, width, height }: BlockLabelProps)
 /** As much of a name as its block has room for. The list is the view for large text. */
 export function BlockLabel(props: BlockLabelProps): ReactNode {
   const { name, label, detail, color, top, width, height } = props;
-  if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} />;
+  const title = label || name;
+  if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} name={title} />;
 
   const type =
     TYPE[width >= BLOCK_WIDTH.roomy ? 'roomy' : width >= BLOCK_WIDTH.usual ? 'usual' : 'tight'];
   const room = Math.max(1, Math.floor(height / type.lineHeight));
-  const isWide = width >= BLOCK_WIDTH.wide;
-  const labelRoom = label && !isWide ? room - 1 : 0;
-  const labelLines = label && labelRoom > 0 ? linesOf(label, labelRoom) : [];
-  const details = detail && room > labelLines.length + 1 ? [detail] : [];
-  const nameLines = isWide
-    ? [dotted(name, label)]
-    : linesOf(name, room - labelLines.length - details.length);
-  const lines = [...nameLines, ...labelLines, ...details];
+  const details = detail && room > 1 ? [detail] : [];
+  const nameLines =
+    width >= BLOCK_WIDTH.wide ? [dotted(name, label)] : linesOf(title, room - details.length);
+  const lines = [...nameLines, ...details];
   const inset = clamp((height - lines.length * type.lineHeight) / 2, 0, TOP_INSET);
   return lines.map((line, index) => (
     <Text

@@ -14,10 +14,10 @@ import { dayTitle } from '@/i18n/dates';
 import { dotted, spokenList } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { categoryLook } from '@/theme/categoryLook';
-import { ItemSummary } from '../ItemSummary';
 import { itemTimeOf, type ItemTime } from '../itemTime';
 import { spokenItem, weekdayAndSpanText } from '../planWords';
 import { useDayAsLived } from '../usePlan';
+import { ItemSummary } from './ItemSummary';
 import { outcomeWords } from './outcomeWords';
 
 interface DayListProps {

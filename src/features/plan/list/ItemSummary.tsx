@@ -13,25 +13,19 @@ interface ItemSummaryProps {
   readonly item: PlanItem;
   readonly times: string;
   /** What became of it. */
-  readonly outcome?: string;
-  /** For a place that cannot grow. */
-  readonly isTight?: boolean;
+  readonly outcome: string;
 }
 
 /** An item's colour, name and label, over its times and length. */
-export function ItemSummary({ item, times, outcome, isTight }: ItemSummaryProps): ReactNode {
+export function ItemSummary({ item, times, outcome }: ItemSummaryProps): ReactNode {
   const { tw } = useTheme();
   const { name, slot } = useCategoryLook(item.categoryId);
   return (
     <View style={tw`flex-1 flex-row items-center gap-2.5`}>
       <SlotBadge slot={slot} size={26} />
       <View style={tw`flex-1`}>
-        <Text variant="row" numberOfLines={isTight ? 1 : undefined} isTight={isTight}>
-          {dotted(name, item.label)}
-        </Text>
-        <Text variant="small" isTight={isTight}>
-          {dotted(times, durationText(item.durationMin * MINUTE))}
-        </Text>
+        <Text variant="row">{dotted(name, item.label)}</Text>
+        <Text variant="small">{dotted(times, durationText(item.durationMin * MINUTE))}</Text>
         {outcome ? (
           <Text variant="small" weight="semibold" color="ink">
             {outcome}
