@@ -1,10 +1,10 @@
 import { spanOfDays } from '@/core/calendar';
 import { MINUTE } from '@/core/time';
-import { totalsDuring } from '@/domain/statistics/totals';
 import { deleteCategory, mergeCategory, saveCategory } from '@/state/categoryActions';
 import { commit } from '@/state/commit';
 import { aCategory, aPlanItem, aRecord } from '../rows';
 import type { TestDevice } from '../testDevice';
+import { totalsDuring } from '../totalsDuring';
 import { appAt, pairApart, start, stop, study, work } from './apart';
 import { createHousehold, join, keyOf } from './household';
 

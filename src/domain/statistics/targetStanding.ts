@@ -18,23 +18,30 @@ export type TargetStanding = { readonly target: WeeklyTarget } & (
   { readonly week: WeekAgainstTarget } | { readonly metCount: number; readonly weekCount: number }
 );
 
-/** By category id, for those that have a target. A range that has not begun has none. */
+/**
+ * By category id, for those that have a target. A range that has not begun has none. The weeks
+ * before a category's first record do not count, so one begun in October has not missed 40.
+ */
 export function targetStandings(
   data: SpanData,
   range: Days,
   today: Day,
   zone: Zone,
+  firstDayOf: (categoryId: string) => Day | undefined,
 ): ReadonlyMap<string, TargetStanding> {
   const standings = new Map<string, TargetStanding>();
   if (!data.categories.all.some(({ weeklyTarget }) => weeklyTarget)) return standings;
   const begun = periodsOver(range, 'week', data.settings.firstWeekday)
     .filter(({ first }) => first <= today)
     .map((week) => ({ ...week, actualMs: actualMsByCategory(data, spanOfPeriod(week, zone)) }));
-  // A week across two months goes with the one that has most of it.
-  const isOwn = begun.map(({ first }) => holdsDay(range, addDays(first, 3)));
 
   for (const { id, weeklyTarget: target } of data.categories.all) {
     if (!target) continue;
+    const since = firstDayOf(id) ?? range.first;
+    // A week across two months goes with the one that has most of it.
+    const isCounted = begun.map(
+      ({ first, last }) => last >= since && holdsDay(range, addDays(first, 3)),
+    );
     const isFloor = target.bound === 'atLeast';
     const weeks = begun.map((week): WeekAgainstTarget => {
       const aboveMs = floorToMinute(week.actualMs.get(id) ?? 0) - target.minutes * MINUTE;
@@ -42,7 +49,7 @@ export function targetStandings(
     });
     // This week counts only once nothing can change its outcome.
     const decided = weeks.filter(
-      ({ hasEnded, isMet }, index) => isOwn[index] && (hasEnded || isMet === isFloor),
+      ({ hasEnded, isMet }, index) => isCounted[index] && (hasEnded || isMet === isFloor),
     );
     const week = weeks.at(-1);
     if (dayCountOf(range) > 7 && decided.length > 0) {

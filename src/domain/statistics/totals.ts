@@ -92,9 +92,6 @@ export function sumOfTotals(parts: readonly Totals[]): Totals {
   return tally.totals();
 }
 
-export const totalsDuring = (data: SpanData, span: Span): Totals =>
-  sumOfTotals(totalsOfEach(data, [span]));
-
 /** The recorded time within a span. A session that crosses its edge counts in part. */
 export const actualMsDuring = (finished: SpanLookup<FinishedSession>, span: Span): number =>
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));

@@ -1,10 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { MINUTE } from '@/core/time';
 import type { DateRange } from '@/domain/period';
-import { targetStandings } from '@/domain/statistics/targetStanding';
 import type { CategoryTotal } from '@/domain/statistics/totals';
 import type { SpanData } from '@/domain/userData';
-import { useLocalClock, useToday } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
 import type { FillOf } from '@/theme/categoryFills';
 import { categoryLook } from '@/theme/categoryLook';
@@ -13,6 +11,7 @@ import { GrowingList, useFirstFew } from './GrowingList';
 import { LabelLink } from './LabelLink';
 import { useOpenCategory } from './range/useChosenRange';
 import { useRemarks } from './useRemarks';
+import { useTargetStandings } from './useTargetStandings';
 
 interface CategoryBarsProps {
   readonly data: SpanData;
@@ -29,15 +28,10 @@ export function CategoryBars({
   fillOf,
   onLeaveOut,
 }: CategoryBarsProps): ReactNode {
-  const { zone } = useLocalClock();
-  const today = useToday();
   const openCategory = useOpenCategory();
   const [shown, showMore] = useFirstFew(totals, 10);
   const remarkOn = useRemarks(range, shown);
-  const standings = useMemo(
-    () => targetStandings(data, range, today, zone),
-    [data, range, today, zone],
-  );
+  const standings = useTargetStandings(data, range);
 
   function targetMsOf({ categoryId }: CategoryTotal): number | undefined {
     const standing = range.unit === 'week' ? standings.get(categoryId) : undefined;

@@ -3,11 +3,12 @@ import { addDays } from '@/core/days';
 import { HOUR, toIso } from '@/core/time';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord, at } from '@test/rows';
+import { totalsDuring } from '@test/totalsDuring';
 import { inEveryZone } from '@test/zones';
 import { periodAround, spanOfPeriod } from '../../period';
 import { baselineOf } from '../comparison';
 import { targetStandings } from '../targetStanding';
-import { sumOfTotals, totalsDuring } from '../totals';
+import { sumOfTotals } from '../totals';
 import { trendOf } from '../trend';
 
 const work = aCategory('Work', 1);
@@ -24,6 +25,13 @@ describe('the trend', () => {
   ])('from %s to %s goes by %s', (first, last, unit, count) => {
     const trend = trendOf(dataOf(), { first, last }, 'UTC');
     expect([trend.unit, trend.bars.length]).toEqual([unit, count]);
+  });
+
+  test('names only the days that two dates leave of a month', () => {
+    const range = { unit: 'custom', first: '2026-09-28', last: '2026-12-31' } as const;
+    const [september, october] = trendOf(dataOf(), range, 'UTC').bars;
+    expect(september.period).toEqual({ ...range, last: '2026-09-30' });
+    expect(october.period).toEqual(around('2026-10-01', 'month'));
   });
 
   test('adds up to its range in every zone, also where that cuts a month', () => {
@@ -102,7 +110,7 @@ describe('the range before', () => {
 describe('a weekly target of 9 h', () => {
   function standingIn(range, bound, ...records) {
     const data = dataOf({ ...work, weeklyTarget: { bound, minutes: 540 } }, ...records);
-    return targetStandings(data, range, '2027-01-14', 'UTC').get(work.id);
+    return targetStandings(data, range, '2027-01-14', 'UTC', () => '2026-01-01').get(work.id);
   }
 
   test('goes by the whole week in a range of one day', () => {

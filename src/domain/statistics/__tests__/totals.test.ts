@@ -5,11 +5,12 @@ import { DAY, HOUR, lengthOf, MINUTE, toIso } from '@/core/time';
 import { durationText } from '@/i18n/durations';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '@test/rows';
+import { totalsDuring } from '@test/totalsDuring';
 import { unbroken } from '@test/unbroken';
 import { inEveryZone } from '@test/zones';
 import { periodAround, periodsOver, spanOfPeriod } from '../../period';
 import { ribbonOf } from '../ribbon';
-import { actualMsDuring, msOverPlan, totalsDuring, totalsOfEach } from '../totals';
+import { actualMsDuring, msOverPlan, totalsOfEach } from '../totals';
 // Counted independently, with Python's zoneinfo.
 import minutesByDay from './fixtures/minutesByDay.json';
 

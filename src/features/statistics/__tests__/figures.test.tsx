@@ -37,6 +37,21 @@ test('a category’s hours for last year are four taps from the dial', async () 
   expect(screen.getByLabelText('2 hours 15 minutes · 2.25 hours · 1 record')).toBeVisible();
 });
 
+test('a year’s average and target count from the category’s first record', async () => {
+  const weeklyTarget = { bound: 'atLeast', minutes: 7 * 60 };
+  await renderApp(`/category/${sleep.id}?range=year&date=2026-12-31`, {
+    rows: [
+      work,
+      { ...sleep, weeklyTarget },
+      on('2026-03-02', '09:00', '11:15'),
+      aRecord(sleep, '2026-12-22T09:00Z', '2026-12-22T16:00Z'),
+      aRecord(sleep, '2026-12-29T09:00Z', '2026-12-29T12:00Z'),
+    ],
+  });
+  expect(screen.getByText('1 h a day on average')).toBeVisible();
+  expect(screen.getByText('1 of 2')).toBeVisible();
+});
+
 test('this week is measured against last week up to the start of the running timer', async () => {
   await renderApp('/statistics', {
     rows: [

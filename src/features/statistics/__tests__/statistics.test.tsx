@@ -32,6 +32,13 @@ test('a tap on the ribbon opens the record, and a cancelled one does not', async
   expect(screen).toHavePathname(`/session/${record.id}`);
 });
 
+test('a tap on the seeming gap of a category that is left out opens its record', async () => {
+  const { app } = await renderApp('/statistics', { rows });
+  await act(async () => app.hints.setState({ leftOutIds: [study.id] }));
+  await tapThursday(8.5, State.END);
+  expect(screen).toHavePathname(`/session/${record.id}`);
+});
+
 test('the shown range goes to the share sheet as a file', async () => {
   const { files } = await renderApp('/statistics?range=day', { rows });
   await press('Share as CSV');

@@ -2,10 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { Text } from '@/components/text/Text';
 import { floorToMinute, HOUR } from '@/core/time';
 import type { DateRange } from '@/domain/period';
-import { targetStandings } from '@/domain/statistics/targetStanding';
 import { hasPlan, type CategoryTotal } from '@/domain/statistics/totals';
 import type { SpanData } from '@/domain/userData';
-import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase } from '@/i18n/durations';
 import type { Phrase } from '@/i18n/phrase';
@@ -13,6 +11,7 @@ import { dotted, t } from '@/i18n/strings';
 import { Figure } from '../Figure';
 import { Tiles } from '../Tiles';
 import { useRemarks } from '../useRemarks';
+import { useTargetStandings } from '../useTargetStandings';
 import { targetWords } from '../wording';
 
 /** As an invoice wants it, from the whole minutes that are shown beside it. */
@@ -39,12 +38,7 @@ export function CategoryFigures({
   recordCount,
 }: CategoryFiguresProps): ReactNode {
   const { tw } = useTheme();
-  const { zone } = useLocalClock();
-  const today = useToday();
-  const standings = useMemo(
-    () => targetStandings(data, range, today, zone),
-    [data, range, today, zone],
-  );
+  const standings = useTargetStandings(data, range);
   const standing = standings.get(total.categoryId);
   const target = standing && targetWords(standing);
   const remarkOn = useRemarks(

@@ -53,6 +53,7 @@ export const CategoryReport = memo(function CategoryReport({
           range={range}
           totals={totals}
           fillOf={fillOf}
+          categoryId={category.id}
           marksPlan={total.plannedMs > 0}
           weeklyTargetMs={
             category.weeklyTarget ? category.weeklyTarget.minutes * MINUTE : undefined

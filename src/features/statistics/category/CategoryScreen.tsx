@@ -22,7 +22,7 @@ import { CategoryReport } from './CategoryReport';
 
 function CategoryPage({ category }: { readonly category: Category }): ReactNode {
   const app = useApp();
-  const chosen = useChosenRange();
+  const chosen = useChosenRange(category.id);
   const { range, isLoading } = chosen;
   const weeks = spanOfPeriod(wholeWeeksOver(range, useFirstWeekday()), useLocalClock().zone);
   const whole = useDataDuring(weeks, (data) => data);

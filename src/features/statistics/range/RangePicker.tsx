@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { RangeSheet } from './RangeSheet';
-import { chooseDate, chooseDays, chooseUnit, followToday } from './useChosenRange';
+import { chooseDate, chooseRange, chooseUnit, followToday } from './useChosenRange';
 import type { ChosenRange } from './useChosenRange';
 
 export function RangePicker({ range, date }: ChosenRange): ReactNode {
@@ -21,7 +21,7 @@ export function RangePicker({ range, date }: ChosenRange): ReactNode {
 
   function stepBy(step: 1 | -1): void {
     const next = adjacentDays(range, step);
-    if (!isPeriod) chooseDays(next);
+    if (!isPeriod) chooseRange({ ...next, unit: 'custom' });
     else if (holdsDay(next, today)) followToday();
     else chooseDate(addPeriods(date, step, unit));
   }

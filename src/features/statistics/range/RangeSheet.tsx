@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useClock';
 import { dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { daysBetweenDates } from './askedRange';
-import { chooseDate, chooseDays, choosePeriod, chooseUnit, followToday } from './useChosenRange';
+import { chooseDate, chooseRange, chooseUnit, followToday } from './useChosenRange';
 
 interface RangeSheetProps {
   readonly range: DateRange;
@@ -28,14 +28,15 @@ export function RangeSheet({ range, onClose }: RangeSheetProps): ReactNode {
   useAnnouncement(hint);
 
   function goTo(day: Day): void {
-    if (range.unit === 'custom' || range.unit === 'all') choosePeriod({ unit: 'day', first: day });
+    if (range.unit === 'custom' || range.unit === 'all')
+      chooseRange({ unit: 'day', first: day, last: day });
     else if (day === today) followToday();
     else chooseDate(day);
   }
 
   function pick(day: Day): void {
     if (wantsTwo && !first) return setFirst(day);
-    if (first) chooseDays(daysBetweenDates(first, day));
+    if (first) chooseRange(daysBetweenDates(first, day));
     else goTo(day);
     onClose();
   }

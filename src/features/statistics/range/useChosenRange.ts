@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import { dayOf } from '@/core/calendar';
 import { isDay, type Day } from '@/core/days';
-import { fromIso } from '@/core/time';
-import type { DateRange, Days, Period, PeriodUnit } from '@/domain/period';
+import type { DateRange, PeriodUnit } from '@/domain/period';
+import { firstRecordedDay } from '@/domain/statistics/firstRecordedDay';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData, useFirstWeekday } from '@/hooks/useData';
 import { askedRange } from './askedRange';
@@ -16,16 +15,15 @@ export interface ChosenRange {
   readonly isLoading: boolean;
 }
 
-/** The range that the route names. */
-export function useChosenRange(): ChosenRange {
+/** The range that the route names. A category's All begins with its own first record. */
+export function useChosenRange(categoryId?: string): ChosenRange {
   const params = useLocalSearchParams();
   const today = useToday();
   const { zone } = useLocalClock();
   const asked = askedRange(params, today, useFirstWeekday());
   const first = useData(({ all }) => {
     if (asked !== 'all') return asked.first;
-    const oldest = all?.sessions.finished.all[0];
-    const day = oldest ? dayOf(fromIso(oldest.actualStart), zone) : today;
+    const day = (all && firstRecordedDay(all, zone, categoryId)) ?? today;
     return all && (day < today ? day : today);
   });
   const { unit, last } = asked === 'all' ? { unit: asked, last: today } : asked;
@@ -43,11 +41,11 @@ export const chooseUnit = (range: PeriodUnit | 'all'): void =>
 
 export const chooseDate = (date: Day): void => router.setParams({ date });
 
-export const choosePeriod = ({ unit, first }: Pick<Period, 'unit' | 'first'>): void =>
-  router.setParams({ range: unit, date: first, ...NO_DATES });
-
-export const chooseDays = ({ first, last }: Days): void =>
-  router.setParams({ range: 'custom', from: first, to: last });
+export const chooseRange = ({ unit, first, last }: DateRange): void =>
+  router.setParams({
+    range: unit,
+    ...(unit === 'custom' ? { from: first, to: last } : { date: first, ...NO_DATES }),
+  });
 
 /** Names no date, so that the range moves on at midnight. */
 export const followToday = (): void => router.setParams({ date: undefined });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
 import { HOUR } from '@/core/time';
-import { dayCountOf, type Days } from '@/domain/period';
+import type { Days } from '@/domain/period';
 import { chartScale } from '@/domain/statistics/chartScale';
 import type { Totals } from '@/domain/statistics/totals';
 import type { Trend, TrendBar } from '@/domain/statistics/trend';
@@ -19,12 +19,13 @@ import { AxisLabels } from '../charts/AxisLabels';
 import { ChartSection } from '../charts/ChartSection';
 import { ChartSurface } from '../charts/ChartSurface';
 import { Readout } from '../charts/Readout';
-import { choosePeriod } from '../range/useChosenRange';
+import { chooseRange } from '../range/useChosenRange';
 import { plannedWords } from '../wording';
 import { barLabels, gridLengths } from './trendAxes';
 import { targetMsOf, TREND_HEIGHT, TrendDrawing, yOfLength, type TrendMarks } from './TrendDrawing';
 import { TrendLegend } from './TrendLegend';
 import { TrendList } from './TrendList';
+import { useRecordedDayCount } from './useRecordedDayCount';
 
 /** A quiet day beside a working day is no reason to break the taller bar off. */
 const LEAST_SCALE_MS = { day: 2 * HOUR, month: 20 * HOUR, year: 200 * HOUR };
@@ -53,21 +54,24 @@ interface TrendChartProps extends TrendMarks {
   readonly range: Days;
   readonly totals: Totals;
   readonly fillOf: FillOf;
+  /** On the page of one category. */
+  readonly categoryId?: string;
 }
 
 /** Stacked bars through a range that has records. A tap picks one out, and a second leads into it. */
-export function TrendChart({ trend, range, totals, fillOf, ...marks }: TrendChartProps): ReactNode {
+export function TrendChart(props: TrendChartProps): ReactNode {
+  const { trend, range, totals, fillOf, categoryId, ...marks } = props;
   const { tw } = useTheme();
   const today = useToday();
   const [pickedDay, setPickedDay] = useState<Day>();
   const { unit, bars } = trend;
   const picked = bars.find(({ period }) => period.first === pickedDay);
   const tallest = bars.reduce((a, b) => (b.actualMs > a.actualMs ? b : a));
-  const dayCount = Math.max(1, dayCountOf(today < range.last ? { ...range, last: today } : range));
+  const dayCount = useRecordedDayCount(range, categoryId);
   const catalog = useData(({ categories }) => categories);
   const slotOf = (id: string): number => categoryLook(catalog, id).slot ?? 0;
   const order = totals.byCategory
-    .map(({ categoryId }) => categoryId)
+    .map((total) => total.categoryId)
     .sort((a, b) => slotOf(a) - slotOf(b));
 
   const topOf = (bar: TrendBar): number =>
@@ -78,7 +82,7 @@ export function TrendChart({ trend, range, totals, fillOf, ...marks }: TrendChar
   );
 
   function tap(bar?: TrendBar): void {
-    if (bar && bar === picked) choosePeriod(bar.period);
+    if (bar && bar === picked) chooseRange(bar.period);
     else setPickedDay(bar && bar.period.first <= today ? bar.period.first : undefined);
   }
 
@@ -93,7 +97,7 @@ export function TrendChart({ trend, range, totals, fillOf, ...marks }: TrendChar
           ? {
               title: periodTitle(picked.period, today),
               detail: dotted(lengthPhrase(picked.actualMs), plannedWords(picked)),
-              onOpen: () => choosePeriod(picked.period),
+              onOpen: () => chooseRange(picked.period),
             }
           : {
               title: t('trend.average', { duration: totals.actualMs / dayCount }),

@@ -96,7 +96,13 @@ export function TrendDrawing(props: TrendDrawingProps): ReactNode {
           strokeDasharray="4 3"
         />
       )}
-      {plans.length > 0 && <Path d={plans.join('')} stroke={colors.ink} strokeWidth={2} />}
+      {plans.length > 0 && (
+        // The edge keeps a mark visible on a bar that is nearly as light or dark as it is.
+        <>
+          <Path d={plans.join('')} stroke={colors.card} strokeWidth={4} />
+          <Path d={plans.join('')} stroke={colors.ink} strokeWidth={2} />
+        </>
+      )}
     </Svg>
   );
 }

@@ -10,7 +10,7 @@ import type { Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { categoryLook } from '@/theme/categoryLook';
 import { LengthRow } from '../LengthRow';
-import { choosePeriod } from '../range/useChosenRange';
+import { chooseRange } from '../range/useChosenRange';
 import { plannedWords } from '../wording';
 
 /** The rest are one tap away, in the row's own range. */
@@ -49,7 +49,7 @@ export function TrendList({ bars, namesCategories }: TrendListProps): ReactNode 
             title={periodTitle(bar.period, today)}
             detail={detailOf(bar)}
             lengthMs={bar.actualMs}
-            onPress={() => choosePeriod(bar.period)}
+            onPress={() => chooseRange(bar.period)}
           />
         ))}
     </RowGroup>
