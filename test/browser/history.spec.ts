@@ -130,8 +130,9 @@ test('only the time past the planned end is hatched, however the start was corre
     aRecord(work, '06:30', '08:00', { plannedStart: iso('07:00') }),
     aRecord(work, '08:20', '09:10', { plannedStart: iso('08:00'), plannedEnd: iso('09:00') }),
   ]);
-  await expect(app.button(/08:20–09:10/).locator('svg')).toHaveCount(1);
-  await expect(app.button(/06:30–08:00/).locator('svg')).toHaveCount(0);
+  const hatching = 'svg:not(:has(circle))';
+  await expect(app.button(/08:20–09:10/).locator(hatching)).toHaveCount(1);
+  await expect(app.button(/06:30–08:00/).locator(hatching)).toHaveCount(0);
 });
 
 test('filtered to a category, + offers that one', async ({ app }) => {

@@ -13,7 +13,7 @@ async function jumpToFebruary2024(app, day) {
   await expect(app.button('Friday 8 January')).toBeDisabled();
   await app.button('January 2027').click();
   await app.button('Previous year').click({ clickCount: 3 });
-  await app.button('February 2024').click();
+  await app.button('Feb, February 2024').click();
   await app.button(day).click();
 }
 

@@ -127,7 +127,8 @@ test.describe('by keyboard alone', () => {
     await press(app.button('Archive'));
     await press(app.button('Bring back Study'));
     await press(app.button('Close'));
-    await expect(app.button(/^Start ./)).toHaveText(['1Email', '2Study']);
+    const ringChips = app.button(/^(Start .|Add a category)/);
+    await expect(ringChips).toHaveText(['Email', 'Study', 'Add', 'Add', 'Add']);
   });
 
   test('the appearance and the sound are chosen', async ({ app }) => {

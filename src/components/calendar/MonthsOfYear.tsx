@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { addMonths, type Day } from '@/core/days';
 import { useTheme } from '@/hooks/useTheme';
 import { monthText, shortMonthText } from '@/i18n/dates';
+import { spokenList } from '@/i18n/strings';
 import { Chip } from '../controls/Chip';
 
 interface MonthsOfYearProps {
@@ -22,7 +23,7 @@ export function MonthsOfYear({ month, latest, onPick }: MonthsOfYearProps): Reac
         <Chip
           key={each}
           label={shortMonthText(each)}
-          aria-label={monthText(each)}
+          aria-label={spokenList(shortMonthText(each), monthText(each))}
           disabled={each > latest}
           onPress={() => onPick(each)}
           style={tw`min-h-13 w-[30%] grow px-1`}

@@ -7,17 +7,29 @@ declare const axe: typeof Axe;
 export const loadAxe = (page: Page) =>
   page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
 
-const OPTIONS: Axe.RunOptions = {
-  resultTypes: ['violations'],
-  // This one wants a name to repeat "45 m" and "Mon" as shown, where ours speak them as words.
-  rules: { 'label-content-name-mismatch': { enabled: false } },
-};
-
 export const seriousAxeFindings = (page: Page) =>
-  page.evaluate(
-    async (options) =>
-      (await axe.run(options)).violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-    OPTIONS,
-  );
+  page.evaluate(async () => {
+    // Voice Control's users say what they see.
+    const LABEL_IN_NAME = 'label-content-name-mismatch';
+    const SHORT_FORM = /\d+\s[hm](?!\p{L})|\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)\b/u;
+    const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+    /** A name says “45 m” and “Mon” in full, but must hold the first line's words before them. */
+    function isSpelledOut({ innerText, ariaLabel }: HTMLElement) {
+      const [opening] = (innerText.split('\n').find(lettersOf) ?? '').split(SHORT_FORM);
+      return SHORT_FORM.test(innerText) && lettersOf(ariaLabel).includes(lettersOf(opening));
+    }
+
+    const { violations } = await axe.run({
+      resultTypes: ['violations'],
+      elementRef: true,
+      rules: { [LABEL_IN_NAME]: { enabled: true } },
+    });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes
+          .filter(({ element }) => !(id === LABEL_IN_NAME && isSpelledOut(element)))
+          .map(({ html }) => `${id}: ${html}`),
+      );
+  });
