@@ -1,3 +1,4 @@
+import { rememberingWeakly } from '@/core/remembering';
 import type { KeyValueStorage } from '@/services/storage';
 
 const RETRY_MS = 2000;
@@ -46,11 +47,5 @@ function createWriteQueue(storage: KeyValueStorage): WriteQueue {
   return queue;
 }
 
-const queues = new WeakMap<KeyValueStorage, WriteQueue>();
-
 /** One for each storage: Android can close and reopen the app while a full disk holds writes back. */
-export function writeQueueOf(storage: KeyValueStorage): WriteQueue {
-  const queue = queues.get(storage) ?? createWriteQueue(storage);
-  queues.set(storage, queue);
-  return queue;
-}
+export const writeQueueOf = rememberingWeakly(createWriteQueue);

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Zone } from '@/core/calendar';
-import { rememberingLast } from '@/core/remembering';
+import { rememberingLast, rememberingWeakly } from '@/core/remembering';
 import type { Instant, Span } from '@/core/time';
 import { together } from '@/core/together';
 import { daysAround } from '@/domain/partialData';
@@ -10,13 +10,8 @@ import { useApp } from './useApp';
 
 type Read<Reading> = (data: SpanData, now: Instant, zone: Zone) => Reading;
 
-const sharedReads = new WeakMap<Read<unknown>, Read<unknown>>();
-
 /** React asks several times for each render, and several components ask the same. */
-function shared<Reading>(read: Read<Reading>): Read<Reading> {
-  if (!sharedReads.has(read)) sharedReads.set(read, rememberingLast(read));
-  return sharedReads.get(read) as Read<Reading>;
-}
+const shared: <Reading>(read: Read<Reading>) => Read<Reading> = rememberingWeakly(rememberingLast);
 
 /**
  * Reads a span's data as time passes, and renders only when the result shallowly changes. Undefined

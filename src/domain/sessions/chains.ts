@@ -1,4 +1,5 @@
 import { groupsOf } from '@/core/groups';
+import { rememberingWeakly } from '@/core/remembering';
 import { DAY, fromIso, lengthOf } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import { actualSpan, firstEstimateMs, plannedSpan } from './session';
@@ -12,19 +13,10 @@ export interface Chain {
 
 type Records = readonly FinishedSession[];
 
-function onceForEachList<Result>(work: (records: Records) => Result): typeof work {
-  const results = new WeakMap<Records, Result>();
-  return (records) => {
-    let result = results.get(records);
-    if (!result) results.set(records, (result = work(records)));
-    return result;
-  };
-}
-
 const actualMsOf = (record: FinishedSession): number => lengthOf(actualSpan(record));
 
 /** A link to a record that is not in the list, as once deleted, is none. */
-const chainsAmong = onceForEachList((records): ReadonlyMap<string, Chain> => {
+const chainsAmong = rememberingWeakly((records: Records): ReadonlyMap<string, Chain> => {
   const continued = new Set(records.filter((one) => one.continuesId).map((one) => one.continuesId));
   const chains = new Map<string, { first: FinishedSession; actualMs: number }>();
   if (continued.size === 0) return chains;
@@ -55,7 +47,7 @@ function isWithinADay(record: FinishedSession, next: FinishedSession): boolean {
 }
 
 /** How much of its plan each record handed to the one that resumed it, by id. */
-const handedOnAmong = onceForEachList((records): ReadonlyMap<string, number> => {
+const handedOnAmong = rememberingWeakly((records: Records): ReadonlyMap<string, number> => {
   const handedOn = new Map<string, number>();
   const resumers = records.filter(({ continuesId }) => continuesId);
   if (resumers.length === 0) return handedOn;

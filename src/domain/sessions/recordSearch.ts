@@ -1,3 +1,4 @@
+import { rememberingWeakly } from '@/core/remembering';
 import type { Catalog } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
 import type { Timeline } from '../timeline';
@@ -36,14 +37,10 @@ const folded = (text: string): string =>
     .replace(/[^ -~]/g, (letter) => PLAIN[letter] ?? letter);
 
 /** Each note is folded once, and not again for every letter typed. */
-const foldedNotes = new WeakMap<FinishedSession, string>();
+const foldedNoteOf = rememberingWeakly((record: FinishedSession) => folded(record.note ?? ''));
 
-function noteHas(record: FinishedSession, word: string): boolean {
-  if (!record.note) return false;
-  const note = foldedNotes.get(record) ?? folded(record.note);
-  foldedNotes.set(record, note);
-  return note.includes(word);
-}
+const noteHas = (record: FinishedSession, word: string): boolean =>
+  Boolean(record.note) && foldedNoteOf(record).includes(word);
 
 /** The records of the category whose note and name hold every word, in any case, accents and order. */
 export function searchRecords(
