@@ -25,6 +25,12 @@ export const lengthOf = (span: Span): number => span.end - span.start;
 export const overlapOf = (a: Span, b: Span): number =>
   Math.max(0, Math.min(a.end, b.end) - Math.max(a.start, b.start));
 
+/** The part of a span that lies in another. It has no length, or less, if they share no time. */
+export const partWithin = (span: Span, bounds: Span): Span => ({
+  start: Math.max(span.start, bounds.start),
+  end: Math.min(span.end, bounds.end),
+});
+
 /** The shortest span that holds both. */
 export const enclosing = (a: Span, b: Span): Span => ({
   start: Math.min(a.start, b.start),

@@ -16,6 +16,9 @@ export const MIN_PLAN_MIN = 5;
 export const MAX_PLAN_MIN = 720;
 export const PLAN_STEP_MIN = 5;
 
+export const canBePlanned = (minutes: number): boolean =>
+  minutes >= MIN_PLAN_MIN && minutes <= MAX_PLAN_MIN;
+
 export const TARGET_BOUNDS = ['atLeast', 'atMost'] as const;
 export const MAX_TARGET_MIN = 7 * 24 * 60;
 

@@ -1,5 +1,5 @@
 import type { Catalog } from './categories/catalog';
-import { MAX_PLAN_MIN, MIN_PLAN_MIN } from './limits';
+import { canBePlanned } from './limits';
 import type { SessionEvent } from './sessions/sessionEvents';
 
 /** What a button outside the app acts on. All of it is text, which a link or a notification carries. */
@@ -24,8 +24,7 @@ export const requestIn = (link: string): OutsideRequest | null =>
 function startEvent(request: OutsideRequest, { byId }: Catalog): SessionEvent | null {
   const category = byId.get(request.categoryId ?? '');
   const durationMin = Number(request.durationMin);
-  const isLength =
-    Number.isInteger(durationMin) && durationMin >= MIN_PLAN_MIN && durationMin <= MAX_PLAN_MIN;
+  const isLength = Number.isInteger(durationMin) && canBePlanned(durationMin);
   // Android lets people pin a quick action, which then outlives its category.
   if (!category || category.archived || !isLength) return null;
   return { type: 'start', plan: { categoryId: category.id, durationMin } };

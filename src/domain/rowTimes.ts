@@ -2,6 +2,7 @@ import { DAY, fromIso, MINUTE, type IsoTime, type Span } from '@/core/time';
 import { MAX_PLAN_MIN } from './limits';
 import { ROW_KINDS } from './rowKinds';
 import type { LiveRow, Row } from './rows';
+import { isRecord } from './userData';
 
 export const ALL_TIME: Span = { start: -Infinity, end: Infinity };
 export const NO_TIME: Span = { start: Infinity, end: -Infinity };
@@ -21,12 +22,7 @@ export const monthOf = (row: Row): string => timesOf(row)[0]?.slice(0, 7) ?? '';
 export const hasValidTimes = (row: Row): boolean =>
   ISO_TIME.test(row.updatedAt) &&
   timesOf(row).every((time) => ISO_TIME.test(time)) &&
-  !(
-    !row.deleted &&
-    row.kind === 'session' &&
-    row.state === 'finished' &&
-    row.actualEnd < row.actualStart
-  );
+  !(isRecord(row) && row.actualEnd < row.actualStart);
 
 /**
  * The time that the rows bear on, in whole UTC days. That is all time for a category, the settings

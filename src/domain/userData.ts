@@ -38,6 +38,9 @@ export const isLive = <Kind extends Row['kind']>(
   kind: Kind,
 ): row is RowOfKind<Kind> => row?.kind === kind && !row.deleted;
 
+export const isRecord = (row?: Row): row is FinishedSession =>
+  isLive(row, 'session') && row.state === 'finished';
+
 /** `removed` holds the very objects that `added` replaces. */
 export function changedData(
   data: UserData,

@@ -3,11 +3,11 @@ import { writeCsv } from '@/domain/statistics/csv';
 import { onlyCategory } from '@/domain/statistics/narrowed';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import type { SpanData } from '@/domain/userData';
+import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import { zoneOf, type App } from '@/state/app';
 import { withDataDuring } from '@/state/loadData';
 import { showToast } from '@/state/toastStore';
-import { categoryLook } from '@/theme/categoryLook';
 import { shareFile } from './shareFile';
 
 function datesOf({ unit, first, last }: DateRange): string {
@@ -31,12 +31,12 @@ async function share(
   categoryId?: string,
 ): Promise<void> {
   const { sessions, categories } = categoryId ? onlyCategory(data, categoryId) : data;
-  const name = fileNameOf(range, categoryId && categoryLook(categories, categoryId).name);
+  const name = fileNameOf(range, categoryId && categoryName(categories, categoryId));
   const zone = zoneOf(app);
   const records = recordsOfPeriod(sessions, range, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 
-  const nameOf = (id: string): string => categoryLook(categories, id).name;
+  const nameOf = (id: string): string => categoryName(categories, id);
   await shareFile(app, {
     name,
     kind: 'table',

@@ -1,5 +1,5 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
-import { MAX_PLAN_MIN, MIN_PLAN_MIN } from '@/domain/limits';
+import { canBePlanned } from '@/domain/limits';
 import { t } from './strings';
 
 export type DurationProblem = 'unreadable' | 'ambiguous' | 'outOfRange';
@@ -68,9 +68,6 @@ export function readHours(typed: string): number | undefined {
   const text = tidied(typed);
   return minutes !== undefined && /^[\d.]+$/.test(text) ? Math.round(Number(text) * 60) : minutes;
 }
-
-export const canBePlanned = (minutes: number): boolean =>
-  minutes >= MIN_PLAN_MIN && minutes <= MAX_PLAN_MIN;
 
 export const checkDuration = (minutes: number): Outcome<number, DurationProblem> =>
   canBePlanned(minutes) ? accepted(minutes) : refused('outOfRange');

@@ -12,7 +12,7 @@ import {
 } from '@/domain/sessions/sessionEdits';
 import { canSplitAt, shortenedNeighbours, splitInTwo, type Split } from '@/domain/sessions/split';
 import { tombstoneOf } from '@/domain/stamps';
-import { isLive } from '@/domain/userData';
+import { isLive, isRecord } from '@/domain/userData';
 import { zoneOf, type App } from './app';
 import { commit, commitWithUndo, type Undo } from './commit';
 import type { LoadedApp } from './loadData';
@@ -29,7 +29,7 @@ export const surroundingsIn = (app: LoadedApp): Surroundings => ({
 /** Sync can replace or delete what a screen holds. */
 function storedRecord(app: App, held: Session): FinishedSession | undefined {
   const row = app.archive.get(held);
-  return isLive(row, 'session') && row.state === 'finished' ? row : undefined;
+  return isRecord(row) ? row : undefined;
 }
 
 /** Also keeps what was typed, in case sync replaces it. A deletion forgets that. */

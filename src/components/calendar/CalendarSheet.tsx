@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { addMonths, firstOfMonth, type Day } from '@/core/days';
+import type { Days } from '@/domain/period';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,14 +12,14 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../Icon';
 import { Sheet } from '../overlays/Sheet';
 import { Text } from '../text/Text';
-import { DaysOfMonth, MONTH_HEIGHT, type ChosenDays } from './DaysOfMonth';
+import { DaysOfMonth, MONTH_HEIGHT } from './DaysOfMonth';
 import { MonthsOfYear } from './MonthsOfYear';
 
 interface CalendarSheetProps {
   readonly title: string;
   readonly hint?: string;
   /** One day, or a range of them. The sheet opens at the month of the last. */
-  readonly chosen: ChosenDays;
+  readonly chosen: Days;
   readonly onPick: (day: Day) => void;
   readonly onClose: () => void;
   readonly footer?: ReactNode;

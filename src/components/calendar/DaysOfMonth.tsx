@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { splitByDay } from '@/core/calendar';
 import { addDays, daysFrom, startOfWeek, type Day } from '@/core/days';
-import { holdsDay, monthAround, spanOfPeriod } from '@/domain/period';
+import { holdsDay, monthAround, spanOfPeriod, type Days } from '@/domain/period';
 import { actualSpan } from '@/domain/sessions/session';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useData';
@@ -18,23 +18,17 @@ const HEIGHT = { weekdays: 24, week: 44 };
 
 export const MONTH_HEIGHT = HEIGHT.weekdays + WEEKS.length * HEIGHT.week;
 
-/** Both are included. */
-export interface ChosenDays {
-  readonly first: Day;
-  readonly last: Day;
-}
-
 interface DayProps {
   readonly day: Day;
   readonly today: Day;
-  readonly chosen: ChosenDays;
+  readonly chosen: Days;
   readonly hasRecords: boolean;
   readonly onPick: (day: Day) => void;
 }
 
 function DayButton({ day, today, chosen, hasRecords, onPick }: DayProps): ReactNode {
   const { tw } = useTheme();
-  const isChosen = chosen.first <= day && day <= chosen.last;
+  const isChosen = holdsDay(chosen, day);
   const isEnd = day === chosen.first || day === chosen.last;
   const accent = isEnd ? 'on-action' : 'action';
   return (

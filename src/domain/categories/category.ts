@@ -49,6 +49,10 @@ export function checkName(
 export const categoriesOfSlot = ({ all }: Catalog, slot: Slot): Category[] =>
   all.filter((category) => category.slot === slot && !category.archived);
 
+/** For a list to choose from: outermost ring first, and the archived ones last. */
+export const inRingOrder = (categories: readonly Category[]): Category[] =>
+  [...categories].sort((a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot);
+
 /** A category that enters a slot takes the ring only if no other holds it. */
 const takesRing = (catalog: Catalog, slot: Slot): boolean => !catalog.active[slot];
 

@@ -2,13 +2,11 @@ import type { Category } from '../rows';
 import { stampOf, stampsOf } from '../stamps';
 import type { UserData } from '../userData';
 import type { Catalog } from './catalog';
-import { archivedCategory } from './category';
+import { archivedCategory, inRingOrder } from './category';
 
 /** Those that a category can be merged into. One in use would vanish from the dial in an archived one. */
 export const mergeTargetsOf = ({ all }: Catalog, source: Category): Category[] =>
-  all
-    .filter(({ id, archived }) => id !== source.id && (source.archived || !archived))
-    .sort((a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot);
+  inRingOrder(all).filter(({ id, archived }) => id !== source.id && (source.archived || !archived));
 
 /**
  * No record is rewritten, so one that another device makes meanwhile follows too. The source keeps

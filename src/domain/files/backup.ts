@@ -3,7 +3,7 @@ import type { IsoTime } from '@/core/time';
 import type { Envelope } from '../envelope';
 import type { Row } from '../rows';
 import { EARLIEST_STAMP } from '../stamps';
-import { isLive, type UserData } from '../userData';
+import { isLive, isRecord, type UserData } from '../userData';
 import { isTooLarge, MAX_FILE_ROWS } from './fileText';
 
 /** A new field or kind needs no new version: an older app keeps those as they came. */
@@ -12,8 +12,7 @@ export const BACKUP_VERSION = 1;
 /** The first line's first field. Every version begins so, which is how a newer one is told. */
 export const isBackup = (text: string): boolean => /^\{\s*"sweephandBackup"/.test(text);
 
-const isOnTimeline = (row: Row): boolean =>
-  isLive(row, 'planItem') || (isLive(row, 'session') && row.state === 'finished');
+const isOnTimeline = (row: Row): boolean => isLive(row, 'planItem') || isRecord(row);
 
 /** What an undone import leaves of each row. */
 const wasNeverHad = (row: Row): boolean => row.deleted && row.updatedAt === EARLIEST_STAMP;

@@ -1,13 +1,11 @@
-import { firstPassing } from '@/core/search';
 import { eachSlice, type Steps } from '@/core/steps';
-import type { IsoTime } from '@/core/time';
 import { catalogOf, type Catalog } from '../categories/catalog';
 import { nameKey } from '../categories/category';
-import { duplicatesAmong } from '../merge/duplicates';
+import { hasDuplicate } from '../merge/duplicates';
 import { mergeRow } from '../merge/mergeRow';
 import { changedParts } from '../merge/parts';
 import { settledCategories } from '../merge/settleCategories';
-import type { Category, FinishedSession, LiveRow, PlanItem, Row } from '../rows';
+import type { Category, LiveRow, Row } from '../rows';
 import { stampsOf } from '../stamps';
 import { isLive, type UserData } from '../userData';
 
@@ -26,7 +24,6 @@ export interface RestorePlan {
 }
 
 type Stored = (row: Pick<Row, 'kind' | 'id'>) => Row | undefined;
-type Timed = FinishedSession | PlanItem;
 
 /** A deleted category keeps its row, in case another device has used it. */
 export const isGone = (row: Row): boolean =>
@@ -44,22 +41,6 @@ function jointCatalog(own: Catalog, rows: readonly Row[]): Catalog {
   const brought = catalogOf(rows.filter((row) => isLive(row, 'category')));
   const both = withCategories(brought, own.stored);
   return withCategories(both, settledCategories(both, []));
-}
-
-const startOf = (row: Timed): IsoTime => (row.kind === 'session' ? row.actualStart : row.start);
-
-/** Whether the device has the same record or plan item under another id. */
-function hasDuplicate(row: LiveRow, { plan, sessions }: UserData, catalog: Catalog): boolean {
-  if (row.kind !== 'planItem' && !(row.kind === 'session' && row.state === 'finished'))
-    return false;
-  const all: readonly Timed[] = row.kind === 'session' ? sessions.finished.all : plan.all;
-  const start = startOf(row);
-  return all
-    .slice(
-      firstPassing(all, (peer) => startOf(peer) >= start),
-      firstPassing(all, (peer) => startOf(peer) > start),
-    )
-    .some((peer) => duplicatesAmong([peer, row], catalog).length > 0);
 }
 
 /** A deletion in the backup never takes away what the device has: a restore replaces nothing. */

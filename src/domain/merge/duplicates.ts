@@ -1,6 +1,8 @@
+import { firstPassing } from '@/core/search';
 import { compareText } from '@/core/text';
 import { canonicalId, type Catalog } from '../categories/catalog';
-import type { Category, FinishedSession, PlanItem } from '../rows';
+import type { Category, FinishedSession, LiveRow, PlanItem } from '../rows';
+import { isRecord, type UserData } from '../userData';
 import { changedParts, type Part } from './parts';
 
 /** A record that was timed and a copy that was typed or imported differ in these, and are one. */
@@ -22,8 +24,8 @@ const areOne = (a: Timed, b: Timed, catalog: Catalog): boolean =>
   canonicalId(catalog, a.categoryId) === canonicalId(catalog, b.categoryId) &&
   changedParts(a, b).every((part) => IGNORED.has(part));
 
-const startOf = (row?: Timed): string | undefined =>
-  row?.kind === 'session' ? row.actualStart : row?.start;
+const startOf = (row?: Timed): string =>
+  row?.kind === 'session' ? row.actualStart : (row?.start ?? '');
 
 const isUnplanned = (row: Timed): boolean => row.kind === 'session' && Boolean(row.unplanned);
 
@@ -71,4 +73,21 @@ export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Dupli
   }
   if (duplicates.length === 0) foundCleanWith.set(rows, catalog);
   return duplicates;
+}
+
+/** Whether the device has the same record or plan item under another id. */
+export function hasDuplicate(
+  row: LiveRow,
+  { plan, sessions }: UserData,
+  catalog: Catalog,
+): boolean {
+  if (row.kind !== 'planItem' && !isRecord(row)) return false;
+  const all: readonly Timed[] = row.kind === 'session' ? sessions.finished.all : plan.all;
+  const start = startOf(row);
+  return all
+    .slice(
+      firstPassing(all, (peer) => startOf(peer) >= start),
+      firstPassing(all, (peer) => startOf(peer) > start),
+    )
+    .some((peer) => duplicatesAmong([peer, row], catalog).length > 0);
 }

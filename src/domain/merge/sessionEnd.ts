@@ -2,6 +2,7 @@ import { fromIso } from '@/core/time';
 import type { LiveRow, Session } from '../rows';
 import { isLongEnough } from '../sessions/session';
 import { stampOf, type Stamps } from '../stamps';
+import { isRecord } from '../userData';
 
 export const START = 'actualStart';
 export const END = 'state';
@@ -27,4 +28,4 @@ export function endBeats(a: Session, ofA: Stamps, b: Session, ofB: Stamps): bool
 
 /** One version's start with another's finish can make such a record. */
 export const isTooShort = (row: LiveRow): boolean =>
-  row.kind === 'session' && row.state === 'finished' && !isLongEnough(row, fromIso(row.actualEnd));
+  isRecord(row) && !isLongEnough(row, fromIso(row.actualEnd));

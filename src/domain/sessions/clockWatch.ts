@@ -1,6 +1,6 @@
 import { clamp } from '@/core/numbers';
 import { floorToMinute, fromIso, lengthOf, MINUTE, type Instant } from '@/core/time';
-import { MAX_PLAN_MIN, MIN_PLAN_MIN } from '../limits';
+import { canBePlanned, MAX_PLAN_MIN, MIN_PLAN_MIN } from '../limits';
 import type { RunningSession } from '../rows';
 import { plannedSpan } from './session';
 
@@ -32,6 +32,6 @@ export function watchedClock(
 export function likelyLengthMin(session: RunningSession, watch: ClockWatch): number {
   const byClockMin = (watch.minute - floorToMinute(fromIso(session.actualStart))) / MINUTE;
   for (const minutes of [byClockMin + watch.setBackMs / MINUTE, byClockMin])
-    if (minutes >= MIN_PLAN_MIN && minutes <= MAX_PLAN_MIN) return minutes;
+    if (canBePlanned(minutes)) return minutes;
   return clamp(Math.round(lengthOf(plannedSpan(session)) / MINUTE), MIN_PLAN_MIN, MAX_PLAN_MIN);
 }

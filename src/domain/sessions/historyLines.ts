@@ -1,7 +1,7 @@
 import { dayOf, spanOfDays, type Zone } from '@/core/calendar';
 import { addDays, type Day } from '@/core/days';
 import { sum } from '@/core/numbers';
-import { fromIso, lengthOf, toIso, type Span } from '@/core/time';
+import { fromIso, lengthOf, partWithin, toIso, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import type { Timeline } from '../timeline';
 import { gapsDuring } from './gaps';
@@ -42,10 +42,13 @@ interface DayLimits {
 
 function recordLinesOf(listed: Timeline<FinishedSession>, day: Span): RecordLine[] {
   return listed.within(day).flatMap((record) => {
-    const { start, end } = actualSpan(record);
-    if (start >= day.end || end <= day.start) return [];
-    const kind = start < day.start ? 'carryOver' : 'record';
-    return { kind, record, start: Math.max(start, day.start), end: Math.min(end, day.end) };
+    const span = actualSpan(record);
+    if (span.start >= day.end || span.end <= day.start) return [];
+    return {
+      kind: span.start < day.start ? 'carryOver' : 'record',
+      record,
+      ...partWithin(span, day),
+    };
   });
 }
 

@@ -16,7 +16,7 @@ export const occupiedSpan = (session: RunningSession | FinishedSession, now: Ins
     ? actualSpan(session)
     : { start: fromIso(session.actualStart), end: Math.max(fromIso(session.plannedEnd), now) };
 
-const recordsDuring = (finished: SpanLookup<FinishedSession>, span: Span): Occupant[] =>
+const recordsOccupying = (finished: SpanLookup<FinishedSession>, span: Span): Occupant[] =>
   finished
     .within(span)
     .map((record) => ({ id: record.id, categoryId: record.categoryId, ...actualSpan(record) }))
@@ -24,7 +24,7 @@ const recordsDuring = (finished: SpanLookup<FinishedSession>, span: Span): Occup
 
 /** The sessions that have shared time with the span, earliest first: a running one's so far. */
 export function occupantsOf(span: Span, log: SpanSessions, now: Instant): Occupant[] {
-  const records = recordsDuring(log.finished, span);
+  const records = recordsOccupying(log.finished, span);
   if (!log.running) return records;
   const { id, categoryId } = log.running;
   const timer = { id, categoryId, ...occupiedSpan(log.running, now), end: now };
@@ -38,4 +38,4 @@ export const clashOf = (
   record: FinishedSession,
   finished: SpanLookup<FinishedSession>,
 ): Occupant | undefined =>
-  recordsDuring(finished, actualSpan(record)).find(({ id }) => id !== record.id);
+  recordsOccupying(finished, actualSpan(record)).find(({ id }) => id !== record.id);

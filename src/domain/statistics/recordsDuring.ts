@@ -1,4 +1,4 @@
-import { lengthOf, type Span } from '@/core/time';
+import { lengthOf, partWithin, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import { actualSpan } from '../sessions/session';
 import type { SpanSessions } from '../userData';
@@ -13,7 +13,7 @@ export const recordsDuring = ({ finished }: SpanSessions, span: Span): RecordPar
   finished
     .within(span)
     .map((record) => {
-      const { start, end } = actualSpan(record);
-      return { record, start: Math.max(start, span.start), end: Math.min(end, span.end) };
+      const { start, end } = partWithin(actualSpan(record), span);
+      return { record, start, end };
     })
     .filter((part) => lengthOf(part) > 0);

@@ -1,6 +1,6 @@
 import { clockRangeOf, spanOfDays, type DayPiece, type Zone } from '@/core/calendar';
 import { daysFrom, type Day } from '@/core/days';
-import { lengthOf, type Span } from '@/core/time';
+import { lengthOf, partWithin, type Span } from '@/core/time';
 import { planItemsDuring, planItemSpan } from '../plan/planTimeline';
 import type { FinishedSession, PlanItem } from '../rows';
 import { actualSpan } from '../sessions/session';
@@ -24,11 +24,8 @@ export interface RibbonDay {
 
 export function ribbonDay({ sessions, plan }: SpanData, day: Day, zone: Zone): RibbonDay {
   const whole = spanOfDays(day, 1, zone);
-  function blockOf(
-    { id, categoryId }: FinishedSession | PlanItem,
-    { start, end }: Span,
-  ): RibbonBlock | [] {
-    const piece = { day, start: Math.max(start, whole.start), end: Math.min(end, whole.end) };
+  function blockOf({ id, categoryId }: FinishedSession | PlanItem, span: Span): RibbonBlock | [] {
+    const piece = { day, ...partWithin(span, whole) };
     // A record is also found on a day that only its plan touches.
     return lengthOf(piece) > 0 ? { id, categoryId, ...piece, ...clockRangeOf(piece, zone) } : [];
   }

@@ -4,6 +4,7 @@ import { CategoryChip } from '@/components/controls/CategoryChip';
 import { Chip } from '@/components/controls/Chip';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { TextBox } from '@/components/fields/TextBox';
+import { inRingOrder } from '@/domain/categories/category';
 import type { FinishedSession } from '@/domain/rows';
 import type { RecordSearch } from '@/domain/sessions/recordSearch';
 import { useData } from '@/hooks/useData';
@@ -21,9 +22,6 @@ interface SearchPanelProps {
 export function SearchPanel({ search, onChange, found }: SearchPanelProps): ReactNode {
   const { tw } = useTheme();
   const { all, byId } = useData((data) => data.categories);
-  const offered = [...all].sort(
-    (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
-  );
   const chosenId = search.categoryId && byId.get(search.categoryId)?.id;
 
   return (
@@ -53,7 +51,7 @@ export function SearchPanel({ search, onChange, found }: SearchPanelProps): Reac
             isSelected={!chosenId}
             onPress={() => onChange({ text: search.text })}
           />
-          {offered.map((category) => (
+          {inRingOrder(all).map((category) => (
             <CategoryChip
               key={category.id}
               category={category}

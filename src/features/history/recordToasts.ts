@@ -1,19 +1,19 @@
 import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
 import { actualSpan } from '@/domain/sessions/session';
+import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';
 import type { Undo } from '@/state/commit';
 import { deleteRecord } from '@/state/recordActions';
 import { offerUndo, toastStore, type ToastMessage } from '@/state/toastStore';
-import { categoryLook } from '@/theme/categoryLook';
 
 /** The blanks of a toast such as "Added 45 m of Study". */
 export const recordInBrief = (
   app: App,
   record: FinishedSession,
 ): { name: string; duration: number } => ({
-  name: categoryLook(app.data.getState().categories, record.categoryId).name,
+  name: categoryName(app.data.getState().categories, record.categoryId),
   duration: lengthOf(actualSpan(record)),
 });
 

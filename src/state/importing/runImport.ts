@@ -1,7 +1,7 @@
 import { eachSlice, ROWS_PER_STEP, type Steps } from '@/core/steps';
 import type { Change } from '@/domain/merge/undoChange';
 import type { Row } from '@/domain/rows';
-import { isLive } from '@/domain/userData';
+import { isRecord } from '@/domain/userData';
 import { changesMadeBy } from '../commit';
 import { whenLoaded } from '../loadData';
 import type { OpenApp } from '../openApp';
@@ -20,8 +20,6 @@ interface Import {
   /** The categories that keep their rings. */
   readonly establishedIds?: readonly string[];
 }
-
-const isRecord = (row?: Row): boolean => isLive(row, 'session') && row.state === 'finished';
 
 /** Categories go first, so wherever a kill falls, what is stored makes sense by itself. */
 function* storeInSteps(

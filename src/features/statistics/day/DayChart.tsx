@@ -11,11 +11,11 @@ import type { SpanData } from '@/domain/userData';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
+import { categoryName } from '@/i18n/categoryName';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { hourText, timeRangeText } from '@/i18n/times';
 import type { FillOf } from '@/theme/categoryFills';
-import { categoryLook } from '@/theme/categoryLook';
 import { AxisLabels } from '../charts/AxisLabels';
 import { ChartSection } from '../charts/ChartSection';
 import { ChartSurface } from '../charts/ChartSurface';
@@ -61,7 +61,7 @@ export function DayChart({ data, day, fillOf }: DayChartProps): ReactNode {
   }
 
   function readoutOf(block: RibbonBlock): ReadoutProps {
-    const { name } = categoryLook(data.categories, block.categoryId);
+    const name = categoryName(data.categories, block.categoryId);
     const detail = dotted(timeRangeText(block, local), lengthPhrase(lengthOf(block)));
     return lived.includes(block)
       ? { title: name, detail, onOpen: () => openRecord(block.id) }

@@ -12,6 +12,7 @@ import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
+import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import { timeRangeText } from '@/i18n/times';
 import { categoryLook } from '@/theme/categoryLook';
@@ -40,7 +41,7 @@ export function DayList({ blocks: { day, lived, planned }, showsPlan }: DayListP
     ...(showsPlan ? planned : []).map((block) => ({
       id: block.id,
       span: block,
-      title: t('ribbon.planItem', { name: categoryLook(catalog, block.categoryId).name }),
+      title: t('ribbon.planItem', { name: categoryName(catalog, block.categoryId) }),
       leading: <Icon name="calendar-outline" size={22} color="soft" />,
     })),
     ...lived.map((block) => {

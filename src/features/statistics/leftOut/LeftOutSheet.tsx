@@ -6,6 +6,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { RowGroup } from '@/components/RowGroup';
 import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
+import { inRingOrder } from '@/domain/categories/category';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,9 +17,7 @@ export function LeftOutSheet({ onClose }: { readonly onClose: () => void }): Rea
   const { tw } = useTheme();
   const { hints } = useApp();
   const ids = useLeftOutIds();
-  const categories = [...useData((data) => data.categories.all)].sort(
-    (a, b) => Number(a.archived) - Number(b.archived) || a.slot - b.slot,
-  );
+  const categories = inRingOrder(useData((data) => data.categories.all));
   const setShown = (id: string, isShown: boolean): void =>
     hints.setState({ leftOutIds: isShown ? ids.filter((each) => each !== id) : [...ids, id] });
 
