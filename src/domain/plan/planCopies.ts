@@ -33,7 +33,7 @@ function daysLater(item: PlanItem, count: number, zone: Zone): PlanCopy {
 }
 
 /** The items of the draft's category that are planned for its start, unless a label parts them. */
-export function twinsOf(draft: PlanDraft, { plan, categories }: SpanData): PlanItem[] {
+export function duplicatesOf(draft: PlanDraft, { plan, categories }: SpanData): PlanItem[] {
   const start = toIso(draft.start);
   return planItemsStartingIn(plan, { start: draft.start, end: draft.start + DAY }).filter(
     (item) =>
@@ -71,7 +71,7 @@ export function repeatedItems(
   const asBefore = copiesOf(itemById(item.id) ?? item);
   return copiesOf(item).flatMap((copy) => {
     const before = asBefore.find(({ id }) => id === copy.id) ?? copy;
-    const there = itemById(copy.id) ?? twinsOf(copy, data)[0] ?? twinsOf(before, data)[0];
+    const there = itemById(copy.id) ?? duplicatesOf(copy, data)[0] ?? duplicatesOf(before, data)[0];
     if (!there) return addedPlanItem(copy, zone, copy.id);
     return usualStartOf(there) < now ? [] : editedPlanItem(there, copy, zone);
   });
@@ -103,5 +103,6 @@ export const stillToCome = (copies: readonly PlanCopy[], now: Instant): PlanCopy
 /** Leaves out each draft that the plan already holds, so that copying twice adds nothing. */
 export const notYetPlanned = (drafts: readonly PlanCopy[], data: SpanData): PlanCopy[] =>
   drafts.filter(
-    (draft) => !twinsOf(draft, data).some(({ durationMin }) => durationMin === draft.durationMin),
+    (draft) =>
+      !duplicatesOf(draft, data).some(({ durationMin }) => durationMin === draft.durationMin),
   );

@@ -10,7 +10,7 @@ import { DAY, type Instant } from '@/core/time';
 import { derivedId } from '../derivedId';
 import type { PlaceInSeries, PlanItem } from '../rows';
 import type { SpanData } from '../userData';
-import { twinsOf } from './planCopies';
+import { duplicatesOf } from './planCopies';
 import {
   addedPlanItem,
   draftOf,
@@ -86,11 +86,11 @@ export function itemsAfter(
   return days.flatMap((day) => {
     if (!weekdays.includes(weekdayIndex(day))) return [];
     const draft = { ...like, start: instantAt({ day, minute }, zone) };
-    const twins = twinsOf(draft, data).filter(({ series }) => series?.id !== seriesId);
-    if (draft.start < now || twins.some(isFromLikeSeries)) return [];
-    const twin = twins.find(({ series }) => !series);
-    const item = twin
-      ? editedPlanItem(twin, draft, zone)
+    const duplicates = duplicatesOf(draft, data).filter(({ series }) => series?.id !== seriesId);
+    if (draft.start < now || duplicates.some(isFromLikeSeries)) return [];
+    const duplicate = duplicates.find(({ series }) => !series);
+    const item = duplicate
+      ? editedPlanItem(duplicate, draft, zone)
       : addedPlanItem(draft, zone, freeId(itemById, 'repeat', seriesId, day));
     return { ...item, series: { id: seriesId, day, weekdays: model.series.weekdays } };
   });
