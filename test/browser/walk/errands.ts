@@ -117,6 +117,8 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await walker.tap(/^Then /);
     await walker.tap(/^Start$/);
     await walker.wait(minutes(walker, 30, 150));
+    // The timer offers what follows for half an hour, and Switch at any time.
+    if (walker.oneIn(2)) await walker.tap(/^Switch$/);
     await end(walker, /^Start .* (minutes|hours?)$/);
     await end(walker, /^Stop$/);
   },
