@@ -1,5 +1,4 @@
 import type { Steps } from '@/core/steps';
-import { nextTask } from '@/data/sync/inSlices';
 import type { App } from './app';
 
 interface Watchers {
@@ -8,15 +7,42 @@ interface Watchers {
   readonly onProgress?: (share: number) => unknown;
 }
 
+/**
+ * Lets touches and painting have their turn. Out of view there are none, and Android would hold the
+ * timer until the app is next opened: a Stop from a notification would not sync before then.
+ */
+export function nextTask({ services: { foreground } }: App): Promise<void> {
+  if (!foreground.isActive()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const timer = setTimeout(resume);
+    const unsubscribe = foreground.subscribe(resume);
+    function resume(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
+
 /** Gives each step a task of its own, and does the first at once. Undefined if cancelled. */
+export function runSteps<Result>(
+  app: App,
+  steps: Steps<Result>,
+  watchers?: Watchers & { readonly signal?: never },
+): Promise<{ value: Result }>;
+export function runSteps<Result>(
+  app: App,
+  steps: Steps<Result>,
+  watchers: Watchers,
+): Promise<{ value: Result } | undefined>;
 export async function runSteps<Result>(
-  { services }: App,
+  app: App,
   steps: Steps<Result>,
   { signal, onProgress }: Watchers = {},
 ): Promise<{ value: Result } | undefined> {
   while (!signal?.aborted) {
     // Asked for first, so that a timer's least delay passes during the step and not after it.
-    const turn = nextTask(services.foreground);
+    const turn = nextTask(app);
     const step = steps.next();
     if (step.done) return step;
     await Promise.all([onProgress?.(step.value), turn]);

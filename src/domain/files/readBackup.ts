@@ -2,10 +2,9 @@ import * as z from 'zod/mini';
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { ROWS_PER_STEP, type Steps } from '@/core/steps';
 import type { IsoTime } from '@/core/time';
-import { envelopeSchema, isoTimeSchema, type Envelope } from '../envelope';
+import { CheckedRows } from '../checkRows';
+import { isoTimeSchema, type Envelope } from '../envelope';
 import type { Row } from '../rows';
-import { rowSchema } from '../rowSchema';
-import { replaces } from '../stamps';
 import { MAX_ROW_BYTES } from '../sync/protocol';
 import { BACKUP_VERSION } from './backup';
 import { MAX_FILE_ROWS } from './fileText';
@@ -66,8 +65,7 @@ export function* readBackup(text: string): Steps<Outcome<Backup, BackupProblem>>
   const head = readHead(nextLine());
   if (!head.ok) return head;
 
-  const rows = new Map<string, Row>();
-  const unknownRows: Envelope[] = [];
+  const checked = new CheckedRows();
   const damagedLines: number[] = [];
   let foundCount = 0;
   for (let number = 2; position < text.length; number++) {
@@ -76,18 +74,10 @@ export function* readBackup(text: string): Steps<Outcome<Backup, BackupProblem>>
     const line = nextLine();
     if (!line) continue;
     foundCount++;
-    const value = valueOf(line);
-    const row = rowSchema.safeParse(value).data;
-    if (row) {
-      const name = `${row.kind}/${row.id}`;
-      if (replaces(row, rows.get(name))) rows.set(name, row);
-    } else {
-      const envelope = envelopeSchema.safeParse(value).data;
-      if (envelope) unknownRows.push(envelope);
-      else damagedLines.push(number);
-    }
+    if (!checked.add(valueOf(line))) damagedLines.push(number);
   }
   const { madeAt, rowCount } = head.value;
   const missingCount = Math.max(0, rowCount - foundCount);
-  return accepted({ madeAt, rows: [...rows.values()], unknownRows, damagedLines, missingCount });
+  const { readable: rows, unreadable: unknownRows } = checked;
+  return accepted({ madeAt, rows, unknownRows, damagedLines, missingCount });
 }

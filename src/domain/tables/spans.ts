@@ -54,11 +54,10 @@ export function spanReader(order: DateOrder, zone: Zone): SpanReader {
     const readings = readDay(dateIn(date));
     return readings[order] ?? readings.dayFirst ?? readings.monthFirst;
   });
-  const midnightInUtc = remembering(utcMidnight);
   const spanOfDay = remembering((day: Day) => spanOfDays(day, 1, zone));
 
   const asWritten = (day: Day, { ms, offset = 0 }: WrittenTime): number =>
-    midnightInUtc(day) + ms - offset;
+    utcMidnight(day) + ms - offset;
 
   function instantsOf(day: Day, time: WrittenTime): { at: Instant[]; isSure: boolean } {
     if (time.offset !== undefined) return { at: [asWritten(day, time)], isSure: true };

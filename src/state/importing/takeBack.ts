@@ -96,5 +96,5 @@ export const takeBack = (
   onProgress: (share: number) => void,
 ): Promise<boolean> =>
   app.sync.betweenSyncs(
-    async () => (await runSteps(app, lastToFirst(app, batches), { onProgress }))?.value === true,
+    async () => (await runSteps(app, lastToFirst(app, batches), { onProgress })).value,
   );

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- imports would all load in one task. */
-import { nextTask } from '@/data/sync/inSlices';
+import { nextTask } from '../runSteps';
 import { createSyncClient, type SyncClient } from './syncClient';
 import type { SyncDevice } from './syncStores';
 
@@ -11,8 +11,7 @@ const SLOW_TO_LOAD = [
 
 /** The client's libraries wait for a sync, and then take a task each so that the screen keeps up. */
 export async function loadClient(device: SyncDevice): Promise<SyncClient> {
-  const { foreground } = device.services;
-  for (const load of SLOW_TO_LOAD) await nextTask(foreground).then(load);
-  await nextTask(foreground);
+  for (const load of SLOW_TO_LOAD) await nextTask(device).then(load);
+  await nextTask(device);
   return createSyncClient(device);
 }

@@ -1,10 +1,11 @@
 import { SECOND } from '@/core/time';
-import { checkRows, type CheckedRows } from '@/data/sync/checkRows';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
+import { checkRows, type CheckedRows } from '@/domain/checkRows';
 import type { Row } from '@/domain/rows';
 import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
 import { mergeRows } from '../mergeRows';
+import { runSteps } from '../runSteps';
 import { BatchSize } from './batchSize';
 import { countWaiting, type SyncDevice } from './syncStores';
 
@@ -44,7 +45,7 @@ export type Puller = (api: SyncApi, signal: AbortSignal) => Promise<PullEnd>;
 
 /** Makes what fetches and applies pages. Each is saved as its mark, its rows, then its cursor. */
 export function createPuller(device: SyncDevice): Puller {
-  const { link, status, archive, services } = device;
+  const { link, status, archive } = device;
   const size = new BatchSize(MAX_PAGE_ROWS);
   let receivedCount = 0;
 
@@ -73,7 +74,7 @@ export function createPuller(device: SyncDevice): Puller {
       // The next page travels while this one is applied, and this mark shows up a restore in between.
       if (more && !givesWay) coming = fetchPage(api, next, mark);
       link.setState({ mark });
-      receive(device, await checkRows(services.foreground, rows));
+      receive(device, (await runSteps(device, checkRows(rows))).value);
       link.setState({ cursor: next });
       receivedCount = more ? receivedCount + rows.length : 0;
       if (!more) return null;
@@ -88,7 +89,7 @@ export function createPuller(device: SyncDevice): Puller {
 
 /** Wins back what this device has pulled before and does not show. */
 export async function recoverRows(device: SyncDevice): Promise<void> {
-  const { archive, link, services } = device;
+  const { archive, link } = device;
   const { refetchedDamage } = link.getState();
   const { damaged } = archive;
   if (damaged.some((name) => !refetchedDamage.includes(name)))
@@ -97,6 +98,6 @@ export async function recoverRows(device: SyncDevice): Promise<void> {
   else if (damaged.length < refetchedDamage.length) link.setState({ refetchedDamage: damaged });
 
   // An update of the app may have made these readable.
-  const { readable } = await checkRows(services.foreground, archive.unreadRows());
+  const { readable } = (await runSteps(device, checkRows(archive.unreadRows()))).value;
   mergeRows(device, readable, { isFromServer: false });
 }

@@ -1,9 +1,9 @@
 import type { RowName } from '@/data/rowArchive';
-import { nextTask } from '@/data/sync/inSlices';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
 import type { Envelope } from '@/domain/envelope';
 import { MAX_PUSH_ROWS } from '@/domain/sync/protocol';
+import { nextTask } from '../runSteps';
 import { BatchSize } from './batchSize';
 import { countWaiting, type SyncDevice } from './syncStores';
 
@@ -65,7 +65,7 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
 
       size.growIfQuick(services.clock.now() - sentAt);
       status.setState({ progress: { done, total: done + archive.pendingCount } });
-      await nextTask(services.foreground);
+      await nextTask(device);
     }
   };
 }
