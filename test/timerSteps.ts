@@ -1,7 +1,7 @@
 import type { RunningSession } from '@/domain/rows';
 import type { EndedSession, SessionPlan } from '@/domain/sessions/session';
+import { runningSession, sendToTimer } from '@/state/actions/timerActions';
 import type { App } from '@/state/app';
-import { runningSession, sendToTimer } from '@/state/timerActions';
 
 // The timer's events for whichever session runs, with every question answered.
 

@@ -3,9 +3,9 @@ import { daysAround } from '@/domain/partialData';
 import { remindedItem, sessionPlanFor } from '@/domain/plan/startFromPlan';
 import { isDone } from '@/domain/plan/verdicts';
 import { t } from '@/i18n/strings';
+import { runningSession } from '@/state/actions/timerActions';
 import type { App } from '@/state/app';
 import { withDataDuring } from '@/state/loadData';
-import { runningSession } from '@/state/timerActions';
 import { showToast } from '@/state/toastStore';
 import { actFromOutside } from './timerFlow';
 

@@ -6,9 +6,9 @@ import { actualSpan, firstEstimateMs, type EndedSession } from '@/domain/session
 import type { Confirmation, EndQuestion, SessionEvent } from '@/domain/sessions/sessionEvents';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
+import { runningSession, sendToTimer } from '@/state/actions/timerActions';
 import type { App } from '@/state/app';
 import { ask, type Question } from '@/state/questionStore';
-import { runningSession, sendToTimer } from '@/state/timerActions';
 import { hideToast, showToast } from '@/state/toastStore';
 import { openRecord, openTimer } from './navigation';
 

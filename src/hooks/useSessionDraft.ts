@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { wallTimeOf, type WallTime } from '@/core/calendar';
 import { canonicalId } from '@/domain/categories/catalog';
-import { meantTimes, withChoice, type TimeChoices } from '@/domain/sessions/meantDays';
-import { isMoved, type Edge } from '@/domain/sessions/pickedTimes';
-import type { EditProblem, SessionChanges, SessionFacts } from '@/domain/sessions/sessionEdits';
+import { meantTimes, withChoice, type TimeChoices } from '@/domain/sessions/editing/meantDays';
+import { isMoved, type Edge } from '@/domain/sessions/editing/pickedTimes';
+import type {
+  EditProblem,
+  SessionChanges,
+  SessionFacts,
+} from '@/domain/sessions/editing/sessionEdits';
 import { editProblemText } from '@/i18n/editProblemText';
 import { useLocalClock, useThisMinute } from './useClock';
 import { useData } from './useData';

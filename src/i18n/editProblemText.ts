@@ -1,8 +1,8 @@
 import type { WallTime } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
 import type { Catalog } from '@/domain/categories/catalog';
+import type { EditProblem } from '@/domain/sessions/editing/sessionEdits';
 import type { Occupant } from '@/domain/sessions/occupancy';
-import type { EditProblem } from '@/domain/sessions/sessionEdits';
 import { categoryName } from './categoryName';
 import { dateText } from './dates';
 import { t } from './strings';

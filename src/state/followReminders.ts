@@ -6,11 +6,11 @@ import type { Catalog } from '@/domain/categories/catalog';
 import { isTimerReminder, remindersFor, type ReminderSources } from '@/domain/reminders';
 import { soundFor, type Sound } from '@/domain/sounds';
 import type { ListedReminder, ReminderMessage } from '@/services/reminderScheduler';
+import { askForReminderPermission, readReminderPermission } from './actions/permissionActions';
+import { playChosenSound } from './actions/soundActions';
 import type { App } from './app';
 import { keepInStep } from './keepInStep';
-import { askForReminderPermission, readReminderPermission } from './permissionActions';
 import { messageWriter } from './reminderMessage';
-import { playChosenSound } from './soundActions';
 
 interface Sources extends ReminderSources {
   readonly categories: Catalog;

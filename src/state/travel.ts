@@ -1,9 +1,9 @@
 import { together, type Unsubscribe } from '@/core/together';
 import { hasClockTimesToKeep, itemsAtClockTimes, spanOfTravel } from '@/domain/plan/travel';
+import type { PlanChange } from './actions/planActions';
 import { zoneOf, type App } from './app';
 import { commitWithUndo } from './commit';
 import { withDataDuring, type LoadedApp } from './loadData';
-import type { PlanChange } from './planActions';
 
 export function dismissTravel({ hints }: App): void {
   const { travel } = hints.getState();

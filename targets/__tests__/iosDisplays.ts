@@ -1,4 +1,4 @@
-import { runningSession } from '@/state/timerActions';
+import { runningSession } from '@/state/actions/timerActions';
 import { at } from '@test/rows';
 import { settled } from '@test/settled';
 import { extendSession, stopSession } from '@test/timerSteps';

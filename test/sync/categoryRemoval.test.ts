@@ -1,6 +1,6 @@
 import { spanOfDays } from '@/core/calendar';
 import { MINUTE } from '@/core/time';
-import { deleteCategory, mergeCategory, saveCategory } from '@/state/categoryActions';
+import { deleteCategory, mergeCategory, saveCategory } from '@/state/actions/categoryActions';
 import { commit } from '@/state/commit';
 import { aCategory, aPlanItem, aRecord } from '../rows';
 import type { TestDevice } from '../testDevice';

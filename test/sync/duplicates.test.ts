@@ -1,7 +1,12 @@
 import { clashOf } from '@/domain/sessions/occupancy';
-import { activateCategory, archiveCategory, saveCategory } from '@/state/categoryActions';
-import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
-import { addRecord, splitRecord } from '@/state/recordActions';
+import { activateCategory, archiveCategory, saveCategory } from '@/state/actions/categoryActions';
+import {
+  copyWeekBefore,
+  deletePlanItem,
+  movePlanItem,
+  savePlanItem,
+} from '@/state/actions/planActions';
+import { addRecord, splitRecord } from '@/state/actions/recordActions';
 import { aCategory, aPlanItem, aRecord, at, iso } from '../rows';
 import type { TestDevice } from '../testDevice';
 import { appAt, pairApart, recordsOn, start, stop, study, work } from './apart';

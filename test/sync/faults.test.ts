@@ -1,6 +1,6 @@
+import { editRecord } from '@/state/actions/recordActions';
+import { changeSettings } from '@/state/actions/settingsActions';
 import { commit } from '@/state/commit';
-import { editRecord } from '@/state/recordActions';
-import { changeSettings } from '@/state/settingsActions';
 import * as syncClient from '@/state/sync/syncClient';
 import { aCategory, aPlanItem, aRecord, iso, nextId } from '../rows';
 import {

@@ -1,9 +1,9 @@
 import { periodAround } from '@/domain/period';
 import { shareCsv } from '@/flows/shareCsv';
-import { saveCategory } from '@/state/categoryActions';
+import { saveCategory } from '@/state/actions/categoryActions';
+import { deleteRecord, editRecord } from '@/state/actions/recordActions';
 import { importRecords } from '@/state/importing/importRecords';
 import { previewTable } from '@/state/importing/previewTable';
-import { deleteRecord, editRecord } from '@/state/recordActions';
 import { atOnce, toItsEnd, undoImportOn } from '../backups';
 import { aCategory, aRecord, iso } from '../rows';
 import { SAMPLE_TABLES } from '../sampleTables';

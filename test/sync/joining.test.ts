@@ -1,5 +1,5 @@
 import type { Slot } from '@/domain/limits';
-import { saveCategory } from '@/state/categoryActions';
+import { saveCategory } from '@/state/actions/categoryActions';
 import { aCategory, aRecord, aSettingsRow, iso } from '../rows';
 import { createStandIn } from '../server/standIn';
 import type { TestDevice } from '../testDevice';

@@ -1,6 +1,6 @@
 import { refused } from '@/core/outcome';
 import { checkKey } from '@/domain/sync/syncKey';
-import { changeSettings } from '@/state/settingsActions';
+import { changeSettings } from '@/state/actions/settingsActions';
 import { aCategory, aRecord } from '../rows';
 import {
   aMoment,

@@ -1,5 +1,5 @@
 import { shiftToOffer } from '@/domain/plan/shift';
-import { acceptShift } from '@/state/shiftActions';
+import { acceptShift } from '@/state/actions/shiftActions';
 import { aPlanItem, at, iso } from '../rows';
 import { settled } from '../settled';
 import { appAt, pairApart, start, study, work } from './apart';

@@ -1,4 +1,4 @@
-import { correctSession, deleteRecord, editRecord } from '@/state/recordActions';
+import { correctSession, deleteRecord, editRecord } from '@/state/actions/recordActions';
 import { replacedNote } from '@/state/typedNotes';
 import { aRecord } from '../rows';
 import type { TestDevice } from '../testDevice';

@@ -1,6 +1,6 @@
 import { newRow } from '@/domain/stamps';
+import { deleteRecord } from '@/state/actions/recordActions';
 import { commit } from '@/state/commit';
-import { deleteRecord } from '@/state/recordActions';
 import { backupOf, previewOn, restoreOn, undoImportOn } from '../backups';
 import { aCategory, aRecord, aRunningSession, iso, nextId } from '../rows';
 import {

@@ -1,4 +1,4 @@
-import { changeSettings } from '@/state/settingsActions';
+import { changeSettings } from '@/state/actions/settingsActions';
 import { aCategory, iso } from '../rows';
 import { settled } from '../settled';
 import {

@@ -6,7 +6,7 @@ import {
   changeSeries,
   deleteWithFollowing,
   startSeries,
-} from '@/state/seriesActions';
+} from '@/state/actions/seriesActions';
 import { aPlanItem, at } from '../rows';
 import { timetable, weeks } from '../timetable';
 import { appAt, pairApart, study } from './apart';

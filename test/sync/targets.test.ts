@@ -1,4 +1,4 @@
-import { saveCategory } from '@/state/categoryActions';
+import { saveCategory } from '@/state/actions/categoryActions';
 import { appAt, pairApart, study } from './apart';
 import { createHousehold } from './household';
 

@@ -1,6 +1,6 @@
-import { saveCategory } from '@/state/categoryActions';
-import { deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
-import { startSeries } from '@/state/seriesActions';
+import { saveCategory } from '@/state/actions/categoryActions';
+import { deletePlanItem, movePlanItem, savePlanItem } from '@/state/actions/planActions';
+import { startSeries } from '@/state/actions/seriesActions';
 import { dismissTravel, isTravelOffered, keepClockTimes } from '@/state/travel';
 import { aPlanItem, aRecord, at } from '../rows';
 import { testDevice } from '../testDevice';

@@ -1,5 +1,5 @@
+import { deleteRecord } from '@/state/actions/recordActions';
 import { lostTimer } from '@/state/lostTimer';
-import { deleteRecord } from '@/state/recordActions';
 import { discardSession } from '@test/timerSteps';
 import { aRunningSession, iso } from '../rows';
 import { pairApart, recordsOn, sessionsOn, start, stop, study, work } from './apart';

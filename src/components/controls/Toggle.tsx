@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
-import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useCalmMotion } from '@/hooks/motion/useCalmMotion';
 import { useTheme } from '@/hooks/useTheme';
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';

@@ -5,7 +5,7 @@ import { useData } from '@/hooks/useData';
 import { DOCK, setDockOfferHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
-import { ShiftOffer } from '../ShiftOffer';
+import { ShiftOffer } from '../offers/ShiftOffer';
 import { TabBar } from './TabBar';
 import { TimerPill } from './TimerPill';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTravelOffered } from '@/hooks/useIsTravelOffered';
-import { useLostTimer } from '@/hooks/useLostTimer';
+import { useIsTravelOffered } from '@/hooks/notices/useIsTravelOffered';
+import { useLostTimer } from '@/hooks/notices/useLostTimer';
 import { useTheme } from '@/hooks/useTheme';
 import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
 import { LostTimerNotice } from './LostTimerNotice';

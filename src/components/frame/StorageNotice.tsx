@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStorageTrouble } from '@/hooks/notices/useStorageTrouble';
 import { useApp } from '@/hooks/useApp';
-import { useStorageTrouble } from '@/hooks/useStorageTrouble';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { Notice } from '../Notice';

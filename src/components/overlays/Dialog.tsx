@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Animated, Keyboard, ScrollView, View } from 'react-native';
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/motion/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
 import type { OpenQuestion } from '@/state/questionStore';
 import { Button } from '../controls/Button';

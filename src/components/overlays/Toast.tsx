@@ -1,6 +1,6 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated } from 'react-native';
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/motion/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
 import { spoken } from '@/i18n/phrase';
 import { hideToast, type ToastMessage } from '@/state/toastStore';

@@ -4,7 +4,7 @@ import { countCodePoints, shortened } from '@/core/text';
 import { DAY, lengthOf, MINUTE, SECOND, type Instant, type Span } from '@/core/time';
 import { nameKey, tidyName } from '../categories/category';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, SHORTEST_RECORD_MS } from '../limits';
-import { EARLIEST_START } from '../sessions/pickedTimes';
+import { EARLIEST_START } from '../sessions/editing/pickedTimes';
 import type { Table } from './findTable';
 import { statedLength, type SpanReader, type WrittenSpan } from './spans';
 import type { Destination, KeptReason, LeftOutReason } from './tableReading';

@@ -4,8 +4,8 @@ import { floorToMinute, fromIso, overlapOf, toIso, type Span } from '@/core/time
 import { canonicalId } from '../categories/catalog';
 import { derivedId } from '../derivedId';
 import type { FinishedSession, Row } from '../rows';
+import { actualTimes, unplannedRecord } from '../sessions/editing/sessionEdits';
 import { actualSpan } from '../sessions/session';
-import { actualTimes, unplannedRecord } from '../sessions/sessionEdits';
 import { newRow, stampsOf } from '../stamps';
 import type { Entry } from './entries';
 import { CategoryMatcher, type Match } from './importedCategories';

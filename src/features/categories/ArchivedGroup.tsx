@@ -9,7 +9,7 @@ import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { bringBackCategory } from '@/state/categoryActions';
+import { bringBackCategory } from '@/state/actions/categoryActions';
 import type { CategoryTarget } from './CategorySheet';
 
 interface ArchivedGroupProps {

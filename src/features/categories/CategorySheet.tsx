@@ -10,7 +10,7 @@ import type { Category } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
-import { archiveCategory, saveCategory } from '@/state/categoryActions';
+import { archiveCategory, saveCategory } from '@/state/actions/categoryActions';
 import type { Undo } from '@/state/commit';
 import { offerUndo } from '@/state/toastStore';
 import { MergeOrDelete } from './MergeOrDelete';

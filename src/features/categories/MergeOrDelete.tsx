@@ -7,7 +7,7 @@ import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useAllData } from '@/hooks/useDataDuring';
 import { t } from '@/i18n/strings';
-import { deleteCategory } from '@/state/categoryActions';
+import { deleteCategory } from '@/state/actions/categoryActions';
 import { offerUndo } from '@/state/toastStore';
 
 interface MergeOrDeleteProps {

@@ -13,7 +13,7 @@ import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { activateCategory } from '@/state/categoryActions';
+import { activateCategory } from '@/state/actions/categoryActions';
 import type { CategoryTarget } from './CategorySheet';
 
 interface SlotGroupProps {

@@ -9,7 +9,7 @@ import type { Category } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
-import { mergeCategory } from '@/state/categoryActions';
+import { mergeCategory } from '@/state/actions/categoryActions';
 import { offerUndo } from '@/state/toastStore';
 
 interface MergeStep {

@@ -8,10 +8,10 @@ import { useApp } from '@/hooks/useApp';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { onLeaveForeground } from '@/state/clockStore';
 import { hideToast } from '@/state/toastStore';
-import { Hand } from './Hand';
-import { Rings } from './Rings';
+import { Hand } from './face/Hand';
+import { Rings } from './face/Rings';
+import { Today } from './face/Today';
 import { sweepGesture, type SweepStore } from './sweepGesture';
-import { Today } from './Today';
 
 interface DialProps {
   readonly size: number;

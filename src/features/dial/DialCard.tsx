@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { DueCard } from '@/components/DueCard';
-import { ResumeCard } from '@/components/ResumeCard';
-import { ShiftCard } from '@/components/ShiftCard';
+import { DueCard } from '@/components/offers/DueCard';
+import { ResumeCard } from '@/components/offers/ResumeCard';
+import { ShiftCard } from '@/components/offers/ShiftCard';
 import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { nearestStartable } from '@/domain/plan/verdicts';

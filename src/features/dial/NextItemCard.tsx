@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { OfferCard } from '@/components/OfferCard';
+import { OfferCard } from '@/components/offers/OfferCard';
 import { fromIso, MINUTE } from '@/core/time';
 import type { PlanItem } from '@/domain/rows';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';

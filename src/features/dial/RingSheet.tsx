@@ -8,7 +8,7 @@ import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
-import { activateCategory } from '@/state/categoryActions';
+import { activateCategory } from '@/state/actions/categoryActions';
 import { openSlot } from './emptyRing';
 
 interface RingSheetProps {

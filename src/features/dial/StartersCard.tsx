@@ -14,7 +14,7 @@ import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { starters } from '@/i18n/starters';
 import { t } from '@/i18n/strings';
-import { saveCategory } from '@/state/categoryActions';
+import { saveCategory } from '@/state/actions/categoryActions';
 
 interface Fault {
   readonly slot: Slot;

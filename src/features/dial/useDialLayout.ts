@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
 import { TIGHT_SCALE } from '@/components/text/Text';
 import { clamp } from '@/core/numbers';
+import { useNoticesHeight } from '@/hooks/notices/useNoticesHeight';
 import { useDockHeight } from '@/hooks/useDockHeight';
-import { useNoticesHeight } from '@/hooks/useNoticesHeight';
 import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
-import { CAPTION_HEIGHT } from './DialCaption';
+import { CAPTION_HEIGHT } from './caption/DialCaption';
 
 /** Under `usable` a finger cannot pick a ring, which matters only once the rings have names. */
 const SIZE = { smallest: 140, usable: 208, comfortable: 300, largest: 520 };

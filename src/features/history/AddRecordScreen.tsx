@@ -5,11 +5,11 @@ import { CloseButton } from '@/components/controls/CloseButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/frame/Screen';
 import { usualCategory } from '@/domain/categories/catalog';
-import { suggestedSpan } from '@/domain/sessions/suggestedSpan';
+import { suggestedSpan } from '@/domain/sessions/editing/suggestedSpan';
 import { useData } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
-import { surroundingsIn } from '@/state/recordActions';
+import { surroundingsIn } from '@/state/actions/recordActions';
 import { RecordAdder } from './editor/RecordAdder';
 
 export function AddRecordScreen(): ReactNode {

@@ -3,9 +3,9 @@ import type { FinishedSession } from '@/domain/rows';
 import { actualSpan } from '@/domain/sessions/session';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
+import { deleteRecord } from '@/state/actions/recordActions';
 import type { App } from '@/state/app';
 import type { Undo } from '@/state/commit';
-import { deleteRecord } from '@/state/recordActions';
 import { offerUndo, toastStore, type ToastMessage } from '@/state/toastStore';
 
 /** The blanks of a toast such as "Added 45 m of Study". */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { DueCard } from '@/components/DueCard';
+import { DueCard } from '@/components/offers/DueCard';
 import type { SeriesItem } from '@/domain/plan/series';
 import { nearestStartable } from '@/domain/plan/verdicts';
 import { openTimer } from '@/flows/navigation';

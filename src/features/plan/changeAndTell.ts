@@ -4,21 +4,21 @@ import { isInSeries, type Repeat } from '@/domain/plan/series';
 import type { PlanItem } from '@/domain/rows';
 import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
-import type { App } from '@/state/app';
-import { whenLoaded, type LoadedApp } from '@/state/loadData';
 import {
   currentItem,
   deletePlanItem,
   movePlanItem,
   repeatPlanItem,
   savePlanItem,
-} from '@/state/planActions';
+} from '@/state/actions/planActions';
 import {
   changeSeries,
   deleteWithFollowing,
   startSeries,
   stopRepeating,
-} from '@/state/seriesActions';
+} from '@/state/actions/seriesActions';
+import type { App } from '@/state/app';
+import { whenLoaded, type LoadedApp } from '@/state/loadData';
 import { offerUndo } from '@/state/toastStore';
 import { askScope, type Scope } from './askScope';
 import { dateTextNow, weekdayAndTimeText } from './planWords';

@@ -2,9 +2,9 @@ import type { Day } from '@/core/days';
 import { copiesOfWeekBefore, itemsOfWeekBefore, stillToCome } from '@/domain/plan/planCopies';
 import type { PlanDraft, Planning } from '@/domain/plan/planItem';
 import { t } from '@/i18n/strings';
+import { copyWeekBefore, planningOf } from '@/state/actions/planActions';
 import type { App } from '@/state/app';
 import { whenLoaded } from '@/state/loadData';
-import { copyWeekBefore, planningOf } from '@/state/planActions';
 import { offerUndo, showToast, toastStore, type ToastMessage } from '@/state/toastStore';
 
 const shownAction = (): ToastMessage['action'] => toastStore.getState().message?.action;

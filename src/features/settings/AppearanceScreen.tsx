@@ -4,7 +4,7 @@ import { APPEARANCES } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
-import { changeSettings } from '@/state/settingsActions';
+import { changeSettings } from '@/state/actions/settingsActions';
 import { ChoicePage } from './ChoicePage';
 
 export function AppearanceScreen(): ReactNode {

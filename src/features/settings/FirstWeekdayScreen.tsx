@@ -5,7 +5,7 @@ import { useApp } from '@/hooks/useApp';
 import { useFirstWeekday } from '@/hooks/useData';
 import { weekdayTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
-import { changeSettings } from '@/state/settingsActions';
+import { changeSettings } from '@/state/actions/settingsActions';
 import { ChoicePage } from './ChoicePage';
 
 export function FirstWeekdayScreen(): ReactNode {

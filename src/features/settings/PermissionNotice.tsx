@@ -10,7 +10,7 @@ import { useData } from '@/hooks/useData';
 import { useAllData } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { askForReminderPermission } from '@/state/permissionActions';
+import { askForReminderPermission } from '@/state/actions/permissionActions';
 
 /** Says so while the system keeps reminders from being heard, and leads to what changes that. */
 export function PermissionNotice(): ReactNode {

@@ -7,8 +7,8 @@ import { useClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
-import { askForReminderPermission } from '@/state/permissionActions';
-import { changeSettings } from '@/state/settingsActions';
+import { askForReminderPermission } from '@/state/actions/permissionActions';
+import { changeSettings } from '@/state/actions/settingsActions';
 import type { IconName } from '@/theme/icons';
 
 interface ReminderRowProps {

@@ -5,8 +5,8 @@ import { soundFor, SOUNDS, type Sound } from '@/domain/sounds';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
-import { changeSettings } from '@/state/settingsActions';
-import { playChosenSound } from '@/state/soundActions';
+import { changeSettings } from '@/state/actions/settingsActions';
+import { playChosenSound } from '@/state/actions/soundActions';
 import { ChoicePage } from './ChoicePage';
 
 export function SoundScreen(): ReactNode {

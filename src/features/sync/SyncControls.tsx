@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/controls/ButtonRow';
 import { useApp } from '@/hooks/useApp';
 import { dotted, t } from '@/i18n/strings';
 import { askBefore, tellIfLocked } from './keyQuestions';
-import { statusWords } from './statusText';
+import { statusWords } from './status/statusText';
 import { useServerAddress, useSyncLink, useSyncStatus } from './useSync';
 
 interface SyncControlsProps {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { dotted, t } from '@/i18n/strings';
-import { useStatusLine } from './useStatusLine';
+import { useStatusLine } from './status/useStatusLine';
 
 export function SyncRow(): ReactNode {
   const { headline, detail, needsAttention } = useStatusLine();

@@ -10,14 +10,14 @@ import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { AddressSheet } from './AddressSheet';
 import { EraseButton } from './EraseButton';
-import { JoinSheet } from './JoinSheet';
+import { AddressSheet } from './forms/AddressSheet';
+import { JoinSheet } from './forms/JoinSheet';
 import { KeyGroup } from './KeyGroup';
 import { RestoreChoice } from './RestoreChoice';
-import { StatusCard } from './StatusCard';
+import { StatusCard } from './status/StatusCard';
+import { SyncNotices } from './status/SyncNotices';
 import { SyncControls } from './SyncControls';
-import { SyncNotices } from './SyncNotices';
 import { useCanRestore, useServerAddress, useSyncLink } from './useSync';
 
 type SheetName = 'join' | 'restore' | 'address' | 'turnOn';

@@ -9,15 +9,15 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { wallTimeOf } from '@/core/calendar';
 import type { RunningSession } from '@/domain/rows';
 import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
-import { isMoved } from '@/domain/sessions/pickedTimes';
-import { runningFacts } from '@/domain/sessions/sessionEdits';
+import { isMoved } from '@/domain/sessions/editing/pickedTimes';
+import { runningFacts } from '@/domain/sessions/editing/sessionEdits';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { correctSession } from '@/state/recordActions';
+import { correctSession } from '@/state/actions/recordActions';
 
 interface CorrectionSheetProps {
   readonly session: RunningSession;

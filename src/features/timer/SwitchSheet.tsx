@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { ResumeCard } from '@/components/offers/ResumeCard';
 import { Sheet } from '@/components/overlays/Sheet';
 import { PlanList } from '@/components/PlanList';
-import { ResumeCard } from '@/components/ResumeCard';
 import { canonicalId } from '@/domain/categories/catalog';
 import type { RunningSession } from '@/domain/rows';
 import { resumableRecords } from '@/domain/sessions/resume';

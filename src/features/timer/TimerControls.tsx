@@ -9,8 +9,8 @@ import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { EndQuestionSheet } from './EndQuestionSheet';
-import { ForgottenCard } from './ForgottenCard';
+import { EndQuestionSheet } from './ending/EndQuestionSheet';
+import { ForgottenCard } from './ending/ForgottenCard';
 import { NextPhaseButton } from './NextPhaseButton';
 import { SwitchSheet } from './SwitchSheet';
 

@@ -4,12 +4,12 @@ import { LinkButton } from '@/components/controls/LinkButton';
 import { NoteField } from '@/components/fields/NoteField';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { RunningSession } from '@/domain/rows';
-import { runningFacts } from '@/domain/sessions/sessionEdits';
+import { runningFacts } from '@/domain/sessions/editing/sessionEdits';
 import { useCategoryLook } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
-import { correctSession } from '@/state/recordActions';
+import { correctSession } from '@/state/actions/recordActions';
 
 const LEAST_WIDTH = 88;
 

@@ -7,7 +7,7 @@ import {
   deleteCategory,
   mergeCategory,
   saveCategory,
-} from '../categoryActions';
+} from '../actions/categoryActions';
 
 const work = aCategory('Work', 1);
 

@@ -7,12 +7,12 @@ import {
   archiveCategory,
   bringBackCategory,
   saveCategory,
-} from '../categoryActions';
+} from '../actions/categoryActions';
+import { deletePlanItem, movePlanItem, repeatPlanItem, savePlanItem } from '../actions/planActions';
+import { correctSession, deleteRecord, editRecord } from '../actions/recordActions';
+import { changeSettings } from '../actions/settingsActions';
 import { storeRows } from '../commit';
 import { mergeRows } from '../mergeRows';
-import { deletePlanItem, movePlanItem, repeatPlanItem, savePlanItem } from '../planActions';
-import { correctSession, deleteRecord, editRecord } from '../recordActions';
-import { changeSettings } from '../settingsActions';
 import { offerUndo, toastStore } from '../toastStore';
 
 const work = aCategory('Work', 1);

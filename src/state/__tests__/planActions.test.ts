@@ -7,7 +7,7 @@ import {
   movePlanItem,
   repeatPlanItem,
   savePlanItem,
-} from '../planActions';
+} from '../actions/planActions';
 
 const study = aCategory('Study', 2);
 const lecture = aPlanItem(study, '09:00', 90);

@@ -9,9 +9,9 @@ import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { startSession, stopSession } from '@test/timerSteps';
+import { changeSettings } from '../actions/settingsActions';
 import { commit, storeRows } from '../commit';
 import { openApp } from '../openApp';
-import { changeSettings } from '../settingsActions';
 
 const study = aCategory('Study', 1);
 const rest = aCategory('Rest', 2);

@@ -5,7 +5,7 @@ import { actualSpan } from '@/domain/sessions/session';
 import { editProblemText } from '@/i18n/editProblemText';
 import { aCategory, aRecord, aRunningSession, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
-import { addRecord, correctSession, deleteRecord, editRecord } from '../recordActions';
+import { addRecord, correctSession, deleteRecord, editRecord } from '../actions/recordActions';
 
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);

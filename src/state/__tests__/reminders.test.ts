@@ -6,10 +6,10 @@ import { aCategory, aRunningSession, aSettingsRow, at, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
-import { saveCategory } from '../categoryActions';
+import { saveCategory } from '../actions/categoryActions';
+import { changeSettings } from '../actions/settingsActions';
+import { sendToTimer } from '../actions/timerActions';
 import { storeRows } from '../commit';
-import { changeSettings } from '../settingsActions';
-import { sendToTimer } from '../timerActions';
 
 const study = aCategory('Study', 1);
 

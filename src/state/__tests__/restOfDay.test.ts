@@ -3,8 +3,8 @@ import { comingItems, intrusionOf } from '@/domain/plan/restOfDay';
 import { shiftToOffer } from '@/domain/plan/shift';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
-import { copyWeekBefore, movePlanItem } from '../planActions';
-import { acceptShift } from '../shiftActions';
+import { copyWeekBefore, movePlanItem } from '../actions/planActions';
+import { acceptShift } from '../actions/shiftActions';
 
 const work = aCategory('Work', 1);
 const study = aCategory('Study', 2);

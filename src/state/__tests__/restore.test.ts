@@ -11,11 +11,11 @@ import {
 } from '@test/rows';
 import { aMoment, manyRecords, rowsOn } from '@test/sync/household';
 import { testDevice } from '@test/testDevice';
-import { deleteCategory } from '../categoryActions';
+import { deleteCategory } from '../actions/categoryActions';
+import { deleteRecord } from '../actions/recordActions';
+import { changeSettings } from '../actions/settingsActions';
 import { commit } from '../commit';
 import { restore } from '../importing/restore';
-import { deleteRecord } from '../recordActions';
-import { changeSettings } from '../settingsActions';
 import { toastStore } from '../toastStore';
 
 const work = aCategory('Work', 1, { glyph: { from: 'a later version' } });

@@ -8,7 +8,7 @@ import { rowSchema } from '@/domain/rowSchema';
 import { aCategory, aPlanItem, aRecord, at, iso } from '@test/rows';
 import { testDevice } from '@test/testDevice';
 import { timetable, weeks } from '@test/timetable';
-import { copyWeekBefore, deletePlanItem, movePlanItem } from '../planActions';
+import { copyWeekBefore, deletePlanItem, movePlanItem } from '../actions/planActions';
 import {
   carryOnSeries,
   changeSeries,
@@ -17,7 +17,7 @@ import {
   settleEndings,
   startSeries,
   stopRepeating,
-} from '../seriesActions';
+} from '../actions/seriesActions';
 
 const study = aCategory('Study', 2);
 const lecture = { categoryId: study.id, start: at('2027-01-11T09:00Z'), durationMin: 90 };

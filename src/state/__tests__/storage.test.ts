@@ -6,7 +6,7 @@ import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { sampleRows } from '../../../dev/sampleRows';
-import { activateCategory, saveCategory } from '../categoryActions';
+import { activateCategory, saveCategory } from '../actions/categoryActions';
 import { commit, storeRows } from '../commit';
 import { openApp } from '../openApp';
 

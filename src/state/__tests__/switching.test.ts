@@ -1,7 +1,7 @@
 import { aCategory, aRunningSession, iso } from '@test/rows';
 import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
-import { sendToTimer } from '../timerActions';
+import { sendToTimer } from '../actions/timerActions';
 
 const work = aCategory('Work', 1);
 const calls = aCategory('Calls', 2);

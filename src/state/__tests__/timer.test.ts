@@ -10,9 +10,9 @@ import { settled } from '@test/settled';
 import { testDevice } from '@test/testDevice';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { unbroken } from '@test/unbroken';
-import { saveCategory } from '../categoryActions';
-import { correctSession, editRecord } from '../recordActions';
-import { runningSession } from '../timerActions';
+import { saveCategory } from '../actions/categoryActions';
+import { correctSession, editRecord } from '../actions/recordActions';
+import { runningSession } from '../actions/timerActions';
 
 const work = aCategory('Work', 1);
 

@@ -9,10 +9,10 @@ import { shiftToOffer } from '@/domain/plan/shift';
 import { sessionPlanFor } from '@/domain/plan/startFromPlan';
 import { startableItems } from '@/domain/plan/verdicts';
 import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
+import { suggestedSplit } from '@/domain/sessions/editing/split';
 import { historyLines } from '@/domain/sessions/historyLines';
 import { resumableRecords, resumedPlan } from '@/domain/sessions/resume';
 import type { SessionPlan } from '@/domain/sessions/session';
-import { suggestedSplit } from '@/domain/sessions/split';
 import { SOUNDS } from '@/domain/sounds';
 import {
   activateCategory,
@@ -21,25 +21,30 @@ import {
   deleteCategory,
   mergeCategory,
   saveCategory,
-} from '@/state/categoryActions';
-import type { LoadedApp } from '@/state/loadData';
-import { copyWeekBefore, deletePlanItem, movePlanItem, savePlanItem } from '@/state/planActions';
+} from '@/state/actions/categoryActions';
+import {
+  copyWeekBefore,
+  deletePlanItem,
+  movePlanItem,
+  savePlanItem,
+} from '@/state/actions/planActions';
 import {
   addRecord,
   correctSession,
   deleteRecord,
   editRecord,
   splitRecord,
-} from '@/state/recordActions';
+} from '@/state/actions/recordActions';
 import {
   carryOnSeries,
   changeSeries,
   deleteWithFollowing,
   startSeries,
-} from '@/state/seriesActions';
-import { changeSettings } from '@/state/settingsActions';
-import { acceptShift } from '@/state/shiftActions';
-import { runningSession, sendToTimer } from '@/state/timerActions';
+} from '@/state/actions/seriesActions';
+import { changeSettings } from '@/state/actions/settingsActions';
+import { acceptShift } from '@/state/actions/shiftActions';
+import { runningSession, sendToTimer } from '@/state/actions/timerActions';
+import type { LoadedApp } from '@/state/loadData';
 import { discardSession, extendSession, startSession, stopSession } from '@test/timerSteps';
 import { at } from '../../rows';
 import type { Phone } from './Phone';

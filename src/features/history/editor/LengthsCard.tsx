@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import type { FinishedSession } from '@/domain/rows';
-import { previewedSpan, type PickedTimes, type StandingSpan } from '@/domain/sessions/pickedTimes';
+import {
+  previewedSpan,
+  type PickedTimes,
+  type StandingSpan,
+} from '@/domain/sessions/editing/pickedTimes';
 import { plannedSpan } from '@/domain/sessions/session';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useTheme } from '@/hooks/useTheme';
 import { plannedCaption } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
-import { surroundingsIn } from '@/state/recordActions';
+import { surroundingsIn } from '@/state/actions/recordActions';
 import { SpanLength } from './SpanLength';
 
 interface LengthsCardProps {

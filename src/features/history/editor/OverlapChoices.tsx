@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/Button';
 import type { LocalClock } from '@/core/localClock';
 import type { Span } from '@/core/time';
 import type { Catalog } from '@/domain/categories/catalog';
-import { waysOutOf, type Shortening } from '@/domain/sessions/waysOut';
+import { waysOutOf, type Shortening } from '@/domain/sessions/editing/waysOut';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import { spanText, timeText } from '@/i18n/times';
-import { surroundingsIn } from '@/state/recordActions';
+import { surroundingsIn } from '@/state/actions/recordActions';
 import type { RecordFormState } from './useRecordForm';
 
 function moveText(from: Span, to: Span, local: LocalClock): string {

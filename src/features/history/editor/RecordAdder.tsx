@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
-import type { SessionFacts } from '@/domain/sessions/sessionEdits';
+import type { SessionFacts } from '@/domain/sessions/editing/sessionEdits';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
-import { addRecord } from '@/state/recordActions';
+import { addRecord } from '@/state/actions/recordActions';
 import { offerUndo } from '@/state/toastStore';
 import { recordInBrief } from '../recordToasts';
 import { LengthsCard } from './LengthsCard';

@@ -11,7 +11,7 @@ import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useTheme } from '@/hooks/useTheme';
 import { overlapText } from '@/i18n/editProblemText';
 import { t } from '@/i18n/strings';
-import { editRecord } from '@/state/recordActions';
+import { editRecord } from '@/state/actions/recordActions';
 import { offerUndo } from '@/state/toastStore';
 import { deleteRecordAndTell } from '../recordToasts';
 import { LengthsCard } from './LengthsCard';

@@ -8,7 +8,7 @@ import { WallTimeField } from '@/components/fields/WallTimeField';
 import { Screen } from '@/components/frame/Screen';
 import { countCodePoints } from '@/core/text';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useCalmMotion } from '@/hooks/motion/useCalmMotion';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';

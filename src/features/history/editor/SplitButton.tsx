@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import type { FinishedSession } from '@/domain/rows';
+import { editedRecord } from '@/domain/sessions/editing/sessionEdits';
+import { canSplit, type Split } from '@/domain/sessions/editing/split';
 import { actualSpan } from '@/domain/sessions/session';
-import { editedRecord } from '@/domain/sessions/sessionEdits';
-import { canSplit, type Split } from '@/domain/sessions/split';
 import { useLocalClock } from '@/hooks/useClock';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
-import { splitRecord, surroundingsIn } from '@/state/recordActions';
+import { splitRecord, surroundingsIn } from '@/state/actions/recordActions';
 import { offerUndo } from '@/state/toastStore';
 import { SplitSheet } from './SplitSheet';
 import type { RecordFormState } from './useRecordForm';

@@ -8,8 +8,13 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { dayOf, wallTimeOf, type WallTime } from '@/core/calendar';
 import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
+import {
+  pickedSplit,
+  splitRange,
+  suggestedSplit,
+  type Split,
+} from '@/domain/sessions/editing/split';
 import { actualSpan } from '@/domain/sessions/session';
-import { pickedSplit, splitRange, suggestedSplit, type Split } from '@/domain/sessions/split';
 import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';

@@ -2,21 +2,21 @@ import { useNavigation } from 'expo-router';
 import { useRef } from 'react';
 import { dayOf } from '@/core/calendar';
 import { lengthOf, type Instant, type Span } from '@/core/time';
-import type { Surroundings } from '@/domain/sessions/pickedTimes';
+import type { Surroundings } from '@/domain/sessions/editing/pickedTimes';
 import {
   growsPastADay,
   type EditProblem,
   type SessionChanges,
   type SessionFacts,
-} from '@/domain/sessions/sessionEdits';
-import { spanByWayOut, type WayOut } from '@/domain/sessions/waysOut';
+} from '@/domain/sessions/editing/sessionEdits';
+import { spanByWayOut, type WayOut } from '@/domain/sessions/editing/waysOut';
 import { goBack } from '@/flows/navigation';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft, type SessionDraft } from '@/hooks/useSessionDraft';
 import { dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { surroundingsIn } from '@/state/actions/recordActions';
 import { ask } from '@/state/questionStore';
-import { surroundingsIn } from '@/state/recordActions';
 
 export interface RecordFormState {
   readonly facts: SessionFacts;

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/text/Text';
-import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useCalmMotion } from '@/hooks/motion/useCalmMotion';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 

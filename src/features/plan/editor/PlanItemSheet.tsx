@@ -21,7 +21,7 @@ import { dayTitle } from '@/i18n/dates';
 import { skippedTimeText } from '@/i18n/editProblemText';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
-import { currentItem } from '@/state/planActions';
+import { currentItem } from '@/state/actions/planActions';
 import { askScope } from '../askScope';
 import { deleteAndTell, repeatAndTell, saveAndTell, type RepeatChange } from '../changeAndTell';
 import { itemTimeOf, itemTimeSpan, type ItemTime } from '../itemTime';

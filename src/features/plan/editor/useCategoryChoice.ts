@@ -3,7 +3,7 @@ import { usualCategory } from '@/domain/categories/catalog';
 import { isSameName, type NameProblem } from '@/domain/categories/category';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
-import { bringBackCategory, saveCategory } from '@/state/categoryActions';
+import { bringBackCategory, saveCategory } from '@/state/actions/categoryActions';
 import type { FirstCategoryFieldProps } from './FirstCategoryField';
 
 export interface CategoryChoice {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { OfferCard } from '@/components/OfferCard';
+import { OfferCard } from '@/components/offers/OfferCard';
 import type { SeriesItem } from '@/domain/plan/series';
 import { useApp } from '@/hooks/useApp';
 import { useItemTitle } from '@/hooks/useData';

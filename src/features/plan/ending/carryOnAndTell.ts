@@ -2,9 +2,9 @@ import { addDays } from '@/core/days';
 import { SERIES_DAYS, type SeriesItem } from '@/domain/plan/series';
 import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
+import { settleEndings } from '@/state/actions/seriesActions';
 import type { App } from '@/state/app';
 import { whenLoaded } from '@/state/loadData';
-import { settleEndings } from '@/state/seriesActions';
 import { offerUndo } from '@/state/toastStore';
 import { dateTextNow } from '../planWords';
 

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { Shift } from '@/domain/plan/shift';
+import { useApp } from '@/hooks/useApp';
+import { useItemTitle } from '@/hooks/useData';
+import { t } from '@/i18n/strings';
+import { acceptShift, dismissShift } from '@/state/actions/shiftActions';
+import { whenLoaded } from '@/state/loadData';
+import { offerUndo } from '@/state/toastStore';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { OfferCard } from './OfferCard';
+
+/** Offers to move today's plan after a delay. It is a card, so it never stands before a drag. */
+export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
+  const app = useApp();
+  const { cause, item, delayMs, ms } = shift;
+  const name = useItemTitle(item);
+
+  async function accept(): Promise<void> {
+    const undo = acceptShift(await whenLoaded(app), shift);
+    if (undo) offerUndo(t('insights.shift.done', { duration: ms }), undo);
+  }
+
+  return (
+    <OfferCard
+      title={t(cause === 'overrun' ? 'insights.ranInto' : 'insights.startedLate', {
+        name,
+        duration: delayMs,
+      })}
+      detail={t('insights.shift.question', { duration: ms })}
+    >
+      <Button kind="tinted" isCompact label={t('insights.shift.accept')} onPress={accept} />
+      <IconButton
+        icon="close"
+        shape="bare"
+        label={t('insights.shift.decline')}
+        onPress={() => dismissShift(app, shift)}
+      />
+    </OfferCard>
+  );
+}

@@ -1,0 +1,43 @@
+import { DateTime } from 'luxon';
+import { floorToMinute, HOUR, type Instant, type Span } from '@/core/time';
+import { SHORTEST_RECORD_MS } from '../../limits';
+import { occupantsOf } from '../occupancy';
+import { EARLIEST_START, type Surroundings } from './pickedTimes';
+
+const USUAL_LENGTH_MS = HOUR;
+
+function linkedInstant(text: unknown, { zone }: Surroundings): Instant | undefined {
+  if (typeof text !== 'string' || !/^\d{4}-\d\d-\d\dT/.test(text)) return undefined;
+  const time = DateTime.fromISO(text, { zone });
+  return time.isValid && time.toMillis() >= EARLIEST_START ? time.toMillis() : undefined;
+}
+
+function freeSpanFrom(start: Instant, { log, now }: Surroundings): Span {
+  const usual = { start, end: Math.min(start + USUAL_LENGTH_MS, now) };
+  const next = occupantsOf(usual, log, now).find((other) => other.start > start);
+  return { start, end: next?.start ?? usual.end };
+}
+
+function lastFreeSpanBefore(latest: Instant, { log, now }: Surroundings): Span {
+  const blockerOf = (end: Instant): Span | undefined =>
+    occupantsOf({ start: end - SHORTEST_RECORD_MS, end }, log, now)[0];
+  let end = latest;
+  for (let blocker = blockerOf(end); blocker; blocker = blockerOf(end)) end = blocker.start;
+
+  const usual = { start: end - USUAL_LENGTH_MS, end };
+  const earlierEnds = occupantsOf(usual, log, now).map((other) => other.end);
+  return { start: Math.max(usual.start, ...earlierEnds), end };
+}
+
+/** The times to offer for a past session: a link's where they make sense, else the latest gap. */
+export function suggestedSpan(
+  link: { start?: unknown; end?: unknown },
+  around: Surroundings,
+): Span {
+  const { now } = around;
+  const start = linkedInstant(link.start, around);
+  const end = linkedInstant(link.end, around);
+  if (!start || start >= now)
+    return lastFreeSpanBefore(end && end <= now ? end : floorToMinute(now), around);
+  return end && end > start ? { start, end: Math.min(end, now) } : freeSpanFrom(start, around);
+}

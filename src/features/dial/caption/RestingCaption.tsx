@@ -1,0 +1,56 @@
+import { useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Text } from '@/components/text/Text';
+import { spanOfDays } from '@/core/calendar';
+import type { LocalClock } from '@/core/localClock';
+import type { PlanEnd } from '@/domain/plan/planEnd';
+import { actualMsDuring } from '@/domain/statistics/totals';
+import { useApp } from '@/hooks/useApp';
+import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
+import { useDataDuring } from '@/hooks/useDataDuring';
+import { useTheme } from '@/hooks/useTheme';
+import { dotted, t } from '@/i18n/strings';
+import { timeText } from '@/i18n/times';
+import { usePlanEnd } from '../usePlanEnd';
+
+function planEndText({ plannedEnd, likelyEnd }: PlanEnd, local: LocalClock): string {
+  const time = timeText(plannedEnd, local);
+  return likelyEnd === null
+    ? t('dial.planEnds', { time })
+    : t('dial.planProbablyEnds', { time, likely: timeText(likelyEnd, local) });
+}
+
+/** The time, over the day so far and how the rest of it will probably go. */
+export function RestingCaption(): ReactNode {
+  const { tw } = useTheme();
+  const local = useLocalClock();
+  const now = useThisMinute();
+  const today = useToday();
+  const planEnd = usePlanEnd();
+  const hasSwept = useStore(useApp().hints, (hints) => hints.hasSwept);
+  const finished = useDataDuring(
+    spanOfDays(today, 1, local.zone),
+    ({ sessions }) => sessions.finished,
+  );
+  const duration = useMemo(
+    () => (finished ? actualMsDuring(finished, spanOfDays(today, 1, local.zone)) : 0),
+    [finished, today, local],
+  );
+  const day = dotted(
+    duration > 0 && t(planEnd ? 'dial.recordedBriefly' : 'dial.recordedToday', { duration }),
+    planEnd && planEndText(planEnd, local),
+  );
+
+  return (
+    <>
+      <Text variant="heading" isTight>
+        {timeText(now, local)}
+      </Text>
+      {(day !== '' || !hasSwept) && (
+        <Text variant="small" isTight style={tw`text-center`}>
+          {day || t('dial.hint')}
+        </Text>
+      )}
+    </>
+  );
+}
