@@ -6,6 +6,8 @@ import { chainOf } from '../sessions/chains';
 import { firstEstimateMs } from '../sessions/session';
 
 const SESSIONS = { fewest: 5, most: 20 };
+/** So many records are months, and a chain's parts lie hours apart. */
+const RECENT = 1000;
 
 /**
  * Actual time over the first estimate, so that extending never makes an estimate look right. Null
@@ -32,11 +34,15 @@ export function usualPaces(
 ): ReadonlyMap<Category, number> {
   const found = new Map(wanted.map((category): [Category, number[]] => [category, []]));
   const lacking = new Map<Category | undefined, number[]>(found);
+  // Finding the chains reads the whole list, which every Stop would wait for.
+  const latest = sessions.slice(-2 * RECENT);
   for (let index = sessions.length - 1; index >= 0 && lacking.size > 0; index--) {
     const session = sessions[index] as FinishedSession;
     const category = byId.get(session.categoryId);
     const paces = lacking.get(category);
-    const pace = paces ? paceOf(session, sessions) : null;
+    const pace = paces
+      ? paceOf(session, index < sessions.length - RECENT ? sessions : latest)
+      : null;
     if (pace !== null && paces?.push(pace) === SESSIONS.most) lacking.delete(category);
   }
   const known = [...found].filter(([, paces]) => paces.length >= SESSIONS.fewest);

@@ -20,8 +20,8 @@ const FIRST_LINES = 60;
 const LINES_ON_A_SCREEN = 11;
 /** In points, and a little less than any line is. */
 const SHORTEST_LINE = 36;
-/** The one in view, and those around it, which follow after the first frame. */
-const SCREENS_MOUNTED = 3.5;
+/** Around the one in view. Most visits never scroll, and pay for little that they do not see. */
+const SCREENS_MOUNTED = { atFirst: 2.25, scrolling: 3.5 };
 
 function keyOf(line: HistoryLine): string {
   if (line.kind === 'heading') return line.day;
@@ -48,6 +48,7 @@ export const RecordList = memo(function RecordList({
   const { zone } = useLocalClock();
   const covered = useDockHeight();
   const [count, setCount] = useState(FIRST_LINES);
+  const [screens, setScreens] = useState(SCREENS_MOUNTED.atFirst);
   const lines = useMemo(
     () => historyLines({ log, found, zone }, count, { first: firstDay, last: lastDay }),
     [log, found, zone, count, firstDay, lastDay],
@@ -99,7 +100,8 @@ export const RecordList = memo(function RecordList({
       ListFooterComponent={firstDay ? <Loading /> : null}
       initialNumToRender={LINES_ON_A_SCREEN}
       maxToRenderPerBatch={2 * LINES_ON_A_SCREEN}
-      windowSize={SCREENS_MOUNTED}
+      windowSize={screens}
+      onScroll={() => setScreens(SCREENS_MOUNTED.scrolling)}
       // With the usual pauses of 50 ms, a fling would outrun the rows.
       scrollEventThrottle={1}
       updateCellsBatchingPeriod={0}
