@@ -9,13 +9,13 @@ import { suggestedSpan } from '@/domain/sessions/editing/suggestedSpan';
 import { useData } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
-import { surroundingsIn } from '@/state/actions/recordActions';
+import { editContextOf } from '@/state/actions/recordActions';
 import { RecordAdder } from './editor/RecordAdder';
 
 export function AddRecordScreen(): ReactNode {
   const app = useLoadedApp();
   const { start, end, category: linked } = useLocalSearchParams();
-  const span = useMemo(() => suggestedSpan({ start, end }, surroundingsIn(app)), [app, start, end]);
+  const span = useMemo(() => suggestedSpan({ start, end }, editContextOf(app)), [app, start, end]);
   const category = useData(
     ({ categories }) => categories.byId.get(String(linked)) ?? usualCategory(categories),
   );

@@ -1,6 +1,6 @@
 import { accepted, type Outcome } from '@/core/outcome';
 import type { FinishedSession, RunningSession, Session, Tombstone } from '@/domain/rows';
-import type { Surroundings } from '@/domain/sessions/editing/pickedTimes';
+import type { EditContext } from '@/domain/sessions/editing/pickedTimes';
 import {
   addedRecord,
   correctedSession,
@@ -25,7 +25,7 @@ import { keepTypedNote, typedNoteOn } from '../typedNotes';
 
 export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
 
-export const surroundingsIn = (app: LoadedApp): Surroundings => ({
+export const editContextOf = (app: LoadedApp): EditContext => ({
   now: app.now(),
   log: app.data.getState().all.sessions,
   zone: zoneOf(app),
@@ -64,7 +64,7 @@ function save(
   const record = outcome.value;
   const neighbours =
     wayOut === 'shortenNeighbours'
-      ? shortenedNeighbours(record, surroundingsIn(app), app.newId)
+      ? shortenedNeighbours(record, editContextOf(app), app.newId)
       : [];
   return accepted({ record, undo: commitRecord(app, record, neighbours) });
 }
@@ -76,7 +76,7 @@ export function editRecord(
   changes: SessionChanges,
 ): SaveOutcome {
   const stored = storedRecord(app, held);
-  const outcome = editedRecord(stored ?? held, changes, surroundingsIn(app));
+  const outcome = editedRecord(stored ?? held, changes, editContextOf(app));
   if (outcome.ok && !stored) commit(app, [held]);
   return save(app, outcome, changes);
 }
@@ -86,7 +86,7 @@ export const addRecord = (
   suggested: SessionFacts,
   changes: SessionChanges,
 ): SaveOutcome =>
-  save(app, addedRecord(suggested, changes, surroundingsIn(app), app.newId()), changes);
+  save(app, addedRecord(suggested, changes, editContextOf(app), app.newId()), changes);
 
 /** Saves the changes and splits the result, as one step. Null if sync has left no room for either. */
 export function splitRecord(
@@ -96,7 +96,7 @@ export function splitRecord(
   split: Split,
 ): Undo | null {
   const stored = storedRecord(app, held);
-  const edited = editedRecord(stored ?? held, changes, surroundingsIn(app));
+  const edited = editedRecord(stored ?? held, changes, editContextOf(app));
   if (!edited.ok || !canSplitAt(actualSpan(edited.value), split.at)) return null;
   if (!stored) commit(app, [held]);
   const [first, second] = splitInTwo(edited.value, split, app.newId());
@@ -116,8 +116,8 @@ export function correctSession(
   if (!isLive(stored, 'session') || stored.state === 'discarded') return accepted(held);
   const outcome =
     stored.state === 'running'
-      ? correctedSession(stored, changes, surroundingsIn(app))
-      : editedRecord(stored, changes, surroundingsIn(app));
+      ? correctedSession(stored, changes, editContextOf(app))
+      : editedRecord(stored, changes, editContextOf(app));
   if (!outcome.ok) return outcome;
   const [{ id, note }] = commit(app, [outcome.value]);
   if (note !== stored.note) keepTypedNote(app, { id, note });

@@ -8,7 +8,7 @@ import type { OpenApp } from '../openApp';
 import { reconcile, reconcileDial } from '../reconcile';
 import { runSteps } from '../runSteps';
 import { IDLE, type ImportStatus } from './importStatus';
-import { takeBack } from './takeBack';
+import { undoImport } from './undoImport';
 
 /** Each step copies the list of records, so more steps for more rows would be quadratic. */
 const MAX_STEPS = 120;
@@ -71,7 +71,7 @@ export async function runImport(app: OpenApp, job: Import): Promise<void> {
   async function undo(): Promise<void> {
     const onUndoing = (share: number): void => show({ stage: 'undoing', share });
     onUndoing(0);
-    show({ stage: 'undone', isWhole: await takeBack(app, batches, onUndoing) });
+    show({ stage: 'undone', isWhole: await undoImport(app, batches, onUndoing) });
   }
 
   show({ stage: 'importing', share: 0, cancel });

@@ -21,7 +21,7 @@ export type TimeProblem = { readonly field: Edge } & (
 );
 
 /** What a session's times have to fit in with. */
-export interface Surroundings {
+export interface EditContext {
   readonly log: SpanSessions;
   readonly now: Instant;
   readonly zone: Zone;
@@ -42,11 +42,11 @@ export function isMoved(instant: Instant, picked: WallTime | undefined, zone: Zo
   return picked !== undefined && (picked.day !== day || picked.minute !== minute);
 }
 
-const othersDuring = (span: Span, { id }: StandingSpan, { log, now }: Surroundings): Occupant[] =>
+const othersDuring = (span: Span, { id }: StandingSpan, { log, now }: EditContext): Occupant[] =>
   occupantsOf(span, log, now).filter((other) => other.id !== id);
 
 /** The instant, moved within its minute where that keeps it off a neighbour or out of the future. */
-function fitted(field: Edge, at: Instant, standing: StandingSpan, around: Surroundings): Instant {
+function fitted(field: Edge, at: Instant, standing: StandingSpan, around: EditContext): Instant {
   const minute = { start: floorToMinute(at), end: floorToMinute(at) + MINUTE };
   const isInMinute = (edge: Instant): boolean => floorToMinute(edge) === minute.start;
   const others = othersDuring(minute, standing, around);
@@ -59,7 +59,7 @@ function fitted(field: Edge, at: Instant, standing: StandingSpan, around: Surrou
  * A picker has no seconds, so a changed end takes the other's: from 22:00:21 to a picked 23:30 is
  * the 1 h 30 m that the two fields say.
  */
-function withSeconds(minutes: Span, standing: StandingSpan, around: Surroundings): Span {
+function withSeconds(minutes: Span, standing: StandingSpan, around: EditContext): Span {
   const isEndKept = minutes.end === standing.end;
   const start =
     minutes.start === standing.start
@@ -74,7 +74,7 @@ function readingsOf(
   field: Edge,
   standing: StandingSpan,
   { [field]: time }: PickedTimes,
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<[Instant, ...Instant[]], TimeProblem> {
   const old = field === 'start' ? standing.start : standing.end;
   if (!time || !isMoved(old, time, around.zone)) return accepted([old]);
@@ -91,7 +91,7 @@ function problemWith(
   span: Span,
   touched: Edge,
   standing: StandingSpan,
-  around: Surroundings,
+  around: EditContext,
 ): TimeProblem | null {
   if (span.end <= span.start) return { field: touched, code: 'order' };
   if (span.end > around.now) return { field: 'finish', code: 'future' };
@@ -106,7 +106,7 @@ function problemWith(
 function meantSpan(
   standing: StandingSpan,
   picked: PickedTimes,
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<Verdict, TimeProblem> {
   const starts = readingsOf('start', standing, picked, around);
   if (!starts.ok) return starts;
@@ -129,7 +129,7 @@ function meantSpan(
 export function pickedSpan(
   standing: StandingSpan,
   picked: PickedTimes,
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<Span, TimeProblem> {
   const meant = meantSpan(standing, picked, around);
   if (!meant.ok) return meant;
@@ -140,7 +140,7 @@ export function pickedSpan(
 export function previewedSpan(
   standing: StandingSpan,
   picked: PickedTimes,
-  around: Surroundings,
+  around: EditContext,
 ): Span | null {
   const meant = meantSpan(standing, picked, around);
   return meant.ok && meant.value.problem?.code !== 'order' ? meant.value.span : null;
@@ -150,7 +150,7 @@ export function previewedSpan(
 export function pickedStart(
   { id, actualStart }: RunningSession,
   picked: PickedTimes,
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<Instant, TimeProblem> {
   const standing = { id, start: fromIso(actualStart), end: around.now };
   const starts = readingsOf('start', standing, picked, around);

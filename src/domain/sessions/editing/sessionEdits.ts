@@ -10,7 +10,7 @@ import {
   pickedStart,
   type PickedTimes,
   type StandingSpan,
-  type Surroundings,
+  type EditContext,
   type TimeProblem,
 } from './pickedTimes';
 import { spanByWayOut, type WayOut } from './waysOut';
@@ -68,7 +68,7 @@ function editableFields(
 export function editedRecord(
   record: FinishedSession,
   changes: SessionChanges,
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<FinishedSession, EditProblem> {
   const standing = { id: record.id, ...actualSpan(record) };
   const isRetimed =
@@ -97,7 +97,7 @@ export const unplannedRecord = (id: string, fields: Editable): FinishedSession =
 export function addedRecord(
   suggested: SessionFacts,
   changes: SessionChanges,
-  around: Surroundings,
+  around: EditContext,
   id: string,
 ): Outcome<FinishedSession, EditProblem> {
   const fields = editableFields(spanByWayOut(suggested, changes, around), {
@@ -121,7 +121,7 @@ export function runningFacts({
 export function correctedSession(
   session: RunningSession,
   changes: SessionChanges,
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<RunningSession, EditProblem> {
   const start = pickedStart(session, changes, around);
   if (!start.ok) return start;

@@ -4,7 +4,7 @@ import { floorToMinute, fromIso, lengthOf, MINUTE, type Instant, type Span } fro
 import { SHORTEST_RECORD_MS } from '../../limits';
 import type { FinishedSession } from '../../rows';
 import { actualSpan } from '../session';
-import type { Surroundings } from './pickedTimes';
+import type { EditContext } from './pickedTimes';
 import { actualTimes, unplannedRecord } from './sessionEdits';
 import { shorteningsFor } from './waysOut';
 
@@ -78,7 +78,7 @@ export function splitInTwo(
 /** The neighbours once they have given way to a record. One that lay all round it is split. */
 export const shortenedNeighbours = (
   saved: FinishedSession,
-  around: Surroundings,
+  around: EditContext,
   newId: () => string,
 ): FinishedSession[] =>
   shorteningsFor({ id: saved.id, ...actualSpan(saved) }, around).flatMap(

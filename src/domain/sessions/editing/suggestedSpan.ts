@@ -2,23 +2,23 @@ import { DateTime } from 'luxon';
 import { floorToMinute, HOUR, type Instant, type Span } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../../limits';
 import { occupantsOf } from '../occupancy';
-import { EARLIEST_START, type Surroundings } from './pickedTimes';
+import { EARLIEST_START, type EditContext } from './pickedTimes';
 
 const USUAL_LENGTH_MS = HOUR;
 
-function linkedInstant(text: unknown, { zone }: Surroundings): Instant | undefined {
+function linkedInstant(text: unknown, { zone }: EditContext): Instant | undefined {
   if (typeof text !== 'string' || !/^\d{4}-\d\d-\d\dT/.test(text)) return undefined;
   const time = DateTime.fromISO(text, { zone });
   return time.isValid && time.toMillis() >= EARLIEST_START ? time.toMillis() : undefined;
 }
 
-function freeSpanFrom(start: Instant, { log, now }: Surroundings): Span {
+function freeSpanFrom(start: Instant, { log, now }: EditContext): Span {
   const usual = { start, end: Math.min(start + USUAL_LENGTH_MS, now) };
   const next = occupantsOf(usual, log, now).find((other) => other.start > start);
   return { start, end: next?.start ?? usual.end };
 }
 
-function lastFreeSpanBefore(latest: Instant, { log, now }: Surroundings): Span {
+function lastFreeSpanBefore(latest: Instant, { log, now }: EditContext): Span {
   const blockerOf = (end: Instant): Span | undefined =>
     occupantsOf({ start: end - SHORTEST_RECORD_MS, end }, log, now)[0];
   let end = latest;
@@ -30,10 +30,7 @@ function lastFreeSpanBefore(latest: Instant, { log, now }: Surroundings): Span {
 }
 
 /** The times to offer for a past session: a link's where they make sense, else the latest gap. */
-export function suggestedSpan(
-  link: { start?: unknown; end?: unknown },
-  around: Surroundings,
-): Span {
+export function suggestedSpan(link: { start?: unknown; end?: unknown }, around: EditContext): Span {
   const { now } = around;
   const start = linkedInstant(link.start, around);
   const end = linkedInstant(link.end, around);

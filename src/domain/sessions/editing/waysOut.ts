@@ -10,7 +10,7 @@ import {
   previewedSpan,
   type PickedTimes,
   type StandingSpan,
-  type Surroundings,
+  type EditContext,
   type TimeProblem,
 } from './pickedTimes';
 
@@ -34,7 +34,7 @@ export interface WaysOut {
 }
 
 /** How the records that share time with a span can give way. One that it swallows cannot. */
-export function shorteningsFor(span: StandingSpan, { log }: Surroundings): Shortening[] {
+export function shorteningsFor(span: StandingSpan, { log }: EditContext): Shortening[] {
   return log.finished.within(span).flatMap((record) => {
     const whole = actualSpan(record);
     if (record.id === span.id || overlapOf(whole, span) === 0) return [];
@@ -47,7 +47,7 @@ export function shorteningsFor(span: StandingSpan, { log }: Surroundings): Short
 export function waysOutOf(
   standing: StandingSpan,
   times: PickedTimes,
-  around: Surroundings,
+  around: EditContext,
 ): WaysOut | null {
   const picked = previewedSpan(standing, times, around);
   if (!picked || picked.end > around.now || lengthOf(picked) < SHORTEST_RECORD_MS) return null;
@@ -67,7 +67,7 @@ export function waysOutOf(
 export function spanByWayOut(
   standing: StandingSpan,
   { wayOut, ...times }: PickedTimes & { readonly wayOut?: WayOut },
-  around: Surroundings,
+  around: EditContext,
 ): Outcome<Span, TimeProblem> {
   const ways = wayOut && waysOutOf(standing, times, around);
   if (wayOut === 'moveEdge' && ways?.moveEdge) return accepted(ways.moveEdge);

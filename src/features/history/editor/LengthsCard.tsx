@@ -11,7 +11,7 @@ import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useTheme } from '@/hooks/useTheme';
 import { plannedCaption } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
-import { surroundingsIn } from '@/state/actions/recordActions';
+import { editContextOf } from '@/state/actions/recordActions';
 import { SpanLength } from './SpanLength';
 
 interface LengthsCardProps {
@@ -24,7 +24,7 @@ interface LengthsCardProps {
 /** The length that the fields add up to, beside the plan, which no edit changes. */
 export function LengthsCard({ standing, picked, record }: LengthsCardProps): ReactNode {
   const { tw } = useTheme();
-  const actual = previewedSpan(standing, picked, surroundingsIn(useLoadedApp()));
+  const actual = previewedSpan(standing, picked, editContextOf(useLoadedApp()));
   const plan = record && !record.unplanned ? plannedSpan(record) : null;
   const planCaption = record && plan ? plannedCaption(record) : t('record.notPlanned');
 

@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import { spanText, timeText } from '@/i18n/times';
-import { surroundingsIn } from '@/state/actions/recordActions';
+import { editContextOf } from '@/state/actions/recordActions';
 import type { RecordFormState } from './useRecordForm';
 
 function moveText(from: Span, to: Span, local: LocalClock): string {
@@ -36,7 +36,7 @@ export function OverlapChoices({ form }: { readonly form: RecordFormState }): Re
   const { tw } = useTheme();
   const local = useLocalClock();
   const categories = useData((data) => data.categories);
-  const ways = waysOutOf(form.facts, form.draft.changes, surroundingsIn(useLoadedApp()));
+  const ways = waysOutOf(form.facts, form.draft.changes, editContextOf(useLoadedApp()));
   if (!ways || (!ways.moveEdge && !ways.shortenNeighbours)) return null;
 
   return (

@@ -8,7 +8,7 @@ import { useLocalClock } from '@/hooks/useClock';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
-import { splitRecord, surroundingsIn } from '@/state/actions/recordActions';
+import { splitRecord, editContextOf } from '@/state/actions/recordActions';
 import { offerUndo } from '@/state/toastStore';
 import { SplitSheet } from './SplitSheet';
 import type { RecordFormState } from './useRecordForm';
@@ -23,7 +23,7 @@ export function SplitButton({ record, form: { draft, leaveAfter } }: SplitButton
   const app = useLoadedApp();
   const local = useLocalClock();
   const [isOpen, setIsOpen] = useState(false);
-  const edited = editedRecord(record, draft.changes, surroundingsIn(app));
+  const edited = editedRecord(record, draft.changes, editContextOf(app));
 
   function split(where: Split): boolean {
     const undo = splitRecord(app, record, draft.changes, where);

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useRef } from 'react';
 import { dayOf } from '@/core/calendar';
 import { lengthOf, type Instant, type Span } from '@/core/time';
-import type { Surroundings } from '@/domain/sessions/editing/pickedTimes';
+import type { EditContext } from '@/domain/sessions/editing/pickedTimes';
 import {
   growsPastADay,
   type EditProblem,
@@ -15,7 +15,7 @@ import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft, type SessionDraft } from '@/hooks/useSessionDraft';
 import { dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
-import { surroundingsIn } from '@/state/actions/recordActions';
+import { editContextOf } from '@/state/actions/recordActions';
 import { ask } from '@/state/questionStore';
 
 export interface RecordFormState {
@@ -27,7 +27,7 @@ export interface RecordFormState {
   readonly isDone: () => boolean;
 }
 
-function askAboutLength(span: Span, { now, zone }: Surroundings): Promise<boolean> {
+function askAboutLength(span: Span, { now, zone }: EditContext): Promise<boolean> {
   const dateOf = (instant: Instant): string => dateText(dayOf(instant, zone), dayOf(now, zone));
   return ask({
     icon: 'calendar-outline',
@@ -62,7 +62,7 @@ export function useRecordForm(
 
   async function save(wayOut?: WayOut): Promise<void> {
     const changes = { ...draft.changes, wayOut };
-    const around = surroundingsIn(app);
+    const around = editContextOf(app);
     const span = spanByWayOut(facts, changes, around);
     if (span.ok && growsPastADay(facts, span.value) && !(await askAboutLength(span.value, around)))
       return;

@@ -11,7 +11,7 @@ import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
-import { surroundingsIn } from '@/state/actions/recordActions';
+import { editContextOf } from '@/state/actions/recordActions';
 import { EndChoices } from './EndChoices';
 
 interface FinishSheetProps {
@@ -36,7 +36,7 @@ export function FinishSheet({
   const time = useClock((now, local) => timeAndDayText(facts.start, now, local));
 
   function save(): void {
-    const span = pickedSpan(facts, draft.changes, surroundingsIn(app));
+    const span = pickedSpan(facts, draft.changes, editContextOf(app));
     if (span.ok) onEnd(span.value.end);
     else draft.refuse(span.problem);
   }

@@ -90,7 +90,7 @@ function* lastToFirst(app: App, batches: Batches): Steps<boolean> {
 }
 
 /** Undoes an import. False if some of it stays, as changed, used or brought by sync since. */
-export const takeBack = (
+export const undoImport = (
   app: OpenApp,
   batches: Batches,
   onProgress: (share: number) => void,
