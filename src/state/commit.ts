@@ -66,7 +66,7 @@ export function commit<const Rows extends readonly Row[]>(
   return rows.map((row) => app.archive.get(row) ?? row) as readonly Row[] as Rows;
 }
 
-/** The deletions of duplicates, by each version of a row that had a part in one. */
+/** For a version of a row, the duplicates that were deleted because of it, so that Undo finds them. */
 const deletionsDueTo = new WeakMap<Row, Change[]>();
 
 export function deleteDuplicates(app: App, duplicates: readonly Duplicate[]): void {
@@ -82,7 +82,7 @@ export function deleteDuplicates(app: App, duplicates: readonly Duplicate[]): vo
   });
 }
 
-/** An item dragged onto its like is one with it after the next sync, and Undo must part them again. */
+/** Dragging a plan item onto an equal one makes sync delete one of them, and Undo must leave two. */
 function bringBackDuplicates(app: App, changes: readonly Change[]): void {
   const deletions = new Set(changes.flatMap(({ after }) => deletionsDueTo.get(after) ?? []));
   const standing = [...deletions].filter(({ after }) => app.archive.get(after) === after);

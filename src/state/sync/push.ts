@@ -49,15 +49,16 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
             refusedRows: [...status.getState().refusedRows, culprit],
             isKeyFull: verdict.isKeyFull,
           });
-        // Also for one row's fault: a full key refuses new rows one by one, and the rest go again.
+        // A full key refuses one new row at a time, and each refusal sends the whole batch again.
         size.halve(rows.length);
         continue;
       }
 
-      // The mark first: a cleared flag is safe only once the device can tell if the push is lost.
+      // Saved before the flags are cleared: if the server is then restored from a backup, only
+      // this mark shows that it has lost the rows.
       link.setState({ mark: verdict.mark });
       archive.acknowledge(rows);
-      // Or the next pull would bring these rows straight back: ten years, after a first upload.
+      // Skips the device's own rows, or a first upload of ten years would be downloaded again.
       if (verdict.next) link.setState({ cursor: verdict.next });
       countWaiting(device);
       done += rows.length;
