@@ -5,9 +5,11 @@ import { DevRoot } from './DevRoot';
 import { claimCarryingTouches } from './page/carrying';
 import { supportKeyboard } from './page/keyboard';
 import { speakTextLabels } from './page/spokenText';
+import { followTextSize } from './page/textSize';
 import './page/page.css';
 
 supportKeyboard();
+followTextSize();
 claimCarryingTouches();
 speakTextLabels();
 onLanguageChange(() => (document.documentElement.lang = translator().locale));

@@ -47,7 +47,7 @@ export interface SafeAreas {
   readonly bottom: number;
 }
 
-const NOTCH_AND_HOME_BAR = { top: 47, bottom: 34 };
+export const NOTCH_AND_HOME_BAR = { top: 47, bottom: 34 };
 const PLAIN_BARS = { top: 24, bottom: 20 };
 
 /** What the system keeps of a screen this size. The smallest phones and tablets have no notch. */

@@ -21,3 +21,12 @@
 [style*='touch-action'] button {
   outline-offset: -3px;
 }
+
+/*
+ * Assistant has no CJK letters. A phone takes them from a system font of the same weight, but the
+ * page's fonts are all declared as regular.
+ */
+[style*='Assistant-'][style*='Bold'] {
+  font-weight: bold;
+  font-synthesis: none;
+}

@@ -71,6 +71,13 @@ export async function androidChecks(project: string): Promise<Checks> {
     'lays out left to right in every language': () =>
       assert.match(read('res/values/strings.xml'), /"ExpoLocalization_supportsRTL"[^>]*>false</),
 
+    "names the widget in the phone's language": () => {
+      const description = `widget_${WIDGET_NAME.toLowerCase()}_description`;
+      assertHolds(read('AndroidManifest.xml'), ['android:label="@string/widget_label"']);
+      for (const folder of ['values', 'values-b+de', 'values-b+zh+Hans'])
+        assertHolds(read(`res/${folder}/strings.xml`), ['"widget_label">', `"${description}">`]);
+    },
+
     'lets the records grow to 128 MB': () =>
       assert.match(
         readFileSync(join(project, 'gradle.properties'), 'utf8'),

@@ -48,6 +48,9 @@ export function iosChecks(project: string): Checks {
       assert.equal(info.UIBackgroundModes, undefined);
     },
 
+    "asks for the local network in the phone's language": () =>
+      assertHolds(read('Sweephand/Supporting/de.lproj/InfoPlist.strings'), ['lokale Netzwerk']),
+
     'keeps its own folders out of the Files app': () => assert.ok(!info.UIFileSharingEnabled),
 
     'requires HTTPS outside the local network': () =>

@@ -6,6 +6,8 @@ import { PHONE, safeAreasOf } from '../../scripts/chromium';
 import { at } from '../rows';
 import { mouse, type Pointer } from './pointers';
 
+export type Role = Parameters<Page['getByRole']>[0];
+
 interface OpenOptions {
   rows?: readonly unknown[];
   /** As `at` takes it. The clock stands still there, while timers run. */
@@ -23,11 +25,12 @@ interface SweepOptions {
 /** Drives the exported app as a person would: by role and name, and with real pointer events. */
 export class AppDriver {
   readonly errors: string[] = [];
-  private devtools?: CDPSession;
+  private session?: CDPSession;
+  private seed?: { dispose(): Promise<void> };
 
   constructor(
     readonly page: Page,
-    private readonly siteUrl: string,
+    protected readonly siteUrl: string,
   ) {
     page.on('pageerror', (error) => this.errors.push(error.stack ?? error.message));
   }
@@ -35,17 +38,24 @@ export class AppDriver {
   async open(path = '/', { rows, time = '10:00' }: OpenOptions = {}) {
     await this.setTime(time);
     await this.resize(this.page.viewportSize() ?? PHONE.viewport);
-    if (rows) await this.page.addInitScript(`globalThis.sweephandSeed = ${JSON.stringify(rows)}`);
+    if (rows) {
+      await this.seed?.dispose();
+      this.seed = await this.page.addInitScript(
+        `globalThis.sweephandSeed = ${JSON.stringify(rows)}`,
+      );
+    }
     await this.page.goto(this.siteUrl + path);
     await this.page.getByRole('heading').first().waitFor();
   }
 
+  protected async devtools() {
+    return (this.session ??= await this.page.context().newCDPSession(this.page));
+  }
+
   /** Makes the page a screen of this size, with the safe areas that such a screen has. */
-  async resize(viewport: ViewportSize) {
-    this.devtools ??= await this.page.context().newCDPSession(this.page);
-    await this.devtools.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: safeAreasOf(viewport),
-    });
+  async resize(viewport: ViewportSize, insets = safeAreasOf(viewport)) {
+    const devtools = await this.devtools();
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await this.page.setViewportSize(viewport);
     // The app learns of new safe areas when a CSS transition of them ends.
     await this.page.waitForFunction(
@@ -67,12 +77,16 @@ export class AppDriver {
     );
   }
 
+  control(role: Role, name: string | RegExp) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
   button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
+    return this.control('button', name);
   }
 
   choice(name: string | RegExp) {
-    return this.page.getByRole('radio', { name, exact: true });
+    return this.control('radio', name);
   }
 
   /** Visible text only, since screens underneath stay mounted. */
@@ -81,7 +95,7 @@ export class AppDriver {
   }
 
   goToTab(name: 'Dial' | 'History' | 'Plan' | 'Statistics') {
-    return this.page.getByRole('tab', { name }).click();
+    return this.control('tab', new RegExp(name)).click();
   }
 
   /** Maps a radius and an angle on the dial to the page. */

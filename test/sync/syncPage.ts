@@ -1,7 +1,7 @@
 import type { AppDriver } from '../browser/AppDriver';
 
-export const field = ({ page }: AppDriver, name: 'Key' | 'Server address') =>
-  page.getByRole('textbox', { name, exact: true });
+export const field = (app: AppDriver, name: 'Key' | 'Server address') =>
+  app.control('textbox', name);
 
 /** On the Sync page of a build that suggests no server. */
 export async function turnOn(app: AppDriver, address: string) {

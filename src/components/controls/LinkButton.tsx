@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
 import { Icon } from '../Icon';
-import { Text } from '../text/Text';
+import { Text, TIGHT_SCALE } from '../text/Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface LinkButtonProps extends Omit<TouchableProps, 'children'> {
@@ -10,9 +11,10 @@ interface LinkButtonProps extends Omit<TouchableProps, 'children'> {
   readonly label: string;
 }
 
-/** An icon and one line of blue text, which is cut if it is long, as a note can be. */
+/** An icon and a line of blue text (two if large), which is cut if it is long, as a note can be. */
 export function LinkButton({ icon, label, style, ...props }: LinkButtonProps): ReactNode {
   const { tw } = useTheme();
+  const lines = useWindowDimensions().fontScale > TIGHT_SCALE ? 2 : 1;
   return (
     <Touchable
       aria-label={label}
@@ -21,7 +23,7 @@ export function LinkButton({ icon, label, style, ...props }: LinkButtonProps): R
       {...props}
     >
       <Icon name={icon} size={17} color="action" />
-      <Text variant="row" color="action" numberOfLines={1} style={tw`shrink`}>
+      <Text variant="row" color="action" numberOfLines={lines} style={tw`shrink`}>
         {label}
       </Text>
     </Touchable>

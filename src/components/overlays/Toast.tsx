@@ -1,5 +1,5 @@
 import { memo, useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { AccessibilityInfo, Animated, useWindowDimensions } from 'react-native';
 import { useEntrance } from '@/hooks/motion/useEntrance';
 import { useTheme } from '@/hooks/useTheme';
 import { spoken } from '@/i18n/phrase';
@@ -9,6 +9,8 @@ import { Text } from '../text/Text';
 
 const TIME_TO_READ_MS = 4000;
 const TIME_TO_ACT_MS = 7000;
+/** With less room for the words, as with large text, the button goes under them. */
+const NARROWEST_WORDS = 140;
 
 export const Toast = memo(function Toast({
   message,
@@ -18,6 +20,7 @@ export const Toast = memo(function Toast({
   const { tw } = useTheme();
   const translateY = useEntrance(12, 0);
   const { text, action } = message;
+  const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken(message.text));
@@ -28,11 +31,11 @@ export const Toast = memo(function Toast({
   return (
     <Animated.View
       style={[
-        tw`floating min-h-12 flex-row items-center rounded-control bg-toast`,
+        tw`floating min-h-12 flex-row flex-wrap items-center justify-end content-center rounded-control bg-toast`,
         { transform: [{ translateY }] },
       ]}
     >
-      <Text variant="row" color="on-toast" style={tw`flex-1 px-4 py-2`}>
+      <Text variant="row" color="on-toast" style={[tw`shrink grow px-4 py-2`, { flexBasis }]}>
         {text}
       </Text>
       {action && (

@@ -32,6 +32,13 @@ describe.each([...LANGUAGES, MADE_UP])('$name', ({ code, table: load }) => {
     expect(Object.keys(table).filter((key) => !table[key])).toEqual([]);
   });
 
+  // A single word can be the same, as "Timer" is in German.
+  test('has no sentence left in English', () => {
+    const isSentence = (text) => /[a-z]{2} [a-z]{2}/i.test(text.replace(/\{.*?\}/g, ''));
+    const same = Object.values(table).filter((text) => Object.values(en).includes(text));
+    expect(code === 'en' ? [] : same.filter(isSentence)).toEqual([]);
+  });
+
   test('has English’s blanks', () => {
     for (const [key, text] of Object.entries(table)) {
       const stem = stemOf(key);
@@ -71,4 +78,5 @@ describe.each([...LANGUAGES, MADE_UP])('$name', ({ code, table: load }) => {
 test('the phone’s own settings offer the same languages', () => {
   const [, { supportedLocales }] = expo.plugins.find(([name]) => name === 'expo-localization');
   expect(supportedLocales.map((tag) => tag.split('-')[0]).sort()).toEqual([...CODES].sort());
+  expect(['en', ...Object.keys(expo.locales)]).toEqual(supportedLocales);
 });

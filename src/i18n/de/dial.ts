@@ -33,7 +33,7 @@ export const dial = {
   'dial.today.recordsNone': 'Noch nichts – starte auf dem Zifferblatt.',
 
   'starters.title': 'Benenne deine ersten Farben',
-  'starters.hint': 'Zum Ändern antippen. Noch ist nichts gespeichert.',
+  'starters.hint': 'Zum Ändern antippen. Noch nicht gespeichert.',
   'starters.needed': 'Tippe zuerst auf „Übernehmen“.',
   'starters.name': 'Name für Farbe {slot, number}',
   'starters.work': 'Arbeit',

@@ -59,7 +59,7 @@ export const files = {
   'import.done.records.one': '1 Eintrag importiert',
   'import.done.records.other': '{count, number} Einträge importiert',
   'import.done.hint': 'Du kannst das hier rückgängig machen, bis Sweephand beendet wird.',
-  'import.undo': 'Import rückgängig machen',
+  'import.undo': 'Rückgängig machen',
   'import.undone': 'Der Import wurde rückgängig gemacht.',
   'import.undone.partly':
     'Der Import wurde rückgängig gemacht, bis auf seither Geändertes, Verwendetes oder per Sync Empfangenes.',

@@ -1,8 +1,8 @@
 export const insights = {
-  'insights.usually': 'Aus {planned, length} {name} werden bei dir meist {likely, length}',
-  'insights.runsInto': 'Reicht {duration, length} in {name} hinein',
+  'insights.usually': '{name}: statt {planned, length} meist {likely, length}',
+  'insights.runsInto': 'Nimmt {duration, length} von {name}',
   'insights.runsThrough': 'Lässt keine Zeit für {name}',
-  'insights.ranInto': 'Das reichte {duration, length} in {name} hinein',
+  'insights.ranInto': 'Das nahm {duration, length} von {name}',
   'insights.startLate': 'Nachholen',
   'insights.startedLate': '{name} begann {duration, length} später',
   'insights.shift.question': 'Den Rest des Tages um {duration, length} verschieben?',

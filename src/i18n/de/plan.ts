@@ -1,5 +1,5 @@
 export const plan = {
-  'plan.title': 'Wochenplan',
+  'plan.title': 'Plan',
   'plan.add': 'Termin hinzufügen',
   'plan.showList': 'Als Liste anzeigen',
   'plan.showGrid': 'Als Raster anzeigen',

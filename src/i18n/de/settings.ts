@@ -14,7 +14,7 @@ export const settings = {
   'settings.language.hint':
     'Die Auswahl gilt nur für dieses Gerät. Datum und Zahlen richten sich nach seiner Region.',
 
-  'settings.firstWeekday': 'Wochenbeginn',
+  'settings.firstWeekday': 'Woche beginnt am',
   'settings.firstWeekday.hint':
     'Gilt für Wochenplan und Statistik auf all deinen Geräten. Geplantes und Erfasstes verschiebt sich nicht.',
 

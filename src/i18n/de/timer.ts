@@ -38,7 +38,7 @@ export const timer = {
 
   'resume.action': 'Fortsetzen',
   'resume.named': '{name} fortsetzen',
-  'resume.stopped': 'gestoppt um {time}',
+  'resume.stopped': 'bis {time}',
 
   'then.label': 'Danach',
   'then.choose': 'Danach\u00a0…',

@@ -1,4 +1,5 @@
 export const insights = {
+  // Each of these three has one line. A long name is cut, so in the last two it comes last.
   'insights.usually': 'Your {planned, length} of {name} usually takes {likely, length}',
   'insights.runsInto': 'Runs {duration, length} into {name}',
   'insights.runsThrough': 'Leaves no time for {name}',

@@ -33,7 +33,7 @@ export const dial = {
   'dial.today.recordsNone': 'Aún no hay nada. Empieza en la esfera.',
 
   'starters.title': 'Nombra tus primeros colores',
-  'starters.hint': 'Toca un nombre para cambiarlo. Aún no se guarda.',
+  'starters.hint': 'Toca para cambiarlos. Aún sin guardar.',
   'starters.needed': 'Toca «Usar estos» antes de arrastrar.',
   'starters.name': 'Nombre del color {slot, number}',
   'starters.work': 'Trabajo',

@@ -1,5 +1,5 @@
 export const files = {
-  'files.title': 'Importar y exportar',
+  'files.title': 'Archivos',
   'files.records.one': '1 registro',
   'files.records.other': '{count, number} registros',
   'files.planItems.one': '1 actividad',

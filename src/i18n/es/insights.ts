@@ -1,5 +1,5 @@
 export const insights = {
-  'insights.usually': 'Si prevés {planned, length} de {name}, sueles tardar {likely, length}',
+  'insights.usually': '{name}: {planned, length} suele ser {likely, length}',
   'insights.runsInto': 'Le quita {duration, length} a {name}',
   'insights.runsThrough': 'No deja tiempo para {name}',
   'insights.ranInto': 'Eso le quitó {duration, length} a {name}',

@@ -1,5 +1,5 @@
 export const plan = {
-  'plan.title': 'Plan semanal',
+  'plan.title': 'Plan',
   'plan.add': 'Añadir al plan',
   'plan.showList': 'Ver como lista',
   'plan.showGrid': 'Ver como cuadrícula',

@@ -1,5 +1,5 @@
 export const insights = {
-  'insights.usually': '{name}\u00a0: pour {planned, length}, comptez plutôt {likely, length}',
+  'insights.usually': '{name}\u00a0: souvent {likely, length}, pas {planned, length}',
   'insights.runsInto': 'Déborde de {duration, length} sur {name}',
   'insights.runsThrough': 'Ne laisse pas de temps pour {name}',
   'insights.ranInto': 'Cela a débordé de {duration, length} sur {name}',

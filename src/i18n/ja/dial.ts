@@ -32,9 +32,9 @@ export const dial = {
   'dial.today.records': '今日の記録',
   'dial.today.recordsNone': 'まだありません。ダイヤルから始めましょう。',
 
-  'starters.title': '最初の色に名前を付けましょう',
-  'starters.hint': 'タップして変更できます。まだ保存されません。',
-  'starters.needed': '先に「これで始める」をタップしてください。',
+  'starters.title': '色に名前を付けましょう',
+  'starters.hint': 'タップで変更できます（未保存）',
+  'starters.needed': '先に「これで始める」をタップします。',
   'starters.name': 'カラー{slot, number}の名前',
   'starters.work': '仕事',
   'starters.study': '勉強',

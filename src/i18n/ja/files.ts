@@ -1,5 +1,5 @@
 export const files = {
-  'files.title': '読み込みと書き出し',
+  'files.title': 'ファイル',
   'files.records.other': '記録{count, number}件',
   'files.planItems.other': '予定{count, number}件',
   'files.categories.other': 'カテゴリ{count, number}件',

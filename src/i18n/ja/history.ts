@@ -32,8 +32,8 @@ export const history = {
   'calendar.hasRecords': '記録あり',
   'calendar.chosen': '選択中',
 
-  'record.editTitle': 'セッションを編集',
-  'record.addTitle': 'セッションを追加',
+  'record.editTitle': '記録を編集',
+  'record.addTitle': '記録を追加',
   'record.start': '開始',
   'record.finish': '終了',
   'record.note': 'メモ',

@@ -1,7 +1,7 @@
 export const insights = {
-  'insights.usually': '{planned, length}の{name}は、ふだん{likely, length}かかります',
-  'insights.runsInto': '{name}に{duration, length}食い込みます',
-  'insights.runsThrough': '{name}の時間がなくなります',
+  'insights.usually': '{name}：{planned, length}は通常{likely, length}',
+  'insights.runsInto': '次の予定に{duration, length}食い込みます：{name}',
+  'insights.runsThrough': '次の予定の時間がなくなります：{name}',
   'insights.ranInto': '{name}に{duration, length}食い込みました',
   'insights.startLate': '遅れて開始',
   'insights.startedLate': '{name}を{duration, length}遅れて開始しました',

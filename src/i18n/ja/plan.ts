@@ -1,5 +1,5 @@
 export const plan = {
-  'plan.title': '週間プラン',
+  'plan.title': 'プラン',
   'plan.add': '予定を追加',
   'plan.showList': 'リストで表示',
   'plan.showGrid': 'グリッドで表示',

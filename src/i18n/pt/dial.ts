@@ -33,7 +33,7 @@ export const dial = {
   'dial.today.recordsNone': 'Nada ainda. Comece pelo mostrador.',
 
   'starters.title': 'Dê nome às primeiras cores',
-  'starters.hint': 'Toque em um nome para mudar. Nada foi salvo ainda.',
+  'starters.hint': 'Toque para mudar. Nada foi salvo ainda.',
   'starters.needed': 'Toque em “Usar estes” antes de arrastar.',
   'starters.name': 'Nome da cor {slot, number}',
   'starters.work': 'Trabalho',

@@ -1,5 +1,5 @@
 export const files = {
-  'files.title': 'Importar e exportar',
+  'files.title': 'Arquivos',
   'files.records.one': '{count, number} registro',
   'files.records.other': '{count, number} registros',
   'files.planItems.one': '{count, number} atividade',

@@ -1,5 +1,5 @@
 export const insights = {
-  'insights.usually': 'Ao prever {planned, length} de {name}, você costuma levar {likely, length}',
+  'insights.usually': '{name}: {planned, length} costuma dar {likely, length}',
   'insights.runsInto': 'Toma {duration, length} de {name}',
   'insights.runsThrough': 'Não deixa tempo para {name}',
   'insights.ranInto': 'Isso tomou {duration, length} de {name}',

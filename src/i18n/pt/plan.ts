@@ -1,5 +1,5 @@
 export const plan = {
-  'plan.title': 'Plano semanal',
+  'plan.title': 'Plano',
   'plan.add': 'Adicionar ao plano',
   'plan.showList': 'Ver como lista',
   'plan.showGrid': 'Ver como grade',

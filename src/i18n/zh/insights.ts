@@ -1,6 +1,6 @@
 export const insights = {
   'insights.usually': '计划{planned, length}的{name}通常要用{likely, length}',
-  'insights.runsInto': '将占用{name}的{duration, length}',
+  'insights.runsInto': '将占用下一项{duration, length}：{name}',
   'insights.runsThrough': '将没有时间留给{name}',
   'insights.ranInto': '占用了{name}的{duration, length}',
   'insights.startLate': '现在补上',

@@ -1,18 +1,17 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { safeAreasOf } from '../../../scripts/chromium';
+import { safeAreasOf, type SafeAreas } from '../../../scripts/chromium';
 import { CONTROLS, front } from '../front';
 
 /** Where the status bar ends, and where the home bar and the tab bar, if one shows, begin. */
-async function barEdges(page: Page) {
+async function barEdges(page: Page, { top, bottom } = safeAreasOf(page.viewportSize())) {
   const viewport = page.viewportSize();
-  const { top, bottom } = safeAreasOf(viewport);
   const homeBar = viewport.height - bottom;
   const [dock] = await front(page).getByRole('navigation').all();
   return { statusBar: top, homeBar, tabBar: (await dock?.boundingBox())?.y ?? homeBar };
 }
 
 /** Text and controls under the notch, the home bar or the tab bar, which no scrolling brings out. */
-export const underBars = async (page: Page) =>
+export const underBars = async (page: Page, safeAreas?: SafeAreas) =>
   front(page).evaluate(
     (root, { controls, statusBar, homeBar, tabBar }) => {
       const hasOwnText = (element: Element) =>
@@ -38,7 +37,7 @@ export const underBars = async (page: Page) =>
           return bar ? `“${element.ariaLabel ?? element.textContent}” is under ${bar}` : [];
         });
     },
-    { controls: CONTROLS, ...(await barEdges(page)) },
+    { controls: CONTROLS, ...(await barEdges(page, safeAreas)) },
   );
 
 /** Passes once all of `target` shows with no scrolling: between the bars, and under nothing else. */

@@ -21,7 +21,7 @@ export interface Scene {
 }
 
 const type = (label: string, text: string) => (app: AppDriver) =>
-  app.page.getByRole('textbox', { name: label }).fill(text);
+  app.control('textbox', label).fill(text);
 const tab = (name: Parameters<AppDriver['goToTab']>[0]) => (app: AppDriver) => app.goToTab(name);
 const reload = ({ page }: AppDriver) => page.reload();
 const denyNotifications = ({ page }: AppDriver) => page.context().grantPermissions([]);

@@ -4,7 +4,7 @@ import type { AppDriver } from '../AppDriver';
 import { long, record, rows, withSeries } from './awkwardRows';
 import type { Scene } from './scenes';
 
-const flip = (name: string) => (app: AppDriver) => app.page.getByRole('switch', { name }).click();
+const flip = (name: string) => (app: AppDriver) => app.control('switch', name).click();
 
 /** Each with a record, ten to a day from Sunday to Thursday. */
 export const fiftyCategories = Array.from({ length: 50 }, (_, index) => {

@@ -29,7 +29,7 @@ export function LengthsCard({ standing, picked, record }: LengthsCardProps): Rea
   const planCaption = record && plan ? plannedCaption(record) : t('record.notPlanned');
 
   return (
-    <Card style={tw`flex-row gap-3 py-3`}>
+    <Card style={tw`flex-row flex-wrap gap-3 py-3`}>
       <SpanLength span={actual} caption={t('record.actual')} />
       <SpanLength span={plan} caption={planCaption} />
     </Card>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { lengthOf, MINUTE, SECOND, type Span } from '@/core/time';
 import { useLocalClock } from '@/hooks/useClock';
@@ -8,6 +8,9 @@ import { durationText, lengthPhrase } from '@/i18n/durations';
 import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
+
+/** With less room, as with large text, each takes a line of its own. */
+const NARROWEST = 110;
 
 interface SpanLengthProps {
   readonly span: Span | null;
@@ -18,6 +21,7 @@ interface SpanLengthProps {
 export function SpanLength({ span, caption }: SpanLengthProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
+  const flexBasis = NARROWEST * useWindowDimensions().fontScale;
   const times = span && spanText(span, local);
   const duration = span ? lengthOf(span) : 0;
   // Without them, a record from 09:00:40 to 09:03:20 would be refused for no visible reason.
@@ -29,7 +33,7 @@ export function SpanLength({ span, caption }: SpanLengthProps): ReactNode {
       accessible
       role="group"
       aria-label={dotted(spoken(caption), span && length.spoken, times)}
-      style={tw`flex-1`}
+      style={[tw`shrink grow`, { flexBasis }]}
     >
       <Text variant="small" weight="semibold">
         {shown(caption)}

@@ -58,7 +58,7 @@ export function SplitSheet({ record, onSplit, onClose }: SplitSheetProps): React
       }
     >
       <Card style={tw`gap-2 py-3`}>
-        <View style={tw`flex-row gap-3`}>
+        <View style={tw`flex-row flex-wrap gap-3`}>
           {parts.map(({ name, span }, index) => (
             <SpanLength key={index} span={span} caption={name} />
           ))}
