@@ -27,11 +27,11 @@ export const charts = {
   'trend.list.month': 'Monate als Liste',
   'trend.list.year': 'Jahre als Liste',
   'trend.summary.day':
-    'Nach Tagen, insgesamt {total, length}. Vollster Tag: {when}, {most, length}.',
+    'Nach Tagen, insgesamt {total, length}. Tag mit der meisten Zeit: {when}, {most, length}.',
   'trend.summary.month':
-    'Nach Monaten, insgesamt {total, length}. Vollster Monat: {when}, {most, length}.',
+    'Nach Monaten, insgesamt {total, length}. Monat mit der meisten Zeit: {when}, {most, length}.',
   'trend.summary.year':
-    'Nach Jahren, insgesamt {total, length}. Vollstes Jahr: {when}, {most, length}.',
+    'Nach Jahren, insgesamt {total, length}. Jahr mit der meisten Zeit: {when}, {most, length}.',
   'trend.average': 'im Schnitt {duration, length} pro Tag',
   'trend.hint': 'Tippe für Details auf einen Balken und noch einmal zum Öffnen.',
   'trend.target': 'Ziel',

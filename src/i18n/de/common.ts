@@ -41,7 +41,7 @@ export const common = {
   'duration.typed.and': 'und',
   'duration.typed.half': 'einhalb|halbe|eine halbe',
   'countdown.left': 'noch {duration, length}',
-  'countdown.over': '+{duration, length} länger',
+  'countdown.over': '{duration, length} drüber',
   'countdown.due': 'Zeit ist um',
 
   'time.am': '{time} AM',
@@ -89,7 +89,7 @@ export const common = {
     'Eine archivierte Kategorie heißt schon so. Du kannst sie zurückholen.',
 
   'unsaved.title': 'Änderungen verwerfen?',
-  'unsaved.text': 'Sie wurden noch nicht gespeichert.',
+  'unsaved.text': 'Die Änderungen sind noch nicht gespeichert.',
   'unsaved.discard': 'Verwerfen',
   'unsaved.keep': 'Weiter bearbeiten',
 
@@ -112,5 +112,5 @@ export const common = {
     'Sync ist aus, weil die Einstellungen dafür auf diesem Gerät beschädigt waren. Deine Einträge sind sicher.',
   'trouble.syncDamage.action': 'Sync neu einrichten',
   'trouble.damage':
-    'Einige Einträge auf diesem Gerät sind beschädigt und lassen sich nicht anzeigen. Die übrigen sind in Ordnung. Wenn du Sync nutzt, kommen sie darüber zurück.',
+    'Einige Einträge auf diesem Gerät sind beschädigt und lassen sich nicht anzeigen. Wenn du Sync nutzt, kommen sie zurück. Die übrigen sind in Ordnung.',
 };

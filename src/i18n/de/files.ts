@@ -11,7 +11,7 @@ export const files = {
 
   'export.share': 'Als CSV teilen',
   'export.nothingStarts': 'In diesem Zeitraum beginnt kein Eintrag.',
-  'export.failed': 'Teilen ließ sich nicht öffnen.',
+  'export.failed': 'Das Teilen-Menü ließ sich nicht öffnen.',
   'export.notWritten': 'Die Datei ließ sich nicht erstellen. Gib Speicher frei.',
   'export.progress': 'Datei wird erstellt: {percent, number}\u00a0%',
   'export.group': 'Export',
@@ -23,7 +23,7 @@ export const files = {
   'export.range.all': 'Alles',
   'export.range.custom': 'Von–bis',
   'export.first': 'Erster Tag',
-  'export.first.chosen': 'Vom {date}',
+  'export.first.chosen': 'Ab {date}',
   'export.last': 'Letzter Tag',
   'export.last.chosen': 'Bis {date}',
 

@@ -49,7 +49,7 @@ export const history = {
   'record.saved': 'Änderungen gespeichert',
   'record.added': '{duration, length} {name} nachgetragen',
   'record.long.title': 'Länger als ein Tag',
-  'record.long.text': 'Dieser Eintrag würde {duration, length} dauern, von {first} bis {last}.',
+  'record.long.text': 'Dieser Eintrag würde {duration, length} dauern, vom {first} bis zum {last}.',
   'record.long.yes': 'Trotzdem speichern',
   'record.missingTitle': 'Kein Eintrag',
   'record.missing': 'Dieser Eintrag wurde gelöscht oder ist noch nicht auf diesem Gerät.',
@@ -78,7 +78,7 @@ export const history = {
   'split.hint': 'Die geplante Zeit bleibt beim ersten Teil.',
   'split.at': 'Aufteilen um',
   'split.secondCategory': 'Zweiter Teil',
-  'split.confirm': 'In zwei Teile teilen',
+  'split.confirm': 'Jetzt aufteilen',
   'split.done': 'Um {time} aufgeteilt',
   'split.outOfRange': 'Wähle eine Zeit von {first} bis {last}, damit jeder Teil 3 Minuten hat.',
 

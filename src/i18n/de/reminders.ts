@@ -5,7 +5,8 @@ export const reminders = {
   'reminders.remindOver30':
     'Noch dabei? Du hattest {duration, length} geplant und liegst 30 Minuten darüber.',
   'reminders.itemStarts': 'Du hast ab jetzt {duration, length} geplant.',
-  'reminders.itemWaits': 'Bereit? Du wolltest vor 10 Minuten anfangen, für {duration, length}.',
+  'reminders.itemWaits':
+    'Starte, wenn du so weit bist: {duration, length}, geplanter Beginn vor 10 Minuten.',
   'reminders.itemGone': 'Das ist nicht mehr für jetzt geplant',
   'reminders.itemBegun': 'Damit hast du schon begonnen',
   'reminders.channel': 'Erinnerungen: {sound}',

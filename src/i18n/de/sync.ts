@@ -25,7 +25,7 @@ export const sync = {
     'Zu diesem Schlüssel gibt es noch keine Einträge. Hast du welche erwartet, prüfe unten die Serveradresse.',
   'sync.about.restore':
     'Willkommen zurück. Dieses Gerät hat noch den Schlüssel zu deinen Einträgen.',
-  'sync.about.busy': 'Du kannst Sweephand solange weiter nutzen.',
+  'sync.about.busy': 'Du kannst Sweephand währenddessen nutzen.',
 
   'sync.cause.unreachable': 'der Server ist nicht erreichbar',
   'sync.cause.slow': 'der Server antwortet zu langsam',
@@ -48,7 +48,7 @@ export const sync = {
 
   'sync.turnOn': 'Sync aktivieren',
   'sync.turnOff': 'Sync deaktivieren',
-  'sync.now': 'Jetzt abgleichen',
+  'sync.now': 'Sync starten',
   'sync.keyLocked': 'Der sichere Speicher dieses Geräts antwortet nicht. Versuche es erneut.',
 
   'sync.refused.one': 'Der Server hat 1 Änderung abgelehnt. Auf diesem Gerät ist sie sicher.',
@@ -76,8 +76,8 @@ export const sync = {
   'sync.key.notCopied': 'Der Schlüssel wurde nicht kopiert. Schreib ihn stattdessen auf.',
   'sync.key.field': 'Schlüssel',
   'sync.key.empty': 'Gib den Schlüssel deines anderen Geräts ein.',
-  'sync.key.tooShort': 'Der Schlüssel ist zu kurz. Er hat 28 Buchstaben und Ziffern.',
-  'sync.key.tooLong': 'Der Schlüssel ist zu lang. Er hat 28 Buchstaben und Ziffern.',
+  'sync.key.tooShort': 'Der Schlüssel ist zu kurz. Er braucht 28 Buchstaben und Ziffern.',
+  'sync.key.tooLong': 'Der Schlüssel ist zu lang. Er braucht 28 Buchstaben und Ziffern.',
   'sync.key.typo': 'Der Schlüssel enthält einen Tippfehler',
 
   'sync.join.title': 'Mit Schlüssel verbinden',
@@ -145,6 +145,6 @@ export const sync = {
   'sync.lostTimer.tooShort':
     'Ein anderes Gerät hat einen Timer gestartet, daher wurde {name} gestoppt. Unter 3 Minuten – nicht erfasst.',
   'sync.lostTimer.view': 'Eintrag ansehen',
-  'sync.replacedNote': 'Ein anderes Gerät hat deine Notiz von hier ersetzt: „{note}“',
+  'sync.replacedNote': 'Ein anderes Gerät hat deine hier eingegebene Notiz ersetzt: „{note}“',
   'sync.replacedNote.add': 'Wieder hinzufügen',
 };

@@ -10,7 +10,7 @@ export const timer = {
   'timer.plannedEnd': 'Geplant bis',
   'timer.stop': 'Stopp',
   'timer.extend': '+15 min',
-  'timer.extendSpoken': 'Um 15 Minuten verlängern',
+  'timer.extendSpoken': 'Verlängern, +15 Minuten',
   'timer.fromNow': '15 min ab jetzt',
   'timer.fromNowSpoken': '15 Minuten ab jetzt',
   'timer.otherLength': '{duration, length}, andere Dauer für {name} wählen',
@@ -58,7 +58,7 @@ export const timer = {
   'start.backSpoken': '{duration, length} früher',
   'start.onlyRecord': 'Nur {duration, length} erfassen',
 
-  'note.add': 'Notiz hinzufügen',
+  'note.add': 'Neue Notiz',
   'note.change': '{note}, Notiz ändern',
   'note.recent': 'Letzte Notizen',
 };
