@@ -1,45 +1,57 @@
+import { MINUTE } from '@/core/time';
 import { seededRandom } from '../../dev/seededRandom';
 import { at } from '../rows';
-import { expect, test } from './fixtures';
-import { CHANGES } from './walk/changes';
-import { ERRANDS, stray } from './walk/errands';
-import { MENDING_TAPS } from './walk/mending';
-import { ACTIONS, Walker } from './walk/Walker';
+import { expect } from './fixtures';
+import { test } from './syncFixtures';
+import { ERRANDS } from './walk/errands';
+import { stray } from './walk/forms';
+import { syncingWith } from './walk/settings';
+import { Walker, type Errand } from './walk/Walker';
 
 // The long walk: WALK_ACTIONS=2000 WALK_SEED=2 npx playwright test randomWalk
 const LENGTH = Number(process.env.WALK_ACTIONS ?? 320);
-/** It walks on past its length until it has reached every kind of action, but no further than this. */
-const LONGEST = 3 * LENGTH;
 const SEED = Number(process.env.WALK_SEED ?? 1);
+
+/** A goal that its own errand misses this often is out of reach, and not merely unlucky. */
+const MOST_TRIES = 40;
+/** The walk as a whole has no time limit, so a busy machine only makes it longer. */
+const LONGEST_ERRAND_MS = 5 * MINUTE;
 
 /** The day before the clocks go forward, and two days before a new week. */
 const START = '2027-03-27T18:00Z';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app }, testInfo) => {
-  test.setTimeout(LONGEST * 1000);
+test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app, serverUrl }) => {
+  const begunAt = Date.now();
   const random = seededRandom(SEED);
   const walker = new Walker(app, random, at(START));
-  await app.open('/', { time: START });
-  await walker.tap(/^Use these$/);
+  const errands = [...ERRANDS, syncingWith(serverUrl)];
 
-  const missed = () => [
-    ...[...ACTIONS, ...Object.keys(CHANGES)].filter((kind) => !walker.reached[kind]),
-    ...Object.entries(MENDING_TAPS).flatMap(([kind, tap]) =>
-      walker.trail.some((action) => tap.test(action)) ? [] : kind,
-    ),
-  ];
-
-  // Errands are dealt like cards, to the end of the deck, so that a short walk also meets them all.
-  const deck = [];
-  while (walker.trail.length < (missed().length > 0 ? LONGEST : LENGTH) || deck.length > 0) {
-    if (deck.length === 0) deck.push(...ERRANDS);
-    const [errand] = deck.splice(random.integer(0, deck.length - 1), 1);
+  async function run(errand: Errand) {
+    test.setTimeout(Date.now() - begunAt + LONGEST_ERRAND_MS);
     await errand(walker);
     while (!walker.oneIn(3)) await stray(walker);
   }
 
-  await testInfo.attach('actions', { body: walker.trail.join('\n') });
-  expect(missed(), 'kinds of action that the walk never reached').toEqual([]);
+  await app.open('/', { time: START });
+  await walker.tap(/^Use these$/);
+
+  // Errands are dealt like cards, so that a short walk also meets nearly all of them.
+  for (const deck = []; walker.trail.length < LENGTH;) {
+    if (deck.length === 0) deck.push(...errands);
+    await run(deck.splice(random.integer(0, deck.length - 1), 1)[0]);
+  }
+
+  for (let tries = 0; walker.unmetGoals.length > 0 && tries < MOST_TRIES; tries++) {
+    const wanted = walker.unmetGoals.map(({ errand }) => errand);
+    for (const errand of errands) if (wanted.includes(errand.name)) await run(errand);
+    await run(random.pick(errands));
+  }
+
+  await test.info().attach('actions', { body: walker.trail.join('\n') });
+  expect(
+    walker.unmetGoals.map(({ name }) => name),
+    'what the walk could not do',
+  ).toEqual([]);
 });

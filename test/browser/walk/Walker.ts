@@ -6,27 +6,28 @@ import type { SeededRandom } from '../../../dev/seededRandom';
 import type { AppDriver } from '../AppDriver';
 import { atRest, CONTROLS } from '../front';
 import { storedRows } from '../store';
-import { changesBetween } from './changes';
+import { GOALS } from './goals';
 import { brokenRules } from './rules';
 
 const LONGEST_TOAST_MS = 7000;
 
-export const ACTIONS = [
-  'tap',
-  'type',
-  'drag the dial',
-  'drag the grid',
-  'swipe',
-  'wait',
-  'leave and return',
-  'reload',
-] as const;
+type Action =
+  | 'tap'
+  | 'type'
+  | 'drag the dial'
+  | 'drag the grid'
+  | 'swipe'
+  | 'wait'
+  | 'leave and return'
+  | 'reload';
+
+/** Something that a person sets out to do, with whatever the screens offer at the time. */
+export type Errand = (walker: Walker) => Promise<unknown>;
 
 /** Takes one action at a time, and after each holds the stored rows to the rules. */
 export class Walker {
   readonly trail: string[] = [];
-  /** How often each kind of action and of change has come up. */
-  readonly reached: Record<string, number> = {};
+  unmetGoals = GOALS;
   rows: Row[] = [];
 
   constructor(
@@ -43,19 +44,17 @@ export class Walker {
     return this.random.integer(1, times) === 1;
   }
 
-  async act(kind: (typeof ACTIONS)[number], detail: string, action: () => Promise<unknown>) {
+  async act(kind: Action, detail: string, action: () => Promise<unknown>) {
     const { page, errors } = this.app;
     this.trail.push(`${toIso(this.now)} ${new URL(page.url()).pathname} ${kind} ${detail}`);
     await action();
     await atRest(page);
 
-    const [before, after] = [this.rows, await storedRows(page)];
-    const tapped = kind === 'tap' ? detail : '';
-    const faults = [...errors, ...brokenRules({ before, after, now: this.now, tapped })];
+    const step = { before: this.rows, after: await storedRows(page), now: this.now, kind, detail };
+    const faults = [...errors, ...brokenRules(step)];
     if (faults.length > 0) expect(faults, this.trail.slice(-20).join('\n')).toEqual([]);
-    for (const each of [kind, ...changesBetween(before, after)])
-      this.reached[each] = (this.reached[each] ?? 0) + 1;
-    this.rows = after;
+    this.unmetGoals = this.unmetGoals.filter(({ isMetBy }) => !isMetBy(step));
+    this.rows = step.after;
   }
 
   /** Picks one of the controls in front that have such a name, and scrolls to it. */
@@ -134,10 +133,12 @@ export class Walker {
     });
   }
 
-  reload() {
-    return this.act('reload', '', async () => {
-      await this.app.page.reload();
-      await this.app.page.getByRole('heading').first().waitFor();
+  /** Launches the app again, where it is or by a link. */
+  reload(path = '') {
+    const { page } = this.app;
+    return this.act('reload', path, async () => {
+      await (path ? page.goto(new URL(path, page.url()).href) : page.reload());
+      await page.getByRole('heading').first().waitFor();
     });
   }
 }

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { MINUTE } from '@/core/time';
 import { SLOTS } from '@/domain/limits';
 import { glide } from '../planGrid';
@@ -6,6 +7,7 @@ import {
   choose,
   goTo,
   LENGTHS,
+  minutes,
   NAMES,
   NOTES,
   perhapsUndo,
@@ -15,14 +17,11 @@ import {
 } from './forms';
 import { MENDING } from './mending';
 import { PLANNING, SCOPE } from './planning';
-import { backUpAndRestore } from './restoring';
 import { REVIEWING } from './reviewing';
-import type { Walker } from './Walker';
+import { SETTINGS } from './settings';
+import type { Errand, Walker } from './Walker';
 
 const PLAN_ITEM = /day \d\d:\d\d, /;
-
-const minutes = ({ random }: Walker, least: number, most: number) =>
-  random.integer(least * MINUTE, most * MINUTE);
 
 async function drag({ app }: Walker, from, by) {
   const pointer = await mouse(app.page);
@@ -70,8 +69,7 @@ async function openCategories(walker: Walker) {
   await walker.tap(/^Categories$/);
 }
 
-/** Things that a person sets out to do, with whatever the screens offer at the time. */
-export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
+export const ERRANDS: Errand[] = [
   async function timeSomething(walker) {
     await start(walker);
     await walker.tap(/^Extend/);
@@ -89,6 +87,12 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await walker.wait(minutes(walker, 1, 4));
     await walker.tap(/^(Stop|Discard)$/);
     await walker.tap(/^Discard$/);
+  },
+  async function relaunchWithTimer(walker) {
+    await start(walker);
+    await walker.wait(minutes(walker, 1, 60));
+    await walker.reload('/');
+    await expect(walker.app.button('Stop')).toHaveCount(walker.running ? 1 : 0);
   },
   async function correctTimer(walker) {
     await start(walker);
@@ -167,7 +171,6 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await perhapsUndo(walker);
   },
   ...PLANNING,
-  backUpAndRestore,
   async function addAndArchiveCategory(walker) {
     await openCategories(walker);
     await walker.tap(/^Add category/);
@@ -182,22 +185,5 @@ export const ERRANDS: ((walker: Walker) => Promise<unknown>)[] = [
     await walker.tap(/./, '[role=radio][aria-checked=false]');
   },
   ...REVIEWING,
-  async function changeSettings(walker) {
-    await goTo(walker, 'Statistics');
-    await choose(walker);
-    await walker.tap(/^Settings$/);
-    await walker.tap(/./, '[role=switch]');
-    if (await walker.tap(/Appearance|Sound/)) await choose(walker);
-  },
+  ...SETTINGS,
 ];
-
-/** Whatever comes to hand, on the screen where an errand ended. Sync has a simulation of its own. */
-export async function stray(walker: Walker) {
-  const { random } = walker;
-  await walker.outlastToast();
-  if (walker.oneIn(8)) return walker.reload();
-  if (walker.oneIn(8)) return walker.wait(minutes(walker, 1, 1500));
-  if (walker.oneIn(4))
-    return walker.tapAt({ x: random.integer(0, 389), y: random.integer(0, 843) });
-  return walker.tap(/^(?!.*Sync)/);
-}

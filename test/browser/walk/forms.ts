@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { MINUTE } from '@/core/time';
 import { PHONE } from '../../../scripts/chromium';
 import type { Walker } from './Walker';
 
@@ -9,6 +10,8 @@ export const RECORD = / · .*planned/;
 
 const MOST_TRIES = 5;
 
+export const minutes = ({ random }: Walker, least: number, most: number) =>
+  random.integer(least * MINUTE, most * MINUTE);
 export const choose = (walker: Walker) => walker.tap(/./, '[role=radio]');
 export const perhapsUndo = async (walker: Walker) => walker.oneIn(3) && walker.tap(/^Undo$/);
 
@@ -36,4 +39,15 @@ export async function goTo(walker: Walker, tab: 'Dial' | 'History' | 'Plan' | 'S
       throw new Error(`No way back to the tabs after:\n${walker.trail.slice(-20).join('\n')}`);
   }
   await walker.tap(name, '[role=tab][aria-selected=false]');
+}
+
+/** Whatever comes to hand, on the screen where an errand ended. It leaves sync off. */
+export async function stray(walker: Walker) {
+  const { random } = walker;
+  await walker.outlastToast();
+  if (walker.oneIn(8)) return walker.reload();
+  if (walker.oneIn(8)) return walker.wait(minutes(walker, 1, 1500));
+  if (walker.oneIn(4))
+    return walker.tapAt({ x: random.integer(0, 389), y: random.integer(0, 843) });
+  return walker.tap(/^(?!.*Sync)/);
 }

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@/core/time';
 import { PHONE } from '../../../scripts/chromium';
 import { goTo, NOTES, perhapsUndo, submit, typeInstant } from './forms';
-import type { Walker } from './Walker';
+import type { Errand, Walker } from './Walker';
 
 export const SCOPE = /^This (one|and following)$/;
 
@@ -19,7 +19,7 @@ const flyTo = (walker: Walker, timeZone: string) =>
     await walker.app.setForeground(true);
   });
 
-export const PLANNING: ((walker: Walker) => Promise<unknown>)[] = [
+export const PLANNING: Errand[] = [
   async function runASeries(walker) {
     const label = `Term ${walker.trail.length}`;
     const item = new RegExp(`${label}, `);

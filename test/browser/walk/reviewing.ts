@@ -1,5 +1,5 @@
-import { choose, goTo, perhapsUndo, submit } from './forms';
-import type { Walker } from './Walker';
+import { choose, goTo, NOTES, perhapsUndo, submit } from './forms';
+import type { Errand, Walker } from './Walker';
 
 const A_DATE = /^\w+day \d+ /;
 
@@ -13,7 +13,17 @@ async function chooseRange(walker: Walker) {
 }
 
 /** Looking back, and tidying the categories. */
-export const REVIEWING: ((walker: Walker) => Promise<unknown>)[] = [
+export const REVIEWING: Errand[] = [
+  async function findRecord(walker) {
+    await goTo(walker, 'History');
+    await walker.tap(/^Search and filter$/);
+    await walker.type('Search notes', walker.random.pick(NOTES));
+    await choose(walker);
+    await walker.tap(/^Close search$/);
+    await walker.tap(/^Jump to a date$/);
+    await walker.tap(/, has records/);
+    await walker.tap(/^Back to today$/);
+  },
   async function lookBack(walker) {
     await goTo(walker, 'Statistics');
     await chooseRange(walker);
@@ -21,6 +31,7 @@ export const REVIEWING: ((walker: Walker) => Promise<unknown>)[] = [
       await walker.tap(/./, '[role=switch]');
       await walker.tap(/^Done$/);
     }
+    await walker.tap(/^Share as CSV$/);
     if (!(await walker.tap(/./, '[role=listitem] button'))) return;
     await walker.tap(/./, '[role=img]');
     await walker.tap(/^List the/);
