@@ -10,7 +10,7 @@ import { refusal } from './refusals';
 import type { Store } from './store';
 import { syncRoutes } from './syncRoutes';
 
-export interface AppOptions {
+interface AppOptions {
   readonly corsOrigins: (string | RegExp)[];
   readonly trustedProxies: string[];
   /** For each known key, and for all other requests of an address; 0 for no limit. */

@@ -44,7 +44,7 @@ const settingsSchema = z
     trustedProxies: env.TRUSTED_PROXIES,
   }));
 
-export type ServerSettings = z.output<typeof settingsSchema>;
+type ServerSettings = z.output<typeof settingsSchema>;
 
 /** Throws one line that names each wrong setting, and never its value. A blank one is unset. */
 export function readSettings(env: Record<string, string | undefined>): ServerSettings {

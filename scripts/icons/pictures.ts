@@ -1,7 +1,7 @@
 import { PALETTES, slotColorIn, type Scheme } from '@/theme/palette';
 import { colorMark, MARK_RADIUS, outlineMark, type MarkColors } from './mark';
 
-export interface Picture {
+interface Picture {
   readonly width: number;
   readonly height: number;
   readonly svg: string;

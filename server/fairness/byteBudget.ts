@@ -1,7 +1,7 @@
 import type { Caller } from './callers';
 
 /** The memory that one request needs for its body or its page. */
-export interface Claim {
+interface Claim {
   readonly caller: Caller;
   readonly bytes: number;
   /** Resolves when the memory is free again. */
@@ -11,7 +11,7 @@ export interface Claim {
 }
 
 /** Resolves to whether the claim may go ahead. */
-export type ByteBudget = (claim: Claim) => Promise<boolean>;
+type ByteBudget = (claim: Claim) => Promise<boolean>;
 
 /**
  * Shares out `maxBytes`. First come, first served would let eight stalled uploads shut everyone else

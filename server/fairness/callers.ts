@@ -10,7 +10,7 @@ export interface Caller {
   readonly isKnown: boolean;
 }
 
-export interface Callers {
+interface Callers {
   identify(key: string): Promise<Caller>;
   forget(key: string): void;
 }

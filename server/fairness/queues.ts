@@ -1,7 +1,4 @@
-export type InQueue = <Result>(
-  name: string,
-  work: () => Promise<Result> | Result,
-) => Promise<Result>;
+type InQueue = <Result>(name: string, work: () => Promise<Result> | Result) => Promise<Result>;
 
 /** Work in one queue runs one at a time, in order. Queues do not wait for each other. */
 export function createQueues(): InQueue {

@@ -31,7 +31,7 @@ export const NO_DATA: UserData = {
   settings: DEFAULT_SETTINGS,
 };
 
-export type RowOfKind<Kind> = Extract<LiveRow, { kind: Kind }>;
+type RowOfKind<Kind> = Extract<LiveRow, { kind: Kind }>;
 
 export const isLive = <Kind extends Row['kind']>(
   row: Row | undefined,

@@ -15,7 +15,7 @@ import { createStoredStore } from './storedStore';
 import type { TypedNotes } from './typedNotes';
 
 /** What this device remembers about how it has been used. It never syncs. */
-export interface Hints {
+interface Hints {
   /** The code of the language chosen in Settings. Without one, the app follows the device. */
   readonly language?: string;
   /** A timer has been started, by a drag or any other way, so the dial needs no hint. */

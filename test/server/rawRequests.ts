@@ -12,7 +12,7 @@ export const junkBody = (): Buffer =>
   Buffer.from(`{"rows":[],"x":[${'{},'.repeat((MAX_PUSH_BYTES - 100) / 3)}{}]}`);
 
 /** Reads nothing of the reply until it is resumed. */
-export function rawConnection({ url }: ServerProcess): Socket {
+function rawConnection({ url }: ServerProcess): Socket {
   return connect(Number(new URL(url).port), '127.0.0.1')
     .on('error', () => {})
     .pause();

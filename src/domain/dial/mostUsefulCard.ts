@@ -1,7 +1,7 @@
 /** What lapses soonest comes first: a question, an item that is due, a rest of a plan, a notice. */
 const MOST_USEFUL_FIRST = ['shift', 'dueItem', 'resume', 'nextItem'] as const;
 
-export type CardKind = (typeof MOST_USEFUL_FIRST)[number];
+type CardKind = (typeof MOST_USEFUL_FIRST)[number];
 
 /** The one card to stand under the chips, out of those that have something to say now. */
 export const mostUsefulCard = <Card>(

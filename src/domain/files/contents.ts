@@ -3,7 +3,7 @@ import type { Row } from '../rows';
 export const THINGS = ['records', 'planItems', 'categories', 'timers', 'settings'] as const;
 
 /** Rows, counted as the things that a user knows. */
-export type Contents = Readonly<Record<(typeof THINGS)[number], number>>;
+type Contents = Readonly<Record<(typeof THINGS)[number], number>>;
 
 /** Undefined for what shows nowhere, such as a discarded session. */
 function thingOf(row: Row): keyof Contents | undefined {

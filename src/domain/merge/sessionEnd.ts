@@ -13,7 +13,7 @@ type Ending = (typeof ENDINGS)[number];
 
 const USUAL_ENDING = { running: 'none', discarded: 'discard', finished: 'hand' } as const;
 
-export const endingOf = (session: Session, stamps: Stamps): Ending =>
+const endingOf = (session: Session, stamps: Stamps): Ending =>
   stamps.end ?? USUAL_ENDING[session.state];
 
 export function endBeats(a: Session, ofA: Stamps, b: Session, ofB: Stamps): boolean {

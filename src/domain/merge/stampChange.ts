@@ -33,7 +33,7 @@ export type Cause =
   /** The app worked it out. */
   | 'app';
 
-export interface StampContext {
+interface StampContext {
   readonly cause: Cause;
   readonly now: Instant;
   readonly rev: string;

@@ -8,7 +8,7 @@ export interface Change {
   readonly after: Row;
 }
 
-export interface Reversal {
+interface Reversal {
   readonly row: Row;
   /** False if some of the change stays, because it has been changed again since. */
   readonly isWhole: boolean;

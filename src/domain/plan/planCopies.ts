@@ -16,7 +16,7 @@ import {
 } from './planItem';
 import { planItemsStartingIn } from './planTimeline';
 
-export interface PlanCopy extends PlanDraft {
+interface PlanCopy extends PlanDraft {
   /** The same on every device that copies this item to this day. */
   readonly id: string;
 }

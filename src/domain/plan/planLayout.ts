@@ -12,7 +12,7 @@ export const SHORTEST_BLOCK_MIN = 30;
 const RECORD_SHARE = 0.2;
 
 /** In minutes on the clock. */
-export interface Stretch {
+interface Stretch {
   readonly from: number;
   readonly to: number;
 }
@@ -28,7 +28,7 @@ export interface Block extends Place {
 }
 
 /** Stands for overlapping items that the column has no room for. */
-export interface Crowd extends Place {
+interface Crowd extends Place {
   readonly count: number;
 }
 

@@ -5,7 +5,7 @@ import type { FinishedSession } from '../rows';
 import { actualSpan, firstEstimateMs, plannedSpan } from './session';
 
 /** A session and those that resumed it. One that was never resumed is a chain by itself. */
-export interface Chain {
+interface Chain {
   /** The one that made the estimate. */
   readonly first: FinishedSession;
   readonly actualMs: number;

@@ -9,7 +9,7 @@ export const seemsForgotten = (session: RunningSession, now: Instant): boolean =
   now - fromIso(session.plannedEnd) >= FORGOTTEN_AFTER_MS.probably;
 
 /** What the timer offers beyond its usual buttons, as the planned end falls further behind. */
-export interface OverrunOffers {
+interface OverrunOffers {
   /** Until `earlierEnd` needs the room. Switch offers it at any time. */
   readonly nextPhase: boolean;
   /** Once Extend would leave the planned end in the past, where nothing rings again. */

@@ -39,7 +39,7 @@ export type SessionEvent =
   | EndingEvent
   | (About & { readonly type: 'discard'; readonly isConfirmed?: boolean });
 
-export interface SessionChange {
+interface SessionChange {
   readonly type: 'changed';
   readonly ended?: EndedSession;
   readonly running?: RunningSession;
@@ -67,7 +67,7 @@ export type SessionOutcome =
   /** The event has been acted on already, comes too late, or its session no longer runs. */
   | { readonly type: 'stale' };
 
-export interface EventContext {
+interface EventContext {
   readonly now: Instant;
   readonly newId: () => string;
   /** Whether this device has seen its clock go back while the session ran. */

@@ -6,10 +6,10 @@ import { planAsLived, type LivedSession } from '../plan/verdicts';
 import type { SpanData } from '../userData';
 
 export const PLAN_OUTCOMES = ['kept', 'late', 'skipped'] as const;
-export type PlanOutcome = (typeof PLAN_OUTCOMES)[number];
+type PlanOutcome = (typeof PLAN_OUTCOMES)[number];
 
 /** The counts are of the items that start in the span and are done, or can no longer be begun. */
-export interface PlanReview extends Readonly<Record<PlanOutcome, number>> {
+interface PlanReview extends Readonly<Record<PlanOutcome, number>> {
   /** All the plan's time in the span, past or coming. */
   readonly scheduledMs: number;
   /** The recorded time in the span that goes beyond the length of the items that it does. */

@@ -6,7 +6,7 @@ import type { WeeklyTarget } from '../rows';
 import type { SpanData } from '../userData';
 import { actualMsByCategory } from './totals';
 
-export interface WeekAgainstTarget {
+interface WeekAgainstTarget {
   /** In whole minutes, and negative below the target. */
   readonly aboveMs: number;
   readonly isMet: boolean;

@@ -4,7 +4,7 @@ import { lengthOf } from '@/core/time';
 import { nameKey } from '../categories/category';
 import type { RecordPart } from './recordsDuring';
 
-export interface NoteTotal {
+interface NoteTotal {
   /** Empty for the records that have none. */
   readonly note: string;
   readonly actualMs: number;

@@ -7,7 +7,7 @@ import { totalsOfEach, type Totals } from './totals';
 /** Beyond these, the bars would be too thin to tell apart on a small phone. */
 const MOST_DAYS = { byDay: 62, byMonth: 3 * 366 };
 
-export type TrendUnit = 'day' | 'month' | 'year';
+type TrendUnit = 'day' | 'month' | 'year';
 
 export interface TrendBar extends Span, Totals {
   readonly period: DateRange;

@@ -9,7 +9,7 @@ const MODULUS = 1021;
 /** One for each character but the two check characters at the end. */
 export const KEY_RANDOM_BYTES = KEY_LENGTH - 2;
 
-export type KeyProblem = 'empty' | 'tooShort' | 'tooLong' | 'typo';
+type KeyProblem = 'empty' | 'tooShort' | 'tooLong' | 'typo';
 
 /**
  * Reads the digits as one base-32 number and divides it by `MODULUS`. As in an IBAN, the check

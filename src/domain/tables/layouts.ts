@@ -12,7 +12,7 @@ const EXTRA_ROLES = [
   'firstEstimate',
 ] as const;
 
-export type Role = PickedRole | (typeof EXTRA_ROLES)[number];
+type Role = PickedRole | (typeof EXTRA_ROLES)[number];
 
 /** The column that holds each thing, counted from 0. */
 export type Columns = Readonly<Partial<Record<Role, number>>>;

@@ -6,7 +6,7 @@ import type { DateOrder } from './tableReading';
 import { dateIn, readDay, readTime, type WrittenTime } from './writtenTimes';
 
 /** A row's cells that say when. Those that the table lacks are empty. */
-export interface TimeCells {
+interface TimeCells {
   readonly start: string;
   readonly end: string;
   readonly startDate?: string;
@@ -19,7 +19,7 @@ export interface WrittenSpan extends Span {
   readonly writtenEnd: number;
 }
 
-export interface ReadSpan extends WrittenSpan {
+interface ReadSpan extends WrittenSpan {
   /** It names no zone, so it was read in the device's. */
   readonly isLocal: boolean;
   /** The clocks showed its start or end twice, or never. */

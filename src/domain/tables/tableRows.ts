@@ -14,7 +14,7 @@ export interface TableRow {
   readonly cells: readonly string[];
 }
 
-export interface Slice {
+interface Slice {
   /** Without the empty ones. */
   readonly rows: readonly TableRow[];
   /** How much of the text has been read, from 0 to 1. */

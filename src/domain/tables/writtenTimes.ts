@@ -70,7 +70,7 @@ function dayFrom(year: string, month = '', date = ''): Day | null {
 }
 
 /** The day that a date is in each order. */
-export type DayReadings = Readonly<Record<DateOrder, Day | null>>;
+type DayReadings = Readonly<Record<DateOrder, Day | null>>;
 
 const inEitherOrder = (day: Day | null): DayReadings => ({ dayFirst: day, monthFirst: day });
 

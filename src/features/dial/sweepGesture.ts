@@ -25,7 +25,7 @@ export type SweepStore = StoreApi<Sweep | null>;
 
 export const createSweepStore = (): SweepStore => createStore<Sweep | null>(() => null);
 
-export interface SweepHandlers {
+interface SweepHandlers {
   readonly onRingChange: () => void;
   readonly onRelease: (slot: Slot, durationMin: number) => void;
   readonly onTap: (slot: Slot, place: { pageX: number; pageY: number }) => void;

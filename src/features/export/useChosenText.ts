@@ -5,7 +5,7 @@ import { useApp } from '@/hooks/useApp';
 import { chooseFile, type FileProblem } from '@/state/importing/chooseFile';
 import { runSteps } from '@/state/runSteps';
 
-export type Chosen =
+type Chosen =
   | { readonly stage: 'none' | 'choosing' }
   | { readonly stage: 'reading'; readonly share: number }
   | { readonly stage: 'refused'; readonly problem: FileProblem | 'notText' }

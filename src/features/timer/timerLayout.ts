@@ -8,7 +8,7 @@ const HEIGHTS = { frame: HEADER_HEIGHT + 16, activity: 44, intrusion: 24, facts:
 export const USUAL_CONTROLS_HEIGHT = 104;
 const FACE = { largest: 460, smallest: 150, readoutOnly: 72 };
 
-export interface TimerLayout {
+interface TimerLayout {
   /** Whether the note stands under the category, and not beside it. */
   readonly isNoteBelow: boolean;
   /** Whether the planned times go under the buttons, where they may need scrolling to. */

@@ -23,7 +23,7 @@ import { commit, commitWithUndo, type Undo } from '../commit';
 import type { LoadedApp } from '../loadData';
 import { keepTypedNote, typedNoteOn } from '../typedNotes';
 
-export type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
+type SaveOutcome = Outcome<{ record: FinishedSession; undo: Undo }, EditProblem>;
 
 export const editContextOf = (app: LoadedApp): EditContext => ({
   now: app.now(),

@@ -41,7 +41,7 @@ function savedOrAborted({ disk }: SyncDevice, signal: AbortSignal): Promise<void
 /** `unfinished`: there is more to come, once any waiting changes have had their turn. */
 export type PullEnd = SyncFailure | 'unfinished' | null;
 
-export type Puller = (api: SyncApi, signal: AbortSignal) => Promise<PullEnd>;
+type Puller = (api: SyncApi, signal: AbortSignal) => Promise<PullEnd>;
 
 /** Makes what fetches and applies pages. Each is saved as its mark, its rows, then its cursor. */
 export function createPuller(device: SyncDevice): Puller {

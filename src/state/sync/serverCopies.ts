@@ -12,7 +12,7 @@ export interface ServerCopy {
 export type FormerCopyFate = 'erased' | 'absent' | 'inUse' | ServerProblem;
 
 /** For a call that sent no mark, and so cannot rightly get `reset`. */
-export const withoutReset = (failure: SyncFailure): ServerProblem | 'erased' =>
+const withoutReset = (failure: SyncFailure): ServerProblem | 'erased' =>
   failure === 'reset' ? 'serverFault' : failure;
 
 /** Every server that this device knows to hold records under its key. */

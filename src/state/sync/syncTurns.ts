@@ -9,7 +9,7 @@ const FIRST_RETRY_MS = 2 * SECOND;
 
 type Work<Result> = (signal: AbortSignal) => Promise<Result>;
 
-export interface SyncTurns {
+interface SyncTurns {
   /** Resolves after a sync that began no earlier than this call, or at once while sync is off. */
   request(): Promise<void>;
   /** Does the work once any sync under way has ended, and starts none until it is done. */

@@ -4,7 +4,7 @@ import type { LiveRow, Row } from '@/domain/rows';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { EXISTS, partsOf, valueOf, type Diary, type Entry } from './Diary';
 
-export interface Trial {
+interface Trial {
   readonly diary: Diary;
   /** What its phone saved and never lost to damage or an old backup. The rest may be gone. */
   readonly promised: ReadonlySet<Entry>;

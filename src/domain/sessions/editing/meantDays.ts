@@ -6,7 +6,7 @@ import type { Edge } from './pickedTimes';
 /** A longer way round midnight, as from 11:30 to 11:00, is more likely a slip than a night's work. */
 const LONGEST_NIGHT_MIN = 16 * 60;
 
-export type WallTimes = Readonly<Record<Edge, WallTime>>;
+type WallTimes = Readonly<Record<Edge, WallTime>>;
 
 /** The dates and clock times that the user has set. */
 export type TimeChoices = Readonly<Partial<Record<Edge, Partial<WallTime>>>>;

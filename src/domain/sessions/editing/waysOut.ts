@@ -25,7 +25,7 @@ export interface Shortening {
 }
 
 /** A way that would leave no record of three minutes is left out. */
-export interface WaysOut {
+interface WaysOut {
   /** The times that overlap. */
   readonly picked: Span;
   /** Those times, cut back to what is free. */

@@ -20,7 +20,7 @@ export interface Grid {
   readonly columnWidth: number;
 }
 
-export interface Frame {
+interface Frame {
   readonly top: number;
   readonly left: number;
   readonly width: number;

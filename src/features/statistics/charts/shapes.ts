@@ -1,7 +1,7 @@
 /** What a tap leaves of the bars that it did not pick. */
 export const DIMMED = 0.45;
 
-export interface Box {
+interface Box {
   readonly x: number;
   readonly y: number;
   readonly width: number;

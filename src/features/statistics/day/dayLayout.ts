@@ -3,7 +3,7 @@ import type { RibbonBlock } from '@/domain/statistics/ribbon';
 const FEWEST_HOURS = 6;
 
 /** Hours on the clock, from 0 to 24. */
-export interface ShownHours {
+interface ShownHours {
   readonly first: number;
   readonly count: number;
 }

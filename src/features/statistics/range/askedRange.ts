@@ -5,7 +5,7 @@ import { dayCountOf, PERIOD_UNITS, periodAround, type DateRange } from '@/domain
 const MOST_DAYS = 100 * 366;
 
 /** As a route has them, so each can be anything. */
-export type RangeParams = Readonly<Partial<Record<'range' | 'date' | 'from' | 'to', unknown>>>;
+type RangeParams = Readonly<Partial<Record<'range' | 'date' | 'from' | 'to', unknown>>>;
 
 /** What the parameters lack or get wrong falls back to today, and to its week. */
 export function askedRange(

@@ -11,7 +11,7 @@ export const TRACK_MARGIN = 6;
 /** The room above a track for the plan's outlines. */
 const PLAN_LANE = 16;
 
-export interface RibbonLayout {
+interface RibbonLayout {
   /** From the top of a day's row to the top of its track. */
   readonly trackTop: number;
   readonly rowHeight: number;
