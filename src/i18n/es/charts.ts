@@ -28,11 +28,11 @@ export const charts = {
   'trend.list.month': 'Ver lista de meses',
   'trend.list.year': 'Ver lista de años',
   'trend.summary.day':
-    'Día a día, {total, length} en total. El día más lleno: {when}, {most, length}.',
+    'Día a día, {total, length} en total. El día con más tiempo: {when}, {most, length}.',
   'trend.summary.month':
-    'Mes a mes, {total, length} en total. El mes más lleno: {when}, {most, length}.',
+    'Mes a mes, {total, length} en total. El mes con más tiempo: {when}, {most, length}.',
   'trend.summary.year':
-    'Año a año, {total, length} en total. El año más lleno: {when}, {most, length}.',
+    'Año a año, {total, length} en total. El año con más tiempo: {when}, {most, length}.',
   'trend.average': 'promedio de {duration, length} al día',
   'trend.hint': 'Toca una barra para verla y otra vez para abrirla.',
   'trend.target': 'Objetivo',
@@ -49,7 +49,7 @@ export const charts = {
   'leftOut.hint': 'Desactiva una categoría para excluirla. Sus registros se conservan.',
   'leftOut.done': 'Listo',
   'leftOut.change': 'Cambiar',
-  'leftOut.named': 'Se excluye {name}',
+  'leftOut.named': 'Sin {name}',
   'leftOut.counted.one': '1 categoría excluida',
   'leftOut.counted.other': '{count, number} categorías excluidas',
 };

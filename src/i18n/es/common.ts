@@ -40,9 +40,9 @@ export const common = {
   'duration.typed.minutes': 'm|min|mins|minuto|minutos',
   'duration.typed.and': 'y|con',
   'duration.typed.half': 'media',
-  'countdown.left': '{duration, length} más',
+  'countdown.left': 'queda: {duration, length}',
   'countdown.over': '+{duration, length} extra',
-  'countdown.due': '¡Tiempo!',
+  'countdown.due': 'Es la hora',
 
   'time.am': '{time}\u00a0a.m.',
   'time.pm': '{time}\u00a0p.m.',

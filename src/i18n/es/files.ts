@@ -90,7 +90,7 @@ export const files = {
   'restore.deleted.bringBack': 'Recuperar',
   'restore.problem.newerBackup':
     'Esta copia es de una versión más reciente de Sweephand. Actualiza la app y vuelve a elegirla.',
-  'restore.problem.damagedBackup': 'La primera línea de esta copia está dañada. Elige otra.',
+  'restore.problem.damagedBackup': 'La primera línea de esta copia está dañada. Elige otra copia.',
   'restore.problem.tooManyRows':
     'Esta copia tiene más de {rows, number} filas. Usa la sincronización para pasar tantos datos a otro dispositivo.',
 };

@@ -2,10 +2,11 @@ export const reminders = {
   'reminders.remindAtEnd':
     'Se acabó el tiempo. Habías previsto {duration, length}, y el temporizador sigue en marcha.',
   'reminders.remindBefore5': 'Quedan 5 minutos. Habías previsto {duration, length}.',
-  'reminders.remindOver30': '¿Sigues? Habías previsto {duration, length} y llevas 30 minutos más.',
+  'reminders.remindOver30':
+    '¿Sigues con esto? Habías previsto {duration, length} y llevas 30 minutos más.',
   'reminders.itemStarts': 'Tienes previsto dedicarle {duration, length} desde ahora.',
   'reminders.itemWaits':
-    'Cuando quieras: ibas a dedicarle {duration, length} desde hace 10 minutos.',
+    'Cuando quieras: esta actividad de {duration, length} estaba prevista para hace 10 minutos.',
   'reminders.itemGone': 'Eso ya no está previsto para ahora',
   'reminders.itemBegun': 'Ya iniciaste esa actividad',
   'reminders.channel': 'Recordatorios: {sound}',

@@ -76,8 +76,8 @@ export const sync = {
   'sync.key.notCopied': 'No se pudo copiar la clave. Anótala.',
   'sync.key.field': 'Clave',
   'sync.key.empty': 'Escribe la clave de tu otro dispositivo.',
-  'sync.key.tooShort': 'La clave es demasiado corta. Tiene 28 letras y números.',
-  'sync.key.tooLong': 'La clave es demasiado larga. Tiene 28 letras y números.',
+  'sync.key.tooShort': 'La clave es demasiado corta. Debe tener 28 letras y números.',
+  'sync.key.tooLong': 'La clave es demasiado larga. Debe tener 28 letras y números.',
   'sync.key.typo': 'La clave tiene un error',
 
   'sync.join.title': 'Vincular con una clave',
@@ -135,7 +135,7 @@ export const sync = {
   'sync.former.failed': 'Puede que siga en {host}: {cause}.',
   'sync.former.keep': 'Conservar',
   'sync.former.again': 'Reintentar',
-  'sync.copy.erased': 'Se borró la copia de {host}',
+  'sync.copy.erased': 'Se borró la copia en {host}',
   'sync.copy.absent': 'No había ninguna copia en {host}',
   'sync.copy.inUse': 'No se borró nada: ambas direcciones llevan al mismo servidor',
 
