@@ -111,12 +111,13 @@ test('series that end together are one card, and a sheet chooses among them', as
   app,
   page,
 }) => {
+  const lectures = fridays('2027-01-01', 3);
   const shifts = fridays('2027-01-01', 3).map((item) => ({
     ...item,
     categoryId: work.id,
     label: 'Café',
   }));
-  await app.open('/plan', { rows: [work, study, ...fridays('2027-01-01', 3), ...shifts] });
+  await app.open('/plan', { rows: [work, study, ...lectures, ...shifts] });
   await expect(app.text('Algebra and 1 more')).toBeVisible();
   await app.button('Carry on').click();
   await page.getByRole('switch', { name: 'Algebra' }).press('Enter');

@@ -21,7 +21,7 @@ test('a late item stays on the dial, starts with its whole length, and offers to
 
   await waitUntil(device, '11:25');
   expect(screen.getAllByTestId('plan-outline', { includeHiddenElements: true })).toHaveLength(2);
-  expect(screen.getByRole('button', { name: 'Algebra' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: '11:00 · 2 h' })).toHaveTextContent(/Algebra/);
   await press('Start late');
   expect(device.data().sessions.running).toMatchObject({
     plannedEnd: iso('13:25'),
