@@ -68,7 +68,9 @@ export const plan = {
   'series.kept': 'Zuletzt begann dieser Termin um {time} und dauerte {duration, length}.',
   'series.kept.accept': 'So planen',
 
-  'travel.offer': 'Die Zeitzone hat sich geändert, daher zeigt dein Plan andere Uhrzeiten.',
+  'travel.title': 'Neue Zeitzone',
+  'travel.offer': 'Uhrzeiten im Plan behalten?',
+  'travel.keepBriefly': 'Behalten',
   'travel.keep': 'Uhrzeiten behalten',
   'travel.kept.one': '1 Termin behält seine Uhrzeit',
   'travel.kept.other': '{count, number} Termine behalten ihre Uhrzeit',

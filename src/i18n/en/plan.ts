@@ -71,7 +71,10 @@ export const plan = {
   'series.kept': 'Lately this has begun at {time} and taken {duration, length}.',
   'series.kept.accept': 'Plan it that way',
 
-  'travel.offer': 'The time zone has changed, so your plan shows at other clock times.',
+  'travel.title': 'New time zone',
+  'travel.offer': 'Keep the plan’s clock times?',
+  'travel.keepBriefly': 'Keep',
+  // What a screen reader calls that button. It must contain the words that are shown.
   'travel.keep': 'Keep clock times',
   'travel.kept.one': '1 item keeps its clock time',
   'travel.kept.other': '{count, number} items keep their clock times',

@@ -66,7 +66,9 @@ export const plan = {
   'series.kept': 'Últimamente empieza hacia las {time} y dura {duration, length}.',
   'series.kept.accept': 'Planificar así',
 
-  'travel.offer': 'La zona horaria cambió, así que tu plan aparece a otras horas.',
+  'travel.title': 'Otra zona horaria',
+  'travel.offer': '¿Mantener las horas del plan?',
+  'travel.keepBriefly': 'Mantener',
   'travel.keep': 'Mantener las horas',
   'travel.kept.one': '1 actividad mantiene su hora',
   'travel.kept.other': '{count, number} actividades mantienen su hora',

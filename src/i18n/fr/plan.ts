@@ -68,7 +68,9 @@ export const plan = {
   'series.kept': 'Ces derniers temps, il commence à {time} et dure {duration, length}.',
   'series.kept.accept': 'Le prévoir ainsi',
 
-  'travel.offer': 'Le fuseau horaire a changé\u00a0: votre planning s’affiche à d’autres heures.',
+  'travel.title': 'Nouveau fuseau',
+  'travel.offer': 'Garder les horaires prévus\u00a0?',
+  'travel.keepBriefly': 'Garder',
   'travel.keep': 'Garder les horaires',
   'travel.kept.one': '{count, number} créneau garde son horaire',
   'travel.kept.other': '{count, number} créneaux gardent leur horaire',

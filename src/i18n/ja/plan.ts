@@ -63,7 +63,9 @@ export const plan = {
   'series.kept': '最近は{time}に始まり、{duration, length}かかっています。',
   'series.kept.accept': '予定に反映',
 
-  'travel.offer': 'タイムゾーンが変わったため、予定の時刻がずれて表示されています。',
+  'travel.title': 'タイムゾーン変更',
+  'travel.offer': '予定を元の時刻に合わせますか？',
+  'travel.keepBriefly': '合わせる',
   'travel.keep': '元の時刻に合わせる',
   'travel.kept.other': '{count, number}件の予定を元の時刻に合わせました',
 

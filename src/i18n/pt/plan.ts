@@ -66,7 +66,9 @@ export const plan = {
   'series.kept': 'Ultimamente, começa por volta de {time} e leva {duration, length}.',
   'series.kept.accept': 'Planejar assim',
 
-  'travel.offer': 'O fuso horário mudou, então seu plano aparece em outros horários.',
+  'travel.title': 'Novo fuso horário',
+  'travel.offer': 'Manter os horários do plano?',
+  'travel.keepBriefly': 'Manter',
   'travel.keep': 'Manter os horários',
   'travel.kept.one': '{count, number} atividade mantém o horário',
   'travel.kept.other': '{count, number} atividades mantêm o horário',

@@ -62,7 +62,9 @@ export const plan = {
   'series.kept': '最近通常在{time}开始，用时{duration, length}。',
   'series.kept.accept': '按此调整',
 
-  'travel.offer': '时区已变更，日程显示的时间随之改变。',
+  'travel.title': '时区已变更',
+  'travel.offer': '日程保持原钟点吗？',
+  'travel.keepBriefly': '保持',
   'travel.keep': '保持原钟点',
   'travel.kept.other': '{count, number}项日程已保持原钟点',
 
