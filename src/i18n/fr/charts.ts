@@ -45,7 +45,7 @@ export const charts = {
   'when.summary': 'Répartition dans la semaine. Surtout le {weekday}, de {start} à {end}.',
 
   'leftOut.open': 'Exclure…',
-  'leftOut.title': 'Inclure aux statistiques',
+  'leftOut.title': 'Catégories affichées',
   'leftOut.hint': 'Désactivez une catégorie pour l’exclure. Ses entrées sont conservées.',
   'leftOut.done': 'Terminé',
   'leftOut.change': 'Modifier',

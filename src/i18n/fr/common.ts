@@ -109,7 +109,7 @@ export const common = {
     'Vos dernières modifications ne sont pas encore enregistrées. Libérez de l’espace et laissez l’app ouverte\u00a0: elle réessaie.',
   'trouble.syncDamage':
     'La synchronisation est désactivée, car ses réglages sur cet appareil étaient endommagés. Vos entrées sont intactes.',
-  'trouble.syncDamage.action': 'La reconfigurer',
+  'trouble.syncDamage.action': 'Reconfigurer',
   'trouble.damage':
-    'Certaines entrées de cet appareil sont endommagées et ne peuvent pas s’afficher. Les autres sont intactes. Si vous utilisez la synchronisation, elle les rétablira.',
+    'Certaines entrées de cet appareil sont endommagées et ne peuvent pas s’afficher. Si vous utilisez la synchronisation, elle les rétablira. Les autres sont intactes.',
 };

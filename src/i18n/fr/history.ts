@@ -49,7 +49,7 @@ export const history = {
   'record.saved': 'Modifications enregistrées',
   'record.added': 'Ajouté\u00a0: {name}, {duration, length}',
   'record.long.title': 'Plus d’une journée',
-  'record.long.text': 'Cette entrée durerait {duration, length}\u00a0: {first} – {last}.',
+  'record.long.text': 'Cette entrée durerait {duration, length}, du {first} au {last}.',
   'record.long.yes': 'Enregistrer quand même',
   'record.missingTitle': 'Introuvable',
   'record.missing': 'Cette entrée a été supprimée ou n’est pas encore arrivée sur cet appareil.',

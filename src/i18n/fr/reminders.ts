@@ -3,7 +3,7 @@ export const reminders = {
     'Le temps est écoulé. Vous aviez prévu {duration, length}, et le minuteur continue.',
   'reminders.remindBefore5': 'Plus que 5 minutes. Vous aviez prévu {duration, length}.',
   'reminders.remindOver30':
-    'Toujours en cours\u00a0? Vous aviez prévu {duration, length}, et 30 minutes de plus sont passées.',
+    'Toujours en cours\u00a0? La durée prévue ({duration, length}) est dépassée de 30 minutes.',
   'reminders.itemStarts': 'Vous avez prévu {duration, length} à partir de maintenant.',
   'reminders.itemWaits':
     'Quand vous voulez\u00a0: ce créneau de {duration, length} devait commencer il y a 10 minutes.',

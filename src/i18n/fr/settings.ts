@@ -16,7 +16,7 @@ export const settings = {
 
   'settings.firstWeekday': 'Début de semaine',
   'settings.firstWeekday.hint':
-    'Pour le planning et les statistiques, sur tous vos appareils. Rien de prévu ou d’enregistré n’est déplacé.',
+    'Pour le planning et les statistiques, sur tous vos appareils. Vos créneaux et vos entrées ne bougent pas.',
 
   'settings.categories.none': 'Aucune sur le cadran',
   'settings.categories.onDial.one': '{count, number} sur le cadran',

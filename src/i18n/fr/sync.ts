@@ -18,14 +18,14 @@ export const sync = {
   'sync.about.off':
     'Vos entrées ne sont que sur cet appareil. Activez la synchronisation pour avoir le même historique partout. Pas de compte\u00a0: une clé relie vos appareils.',
   'sync.about.paused':
-    'Rien ne quitte cet appareil. Réactivez la synchronisation et il rattrapera vos autres appareils.',
+    'Rien ne quitte cet appareil. Réactivez la synchronisation pour le remettre à jour avec les autres.',
   'sync.about.erased':
     'Cette clé ne fonctionne plus. Les entrées de cet appareil sont toujours là, et activer la synchronisation créera une nouvelle clé.',
-  'sync.about.on': 'Les modifications vont à chaque appareil qui a votre clé.',
+  'sync.about.on': 'Les modifications sont transmises à chaque appareil qui a votre clé.',
   'sync.about.empty':
     'Cette clé n’a pas encore d’entrées. Si vous en attendiez, vérifiez l’adresse du serveur ci-dessous.',
   'sync.about.restore':
-    'Bon retour\u00a0! Cet appareil a toujours la clé de vos entrées synchronisées.',
+    'Vous revoilà\u00a0! Cet appareil a toujours la clé de vos entrées synchronisées.',
   'sync.about.busy': 'Vous pouvez utiliser Sweephand en attendant.',
 
   'sync.cause.unreachable': 'le serveur est injoignable',

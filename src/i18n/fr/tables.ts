@@ -40,7 +40,7 @@ export const tables = {
   'table.kept.overlap': 'Chevauche une autre entrée',
   'table.reason.detail': '{rows} · {lines}',
 
-  'table.dateOrder.question': 'Quelle date est {text}\u00a0?',
+  'table.dateOrder.question': 'Comment lire {text}\u00a0?',
   'table.dateOrder.hint':
     'Elle figure à la ligne {line}. Votre réponse vaut pour toutes les dates du fichier.',
   'table.dateOrder.chosen': 'Dates',
