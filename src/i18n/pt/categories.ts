@@ -16,7 +16,7 @@ export const categories = {
   'categories.name': 'Nome',
   'categories.colour': 'Cor',
   'categories.archive': 'Arquivar',
-  'categories.archivedToast': 'Categoria {name} arquivada. Os registros ficam.',
+  'categories.archivedToast': 'Categoria {name} arquivada. Registros mantidos.',
   'categories.leftDialToast': '{name} saiu do mostrador, pois o novo anel está ocupado.',
   'categories.mergeInto': 'Mesclar com…',
   'categories.mergeTitle': 'Mesclar {name} com',

@@ -41,15 +41,15 @@ export const charts = {
 
   'when.title': 'Quando',
   'when.list': 'Listar dias da semana',
-  'when.peak': 'Mais entre {start} e {end}',
+  'when.peak': 'Pico entre {start} e {end}',
   'when.summary': 'Quando acontece na semana. Dia principal: {weekday}, entre {start} e {end}.',
 
   'leftOut.open': 'Ocultar…',
   'leftOut.title': 'Mostrar em Estatísticas',
-  'leftOut.hint': 'Desative uma categoria para deixá-la de fora. Os registros ficam.',
+  'leftOut.hint': 'Desative uma categoria para ocultá-la. Os registros são mantidos.',
   'leftOut.done': 'Concluir',
   'leftOut.change': 'Alterar',
-  'leftOut.named': '{name} está de fora',
-  'leftOut.counted.one': '{count, number} categoria está de fora',
-  'leftOut.counted.other': '{count, number} categorias estão de fora',
+  'leftOut.named': 'Sem {name}',
+  'leftOut.counted.one': '{count, number} categoria oculta',
+  'leftOut.counted.other': '{count, number} categorias ocultas',
 };

@@ -40,9 +40,9 @@ export const common = {
   'duration.typed.minutes': 'm|min|mins|minuto|minutos',
   'duration.typed.and': 'e',
   'duration.typed.half': 'meia',
-  'countdown.left': 'mais {duration, length}',
+  'countdown.left': 'falta: {duration, length}',
   'countdown.over': '+{duration, length} extra',
-  'countdown.due': 'Deu a hora',
+  'countdown.due': 'Fim do tempo',
 
   'time.am': '{time} AM',
   'time.pm': '{time} PM',

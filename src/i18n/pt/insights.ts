@@ -3,7 +3,7 @@ export const insights = {
   'insights.runsInto': 'Toma {duration, length} de {name}',
   'insights.runsThrough': 'Não deixa tempo para {name}',
   'insights.ranInto': 'Isso tomou {duration, length} de {name}',
-  'insights.startLate': 'Iniciar tarde',
+  'insights.startLate': 'Iniciar agora',
   'insights.startedLate': '{name} começou com {duration, length} de atraso',
   'insights.shift.question': 'Adiar o resto do dia em {duration, length}?',
   'insights.shift.accept': 'Adiar',

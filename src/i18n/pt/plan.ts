@@ -100,9 +100,9 @@ export const plan = {
   'plan.alreadyCopied': 'As atividades da semana anterior já estão aqui',
 
   'plan.startNow': 'Iniciar já',
-  'plan.switch.title': 'Parar {name} antes?',
+  'plan.switch.title': 'Parar {name} primeiro?',
   'plan.switch.recorded': 'O tempo decorrido ({duration, length}) será registrado.',
   'plan.switch.tooShort': 'A sessão tem menos de 3 minutos e não será registrada.',
-  'plan.switch.byHand': 'Pare este timer antes',
+  'plan.switch.byHand': 'Pare este timer primeiro',
   'plan.switch.confirm': 'Parar e iniciar',
 };

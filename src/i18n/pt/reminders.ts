@@ -3,10 +3,10 @@ export const reminders = {
     'O tempo acabou. Você planejou {duration, length}, e o timer continua contando.',
   'reminders.remindBefore5': 'Faltam 5 minutos. Você planejou {duration, length}.',
   'reminders.remindOver30':
-    'Ainda nessa? Você planejou {duration, length} e já passou 30 minutos disso.',
+    'Ainda em andamento? Já são 30 minutos além do tempo previsto ({duration, length}).',
   'reminders.itemStarts': 'Você planejou {duration, length} a partir de agora.',
   'reminders.itemWaits':
-    'Quando quiser: a atividade de {duration, length} era para 10 minutos atrás.',
+    'Quando quiser: esta atividade de {duration, length} estava prevista para 10 minutos atrás.',
   'reminders.itemGone': 'Isso não está mais planejado para agora',
   'reminders.itemBegun': 'Você já iniciou essa atividade',
   'reminders.channel': 'Lembretes: {sound}',

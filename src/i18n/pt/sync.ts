@@ -76,8 +76,8 @@ export const sync = {
   'sync.key.notCopied': 'A chave não foi copiada. Anote-a.',
   'sync.key.field': 'Chave',
   'sync.key.empty': 'Digite a chave do seu outro aparelho.',
-  'sync.key.tooShort': 'A chave está curta demais. Ela tem 28 letras e números.',
-  'sync.key.tooLong': 'A chave está longa demais. Ela tem 28 letras e números.',
+  'sync.key.tooShort': 'A chave está curta demais. Deve ter 28 letras e números.',
+  'sync.key.tooLong': 'A chave está longa demais. Deve ter 28 letras e números.',
   'sync.key.typo': 'A chave tem um erro de digitação',
 
   'sync.join.title': 'Conectar com chave',
@@ -90,12 +90,12 @@ export const sync = {
   'sync.join.another': 'Conectar com outra chave',
   'sync.replace.title': 'Substituir a chave deste aparelho?',
   'sync.replace.text':
-    'Este aparelho esquece a chave atual e deixa de sincronizar com os que a usam. Seus registros ficam.',
+    'Este aparelho esquece a chave atual e deixa de sincronizar com os que a usam. Seus registros são mantidos.',
   'sync.replace.confirm': 'Substituir',
   'sync.newKey.action': 'Criar nova chave',
   'sync.newKey.title': 'Criar nova chave?',
   'sync.newKey.text':
-    'Seus registros ficam. Seus outros aparelhos vão precisar da nova chave para voltar a sincronizar com este.',
+    'Seus registros são mantidos. Os outros aparelhos vão precisar da nova chave para voltar a sincronizar com este.',
   'sync.newKey.confirm': 'Criar chave',
 
   'sync.restore.title': 'Restaurar seus registros',

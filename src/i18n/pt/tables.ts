@@ -32,11 +32,11 @@ export const tables = {
   'table.kept.longName': 'Categoria encurtada para {nameLength, number} caracteres',
   'table.kept.longNote': 'Nota encurtada para {noteLength, number} caracteres',
   'table.kept.noCategory': 'Sem categoria: vai para “{name}”',
-  'table.kept.badPlan': 'Plano ilegível: entra sem plano',
+  'table.kept.badPlan': 'Tempo previsto ilegível: entra sem previsão',
   'table.kept.otherDuration': 'A duração não confere: valem o início e o fim',
   'table.kept.clockChange': 'Com o horário de verão, pode variar uma hora',
   'table.kept.overADay': 'Mais de um dia',
-  'table.kept.overlap': 'Coincide com outro registro',
+  'table.kept.overlap': 'Conflita com outro registro',
   'table.reason.detail': '{rows} · {lines}',
 
   'table.dateOrder.question': 'Que data é {text}?',
