@@ -18,7 +18,7 @@ export const categories = {
   'categories.archive': 'アーカイブ',
   'categories.archivedToast': '{name}をアーカイブしました。記録は残ります。',
   'categories.leftDialToast': '移動先のリングが使用中のため、{name}をダイヤルから外しました。',
-  'categories.mergeInto': 'ほかと統合…',
+  'categories.mergeInto': '統合…',
   'categories.mergeTitle': '{name}の統合先',
   'categories.mergeHint': '記録と予定は、選んだカテゴリに移ります。',
   'categories.merge': '統合',

@@ -84,7 +84,7 @@ export const plan = {
   'plan.changed': '予定を変更しました',
   'plan.moved': '{start}に移動しました',
   'plan.deleted': '{name}をプランから削除しました',
-  'plan.repeated.other': 'ほかの{count, number}日にも追加しました',
+  'plan.repeated.other': 'ほかに{count, number}日分を追加しました',
   'plan.copy': '前の週をコピー',
   'plan.copyOffer.other': '前の週の予定{count, number}件をコピー',
   'plan.copied.other': '{count, number}件コピーしました',

@@ -1,6 +1,6 @@
 export const reminders = {
   'reminders.remindAtEnd': '予定の{duration, length}が経ちました。タイマーは動き続けます。',
-  'reminders.remindBefore5': '予定の{duration, length}まで、あと5分です。',
+  'reminders.remindBefore5': '予定の{duration, length}のうち、残り5分です。',
   'reminders.remindOver30': 'まだ続けていますか？予定の{duration, length}を30分過ぎました。',
   'reminders.itemStarts': '今から{duration, length}の予定です。',
   'reminders.itemWaits': '準備ができたら始めましょう。10分前から{duration, length}の予定です。',
@@ -10,7 +10,7 @@ export const reminders = {
 
   'sound.chime': 'チャイム',
   'sound.marimba': 'マリンバ',
-  'sound.bowl': 'おりん',
+  'sound.bowl': 'ボウル',
   'sound.harp': 'ハープ',
   'sound.pulse': 'パルス',
   'sound.silent': '無音',

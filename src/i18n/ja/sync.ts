@@ -55,7 +55,7 @@ export const sync = {
   'sync.unread.other':
     'ほかのデバイスからの{count, number}件を表示できません。データは保持されており、Sweephandのアップデートで表示される場合があります。',
 
-  'sync.key.title': 'あなたのキー',
+  'sync.key.title': '同期キー',
   'sync.key.about':
     '別のデバイスで「キーで接続」を選び、このキーを入力します。控えは安全な場所に保管してください。キーがあれば誰でも記録を閲覧でき、紛失すると復元できません。',
   'sync.key.hidden': 'キーは非表示です',

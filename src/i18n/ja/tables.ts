@@ -1,6 +1,6 @@
 export const tables = {
   'table.title': '記録を読み込む',
-  'table.fallbackCategory': 'インポート',
+  'table.fallbackCategory': '読み込んだ記録',
   'table.continue': '次へ',
   'table.rows.other': '{count, number}行',
 
@@ -51,7 +51,7 @@ export const tables = {
   'table.person.more': '一覧にない場合は、自分の記録だけを書き出して選び直してください。',
 
   'table.columns.question': '各列の内容を選んでください',
-  'table.columns.hint': '未対応の形式の表です。推測が正しいか確認してください。',
+  'table.columns.hint': '列の内容を推測しました。正しいか確認してください。',
   'table.columns.start': '開始',
   'table.columns.end': '終了',
   'table.columns.startDate': '日付',

@@ -1,5 +1,5 @@
 export const widgets = {
-  'widgets.idle': 'タイマーなし・タップで開始',
+  'widgets.idle': 'タイマーなし・タップで設定',
   'widgets.time.planned': '{time}まで',
   'widgets.time.over': '{time}から超過',
   'widgets.channel': '実行中のタイマー',
