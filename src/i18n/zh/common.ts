@@ -97,7 +97,7 @@ export const common = {
   'trouble.skip': '使用其余记录继续',
   'trouble.skip.hint': '这部分数据会保持原样。如果已开启同步，这些记录会自动恢复。',
   'trouble.newerFormat.title': '请更新Sweephand',
-  'trouble.newerFormat.text': '你的记录由更新的版本保存。数据完好，更新后即可打开。',
+  'trouble.newerFormat.text': '你的记录由较新的版本保存。数据完好，更新后即可打开。',
   'trouble.crash.title': '出了点问题',
   'trouble.crash.text': '你的记录和正在进行的计时不受影响。',
   'trouble.saving': '最新的更改尚未保存。请清理存储空间并保持Sweephand打开，应用会自动重试。',

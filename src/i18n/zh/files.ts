@@ -70,7 +70,7 @@ export const files = {
   'restore.deleted': '备份后删除的内容',
   'restore.deleted.leave': '保持删除',
   'restore.deleted.bringBack': '恢复',
-  'restore.problem.newerBackup': '此备份由更新版本的Sweephand生成。请更新应用后重新选择。',
+  'restore.problem.newerBackup': '此备份由较新版本的Sweephand生成。请更新应用后重新选择。',
   'restore.problem.damagedBackup': '此备份的第一行已损坏，请选择其他副本。',
   'restore.problem.tooManyRows':
     '此备份超过{rows, number}行。要将这么多数据转到其他设备，请使用同步。',

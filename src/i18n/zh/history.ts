@@ -24,7 +24,7 @@ export const history = {
   'history.gap': '{duration, length}未记录',
   'history.gapHint': '为这段时间添加记录',
   'history.overlapMark': '与其他记录重叠',
-  'history.deleted': '已删除{name}{duration, length}',
+  'history.deleted': '已删除“{name}”{duration, length}',
   'history.deletedSeveral.other': '已删除{count, number}条记录',
 
   'calendar.previousYear': '上一年',
@@ -44,7 +44,7 @@ export const history = {
   'record.plannedAndFirst': '计划（最初{first, length}）',
   'record.notPlanned': '未计划',
   'record.saved': '更改已保存',
-  'record.added': '已添加{name}{duration, length}',
+  'record.added': '已添加“{name}”{duration, length}',
   'record.long.title': '超过一天',
   'record.long.text': '这条记录从{first}到{last}，将长达{duration, length}。',
   'record.long.yes': '仍然保存',

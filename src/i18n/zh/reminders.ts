@@ -4,7 +4,7 @@ export const reminders = {
   'reminders.remindOver30': '还在继续吗？已比计划的{duration, length}超出30分钟。',
   'reminders.itemStarts': '现在开始，计划用时{duration, length}。',
   'reminders.itemWaits': '准备好就开始吧：原定10分钟前开始，用时{duration, length}。',
-  'reminders.itemGone': '这项日程已不在此时',
+  'reminders.itemGone': '这项日程已改期或删除',
   'reminders.itemBegun': '这项日程已经开始了',
   'reminders.channel': '提醒：{sound}',
 

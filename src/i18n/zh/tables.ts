@@ -51,7 +51,7 @@ export const tables = {
   'table.person.more': '如果列表中没有你，请只导出自己的记录，再选择该文件。',
 
   'table.columns.question': '各列分别是什么？',
-  'table.columns.hint': 'Sweephand不认识这种表格，请核对推测结果。',
+  'table.columns.hint': 'Sweephand未能识别表格格式，请核对推测结果。',
   'table.columns.start': '开始',
   'table.columns.end': '结束',
   'table.columns.startDate': '日期',

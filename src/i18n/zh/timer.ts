@@ -15,7 +15,7 @@ export const timer = {
   'timer.otherLength': '{duration, length}，为{name}选择其他时长',
   'timer.discard': '放弃',
   'timer.tooShort': '不足3分钟，未记录',
-  'timer.recorded': '已记录{name}{duration, length}',
+  'timer.recorded': '已记录“{name}”{duration, length}',
   'timer.viewRecord': '查看',
   'timer.discard.title': '要放弃本次计时吗？',
   'timer.discard.text': '{name}的{duration, length}将不会被记录。',
@@ -26,7 +26,7 @@ export const timer = {
   'timer.wasToEnd': '原计划{time}结束。',
   'timer.recordAll': '记录全部{duration, length}',
   'timer.length.title': '持续了多久？',
-  'timer.length.hint': '时钟被调回过，无法确定本次计时的时长。',
+  'timer.length.hint': '设备时间曾被往回调，无法确定本次计时的时长。',
 
   'switch.open': '切换',
   'switch.title': '切换到',
@@ -52,8 +52,8 @@ export const timer = {
   'start.now': '现在',
   'start.earlier': '更早的开始时间',
   'start.since': '从{time}起',
-  'start.back': '{duration, length}前',
-  'start.backSpoken': '{duration, length}前',
+  'start.back': '−{duration, length}',
+  'start.backSpoken': '提前{duration, length}',
   'start.onlyRecord': '仅记录{duration, length}',
 
   'note.add': '添加备注',

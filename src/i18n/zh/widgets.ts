@@ -1,5 +1,5 @@
 export const widgets = {
-  'widgets.idle': '暂无计时，轻点开始',
+  'widgets.idle': '暂无计时，轻点安排',
   'widgets.time.planned': '{time}结束',
   'widgets.time.over': '{time}起超时',
   'widgets.channel': '进行中的计时',
