@@ -1,5 +1,6 @@
 import { chromium, type Browser } from '@playwright/test';
 import { AppDriver } from '@test/browser/AppDriver';
+import { atRest } from '@test/browser/front';
 import { aRunningSession, at } from '@test/rows';
 import { sampleRows } from '../dev/sampleRows';
 import { serveExport } from '../dev/serveExport';
@@ -7,6 +8,8 @@ import { chromiumLaunchOptions, PHONE } from './chromium';
 
 interface Scene {
   readonly path: string;
+  /** A selector for what is drawn last. */
+  readonly shows: string;
   readonly time?: string;
   readonly isRunning?: boolean;
   readonly isDark?: boolean;
@@ -14,12 +17,27 @@ interface Scene {
 }
 
 const SCENES: readonly Scene[] = [
-  { path: '/', time: '14:35', act: (app) => app.holdSweep({ slot: 2, by: 45 }) },
-  { path: '/timer', time: '16:02', isRunning: true, isDark: true },
-  { path: '/history' },
-  { path: '/plan' },
-  { path: '/statistics?range=week&date=2027-01-01', isDark: true },
+  {
+    path: '/',
+    time: '14:35',
+    act: (app) => app.holdSweep({ slot: 2, by: 45 }),
+    shows: 'data-testid=likely-arc',
+  },
+  {
+    path: '/timer',
+    time: '15:52',
+    isRunning: true,
+    isDark: true,
+    shows: 'data-testid=session-ring',
+  },
+  { path: '/history', shows: 'text=Yesterday' },
+  { path: '/plan', shows: 'data-testid=record-bar' },
+  { path: '/statistics?range=week&date=2027-01-01', isDark: true, shows: 'data-testid=lived' },
 ];
+
+/** Crops most of the room that the screens keep for a phone's own bars. */
+const SHOT_STYLE =
+  'width: 390px; height: 770px; object-fit: none; object-position: 0 -41px; border-radius: 24px';
 
 const history = sampleRows({ sessionCount: 600, now: at('14:10'), zone: PHONE.timezoneId });
 const running = history.slice(0, 1).map((category) => aRunningSession(category, '14:15', '15:40'));
@@ -27,7 +45,7 @@ const running = history.slice(0, 1).map((category) => aRunningSession(category, 
 async function shoot(
   browser: Browser,
   url: string,
-  { path, time = '14:15', isRunning, isDark, act }: Scene,
+  { path, shows, time = '14:15', isRunning, isDark, act }: Scene,
 ): Promise<string> {
   const page = await browser.newPage({
     ...PHONE,
@@ -37,7 +55,9 @@ async function shoot(
   const app = new AppDriver(page, url);
   await app.open(path, { time, rows: isRunning ? [...history, ...running] : history });
   await act?.(app);
+  await page.locator(shows).first().waitFor();
   await page.waitForLoadState('networkidle');
+  await atRest(page);
   return (await page.screenshot()).toString('base64');
 }
 
@@ -49,7 +69,7 @@ async function main(): Promise<void> {
   const sheet = await browser.newPage();
   await sheet.setContent(`
     <main style="display: inline-flex; gap: 20px; padding: 20px; background: #D5E3E1">
-      ${shots.map((shot) => `<img style="border-radius: 24px" src="data:image/png;base64,${shot}">`).join('')}
+      ${shots.map((shot) => `<img style="${SHOT_STYLE}" src="data:image/png;base64,${shot}">`).join('')}
     </main>`);
   await sheet.locator('main').screenshot({ path: 'docs/screens.png' });
   await browser.close();
