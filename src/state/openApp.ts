@@ -9,14 +9,14 @@ import type { Services } from '@/services/services';
 import { createApp, type App, type Saving } from './app';
 import { runClock } from './clockStore';
 import { storeRows } from './commit';
-import { applyLanguage, followLanguage } from './followLanguage';
-import { followQuickActions } from './followQuickActions';
-import { followReminders } from './followReminders';
-import { followTimerSurface } from './followTimerSurface';
+import { applyLanguage, followLanguage } from './following/followLanguage';
+import { followQuickActions } from './following/followQuickActions';
+import { followReminders } from './following/followReminders';
+import { followTimerSurface } from './following/followTimerSurface';
+import { watchClock } from './following/watchClock';
 import { reconcileDial } from './reconcile';
 import { startSync, type Sync } from './sync/sync';
 import { watchZone } from './travel';
-import { watchClock } from './watchClock';
 
 /** The stores, with everything that watches them at work. */
 export interface OpenApp extends App {

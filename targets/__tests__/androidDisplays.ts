@@ -1,6 +1,6 @@
 import { saveCategory } from '@/state/actions/categoryActions';
 import { runningSession } from '@/state/actions/timerActions';
-import { chooseLanguage } from '@/state/followLanguage';
+import { chooseLanguage } from '@/state/following/followLanguage';
 import { PALETTES, slotColorIn } from '@/theme/palette';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { settled } from '@test/settled';

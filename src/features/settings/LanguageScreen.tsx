@@ -3,7 +3,7 @@ import { ListRow } from '@/components/ListRow';
 import { useApp } from '@/hooks/useApp';
 import { languageFor, LANGUAGES } from '@/i18n/languages';
 import { t } from '@/i18n/strings';
-import { chooseLanguage } from '@/state/followLanguage';
+import { chooseLanguage } from '@/state/following/followLanguage';
 import { ChoicePage } from './ChoicePage';
 import { useChosenLanguage } from './useChosenLanguage';
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { addDays } from '@/core/days';
 import { changeSettings } from '@/state/actions/settingsActions';
-import { chooseLanguage } from '@/state/followLanguage';
+import { chooseLanguage } from '@/state/following/followLanguage';
 import * as library from '@test/fakeNotifications';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
 import { aCategory, aPlanItem, aSettingsRow, at } from '@test/rows';

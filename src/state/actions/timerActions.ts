@@ -4,7 +4,7 @@ import type { FinishedSession, RunningSession } from '@/domain/rows';
 import { outcomeOf, type SessionEvent, type SessionOutcome } from '@/domain/sessions/sessionEvents';
 import type { App } from '../app';
 import { commit } from '../commit';
-import { clockWatchOf } from '../watchClock';
+import { clockWatchOf } from '../following/watchClock';
 
 const CAUSES: Record<SessionEvent['type'], Cause> = {
   start: 'hand',

@@ -8,7 +8,7 @@ import { likelyLengthMin } from '@/domain/sessions/clockWatch';
 import { useApp } from '@/hooks/useApp';
 import { useDurationDraft } from '@/hooks/useDurationDraft';
 import { t } from '@/i18n/strings';
-import { clockWatchOf } from '@/state/watchClock';
+import { clockWatchOf } from '@/state/following/watchClock';
 
 interface LengthSheetProps {
   readonly session: RunningSession;

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/core/together';
 import type { RunningSession } from '@/domain/rows';
 import { watchedClock, type ClockWatch } from '@/domain/sessions/clockWatch';
-import type { App } from './app';
+import type { App } from '../app';
 
 /** Up to this instant, since a reminder's Stop can come before the next tick. */
 export const clockWatchOf = (app: App, session: RunningSession): ClockWatch =>

@@ -4,7 +4,7 @@ import { categoriesByRecentUse, type CategoryUse } from '@/domain/categories/rec
 import { linkTo } from '@/domain/outsideRequests';
 import { lengthPhrase } from '@/i18n/durations';
 import type { QuickAction } from '@/services/quickActions';
-import type { App } from './app';
+import type { App } from '../app';
 import { keepInStep } from './keepInStep';
 
 /** As many as iOS and Android's launchers show. */

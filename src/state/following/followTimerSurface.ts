@@ -2,7 +2,7 @@ import type { Unsubscribe } from '@/core/together';
 import type { PartialData } from '@/domain/partialData';
 import type { SharedTimerState } from '@/domain/sessions/sharedTimerState';
 import { categoryLook } from '@/theme/categoryLook';
-import type { App } from './app';
+import type { App } from '../app';
 import { keepInStep } from './keepInStep';
 
 function sharedTimerStateOf({

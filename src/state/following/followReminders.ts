@@ -6,9 +6,9 @@ import type { Catalog } from '@/domain/categories/catalog';
 import { isTimerReminder, remindersFor, type ReminderSources } from '@/domain/reminders';
 import { soundFor, type Sound } from '@/domain/sounds';
 import type { ListedReminder, ReminderMessage } from '@/services/reminderScheduler';
-import { askForReminderPermission, readReminderPermission } from './actions/permissionActions';
-import { playChosenSound } from './actions/soundActions';
-import type { App } from './app';
+import { askForReminderPermission, readReminderPermission } from '../actions/permissionActions';
+import { playChosenSound } from '../actions/soundActions';
+import type { App } from '../app';
 import { keepInStep } from './keepInStep';
 import { messageWriter } from './reminderMessage';
 

@@ -3,8 +3,8 @@ import { bestEffort } from '@/core/bestEffort';
 import { together, type Unsubscribe } from '@/core/together';
 import type { PartialData } from '@/domain/partialData';
 import { onLanguageChange } from '@/i18n/strings';
-import type { App } from './app';
-import { onReturnToForeground } from './clockStore';
+import type { App } from '../app';
+import { onReturnToForeground } from '../clockStore';
 
 /** Waits for the disk unless it is failing, so that a full phone still rings. */
 function afterSaving({ disk, saving }: App): Promise<void> {

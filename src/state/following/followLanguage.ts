@@ -1,7 +1,7 @@
 import { together, type Unsubscribe } from '@/core/together';
 import { setLanguage } from '@/i18n/strings';
-import type { App } from './app';
-import { onReturnToForeground } from './clockStore';
+import type { App } from '../app';
+import { onReturnToForeground } from '../clockStore';
 
 /** Undefined follows the device. The choice stays on this device. */
 export const chooseLanguage = (app: App, language: string | undefined): void =>
