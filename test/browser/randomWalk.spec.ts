@@ -5,7 +5,7 @@ import { expect } from './fixtures';
 import { test } from './syncFixtures';
 import { ERRANDS } from './walk/errands';
 import { stray } from './walk/forms';
-import { syncingWith } from './walk/settings';
+import { returnToEnglish, syncingWith } from './walk/settings';
 import { Walker, type Errand } from './walk/Walker';
 
 // The long walk: WALK_ACTIONS=2000 WALK_SEED=2 npx playwright test randomWalk
@@ -30,8 +30,10 @@ test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app, s
 
   async function run(errand: Errand) {
     test.setTimeout(Date.now() - begunAt + LONGEST_ERRAND_MS);
+    const since = walker.trail.length;
     await errand(walker);
     while (!walker.oneIn(3)) await stray(walker);
+    await returnToEnglish(walker, since);
   }
 
   await app.open('/', { time: START });

@@ -39,8 +39,6 @@ export const SETTINGS: Errand[] = [
       await walker.tap(/./, '[role=tab][aria-selected=false]');
       await stray(walker);
     }
-    await walker.reload('/settings/language');
-    await walker.tap(/English/, '[role=radio]');
   },
   async function backUpAndRestore(walker: Walker) {
     const { app } = walker;
@@ -82,3 +80,11 @@ export const syncingWith = (serverUrl: string): Errand =>
     await expect(walker.app.text(/^Last synced [\d:]+$/)).toBeVisible();
     await walker.tap(/^Turn off sync$/);
   };
+
+/** Errands go by English names, and a stray tap can change the language too. */
+export async function returnToEnglish(walker: Walker, since: number) {
+  if (!walker.trail.slice(since).some((action) => action.includes('/settings/language tap')))
+    return;
+  await walker.reload('/settings/language');
+  await walker.tap(/English/, '[role=radio]');
+}
