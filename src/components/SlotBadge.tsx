@@ -16,19 +16,25 @@ const QUESTION_MARK = 'M8.8 8.2C9.6 6.2 13.2 6.2 13.2 8.7C13.2 10.3 11 10.6 11 1
 interface SlotBadgeProps {
   readonly slot: Slot | null;
   readonly size?: number;
+  /** The colour that a chart gives the category, where several share the slot. */
+  readonly shade?: string;
 }
 
 /** A slot's colour with its digit, so that colour is never the only cue. */
-export const SlotBadge = memo(function SlotBadge({ slot, size = 22 }: SlotBadgeProps): ReactNode {
-  const { tw, slotColor } = useTheme();
+export const SlotBadge = memo(function SlotBadge({
+  slot,
+  size = 22,
+  shade,
+}: SlotBadgeProps): ReactNode {
+  const { tw, colors, slotColor } = useTheme();
   const { fill, onFill } = slotColor(slot);
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 22 22" style={tw`shrink-0`}>
-      <Circle cx={11} cy={11} r={11} fill={fill} />
+      <Circle cx={11} cy={11} r={11} fill={shade ?? fill} />
       <Path
         d={slot ? DIGITS[slot] : QUESTION_MARK}
         fill="none"
-        stroke={onFill}
+        stroke={shade && shade !== fill ? colors.card : onFill}
         strokeWidth={1.6}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -62,16 +62,20 @@ test('a category’s bar says how it usually runs, and a tap picks out one week'
   await app.open('/statistics', { rows, time: '16:00' });
   await expect(app.button(/^Study, .*usually 33% over$/)).toBeVisible();
 
-  const chart = page.getByRole('radiogroup', { name: 'last eight weeks' });
+  const chart = page.getByRole('img', { name: /last eight weeks, 4–10 January: / });
   const lastWeek = '28 December–3 January: typically 33% off in 4 sessions';
-  await expect(chart.getByRole('radio')).toHaveCount(8);
-  await app.choice(lastWeek).tap();
+  await chart.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await chart.locator('rect').first().tap();
   await expect(app.text(lastWeek)).toBeVisible();
   await expect(chart.locator('rect').first()).toHaveCSS('opacity', '1');
   await expect(chart.locator('rect').last()).toHaveCSS('opacity', '0.45');
 
-  await app.choice(lastWeek).tap();
+  await chart.locator('rect').first().tap();
   await expect(app.text(lastWeek)).toBeHidden();
+
+  await app.button('List the weeks').press('Enter');
+  await expect(app.text(lastWeek)).toBeVisible();
+  await expect(page.getByText(/: (no planned sessions|typically)/)).toHaveCount(8);
 });
 
 test('with no history there is no switch, no review and no Estimates', async ({ app, page }) => {

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Mounts after the first paint, and gives way to a touch, so that what is in view shows sooner. */
+/** Mounts and changes a frame after the rest, and gives way to a touch, so the top shows sooner. */
 export function BelowTheFold({ children }: { readonly children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useDeferredValue(children, null);
 }

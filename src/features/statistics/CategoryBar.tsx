@@ -55,7 +55,7 @@ export function CategoryBar(props: CategoryBarProps): ReactNode {
     >
       <View style={tw`flex-row flex-wrap items-center justify-end gap-x-2`}>
         <View style={tw`max-w-full grow flex-row items-center gap-2`}>
-          <SlotBadge slot={category.slot} />
+          <SlotBadge slot={category.slot} shade={fill} />
           <Text variant="row" style={tw`shrink`}>
             {category.name}
           </Text>

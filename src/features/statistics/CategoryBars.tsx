@@ -9,7 +9,6 @@ import { categoryLook } from '@/theme/categoryLook';
 import { CategoryBar } from './CategoryBar';
 import { GrowingList, useFirstFew } from './GrowingList';
 import { LabelLink } from './LabelLink';
-import { useOpenCategory } from './range/useChosenRange';
 import { useRemarks } from './useRemarks';
 import { useTargetStandings } from './useTargetStandings';
 
@@ -18,6 +17,7 @@ interface CategoryBarsProps {
   readonly range: DateRange;
   readonly totals: readonly CategoryTotal[];
   readonly fillOf: FillOf;
+  readonly onOpen: (categoryId: string) => void;
   readonly onLeaveOut: () => void;
 }
 
@@ -26,9 +26,9 @@ export function CategoryBars({
   range,
   totals,
   fillOf,
+  onOpen,
   onLeaveOut,
 }: CategoryBarsProps): ReactNode {
-  const openCategory = useOpenCategory();
   const [shown, showMore] = useFirstFew(totals, 10);
   const remarkOn = useRemarks(range, shown);
   const standings = useTargetStandings(data, range);
@@ -58,7 +58,7 @@ export function CategoryBars({
           remark={remarkOn(total)}
           standing={standings.get(total.categoryId)}
           targetMs={targetMsOf(total)}
-          onOpen={() => openCategory(total.categoryId)}
+          onOpen={() => onOpen(total.categoryId)}
         />
       ))}
     </GrowingList>

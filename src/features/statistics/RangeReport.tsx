@@ -12,6 +12,7 @@ import { CategoryBars } from './CategoryBars';
 import { useFills } from './charts/useFills';
 import { DayChart } from './day/DayChart';
 import { PlanReviewCard } from './PlanReviewCard';
+import { useOpenCategory } from './range/useChosenRange';
 import { RibbonCard } from './ribbon/RibbonCard';
 import { TotalTiles } from './TotalTiles';
 import { TrendChart } from './trend/TrendChart';
@@ -32,6 +33,7 @@ export const RangeReport = memo(function RangeReport({
   onLeaveOut,
 }: RangeReportProps): ReactNode {
   const { zone } = useLocalClock();
+  const openCategory = useOpenCategory();
   const trend = useMemo(() => trendOf(data, range, zone), [data, range, zone]);
   const totals = useMemo(() => sumOfTotals(trend.bars), [trend]);
   const fillOf = useFills(totals.byCategory);
@@ -61,16 +63,17 @@ export const RangeReport = memo(function RangeReport({
     <>
       {hasRecords ? <TotalTiles total={totals} /> : <EmptyState text={t('statistics.empty')} />}
       {leadingPicture()}
-      {hasRecords && (
-        <CategoryBars
-          data={data}
-          range={range}
-          totals={totals.byCategory}
-          fillOf={fillOf}
-          onLeaveOut={onLeaveOut}
-        />
-      )}
       <BelowTheFold>
+        {hasRecords && (
+          <CategoryBars
+            data={data}
+            range={range}
+            totals={totals.byCategory}
+            fillOf={fillOf}
+            onOpen={openCategory}
+            onLeaveOut={onLeaveOut}
+          />
+        )}
         {unit !== 'week' && ribbon}
         {hasWeek && (
           <PlanReviewCard

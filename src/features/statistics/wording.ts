@@ -6,8 +6,6 @@ import { monthNameText, yearText } from '@/i18n/dates';
 import type { Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 
-export const percentText = (percent: number): string => t('estimates.percent', { percent });
-
 function sideOfPlan(over: number): 'over' | 'under' | 'onPlan' {
   if (over === 0) return 'onPlan';
   return over > 0 ? 'over' : 'under';

@@ -42,6 +42,7 @@ export const statistics = {
   'estimates.usually.over': 'meist {percent, number}\u00a0% länger',
   'estimates.usually.under': 'meist {percent, number}\u00a0% kürzer',
   'estimates.usually.onPlan': 'meist wie geplant',
+  'estimates.list': 'Wochen als Liste',
   'estimates.chart': 'Abweichung in den letzten acht Wochen',
   'estimates.chartHint': 'Je niedriger, desto genauer. Tippe für Details auf eine Woche.',
   'estimates.week.one': '{dates}: {percent, number}\u00a0% Abweichung in 1 Sitzung',

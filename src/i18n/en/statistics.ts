@@ -43,6 +43,7 @@ export const statistics = {
   'estimates.usually.over': 'usually {percent, number}% over',
   'estimates.usually.under': 'usually {percent, number}% under',
   'estimates.usually.onPlan': 'usually on plan',
+  'estimates.list': 'List the weeks',
   'estimates.chart': 'How far off, in the last eight weeks',
   'estimates.chartHint': 'Lower is closer. Tap a week for more.',
   'estimates.week.one': '{dates}: {percent, number}% off in 1 session',

@@ -42,6 +42,7 @@ export const statistics = {
   'estimates.usually.over': 'suele durar un {percent, number}\u00a0% más',
   'estimates.usually.under': 'suele durar un {percent, number}\u00a0% menos',
   'estimates.usually.onPlan': 'suele durar lo previsto',
+  'estimates.list': 'Ver lista de semanas',
   'estimates.chart': 'Desviación en las últimas ocho semanas',
   'estimates.chartHint': 'Cuanto más baja, mejor. Toca una semana para ver más.',
   'estimates.week.one': '{dates}: {percent, number}\u00a0% de desviación en 1 sesión',

@@ -42,6 +42,7 @@ export const statistics = {
   'estimates.usually.over': 'souvent {percent, number}\u00a0% de plus',
   'estimates.usually.under': 'souvent {percent, number}\u00a0% de moins',
   'estimates.usually.onPlan': 'souvent comme prévu',
+  'estimates.list': 'Liste des semaines',
   'estimates.chart': 'Écart sur les huit dernières semaines',
   'estimates.chartHint': 'Plus c’est bas, plus c’est juste. Touchez une semaine pour le détail.',
   'estimates.week.one':

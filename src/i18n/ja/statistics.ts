@@ -42,6 +42,7 @@ export const statistics = {
   'estimates.usually.over': 'ふだん{percent, number}%長め',
   'estimates.usually.under': 'ふだん{percent, number}%短め',
   'estimates.usually.onPlan': 'ほぼ予定どおり',
+  'estimates.list': '週別のリスト',
   'estimates.chart': '過去8週間の見積もりのずれ',
   'estimates.chartHint': '低いほど正確です。週をタップすると詳細を表示します。',
   'estimates.week.other': '{dates}：{count, number}回のセッションでずれは約{percent, number}%',

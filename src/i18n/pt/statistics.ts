@@ -42,6 +42,7 @@ export const statistics = {
   'estimates.usually.over': 'em geral, {percent, number}% a mais',
   'estimates.usually.under': 'em geral, {percent, number}% a menos',
   'estimates.usually.onPlan': 'em geral, como previsto',
+  'estimates.list': 'Listar as semanas',
   'estimates.chart': 'Desvio nas últimas oito semanas',
   'estimates.chartHint': 'Quanto menor, melhor. Toque em uma semana para ver mais.',
   'estimates.week.one': '{dates}: desvio de {percent, number}% em {count, number} sessão',

@@ -42,6 +42,7 @@ export const statistics = {
   'estimates.usually.over': '通常超出{percent, number}%',
   'estimates.usually.under': '通常少用{percent, number}%',
   'estimates.usually.onPlan': '通常符合计划',
+  'estimates.list': '查看每周列表',
   'estimates.chart': '最近八周的预估偏差',
   'estimates.chartHint': '越低越准。轻点某一周查看详情。',
   'estimates.week.other': '{dates}：{count, number}次计时，通常偏差{percent, number}%',

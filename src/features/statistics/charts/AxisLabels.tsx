@@ -18,7 +18,7 @@ export function AxisLabels({ labels }: { readonly labels: readonly AxisLabel[] }
           key={at}
           variant="tiny"
           isTight
-          style={[tw`absolute -ml-6 w-12 text-center`, { left: `${100 * at}%` }]}
+          style={[tw`absolute -ml-7 w-14 text-center`, { left: `${100 * at}%` }]}
         >
           {text}
         </Text>
