@@ -96,6 +96,14 @@ describe.each(['A', 'B'] as const)('with %s back first, a series', (first) => {
     expect(timetable(b)).toEqual(weeks(5, ...AT_NINE));
   });
 
+  test.each(['a', 'b'])('labelled on %s and carried on by both keeps the label', async (name) => {
+    const pair = await shared();
+    changeFrom(pair[name], 1, { label: 'Algebra' });
+    for (const device of [pair.a, pair.b]) carryOnSeries(device.app, planOn(device).at(-1));
+    await pair.meet();
+    expect(planOn(pair.b).map(({ label }) => label)).toEqual(weeks(52, 'Algebra'));
+  });
+
   test('carried on by both, days apart, goes on once', async () => {
     const { a, b, meet } = await shared();
     for (const app of [appAt(a, '2027-04-02T10:00Z'), appAt(b, '2027-04-09T10:00Z')])

@@ -70,10 +70,15 @@ const partsOfBoth = (a: Side, b: Side): Part[] => [
   ...new Set([...partsOf(a.row, b.row), ...a.stamps.parts.keys(), ...b.stamps.parts.keys()]),
 ];
 
-const beats = (a: Side, b: Side, part: Part): boolean =>
-  part === END && a.row.kind === 'session' && b.row.kind === 'session'
-    ? endBeats(a.row, a.stamps, b.row, b.stamps)
-    : stampOf(a.stamps, part) > stampOf(b.stamps, part);
+const hasLabel = ({ row }: Side): boolean => row.kind === 'planItem' && Boolean(row.label);
+
+function beats(a: Side, b: Side, part: Part): boolean {
+  if (part === END && a.row.kind === 'session' && b.row.kind === 'session')
+    return endBeats(a.row, a.stamps, b.row, b.stamps);
+  const lead = stampOf(a.stamps, part) - stampOf(b.stamps, part);
+  // Two devices carry a series on, and only one had labelled it. Neither copy has a stamp.
+  return lead > 0 || (lead === 0 && part === 'label' && hasLabel(a) && !hasLabel(b));
+}
 
 const addsTo = (side: Side, merged: Side): boolean =>
   merged.stamps.hand > side.stamps.hand ||

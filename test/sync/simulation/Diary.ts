@@ -54,9 +54,7 @@ function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time:
 
   const before = kind === 'settings' ? { ...DEFAULT_SETTINGS, ...stored } : stored;
   if (!before || before.deleted) {
-    // Of two copies made apart, one can have no label, and that one may stand too.
-    const parts = partsOf(kind === 'planItem' ? { label: null, ...after } : after);
-    const values = [...parts].map((part) => entry(part, valueOf(after, part), 'made'));
+    const values = [...partsOf(after)].map((part) => entry(part, valueOf(after, part), 'made'));
     const back = gesture === 'undo' ? 'edit' : 'remade';
     return [entry(EXISTS, 'yes', before ? back : 'made'), ...values];
   }
