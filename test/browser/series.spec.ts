@@ -210,6 +210,14 @@ test('a morning timetable copied at 21:00 by a double tap is in view, and can be
 test.describe('on landing in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
+  test('the offer is the dial’s one card, and moves no chip', async ({ app, page }) => {
+    await app.open('/', { rows: [study, ...fridays('2027-01-08', 4)] });
+    const before = await app.button('Start Study').boundingBox();
+    await arriveFrom(page, 'Europe/London');
+    await expect(app.button('Keep clock times')).toBeVisible();
+    await expect.poll(() => app.button('Start Study').boundingBox()).toEqual(before);
+  });
+
   test('the plan keeps its clock times in one tap, with Undo', async ({ app, page }) => {
     await app.open('/plan', { rows: [study, ...fridays('2027-01-08', 4)] });
     await arriveFrom(page, 'Europe/London');

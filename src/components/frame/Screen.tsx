@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTravelOffered } from '@/hooks/notices/useIsTravelOffered';
 import { useLostTimer } from '@/hooks/notices/useLostTimer';
 import { useTheme } from '@/hooks/useTheme';
 import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
 import { LostTimerNotice } from './LostTimerNotice';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { StorageNotice } from './StorageNotice';
-import { TravelNotice } from './TravelNotice';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Drawn edge to edge, behind everything. */
@@ -23,7 +21,6 @@ export function Screen({ backdrop, isWide, children, ...header }: ScreenProps): 
   const { tw } = useTheme();
   const { top } = useSafeAreaInsets();
   const lostTimer = useLostTimer();
-  const isTravelOffered = useIsTravelOffered();
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-page`}>
       {backdrop}
@@ -34,7 +31,6 @@ export function Screen({ backdrop, isWide, children, ...header }: ScreenProps): 
         <ScreenHeader {...header} />
         <StorageNotice />
         {lostTimer && <LostTimerNotice session={lostTimer} />}
-        {isTravelOffered && <TravelNotice />}
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 /** What lapses soonest comes first: a question, an item that is due, a rest of a plan, a notice. */
-const MOST_USEFUL_FIRST = ['shift', 'dueItem', 'resume', 'nextItem'] as const;
+const MOST_USEFUL_FIRST = ['shift', 'travel', 'dueItem', 'resume', 'nextItem'] as const;
 
 type CardKind = (typeof MOST_USEFUL_FIRST)[number];
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { DueCard } from '@/components/offers/DueCard';
 import { ResumeCard } from '@/components/offers/ResumeCard';
 import { ShiftCard } from '@/components/offers/ShiftCard';
+import { TravelCard } from '@/components/offers/TravelCard';
 import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { nearestStartable } from '@/domain/plan/verdicts';
@@ -10,6 +11,7 @@ import { recordToResume } from '@/domain/sessions/resume';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useDataNow } from '@/hooks/useDataNow';
+import { useIsTravelOffered } from '@/hooks/useIsTravelOffered';
 import { useShiftOffer } from '@/hooks/useShiftOffer';
 import { NextItemCard } from './NextItemCard';
 
@@ -19,12 +21,14 @@ const openPlan = (): void => router.navigate('/plan');
 export function DialCard(): ReactNode {
   const app = useApp();
   const shift = useShiftOffer();
+  const isTravelOffered = useIsTravelOffered();
   const record = useDataNow(recordToResume);
   const due = useDataNow(nearestStartable);
   const [next] = useDataNow(comingItems) ?? [];
 
   return mostUsefulCard({
     shift: shift && <ShiftCard shift={shift} />,
+    travel: isTravelOffered && <TravelCard />,
     dueItem: due && <DueCard item={due} onOpen={openPlan} />,
     resume: record && (
       <ResumeCard

@@ -2,10 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DueCard } from '@/components/offers/DueCard';
+import { TravelCard } from '@/components/offers/TravelCard';
 import type { SeriesItem } from '@/domain/plan/series';
 import { nearestStartable } from '@/domain/plan/verdicts';
 import { openTimer } from '@/flows/navigation';
 import { useDataNow } from '@/hooks/useDataNow';
+import { useIsTravelOffered } from '@/hooks/useIsTravelOffered';
 import { useShiftOffer } from '@/hooks/useShiftOffer';
 import { useTheme } from '@/hooks/useTheme';
 import { toastStore } from '@/state/toastStore';
@@ -20,23 +22,23 @@ const ABOVE_TOAST = { transform: [{ translateY: -62 }] };
 export function PlanCard(): ReactNode {
   const { tw } = useTheme();
   const shift = useShiftOffer();
+  const isTravelOffered = useIsTravelOffered();
   const due = useDataNow(nearestStartable);
   const [ending, ...alsoEnding] = useEndingSeries();
   const [choices, setChoices] = useState<readonly SeriesItem[] | null>(null);
   const hasToast = useStore(toastStore, ({ message }) => message !== null);
-  const card = due ? (
-    <DueCard item={due} onStarted={openTimer} />
-  ) : (
+  const card =
+    (isTravelOffered && <TravelCard />) ||
+    (due && <DueCard item={due} onStarted={openTimer} />) ||
     // With a key, the next offer's buttons are new ones, which a double tap does not reach.
-    ending && (
+    (ending && (
       <CarryOnCard
         key={ending.series.id}
         first={ending}
         others={alsoEnding}
         onChoose={setChoices}
       />
-    )
-  );
+    ));
   return (
     <>
       {card && !shift && (

@@ -1,4 +1,3 @@
-import { useIsTravelOffered } from './useIsTravelOffered';
 import { useLostTimer } from './useLostTimer';
 import { useStorageTrouble } from './useStorageTrouble';
 
@@ -6,5 +5,4 @@ const NOTICE_HEIGHT = 130;
 
 /** About how much of a screen the notices under its header take, for what must fit below them. */
 export const useNoticesHeight = (): number =>
-  [useStorageTrouble(), useLostTimer(), useIsTravelOffered()].filter(Boolean).length *
-  NOTICE_HEIGHT;
+  [useStorageTrouble(), useLostTimer()].filter(Boolean).length * NOTICE_HEIGHT;

@@ -211,7 +211,7 @@ export const SCENES: Record<string, Scene> = {
   'Dial after a journey': {
     path: '/',
     steps: [({ page }) => arriveFrom(page, 'Asia/Tokyo')],
-    shows: 'Keep clock times',
+    shows: 'New time zone',
   },
   'category sheet with a target': {
     ...term,

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import { isTravelOffered } from '@/state/travel';
-import { useApp } from '../useApp';
+import { useApp } from './useApp';
 
 export function useIsTravelOffered(): boolean {
   const app = useApp();
