@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { Text } from '@/components/text/Text';
@@ -16,6 +16,7 @@ import { useDayAsLived } from '../usePlan';
 import { frameOf, heightOf, mostLanesIn, type Grid } from './geometry';
 import { PlanBlock } from './PlanBlock';
 import { RecordBars } from './RecordBars';
+import { useIsDrawn } from './useIsDrawn';
 
 /** By place, so that paging through a timetable that repeats keeps its views. */
 const keyOf = ({ from, left }: Place): string => `${from} ${left}`;
@@ -40,10 +41,7 @@ export const DayColumn = memo(function DayColumn({
   const now = useThisMinute();
   const lived = useDayAsLived(day);
   const column = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) });
-  // The hours that take a scroll to reach are filled in after the first frame.
-  const isWhole = useDeferredValue(true, false);
-  const isDrawn = ({ from, to }: Place): boolean =>
-    isWhole || carrier.scroller.shows(heightOf(from), heightOf(to));
+  const isDrawn = useIsDrawn(carrier.scroller);
   const started = lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : []));
   return (
     <View pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>

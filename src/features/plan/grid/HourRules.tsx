@@ -5,18 +5,22 @@ import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { hourText } from '@/i18n/times';
 import { GUTTER, HOUR_HEIGHT } from './geometry';
+import type { GridScroller } from './gridScroller';
+import { useIsDrawn } from './useIsDrawn';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 /** One view draws two rules, with its top and its bottom. Opening Plan costs by the view. */
 const ODD_HOURS = HOURS.filter((hour) => hour % 2 === 1);
 const LABEL_HEIGHT = 15;
 
-export const HourRules = memo(function HourRules(): ReactNode {
+export const HourRules = memo(function HourRules({ scroller }: { readonly scroller: GridScroller }): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
+  const isDrawn = useIsDrawn(scroller);
+  const isNear = (hour: number): boolean => isDrawn({ from: 60 * hour - 15, to: 60 * hour + 60 });
   return (
     <View aria-hidden pointerEvents="none" style={tw`absolute inset-0 overflow-hidden`}>
-      {ODD_HOURS.map((hour) => (
+      {ODD_HOURS.filter(isNear).map((hour) => (
         <View
           key={hour}
           style={[
@@ -25,7 +29,7 @@ export const HourRules = memo(function HourRules(): ReactNode {
           ]}
         />
       ))}
-      {HOURS.map((hour) => (
+      {HOURS.filter(isNear).map((hour) => (
         <Text
           key={hour}
           variant="tiny"

@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Card } from '@/components/Card';
 import { daysFrom, type Day } from '@/core/days';
@@ -44,18 +44,19 @@ export const WeekGrid = memo(function WeekGrid({
   const app = useApp();
   const { scroller } = carrier;
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * CARD_INSET;
-  const [isMeasured, setIsMeasured] = useState(false);
+  const isMeasured = useRef(false);
 
   const grid = useMemo((): Grid => {
     const days = zoomedDay ? [zoomedDay] : daysFrom(firstDay, 7);
     return { days, columnWidth: (width - GUTTER) / days.length };
   }, [firstDay, zoomedDay, width]);
 
-  useLayoutEffect(() => scroller.focusOnNow(), [scroller, isMeasured]);
+  useLayoutEffect(() => scroller.focusOnNow(), [scroller]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scroller.resize(layout.height);
-    setIsMeasured(true);
+    if (!isMeasured.current) scroller.focusOnNow();
+    isMeasured.current = true;
   }
 
   const drop = useCallback(
@@ -78,7 +79,7 @@ export const WeekGrid = memo(function WeekGrid({
         onScroll={({ nativeEvent }) => scroller.noteOffset(nativeEvent.contentOffset.y)}
         onLayout={measure}
       >
-        <HourRules />
+        <HourRules scroller={scroller} />
         <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
           <EmptyPlaces grid={grid} onTap={onEdit} />
           {grid.days.map((day, column) => (
