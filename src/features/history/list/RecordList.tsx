@@ -1,5 +1,5 @@
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { FlatList, type ListRenderItemInfo, type NativeScrollEvent } from 'react-native';
 import { Loading } from '@/components/Loading';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
@@ -78,9 +78,11 @@ export const RecordList = memo(function RecordList({
     [lines, log],
   );
 
-  /** The list grows as its rows are measured. `onEndReached` would wait until they had run out. */
-  function stayAhead(_width: number, height: number): void {
-    if (height / SHORTEST_LINE > count) setCount(2 * count);
+  /** `onEndReached` would wait until the lines had run out, and a fling would show a blank. */
+  function stayAhead({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    const reach = contentOffset.y + SCREENS_MOUNTED.scrolling * layoutMeasurement.height;
+    if (reach / SHORTEST_LINE > count) setCount(2 * count);
+    setScreens(SCREENS_MOUNTED.scrolling);
   }
 
   const [top] = lines;
@@ -101,11 +103,10 @@ export const RecordList = memo(function RecordList({
       initialNumToRender={LINES_ON_A_SCREEN}
       maxToRenderPerBatch={2 * LINES_ON_A_SCREEN}
       windowSize={screens}
-      onScroll={() => setScreens(SCREENS_MOUNTED.scrolling)}
+      onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
       // With the usual pauses of 50 ms, a fling would outrun the rows.
       scrollEventThrottle={1}
       updateCellsBatchingPeriod={0}
-      onContentSizeChange={stayAhead}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
