@@ -13,7 +13,7 @@ import { t } from '@/i18n/strings';
 import type { Carrier } from '../carry/carrier';
 import type { ItemTime } from '../itemTime';
 import { useDayAsLived } from '../usePlan';
-import { frameOf, heightOf, mostLanesIn, type Grid } from './geometry';
+import { frameOf, mostLanesIn, type Grid } from './geometry';
 import { PlanBlock } from './PlanBlock';
 import { RecordBars } from './RecordBars';
 import { useIsDrawn } from './useIsDrawn';

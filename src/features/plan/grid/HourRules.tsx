@@ -13,7 +13,11 @@ const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
 const ODD_HOURS = HOURS.filter((hour) => hour % 2 === 1);
 const LABEL_HEIGHT = 15;
 
-export const HourRules = memo(function HourRules({ scroller }: { readonly scroller: GridScroller }): ReactNode {
+export const HourRules = memo(function HourRules({
+  scroller,
+}: {
+  readonly scroller: GridScroller;
+}): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
   const isDrawn = useIsDrawn(scroller);
