@@ -1,8 +1,8 @@
 import { groupsOf } from '@/core/groups';
 import { rememberingWeakly } from '@/core/remembering';
-import { DAY, fromIso, lengthOf } from '@/core/time';
+import { DAY, fromIso, lengthOf, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
-import { actualSpan, firstEstimateMs, plannedSpan } from './session';
+import { actualSpan, firstEstimateMs } from './session';
 
 /** A session and those that resumed it. One that was never resumed is a chain by itself. */
 interface Chain {
@@ -51,7 +51,9 @@ const handedOnAmong = rememberingWeakly((records: Records): ReadonlyMap<string, 
   const handedOn = new Map<string, number>();
   const resumers = records.filter(({ continuesId }) => continuesId);
   if (resumers.length === 0) return handedOn;
-  const byId = new Map(records.map((record) => [record.id, record]));
+  const continued = new Set(resumers.map(({ continuesId }) => continuesId));
+  const resumed = records.filter(({ id }) => continued.has(id));
+  const byId = new Map(resumed.map((record) => [record.id, record]));
 
   // Two devices apart can each resume one record. The later then takes over from the earlier.
   for (const takers of groupsOf(resumers, ({ continuesId }) => continuesId ?? '')) {
@@ -69,5 +71,13 @@ const handedOnAmong = rememberingWeakly((records: Records): ReadonlyMap<string, 
  * chain's plan counts once. It goes by the next link alone, and so is the same however much of a
  * long chain is loaded. `records` holds at least a day either side of it.
  */
-export const plannedShareMs = (record: FinishedSession, records: Records): number =>
-  Math.max(0, lengthOf(plannedSpan(record)) - (handedOnAmong(records).get(record.id) ?? 0));
+export function plannedShareMs(
+  record: FinishedSession,
+  records: Records,
+  actual: Span = actualSpan(record),
+): number {
+  const { id, plannedStart, plannedEnd, actualStart } = record;
+  // Reading times is most of what a total costs, and nearly every plan starts with its record.
+  const start = plannedStart === actualStart ? actual.start : fromIso(plannedStart);
+  return Math.max(0, fromIso(plannedEnd) - start - (handedOnAmong(records).get(id) ?? 0));
+}

@@ -75,7 +75,7 @@ export function totalsOfEach<Part extends Span>(
 
   for (const record of records) {
     const actual = actualSpan(record);
-    const plannedMs = record.unplanned ? null : plannedShareMs(record, records);
+    const plannedMs = record.unplanned ? null : plannedShareMs(record, records, actual);
     let index = firstPassing(spans, ({ end }) => end > actual.start);
     for (let bin = bins[index]; bin && bin.span.start < actual.end; bin = bins[++index]) {
       const part = partDuring(bin.span, actual, plannedMs);

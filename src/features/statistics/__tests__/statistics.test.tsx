@@ -33,7 +33,8 @@ test('a tap on the ribbon opens the record, and a cancelled one does not', async
 });
 
 test('a tap on the seeming gap of a category that is left out opens its record', async () => {
-  const { app } = await renderApp('/statistics', { rows });
+  // At the instant of the test before, this would be the second half of a double tap.
+  const { app } = await renderApp('/statistics', { rows, time: '11:00' });
   await act(async () => app.hints.setState({ leftOutIds: [study.id] }));
   await tapThursday(8.5, State.END);
   expect(screen).toHavePathname(`/session/${record.id}`);
