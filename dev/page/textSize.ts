@@ -19,14 +19,20 @@ function propOf<Name extends keyof TextProps>(text: HTMLElement, name: Name): Te
 const overflows = (text: HTMLElement): boolean =>
   text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 1;
 
+/** Each enlarged text's own size, and the words that it was fitted to. */
+const enlarged = new WeakMap<HTMLElement, { fontSize: string; words: string | null }>();
+
 function enlarge(text: HTMLElement, fontScale: number): void {
-  const { fontSize, lineHeight } = text.style;
-  if (fontSize.startsWith('calc') || propOf(text, 'allowFontScaling') === false) return;
+  const before = text.style.fontSize.startsWith('calc') ? enlarged.get(text) : undefined;
+  if (before?.words === text.textContent || propOf(text, 'allowFontScaling') === false) return;
+  const { fontSize } = before ?? text.style;
+  const { lineHeight } = text.style;
+  enlarged.set(text, { fontSize, words: text.textContent });
   const scale = Math.min(fontScale, propOf(text, 'maxFontSizeMultiplier') ?? Infinity);
   const least = propOf(text, 'adjustsFontSizeToFit')
     ? (propOf(text, 'minimumFontScale') ?? 0.5)
     : 1;
-  if (lineHeight) text.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  if (lineHeight && !before) text.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   for (let share = 1; share >= least; share -= SHRINK_STEP) {
     text.style.fontSize = `calc(${fontSize} * ${scale * share})`;
     if (least === 1 || !overflows(text)) return;
@@ -44,5 +50,10 @@ export function followTextSize(): void {
     document
       .querySelectorAll<HTMLElement>('[style*="font-size"]:not(svg *)')
       .forEach((text) => enlarge(text, fontScale)),
-  ).observe(document.body, { subtree: true, childList: true, attributeFilter: ['style'] });
+  ).observe(document.body, {
+    subtree: true,
+    childList: true,
+    characterData: true,
+    attributeFilter: ['style'],
+  });
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/theme/icons';
 import type { ColorName } from '@/theme/palette';
 import { Touchable } from './controls/Touchable';
 import { Icon } from './Icon';
 import { Text } from './text/Text';
+
+/** With less room for the words, as with large text, the control goes under them. */
+const NARROWEST_WORDS = 96;
 
 interface ListRowProps {
   readonly title: string;
@@ -31,10 +34,10 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { tw } = useTheme();
   const isChoice = isSelected !== undefined;
-  const layout = tw.style(
-    'flex-1 flex-row items-center gap-3 px-4 py-2',
-    icon ? 'min-h-16' : 'min-h-14',
-  );
+  const layout = [
+    tw.style('shrink grow flex-row items-center gap-3 px-4 py-2', icon ? 'min-h-16' : 'min-h-14'),
+    { flexBasis: NARROWEST_WORDS * useWindowDimensions().fontScale },
+  ];
   const content = (
     <>
       {isChoice && (
@@ -61,7 +64,7 @@ export function ListRow({
     </>
   );
   return (
-    <View style={tw`flex-row items-center`}>
+    <View style={tw`flex-row flex-wrap items-center justify-end`}>
       {onPress ? (
         <Touchable
           role={isChoice ? 'radio' : 'button'}

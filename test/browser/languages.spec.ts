@@ -44,17 +44,16 @@ const ACCEPTANCE = {
 
 function tour(language, textSize) {
   test(`no screen has English or clipped text at ${textSize * 100}%`, async ({ app, page }) => {
-    test.setTimeout(TOUR.length * 30_000);
+    test.setTimeout(TOUR.length * 10_000);
     const vocabulary = vocabularyOf(dictionaryOf(language));
-    const faults = [];
     await app.setTextSize(textSize);
 
     for (const [name, scene] of TOUR) {
       if (textSize > 1 && needsGrid(scene)) continue;
-      const note = (kind, found) => faults.push(...found.map((each) => `${name}: ${kind} ${each}`));
+      const note = (kind, found) => expect.soft(found, `${kind} in ${name}`).toEqual([]);
       const names = (scene.rows ?? rows).flatMap((row) => row.name ?? []);
       await app.uninstall();
-      await stage(app, scene).catch(({ message }) => note('not reached:', [message]));
+      await test.step(name, () => stage(app, scene));
       await atRest(page);
       const usersWords = [...USER_TEXTS, ...AS_WRITTEN, ...names].join();
       note('untranslated', await foreignWords(page, vocabulary, usersWords));
@@ -64,7 +63,6 @@ function tour(language, textSize) {
         await page.screenshot({ path: `${TOUR_SHOTS}/${language.code}-${textSize}/${name}.png` });
       note('covered', await underBars(page, NOTCH_AND_HOME_BAR));
     }
-    expect(faults).toEqual([]);
   });
 }
 

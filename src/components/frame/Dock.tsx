@@ -52,7 +52,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
       {running && current !== 'index' && <TimerPill session={running} />}
       <View>
         {current !== 'index' && (
-          <ShiftOffer onHeight={setDockOfferHeight} style={tw`bg-page py-2`} />
+          <ShiftOffer isTight onHeight={setDockOfferHeight} style={tw`bg-page py-2`} />
         )}
         <TabBar current={current} onChoose={switchTab} />
       </View>

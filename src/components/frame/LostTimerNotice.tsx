@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { actualSpan, type EndedSession } from '@/domain/sessions/session';
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
-import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 import { dismissLostTimer } from '@/state/lostTimer';
 import { Notice } from '../Notice';
+import { NoticeArea } from './NoticeArea';
 
 /** Stays until it is dismissed, since a sync can come while nobody is looking. */
 export function LostTimerNotice({ session }: { readonly session: EndedSession }): ReactNode {
-  const { tw } = useTheme();
   const app = useApp();
   const local = useLocalClock();
   const { name } = useCategoryLook(session.categoryId);
@@ -25,7 +23,7 @@ export function LostTimerNotice({ session }: { readonly session: EndedSession })
   }
 
   return (
-    <View style={tw`px-4 py-1`}>
+    <NoticeArea>
       {session.state === 'finished' ? (
         <Notice
           tone="action"
@@ -36,6 +34,6 @@ export function LostTimerNotice({ session }: { readonly session: EndedSession })
       ) : (
         <Notice tone="action" text={t('sync.lostTimer.tooShort', { name })} onDismiss={dismiss} />
       )}
-    </View>
+    </NoticeArea>
   );
 }

@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStorageTrouble } from '@/hooks/notices/useStorageTrouble';
 import { useApp } from '@/hooks/useApp';
-import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { Notice } from '../Notice';
+import { NoticeArea } from './NoticeArea';
 
 /** Says so on every screen while a save is failing, or until damage has been acknowledged. */
 export function StorageNotice(): ReactNode {
-  const { tw } = useTheme();
   const { hints, archive, sync } = useApp();
   const trouble = useStorageTrouble();
   if (!trouble) return null;
@@ -21,7 +19,7 @@ export function StorageNotice(): ReactNode {
   }
 
   return (
-    <View style={tw`px-4 py-1`}>
+    <NoticeArea>
       {trouble === 'saving' && <Notice tone="alarm" text={t('trouble.saving')} />}
       {trouble === 'damage' && (
         <Notice
@@ -37,6 +35,6 @@ export function StorageNotice(): ReactNode {
           action={{ label: t('trouble.syncDamage.action'), run: openSync }}
         />
       )}
-    </View>
+    </NoticeArea>
   );
 }

@@ -16,6 +16,8 @@ interface OfferCardProps {
   readonly slot?: Slot | null;
   readonly title: Words;
   readonly detail: Words;
+  /** Caps the size of the words, where the card floats over a screen. */
+  readonly isTight?: boolean;
   /** Where a tap on the words leads. */
   readonly onOpen?: () => void;
   /** The compact buttons that take up the offer. */
@@ -23,7 +25,14 @@ interface OfferCardProps {
 }
 
 /** The shape of every card under the chips: one row, so that it fits above the tab bar. */
-export function OfferCard({ slot, title, detail, onOpen, children }: OfferCardProps): ReactNode {
+export function OfferCard({
+  slot,
+  title,
+  detail,
+  isTight,
+  onOpen,
+  children,
+}: OfferCardProps): ReactNode {
   const { tw } = useTheme();
   const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
   const layout = [
@@ -34,10 +43,12 @@ export function OfferCard({ slot, title, detail, onOpen, children }: OfferCardPr
     <>
       {slot !== undefined && <SlotBadge slot={slot} size={26} />}
       <View style={tw`flex-1`}>
-        <Text variant="row" numberOfLines={slot && children ? 1 : undefined}>
+        <Text variant="row" isTight={isTight} numberOfLines={slot && children ? 1 : undefined}>
           {title}
         </Text>
-        <Text variant="small">{detail}</Text>
+        <Text variant="small" isTight={isTight}>
+          {detail}
+        </Text>
       </View>
       {!children && <Icon name="chevron-forward" size={18} color="soft" />}
     </>

@@ -10,8 +10,13 @@ import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { OfferCard } from './OfferCard';
 
+interface ShiftCardProps {
+  readonly shift: Shift;
+  readonly isTight?: boolean;
+}
+
 /** Offers to move today's plan after a delay. It is a card, so it never stands before a drag. */
-export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
+export function ShiftCard({ shift, isTight }: ShiftCardProps): ReactNode {
   const app = useApp();
   const { cause, item, delayMs, ms } = shift;
   const name = useItemTitle(item);
@@ -23,6 +28,7 @@ export function ShiftCard({ shift }: { readonly shift: Shift }): ReactNode {
 
   return (
     <OfferCard
+      isTight={isTight}
       title={t(cause === 'overrun' ? 'insights.ranInto' : 'insights.startedLate', {
         name,
         duration: delayMs,

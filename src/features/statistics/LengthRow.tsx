@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
 import { Text } from '@/components/text/Text';
 import { useTheme } from '@/hooks/useTheme';
@@ -7,6 +7,9 @@ import { durationText, spokenDuration } from '@/i18n/durations';
 import { shown, type Words } from '@/i18n/phrase';
 import { spokenList } from '@/i18n/strings';
 import type { ColorName } from '@/theme/palette';
+
+/** With less room for the words, as with large text, the length goes under them. */
+const NARROWEST_WORDS = 95;
 
 export interface LengthRowProps {
   readonly title: string;
@@ -27,13 +30,14 @@ export function LengthRow({
   onPress,
 }: LengthRowProps): ReactNode {
   const { tw } = useTheme();
+  const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
   const row = {
     'aria-label': spokenList(title, detail, spokenDuration(lengthMs)),
-    style: tw`min-h-13 flex-row items-center gap-3 px-4 py-2`,
+    style: tw`min-h-13 flex-row flex-wrap content-center items-center justify-end gap-x-3 px-4 py-2`,
     children: (
       <>
         {leading}
-        <View style={tw`flex-1`}>
+        <View style={[tw`shrink grow`, { flexBasis }]}>
           <Text variant="row" color={color}>
             {title}
           </Text>

@@ -11,7 +11,7 @@ export const charts = {
   'rangeSheet.pickFirst': 'Wähle den ersten Tag.',
   'rangeSheet.pickLast': 'Ab {date}. Wähle den letzten Tag.',
 
-  'dayChart.title': 'Tagesverlauf',
+  'dayChart.title': 'Nach Stunden',
   'dayChart.list': 'Tag als Liste',
   'dayChart.lane.planned': 'Plan',
   'dayChart.lane.lived': 'Ist',
