@@ -8,14 +8,17 @@ import { commit, deleteDuplicates } from './commit';
 import { withAllData } from './loadData';
 import { lostTimer } from './lostTimer';
 
+export function endOvertakenTimers(app: App): void {
+  commit(app, overtakenTimers(app.data.getState().sessions.timers.all, app.now()), 'app');
+}
+
 /**
  * Leaves one timer running, and one category of each name and on each ring. The launch does this
  * too, since a kill can come between a pull and its `reconcile`.
  */
 export function reconcileDial(app: App, establishedIds: readonly string[] = []): void {
-  const { categories, sessions } = app.data.getState();
-  commit(app, settledCategories(categories, establishedIds), 'app');
-  commit(app, overtakenTimers(sessions.timers.all, app.now()), 'app');
+  commit(app, settledCategories(app.data.getState().categories, establishedIds), 'app');
+  endOvertakenTimers(app);
   const lost = lostTimer(app);
   if (lost) commit(app, [cutToNow(lost, app.now())], 'app');
 }

@@ -1,4 +1,5 @@
 import { aCategory } from '../rows';
+import { unbroken } from '../unbroken';
 import { expect, test } from './fixtures';
 
 const rows = [aCategory('Work', 1)];
@@ -17,7 +18,7 @@ for (const [name, [path, doubleTap]] of Object.entries(openers)) {
     await app.open(path, { rows });
     await doubleTap(app);
     await expect(page.getByRole('textbox', { name: 'Duration' })).toHaveValue(
-      path === '/' ? '30 m' : '1 h',
+      unbroken(path === '/' ? '30 m' : '1 h'),
     );
   });
 }

@@ -25,7 +25,10 @@ for (const [permission, arrange] of Object.entries(PERMISSIONS)) {
       heard = await listenTo(page);
       await arrange(page);
       await app.open('/', { rows });
+      // Setting a reminder fetches its sound. The clock must not jump past one that is still unset.
+      const reminderSet = page.waitForRequest(/chime/);
       await app.sweep({ by: 5 });
+      await reminderSet;
       await reach(app, '10:09:59', '1 s left');
     });
 

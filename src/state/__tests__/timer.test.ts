@@ -13,6 +13,7 @@ import { unbroken } from '@test/unbroken';
 import { saveCategory } from '../actions/categoryActions';
 import { correctSession, editRecord } from '../actions/recordActions';
 import { runningSession } from '../actions/timerActions';
+import { mergeRows } from '../mergeRows';
 
 const work = aCategory('Work', 1);
 
@@ -111,6 +112,17 @@ test('discarding the later of two merged timers does not revive the earlier', as
   expect(runningSession(device.app)).toBeNull();
   expect(device.data().sessions.finished.all).toMatchObject([
     { actualStart: iso('09:00'), actualEnd: iso('09:20') },
+  ]);
+});
+
+test('stopping a timer that arrived halfway through a pull does not revive the earlier', async () => {
+  const { app, data } = await testDevice({ rows: [work, aRunningSession(work, '09:00', '11:00')] });
+  mergeRows(app, [aRunningSession(work, '09:20', '11:00')], { isFromServer: true });
+  stopSession(app);
+  expect(runningSession(app)).toBeNull();
+  expect(data().sessions.finished.all).toMatchObject([
+    { actualStart: iso('09:00'), actualEnd: iso('09:20') },
+    { actualStart: iso('09:20'), actualEnd: iso('10:00') },
   ]);
 });
 

@@ -5,6 +5,7 @@ import { outcomeOf, type SessionEvent, type SessionOutcome } from '@/domain/sess
 import type { App } from '../app';
 import { commit } from '../commit';
 import { clockWatchOf } from '../following/watchClock';
+import { endOvertakenTimers } from '../reconcile';
 
 const CAUSES: Record<SessionEvent['type'], Cause> = {
   start: 'hand',
@@ -35,6 +36,8 @@ export function sendToTimer(app: App, event: SessionEvent): SessionOutcome {
     previous: session ? recordBefore(app, session) : undefined,
   });
   if (outcome.type === 'changed') {
+    // Halfway through a pull two timers can run, and stopping the later would show the earlier.
+    endOvertakenTimers(app);
     const rows = [outcome.running, outcome.ended].filter((row) => row !== undefined);
     commit(app, rows, CAUSES[event.type]);
     if (!app.hints.getState().hasSwept) app.hints.setState({ hasSwept: true });
