@@ -28,7 +28,7 @@ const ACCEPTANCE = {
     empty: 'Noch keine Einträge – starte auf dem Zifferblatt.',
     left: 'noch 1 h 30 min',
     tooShort: 'Unter 3 Minuten – nicht erfasst',
-    over: '+2 min länger',
+    over: '2 min drüber',
     record: /12\smin.*geplant 10\smin/,
     typed: ['1 Std', 'noch 1 h'],
   },
