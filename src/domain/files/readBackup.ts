@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { accepted, refused, type Outcome } from '@/core/outcome';
-import { ROWS_PER_STEP, type Steps } from '@/core/steps';
+import type { Steps } from '@/core/steps';
 import type { IsoTime } from '@/core/time';
 import { CheckedRows } from '../checkRows';
 import { isoTimeSchema, type Envelope } from '../envelope';
@@ -25,6 +25,9 @@ export interface Backup {
 
 const versionSchema = z.object({ sweephandBackup: z.int().check(z.gte(1)) });
 const headSchema = z.object({ madeAt: isoTimeSchema, rowCount: z.int().check(z.gte(0)) });
+
+/** Fewer than other work takes, since each is parsed and checked. */
+const LINES_PER_STEP = 200;
 
 /** Far deeper than any row. One that `JSON.stringify` chokes on would hold back every write. */
 const MAX_DEPTH = 32;
@@ -70,7 +73,7 @@ export function* readBackup(text: string): Steps<Outcome<Backup, BackupProblem>>
   let foundCount = 0;
   for (let number = 2; position < text.length; number++) {
     if (number - 1 > MAX_FILE_ROWS) return refused('tooManyRows');
-    if ((number - 2) % ROWS_PER_STEP === 0) yield position / text.length;
+    if ((number - 2) % LINES_PER_STEP === 0) yield position / text.length;
     const line = nextLine();
     if (!line) continue;
     foundCount++;
