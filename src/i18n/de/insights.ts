@@ -1,8 +1,8 @@
 export const insights = {
   'insights.usually': '{name}: statt {planned, length} meist {likely, length}',
-  'insights.runsInto': 'Nimmt {duration, length} von {name}',
+  'insights.runsInto': '{duration, length} weniger für {name}',
   'insights.runsThrough': 'Lässt keine Zeit für {name}',
-  'insights.ranInto': 'Das nahm {duration, length} von {name}',
+  'insights.ranInto': 'Dadurch {duration, length} weniger für {name}',
   'insights.startLate': 'Nachholen',
   'insights.startedLate': '{name} begann {duration, length} später',
   'insights.shift.question': 'Den Rest des Tages um {duration, length} verschieben?',

@@ -62,7 +62,7 @@ export const plan = {
   'series.ends': '{name} endet am {date}',
   'series.several.title.one': '{name} und 1 weiterer',
   'series.several.title.other': '{name} und {count, number} weitere',
-  'series.several.ending': 'Enden bis zum {date}',
+  'series.several.ending': 'Enden spätestens am {date}',
   'series.several.letEnd': 'Enden lassen',
   'series.several.hint': 'Wähle, welche 12 Wochen weiterlaufen sollen.',
   'series.kept': 'Zuletzt begann dieser Termin um {time} und dauerte {duration, length}.',

@@ -60,7 +60,7 @@ export const plan = {
   'series.ends': '{name} termina el {date}',
   'series.several.title.one': '{name} y 1 más',
   'series.several.title.other': '{name} y {count, number} más',
-  'series.several.ending': 'Acaban como tarde el {date}',
+  'series.several.ending': 'Acaban a más tardar el {date}',
   'series.several.letEnd': 'Dejar que acaben',
   'series.several.hint': 'Elige cuáles repetir 12 semanas más.',
   'series.kept': 'Últimamente empieza hacia las {time} y dura {duration, length}.',
@@ -100,9 +100,9 @@ export const plan = {
   'plan.alreadyCopied': 'Las actividades de la semana anterior ya están aquí',
 
   'plan.startNow': 'Iniciar ya',
-  'plan.switch.title': '¿Detener antes {name}?',
+  'plan.switch.title': '¿Detener {name} primero?',
   'plan.switch.recorded': 'Se registrará el tiempo que lleva: {duration, length}.',
   'plan.switch.tooShort': 'Lleva menos de 3 minutos, así que no se registrará.',
-  'plan.switch.byHand': 'Detén antes este temporizador',
+  'plan.switch.byHand': 'Primero detén este temporizador',
   'plan.switch.confirm': 'Detener e iniciar',
 };

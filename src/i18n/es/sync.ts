@@ -113,7 +113,7 @@ export const sync = {
     'El servidor es el equipo que pasa los registros entre tus dispositivos. Guarda los nombres y las notas cifrados, pero puede leerlos al sincronizar, así que usa uno de confianza.',
   'sync.address.field': 'Dirección del servidor',
   'sync.address.none': 'Sin configurar',
-  'sync.address.hint': 'Pídesela a quien administre tu servidor.',
+  'sync.address.hint': 'Pide la dirección a quien lo administre.',
   'sync.address.rule': 'Solo HTTPS',
   'sync.address.example': 'https://sync.example.com',
   'sync.address.useSuggested': 'Usar el servidor estándar',

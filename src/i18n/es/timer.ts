@@ -21,7 +21,7 @@ export const timer = {
   'timer.discard.title': '¿Descartar esta sesión?',
   'timer.discard.text': 'No se registrará {name} ({duration, length}).',
   'timer.discard.textNoLength': 'No se registrará {name}.',
-  'timer.discard.keep': 'Continuar',
+  'timer.discard.keep': 'Seguir contando',
   'timer.forgotten': '¿Olvidaste detenerlo?',
   'timer.finishAtPlan': 'Terminé a la hora prevista',
   'timer.wasToEnd': 'Fin previsto: {time}.',

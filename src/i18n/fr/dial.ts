@@ -33,7 +33,7 @@ export const dial = {
   'dial.today.recordsNone': 'Rien pour l’instant. Démarrez depuis le cadran.',
 
   'starters.title': 'Nommez vos couleurs',
-  'starters.hint': 'Touchez pour modifier. Rien n’est enregistré.',
+  'starters.hint': 'Touchez pour modifier, puis validez.',
   'starters.needed': 'Touchez «\u00a0Valider\u00a0» avant de glisser.',
   'starters.name': 'Nom de la couleur {slot, number}',
   'starters.work': 'Travail',

@@ -14,8 +14,8 @@ export const plan = {
   'plan.started': 'Commencé',
   'plan.startedSpoken': '{item}, commencé',
   'plan.lived.kept': 'Respecté',
-  'plan.lived.late': 'En retard',
-  'plan.lived.skipped': 'Manqué',
+  'plan.lived.late': 'Début tardif',
+  'plan.lived.skipped': 'Non fait',
   'plan.lived.since': 'depuis {time}',
   'plan.lived.instead': '{name} {times}',
 
@@ -65,7 +65,7 @@ export const plan = {
   'series.several.ending': 'Prennent fin d’ici le {date}',
   'series.several.letEnd': 'Laisser finir',
   'series.several.hint': 'Choisissez ceux à prolonger de 12 semaines.',
-  'series.kept': 'Ces derniers temps, il commence à {time} et dure {duration, length}.',
+  'series.kept': 'Ces derniers temps, ce créneau commence à {time} et dure {duration, length}.',
   'series.kept.accept': 'Le prévoir ainsi',
 
   'travel.title': 'Nouveau fuseau',

@@ -22,7 +22,7 @@ export const statistics = {
   'ribbon.title': 'Sept jours',
   'ribbon.summary': 'Temps enregistré par jour. {days}',
   'ribbon.nothing': 'rien',
-  'ribbon.hint': 'Touchez un bloc pour l’ouvrir, ou un vide passé pour le combler.',
+  'ribbon.hint': 'Touchez un bloc pour l’ouvrir, ou une plage vide pour la remplir.',
   'ribbon.showPlan': 'Voir le planning',
   'ribbon.showList': 'Afficher en liste',
   'ribbon.listedDay': 'Jour à afficher',
@@ -32,8 +32,8 @@ export const statistics = {
 
   'planReview.title': 'Par rapport au planning',
   'planReview.kept': 'Respectés',
-  'planReview.late': 'En retard',
-  'planReview.skipped': 'Manqués',
+  'planReview.late': 'Début tardif',
+  'planReview.skipped': 'Non faits',
   'planReview.scheduled': 'Au planning',
   'planReview.outside': 'Hors planning',
 

@@ -21,7 +21,7 @@ export const timer = {
   'timer.discard.title': 'Abandonner cette session\u00a0?',
   'timer.discard.text': 'La session {name} ({duration, length}) ne sera pas enregistrée.',
   'timer.discard.textNoLength': 'La session {name} ne sera pas enregistrée.',
-  'timer.discard.keep': 'Continuer',
+  'timer.discard.keep': 'Laisser tourner',
   'timer.forgotten': 'Minuteur oublié\u00a0?',
   'timer.finishAtPlan': 'Terminé à l’heure prévue',
   'timer.wasToEnd': 'Fin prévue\u00a0: {time}.',

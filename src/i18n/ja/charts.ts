@@ -17,7 +17,7 @@ export const charts = {
   'dayChart.lane.lived': '実績',
   'dayChart.inPlan': '週間プランでは{duration, length}',
   'dayChart.noPlan': '週間プランに予定なし',
-  'dayChart.hint': 'ブロックをタップすると時刻を表示します。',
+  'dayChart.hint': 'ブロックをタップで時刻を表示します。',
   'dayChart.summary': '時間別の1日。週間プランは{planned, length}、記録は{actual, length}です。',
 
   'trend.title.day': '日別',

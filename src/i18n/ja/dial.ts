@@ -14,7 +14,7 @@ export const dial = {
   'dial.emptySlotSpoken': 'カラー{slot, number}にカテゴリを追加',
   'dial.startCategory': '{name}を開始',
   'dial.changeRing': 'このリングのカテゴリを変更',
-  'dial.ringChoice': 'このリングのカテゴリを選んでください。',
+  'dial.ringChoice': 'このリングのカテゴリを選びます。',
   'dial.ringNoChoice': 'この色にカテゴリを追加すると、ここで切り替えられます。',
   'dial.editCategories': 'カテゴリを編集',
   'dial.startAny': '開始…',

@@ -3,7 +3,7 @@ export const history = {
   'history.toDial': 'ダイヤルへ',
   'history.add': '過去のセッションを追加',
   'history.jump': '日付へ移動',
-  'history.upTo': '{date}まで',
+  'history.upTo': '〜{date}',
   'history.emptyDay': 'この日の記録はありません。',
   'history.noMatchThatDay': 'この日に該当する記録はありません。',
   'history.search': '検索と絞り込み',

@@ -24,7 +24,7 @@ export const history = {
   'history.carriedAllDay': '{name}, o dia todo',
   'history.gap': '{duration, length} sem registro',
   'history.gapHint': 'Adiciona uma sessão neste intervalo',
-  'history.overlapMark': 'Coincide com outro',
+  'history.overlapMark': 'Conflita com outro',
   'history.deleted': 'Você excluiu {duration, length} de {name}',
   'history.deletedSeveral.one': '{count, number} registro excluído',
   'history.deletedSeveral.other': '{count, number} registros excluídos',

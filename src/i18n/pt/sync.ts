@@ -113,7 +113,7 @@ export const sync = {
     'O servidor é o computador que passa os registros entre seus aparelhos. Ele guarda nomes e notas criptografados, mas pode lê-los ao sincronizar, então use um de confiança.',
   'sync.address.field': 'Endereço do servidor',
   'sync.address.none': 'Não definido',
-  'sync.address.hint': 'Peça a quem administra seu servidor.',
+  'sync.address.hint': 'Peça o endereço a quem o administra.',
   'sync.address.rule': 'Somente HTTPS',
   'sync.address.example': 'https://sync.example.com',
   'sync.address.useSuggested': 'Usar o servidor padrão',

@@ -21,7 +21,7 @@ export const timer = {
   'timer.discard.title': 'Descartar esta sessão?',
   'timer.discard.text': 'A sessão de {name} ({duration, length}) não será registrada.',
   'timer.discard.textNoLength': 'A sessão de {name} não será registrada.',
-  'timer.discard.keep': 'Continuar',
+  'timer.discard.keep': 'Seguir contando',
   'timer.forgotten': 'Esqueceu de parar?',
   'timer.finishAtPlan': 'Terminei na hora prevista',
   'timer.wasToEnd': 'Fim previsto: {time}.',

@@ -38,7 +38,7 @@ export const common = {
   'duration.typed.minutes': '分|分钟|m|min',
   'duration.typed.and': '零|又',
   'duration.typed.half': '半',
-  'countdown.left': '剩余{duration, length}',
+  'countdown.left': '剩{duration, length}',
   'countdown.over': '超时{duration, length}',
   'countdown.due': '时间到',
 

@@ -3,7 +3,7 @@ export const history = {
   'history.toDial': '前往表盘',
   'history.add': '补记一段时间',
   'history.jump': '跳转到日期',
-  'history.upTo': '截至{date}',
+  'history.upTo': '至{date}',
   'history.emptyDay': '这一天没有记录。',
   'history.noMatchThatDay': '这一天没有匹配的记录。',
   'history.search': '搜索和筛选',

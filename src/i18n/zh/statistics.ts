@@ -32,7 +32,7 @@ export const statistics = {
 
   'planReview.title': '对照周计划',
   'planReview.kept': '按时',
-  'planReview.late': '推迟开始',
+  'planReview.late': '较晚开始',
   'planReview.skipped': '未执行',
   'planReview.scheduled': '周计划总时长',
   'planReview.outside': '计划之外',
