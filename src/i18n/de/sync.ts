@@ -111,7 +111,7 @@ export const sync = {
   'sync.server.title': 'Server',
   'sync.server.about':
     'Der Server ist der Computer, der Einträge zwischen deinen Geräten überträgt. Er speichert Namen und Notizen verschlüsselt, kann sie beim Abgleich aber lesen. Nutze also einen, dem du vertraust.',
-  'sync.address.field': 'Server-Adresse',
+  'sync.address.field': 'Adresse des Servers',
   'sync.address.none': 'Nicht festgelegt',
   'sync.address.hint': 'Die Adresse nennt dir der Betreiber des Servers.',
   'sync.address.rule': 'Nur HTTPS',
