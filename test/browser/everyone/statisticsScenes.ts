@@ -7,7 +7,7 @@ import type { Scene } from './scenes';
 const flip = (name: string) => (app: AppDriver) => app.control('switch', name).click();
 
 /** Each with a record, ten to a day from Sunday to Thursday. */
-export const fiftyCategories = Array.from({ length: 50 }, (_, index) => {
+const fiftyCategories = Array.from({ length: 50 }, (_, index) => {
   const category = aCategory(`Client ${index + 1}`, SLOTS[index % 5], {
     isActiveInSlot: index < 5,
   });
