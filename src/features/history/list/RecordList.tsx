@@ -101,7 +101,6 @@ export const RecordList = memo(function RecordList({
       }
       ListFooterComponent={firstDay ? <Loading /> : null}
       initialNumToRender={LINES_ON_A_SCREEN}
-      maxToRenderPerBatch={2 * LINES_ON_A_SCREEN}
       windowSize={screens}
       onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
       // With the usual pauses of 50 ms, a fling would outrun the rows.
