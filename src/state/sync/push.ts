@@ -12,11 +12,13 @@ function nextBatch({ archive, link, status }: SyncDevice, size: number): Envelop
   // Sent before the join is complete, this device's categories would take the others' rings.
   const heldKind = link.getState().joining && 'category';
   const batch: Envelope[] = [];
+  // Deletions go last: a phone lost after deleting a duplicate, with its twin unsent, leaves neither.
+  const deletions: Envelope[] = [];
   for (const row of archive.pendingRows()) {
-    if (row.kind !== heldKind && !refusedRows.has(row)) batch.push(row);
+    if (row.kind !== heldKind && !refusedRows.has(row)) (row.deleted ? deletions : batch).push(row);
     if (batch.length === size) break;
   }
-  return batch;
+  return [...batch, ...deletions.slice(0, size - batch.length)];
 }
 
 const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | undefined =>
