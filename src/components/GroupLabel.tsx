@@ -13,9 +13,14 @@ interface GroupLabelProps {
 export function GroupLabel({ title, leading, trailing }: GroupLabelProps): ReactNode {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row items-center gap-2 px-1 pb-2 pt-5`}>
+    <View
+      style={tw.style(
+        'flex-row items-center gap-2 px-1 pb-2 pt-5',
+        Boolean(trailing) && 'flex-wrap justify-end',
+      )}
+    >
       {leading}
-      <Text variant="label" role="heading" aria-level={2} style={tw`flex-1`}>
+      <Text variant="label" role="heading" aria-level={2} style={tw`shrink grow`}>
         {title}
       </Text>
       {trailing}

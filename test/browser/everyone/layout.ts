@@ -30,6 +30,8 @@ export const clippings = (page: Page, userTexts: string[]) =>
         { overflow: 'overflowX', from: 'left', to: 'right' },
         { overflow: 'overflowY', from: 'top', to: 'bottom' },
       ] as const;
+      // Japanese and Chinese put no space between their own words and a user's name.
+      const WORD = /[\u3000-\u9fff\uff00-\uffef]+|[^\s\p{Cf}\u3000-\u9fff\uff00-\uffef]+/gu;
       const isShown = (element: Element) =>
         element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
         !element.closest('[aria-hidden=true] [role=main], [data-testid=plan-grid]');
@@ -64,7 +66,7 @@ export const clippings = (page: Page, userTexts: string[]) =>
           ? text
           : (mayBeShortened.find((each) => text.includes(each)) ?? '');
         const usersFrom = text.indexOf(usersPart);
-        const lost = [...text.matchAll(/[^\s\p{Cf}]+/gu)].filter(({ 0: word, index }) => {
+        const lost = [...text.matchAll(WORD)].filter(({ 0: word, index }) => {
           const range = new Range();
           range.setStart(node, index);
           range.setEnd(node, index + word.length);
