@@ -15,9 +15,12 @@ export const by =
     world.now += SECOND;
     world.setClocks();
     const before = phone.app.archive.rows();
+    // Only the latest timer is on screen. If its buttons end an earlier one, the app did that.
+    const unseen = gesture === 'undo' ? [] : phone.device.data().sessions.timers.all.slice(0, -1);
     const result = act(world, phone);
     if (typeof result === 'function') phone.undo = () => result();
-    phone.promise(world.diary.write(before, phone.app.archive.rows(), gesture, world.now));
+    const after = phone.app.archive.rows().filter(({ id }) => !unseen.some((one) => one.id === id));
+    phone.promise(world.diary.write(before, after, gesture, world.now));
   };
 
 export function withOneOf<Item>(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { spanOfDays } from '@/core/calendar';
-import { fromIso } from '@/core/time';
+import { fromIso, MINUTE } from '@/core/time';
 import { dataOf } from '@test/dataOf';
 import { anyMorning, PLAN_CATEGORIES } from '@test/planArbitraries';
 import { aCategory, aPlanItem, aRecord, aRunningSession, at } from '@test/rows';
