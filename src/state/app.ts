@@ -33,6 +33,8 @@ interface Hints {
   readonly shiftAnsweredFor?: string;
   /** The timer that one from another device has ended, until the user has heard of that. */
   readonly lostTimerId?: string;
+  /** When this device learnt of that. The record ends no later. */
+  readonly timerLostAt?: Instant;
   readonly clockWatch?: ClockWatch;
   /** The zone last seen, and whether the offer that came with it is still open. */
   readonly travel?: DeviceZones & { readonly isUnanswered: boolean };

@@ -20,7 +20,9 @@ export function reconcileDial(app: App, establishedIds: readonly string[] = []):
   commit(app, settledCategories(app.data.getState().categories, establishedIds), 'app');
   endOvertakenTimers(app);
   const lost = lostTimer(app);
-  if (lost) commit(app, [cutToNow(lost, app.now())], 'app');
+  // Not the present time, or a clock that is set back later would cut the record again.
+  const { timerLostAt } = app.hints.getState();
+  if (lost && timerLostAt !== undefined) commit(app, [cutToNow(lost, timerLostAt)], 'app');
 }
 
 const duplicatesIn = ({ categories, sessions, plan }: UserData): Duplicate[] =>

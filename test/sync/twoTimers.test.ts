@@ -69,6 +69,17 @@ describe.each(['A', 'B'] as const)('of two timers started apart, with %s back fi
     expect(lostTimer(a.app)).toBe(recordsOn(a)[0]);
   });
 
+  test('the record of the earlier keeps its length when the clock is later set back', async () => {
+    const { a, b, meet } = await apart();
+    start(a, '09:00');
+    start(b, '09:20', study);
+    a.setTime('09:30');
+    await meet();
+    a.setTime('09:01');
+    await meet();
+    expect(recordsOn(a)).toMatchObject([{ actualStart: iso('09:00'), actualEnd: iso('09:20') }]);
+  });
+
   test.each([
     ['09:02', '09:12'],
     ['2028-01-07T08:00Z', '2028-01-07T08:30Z'],
