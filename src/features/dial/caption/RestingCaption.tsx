@@ -48,7 +48,7 @@ export function RestingCaption(): ReactNode {
       </Text>
       {(day !== '' || !hasSwept) && (
         <Text variant="small" isTight style={tw`text-center`}>
-          {day || t('dial.hint')}
+          {hasSwept || duration > 0 ? day : t('dial.hint')}
         </Text>
       )}
     </>
