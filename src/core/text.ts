@@ -1,6 +1,10 @@
 /** A surrogate pair, such as a simple emoji, counts once. */
 export const countCodePoints = (text: string): number => [...text].length;
 
+/** Chinese and Japanese characters are twice as wide as a digit. */
+export const widthInDigits = (text: string): number =>
+  text.length + (text.match(/[\u3000-\u9fff]/g)?.length ?? 0);
+
 /** The same order on every device, whatever its language. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 

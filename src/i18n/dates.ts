@@ -45,7 +45,7 @@ export const weekdayLetter = (weekday: Weekday): string => weekdayLetterText(aDa
 
 /** "Thursday 7". The order is the table's, since Intl gives an American "7 Thursday". */
 export const weekdayAndNumberText = (day: Day, nameOf = weekdayText): string =>
-  t('date.weekdayAndNumber', { weekday: nameOf(day), number: dayNumberText(day) });
+  capitalised(t('date.weekdayAndNumber', { weekday: nameOf(day), number: dayNumberText(day) }));
 
 const DATE = { day: 'numeric', month: 'long' } as const;
 const withoutYear = dayStyle(DATE);

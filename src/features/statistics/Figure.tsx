@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { clamp } from '@/core/numbers';
+import { widthInDigits } from '@/core/text';
 import { useTheme } from '@/hooks/useTheme';
 import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
@@ -22,7 +23,7 @@ export function Figure({ label, value, remark, testID }: FigureProps): ReactNode
   const { tw } = useTheme();
   // A year's "3788 h 18 m" stays on one line.
   const room = useWindowDimensions().width / 2 - AROUND_FIGURE;
-  const fitting = Math.floor(room / SIZE.perCharacter / shown(value).length);
+  const fitting = Math.floor(room / SIZE.perCharacter / widthInDigits(shown(value)));
   return (
     <View
       accessible

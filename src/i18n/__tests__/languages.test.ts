@@ -38,6 +38,11 @@ test('only the table in use is loaded, and only once', () => {
   expect(LANGUAGES.flatMap(({ code, table }) => table.mock.calls.map(() => code))).toEqual(['ja']);
 });
 
+test('the dial’s title has a capital in French too', () => {
+  setLanguage(undefined, deviceIn('fr-FR'));
+  expect(weekdayAndNumberText(TODAY)).toBe('Jeudi 7');
+});
+
 test('an American sees the month first', () => {
   setLanguage(undefined, deviceIn('en-US'));
   expect([

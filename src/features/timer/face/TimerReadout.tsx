@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
+import { widthInDigits } from '@/core/text';
 import { fromIso } from '@/core/time';
 import type { RunningSession } from '@/domain/rows';
 import { countdownOf, lastSecondsOf } from '@/domain/sessions/session';
@@ -37,7 +38,7 @@ export function TimerReadout({ session, faceSize }: TimerReadoutProps): ReactNod
   );
   const words = seconds ? secondsWords(seconds) : countdownWords(countdown);
   const text = shown(words);
-  const fontSize = faceSize * Math.min(TYPE.largest, TYPE.room / text.length);
+  const fontSize = faceSize * Math.min(TYPE.largest, TYPE.room / widthInDigits(text));
   const isInColour = countdown.isOver && fontSize >= SMALLEST_IN_COLOUR;
   const soFar = t('timer.soFar', { duration: countdown.elapsedMs });
   return (
