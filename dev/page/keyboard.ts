@@ -8,6 +8,13 @@ function pressChoiceOnSpace(event: KeyboardEvent): void {
   if (!repeat) target.click();
 }
 
+/** Gesture Handler takes a key for a finger, so Enter held on a plan item would be a long press. */
+function keepKeyFromGrid(event: KeyboardEvent): void {
+  const { key, target } = event;
+  const isInGrid = target instanceof HTMLElement && target.closest('[data-testid=plan-grid]');
+  if (isInGrid && (key === 'Enter' || key === ' ')) event.stopPropagation();
+}
+
 /** A browser takes a control for visible while it lies under the floating tab bar. */
 function uncoverFocus({ target }: FocusEvent): void {
   if (!(target instanceof HTMLElement) || !target.matches(':focus-visible')) return;
@@ -19,5 +26,6 @@ function uncoverFocus({ target }: FocusEvent): void {
 /** Makes an app that was built for fingers work as people expect with a keyboard. */
 export function supportKeyboard(): void {
   document.addEventListener('keydown', pressChoiceOnSpace, { capture: true });
+  document.addEventListener('keydown', keepKeyFromGrid, { capture: true });
   document.addEventListener('focusin', uncoverFocus);
 }

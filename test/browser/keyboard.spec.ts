@@ -156,6 +156,14 @@ test.describe('by keyboard alone', () => {
     await expect(app.button('Turn on sync')).toBeVisible();
   });
 
+  for (const key of ['Enter', 'Space']) {
+    test(`a slow press of ${key} on a plan item opens that item`, async ({ app }) => {
+      await app.open('/plan', { rows: [work, aPlanItem(work, '11:00', 60)] });
+      await app.button(/Thursday 11:00/).press(key, { delay: PACE_MS });
+      await expect(app.text('Edit plan item')).toBeVisible();
+    });
+  }
+
   test('two quick presses are not taken for a double tap', async ({ app }) => {
     await app.open('/', { rows: [work] });
     for (const name of ['Start Work', 'Start', /^Extend/]) await app.button(name).press('Enter');
