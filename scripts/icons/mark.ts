@@ -1,4 +1,5 @@
 /** The app's mark as SVG, centred on the origin: a dial with four hours swept by its hand. */
+import { pointAt, type Point } from '@/domain/dial/geometry';
 
 export interface MarkColors {
   readonly track: string;
@@ -18,20 +19,15 @@ const KNOB_RIM = 24;
 /** The knob is the part farthest from the centre. */
 export const MARK_RADIUS = RING + KNOB;
 
-function onDial(degrees: number, radius: number): { x: number; y: number } {
-  const radians = (degrees * Math.PI) / 180;
-  return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
-}
-
 function sweptPath(radius: number): string {
-  const end = onDial(SWEEP_DEGREES, radius);
+  const end = pointAt(radius, SWEEP_DEGREES);
   return `M 0 ${-radius} A ${radius} ${radius} 0 0 1 ${end.x} ${end.y}`;
 }
 
-const TIP = onDial(SWEEP_DEGREES, RING);
+const TIP = pointAt(RING, SWEEP_DEGREES);
 const CENTRE = { x: 0, y: 0 };
 
-const disc = ({ x, y }: typeof CENTRE, radius: number, fill: string): string =>
+const disc = ({ x, y }: Point, radius: number, fill: string): string =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}"/>`;
 
 const hand = (color: string, width: number): string => `
@@ -52,7 +48,7 @@ export const colorMark = (colors: MarkColors): string => `
     <feDropShadow dy="10" stdDeviation="12" flood-opacity="0.28"/>
   </filter>
   <circle r="${RING}" fill="none" stroke="${colors.track}" stroke-width="${RING_WIDTH}"/>
-  ${UNSWEPT_HOURS.map((hour) => disc(onDial(hour * 30, RING), hour % 3 ? 13 : 21, colors.hours)).join('')}
+  ${UNSWEPT_HOURS.map((hour) => disc(pointAt(RING, hour * 30), hour % 3 ? 13 : 21, colors.hours)).join('')}
   <path d="${sweptPath(RING)} L 0 0 Z" fill="url(#wake)"/>
   <path d="${sweptPath(RING)}" fill="none" stroke="url(#arc)" stroke-width="${RING_WIDTH}"/>
   <g filter="url(#lift)">${hand(colors.hand, 40)}</g>
