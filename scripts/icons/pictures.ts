@@ -48,16 +48,16 @@ const markIn = (scheme: Scheme): string => colorMark(MARK_COLORS[scheme]);
 /** A launcher shows the middle 72 of an adaptive icon's 108 units. */
 const ADAPTIVE_FILL = 0.78 * (72 / 108);
 
-const STUDY = slotColorIn('light', 2);
+const BADGE = slotColorIn('light', 2);
 
-/** What Android's widget picker shows of the Home Screen widget. */
+/** What Android's widget picker shows of the widget. It has no words, so it suits every language. */
 const WIDGET_PREVIEW = `
   <svg viewBox="0 0 240 88" font-family="Roboto, sans-serif" font-weight="bold">
     <rect width="240" height="88" rx="16" fill="${light.card}"/>
-    <circle cx="34" cy="44" r="18" fill="${STUDY.fill}"/>
-    <text x="34" y="50.5" font-size="18" text-anchor="middle" fill="${STUDY.onFill}">2</text>
-    <text x="64" y="36" font-size="15" fill="${light.soft}">Study</text>
-    <text x="64" y="62" font-size="21" fill="${light.ink}">ends 15:40</text>
+    <circle cx="34" cy="44" r="18" fill="${BADGE.fill}"/>
+    <text x="34" y="50.5" font-size="18" text-anchor="middle" fill="${BADGE.onFill}">2</text>
+    <rect x="64" y="25" width="88" height="11" rx="5.5" fill="${light.line}"/>
+    <text x="64" y="62" font-size="21" fill="${light.ink}">15:40</text>
   </svg>`;
 
 /** By file name under `assets/`. */

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { AndroidConfig } from 'expo/config-plugins';
 import { AUDIBLE_SOUNDS } from '@/domain/sounds';
 import { WIDGET_NAME } from '../../targets/names';
-import { assertHolds, type Checks } from './checks';
+import { assertEveryLanguage, assertHolds, type Checks } from './checks';
 
 /** Libraries add these when Gradle merges their manifests, unless ours removes them by name. */
 const UNWANTED = [
@@ -18,6 +18,8 @@ const UNWANTED = [
   'USE_FINGERPRINT',
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+const WIDGET_PROVIDER = `xml/widgetprovider_${WIDGET_NAME.toLowerCase()}`;
 
 export async function androidChecks(project: string): Promise<Checks> {
   const main = join(project, 'app/src/main');
@@ -71,10 +73,13 @@ export async function androidChecks(project: string): Promise<Checks> {
     'lays out left to right in every language': () =>
       assert.match(read('res/values/strings.xml'), /"ExpoLocalization_supportsRTL"[^>]*>false</),
 
-    "names the widget in the phone's language": () => {
+    'names and describes the widget in every language': () => {
       const description = `widget_${WIDGET_NAME.toLowerCase()}_description`;
       assertHolds(read('AndroidManifest.xml'), ['android:label="@string/widget_label"']);
-      for (const folder of ['values', 'values-b+de', 'values-b+zh+Hans'])
+      assertHolds(read(`res/${WIDGET_PROVIDER}.xml`), [`@string/${description}`]);
+      const translated = readdirSync(join(main, 'res')).filter((name) => name.includes('-b+'));
+      assertEveryLanguage(['en', ...translated.map((name) => name.split('+').slice(1).join('-'))]);
+      for (const folder of ['values', ...translated])
         assertHolds(read(`res/${folder}/strings.xml`), ['"widget_label">', `"${description}">`]);
     },
 
@@ -96,14 +101,13 @@ export async function androidChecks(project: string): Promise<Checks> {
     },
 
     'provides the Home Screen widget, redrawn every half hour': () => {
-      const provider = `xml/widgetprovider_${WIDGET_NAME.toLowerCase()}`;
       assert.deepEqual(
         application.receiver?.map(({ $ }) => $['android:name']),
         [`.widget.${WIDGET_NAME}`],
       );
-      assertHolds(read('AndroidManifest.xml'), ['APPWIDGET_UPDATE', `@${provider}`]);
+      assertHolds(read('AndroidManifest.xml'), ['APPWIDGET_UPDATE', `@${WIDGET_PROVIDER}`]);
       assertHolds(read(`java/app/sweephand/widget/${WIDGET_NAME}.java`), ['RNWidgetProvider']);
-      assertHolds(read(`res/${provider}.xml`), ['updatePeriodMillis="1800000"']);
+      assertHolds(read(`res/${WIDGET_PROVIDER}.xml`), ['updatePeriodMillis="1800000"']);
     },
   };
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { LANGUAGES } from '@/i18n/languages';
 
 /** Each claim with the function that throws unless it is true. */
 export type Checks = Readonly<Record<string, () => void>>;
@@ -21,3 +22,10 @@ export function assertHolds(whole: string | readonly string[], parts: readonly s
   const missing = parts.filter((part) => !whole.includes(part));
   assert.ok(missing.length === 0, `Missing: ${missing.join(', ')}`);
 }
+
+/** Takes tags such as "de" and "pt-BR". */
+export const assertEveryLanguage = (tags: readonly string[]): void =>
+  assertHolds(
+    tags.map((tag) => new Intl.Locale(tag).language),
+    LANGUAGES.map(({ code }) => code),
+  );

@@ -1,14 +1,20 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
+import { z } from 'zod';
 import { AUDIBLE_SOUNDS } from '@/domain/sounds';
 import { WIDGET_NAME } from '../../targets/names';
-import { assertHolds, type Checks } from './checks';
+import { assertEveryLanguage, assertHolds, type Checks } from './checks';
 
 const APP_GROUP = 'group.app.sweephand';
 const IN_APP_GROUP = { 'com.apple.security.application-groups': [APP_GROUP] };
 const SOUND_FILES = AUDIBLE_SOUNDS.map((sound) => `${sound}.wav`);
+const NETWORK_PURPOSE = 'NSLocalNetworkUsageDescription';
+
+const translationSchema = z.object({ stringUnit: z.object({ value: z.string().min(1) }) });
+const catalogEntrySchema = z.object({ localizations: z.record(z.string(), translationSchema) });
 
 const reasonsFor = (category: string, reasons: string[]): object => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
@@ -44,12 +50,18 @@ export function iosChecks(project: string): Checks {
 
     'asks for no microphone, Face ID, tracking or background mode': () => {
       const purposes = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
-      assert.deepEqual(purposes, ['NSLocalNetworkUsageDescription']);
+      assert.deepEqual(purposes, [NETWORK_PURPOSE]);
       assert.equal(info.UIBackgroundModes, undefined);
     },
 
-    "asks for the local network in the phone's language": () =>
-      assertHolds(read('Sweephand/Supporting/de.lproj/InfoPlist.strings'), ['lokale Netzwerk']),
+    'asks for the local network in every language': () => {
+      const translated = readdirSync(join(project, 'Sweephand/Supporting'))
+        .filter((name) => name.endsWith('.lproj'))
+        .filter((name) =>
+          read(`Sweephand/Supporting/${name}/InfoPlist.strings`).includes(NETWORK_PURPOSE),
+        );
+      assertEveryLanguage(['en', ...translated.map((name) => basename(name, '.lproj'))]);
+    },
 
     'keeps its own folders out of the Files app': () => assert.ok(!info.UIFileSharingEnabled),
 
@@ -100,6 +112,18 @@ export function iosChecks(project: string): Checks {
         '.accessoryInline',
       ]);
       assert.equal(info.NSSupportsLiveActivities, true);
+    },
+
+    'names and describes the widgets in every language': () => {
+      const { strings } = JSON.parse(read('ExpoWidgetsTarget/Localizable.xcstrings'));
+      const widget = read(`ExpoWidgetsTarget/${WIDGET_NAME}.swift`);
+      for (const text of [/\.configurationDisplayName\("(.+)"\)/, /\.description\("(.+)"\)/]) {
+        const [, english = ''] = text.exec(widget) ?? [];
+        assertEveryLanguage(Object.keys(catalogEntrySchema.parse(strings[english]).localizations));
+      }
+      const parsed = IOSConfig.XcodeUtils.getPbxproj(dirname(project));
+      const { files } = parsed.pbxResourcesBuildPhaseObj(parsed.findTargetKey('ExpoWidgetsTarget'));
+      assertHolds(JSON.stringify(files), ['Localizable.xcstrings']);
     },
 
     'shares one App Group with that target': () => {

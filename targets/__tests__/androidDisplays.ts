@@ -109,6 +109,14 @@ describe('after a change of language', () => {
     await runWidgetTask();
     expect(textsOf(android.tile.light)).toEqual(texts);
   });
+
+  it('the notification’s channel is renamed, with no timer running too', async () => {
+    const { app } = await openPhone();
+    chooseLanguage(app, MADE_UP.code);
+    await settled();
+    const [{ name, description }] = android.channels.values();
+    expect(name + description).toMatch(/^[^a-z]+$/);
+  });
 });
 
 describe('the notification', () => {
