@@ -1,3 +1,4 @@
+import { folded } from '@/core/folded';
 import { rememberingWeakly } from '@/core/remembering';
 import type { Catalog } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
@@ -9,32 +10,6 @@ export interface RecordSearch {
   /** Left out for every category. */
   readonly categoryId?: string;
 }
-
-/** Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. */
-const ACCENTS = /[\u0300-\u036F\u0591-\u05BD\u05C1\u05C2\u064B-\u0652]/g;
-
-/** What Unicode does not take apart, but people type plainly all the same. */
-const PLAIN: Readonly<Record<string, string>> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
-
-const folded = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN[letter] ?? letter);
 
 /** Each note is folded once, and not again for every letter typed. */
 const foldedNoteOf = rememberingWeakly((record: FinishedSession) => folded(record.note ?? ''));

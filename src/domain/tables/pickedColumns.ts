@@ -8,7 +8,8 @@ import {
   type PickedRole,
 } from './tableReading';
 import { cellAt, type TableRow } from './tableRows';
-import { readDay, readTime } from './writtenTimes';
+import { readDay } from './writtenDays';
+import { readTime } from './writtenTimes';
 
 const MAX_COLUMNS = 60;
 /** As much as a chip shows on a small phone. */

@@ -3,7 +3,8 @@ import { addDays, utcMidnight, type Day } from '@/core/days';
 import { remembering } from '@/core/remembering';
 import { DAY, HOUR, lengthOf, MINUTE, SECOND, type Instant, type Span } from '@/core/time';
 import type { DateOrder } from './tableReading';
-import { dateIn, readDay, readTime, type WrittenTime } from './writtenTimes';
+import { readDay } from './writtenDays';
+import { dateIn, readTime, type WrittenTime } from './writtenTimes';
 
 /** A row's cells that say when. Those that the table lacks are empty. */
 interface TimeCells {

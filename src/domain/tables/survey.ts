@@ -12,7 +12,8 @@ import {
   type TableQuestion,
 } from './tableReading';
 import { cellAt, SLICE_LENGTH, slicesOf, type TableRow } from './tableRows';
-import { dateIn, readDay } from './writtenTimes';
+import { readDay } from './writtenDays';
+import { dateIn } from './writtenTimes';
 
 const STARTS_WITH_YEAR = /^\d{4}/;
 

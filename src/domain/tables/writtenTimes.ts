@@ -1,7 +1,6 @@
-import { addDays, isDay, type Day } from '@/core/days';
+import { addDays } from '@/core/days';
 import { snap } from '@/core/numbers';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@/core/time';
-import type { DateOrder } from './tableReading';
 
 /** A cell that holds a time of day, taken apart. */
 export interface WrittenTime {
@@ -18,8 +17,9 @@ const LONGEST_TIME = 64;
 const CLOCK = /(\d{1,2})(?:[:.](\d\d?)(?:[:.](\d\d?)([.,]\d+)?)?)?/;
 const HALF_DAY = /(?:\s*([ap])\.?\s?m\.?)?/;
 const ZONE = /\s*(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?/;
+const AT = /(?:(?:at|um|a las?|às?)\s+)?/;
 const TIME = new RegExp(
-  `^(?:(.*?\\S)(?:t|,?\\s+(?:at\\s+)?))??${CLOCK.source}${HALF_DAY.source}${ZONE.source}$`,
+  `^(?:(.*?\\S)(?:t|,?\\s+${AT.source}))??${CLOCK.source}${HALF_DAY.source}${ZONE.source}$`,
   'i',
 );
 /** A spreadsheet's count of days, which it writes when a cell has lost its date format. */
@@ -55,35 +55,3 @@ export function readTime(text: string): WrittenTime | null {
 
 /** A cell without its time of day. A spreadsheet may have added 00:00 to a plain date. */
 export const dateIn = (text: string): string => readTime(text)?.date || text;
-
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
-const YEAR_FIRST = /^(\d{4})[-/.年]\s?(\d\d?)[-/.月]\s?(\d\d?)[.日]?$/;
-const YEAR_LAST =
-  /^(\d\d?|[a-z]{3,9})(?:st|nd|rd|th)?[-/.\s]+(\d\d?|[a-z]{3,9})(?:st|nd|rd|th)?[-/.,\s]+(\d{4}|\d\d)\.?$/i;
-
-function dayFrom(year: string, month = '', date = ''): Day | null {
-  const named = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1;
-  const parts = [String(named || month), date].map((part) => part.padStart(2, '0'));
-  const day = [year.padStart(4, '20'), ...parts].join('-');
-  return isDay(day) ? day : null;
-}
-
-/** The day that a date is in each order. */
-type DayReadings = Readonly<Record<DateOrder, Day | null>>;
-
-const inEitherOrder = (day: Day | null): DayReadings => ({ dayFirst: day, monthFirst: day });
-
-/** `31/01/2027` has one reading, `03/04/2027` two that differ, and `2027-01-31` the same twice. */
-export function readDay(text: string): DayReadings {
-  const date = text.length > LONGEST_TIME ? '' : text.replace(WEEKDAY, '');
-  const [, first, second, lastYear] = YEAR_LAST.exec(date) ?? [];
-  if (!lastYear) {
-    const [, year, month, dayOfMonth] = YEAR_FIRST.exec(date) ?? [];
-    return inEitherOrder(year ? dayFrom(year, month, dayOfMonth) : null);
-  }
-  const dayFirst = dayFrom(lastYear, second, first);
-  const monthFirst = dayFrom(lastYear, first, second);
-  // "3 April" says nothing of how the same file means 03/04.
-  return /[a-z]{3}/i.test(date) ? inEitherOrder(dayFirst ?? monthFirst) : { dayFirst, monthFirst };
-}

@@ -31,6 +31,33 @@ test.each([
   expect(startsOf(tableOf([start, '2026-01-31 23:00']))).toEqual(['2026-01-31 21:30']);
 });
 
+describe.each('en-GB en-US de-DE de-AT es-ES es-PE fr-FR pt-BR ja-JP zh-CN'.split(' '))(
+  'every month and weekday of %s',
+  (locale) => {
+    const starts = Array.from({ length: 12 }, (_, month) => Date.UTC(2026, month, 3, 21, 30));
+
+    test.each([
+      { month: 'short' },
+      { month: 'long' },
+      { month: 'short', weekday: 'short' },
+      { month: 'long', weekday: 'long' },
+    ])('is read as %j', (names) => {
+      const { format } = new Intl.DateTimeFormat(locale, {
+        ...{ year: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' },
+        ...{ hour12: false, timeZone: 'UTC', ...names },
+      });
+      expect(startsOf(tableOf(...starts.map((start) => [format(start), '23:00'])))).toEqual(
+        starts.map((start) => `${new Date(start).toISOString().slice(0, 10)} 21:30`),
+      );
+    });
+  },
+);
+
+test.each(['1er mars 2026', '1º de março de 2026', '01. Mrz 26', '1-mar.-26', 'Mar 1 2026'])(
+  '%s is read',
+  (date) => expect(startsOf(onDays(date))).toEqual(['2026-03-01 09:00']),
+);
+
 test.each([
   ['2026-08-01 12:10 AM', '1 August 2026 12 pm', '2026-08-01 00:10', '2026-08-01 12:00'],
   ['2026-08-01 22:00', '2026-08-01 24:00', '2026-08-01 22:00', '2026-08-02 00:00'],
@@ -43,6 +70,8 @@ test.each([
   '2026-02-30 09:00',
   '2026-13-01 09:00',
   '13/13/2026 09:00',
+  '5 jui 2026 09:00',
+  'until 31/01/2026 09:00',
   '2026-01-31 25:00',
   '2026-01-31 09:60',
   '2026-01-31 13:00 PM',
