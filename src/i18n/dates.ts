@@ -6,11 +6,23 @@ import { t, translator } from './strings';
 /** The app's months are Gregorian, also in a region whose usual calendar is another. */
 const CALENDAR = { timeZone: 'UTC', calendar: 'gregory' };
 
+/** A date's last short number. On iOS, Hermes's `formatToParts` finds no day in "10月10日". */
+const DAY_NUMBER = /\b\d\d?\b(?!.*\b\d\d?\b)/;
+
+export const dayNumberText = (day: Day): string => String(Number(day.slice(8)));
+
+/** The number as a date has it. Intl does not know that French writes "1er janvier". */
+const numberInDate = (day: Day): string =>
+  day.endsWith('-01') ? t('date.firstOfMonth') : dayNumberText(day);
+
 /** Intl is slow, and each item of a plan asks for its day's name. */
 function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   const writerFor = remembering((locale: string) => {
     const formatter = new Intl.DateTimeFormat(locale, { ...options, ...CALENDAR });
-    return remembering((day: Day) => formatter.format(utcMidnight(day)));
+    return remembering((day: Day) => {
+      const text = formatter.format(utcMidnight(day));
+      return options.day ? text.replace(DAY_NUMBER, numberInDate(day)) : text;
+    });
   });
   return (day) => writerFor(translator().locale)(day);
 }
@@ -27,7 +39,6 @@ export const yearText = dayStyle({ year: 'numeric' });
 export const shortDateText = dayStyle({ day: 'numeric', month: 'short' });
 /** "7 Jan 2027". */
 export const shortDateWithYearText = dayStyle({ day: 'numeric', month: 'short', year: 'numeric' });
-export const dayNumberText = (day: Day): string => String(Number(day.slice(8)));
 
 const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -45,7 +56,7 @@ export const weekdayLetter = (weekday: Weekday): string => weekdayLetterText(aDa
 
 /** "Thursday 7". The order is the table's, since Intl gives an American "7 Thursday". */
 export const weekdayAndNumberText = (day: Day, nameOf = weekdayText): string =>
-  capitalised(t('date.weekdayAndNumber', { weekday: nameOf(day), number: dayNumberText(day) }));
+  capitalised(t('date.weekdayAndNumber', { weekday: nameOf(day), number: numberInDate(day) }));
 
 const DATE = { day: 'numeric', month: 'long' } as const;
 const withoutYear = dayStyle(DATE);
@@ -83,15 +94,12 @@ function acrossMonthsText(first: Day, last: Day, today: Day): string {
   });
 }
 
-/** A date's last short number. On iOS, Hermes's `formatToParts` finds no day in "10月10日". */
-const DAY_NUMBER = /\b\d\d?\b(?!.*\b\d\d?\b)/;
-
 /** "4–10 January", "January 4–10" or "28 December–3 January". Hermes has no `formatRange`. */
 export function dateRangeText(first: Day, last: Day, today: Day): string {
   if (first.slice(0, 7) !== last.slice(0, 7)) return acrossMonthsText(first, last, today);
   return dateText(last, today).replace(
     DAY_NUMBER,
-    t('date.rangeOfNumbers', { first: dayNumberText(first), last: dayNumberText(last) }),
+    t('date.rangeOfNumbers', { first: numberInDate(first), last: numberInDate(last) }),
   );
 }
 

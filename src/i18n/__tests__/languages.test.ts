@@ -43,6 +43,30 @@ test('the dial’s title has a capital in French too', () => {
   expect(weekdayAndNumberText(TODAY)).toBe('Jeudi 7');
 });
 
+test.each([
+  ['fr-FR', ['Lundi 1er février', '1er janvier 2026', '1er–7 février', 'Lundi 1er', '21 janvier']],
+  [
+    'pt-BR',
+    [
+      'Segunda-feira, 1º de fevereiro',
+      '1º de janeiro de 2026',
+      '1º–7 de fevereiro',
+      'Segunda-feira, 1º',
+      '21 de janeiro',
+    ],
+  ],
+  ['ja-JP', ['2月1日月曜日', '2026年1月1日', '2月1日〜7日', '1日（月曜日）', '1月21日']],
+])('a month’s first day in %s', (tag, texts) => {
+  setLanguage(undefined, deviceIn(tag));
+  expect([
+    dayTitle('2027-02-01', TODAY),
+    dateText('2026-01-01', TODAY),
+    dateRangeText('2027-02-01', '2027-02-07', TODAY),
+    weekdayAndNumberText('2027-02-01'),
+    dateText('2027-01-21', TODAY),
+  ]).toEqual(texts);
+});
+
 test('an American sees the month first', () => {
   setLanguage(undefined, deviceIn('en-US'));
   expect([

@@ -62,6 +62,8 @@ export const common = {
   // The number of midnights crossed, as on a timetable.
   'time.overnight': '{times} +{nights, number}',
 
+  // The day's number in "1 January", which French writes as "1er".
+  'date.firstOfMonth': '1',
   'date.weekdayAndNumber': '{weekday} {number}',
   'date.range': '{first}–{last}',
   // Takes the place of the day's number in a date: "10 January" becomes "4–10 January".

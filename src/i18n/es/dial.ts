@@ -38,6 +38,6 @@ export const dial = {
   'starters.name': 'Nombre del color {slot, number}',
   'starters.work': 'Trabajo',
   'starters.study': 'Estudio',
-  'starters.rest': 'Descanso',
+  'starters.rest': 'Pausa',
   'starters.confirm': 'Usar estos',
 };

@@ -67,11 +67,11 @@ export const plan = {
   'series.kept.accept': 'Planificar así',
 
   'travel.title': 'Otra zona horaria',
-  'travel.offer': '¿Mantener las horas del plan?',
+  'travel.offer': '¿Mantener los horarios?',
   'travel.keepBriefly': 'Mantener',
-  'travel.keep': 'Mantener las horas',
-  'travel.kept.one': '1 actividad mantiene su hora',
-  'travel.kept.other': '{count, number} actividades mantienen su hora',
+  'travel.keep': 'Mantener los horarios',
+  'travel.kept.one': '1 actividad mantiene su horario',
+  'travel.kept.other': '{count, number} actividades mantienen su horario',
 
   'target.label': 'Objetivo semanal',
   'target.all': 'Objetivos semanales',

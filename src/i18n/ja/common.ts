@@ -52,6 +52,7 @@ export const common = {
   'time.range': '{start}〜{end}',
   'time.overnight': '{times} +{nights, number}',
 
+  'date.firstOfMonth': '1',
   'date.weekdayAndNumber': '{number}日（{weekday}）',
   'date.range': '{first}〜{last}',
   'date.rangeOfNumbers': '{first}日〜{last}',

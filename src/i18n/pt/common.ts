@@ -54,6 +54,7 @@ export const common = {
   'time.range': '{start}–{end}',
   'time.overnight': '{times} +{nights, number}',
 
+  'date.firstOfMonth': '1º',
   'date.weekdayAndNumber': '{weekday}, {number}',
   'date.range': '{first} – {last}',
   'date.rangeOfNumbers': '{first}–{last}',

@@ -38,6 +38,6 @@ export const dial = {
   'starters.name': 'Nome da cor {slot, number}',
   'starters.work': 'Trabalho',
   'starters.study': 'Estudo',
-  'starters.rest': 'Descanso',
+  'starters.rest': 'Pausa',
   'starters.confirm': 'Usar estes',
 };

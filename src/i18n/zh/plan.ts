@@ -63,7 +63,7 @@ export const plan = {
   'series.kept.accept': '按此调整',
 
   'travel.title': '时区已变更',
-  'travel.offer': '日程保持原钟点吗？',
+  'travel.offer': '日程保持原时刻吗？',
   'travel.keepBriefly': '保持',
   'travel.keep': '保持原时刻',
   'travel.kept.other': '{count, number}项日程已保持原时刻',
