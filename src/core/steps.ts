@@ -23,3 +23,12 @@ export function* asPart<Result>(steps: Steps<Result>, from: number, to: number):
     yield from + (to - from) * step.value;
   }
 }
+
+/** A module runs at its first use. This gives each such use a step that it shares with nothing. */
+export function* loadInTurn(firstUses: readonly (() => unknown)[]): Steps<void> {
+  yield 0;
+  for (const load of firstUses) {
+    load();
+    yield 0;
+  }
+}

@@ -7,6 +7,7 @@ import {
   wasDeletedByHand,
   type RestorePlan,
 } from '@/domain/files/restorePlan';
+import { loadSchemas } from '@/domain/loadSchemas';
 import { restoredCopy } from '@/domain/merge/restoredCopy';
 import type { Row } from '@/domain/rows';
 import { supersedes } from '@/domain/stamps';
@@ -26,8 +27,7 @@ export function* previewRestore(
   app: LoadedApp,
   text: string,
 ): Steps<Outcome<RestorePreview, BackupProblem>> {
-  // The first row loads the schemas, which must not share a task with the sheet's opening.
-  yield 0;
+  yield* loadSchemas();
   const read = yield* asPart(readBackup(text), 0, 0.7);
   if (!read.ok) return read;
   const backup = read.value;
