@@ -1,6 +1,6 @@
 import { ENGLISH, LANGUAGES } from '@/i18n/languages';
 import { PALETTES } from '@/theme/palette';
-import { NOTCH_AND_HOME_BAR } from '../../scripts/chromium';
+import { chromiumLaunchOptions, NOTCH_AND_HOME_BAR } from '../../scripts/chromium';
 import { aCategory } from '../rows';
 import { UNKNOWN_TABLE } from '../sampleTables';
 import { rows, USER_TEXTS } from './everyone/awkwardRows';
@@ -11,12 +11,15 @@ import { expect } from './fixtures';
 import { atRest } from './front';
 import { dictionaryOf } from './languages/dictionary';
 import { test } from './languages/TranslatedApp';
+import { visitsTo } from './languages/visits';
 import { brokenWords, foreignWords, vocabularyOf } from './languages/words';
 import { listenTo } from './loudspeaker';
 
 const TOUR_SCENES = process.env.TOUR_SCENES ?? '';
 const TOUR_SHOTS = process.env.TOUR_SHOTS;
 const TOUR = Object.entries(SCENES).filter(([name]) => new RegExp(TOUR_SCENES).test(name));
+/** Chromium keeps what each launch leaves behind, about 15 MB, until it has nearly a gigabyte. */
+const LAUNCHES_IN_A_PAGE = 22;
 const LONG_HEADING = 'Where it happened, as entered…';
 const AS_WRITTEN = ['zebra', 'Chapter 4', UNKNOWN_TABLE, ...LANGUAGES.map(({ name }) => name)];
 
@@ -42,28 +45,39 @@ const ACCEPTANCE = {
   },
 };
 
-function tour(language, textSize) {
-  test(`no screen has English or clipped text at ${textSize * 100}%`, async ({ app, page }) => {
-    test.setTimeout(TOUR.length * 10_000);
-    const vocabulary = vocabularyOf(dictionaryOf(language));
-    await app.setTextSize(textSize);
+async function inspect(page, vocabulary, [name, scene]) {
+  const note = (kind, found) => expect.soft(found, `${kind} in ${name}`).toEqual([]);
+  const names = (scene.rows ?? rows).flatMap((row) => row.name ?? []);
+  const usersWords = [...USER_TEXTS, ...AS_WRITTEN, ...names].join();
+  await atRest(page);
+  note('untranslated', await foreignWords(page, vocabulary, usersWords));
+  note('clipped', await clippings(page, [...USER_TEXTS, ...names, LONG_HEADING]));
+  note('broken', await brokenWords(page, vocabulary));
+  note('covered', await underBars(page, NOTCH_AND_HOME_BAR));
+}
 
-    for (const [name, scene] of TOUR) {
-      if (textSize > 1 && needsGrid(scene)) continue;
-      const note = (kind, found) => expect.soft(found, `${kind} in ${name}`).toEqual([]);
-      const names = (scene.rows ?? rows).flatMap((row) => row.name ?? []);
-      await app.uninstall();
-      await test.step(name, () => stage(app, scene));
-      await atRest(page);
-      const usersWords = [...USER_TEXTS, ...AS_WRITTEN, ...names].join();
-      note('untranslated', await foreignWords(page, vocabulary, usersWords));
-      note('clipped', await clippings(page, [...USER_TEXTS, ...names, LONG_HEADING]));
-      note('broken', await brokenWords(page, vocabulary));
-      if (TOUR_SHOTS)
-        await page.screenshot({ path: `${TOUR_SHOTS}/${language.code}-${textSize}/${name}.png` });
-      note('covered', await underBars(page, NOTCH_AND_HOME_BAR));
-    }
-  });
+function tour(language, textSize) {
+  const visits = visitsTo(TOUR.filter(([, scene]) => textSize === 1 || !needsGrid(scene)));
+  const shots = `${TOUR_SHOTS}/${language.code}-${textSize}`;
+
+  for (let part = 1; visits.length > 0; part++) {
+    const ownVisits = visits.splice(0, LAUNCHES_IN_A_PAGE);
+    const title = `no screen has English or clipped text at ${textSize * 100}%, part ${part}`;
+    test(title, async ({ app, page }) => {
+      test.setTimeout(test.info().timeout + ownVisits.flat().length * 10_000);
+      const vocabulary = vocabularyOf(dictionaryOf(language));
+      await app.setTextSize(textSize);
+
+      for (const visit of ownVisits) {
+        await app.uninstall();
+        for (const [index, [name, scene]] of visit.entries()) {
+          await test.step(name, () => stage(app, scene, visit[index - 1]?.[1]));
+          await inspect(page, vocabulary, [name, scene]);
+          if (TOUR_SHOTS) await page.screenshot({ path: `${shots}/${name}.png` });
+        }
+      }
+    });
+  }
 }
 
 function acceptanceChecks(words) {
@@ -113,7 +127,14 @@ function acceptanceChecks(words) {
   });
 }
 
-test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
+const chromium = chromiumLaunchOptions();
+
+test.use({
+  viewport: { width: 320, height: 568 },
+  contextOptions: { reducedMotion: 'reduce' },
+  // A launch is over before optimised code would pay for its compiling.
+  launchOptions: { ...chromium, args: [...chromium.args, '--js-flags=--max-opt=1'] },
+});
 
 for (const language of LANGUAGES.filter((each) => each !== ENGLISH)) {
   test.describe(`in ${language.code}:`, () => {

@@ -3,6 +3,7 @@ import { aCategory, nextId } from '../../rows';
 import { join, turnOn } from '../../sync/syncPage';
 import type { AppDriver } from '../AppDriver';
 import { backupWith, chooseFile } from '../files';
+import { atRest } from '../front';
 import { arriveFrom, plant } from '../store';
 import { long, record, rows, withSeries, withTimer, withTwoSeries } from './awkwardRows';
 import { STATISTICS_SCENES } from './statisticsScenes';
@@ -23,7 +24,7 @@ export interface Scene {
 const type = (label: string, text: string) => (app: AppDriver) =>
   app.control('textbox', label).fill(text);
 const tab = (name: Parameters<AppDriver['goToTab']>[0]) => (app: AppDriver) => app.goToTab(name);
-const reload = ({ page }: AppDriver) => page.reload();
+const reload = (app: AppDriver) => app.reload();
 const denyNotifications = ({ page }: AppDriver) => page.context().grantPermissions([]);
 const storeChunk = (text: string) => (app: AppDriver) =>
   plant(app.page, 'sweephand', 'sweephand/rows/session/9', text);
@@ -304,9 +305,14 @@ export const SCENES: Record<string, Scene> = {
   },
 };
 
-export async function stage(app: AppDriver, { path, steps = [], shows, ...options }: Scene) {
-  await app.open(path, { rows, ...options });
-  for (const step of steps)
+/** Launches the app, unless it shows an `earlier` scene whose steps this one begins with. */
+export async function stage(app: AppDriver, scene: Scene, earlier?: Scene) {
+  const { path, steps = [], shows, ...options } = scene;
+  if (!earlier) await app.open(path, { rows, ...options });
+  for (const [index, step] of steps.slice(earlier?.steps?.length).entries()) {
+    // A field that has just appeared would take the focus, and the key with it.
+    if (index > 0) await atRest(app.page);
     await (typeof step === 'function' ? step(app) : app.button(step).press('Enter'));
+  }
   await app.text(shows).first().waitFor();
 }

@@ -24,14 +24,13 @@ export class TranslatedApp extends AppDriver {
     return super.resize(viewport, NOTCH_AND_HOME_BAR);
   }
 
-  /** Leaves the page as a new one would be, which costs far less than making one. */
+  /** Makes the next launch a first one, which costs far less than a new page. */
   async uninstall() {
-    const { page, siteUrl: origin } = this;
-    await page.goto(`${origin}/metadata.json`);
-    await page.mouse.up();
-    await page.context().clearPermissions();
-    const devtools = await this.devtools();
-    await devtools.send('Storage.clearDataForOrigin', { origin, storageTypes: 'indexeddb' });
+    if (!this.isInstalled) return;
+    this.isInstalled = false;
+    await this.page.mouse.up();
+    await this.page.context().clearPermissions();
+    await this.page.evaluate('sessionStorage.isUninstalled = true');
   }
 
   /** It applies from the next launch. */
@@ -40,6 +39,13 @@ export class TranslatedApp extends AppDriver {
     await devtools.send('Page.enable');
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
   }
+}
+
+/** Runs in the page, before the app. */
+function finishUninstalling() {
+  if (!sessionStorage.isUninstalled) return;
+  sessionStorage.clear();
+  for (const store of ['sweephand', 'sweephand-secrets']) indexedDB.deleteDatabase(store);
 }
 
 export const test = base.extend<{ app: TranslatedApp; language: Language }, { engine: void }>({
@@ -54,6 +60,7 @@ export const test = base.extend<{ app: TranslatedApp; language: Language }, { en
   ],
   app: async ({ page, siteUrl, language }, provide) => {
     await page.addInitScript(`globalThis.dictionary = ${JSON.stringify(dictionaryOf(language))}`);
+    await page.addInitScript(finishUninstalling);
     const app = new TranslatedApp(page, siteUrl);
     await provide(app);
     expect(app.errors, 'errors on the page').toEqual([]);

@@ -19,21 +19,24 @@ export function meaningEngine() {
 
   const { strings, dates }: Dictionary = globalThis.dictionary ?? { strings: [], dates: [] };
   const templates = strings.map(([own, english]) => {
-    const source = escaped(own).replace(BLANK, (_, name, format) => {
-      return `(?<${name}>${FILLINGS[format] ?? '.+?'})`;
-    });
-    return { pattern: new RegExp(`^${source}$`), english };
+    const fixedParts = own.split(/\{.*?\}/).map(tidied);
+    return { own, english, fixedParts };
   });
+  const patternOf = (own: string) => {
+    const filled = (_, name, format) => `(?<${name}>${FILLINGS[format] ?? '.+?'})`;
+    return new RegExp(`^${escaped(own).replace(BLANK, filled)}$`);
+  };
   const englishDates = new Map(dates);
   const longestFirst = [...englishDates.keys()].sort((a, b) => b.length - a.length);
-  const anyDate = new RegExp(longestFirst.map(escaped).join('|'), 'g');
   const known = new Map<string, string[]>();
 
   /** There can be several, as French "Annuler" is both Cancel and Undo. */
   function meaningsOf(text: string): string[] {
     if (known.has(text)) return known.get(text);
-    const sentences = templates.flatMap(({ pattern, english }) => {
-      const match = /\p{L}/u.test(english.replace(BLANK, '')) && pattern.exec(text);
+    const sentences = templates.flatMap(({ own, english, fixedParts }) => {
+      // Each launch starts afresh, and compiling every pattern would take longer than the scene.
+      if (!fixedParts.every((part) => text.includes(part))) return [];
+      const match = /\p{L}/u.test(english.replace(BLANK, '')) && patternOf(own).exec(text);
       if (!match) return [];
       return [...english.matchAll(BLANK)].reduce(
         (drafts, [blank, name]) =>
@@ -43,7 +46,8 @@ export function meaningEngine() {
         [english],
       );
     });
-    const dated = text.replace(anyDate, (date) => englishDates.get(date));
+    const anyDate = longestFirst.filter((date) => text.includes(date)).map(escaped).join('|');
+    const dated = anyDate ? text.replace(new RegExp(anyDate, 'g'), (date) => englishDates.get(date)) : text;
     known.set(text, [...new Set([text, dated, ...sentences])]);
     return known.get(text);
   }
