@@ -4,13 +4,16 @@ import { TAP } from '@/domain/dial/sweep';
 import type { Slot } from '@/domain/limits';
 import { PHONE, safeAreasOf } from '../../scripts/chromium';
 import { at } from '../rows';
+import { atRest } from './front';
 import { mouse, type Pointer } from './pointers';
+import { untilSaved } from './store';
+import { holdLongTimers, runOutTimers } from './timers';
 
 export type Role = Parameters<Page['getByRole']>[0];
 
 interface OpenOptions {
   rows?: readonly unknown[];
-  /** As `at` takes it. The clock stands still there, while timers run. */
+  /** As `at` takes it. The clock stands still there, while timers of up to a second run. */
   time?: string;
 }
 
@@ -25,6 +28,8 @@ interface SweepOptions {
 /** Drives the exported app as a person would: by role and name, and with real pointer events. */
 export class AppDriver {
   readonly errors: string[] = [];
+  protected isInstalled = false;
+  private phone?: Promise<void>;
   private session?: CDPSession;
   private seed?: { dispose(): Promise<void> };
 
@@ -36,8 +41,9 @@ export class AppDriver {
   }
 
   async open(path = '/', { rows, time = '10:00' }: OpenOptions = {}) {
+    if (this.isInstalled) await untilSaved(this.page);
     await this.setTime(time);
-    await this.resize(this.page.viewportSize() ?? PHONE.viewport);
+    await (this.phone ??= this.setUpPhone());
     if (rows) {
       await this.seed?.dispose();
       this.seed = await this.page.addInitScript(
@@ -45,7 +51,24 @@ export class AppDriver {
       );
     }
     await this.page.goto(this.siteUrl + path);
+    await this.untilLaunched();
+  }
+
+  async reload() {
+    await untilSaved(this.page);
+    await this.page.reload();
+    await this.untilLaunched();
+  }
+
+  private async setUpPhone() {
+    await holdLongTimers(this.page);
+    await this.resize(this.page.viewportSize() ?? PHONE.viewport);
+  }
+
+  private async untilLaunched() {
     await this.page.getByRole('heading').first().waitFor();
+    await atRest(this.page);
+    this.isInstalled = true;
   }
 
   protected async devtools() {
@@ -65,6 +88,11 @@ export class AppDriver {
 
   setTime(time: string) {
     return this.page.clock.setFixedTime(at(time));
+  }
+
+  /** Ends the waits that take up to so long, such as a toast's. The clock stays where it is. */
+  outwait(ms: number) {
+    return runOutTimers(this.page, ms);
   }
 
   setForeground(isActive: boolean) {
@@ -94,8 +122,9 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  goToTab(name: 'Dial' | 'History' | 'Plan' | 'Statistics') {
-    return this.control('tab', new RegExp(name)).click();
+  async goToTab(name: 'Dial' | 'History' | 'Plan' | 'Statistics') {
+    await this.control('tab', new RegExp(name)).click();
+    await atRest(this.page);
   }
 
   /** Maps a radius and an angle on the dial to the page. */

@@ -18,11 +18,11 @@ test('a first launch restores a backup, and can undo that after a look around', 
   await chooseFile(app, backupWith(rows));
   await app.button('Import').click();
   await expect(app.text('Imported 2 records')).toBeVisible();
-  expect(await liveRows(app)).toEqual(rows);
+  await expect.poll(() => liveRows(app)).toEqual(rows);
 
   await app.button('Back').click();
   await expect(app.button('Start Übung 勉強')).toBeVisible();
-  await app.page.clock.fastForward(60_000);
+  await app.outwait(60_000);
   await app.button('Settings').click();
   await app.button(/^Import and export/).click();
   await app.button('Undo the import').click();
@@ -47,7 +47,7 @@ test('a backup says when it was made, and a restore asks about a deleted record'
   await app.button(/^Übung 勉強.*08:00/).click();
   await app.button('Delete').click();
   await app.goToTab('Dial');
-  await app.page.clock.fastForward(60_000);
+  await app.outwait(60_000);
   await openPage();
   await chooseFile(app, text);
   await expect(app.choice('Leave deleted')).toBeChecked();
@@ -55,7 +55,7 @@ test('a backup says when it was made, and a restore asks about a deleted record'
   await app.choice('Bring back').click();
   await app.button('Import').click();
   await expect(app.text('Imported 1 record')).toBeVisible();
-  expect(await liveRows(app)).toHaveLength(3);
+  await expect.poll(() => liveRows(app)).toHaveLength(3);
 });
 
 test('a file that cannot be used says why, and what to do', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { pointAt, ringRadius } from '@/domain/dial/geometry';
 import { aCategory, at } from '../rows';
 import { expect, test } from './fixtures';
+import { atRest } from './front';
 import { finger, mouse } from './pointers';
 
 const rows = [aCategory('Deep work', 1), aCategory('Study', 2), aCategory('Errands', 5)];
@@ -16,6 +17,7 @@ for (const makePointer of [mouse, finger]) {
     await pointer.up();
 
     await expect(app.text('1 h 30 m left')).toBeVisible();
+    await atRest(page);
     // At 14:07 the hand stands at 63.5°.
     const probes = [63, 64, 108, 109].map((degrees) => pointAt(ringRadius(1), degrees));
     const isInArc = await page
@@ -169,6 +171,7 @@ test.describe('in Berlin', () => {
       await app.open('/', { rows, time });
       await app.holdSweep({ by: 15 });
       await expect(app.text(`Deep work · 30 m · ${label}`)).toBeVisible();
+      await atRest(page);
       const knob = await page.getByTestId('knob').boundingBox();
       const { x, y } = (await app.dialPoints())(ringRadius(1), degrees);
       expect(Math.hypot(knob.x + knob.width / 2 - x, knob.y + knob.height / 2 - y)).toBeLessThan(1);

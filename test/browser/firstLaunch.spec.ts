@@ -70,7 +70,7 @@ for (const [width, height] of [
     await expectInSight(app.button('Import a file'));
 
     await plant(page, 'sweephand-secrets', 'sync.key', keyFrom(new Uint8Array(KEY_RANDOM_BYTES)));
-    await page.reload();
+    await app.reload();
     await expectInSight(app.button('Restore your records'));
     await expectInSight(app.button('Start fresh'));
   });

@@ -77,7 +77,7 @@ test('after such a Stop the rest of today can move later, and the offer returns 
   await expect(app.button('Move later')).toBeVisible();
   await app.button('Keep the plan').press('Enter');
   await expect(app.text('11:00 · 1 h')).toBeVisible();
-  await page.reload();
+  await app.reload();
   await expect(app.button('Start now')).toBeVisible();
   await expect(app.button('Move later')).toBeHidden();
 });

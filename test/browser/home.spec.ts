@@ -75,6 +75,7 @@ test('the hand covers no ring’s name, around 12 or around 6', async ({ app, pa
   for (const time of ['11:40', '12:00', '12:20', '18:00']) {
     await app.setTime(time);
     await app.text(time).waitFor();
+    await atRest(page);
     const [knob] = await boxesOf(page.getByTestId('knob'));
     const centre = (await app.dialPoints())(0, 0);
     const names = await boxesOf(page.getByTestId('dial').getByText(/^[A-Z]/));
@@ -119,10 +120,12 @@ for (const [width, height] of [
 
     await app.button('Keep the plan').click();
     await expectInSight(app.button('Start now'));
+    await atRest(page);
     expect(await boxesOf(fixtures)).toEqual(places);
 
     await app.setTime('15:00');
     await expect(app.button('Start now')).toBeHidden();
+    await atRest(page);
     expect(await boxesOf(fixtures)).toEqual(places);
   });
 }
@@ -143,7 +146,6 @@ test('a toast lies clear of the rings and the card, and gives way to a drag’s 
   page,
 }) => {
   await app.open('/', { rows: rings });
-  await page.clock.pauseAt(iso('10:01'));
   await app.sweep({ slot: 3, by: 45 });
   await expect(app.button('Assign')).toBeVisible();
   const [toast] = await boxesOf(page.getByRole('status'));
@@ -172,6 +174,7 @@ test('on a tablet, today’s plan and records stand beside the dial', async ({ a
 
   await app.resize({ width: 744, height: 1133 });
   await expectInSight(app.button('Work, 18:00–19:30, 1 hour 30 minutes'));
+  await atRest(page);
   const [dial] = await boxesOf(page.getByTestId('dial'));
   expect((await record.boundingBox()).x).toBeGreaterThan(dial.right);
   await record.click();

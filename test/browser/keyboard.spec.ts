@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 import { aCategory, aPlanItem, aRecord } from '../rows';
 import { focusFault } from './everyone/focus';
 import { expect, test } from './fixtures';
+import { atRest } from './front';
 
 const MOST_TABS = 60;
 const PACE_MS = 500;
@@ -14,6 +15,7 @@ const field = (page, name) => page.getByRole('textbox', { name });
 /** Gets there by the Tab key alone, and expects to see that it has. */
 async function tabTo(control: Locator) {
   const page = control.page();
+  await atRest(page);
   for (let tabs = 0; tabs < MOST_TABS; tabs++) {
     if (await control.evaluate((each) => each === document.activeElement)) break;
     await page.keyboard.press('Tab');

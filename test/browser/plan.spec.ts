@@ -1,5 +1,6 @@
 import { aCategory, aPlanItem, aRunningSession } from '../rows';
 import { expect, test } from './fixtures';
+import { atRest } from './front';
 import { gridPoints } from './planGrid';
 
 const categories = [aCategory('Deep work', 1), aCategory('Study', 2), aCategory('Rest', 3)];
@@ -135,6 +136,7 @@ test.describe('in New York, on the day that the clocks go forward', () => {
     await tapGrid(app, 6, 9);
     await app.button('Save').click();
     const item = app.button('Deep work, Sunday 9:00 AM, 1 hour');
+    await atRest(page);
     expect((await item.boundingBox()).y).toBeCloseTo((await gridPoints(app))(6, 9).y + 1, 0);
     await expect(app.button('Start now')).toBeVisible();
 

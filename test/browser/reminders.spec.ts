@@ -39,7 +39,7 @@ for (const [permission, arrange] of Object.entries(PERMISSIONS)) {
       await reach(app, '10:10', 'Time’s up');
       await expect.poll(() => heard).toHaveLength(1);
       await reach(app, '10:11', '+1 m over');
-      await page.reload();
+      await app.reload();
       await reach(app, '10:12', '+2 m over');
       await app.button('Stop').click();
 

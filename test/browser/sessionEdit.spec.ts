@@ -16,7 +16,7 @@ test('an edit that leaves under three minutes is refused', async ({ app, page })
   await app.button('Save').click();
   await expect(page.getByRole('alert')).toHaveText('Records must be at least 3 minutes.');
 
-  await page.reload();
+  await app.reload();
   await expect(page.getByLabel('Start time')).toHaveValue('09:00');
 });
 

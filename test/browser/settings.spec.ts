@@ -28,7 +28,7 @@ test('Dark applies at once and outlasts a restart, with the slots’ dark colour
   await expect(app.button('Appearance Dark')).toBeVisible();
   await app.button('Close').click();
 
-  await page.reload();
+  await app.reload();
   await expect(page.locator('[fill="#A8D1FF"]').first()).toBeVisible();
   await expect(page.locator('[fill="#3B8FDF"]')).toHaveCount(0);
   await expect(page.locator('body')).toHaveCSS('background-color', DARK_PAGE);

@@ -54,7 +54,7 @@ test('days, weeks and months each have their totals, and lead back to today', as
 
   await app.choice('Day').click();
   await expect(total).toHaveText('2 h 30 m');
-  await page.reload();
+  await app.reload();
   await expect(app.text('Monday 4 January')).toBeVisible();
 
   await app.button('Back to today').click();

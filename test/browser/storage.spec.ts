@@ -23,7 +23,7 @@ function breakRead([broken, how]: readonly [string, 'throws' | 'hangs']) {
 test('an old chunk that cannot be read is left out after a retry', async ({ app, page }) => {
   await app.open('/history', { rows });
   await page.addInitScript(breakRead, [OCTOBER, 'throws'] as const);
-  await page.reload();
+  await app.reload();
   await expect(app.text('Some records didn’t open')).toBeVisible();
   await expect(app.button('Go on with the rest')).toBeHidden();
   await app.button('Try again').click();
@@ -31,14 +31,14 @@ test('an old chunk that cannot be read is left out after a retry', async ({ app,
   await expect(page.getByText('This morning')).toBeVisible();
   await expect(app.button('Got it')).toBeVisible();
 
-  await page.reload();
+  await app.reload();
   await expect(page.getByText('This morning')).toBeVisible();
 });
 
 test('Statistics and History show their last days while older ones load', async ({ app, page }) => {
   await app.open('/statistics', { rows });
   await page.addInitScript(breakRead, [OCTOBER, 'hangs'] as const);
-  await page.reload();
+  await app.reload();
   await expect(page.getByTestId('actual-total')).toHaveText(/40\sm/);
   await app.goToTab('History');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
@@ -56,7 +56,7 @@ test('a link to a form shows it once the older records have loaded', async ({ ap
 test('damaged sync settings are reported, with the way to the Sync page', async ({ app, page }) => {
   await app.open('/', { rows });
   await plant(page, 'sweephand', 'sweephand/sync', '{');
-  await page.reload();
+  await app.reload();
   await app.button('Set up sync again').click();
   await expect(page).toHaveURL(/settings\/sync/);
 });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { aCategory } from '../rows';
-import { join, readKey, turnOn } from '../sync/syncPage';
+import { field, join, readKey, turnOn } from '../sync/syncPage';
 import type { AppDriver } from './AppDriver';
 import { expect } from './fixtures';
 import { test } from './syncFixtures';
@@ -45,7 +45,10 @@ test('a session recorded offline reaches a second device once back online', asyn
   ).toBeVisible();
   await app.setTime('10:42');
   await context.setOffline(false);
-  await expect(app.text('On · Last synced 10:42')).toBeVisible({ timeout: 35_000 });
+  await expect(async () => {
+    await app.outwait(30_000);
+    await expect(app.text('On · Last synced 10:42')).toBeVisible();
+  }).toPass();
 
   await other.open('/', { time: '10:45' });
   await other.button('Join with a key').click();
@@ -70,13 +73,14 @@ test('with sync off the app makes no request, though it knows a server', async (
   await app.open('/', { rows });
   await openSyncFromDial(app);
   await app.button(/^Server address/).click();
+  await expect(field(app, 'Server address')).toBeFocused();
   await page.keyboard.type(`${serverUrl}\n`);
   await expect(app.text(serverUrl)).toBeVisible();
   await backToDial(app);
   await recordUntil(app, '10:40');
   await app.setForeground(false);
   await app.setForeground(true);
-  await page.clock.fastForward('05:00');
+  await app.outwait(300_000);
   await app.open('/settings/sync');
   await expect(app.text('Off')).toBeVisible();
   expect(requests).toEqual([]);

@@ -60,13 +60,15 @@ test('an unknown table asks for its columns, its person and its dates, and an an
   expect(await storedRecords(app)).toEqual([]);
   await app.button('Import').click();
   await expect(app.text('Imported 3 records')).toBeVisible();
-  expect(await storedRecords(app)).toContainEqual(
-    expect.objectContaining({
-      actualStart: '2026-04-03T20:00:00.000Z',
-      actualEnd: '2026-04-04T04:00:00.000Z',
-      note: 'Night shift',
-    }),
-  );
+  await expect
+    .poll(() => storedRecords(app))
+    .toContainEqual(
+      expect.objectContaining({
+        actualStart: '2026-04-03T20:00:00.000Z',
+        actualEnd: '2026-04-04T04:00:00.000Z',
+        note: 'Night shift',
+      }),
+    );
 });
 
 test('the preview of several years names the first and the last', async ({ app }) => {

@@ -26,7 +26,7 @@ test('a ten-minute plan overruns, survives a reload, and is recorded beside its 
   await expect(app.text('10 m left')).toBeVisible();
   await app.setTime('10:12');
   await expect(app.text('+2 m over')).toBeVisible();
-  await page.reload();
+  await app.reload();
   await expect(page.getByRole('timer')).toHaveAccessibleName('+2 minutes over, 12 minutes so far');
 
   await app.button('Stop').dblclick();

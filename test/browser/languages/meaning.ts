@@ -46,8 +46,13 @@ export function meaningEngine() {
         [english],
       );
     });
-    const anyDate = longestFirst.filter((date) => text.includes(date)).map(escaped).join('|');
-    const dated = anyDate ? text.replace(new RegExp(anyDate, 'g'), (date) => englishDates.get(date)) : text;
+    const anyDate = longestFirst
+      .filter((date) => text.includes(date))
+      .map(escaped)
+      .join('|');
+    const dated = anyDate
+      ? text.replace(new RegExp(anyDate, 'g'), (date) => englishDates.get(date))
+      : text;
     known.set(text, [...new Set([text, dated, ...sentences])]);
     return known.get(text);
   }

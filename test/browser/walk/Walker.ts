@@ -5,7 +5,7 @@ import type { Row } from '@/domain/rows';
 import type { SeededRandom } from '../../../dev/seededRandom';
 import type { AppDriver } from '../AppDriver';
 import { atRest, CONTROLS } from '../front';
-import { storedRows } from '../store';
+import { storedRows, untilSaved } from '../store';
 import { GOALS } from './goals';
 import { brokenRules } from './rules';
 
@@ -48,7 +48,7 @@ export class Walker {
     const { page, errors } = this.app;
     this.trail.push(`${toIso(this.now)} ${new URL(page.url()).pathname} ${kind} ${detail}`);
     await action();
-    await atRest(page);
+    await untilSaved(page);
 
     const step = { before: this.rows, after: await storedRows(page), now: this.now, kind, detail };
     const faults = [...errors, ...brokenRules(step)];
@@ -101,11 +101,11 @@ export class Walker {
     await this.advance(1000);
   }
 
-  /** Left to the real clock, a toast would cover a control in one run and be gone in the next. */
+  /** A toast can cover a control. */
   async outlastToast() {
     const { page } = this.app;
     if (await page.evaluate(() => document.querySelector('[role=status] > *') !== null)) {
-      await page.clock.fastForward(LONGEST_TOAST_MS);
+      await this.app.outwait(LONGEST_TOAST_MS);
       await atRest(page);
     }
   }
@@ -129,7 +129,7 @@ export class Walker {
     return this.act(isAway ? 'leave and return' : 'wait', `${ms} ms`, async () => {
       if (isAway) await this.app.setForeground(false);
       await this.advance(ms);
-      await (isAway ? this.app.setForeground(true) : this.app.page.clock.fastForward(ms));
+      await (isAway ? this.app.setForeground(true) : this.app.outwait(ms));
     });
   }
 
