@@ -4,13 +4,14 @@ export type Steps<Result> = Generator<number, Result, void>;
 /** A few milliseconds of work, so that a slow phone still answers a tap. */
 export const ROWS_PER_STEP = 400;
 
+/** A single slice is done at once. The first of several does not share the step before it. */
 export function* eachSlice<Item>(
   items: readonly Item[],
   work: (slice: readonly Item[]) => void,
   size = ROWS_PER_STEP,
 ): Steps<void> {
   for (let start = 0; start < items.length; start += size) {
-    if (start > 0) yield start / items.length;
+    if (items.length > size) yield start / items.length;
     work(items.slice(start, start + size));
   }
 }

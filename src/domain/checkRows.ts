@@ -31,12 +31,10 @@ export class CheckedRows {
   }
 }
 
-/** A few rows take one step. A full page shares none with its parsing before or its merging after. */
-export function* checkRows(arrivals: readonly unknown[]): Steps<CheckedRows> {
-  const checked = new CheckedRows();
-  const isLong = arrivals.length > ROWS_PER_STEP;
-  if (isLong) yield 0;
+export function* checkRows(
+  arrivals: readonly unknown[],
+  checked = new CheckedRows(),
+): Steps<CheckedRows> {
   yield* eachSlice(arrivals, (slice) => slice.forEach((one) => checked.add(one)), ROWS_PER_STEP);
-  if (isLong) yield 1;
   return checked;
 }

@@ -1,9 +1,11 @@
-import { toIso } from '@/core/time';
+import { sum } from '@/core/numbers';
+import { HOUR, toIso } from '@/core/time';
 import { commit } from '@/state/commit';
-import { aCategory, aRecord } from '../rows';
+import { aCategory, aRecord, at } from '../rows';
 import {
   aMoment,
   createHousehold,
+  done,
   hostOf,
   join,
   keyOf,
@@ -12,6 +14,7 @@ import {
   rowsOn,
   seconds,
   statusOf,
+  syncInTurn,
 } from './household';
 import { ONLINE, type Route } from './Network';
 
@@ -74,6 +77,60 @@ describe('a pull of several pages', () => {
     void b.app.sync.turnOff();
     await aMoment();
     expect([linkOf(b).syncEnabled, home.takeCalls()]).toEqual([false, []]);
+  });
+});
+
+describe('years of records that were pushed in no order', () => {
+  const count = 8000;
+  const inTimeOrder = Array.from({ length: count }, (_, index) => {
+    const start = at('2024-01-01T00:00Z') + index * 3 * HOUR;
+    return aRecord(work, toIso(start), toIso(start + HOUR));
+  });
+  const shuffled = inTimeOrder.map((_, index) => inTimeOrder[(index * 3001) % count]);
+
+  /** A device that has yet to pull these, which the server has in this order. */
+  async function awaiting(rows) {
+    const device = await home.syncing({ rows: [work] });
+    for (let start = 0; start < count; start += 1000)
+      home.server.push(keyOf(device), { rows: rows.slice(start, start + 1000) });
+    return device;
+  }
+
+  async function bytesToReceive(rows) {
+    const device = await awaiting(rows);
+    await syncInTurn(device);
+    expect(rowsOn(device)).toHaveLength(count + 1);
+    return sum(device.storage.writes.map(({ bytes }) => bytes));
+  }
+
+  test('take little more writing than in order', async () => {
+    expect(await bytesToReceive(shuffled)).toBeLessThan(1.5 * (await bytesToReceive(inTimeOrder)));
+  });
+
+  test('are kept as far as they came when the connection drops', async () => {
+    const device = await awaiting(shuffled);
+    let pageCount = 0;
+    home.connect(device, (call) => (++pageCount > 2 ? call.fail() : call.reply()));
+    await syncInTurn(device);
+    expect(rowsOn(device)).toHaveLength(2001);
+
+    home.connect(device, ONLINE);
+    home.takeCalls();
+    await syncInTurn(device);
+    expect([rowsOn(device).length, home.takeCalls('pull').length]).toEqual([count + 1, 6]);
+  });
+
+  test('all arrive after a kill between two pages', async () => {
+    const device = await awaiting(shuffled);
+    let pageCount = 0;
+    home.connect(device, (call) => ++pageCount <= 2 && call.reply());
+    void device.app.sync.syncNow();
+    await aMoment();
+
+    home.connect(device, ONLINE);
+    const relaunched = await done(device.relaunch());
+    await syncInTurn(relaunched);
+    expect(rowsOn(relaunched)).toHaveLength(count + 1);
   });
 });
 

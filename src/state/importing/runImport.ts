@@ -37,6 +37,8 @@ function* storeInSteps(
     }
   }
 
+  // The tap that starts this also closes the preview.
+  yield 0;
   noting(() => {
     store(rows.filter(({ kind }) => kind === 'category'));
     reconcileDial(app, establishedIds);

@@ -1,29 +1,18 @@
 import { SECOND } from '@/core/time';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
-import { checkRows, type CheckedRows } from '@/domain/checkRows';
-import type { Row } from '@/domain/rows';
+import type { CheckedRows } from '@/domain/checkRows';
+import { checkRows } from '@/domain/checkRows';
 import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
 import { mergeRows } from '../mergeRows';
 import { runSteps } from '../runSteps';
 import { BatchSize } from './batchSize';
-import { countWaiting, type SyncDevice } from './syncStores';
+import { isScattered, receive } from './receive';
+import type { SyncDevice } from './syncStores';
 
 const LONG_PULL = { ms: 5 * SECOND, pages: 20 };
-
-function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
-  const { joining } = link.getState();
-  const ids = rows.filter(({ kind }) => kind === 'category').map(({ id }) => id);
-  if (joining && ids.length > 0)
-    link.setState({ joining: { broughtIds: [...joining.broughtIds, ...ids] } });
-}
-
-function receive(device: SyncDevice, { readable, unreadable }: CheckedRows): void {
-  noteBrought(device, readable);
-  device.archive.keepAside(unreadable);
-  mergeRows(device, readable, { isFromServer: true });
-  countWaiting(device);
-}
+/** Scattered rows wait for the pages that fill their months, unless the line is slow. */
+const GATHER_MS = 5 * SECOND;
 
 /** A full disk never answers, and must not keep sync from being turned off. */
 function savedOrAborted({ disk }: SyncDevice, signal: AbortSignal): Promise<void> {
@@ -41,7 +30,8 @@ function savedOrAborted({ disk }: SyncDevice, signal: AbortSignal): Promise<void
 /** `unfinished`: there is more to come, once any waiting changes have had their turn. */
 export type PullEnd = SyncFailure | 'unfinished' | null;
 
-type Puller = (api: SyncApi, signal: AbortSignal) => Promise<PullEnd>;
+type PageSource = Pick<SyncApi, 'pull'>;
+type Puller = (api: PageSource, signal: AbortSignal) => Promise<PullEnd>;
 
 /** Makes what fetches and applies pages. Each is saved as its mark, its rows, then its cursor. */
 export function createPuller(device: SyncDevice): Puller {
@@ -50,7 +40,7 @@ export function createPuller(device: SyncDevice): Puller {
   let receivedCount = 0;
 
   async function fetchPage(
-    api: SyncApi,
+    api: PageSource,
     since: string | null,
     mark: string | null,
   ): ReturnType<SyncApi['pull']> {
@@ -63,10 +53,22 @@ export function createPuller(device: SyncDevice): Puller {
 
   return async (api, signal) => {
     const startedAt = device.now();
-    let coming = fetchPage(api, link.getState().cursor, link.getState().mark);
+    let { cursor } = link.getState();
+    let gathered: CheckedRows | undefined;
+    let storedAt = startedAt;
+
+    async function storeGathered(): Promise<void> {
+      if (!gathered) return;
+      await runSteps(device, receive(device, gathered));
+      link.setState({ cursor });
+      gathered = undefined;
+      storedAt = device.now();
+    }
+
+    let coming = fetchPage(api, cursor, link.getState().mark);
     for (let pageCount = 1; ; pageCount++) {
       const reply = await coming;
-      if (!reply.ok) return reply.problem;
+      if (!reply.ok) return storeGathered().then(() => reply.problem);
 
       const { rows, next, more, mark = null } = reply.value;
       const hasRunLong = pageCount >= LONG_PULL.pages || device.now() - startedAt >= LONG_PULL.ms;
@@ -74,8 +76,10 @@ export function createPuller(device: SyncDevice): Puller {
       // The next page travels while this one is applied, and this mark shows up a restore in between.
       if (more && !givesWay) coming = fetchPage(api, next, mark);
       link.setState({ mark });
-      receive(device, (await runSteps(device, checkRows(rows))).value);
-      link.setState({ cursor: next });
+      gathered = (await runSteps(device, checkRows(rows, gathered))).value;
+      cursor = next;
+      const mayWait = more && !givesWay && device.now() - storedAt < GATHER_MS;
+      if (!mayWait || !isScattered(gathered)) await storeGathered();
       receivedCount = more ? receivedCount + rows.length : 0;
       if (!more) return null;
 

@@ -1,0 +1,39 @@
+import { groupsOf } from '@/core/groups';
+import { eachSlice, ROWS_PER_STEP, type Steps } from '@/core/steps';
+import { compareText } from '@/core/text';
+import { KNOWN_ROWS } from '@/data/chunk';
+import type { CheckedRows } from '@/domain/checkRows';
+import type { Row } from '@/domain/rows';
+import { monthOf } from '@/domain/rowTimes';
+import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
+import { mergeRows } from '../mergeRows';
+import { countWaiting, type SyncDevice } from './syncStores';
+
+/** Storing a few rows for each of many months would write a whole chunk for every few. */
+export const isScattered = ({ readable }: CheckedRows): boolean =>
+  readable.length < KNOWN_ROWS.rowsPerChunk * new Set(readable.map(monthOf)).size;
+
+function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
+  const { joining } = link.getState();
+  const ids = rows.filter(({ kind }) => kind === 'category').map(({ id }) => id);
+  if (joining && ids.length > 0)
+    link.setState({ joining: { broughtIds: [...joining.broughtIds, ...ids] } });
+}
+
+/** Merges pulled rows: a few at once, and many month by month. */
+export function* receive(device: SyncDevice, { readable, unreadable }: CheckedRows): Steps<void> {
+  const merge = (rows: readonly Row[]): void => mergeRows(device, rows, { isFromServer: true });
+  noteBrought(device, readable);
+  device.archive.keepAside(unreadable);
+  if (readable.length <= ROWS_PER_STEP) merge(readable);
+  else {
+    // Categories get a step to themselves, since the first ones have the whole dial drawn.
+    yield 0;
+    merge(readable.filter((row) => !monthOf(row)));
+    yield 0;
+    const months = groupsOf(readable.filter(monthOf), monthOf);
+    months.sort(([a], [b]) => compareText(monthOf(a), monthOf(b)));
+    yield* eachSlice(months.flat(), merge, MAX_PAGE_ROWS);
+  }
+  countWaiting(device);
+}
