@@ -1,6 +1,7 @@
 import { spanOfPeriod, type DateRange } from '@/domain/period';
 import { writeCsv } from '@/domain/statistics/csv';
 import { onlyCategory } from '@/domain/statistics/narrowed';
+import { recordsNear } from '@/domain/statistics/recordsDuring';
 import { recordsOfPeriod } from '@/domain/statistics/recordsOfPeriod';
 import type { SpanData } from '@/domain/userData';
 import { categoryName } from '@/i18n/categoryName';
@@ -36,11 +37,12 @@ async function share(
   const records = recordsOfPeriod(sessions, range, zone);
   if (records.length === 0) return showToast({ text: t('export.nothingStarts') });
 
+  const nearby = recordsNear(sessions, spanOfPeriod(range, zone));
   const nameOf = (id: string): string => categoryName(categories, id);
   await shareFile(app, {
     name,
     kind: 'table',
-    write: (append) => writeCsv(records, nameOf, zone, append),
+    write: (append) => writeCsv(records, { nearby, nameOf, zone }, append),
     tryAgain: () => void shareCsv(app, range, categoryId),
   });
 }

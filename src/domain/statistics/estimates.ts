@@ -1,11 +1,11 @@
 import type { Zone } from '@/core/calendar';
 import type { Day, Weekday } from '@/core/days';
 import { median } from '@/core/numbers';
-import { DAY } from '@/core/time';
 import { addPeriods, periodsOver, spanOfPeriod, wholeWeeksOver } from '../period';
 import type { Days, Period } from '../period';
 import type { SpanData, UserData } from '../userData';
 import { paceOf, usualPaces } from './habits';
+import { recordsNear } from './recordsDuring';
 import { recordsOfPeriod } from './recordsOfPeriod';
 
 const WEEKS_SHOWN = 8;
@@ -42,8 +42,7 @@ export function weeklyErrors(
   zone: Zone,
 ): WeekError[] {
   const days = recentWeeks(today, settings.firstWeekday);
-  const { start, end } = spanOfPeriod(days, zone);
-  const nearby = sessions.finished.within({ start: start - DAY, end: end + DAY });
+  const nearby = recordsNear(sessions, spanOfPeriod(days, zone));
   return periodsOver(days, 'week', settings.firstWeekday).map((week) => {
     const errors = recordsOfPeriod(sessions, week, zone)
       .flatMap((record) => paceOf(record, nearby) ?? [])

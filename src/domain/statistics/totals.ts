@@ -1,12 +1,13 @@
 import { sum } from '@/core/numbers';
 import { firstPassing } from '@/core/search';
-import { DAY, floorToMinute, lengthOf, overlapOf, type Span } from '@/core/time';
+import { enclosing, floorToMinute, lengthOf, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
 import { plannedShareMs } from '../sessions/chains';
 import { actualSpan } from '../sessions/session';
 import type { SpanLookup } from '../timeline';
 import type { SpanData } from '../userData';
+import { recordsNear } from './recordsDuring';
 
 export interface Total {
   readonly actualMs: number;
@@ -69,8 +70,7 @@ export function totalsOfEach<Part extends Span>(
 ): (Part & Totals)[] {
   const [first, last] = [spans[0], spans.at(-1)];
   if (!first || !last) return [];
-  // A record hands a part of its plan to one that resumes it on the other side of midnight.
-  const records = sessions.finished.within({ start: first.start - DAY, end: last.end + DAY });
+  const records = recordsNear(sessions, enclosing(first, last));
   const bins = spans.map((span) => ({ span, tally: new Tally() }));
 
   for (const record of records) {

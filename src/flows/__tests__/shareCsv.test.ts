@@ -20,7 +20,11 @@ async function share(rows, { day = '2027-01-07', unit = 'month', zone = 'UTC' } 
 
 function cellFor(text) {
   const [row, ...rest] = read(
-    csvOf([aRecord(study, '08:00', '09:00', { note: text })], () => text, 'UTC'),
+    csvOf([aRecord(study, '08:00', '09:00', { note: text })], {
+      nearby: [],
+      nameOf: () => text,
+      zone: 'UTC',
+    }),
   );
   expect(rest).toEqual([]);
   expect(row.category).toBe(row.note);
@@ -40,9 +44,9 @@ test('each record is a row, with its plan apart, and nothing is claimed about th
     aRunningSession(study, '09:30', '10:30'),
   ]);
   expect(file.text.split('\r\n')).toEqual([
-    '\uFEFF"category","actual_start","actual_end","actual_minutes","planned_start","planned_end","planned_minutes","first_estimate_minutes","note"',
-    '"Study","2027-01-07T07:00:00+00:00","2027-01-07T07:50:20+00:00",50.33,"2027-01-07T07:00:00+00:00","2027-01-07T07:45:00+00:00",45,30,"Chapter 4"',
-    '"Study","2027-01-07T08:00:00+00:00","2027-01-07T09:00:00+00:00",60,,,,,',
+    '\uFEFF"category","actual_start","actual_end","actual_minutes","planned_start","planned_end","planned_minutes","first_estimate_minutes","note","planned_share_minutes"',
+    '"Study","2027-01-07T07:00:00+00:00","2027-01-07T07:50:20+00:00",50.33,"2027-01-07T07:00:00+00:00","2027-01-07T07:45:00+00:00",45,30,"Chapter 4",45',
+    '"Study","2027-01-07T08:00:00+00:00","2027-01-07T09:00:00+00:00",60,,,,,,',
   ]);
   expect(toastStore.getState().message).toBeNull();
 });
@@ -105,6 +109,21 @@ test('a record across two months is whole in the first, and not repeated in the 
   expect(toastStore.getState().message.text).toBe('No record starts in this range.');
 });
 
+test('a resumed plan counts once in the shares, as in Statistics, also across two files', async () => {
+  const begun = aRecord(study, '2026-12-31T23:00Z', '2026-12-31T23:37Z', {
+    plannedEnd: iso('2027-01-01T01:00Z'),
+  });
+  const resumed = aRecord(study, '2027-01-01T00:10Z', '2027-01-01T01:33Z', {
+    continuesId: begun.id,
+  });
+  const plansIn = async (range) =>
+    read((await share([begun, resumed], range)).text).map(
+      (row) => `${row.planned_share_minutes} of ${row.planned_minutes}`,
+    );
+  expect(await plansIn({ day: '2026-12-31', unit: 'week' })).toEqual(['37 of 120', '83 of 83']);
+  expect(await plansIn({ day: '2026-12-31', unit: 'month' })).toEqual(['37 of 120']);
+});
+
 test('a share sheet that fails to open is reported, and can be tried again', async () => {
   const { app, files } = await testDevice({ rows: [study, ...manyRecords(study, 1)] });
   jest.spyOn(files, 'openSheet').mockRejectedValueOnce(new Error('No activity'));
@@ -129,7 +148,7 @@ describe('a long range', () => {
   test('is one table, and a double tap shares it once', async () => {
     const { app, files } = await testDevice({ rows: [study, ...records] });
     await Promise.all([shareCsv(app, year2026), shareCsv(app, year2026)]);
-    const text = `\uFEFF${csvOf(records, () => 'Study', 'UTC')}`;
+    const text = `\uFEFF${csvOf(records, { nearby: records, nameOf: () => 'Study', zone: 'UTC' })}`;
     expect(files.shared).toEqual([{ name: 'sweephand-2026.csv', text }]);
     expect(toastStore.getState().message).toBeNull();
   });

@@ -122,7 +122,8 @@ describe('categories', () => {
 });
 
 describe('our own export', () => {
-  const exportOf = (records, { name }) => csvOf(records, () => name, 'America/St_Johns');
+  const exportOf = (records, { name }) =>
+    csvOf(records, { nearby: records, nameOf: () => name, zone: 'America/St_Johns' });
   const lived = ({ id, categoryId, updatedAt, rev, stamps, ...fields }) => fields;
 
   test('from the first release keeps its plan and first estimate', () => {
