@@ -3,7 +3,7 @@ export const countCodePoints = (text: string): number => [...text].length;
 
 /** Chinese and Japanese characters are twice as wide as a digit. */
 export const widthInDigits = (text: string): number =>
-  text.length + (text.match(/[\u3000-\u9fff]/g)?.length ?? 0);
+  text.length + (text.match(/[\u3000-\u9fff\uff01-\uff60]/g)?.length ?? 0);
 
 /** The same order on every device, whatever its language. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

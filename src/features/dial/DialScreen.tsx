@@ -6,12 +6,10 @@ import { SettingsButton } from '@/components/controls/SettingsButton';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { useApp } from '@/hooks/useApp';
-import { useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
-import { weekdayAndNumberText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import { DialCaption } from './caption/DialCaption';
 import { Dial } from './Dial';
@@ -23,6 +21,7 @@ import { StartersCard } from './StartersCard';
 import { createSweepStore } from './sweepGesture';
 import { TodayLists } from './TodayLists';
 import { useDialLayout } from './useDialLayout';
+import { useTodayTitle } from './useTodayTitle';
 
 interface DialScreenProps {
   /** Shown under the starters, for someone whose records exist already. */
@@ -31,7 +30,7 @@ interface DialScreenProps {
 
 export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const { tw } = useTheme();
-  const today = useToday();
+  const title = useTodayTitle();
   const [sweeps] = useState(createSweepStore);
   const [categoryToStart, setCategoryToStart] = useState<string | null>(null);
   const [hasTriedRing, setHasTriedRing] = useState(false);
@@ -39,13 +38,13 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const hasCategories = useData(({ categories }) => categories.all.length > 0);
   const isFirstLaunch =
     !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
-  const { size, listsWidth, hasOneRow } = useDialLayout(isFirstLaunch);
+  const { size, listsWidth, hasCaption, hasOneRow } = useDialLayout(isFirstLaunch);
   const dockHeight = useDockHeight({ hasPill: false });
   const isNaming = useIsTyping() && isFirstLaunch;
 
   return (
     <Screen
-      title={isFirstLaunch ? t('common.appName') : weekdayAndNumberText(today)}
+      title={isFirstLaunch ? t('common.appName') : title}
       isWide={listsWidth > 0}
       actions={
         <>
@@ -58,7 +57,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
         <View style={tw`flex-1`}>
           {!isNaming && (
             <>
-              <DialCaption sweeps={sweeps} />
+              {hasCaption && <DialCaption sweeps={sweeps} />}
               <Dial
                 size={size}
                 sweeps={sweeps}

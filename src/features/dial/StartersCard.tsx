@@ -38,7 +38,7 @@ function NameBox({ slot, name, isInvalid, onChange }: NameBoxProps): ReactNode {
   return (
     <View style={tw`min-h-11 min-w-16 max-w-full grow justify-center`}>
       {/* An input does not grow with its text, so this unseen copy makes the room. */}
-      <Text aria-hidden numberOfLines={1} style={tw`pl-7 pr-1.5 opacity-0`} {...type}>
+      <Text aria-hidden numberOfLines={1} style={tw`pl-7 pr-1 opacity-0`} {...type}>
         {name}
       </Text>
       <TextBox
@@ -92,7 +92,7 @@ export function StartersCard({ isNeeded }: StartersCardProps): ReactNode {
           {t(isNeeded ? 'starters.needed' : 'starters.hint')}
         </LiveText>
       </View>
-      <View style={tw`flex-row flex-wrap gap-1.5`}>
+      <View style={tw`flex-row flex-wrap gap-1`}>
         {drafts.map(({ slot, name }) => (
           <NameBox
             key={slot}

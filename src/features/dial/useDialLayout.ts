@@ -9,7 +9,7 @@ import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
 import { CAPTION_HEIGHT } from './caption/DialCaption';
 
 /** Under `usable` a finger cannot pick a ring, which matters only once the rings have names. */
-const SIZE = { smallest: 140, usable: 208, comfortable: 300, largest: 520 };
+const SIZE = { smallest: 120, usable: 208, comfortable: 300, largest: 520 };
 /** The height of what stands under the dial. The chips keep room for a card, shown or not. */
 const BELOW = { starters: 240, twoRows: 182, oneRow: 122 };
 const SIDE_MARGIN = 8;
@@ -17,6 +17,8 @@ const LISTS = { fromWidth: 700, share: 0.4 };
 
 interface DialLayout {
   readonly size: number;
+  /** On the smallest phones it gives way to the first launch's buttons. */
+  readonly hasCaption: boolean;
   /** The chips scroll sideways, where two rows have no room or large text would not fit three. */
   readonly hasOneRow: boolean;
   /** Of today's lists beside the dial. Zero on a phone. */
@@ -36,10 +38,12 @@ export function useDialLayout(isFirstLaunch: boolean): DialLayout {
   const hasOneRow = window.fontScale > TIGHT_SCALE || room - BELOW.twoRows < SIZE.comfortable;
   const below = BELOW[isFirstLaunch ? 'starters' : hasOneRow ? 'oneRow' : 'twoRows'];
 
+  const height = room - below * Math.max(1, window.fontScale);
+  const hasCaption = !isFirstLaunch || height >= SIZE.smallest;
   const fitting = Math.min(
     width - listsWidth - 2 * SIDE_MARGIN,
-    room - below * Math.max(1, window.fontScale),
+    hasCaption ? height : height + CAPTION_HEIGHT,
   );
   const least = isFirstLaunch || notices > 0 ? SIZE.smallest : SIZE.usable;
-  return { size: clamp(fitting, least, SIZE.largest), hasOneRow, listsWidth };
+  return { size: clamp(fitting, least, SIZE.largest), hasCaption, hasOneRow, listsWidth };
 }

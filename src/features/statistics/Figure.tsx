@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { shown, spoken, type Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 
-const SIZE = { usual: 24, least: 18, perCharacter: 0.52 };
+const SIZE = { usual: 24, least: 15, perCharacter: 0.52 };
 /** What the page's margins and a tile's padding take from half of the window. */
 const AROUND_FIGURE = 44;
 

@@ -20,10 +20,11 @@ export function RestoreChoice({ onRestore }: { readonly onRestore: () => void })
     if (forgotten.ok && address && key) await offerToErase(sync, [{ address, key }]);
   }
 
+  // Restore comes first, since a small phone stacks them and shows only one without a scroll.
   return (
     <ButtonRow>
-      <Button kind="quiet" isCompact label={t('sync.fresh.action')} onPress={startFresh} />
       <Button kind="tinted" isCompact label={t('sync.restore.action')} onPress={onRestore} />
+      <Button kind="quiet" isCompact label={t('sync.fresh.action')} onPress={startFresh} />
     </ButtonRow>
   );
 }

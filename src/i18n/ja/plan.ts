@@ -63,7 +63,7 @@ export const plan = {
   'series.kept': '最近は{time}に始まり、{duration, length}かかっています。',
   'series.kept.accept': '予定に反映',
 
-  'travel.title': 'タイムゾーン変更',
+  'travel.title': '時差があります',
   'travel.offer': '予定を元の時刻に合わせますか？',
   'travel.keepBriefly': '合わせる',
   'travel.keep': '元の時刻に合わせる',
