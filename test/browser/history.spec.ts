@@ -64,14 +64,14 @@ test('records are listed newest first under their start date, with clipped day t
   await expect(page.getByRole('main')).toMatchAriaSnapshot(`
     - heading "Today"
     - group "2 hours 15 minutes in all"
-    - button "Work · 09:00–09:40 · 40 minutes · planned 40 minutes · Resume the budget"
+    - button "Work · 40 minutes · 09:00–09:40 · planned 40 minutes · Resume the budget"
     - button "08:05–09:00 · 55 minutes not recorded"
-    - button "Study · 07:00–08:05 · 1 hour 5 minutes · planned 1 hour (first 30 minutes) · Résumé, second draft"
+    - button "Study · 1 hour 5 minutes · 07:00–08:05 · planned 1 hour (first 30 minutes) · Résumé, second draft"
     - button "00:30–07:00 · 6 hours 30 minutes not recorded"
     - button "Work, from yesterday until 00:30 · 30 minutes"
     - heading "Yesterday"
     - group "30 minutes in all"
-    - button "Work · 23:30–00:30 +1 · 1 hour · not planned · 30 minutes on this day"
+    - button "Work · 1 hour · 23:30–00:30 +1 · 30 minutes on this day · not planned"
   `);
   await expect(app.text('planned 1 h (first 30 m)')).toBeVisible();
 

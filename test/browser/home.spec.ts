@@ -168,7 +168,7 @@ test('a long press on a chip puts another category on that ring', async ({ app, 
 });
 
 test('on a tablet, today’s plan and records stand beside the dial', async ({ app, page }) => {
-  const record = app.button('Study, 13:30–14:09, 39 minutes, Chapter 4');
+  const record = app.button('Study, 13:30–14:09, Chapter 4, 39 minutes');
   await app.open('/', { rows: day, time: '14:40' });
   await expect(record).toBeHidden();
 

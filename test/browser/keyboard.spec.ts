@@ -100,11 +100,11 @@ test.describe('by keyboard alone', () => {
     await press(app.button('Save'));
 
     await press(app.button('Show as a list'));
-    await press(app.button(/^Work, Thursday/));
+    await press(app.button(/^Work, .*Thursday/));
     await press(app.button('Delete'));
     await press(app.button('Next week'));
     await press(app.button('Copy last week'));
-    await expect(app.button(/^Work, /)).toHaveAccessibleName('Work, Friday 06:15, 1 hour');
+    await expect(app.button(/^Work, /)).toHaveAccessibleName('Work, 06:15–07:15, Friday, 1 hour');
   });
 
   test('a range of Statistics is chosen and shared', async ({ app, page }) => {

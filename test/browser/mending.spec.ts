@@ -13,8 +13,8 @@ const expectRecords = (app, labels) =>
     .poll(() => app.button(/planned/).evaluateAll((all) => all.map((row) => row.ariaLabel)))
     .toEqual(labels);
 
-const LESSON = 'Study · 09:00–10:00 · 1 hour · planned 1 hour';
-const REPORT = 'Work · 10:30–11:45 · 1 hour 15 minutes · planned 45 minutes · Report';
+const LESSON = 'Study · 1 hour · 09:00–10:00 · planned 1 hour';
+const REPORT = 'Work · 1 hour 15 minutes · 10:30–11:45 · planned 45 minutes · Report';
 
 test('a tap on a gap offers all of it, however long, and the day is then whole', async ({
   app,
@@ -30,7 +30,7 @@ test('a tap on a gap offers all of it, however long, and the day is then whole',
   await app.choice('Study').click();
   await expect(app.text('3 h 9 m 40 s')).toBeVisible();
   await app.button('Save').click();
-  await expect(app.button(/^Study · 06:00–09:10/)).toBeVisible();
+  await expect(app.button(/^Study · .* · 06:00–09:10/)).toBeVisible();
   await expect(app.button(/not recorded/)).toHaveCount(0);
   await expect(app.text('5 h')).toBeVisible();
 });
@@ -47,8 +47,8 @@ test('Split offers the planned end, saves what was typed, and plans only the fir
   await page.getByRole('dialog').getByRole('radio', { name: 'Study' }).click();
   await app.button('Split in two').dblclick();
   await expectRecords(app, [
-    'Study · 11:15–11:45 · 30 minutes · not planned',
-    'Work · 10:30–11:15 · 45 minutes · planned 45 minutes · Budget',
+    'Study · 30 minutes · 11:15–11:45 · not planned',
+    'Work · 45 minutes · 10:30–11:15 · planned 45 minutes · Budget',
     LESSON,
   ]);
 
@@ -72,12 +72,12 @@ test('a split that would leave under three minutes says which times will do', as
 
 for (const [wayOut, records] of Object.entries({
   'Move start to 10:00': [
-    'Work · 10:00–11:45 · 1 hour 45 minutes · planned 45 minutes · Report',
+    'Work · 1 hour 45 minutes · 10:00–11:45 · planned 45 minutes · Report',
     LESSON,
   ],
   'Shorten Study to 09:00–09:30': [
-    'Work · 09:30–11:45 · 2 hours 15 minutes · planned 45 minutes · Report',
-    'Study · 09:00–09:30 · 30 minutes · planned 1 hour',
+    'Work · 2 hours 15 minutes · 09:30–11:45 · planned 45 minutes · Report',
+    'Study · 30 minutes · 09:00–09:30 · planned 1 hour',
   ],
 })) {
   test(`a refused overlap is mended by “${wayOut}”, with one Undo`, async ({ app, page }) => {
@@ -104,9 +104,9 @@ test('an interruption added in the middle of a record is taken out of it', async
   await app.goToTab('History');
   await expectRecords(app, [
     REPORT,
-    'Study · 09:35–10:00 · 25 minutes · not planned',
-    'Work · 09:20–09:35 · 15 minutes · not planned',
-    'Study · 09:00–09:20 · 20 minutes · planned 1 hour',
+    'Study · 25 minutes · 09:35–10:00 · not planned',
+    'Work · 15 minutes · 09:20–09:35 · not planned',
+    'Study · 20 minutes · 09:00–09:20 · planned 1 hour',
   ]);
 });
 
@@ -118,8 +118,8 @@ test('an overlap that a merge left is mended in a tap, with no field changed', a
   await app.button(/^Study/).click();
   await app.button('Move finish to 09:40').click();
   await expectRecords(app, [
-    'Work · 09:40–10:20 · 40 minutes · planned 40 minutes',
-    'Study · 09:00–09:40 · 40 minutes · planned 1 hour',
+    'Work · 40 minutes · 09:40–10:20 · planned 40 minutes',
+    'Study · 40 minutes · 09:00–09:40 · planned 1 hour',
   ]);
 });
 
@@ -132,7 +132,7 @@ test('at 00:40, changing only the start to 00:05 adds the 35 minutes just past',
   await expect(page.getByLabel('Start time')).toHaveValue('23:40');
   await page.getByLabel('Start time').fill('00:05');
   await app.button('Save').click();
-  await expectRecords(app, ['Work · 00:05–00:40 · 35 minutes · not planned']);
+  await expectRecords(app, ['Work · 35 minutes · 00:05–00:40 · not planned']);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText('Today');
 });
 
@@ -147,7 +147,7 @@ test('the finish follows the start’s date, and a record of over a day is asked
   await app.button('Save').click();
   await expect(page.getByRole('heading', { level: 2 })).toHaveText('Saturday 12 September 2026');
 
-  await app.button('Work · 09:00–12:00 · 3 hours · planned 3 hours').click();
+  await app.button('Work · 3 hours · 09:00–12:00 · planned 3 hours').click();
   await page.getByLabel('Finish date').fill('2026-09-13');
   await app.button('Save').click();
   await expect(app.text(/^This record would last 27\sh/)).toBeVisible();

@@ -65,7 +65,7 @@ test('a note typed on one device and a finish changed on another both stand', as
   await meet('11', app, other, app);
   for (const device of [app, other]) {
     await device.open('/history', { time: '11:05' });
-    await expect(device.button(/^Work · 08:00–09:15.*Budget$/)).toBeVisible();
+    await expect(device.button(/^Work · .* · 08:00–09:15.*Budget$/)).toBeVisible();
   }
 });
 
@@ -83,7 +83,7 @@ test('a Stop on a device that still shows the timer leaves the record and its no
   await meet('12', other, app, other);
   for (const device of [app, other]) {
     await device.open('/history', { time: '12:05' });
-    await expect(device.button(/^Work · 09:00–09:40.*Budget$/)).toBeVisible();
+    await expect(device.button(/^Work · .* · 09:00–09:40.*Budget$/)).toBeVisible();
   }
 });
 

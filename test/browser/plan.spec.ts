@@ -183,7 +183,7 @@ test.describe('on a small phone', () => {
     await app.open('/plan', { rows });
     await app.button('Show as a list').click();
     await expect(page.getByRole('listitem')).toHaveCount(9);
-    await app.button(/^Rest, Friday/).press('Enter');
+    await app.button(/^Rest, .*Friday/).press('Enter');
     await app.button('Delete').press('Enter');
     await expect(page.getByRole('listitem')).toHaveCount(8);
   });

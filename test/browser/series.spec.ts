@@ -170,7 +170,9 @@ test('what happened stands beside what was planned, and the list says it in word
   expect(actual.height).toBeCloseTo(planned.height, 0);
 
   await app.button('Show as a list').click();
-  await expect(app.button('Study, Monday 09:00, 1 hour, Started late, 09:30–10:30')).toBeVisible();
+  await expect(
+    app.button('Study, 09:00–10:00, Monday, 1 hour, Started late, 09:30–10:30'),
+  ).toBeVisible();
   await expect(app.text('Skipped · Work 08:45–10:00')).toBeVisible();
 });
 

@@ -40,10 +40,10 @@ test('all four fields are saved, and the plan stays', async ({ app, page }) => {
   await app.button('Save').click();
 
   const row =
-    'Work · 23:15–01:00 +1 · 1 hour 45 minutes · planned 1 hour · 45 minutes on this day · <b>Night</b> shift';
+    'Work · 1 hour 45 minutes · 23:15–01:00 +1 · 45 minutes on this day · planned 1 hour · <b>Night</b> shift';
   await expect(app.button(row)).toBeVisible();
   await app.button('Undo').click();
-  await expect(app.button(/^Study · 09:00–10:00/)).toBeVisible();
+  await expect(app.button(/^Study · .* · 09:00–10:00/)).toBeVisible();
 });
 
 test('leaving with unsaved changes asks first, also after a direct link', async ({ app, page }) => {
@@ -56,7 +56,7 @@ test('leaving with unsaved changes asks first, also after a direct link', async 
   await app.button('Close').click();
   await app.button('Discard').click();
   await app.goToTab('History');
-  await expect(app.button('Study · 09:00–10:00 · 1 hour · planned 1 hour')).toBeVisible();
+  await expect(app.button('Study · 1 hour · 09:00–10:00 · planned 1 hour')).toBeVisible();
 });
 
 test('a record is deleted by keyboard alone', async ({ app }) => {
@@ -87,7 +87,7 @@ test('a past session is added on another day, which is chosen once', async ({ ap
   await page.getByLabel('Start time').fill('11:15');
   await app.button('Save').click();
   await expect(app.text('Tuesday 5 January')).toBeVisible();
-  await expect(app.button('Study · 11:15–12:00 · 45 minutes · not planned')).toBeVisible();
+  await expect(app.button('Study · 45 minutes · 11:15–12:00 · not planned')).toBeVisible();
 });
 
 test('a link fills a gap to the second', async ({ app }) => {

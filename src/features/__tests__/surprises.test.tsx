@@ -28,7 +28,7 @@ describe('when sync brings a change', () => {
     const item = aPlanItem(work, '14:00', 60);
     const device = await renderApp('/plan', { rows: [work, study, item] });
     await press('Show as a list');
-    await press(/^Work, Thursday 14:00/);
+    await press(/^Work, 14:00–15:00, Thursday/);
     const theirs = { start: iso('16:00'), categoryId: study.id };
     await arrive(device, { ...item, ...theirs });
     fireEvent.changeText(screen.getByLabelText(/^Duration/), '90');

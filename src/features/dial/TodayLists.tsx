@@ -39,7 +39,7 @@ function EntryRow({
   const length = lengthPhrase(lengthOf(span));
   return (
     <Touchable
-      aria-label={spokenList(name, times, length, note)}
+      aria-label={spokenList(name, times, note, length)}
       onPress={onPress}
       style={tw`min-h-14 flex-row items-center gap-3 px-3 py-1.5`}
     >

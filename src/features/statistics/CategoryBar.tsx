@@ -9,19 +9,19 @@ import type { TargetStanding } from '@/domain/statistics/targetStanding';
 import { hasPlan, type Total } from '@/domain/statistics/totals';
 import { useTheme } from '@/hooks/useTheme';
 import { durationText, spokenDuration } from '@/i18n/durations';
-import { shown, spoken, type Words } from '@/i18n/phrase';
+import { shown, type Words } from '@/i18n/phrase';
 import { spokenList, t } from '@/i18n/strings';
 import type { CategoryLook } from '@/theme/categoryLook';
-import { plannedWords, targetLine } from './wording';
+import { targetLine } from './wording';
 
 const TARGET_MARK = <Icon name="caret-up" size={14} color="action" />;
 
 function againstPlan(total: Total): Words {
-  const planned = plannedWords(total);
-  if (planned)
+  const duration = total.plannedMs;
+  if (duration > 0)
     return {
-      shown: t('statistics.ofPlan', { duration: total.plannedMs }).shown,
-      spoken: spoken(planned),
+      shown: t('statistics.ofPlan', { duration }).shown,
+      spoken: t('statistics.ofPlanSpoken', { duration }).spoken,
     };
   return hasPlan(total)
     ? t('statistics.margin.over', { duration: total.actualMs - total.unplannedMs })
@@ -49,7 +49,7 @@ export function CategoryBar(props: CategoryBarProps): ReactNode {
   const target = standing && targetLine(standing);
   return (
     <Touchable
-      aria-label={spokenList(category.name, spokenDuration(actualMs), plan, remark, target)}
+      aria-label={spokenList(category.name, spokenDuration(actualMs), plan, target, remark)}
       onPress={onOpen}
       style={tw`gap-1.5 px-4 py-3`}
     >

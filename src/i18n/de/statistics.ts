@@ -17,6 +17,7 @@ export const statistics = {
   'statistics.notPlanned': 'ungeplant',
   'statistics.byCategory': 'Nach Kategorie',
   'statistics.ofPlan': 'von {duration, length}',
+  'statistics.ofPlanSpoken': 'von {duration, length} geplanter Zeit',
   'statistics.plannedLength': 'geplant {duration, length}',
 
   'ribbon.title': 'Sieben Tage',

@@ -18,6 +18,8 @@ export const statistics = {
   'statistics.byCategory': 'By category',
   // The planned length, in small type after the actual one: "45 m of 1 h".
   'statistics.ofPlan': 'of {duration, length}',
+  // The same for a screen reader. It must contain the words that are shown.
+  'statistics.ofPlanSpoken': 'of {duration, length} planned',
   'statistics.plannedLength': 'planned {duration, length}',
 
   'ribbon.title': 'Seven days',

@@ -17,6 +17,7 @@ export const statistics = {
   'statistics.notPlanned': 'sin planificar',
   'statistics.byCategory': 'Por categoría',
   'statistics.ofPlan': 'de {duration, length}',
+  'statistics.ofPlanSpoken': 'de {duration, length} de tiempo previsto',
   'statistics.plannedLength': 'previsto: {duration, length}',
 
   'ribbon.title': 'Siete días',

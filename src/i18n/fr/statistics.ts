@@ -17,6 +17,7 @@ export const statistics = {
   'statistics.notPlanned': 'non prévu',
   'statistics.byCategory': 'Par catégorie',
   'statistics.ofPlan': 'sur {duration, length}',
+  'statistics.ofPlanSpoken': 'sur {duration, length} de temps prévu',
   'statistics.plannedLength': 'prévu\u00a0: {duration, length}',
 
   'ribbon.title': 'Sept jours',

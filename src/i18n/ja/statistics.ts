@@ -17,6 +17,7 @@ export const statistics = {
   'statistics.notPlanned': '予定なし',
   'statistics.byCategory': 'カテゴリ別',
   'statistics.ofPlan': '/ {duration, length}',
+  'statistics.ofPlanSpoken': '予定{duration, length}',
   'statistics.plannedLength': '予定{duration, length}',
 
   'ribbon.title': '7日間',

@@ -17,6 +17,7 @@ export const statistics = {
   'statistics.notPlanned': 'sem previsão',
   'statistics.byCategory': 'Por categoria',
   'statistics.ofPlan': 'de {duration, length}',
+  'statistics.ofPlanSpoken': 'de {duration, length} de tempo previsto',
   'statistics.plannedLength': 'previsto: {duration, length}',
 
   'ribbon.title': 'Sete dias',

@@ -17,6 +17,7 @@ export const statistics = {
   'statistics.notPlanned': '未计划',
   'statistics.byCategory': '按分类',
   'statistics.ofPlan': '/ {duration, length}',
+  'statistics.ofPlanSpoken': '计划{duration, length}',
   'statistics.plannedLength': '计划{duration, length}',
 
   'ribbon.title': '七天一览',

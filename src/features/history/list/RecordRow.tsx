@@ -58,12 +58,12 @@ export const RecordRow = memo(function RecordRow({
       id={record.id}
       label={dotted(
         name,
-        times,
         spokenDuration(actualMs),
-        spoken(plan),
+        times,
         share && share.spoken,
-        isOverlapping && t('history.overlapMark'),
+        spoken(plan),
         record.note,
+        isOverlapping && t('history.overlapMark'),
       )}
       onPress={() => openRecord(record.id)}
       onDelete={() => deleteRecordAndTell(app, record)}

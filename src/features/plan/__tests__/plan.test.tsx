@@ -139,7 +139,7 @@ test('a screen reader gets the week as a list', async () => {
 
   await setScreenReader(true);
   expect(screen.queryByTestId('plan-grid')).toBeNull();
-  await press('Seminar, Thursday 10:00, 1 hour 30 minutes');
+  await press('Seminar, 10:00–11:30, Thursday, 1 hour 30 minutes');
   expect(screen.getByText('Edit plan item')).toBeVisible();
   await setScreenReader(false);
 });

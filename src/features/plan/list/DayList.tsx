@@ -6,16 +6,18 @@ import { Icon } from '@/components/Icon';
 import { RowGroup } from '@/components/RowGroup';
 import { dayOf } from '@/core/calendar';
 import type { Day } from '@/core/days';
+import { lengthOf } from '@/core/time';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { dayTitle } from '@/i18n/dates';
+import { dayTitle, weekdayText } from '@/i18n/dates';
+import { spokenDuration } from '@/i18n/durations';
 import { dotted, spokenList } from '@/i18n/strings';
 import { spanText } from '@/i18n/times';
 import { categoryLook } from '@/theme/categoryLook';
 import { itemTimeOf, type ItemTime } from '../itemTime';
-import { spokenItem, weekdayAndSpanText } from '../planWords';
+import { weekdayAndSpanText } from '../planWords';
 import { useDayAsLived } from '../usePlan';
 import { ItemSummary } from './ItemSummary';
 import { outcomeWords } from './outcomeWords';
@@ -43,12 +45,17 @@ export function DayList({ day, onEdit }: DayListProps): ReactNode {
           const { name } = categoryLook(categories, item.categoryId);
           const outcome = outcomeWords(judged, sessions, categories, local);
           const span = planItemSpan(item);
-          const timesText = dayOf(span.start, local.zone) === day ? spanText : weekdayAndSpanText;
+          const startDay = dayOf(span.start, local.zone);
+          const timesText = startDay === day ? spanText : weekdayAndSpanText;
           return (
             <View key={item.id} role="listitem">
               <Touchable
                 aria-label={spokenList(
-                  spokenItem(item, { name, isStarted: false }, local),
+                  name,
+                  item.label,
+                  spanText(span, local),
+                  weekdayText(startDay),
+                  spokenDuration(lengthOf(span)),
                   ...outcome,
                 )}
                 onPress={() => onEdit(itemTimeOf(item))}
