@@ -29,6 +29,7 @@ test('an archived category can be brought back', async ({ app }) => {
   await app.button('Edit Work').click();
   await app.button('Archive').click();
   await expect(app.choice('Work')).toBeHidden();
+  await app.outwait(60_000);
   await app.button('Bring back Work').click();
   await expect(app.choice('Work')).toBeChecked();
 });
