@@ -1,6 +1,6 @@
 import { aCategory, aPlanItem, aRecord, iso } from '../rows';
 import { expect, test } from './fixtures';
-import { drawnHours } from './ribbon';
+import { drawnBoxes, drawnHours } from './ribbon';
 
 const work = aCategory('Deep work', 1);
 const study = aCategory('Study', 2);
@@ -44,12 +44,9 @@ test('the plan is outlined above the lived week, and each item is counted once i
       [11, 12.5],
       [14, 15],
     ]);
-  const [outline, block] = await Promise.all(
-    ['planned', 'lived'].map((lane) =>
-      page.getByTestId('ribbon-2027-01-07').getByTestId(lane).first().boundingBox(),
-    ),
-  );
-  expect(outline.y + outline.height).toBeLessThanOrEqual(block.y);
+  const [outline] = await drawnBoxes(page, '2027-01-07', 'planned');
+  const [block] = await drawnBoxes(page, '2027-01-07', 'lived');
+  expect(outline.bottom).toBeLessThanOrEqual(block.top);
 
   await app.button('Show as list').click();
   await expect(page.getByLabel('Planned: Study, 14:00–15:00, 1 hour')).toBeVisible();

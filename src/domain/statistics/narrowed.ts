@@ -1,19 +1,28 @@
-import { canonicalId } from '../categories/catalog';
+import { canonicalId, type Catalog } from '../categories/catalog';
 import type { SpanLookup } from '../timeline';
 import type { SpanData } from '../userData';
 
-function narrowed(data: SpanData, keeps: (categoryId: string) => boolean): SpanData {
-  const { categories, settings, sessions, plan } = data;
+function withMerged({ byId }: Catalog, ids: readonly string[]): ReadonlySet<string> {
+  const all = new Set(ids);
+  for (const [id, survivor] of byId) {
+    if (ids.includes(survivor.id)) all.add(id);
+    else all.delete(id);
+  }
+  return all;
+}
+
+function narrowed(data: SpanData, ids: readonly string[], keepsThem: boolean): SpanData {
+  const { categories, sessions, plan } = data;
+  const named = withMerged(categories, ids);
   const isKept = ({ categoryId }: { categoryId: string }): boolean =>
-    keeps(canonicalId(categories, categoryId));
+    named.has(categoryId) === keepsThem;
   const kept = <Item extends { categoryId: string }>(
     items: SpanLookup<Item>,
   ): SpanLookup<Item> => ({
     within: (span) => items.within(span).filter(isKept),
   });
   return {
-    categories,
-    settings,
+    ...data,
     plan: kept(plan),
     sessions: {
       running: sessions.running && isKept(sessions.running) ? sessions.running : null,
@@ -22,10 +31,16 @@ function narrowed(data: SpanData, keeps: (categoryId: string) => boolean): SpanD
   };
 }
 
-/** The data as if there were only this category, with those that were merged into it. */
-export const onlyCategory = (data: SpanData, id: string): SpanData =>
-  narrowed(data, (categoryId) => categoryId === canonicalId(data.categories, id));
+/** The data as if there were only these categories, with those that were merged into them. */
+export const onlyCategories = (data: SpanData, ids: readonly string[]): SpanData =>
+  narrowed(
+    data,
+    ids.map((id) => canonicalId(data.categories, id)),
+    true,
+  );
+
+export const onlyCategory = (data: SpanData, id: string): SpanData => onlyCategories(data, [id]);
 
 /** The data as if these categories had no records or plan items. */
 export const withoutCategories = (data: SpanData, ids: readonly string[]): SpanData =>
-  ids.length === 0 ? data : narrowed(data, (categoryId) => !ids.includes(categoryId));
+  ids.length === 0 ? data : narrowed(data, ids, false);

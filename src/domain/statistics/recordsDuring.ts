@@ -1,4 +1,4 @@
-import { DAY, lengthOf, partWithin, type Span } from '@/core/time';
+import { DAY, partWithin, toIso, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
 import { actualSpan } from '../sessions/session';
 import type { SpanSessions } from '../userData';
@@ -12,12 +12,20 @@ export interface RecordPart extends Span {
 export const recordsNear = ({ finished }: SpanSessions, { start, end }: Span): FinishedSession[] =>
   finished.within({ start: start - DAY, end: end + DAY });
 
-/** Oldest first. Their lengths add up to the span's actual time. */
-export const recordsDuring = ({ finished }: SpanSessions, span: Span): RecordPart[] =>
-  finished
+/** Those with actual time in the span, oldest first. It parses no time, so counting them is quick. */
+export function recordsIn({ finished }: SpanSessions, span: Span): FinishedSession[] {
+  const [start, end] = [toIso(span.start), toIso(span.end)];
+  return finished
     .within(span)
-    .map((record) => {
-      const { start, end } = partWithin(actualSpan(record), span);
-      return { record, start, end };
-    })
-    .filter((part) => lengthOf(part) > 0);
+    .filter(
+      ({ actualStart, actualEnd }) =>
+        (actualStart > start ? actualStart : start) < (actualEnd < end ? actualEnd : end),
+    );
+}
+
+/** Their parts in it, whose lengths add up to the span's actual time. */
+export const recordsDuring = (sessions: SpanSessions, span: Span): RecordPart[] =>
+  recordsIn(sessions, span).map((record) => {
+    const { start, end } = partWithin(actualSpan(record), span);
+    return { record, start, end };
+  });

@@ -4,6 +4,7 @@ import { floorToMinute, MINUTE } from '@/core/time';
 import { dayCountOf, holdsDay, periodsOver, spanOfPeriod, type Days } from '../period';
 import type { WeeklyTarget } from '../rows';
 import type { SpanData } from '../userData';
+import { onlyCategories } from './narrowed';
 import { actualMsByCategory } from './totals';
 
 interface WeekAgainstTarget {
@@ -30,10 +31,12 @@ export function targetStandings(
   firstDayOf: (categoryId: string) => Day | undefined,
 ): ReadonlyMap<string, TargetStanding> {
   const standings = new Map<string, TargetStanding>();
-  if (!data.categories.all.some(({ weeklyTarget }) => weeklyTarget)) return standings;
+  const ids = data.categories.all.filter(({ weeklyTarget }) => weeklyTarget).map(({ id }) => id);
+  if (ids.length === 0) return standings;
+  const theirs = onlyCategories(data, ids);
   const begun = periodsOver(range, 'week', data.settings.firstWeekday)
     .filter(({ first }) => first <= today)
-    .map((week) => ({ ...week, actualMs: actualMsByCategory(data, spanOfPeriod(week, zone)) }));
+    .map((week) => ({ ...week, actualMs: actualMsByCategory(theirs, spanOfPeriod(week, zone)) }));
 
   for (const { id, weeklyTarget: target } of data.categories.all) {
     if (!target) continue;

@@ -1,5 +1,4 @@
 import { sum } from '@/core/numbers';
-import { firstPassing } from '@/core/search';
 import { enclosing, floorToMinute, lengthOf, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
@@ -53,8 +52,10 @@ class Tally {
 
 /** A plan is laid along its record from the start, and what is left over counts where that ends. */
 function partDuring(span: Span, actual: Span, plannedMs: number | null): Total {
-  const actualMs = overlapOf(actual, span);
+  const isWhole = actual.start >= span.start && actual.end <= span.end;
+  const actualMs = isWhole ? actual.end - actual.start : overlapOf(actual, span);
   if (plannedMs === null) return { actualMs, plannedMs: 0, unplannedMs: actualMs };
+  if (isWhole) return { actualMs, plannedMs, unplannedMs: 0 };
   const laid = { start: actual.start, end: Math.min(actual.end, actual.start + plannedMs) };
   const leftOverMs = actual.end <= span.end ? plannedMs - lengthOf(laid) : 0;
   return { actualMs, plannedMs: overlapOf(laid, span) + leftOverMs, unplannedMs: 0 };
@@ -73,10 +74,12 @@ export function totalsOfEach<Part extends Span>(
   const records = recordsNear(sessions, enclosing(first, last));
   const bins = spans.map((span) => ({ span, tally: new Tally() }));
 
+  let firstOpen = 0;
   for (const record of records) {
     const actual = actualSpan(record);
     const plannedMs = record.unplanned ? null : plannedShareMs(record, records, actual);
-    let index = firstPassing(spans, ({ end }) => end > actual.start);
+    while ((spans[firstOpen]?.end ?? Infinity) <= actual.start) firstOpen++;
+    let index = firstOpen;
     for (let bin = bins[index]; bin && bin.span.start < actual.end; bin = bins[++index]) {
       const part = partDuring(bin.span, actual, plannedMs);
       if (part.actualMs > 0) bin.tally.add(canonicalId(categories, record.categoryId), part);

@@ -3,6 +3,8 @@ import { fromIso } from '@/core/time';
 import { spanOfPeriod, type DateRange } from '@/domain/period';
 import { baselineOf } from '@/domain/statistics/comparison';
 import { categoryDrifts } from '@/domain/statistics/estimates';
+import { onlyCategories } from '@/domain/statistics/narrowed';
+import { recordsIn } from '@/domain/statistics/recordsDuring';
 import { actualMsByCategory, type CategoryTotal } from '@/domain/statistics/totals';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
@@ -29,27 +31,20 @@ export function useRemarks(
 
   const { start, end } = baseline ?? span;
   const data = useDataDuring({ start, end }, (whole) => baseline && whole);
-  const before = useMemo(
-    () => data && actualMsByCategory(data, { start, end }),
-    [data, start, end],
-  );
+  const ids = useMemo(() => totals.map(({ categoryId }) => categoryId), [totals]);
+  const before = useMemo(() => {
+    if (!data) return null;
+    const sums = actualMsByCategory(onlyCategories(data, ids), { start, end });
+    // Someone's first week is not "more than" the weeks before they had the app.
+    return sums.size > 0 || recordsIn(data.sessions, { start, end }).length > 0 ? sums : null;
+  }, [data, ids, start, end]);
   const all = useAllData((whole) => whole);
-  const drifts = useMemo(
-    () =>
-      all &&
-      categoryDrifts(
-        all,
-        totals.map(({ categoryId }) => categoryId),
-      ),
-    [all, totals],
-  );
+  const drifts = useMemo(() => all && categoryDrifts(all, ids), [all, ids]);
 
   return ({ categoryId, actualMs }) => {
     const drift = drifts?.get(categoryId);
-    // Someone's first week is not "more than" the weeks before they had the app.
-    const isComparable = baseline && before && before.size > 0;
     return dotted(
-      isComparable && changeWords(actualMs, before.get(categoryId) ?? 0, baseline),
+      baseline && before && changeWords(actualMs, before.get(categoryId) ?? 0, baseline),
       drift !== undefined && driftText(drift),
     );
   };

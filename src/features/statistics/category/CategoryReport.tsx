@@ -3,7 +3,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { MINUTE } from '@/core/time';
 import { spanOfPeriod, type DateRange } from '@/domain/period';
 import type { Category } from '@/domain/rows';
-import { recordsDuring } from '@/domain/statistics/recordsDuring';
+import { recordsDuring, recordsIn } from '@/domain/statistics/recordsDuring';
 import { sumOfTotals } from '@/domain/statistics/totals';
 import { trendOf } from '@/domain/statistics/trend';
 import type { SpanData } from '@/domain/userData';
@@ -25,6 +25,25 @@ interface CategoryReportProps {
   readonly range: DateRange;
 }
 
+interface RecordDetailsProps extends Omit<CategoryReportProps, 'category'> {
+  readonly fill: string;
+}
+
+function RecordDetails({ data, range, fill }: RecordDetailsProps): ReactNode {
+  const { zone } = useLocalClock();
+  const parts = useMemo(
+    () => recordsDuring(data.sessions, spanOfPeriod(range, zone)),
+    [data, range, zone],
+  );
+  return (
+    <>
+      {range.first !== range.last && <WhenChart parts={parts} fill={fill} />}
+      <NoteTotals parts={parts} />
+      <RecordRows parts={parts} />
+    </>
+  );
+}
+
 export const CategoryReport = memo(function CategoryReport({
   data,
   category,
@@ -33,8 +52,8 @@ export const CategoryReport = memo(function CategoryReport({
   const { zone } = useLocalClock();
   const trend = useMemo(() => trendOf(data, range, zone), [data, range, zone]);
   const totals = useMemo(() => sumOfTotals(trend.bars), [trend]);
-  const parts = useMemo(
-    () => recordsDuring(data.sessions, spanOfPeriod(range, zone)),
+  const recordCount = useMemo(
+    () => recordsIn(data.sessions, spanOfPeriod(range, zone)).length,
     [data, range, zone],
   );
   const fillOf = useFills(totals.byCategory);
@@ -44,7 +63,7 @@ export const CategoryReport = memo(function CategoryReport({
   const { first, last } = range;
   return (
     <Fragment key={first + last}>
-      <CategoryFigures data={data} range={range} total={total} recordCount={parts.length} />
+      <CategoryFigures data={data} range={range} total={total} recordCount={recordCount} />
       {first === last ? (
         <DayChart data={data} day={first} fillOf={fillOf} />
       ) : (
@@ -61,9 +80,7 @@ export const CategoryReport = memo(function CategoryReport({
         />
       )}
       <BelowTheFold>
-        {first !== last && <WhenChart parts={parts} fill={fillOf(category.id)} />}
-        <NoteTotals parts={parts} />
-        <RecordRows parts={parts} />
+        <RecordDetails data={data} range={range} fill={fillOf(category.id)} />
       </BelowTheFold>
     </Fragment>
   );

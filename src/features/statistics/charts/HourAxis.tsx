@@ -8,11 +8,11 @@ import { hourText } from '@/i18n/times';
 
 /** The outer labels take half a share each, which centres the others on their hours. */
 const MARKS = [
-  { hour: 0, place: 'flex-1 items-start' },
-  { hour: 6, place: 'flex-2 items-center' },
-  { hour: 12, place: 'flex-2 items-center' },
-  { hour: 18, place: 'flex-2 items-center' },
-  { hour: 24, place: 'flex-1 items-end' },
+  { hour: 0, place: 'flex-1 text-left' },
+  { hour: 6, place: 'flex-2 text-center' },
+  { hour: 12, place: 'flex-2 text-center' },
+  { hour: 18, place: 'flex-2 text-center' },
+  { hour: 24, place: 'flex-1 text-right' },
 ];
 
 function markText(hour: number, local: LocalClock): string {
@@ -27,11 +27,9 @@ export function HourAxis(): ReactNode {
   return (
     <View aria-hidden style={tw`flex-row`}>
       {MARKS.map(({ hour, place }) => (
-        <View key={hour} style={tw.style(place)}>
-          <Text variant="tiny" isTight>
-            {markText(hour, local)}
-          </Text>
-        </View>
+        <Text key={hour} variant="tiny" isTight style={tw.style(place)}>
+          {markText(hour, local)}
+        </Text>
       ))}
     </View>
   );

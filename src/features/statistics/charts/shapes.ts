@@ -1,3 +1,5 @@
+import { groupsOf } from '@/core/groups';
+
 /** What a tap leaves of the bars that it did not pick. */
 export const DIMMED = 0.45;
 
@@ -8,7 +10,20 @@ interface Box {
   readonly height: number;
 }
 
-/** As a piece of a path, since one path for hundreds of boxes mounts far faster than they would. */
+export interface Shape {
+  readonly color: string;
+  readonly path: string;
+  /** Higher ones are drawn on top. */
+  readonly layer?: number;
+}
+
+/** One for each colour of a layer, since one path mounts far faster than the hundreds that it holds. */
+export const joinedShapes = (shapes: readonly Shape[]): Shape[] =>
+  groupsOf(shapes, ({ color, layer }) => `${color} ${layer}`)
+    .map((alike) => ({ ...alike[0], path: alike.map(({ path }) => path).join('') }))
+    .sort((a, b) => (a.layer ?? 0) - (b.layer ?? 0));
+
+/** As a piece of a path. */
 export function roundedBox({ x, y, width, height }: Box, corner: number): string {
   const r = Math.min(corner, width / 2, height / 2);
   const [across, down] = [width - 2 * r, height - 2 * r];

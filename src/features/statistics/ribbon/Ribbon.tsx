@@ -32,6 +32,7 @@ export function Ribbon({ markedDay, ...drawing }: RibbonProps): ReactNode {
   const { tw } = useTheme();
   const { days, showsPlan } = drawing;
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
+  const height = days.length * rowHeight;
 
   function tap(point: Point, width: number): void {
     const { block, time } = ribbonTarget(days, point, { trackTop, rowHeight, width });
@@ -41,26 +42,25 @@ export function Ribbon({ markedDay, ...drawing }: RibbonProps): ReactNode {
 
   return (
     <View style={tw`flex-row gap-2`}>
-      <View aria-hidden style={tw`min-w-11`}>
-        {days.map(({ day }) => (
-          <View
-            key={day}
-            style={[tw`justify-center`, { height: rowHeight, paddingTop: trackTop - TRACK_MARGIN }]}
+      <View
+        aria-hidden
+        style={[tw`min-w-11 justify-around`, { height, top: (trackTop - TRACK_MARGIN) / 2 }]}
+      >
+        {days.map(({ day }, row) => (
+          <Text
+            key={row}
+            variant="small"
+            isTight
+            {...(day === markedDay && { weight: 'bold', color: 'action' })}
           >
-            <Text
-              variant="small"
-              isTight
-              {...(day === markedDay && { weight: 'bold', color: 'action' })}
-            >
-              {weekdayAndNumberText(day, shortWeekdayText)}
-            </Text>
-          </View>
+            {weekdayAndNumberText(day, shortWeekdayText)}
+          </Text>
         ))}
       </View>
       <View style={tw`flex-1`}>
         <ChartSurface
           testID="ribbon"
-          height={days.length * rowHeight}
+          height={height}
           summary={t('ribbon.summary', { days: spokenList(...days.map(spokenDay)) })}
           onTap={tap}
         >

@@ -1,14 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { MINUTES_PER_DAY } from '@/core/calendar';
-import type { RibbonBlock, RibbonDay } from '@/domain/statistics/ribbon';
+import type { RibbonDay } from '@/domain/statistics/ribbon';
 import { useTheme } from '@/hooks/useTheme';
 import type { FillOf } from '@/theme/categoryFills';
-import { ribbonLayout, TRACK_HEIGHT } from './ribbonLayout';
+import { joinedShapes, roundedBox, type Shape } from '../charts/shapes';
+import { layersOf, ribbonLayout, TRACK_HEIGHT } from './ribbonLayout';
 
 /** At its true width a three-minute record would be too thin to see. */
 const NARROWEST_MIN = 8;
-const OUTLINE = { height: 8, gap: 2 };
+/** `top` is from the top of the day's track. */
+const LANES = {
+  lived: { top: 0, height: TRACK_HEIGHT, corner: 2.5 },
+  planned: { top: -10, height: 8, corner: 2 },
+};
 const QUARTERS = [0.25, 0.5, 0.75];
 
 export interface RibbonDrawingProps {
@@ -27,58 +32,53 @@ export const RibbonDrawing = memo(function RibbonDrawing({
   const { colors } = useTheme();
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
   const perMinute = width / MINUTES_PER_DAY;
+  const yOf = (row: number): number => row * rowHeight + trackTop;
 
-  function extentOf({ from, to }: RibbonBlock): { x: number; width: number } {
-    const minutes = Math.max(NARROWEST_MIN, to - from);
-    return { x: perMinute * Math.min(from, MINUTES_PER_DAY - minutes), width: perMinute * minutes };
+  function shapesIn(lane: keyof typeof LANES): Shape[] {
+    const { top, height, corner } = LANES[lane];
+    const shapes = days.flatMap((day, row) => {
+      const layers = layersOf(day[lane]);
+      return day[lane].map(({ categoryId, from, to }, index) => {
+        const minutes = Math.max(NARROWEST_MIN, to - from);
+        const x = perMinute * Math.min(from, MINUTES_PER_DAY - minutes);
+        const box = { x, y: yOf(row) + top, width: perMinute * minutes, height };
+        return { color: fillOf(categoryId), path: roundedBox(box, corner), layer: layers[index] };
+      });
+    });
+    return joinedShapes(shapes);
   }
+  const rules = days.flatMap((_, row) =>
+    QUARTERS.map((share) => `M${share * width} ${yOf(row)}v${TRACK_HEIGHT}`),
+  );
 
   return (
     <Svg width={width} height={days.length * rowHeight} aria-hidden>
-      {days.map(({ day, lived, planned }, row) => {
-        const y = row * rowHeight + trackTop;
-        return (
-          <G key={day} testID={`ribbon-${day}`}>
-            <Rect
-              testID="track"
-              y={y}
-              width={width}
-              height={TRACK_HEIGHT}
-              rx={4}
-              fill={colors.recess}
-            />
-            <Path
-              d={QUARTERS.map((share) => `M${share * width} ${y}v${TRACK_HEIGHT}`).join('')}
-              stroke={colors.card}
-            />
-            {lived.map((block) => (
-              <Rect
-                key={block.id}
-                testID="lived"
-                {...extentOf(block)}
-                y={y}
-                height={TRACK_HEIGHT}
-                rx={2.5}
-                fill={fillOf(block.categoryId)}
-              />
-            ))}
-            {showsPlan &&
-              planned.map((block) => (
-                <Rect
-                  key={block.id}
-                  testID="planned"
-                  {...extentOf(block)}
-                  y={y - OUTLINE.gap - OUTLINE.height}
-                  height={OUTLINE.height}
-                  rx={2}
-                  fill="none"
-                  stroke={fillOf(block.categoryId)}
-                  strokeWidth={1.5}
-                />
-              ))}
-          </G>
-        );
-      })}
+      {days.map(({ day }, row) => (
+        <Rect
+          key={row}
+          testID={`ribbon-${day}`}
+          y={yOf(row)}
+          width={width}
+          height={TRACK_HEIGHT}
+          rx={4}
+          fill={colors.recess}
+        />
+      ))}
+      <Path d={rules.join('')} stroke={colors.card} />
+      {shapesIn('lived').map(({ color, path }, index) => (
+        <Path key={index} testID="lived" d={path} fill={color} />
+      ))}
+      {showsPlan &&
+        shapesIn('planned').map(({ color, path }, index) => (
+          <Path
+            key={index}
+            testID="planned"
+            d={path}
+            fill="none"
+            stroke={color}
+            strokeWidth={1.5}
+          />
+        ))}
     </Svg>
   );
 });

@@ -22,6 +22,16 @@ export function ribbonLayout(showsPlan: boolean): RibbonLayout {
   return { trackTop, rowHeight: trackTop + TRACK_HEIGHT + TRACK_MARGIN };
 }
 
+/** Each block lies a layer above the earlier ones that it overlaps, so a long one hides none. */
+export function layersOf(blocks: readonly Pick<RibbonBlock, 'from' | 'to'>[]): number[] {
+  let [layer, coveredUntil] = [0, 0];
+  return blocks.map(({ from, to }) => {
+    layer = from < coveredUntil ? layer + 1 : 0;
+    coveredUntil = Math.max(coveredUntil, to);
+    return layer;
+  });
+}
+
 /** The middle half of a gap that is wide enough to aim at is the gap's, however near its blocks. */
 function isAimedAtGap(
   x: number,

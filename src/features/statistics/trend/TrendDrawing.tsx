@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
-import { groupsOf } from '@/core/groups';
 import { DAY, lengthOf } from '@/core/time';
 import type { TrendBar } from '@/domain/statistics/trend';
 import { useTheme } from '@/hooks/useTheme';
 import type { FillOf } from '@/theme/categoryFills';
-import { breakMark, DIMMED, roundedBox } from '../charts/shapes';
+import { breakMark, DIMMED, joinedShapes, roundedBox, type Shape } from '../charts/shapes';
 import { gridLengths } from './trendAxes';
 
 export const TREND_HEIGHT = 112;
@@ -45,7 +44,7 @@ export function TrendDrawing(props: TrendDrawingProps): ReactNode {
   const xOf = (bar: TrendBar): number => (bars.indexOf(bar) + 0.5) * column - barWidth / 2;
   const yOf = (ms: number): number => yOfLength(ms, scaleMs);
 
-  function segmentsOf(bar: TrendBar): { fill: string; path: string }[] {
+  function segmentsOf(bar: TrendBar): Shape[] {
     const barHeight = Math.max(BAR.shortest, yOf(0) - yOf(bar.actualMs));
     let y = yOf(0);
     return [...bar.byCategory]
@@ -55,17 +54,13 @@ export function TrendDrawing(props: TrendDrawingProps): ReactNode {
         const gap = index > 0 ? Math.min(BAR.gap, height / 4) : 0;
         y -= height;
         const box = { x: xOf(bar), y, width: barWidth, height: height - gap };
-        return { fill: fillOf(categoryId), path: roundedBox(box, barWidth / 6) };
+        return { color: fillOf(categoryId), path: roundedBox(box, barWidth / 6) };
       });
   }
 
   const stacks = (some: readonly TrendBar[]): ReactNode =>
-    groupsOf(some.flatMap(segmentsOf), ({ fill }) => fill).map((segments) => (
-      <Path
-        key={segments[0].fill}
-        fill={segments[0].fill}
-        d={segments.map(({ path }) => path).join('')}
-      />
+    joinedShapes(some.flatMap(segmentsOf)).map(({ color, path }) => (
+      <Path key={color} fill={color} d={path} />
     ));
   const grid = gridLengths(scaleMs).map((ms) => `M0 ${yOf(ms)}H${width}`);
   const breaks = bars

@@ -1,7 +1,8 @@
 import { ribbonOf } from '@/domain/statistics/ribbon';
 import { dataOf } from '@test/dataOf';
 import { aCategory, aRecord } from '@test/rows';
-import { ribbonLayout, ribbonTarget, TRACK_HEIGHT } from '../ribbonLayout';
+import { joinedShapes } from '../../charts/shapes';
+import { layersOf, ribbonLayout, ribbonTarget, TRACK_HEIGHT } from '../ribbonLayout';
 
 const work = aCategory('Work', 1);
 const brief = aRecord(work, '09:00', '09:03');
@@ -44,3 +45,14 @@ test.each([190, 270, 430])(
     expect(tap(14.75).block.id).toBe(afternoon.id);
   },
 );
+
+test('a record inside a longer one is drawn on top, though its colour came first that day', () => {
+  const blocks = [
+    { path: 'early ', color: 'red', from: 0, to: 60 },
+    { path: 'long ', color: 'blue', from: 60, to: 600 },
+    { path: 'inside ', color: 'red', from: 120, to: 180 },
+    { path: 'late ', color: 'red', from: 600, to: 660 },
+  ];
+  const shapes = layersOf(blocks).map((layer, index) => ({ ...blocks[index], layer }));
+  expect(joinedShapes(shapes).map(({ path }) => path)).toEqual(['early late ', 'long ', 'inside ']);
+});
