@@ -1,4 +1,4 @@
-import { DAY, type Instant, type Span } from '@/core/time';
+import { DAY, enclosing, type Instant, type Span } from '@/core/time';
 import type { Row } from './rows';
 import { changedData, NO_DATA, type SpanData, type UserData } from './userData';
 
@@ -31,6 +31,17 @@ interface Stage {
   readonly unloaded: readonly Span[];
 }
 
+/** Ten years are hundreds of chunks. No answer fits between two that lie within a margin. */
+function joined(spans: readonly Span[]): Span[] {
+  const runs: Span[] = [];
+  for (const span of [...spans].sort((a, b) => a.start - b.start || 0)) {
+    const last = runs.at(-1);
+    if (last && dependsOn(span, last)) runs[runs.length - 1] = enclosing(last, span);
+    else runs.push(span);
+  }
+  return runs;
+}
+
 /**
  * `earlier` holds the stages of loading since the last change. A span keeps the answer of the first
  * one that had it, so loading other years redraws nothing.
@@ -47,9 +58,9 @@ function partialData(latest: Stage, earlier: readonly Stage[] = []): PartialData
       stages.find((stage) => !stage.unloaded.some((stored) => dependsOn(span, stored)))?.data,
     changed: (removed, added) => partialData({ data: changedData(data, removed, added), unloaded }),
     withLoaded: (rows, rest) =>
-      partialData({ data: changedData(data, [], rows), unloaded: rest }, stages),
+      partialData({ data: changedData(data, [], rows), unloaded: joined(rest) }, stages),
   };
 }
 
 export const nothingLoaded = (unloaded: readonly Span[]): PartialData =>
-  partialData({ data: NO_DATA, unloaded });
+  partialData({ data: NO_DATA, unloaded: joined(unloaded) });

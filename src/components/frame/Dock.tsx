@@ -30,8 +30,9 @@ function useTabSwitch(
 /** The floating tab bar, with the running timer and any offer to move the plan above it. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { tw } = useTheme();
-  const running = useData(({ sessions }) => sessions.running);
   const current = state.routes[state.index]?.name;
+  const isOnDial = current === 'index';
+  const running = useData(({ sessions }) => (isOnDial ? null : sessions.running));
   const gapBelow = insets.bottom + DOCK.margin;
   const switchTab = useTabSwitch(navigation.navigate);
   if (useIsTyping()) return null;
@@ -49,11 +50,9 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
       <View
         style={[tw`absolute inset-x-0 bottom-0 bg-page`, { height: gapBelow + DOCK.tabBar / 2 }]}
       />
-      {running && current !== 'index' && <TimerPill session={running} />}
+      {running && <TimerPill session={running} />}
       <View>
-        {current !== 'index' && (
-          <ShiftOffer isTight onHeight={setDockOfferHeight} style={tw`bg-page py-2`} />
-        )}
+        {!isOnDial && <ShiftOffer isTight onHeight={setDockOfferHeight} style={tw`bg-page py-2`} />}
         <TabBar current={current} onChoose={switchTab} />
       </View>
     </View>

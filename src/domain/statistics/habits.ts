@@ -1,4 +1,5 @@
 import { median, snap } from '@/core/numbers';
+import { rememberingWeakly } from '@/core/remembering';
 import type { Catalog } from '../categories/catalog';
 import { PLAN_STEP_MIN } from '../limits';
 import type { Category, FinishedSession } from '../rows';
@@ -8,6 +9,11 @@ import { firstEstimateMs } from '../sessions/session';
 const SESSIONS = { fewest: 5, most: 20 };
 /** So many records are months, and a chain's parts lie hours apart. */
 const RECENT = 1000;
+
+/** Finding the chains reads the whole of a list, which every Stop would wait for. */
+const latestOf = rememberingWeakly((sessions: readonly FinishedSession[]) =>
+  sessions.slice(-2 * RECENT),
+);
 
 /**
  * Actual time over the first estimate, so that extending never makes an estimate look right. Null
@@ -34,8 +40,7 @@ export function usualPaces(
 ): ReadonlyMap<Category, number> {
   const found = new Map(wanted.map((category): [Category, number[]] => [category, []]));
   const lacking = new Map<Category | undefined, number[]>(found);
-  // Finding the chains reads the whole list, which every Stop would wait for.
-  const latest = sessions.slice(-2 * RECENT);
+  const latest = latestOf(sessions);
   for (let index = sessions.length - 1; index >= 0 && lacking.size > 0; index--) {
     const session = sessions[index] as FinishedSession;
     const category = byId.get(session.categoryId);
