@@ -10,6 +10,9 @@ import { useApp } from './useApp';
 export const useData = <Selection>(select: (data: PartialData) => Selection): Selection =>
   useStore(useApp().data, select);
 
+/** Whether no timer runs. */
+export const useIsIdle = (): boolean => useData(({ sessions }) => sessions.running === null);
+
 export const useFirstWeekday = (): Weekday => useData(({ settings }) => settings.firstWeekday);
 
 export const useCategoryLook = (id: string): CategoryLook =>

@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
 import { DialScreen } from '@/features/dial/DialScreen';
+import { UnderTimer } from '@/features/dial/UnderTimer';
 import { FirstLaunchImport } from '@/features/export/FirstLaunchImport';
 import { FirstLaunchSync } from '@/features/sync/FirstLaunchSync';
 import { TimerTab } from '@/features/timer/TimerTab';
-import { useData } from '@/hooks/useData';
 
 export default function DialRoute(): ReactNode {
-  const running = useData(({ sessions }) => sessions.running);
-  return running ? (
-    <TimerTab session={running} />
-  ) : (
-    <DialScreen
-      firstLaunchOffer={
-        <>
-          <FirstLaunchSync />
-          <FirstLaunchImport />
-        </>
-      }
-    />
+  return (
+    <>
+      <TimerTab />
+      <UnderTimer>
+        <DialScreen
+          firstLaunchOffer={
+            <>
+              <FirstLaunchSync />
+              <FirstLaunchImport />
+            </>
+          }
+        />
+      </UnderTimer>
+    </>
   );
 }

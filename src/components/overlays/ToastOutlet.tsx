@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useData } from '@/hooks/useData';
+import { useIsIdle } from '@/hooks/useData';
 import { DOCK, useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { toastStore } from '@/state/toastStore';
@@ -20,7 +20,7 @@ export function ToastOutlet(): ReactNode {
   const [screen, tab]: string[] = useSegments();
   const dockHeight = useDockHeight({ hasPill: screen === '(tabs)' && tab !== undefined });
   const { top: notch, bottom: homeBar } = useSafeAreaInsets();
-  const isIdle = useData(({ sessions }) => sessions.running === null);
+  const isIdle = useIsIdle();
   const isOnDial = screen === '(tabs)' && tab === undefined;
   const top = notch + HEADER_HEIGHT + (isIdle ? 0 : DOCK.pill + DOCK.gap / 2);
   const bottom = (screen === 'timer' ? homeBar : dockHeight) + DOCK.gap;

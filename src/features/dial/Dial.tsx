@@ -1,10 +1,11 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { FaceLayer } from '@/components/face/FaceLayer';
 import type { Slot } from '@/domain/limits';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
+import { useIsIdle } from '@/hooks/useData';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { onLeaveForeground } from '@/state/clockStore';
 import { hideToast } from '@/state/toastStore';
@@ -20,8 +21,14 @@ interface DialProps {
   readonly onEmptyRing: (slot: Slot) => void;
 }
 
-export function Dial({ size, sweeps, onTapCategory, onEmptyRing }: DialProps): ReactNode {
+export const Dial = memo(function Dial({
+  size,
+  sweeps,
+  onTapCategory,
+  onEmptyRing,
+}: DialProps): ReactNode {
   const app = useApp();
+  const isIdle = useIsIdle();
   const isAccidentalTap = useDoubleTapGuard();
 
   const gesture = useMemo(() => {
@@ -50,7 +57,10 @@ export function Dial({ size, sweeps, onTapCategory, onEmptyRing }: DialProps): R
 
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="dial" style={{ width: size, height: size, alignSelf: 'center' }}>
+      <View
+        testID={isIdle ? 'dial' : undefined}
+        style={{ width: size, height: size, alignSelf: 'center' }}
+      >
         <Rings />
         <Today size={size} sweeps={sweeps} />
         <FaceLayer>
@@ -59,4 +69,4 @@ export function Dial({ size, sweeps, onTapCategory, onEmptyRing }: DialProps): R
       </View>
     </GestureDetector>
   );
-}
+});

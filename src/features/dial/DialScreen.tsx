@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { CategoriesButton } from '@/components/controls/CategoriesButton';
-import { SettingsButton } from '@/components/controls/SettingsButton';
+import { DialTabActions } from '@/components/controls/DialTabActions';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
+import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
@@ -15,12 +15,14 @@ import { DialCaption } from './caption/DialCaption';
 import { Dial } from './Dial';
 import { DialCard } from './DialCard';
 import { explainEmptyRing } from './emptyRing';
+import { RingSheet } from './RingSheet';
 import { SlotChips } from './SlotChips';
 import { StartSheet } from './start/StartSheet';
 import { StartersCard } from './StartersCard';
 import { createSweepStore } from './sweepGesture';
 import { TodayLists } from './TodayLists';
-import { useDialLayout } from './useDialLayout';
+import { WhileIdle } from './UnderTimer';
+import { CAPTION_HEIGHT, useDialLayout } from './useDialLayout';
 import { useTodayTitle } from './useTodayTitle';
 
 interface DialScreenProps {
@@ -30,14 +32,27 @@ interface DialScreenProps {
 
 export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const { tw } = useTheme();
+  const { data, hints } = useApp();
   const title = useTodayTitle();
   const [sweeps] = useState(createSweepStore);
   const [categoryToStart, setCategoryToStart] = useState<string | null>(null);
+  const [ringToChange, setRingToChange] = useState<Slot | null>(null);
   const [hasTriedRing, setHasTriedRing] = useState(false);
 
+  // A timer can also start elsewhere, as by sync, during a drag or behind a sheet.
+  useEffect(
+    () =>
+      data.subscribe(({ sessions }) => {
+        if (!sessions.running) return;
+        sweeps.setState(null);
+        setCategoryToStart(null);
+        setRingToChange(null);
+      }),
+    [data, sweeps],
+  );
+
   const hasCategories = useData(({ categories }) => categories.all.length > 0);
-  const isFirstLaunch =
-    !useStore(useApp().hints, (hints) => hints.hasDeclinedStarters) && !hasCategories;
+  const isFirstLaunch = !useStore(hints, (state) => state.hasDeclinedStarters) && !hasCategories;
   const { size, listsWidth, hasCaption, hasOneRow } = useDialLayout(isFirstLaunch);
   const dockHeight = useDockHeight({ hasPill: false });
   const isNaming = useIsTyping() && isFirstLaunch;
@@ -46,18 +61,19 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
     <Screen
       title={isFirstLaunch ? t('common.appName') : title}
       isWide={listsWidth > 0}
-      actions={
-        <>
-          <CategoriesButton />
-          <SettingsButton />
-        </>
-      }
+      actions={<DialTabActions />}
     >
       <View style={[tw`flex-1 flex-row`, !isNaming && { marginBottom: dockHeight }]}>
         <View style={tw`flex-1`}>
           {!isNaming && (
             <>
-              {hasCaption && <DialCaption sweeps={sweeps} />}
+              {hasCaption && (
+                <View style={[tw`items-center px-2`, { height: CAPTION_HEIGHT }]}>
+                  <WhileIdle>
+                    <DialCaption sweeps={sweeps} />
+                  </WhileIdle>
+                </View>
+              )}
               <Dial
                 size={size}
                 sweeps={sweeps}
@@ -79,8 +95,14 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
               </>
             ) : (
               <>
-                <SlotChips isOneRow={hasOneRow} onChoose={setCategoryToStart} />
-                <DialCard />
+                <SlotChips
+                  isOneRow={hasOneRow}
+                  onChoose={setCategoryToStart}
+                  onChangeRing={setRingToChange}
+                />
+                <WhileIdle>
+                  <DialCard />
+                </WhileIdle>
               </>
             )}
           </ScrollBody>
@@ -88,7 +110,9 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
         {listsWidth > 0 && (
           <View style={{ width: listsWidth }}>
             <ScrollBody covered={0}>
-              <TodayLists />
+              <WhileIdle>
+                <TodayLists />
+              </WhileIdle>
             </ScrollBody>
           </View>
         )}
@@ -96,6 +120,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
       {categoryToStart && (
         <StartSheet firstCategoryId={categoryToStart} onClose={() => setCategoryToStart(null)} />
       )}
+      {ringToChange && <RingSheet slot={ringToChange} onClose={() => setRingToChange(null)} />}
     </Screen>
   );
 }

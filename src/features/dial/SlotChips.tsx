@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Touchable } from '@/components/controls/Touchable';
@@ -11,7 +11,6 @@ import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { openSlot } from './emptyRing';
-import { RingSheet } from './RingSheet';
 
 const IN_A_ROW = 3;
 /** A longer name takes two lines, or "Northwind Traders" and "Northwind Cargo" would read alike. */
@@ -23,17 +22,18 @@ interface SlotChipsProps {
   /** On a short screen the chips scroll sideways, to leave room for the dial and its card. */
   readonly isOneRow: boolean;
   readonly onChoose: (categoryId: string) => void;
+  readonly onChangeRing: (slot: Slot) => void;
 }
 
 /** The way to start without a drag: a chip for each ring, in a place that no name can change. */
 export const SlotChips = memo(function SlotChips({
   isOneRow,
   onChoose,
+  onChangeRing,
 }: SlotChipsProps): ReactNode {
   const { tw } = useTheme();
   const categories = useData((data) => data.categories);
   const anyCategory = usualCategory(categories);
-  const [ringToChange, setRingToChange] = useState<Slot | null>(null);
   const { fontScale } = useWindowDimensions();
   const cell = tw.style('grow gap-1.5 pl-2 pr-2.5', isOneRow ? 'min-w-22' : 'min-w-[30%] shrink');
   const twoLineCell = [
@@ -45,7 +45,7 @@ export const SlotChips = memo(function SlotChips({
     const category = categories.active[slot];
     const name = category?.name ?? t('dial.emptySlot');
     const isLong = countCodePoints(name) > LETTERS_IN_A_LINE;
-    const changeRing = (): void => setRingToChange(slot);
+    const changeRing = (): void => onChangeRing(slot);
     return (
       <Touchable
         key={slot}
@@ -93,24 +93,19 @@ export const SlotChips = memo(function SlotChips({
     );
   }
 
-  return (
-    <View style={tw`gap-2`}>
-      {isOneRow ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={tw`-mx-4`}
-          contentContainerStyle={tw`grow gap-2 px-4`}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        <>
-          <View style={tw`flex-row gap-2`}>{chips.slice(0, IN_A_ROW)}</View>
-          <View style={tw`flex-row gap-2`}>{chips.slice(IN_A_ROW)}</View>
-        </>
-      )}
-      {ringToChange && <RingSheet slot={ringToChange} onClose={() => setRingToChange(null)} />}
-    </View>
+  return isOneRow ? (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={tw`-mx-4`}
+      contentContainerStyle={tw`grow gap-2 px-4`}
+    >
+      {chips}
+    </ScrollView>
+  ) : (
+    <>
+      <View style={tw`flex-row gap-2`}>{chips.slice(0, IN_A_ROW)}</View>
+      <View style={tw`flex-row gap-2`}>{chips.slice(IN_A_ROW)}</View>
+    </>
   );
 });

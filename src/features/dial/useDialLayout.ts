@@ -6,8 +6,9 @@ import { clamp } from '@/core/numbers';
 import { useNoticesHeight } from '@/hooks/notices/useNoticesHeight';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
-import { CAPTION_HEIGHT } from './caption/DialCaption';
 
+/** Fixed, so that the dial never moves under the finger. */
+export const CAPTION_HEIGHT = 62;
 /** Under `usable` a finger cannot pick a ring, which matters only once the rings have names. */
 const SIZE = { smallest: 120, usable: 208, comfortable: 300, largest: 520 };
 /** The height of what stands under the dial. The chips keep room for a card, shown or not. */

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { Text } from '@/components/text/Text';
 import { MINUTE } from '@/core/time';
 import type { Aim } from '@/domain/dial/sweep';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
-import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
@@ -15,8 +14,6 @@ import type { SweepStore } from '../sweepGesture';
 import { useAim } from '../useAim';
 import { RestingCaption } from './RestingCaption';
 
-/** Fixed, so that the dial never moves under the finger. */
-export const CAPTION_HEIGHT = 62;
 const NARROW_SCREEN = 360;
 
 function Hint({ text }: { readonly text: string }): ReactNode {
@@ -65,11 +62,6 @@ function AimCaption({ slot, durationMin }: Aim): ReactNode {
 
 /** The lines above the dial, where a finger never covers them. */
 export function DialCaption({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
-  const { tw } = useTheme();
   const aim = useAim(sweeps);
-  return (
-    <View style={[tw`items-center px-2`, { height: CAPTION_HEIGHT }]}>
-      {aim ? <AimCaption {...aim} /> : <RestingCaption />}
-    </View>
-  );
+  return aim ? <AimCaption {...aim} /> : <RestingCaption />;
 }
