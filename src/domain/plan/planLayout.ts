@@ -28,7 +28,7 @@ export interface Block extends Place {
 }
 
 /** Stands for overlapping items that the column has no room for. */
-interface Crowd extends Place {
+export interface Crowd extends Place {
   readonly count: number;
 }
 
@@ -78,6 +78,7 @@ function sideBySide(
   mostLanes: number,
   share: number,
 ): (Block | Crowd)[] {
+  if (cluster.length === 1) return cluster.map((piece) => ({ ...piece, left: 0, width: share }));
   const lanes = lanesOf(cluster);
   const count = Math.min(lanes.length, mostLanes);
   const lastLane = clustersOf(lanes.splice(count - 1).flat()).flatMap<

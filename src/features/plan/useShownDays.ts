@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { addDays, dayInWeek, weekdayIndex, type Day } from '@/core/days';
 import { holdsDay, periodAround, type Period } from '@/domain/period';
+import { useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useData';
 
-interface ShownDays {
+export interface ShownDays {
   readonly week: Period;
   /** The day that has the grid to itself. Its weekday carries over from week to week. */
   readonly zoomedDay: Day | null;
@@ -12,21 +13,24 @@ interface ShownDays {
 }
 
 /** Left on this week, the plan moves on with the calendar. */
-export function useShownDays(today: Day): ShownDays {
+export function useShownDays(): ShownDays {
+  const today = useToday();
   const firstWeekday = useFirstWeekday();
   const [otherDay, setOtherDay] = useState<Day | null>(null);
   const [weekday, setWeekday] = useState<number | null>(null);
-  const week = periodAround(otherDay ?? today, 'week', firstWeekday);
   const zoom = useCallback((day: Day | null) => setWeekday(day ? weekdayIndex(day) : null), []);
-  return {
-    week,
-    zoomedDay: weekday === null ? null : dayInWeek(week.first, weekday),
-    zoom,
-    goTo(day) {
-      const next = periodAround(day, 'week', firstWeekday);
-      // Its middle, so that a change from Monday to Sunday or back keeps most of the week in view.
-      setOtherDay(holdsDay(next, today) ? null : addDays(next.first, 3));
-      if (weekday !== null) zoom(day);
-    },
-  };
+  return useMemo(() => {
+    const week = periodAround(otherDay ?? today, 'week', firstWeekday);
+    return {
+      week,
+      zoomedDay: weekday === null ? null : dayInWeek(week.first, weekday),
+      zoom,
+      goTo(day) {
+        const next = periodAround(day, 'week', firstWeekday);
+        // Its middle, so that a change from Monday to Sunday or back keeps most of the week in view.
+        setOtherDay(holdsDay(next, today) ? null : addDays(next.first, 3));
+        if (weekday !== null) zoom(day);
+      },
+    };
+  }, [today, firstWeekday, otherDay, weekday, zoom]);
 }

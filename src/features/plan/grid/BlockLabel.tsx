@@ -27,6 +27,8 @@ interface BlockLabelProps {
   readonly top: number;
   readonly width: number;
   readonly height: number;
+  /** The width of the block's border, which takes no room from the label. */
+  readonly outline?: number;
 }
 
 /** A word a line and the rest on the last, so that a long word is cut short and not broken in two. */
@@ -37,7 +39,7 @@ function linesOf(name: string, most: number): string[] {
 }
 
 /** In a narrow block the name runs downwards, as on a book's spine, or is cut to its initial. */
-function SpineLabel({ name, color, top, width, height }: BlockLabelProps): ReactNode {
+function SpineLabel({ name, color, top, width, height, outline = 0 }: BlockLabelProps): ReactNode {
   const middle = top + (height - TYPE.usual.lineHeight) / 2;
   const isTall = height >= BLOCK_WIDTH.level;
   const placing: TextStyle = isTall
@@ -53,7 +55,7 @@ function SpineLabel({ name, color, top, width, height }: BlockLabelProps): React
       weight="bold"
       numberOfLines={1}
       allowFontScaling={false}
-      style={[TYPE.usual, { position: 'absolute', top: middle, color }, placing]}
+      style={[TYPE.usual, { position: 'absolute', top: middle, margin: -outline, color }, placing]}
     >
       {isTall ? name : [...name][0]}
     </Text>
@@ -62,7 +64,7 @@ function SpineLabel({ name, color, top, width, height }: BlockLabelProps): React
 
 /** As much of a name as its block has room for. The list is the view for large text. */
 export function BlockLabel(props: BlockLabelProps): ReactNode {
-  const { name, label, detail, color, top, width, height } = props;
+  const { name, label, detail, color, top, width, height, outline = 0 } = props;
   const title = label || name;
   if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} name={title} />;
 
@@ -80,7 +82,10 @@ export function BlockLabel(props: BlockLabelProps): ReactNode {
       weight={index < nameLines.length ? 'bold' : 'regular'}
       numberOfLines={1}
       allowFontScaling={false}
-      style={[type, { color }, index === 0 && { marginTop: top + inset }]}
+      style={[
+        type,
+        { color, marginHorizontal: -outline, marginTop: index === 0 ? top + inset - outline : 0 },
+      ]}
     >
       {line}
     </Text>

@@ -1,18 +1,19 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '@/components/controls/Touchable';
-import { Text } from '@/components/text/Text';
+import { useStore } from 'zustand';
 import type { Day } from '@/core/days';
 import { columnOf, type Place } from '@/domain/plan/planLayout';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { isDone } from '@/domain/plan/verdicts';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
+import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
-import { weekdayText } from '@/i18n/dates';
-import { t } from '@/i18n/strings';
+import { categoryLook } from '@/theme/categoryLook';
 import type { Carrier } from '../carry/carrier';
 import type { ItemTime } from '../itemTime';
 import { useDayAsLived } from '../usePlan';
+import { LEAST_LABEL_HEIGHT } from './BlockLabel';
+import { CrowdBlock } from './CrowdBlock';
 import { frameOf, mostLanesIn, type Grid } from './geometry';
 import { PlanBlock } from './PlanBlock';
 import { RecordBars } from './RecordBars';
@@ -20,6 +21,12 @@ import { useIsDrawn } from './useIsDrawn';
 
 /** By place, so that paging through a timetable that repeats keeps its views. */
 const keyOf = ({ from, left }: Place): string => `${from} ${left}`;
+
+/** How much of a block has scrolled out at the top, while the rest still has room for its name. */
+function hiddenOf(place: Place, { columnWidth }: Grid, offset: number): number {
+  const { top, height } = frameOf(place, columnWidth);
+  return offset < top + height - LEAST_LABEL_HEIGHT ? Math.max(0, offset - top) : 0;
+}
 
 interface DayColumnProps {
   readonly day: Day;
@@ -37,48 +44,49 @@ export const DayColumn = memo(function DayColumn({
   onZoom,
 }: DayColumnProps): ReactNode {
   const { tw } = useTheme();
-  const { zone } = useLocalClock();
+  const local = useLocalClock();
   const now = useThisMinute();
+  const categories = useData((data) => data.categories);
   const lived = useDayAsLived(day);
-  const column = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) });
+  const liftedId = useStore(carrier.held, (held) => held?.item?.id);
+  const offset = useStore(carrier.scroller.rest);
   const isDrawn = useIsDrawn(carrier.scroller);
+  const { bars, places } = useMemo(
+    () => columnOf(lived, day, { now, zone: local.zone, mostLanes: mostLanesIn(grid) }),
+    [lived, day, now, local.zone, grid],
+  );
   const started = lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : []));
+  const { columnWidth } = grid;
+
   return (
     <View pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
-      <View pointerEvents="none" style={tw`absolute inset-y-0 w-px bg-recess`} />
-      <RecordBars bars={column.bars.filter(isDrawn)} columnWidth={grid.columnWidth} />
-      {column.places.filter(isDrawn).map((place) =>
-        'item' in place ? (
-          <PlanBlock
-            key={keyOf(place)}
-            {...place}
-            columnWidth={grid.columnWidth}
-            isPast={planItemSpan(place.item).end <= now}
-            isStarted={started.includes(place.item)}
-            carrier={carrier}
-            onTap={onTap}
-          />
-        ) : (
-          <Touchable
-            key={keyOf(place)}
-            aria-label={t('plan.crowd', { count: place.count, day: weekdayText(day) })}
-            haptic="tick"
-            onPress={() => onZoom(day)}
-            style={[
-              tw`absolute justify-center rounded-small bg-line`,
-              frameOf(place, grid.columnWidth),
-            ]}
-          >
-            <Text
-              weight="bold"
-              allowFontScaling={false}
-              style={tw`text-center text-[10px] leading-[11px]`}
-            >
-              {`+${place.count}`}
-            </Text>
-          </Touchable>
-        ),
-      )}
+      <RecordBars bars={bars.filter(isDrawn)} categories={categories} columnWidth={columnWidth} />
+      {places
+        .filter(isDrawn)
+        .map((place) =>
+          'item' in place ? (
+            <PlanBlock
+              key={keyOf(place)}
+              {...place}
+              look={categoryLook(categories, place.item.categoryId)}
+              columnWidth={columnWidth}
+              local={local}
+              isPast={planItemSpan(place.item).end <= now}
+              isStarted={started.includes(place.item)}
+              isLifted={place.item.id === liftedId}
+              hidden={hiddenOf(place, grid, offset)}
+              onTap={onTap}
+            />
+          ) : (
+            <CrowdBlock
+              key={keyOf(place)}
+              {...place}
+              day={day}
+              columnWidth={columnWidth}
+              onZoom={onZoom}
+            />
+          ),
+        )}
     </View>
   );
 });

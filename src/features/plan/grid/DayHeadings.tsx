@@ -13,7 +13,7 @@ import { GUTTER } from './geometry';
 const LOOKS = {
   zoomed: { fill: 'bg-action', weekday: 'on-action', number: 'on-action' },
   today: { fill: 'bg-action-tint', weekday: 'action', number: 'action' },
-  plain: { fill: '', weekday: 'soft', number: 'ink' },
+  plain: { fill: null, weekday: 'soft', number: 'ink' },
 } as const;
 
 interface DayHeadingsProps {
@@ -47,16 +47,17 @@ export function DayHeadings({ firstDay, zoomedDay, onZoom }: DayHeadingsProps): 
             aria-label={t('plan.showDay', { day: weekdayAndNumberText(day) })}
             haptic="tick"
             onPress={() => onZoom(day === zoomedDay ? null : day)}
-            style={tw`min-h-11 flex-1 px-0.5 py-1`}
+            style={tw`min-h-11 flex-1 items-center justify-center py-1`}
           >
-            <View style={tw.style('grow items-center justify-center rounded-control', look.fill)}>
-              <Text variant="tiny" weight="semibold" color={look.weekday} isTight>
-                {shortWeekdayText(day)}
-              </Text>
-              <Text variant="row" weight="bold" color={look.number} isTight>
-                {dayNumberText(day)}
-              </Text>
-            </View>
+            {look.fill && (
+              <View style={tw.style('absolute inset-x-0.5 inset-y-1 rounded-control', look.fill)} />
+            )}
+            <Text variant="tiny" weight="semibold" color={look.weekday} isTight>
+              {shortWeekdayText(day)}
+            </Text>
+            <Text variant="row" weight="bold" color={look.number} isTight>
+              {dayNumberText(day)}
+            </Text>
           </Touchable>
         );
       })}

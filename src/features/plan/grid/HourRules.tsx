@@ -4,7 +4,7 @@ import { Text } from '@/components/text/Text';
 import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { hourText } from '@/i18n/times';
-import { GUTTER, HOUR_HEIGHT } from './geometry';
+import { GUTTER, HOUR_HEIGHT, type Grid } from './geometry';
 import type { GridScroller } from './gridScroller';
 import { useIsDrawn } from './useIsDrawn';
 
@@ -15,7 +15,9 @@ const LABEL_HEIGHT = 15;
 
 export const HourRules = memo(function HourRules({
   scroller,
+  grid: { days, columnWidth },
 }: {
+  readonly grid: Grid;
   readonly scroller: GridScroller;
 }): ReactNode {
   const { tw } = useTheme();
@@ -24,6 +26,18 @@ export const HourRules = memo(function HourRules({
   const isNear = (hour: number): boolean => isDrawn({ from: 60 * hour - 15, to: 60 * hour + 60 });
   return (
     <View aria-hidden pointerEvents="none" style={tw`absolute inset-0 overflow-hidden`}>
+      {days.map(
+        (_, column) =>
+          column % 2 === 0 && (
+            <View
+              key={column}
+              style={[
+                tw`absolute inset-y-0 border-l border-r border-recess`,
+                { left: GUTTER + column * columnWidth, width: columnWidth + 1 },
+              ]}
+            />
+          ),
+      )}
       {ODD_HOURS.filter(isNear).map((hour) => (
         <View
           key={hour}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Catalog } from '@/domain/categories/catalog';
 import type { RecordBar } from '@/domain/plan/planLayout';
-import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/theme/categoryLook';
 import { BLOCK_WIDTH, BlockLabel, LEAST_LABEL_HEIGHT } from './BlockLabel';
@@ -9,13 +9,13 @@ import { frameOf } from './geometry';
 
 interface RecordBarsProps {
   readonly bars: readonly RecordBar[];
+  readonly categories: Catalog;
   readonly columnWidth: number;
 }
 
 /** What really happened, solid beside the plan. The list has the same in words. */
-export function RecordBars({ bars, columnWidth }: RecordBarsProps): ReactNode {
+export function RecordBars({ bars, categories, columnWidth }: RecordBarsProps): ReactNode {
   const { tw, slotColor } = useTheme();
-  const categories = useData((data) => data.categories);
   return bars.map((bar, index) => {
     const { name, slot } = categoryLook(categories, bar.categoryId);
     const { fill, onFill } = slotColor(slot);

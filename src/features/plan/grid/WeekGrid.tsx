@@ -79,7 +79,7 @@ export const WeekGrid = memo(function WeekGrid({
         onScroll={({ nativeEvent }) => scroller.noteOffset(nativeEvent.contentOffset.y)}
         onLayout={measure}
       >
-        <HourRules scroller={scroller} />
+        <HourRules grid={grid} scroller={scroller} />
         <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
           <EmptyPlaces grid={grid} onTap={onEdit} />
           {grid.days.map((day, column) => (
