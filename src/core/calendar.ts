@@ -97,7 +97,9 @@ export function instantsAt(wallTime: WallTime, zone: Zone): Instant[] {
 /** The first time the clock reads so. A skipped time moves forward with the clocks. */
 export function instantAt(wallTime: WallTime, zone: Zone): Instant {
   const reading = asIfUtc(wallTime);
-  return instantsAt(wallTime, zone)[0] ?? reading - offsetAt(reading - DAY, zone);
+  const before = offsetAt(reading - DAY, zone);
+  if (before === offsetAt(reading + DAY, zone)) return reading - before;
+  return instantsAt(wallTime, zone)[0] ?? reading - before;
 }
 
 const startOfDay = (day: Day, zone: Zone): Instant => instantAt({ day, minute: 0 }, zone);

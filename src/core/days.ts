@@ -43,15 +43,15 @@ export const WEEKDAYS = [
 ] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
-/** 0 for Monday to 6 for Sunday. */
-export const weekdayIndex = (day: Day): number => (new Date(utcMidnight(day)).getUTCDay() + 6) % 7;
+/** 0 for Monday to 6 for Sunday. The epoch fell on a Thursday. */
+export const weekdayIndex = (day: Day): number => (((utcMidnight(day) / DAY + 3) % 7) + 7) % 7;
 
 /** Among the seven days from `first`, the one with this `weekdayIndex`. */
 export const dayInWeek = (first: Day, index: number): Day =>
   addDays(first, (index - weekdayIndex(first) + 7) % 7);
 
 export const startOfWeek = (day: Day, firstWeekday: Weekday): Day =>
-  dayInWeek(addDays(day, -6), WEEKDAYS.indexOf(firstWeekday));
+  addDays(day, -((weekdayIndex(day) - WEEKDAYS.indexOf(firstWeekday) + 7) % 7));
 
 /** For what is stored, which must not depend on the day that the user's weeks start on. */
 export const mondayOf = (day: Day): Day => startOfWeek(day, 'monday');

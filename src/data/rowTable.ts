@@ -1,6 +1,6 @@
-import { sum } from '@/core/numbers';
-import type { Span } from '@/core/time';
+import { enclosing, type Span } from '@/core/time';
 import type { Envelope } from '@/domain/envelope';
+import { ALL_TIME } from '@/domain/rowTimes';
 import { isSameVersion } from '@/domain/stamps';
 import { chunkFrom, type Chunk, type ChunkRules } from './chunk';
 import type { ChunkFiles } from './chunkFiles';
@@ -35,7 +35,7 @@ export class RowTable<Item extends Envelope> {
   /** The numbers of the chunks still to load, by name. */
   private readonly unloaded: Map<string, number>;
   private readonly chunks: Chunk<Item>[] = [];
-  private readonly chunkOf = new Map<string, Chunk<Item>>();
+  private readonly byId = new Map<string, { row: Item; readonly chunk: Chunk<Item> }>();
   private readonly chunkForMonth = new Map<string | null, Chunk<Item>>();
   private readonly unsaved = new Set<Chunk<Item>>();
 
@@ -77,20 +77,29 @@ export class RowTable<Item extends Envelope> {
   }
 
   get(id: string): Item | undefined {
-    return this.chunkOf.get(id)?.rows.find((row) => row.id === id);
+    return this.byId.get(id)?.row;
   }
 
   put(rows: readonly Item[], { isPending }: { isPending: boolean }): void {
+    const placed = new Map<Chunk<Item>, Item[]>();
     for (const row of rows) {
       const chunk = this.place(row);
       setPending(chunk, row.id, isPending);
-      this.unsaved.add(chunk);
+      if (!placed.get(chunk)?.push(row)) placed.set(chunk, [row]);
     }
-    for (const chunk of this.unsaved) chunk.span = this.rules.spanOf(chunk.rows);
+    const { spanOf } = this.rules;
+    for (const [chunk, itsRows] of placed) {
+      this.unsaved.add(chunk);
+      // A span may overstate until the next load, except that a stopped timer's would load at launch.
+      chunk.span =
+        chunk.span.start === ALL_TIME.start
+          ? spanOf(chunk.rows)
+          : enclosing(chunk.span, spanOf(itsRows));
+    }
   }
 
   get pendingCount(): number {
-    return sum(this.chunks.map(({ pending }) => pending.size));
+    return this.chunks.reduce((count, { pending }) => count + pending.size, 0);
   }
 
   *pendingRows(): Generator<Item> {
@@ -101,7 +110,7 @@ export class RowTable<Item extends Envelope> {
 
   flag(rows: readonly Envelope[], { isPending }: { isPending: boolean }): void {
     for (const { id } of rows) {
-      const chunk = this.chunkOf.get(id);
+      const chunk = this.byId.get(id)?.chunk;
       if (!chunk || chunk.pending.has(id) === isPending) continue;
       setPending(chunk, id, isPending);
       this.unsaved.add(chunk);
@@ -123,16 +132,18 @@ export class RowTable<Item extends Envelope> {
   }
 
   private place(row: Item): Chunk<Item> {
-    const home = this.chunkOf.get(row.id);
-    if (home) {
-      home.rows[home.rows.findIndex(({ id }) => id === row.id)] = row;
-      return home;
+    const held = this.byId.get(row.id);
+    if (held) {
+      const { rows } = held.chunk;
+      rows[rows.indexOf(held.row)] = row;
+      held.row = row;
+      return held.chunk;
     }
     const month = this.rules.monthOf(row);
     const latest = this.chunkForMonth.get(month);
     const chunk = latest && this.hasRoom(latest) ? latest : this.addChunk(month);
     chunk.rows.push(row);
-    this.chunkOf.set(row.id, chunk);
+    this.byId.set(row.id, { row, chunk });
     return chunk;
   }
 
@@ -154,9 +165,9 @@ export class RowTable<Item extends Envelope> {
   private register(chunk: Chunk<Item>): Item[] {
     const displaced: Item[] = [];
     for (const row of chunk.rows) {
-      const home = this.chunkOf.get(row.id);
+      const home = this.byId.get(row.id)?.chunk;
       if (home) displaced.push(this.mergeCopies(row, chunk, home));
-      else this.chunkOf.set(row.id, chunk);
+      else this.byId.set(row.id, { row, chunk });
     }
     return displaced;
   }
@@ -170,9 +181,10 @@ export class RowTable<Item extends Envelope> {
     const [earlier, later] = home.number < chunk.number ? [home, chunk] : [chunk, home];
     if (earlier.pending.delete(row.id) || !isSameVersion(row, held)) later.pending.add(row.id);
     for (const each of [earlier, later]) each.rows = each.rows.filter(({ id }) => id !== row.id);
-    later.rows.push(this.rules.merge(held, row));
+    const merged = this.rules.merge(held, row);
+    later.rows.push(merged);
     later.span = this.rules.spanOf(later.rows);
-    this.chunkOf.set(row.id, later);
+    this.byId.set(row.id, { row: merged, chunk: later });
     // Written in this order, so that a kill in between leaves the row in both and not in neither.
     this.unsaved.delete(earlier);
     this.unsaved.add(later).add(earlier);

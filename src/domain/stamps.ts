@@ -1,3 +1,4 @@
+import { rememberingLast } from '@/core/remembering';
 import { compareText } from '@/core/text';
 import { fromIso, SECOND, toIso, type Instant } from '@/core/time';
 import type { Envelope } from './envelope';
@@ -70,6 +71,9 @@ export function isAsMade(row: Row): boolean {
   return !row.deleted && parts.size === 0 && rest === NEVER;
 }
 
+/** The rows of one change are written at one time. */
+const writtenText = rememberingLast(toIso);
+
 /** A new version of the row. Stamps are stored as milliseconds before `updatedAt`, which is short. */
 export function withStamps<Version extends Row>(
   row: Version,
@@ -89,7 +93,7 @@ export function withStamps<Version extends Row>(
     ...(reopened && { reopened }),
     ...(unmade && { unmade }),
   };
-  return { ...row, updatedAt: toIso(written), rev, stamps };
+  return { ...row, updatedAt: writtenText(written), rev, stamps };
 }
 
 const UNSAVED = {

@@ -6,8 +6,9 @@ import { toIso, type IsoTime, type Span } from '@/core/time';
 export interface TimeKeys<Item> {
   /** What the items are ordered by. */
   readonly start: (item: Item) => IsoTime;
-  readonly earliest: (item: Item) => IsoTime;
-  readonly latest: (item: Item) => IsoTime;
+  /** Without these two, an item is found by its start alone. */
+  readonly earliest?: (item: Item) => IsoTime;
+  readonly latest?: (item: Item) => IsoTime;
 }
 
 interface Bounds {
@@ -22,6 +23,10 @@ export interface SpanLookup<Item> {
   within(span: Span): Item[];
 }
 
+/** The list up to `cut`, and then `tail`. Adding at the end, as a Stop does, copies it only once. */
+const withTail = <Value>(list: readonly Value[], cut: number, tail: readonly Value[]): Value[] =>
+  (cut < list.length ? list.slice(0, cut) : list).concat(tail);
+
 /** An immutable list in time order that finds any span's items without reading the rest. */
 export class Timeline<Item extends { readonly id: string }> implements SpanLookup<Item> {
   constructor(
@@ -35,6 +40,11 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
     if (this.all.length === 0) return [];
     const [start, end] = [toIso(span.start), toIso(span.end)];
     const { earliest, latest } = this.keys;
+    if (!earliest || !latest)
+      return this.all.slice(
+        firstPassing(this.all, (item) => this.keys.start(item) > start),
+        this.countStartingBefore(end),
+      );
     const { latestSoFar, earliestToCome } = this.bounds;
     return this.all
       .slice(
@@ -62,19 +72,19 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
       .filter((item) => !gone.has(item))
       .concat(added)
       .sort(compare);
-    return new Timeline(this.keys, this.all.slice(0, cut).concat(tail), this.boundsWith(cut, tail));
+    return new Timeline(this.keys, withTail(this.all, cut, tail), this.boundsWith(cut, tail));
   }
 
   /** The bounds once `tail` has replaced the items from `cut` on. */
   private boundsWith(cut: number, tail: readonly Item[]): Bounds {
-    const latestSoFar = this.bounds.latestSoFar.slice(0, cut);
-    let latest = latestSoFar.at(-1) ?? '';
-    for (const time of tail.map(this.keys.latest))
-      latestSoFar.push((latest = time > latest ? time : latest));
+    if (!this.keys.earliest || !this.keys.latest) return this.bounds;
+    let latest = this.bounds.latestSoFar[cut - 1] ?? '';
+    const latestTimes = tail
+      .map(this.keys.latest)
+      .map((time) => (latest = time > latest ? time : latest));
+    const latestSoFar = withTail(this.bounds.latestSoFar, cut, latestTimes);
 
-    const earliestToCome = this.bounds.earliestToCome
-      .slice(0, cut)
-      .concat(tail.map(this.keys.earliest));
+    const earliestToCome = withTail(this.bounds.earliestToCome, cut, tail.map(this.keys.earliest));
     for (let index = earliestToCome.length - 1; index > 0; index--) {
       const time = earliestToCome[index] as IsoTime;
       if (time < (earliestToCome[index - 1] as IsoTime)) earliestToCome[index - 1] = time;

@@ -1,5 +1,6 @@
 import { catalogOf, changedCatalog, type Catalog } from './categories/catalog';
 import { EMPTY_PLAN } from './plan/planTimeline';
+import { SeriesIndex, type SeriesLookup } from './plan/seriesIndex';
 import type { FinishedSession, LiveRow, PlanItem, Row } from './rows';
 import { changedSessionLog, EMPTY_SESSION_LOG, type SessionLog } from './sessions/sessionLog';
 import { DEFAULT_SETTINGS, settingsDefaultsFor, type Settings } from './settings';
@@ -11,6 +12,7 @@ export interface UserData {
   readonly sessions: SessionLog;
   /** Read it with `planItemsDuring`. */
   readonly plan: Timeline<PlanItem>;
+  readonly series: SeriesIndex;
   readonly settings: Settings;
 }
 
@@ -18,6 +20,7 @@ export interface UserData {
 export interface SpanData extends Pick<UserData, 'categories' | 'settings'> {
   readonly sessions: SpanSessions;
   readonly plan: SpanLookup<PlanItem>;
+  readonly series: SeriesLookup;
 }
 
 export interface SpanSessions extends Pick<SessionLog, 'running'> {
@@ -28,6 +31,7 @@ export const NO_DATA: UserData = {
   categories: catalogOf([]),
   sessions: EMPTY_SESSION_LOG,
   plan: EMPTY_PLAN,
+  series: new SeriesIndex(),
   settings: DEFAULT_SETTINGS,
 };
 
@@ -54,10 +58,12 @@ export function changedData(
     added.filter((row) => isLive(row, kind)),
   ];
   const [[oldSettings], [newSettings]] = changesTo('settings');
+  const planChanges = changesTo('planItem');
   return {
     categories: changedCatalog(data.categories, ...changesTo('category')),
     sessions: changedSessionLog(data.sessions, ...changesTo('session')),
-    plan: data.plan.changed(...changesTo('planItem')),
+    plan: data.plan.changed(...planChanges),
+    series: data.series.changed(...planChanges),
     settings:
       (newSettings ?? oldSettings)
         ? { ...settingsDefaultsFor(newSettings), ...newSettings }

@@ -67,7 +67,7 @@ const pastBoth = (a: Row, b: Row): Instant =>
 
 /** With those that were emptied, which only their stamps still name. */
 const partsOfBoth = (a: Side, b: Side): Part[] => [
-  ...new Set([...partsOf(a.row, b.row), ...a.stamps.parts.keys(), ...b.stamps.parts.keys()]),
+  ...new Set([a, b].flatMap(({ row, stamps }) => [...partsOf(row), ...stamps.parts.keys()])),
 ];
 
 const hasLabel = ({ row }: Side): boolean => row.kind === 'planItem' && Boolean(row.label);

@@ -16,18 +16,19 @@ function fieldsWith(field: string, { kind }: LiveRow): readonly [string, ...stri
 const valueOf = (row: LiveRow, field: string): unknown =>
   Reflect.get(row, field) ?? Reflect.get(defaultsOf(row), field) ?? null;
 
-/** The parts of these versions of a row, with each field that this version does not know. */
-export function partsOf(...versions: readonly LiveRow[]): Part[] {
-  const parts = versions.flatMap((row) =>
-    Object.keys(row).flatMap((field) => (BOOKKEEPING.has(field) ? [] : fieldsWith(field, row)[0])),
-  );
-  return [...new Set(parts)];
-}
+const partsWith = (fields: readonly string[], row: LiveRow): Part[] => [
+  ...new Set(
+    fields.filter((field) => !BOOKKEEPING.has(field)).map((field) => fieldsWith(field, row)[0]),
+  ),
+];
 
-export const changedParts = (a: LiveRow, b: LiveRow): Part[] =>
-  partsOf(a, b).filter((part) =>
-    fieldsWith(part, a).some((field) => !dequal(valueOf(a, field), valueOf(b, field))),
-  );
+/** The parts of a row, with each field that this version does not know. */
+export const partsOf = (row: LiveRow): Part[] => partsWith(Object.keys(row), row);
+
+export function changedParts(a: LiveRow, b: LiveRow): Part[] {
+  const differs = (field: string): boolean => !dequal(valueOf(a, field), valueOf(b, field));
+  return partsWith(Object.keys({ ...a, ...b }).filter(differs), a);
+}
 
 /** `row`, with these parts as `source` has them. */
 export function withParts<Live extends LiveRow>(

@@ -60,22 +60,32 @@ function withEnding(before: Session, after: Session, stamps: Stamps, cause: Caus
     : { ...ended, reopened: (stamps.reopened ?? 0) + 1 };
 }
 
-function stampsOfEdit(before: LiveRow, after: LiveRow, at: Instant, cause: Cause): Stamps | null {
+interface Occasion {
+  /** The stamps of the version before. */
+  readonly old: Stamps;
+  readonly at: Instant;
+  readonly cause: Cause;
+}
+
+function stampsOfEdit(
+  before: LiveRow,
+  after: LiveRow,
+  { old, at, cause }: Occasion,
+): Stamps | null {
   const changed = changedParts(before, after);
   if (changed.length === 0) return null;
-  const old = stampsOf(before);
   const givesWay = cause === 'travel' || cause === 'unimport';
-  const stampFor = (part: string): Instant => (givesWay ? stampOf(old, part) + 1 : at);
-  const parts = new Map([...old.parts, ...changed.map((part) => [part, stampFor(part)] as const)]);
+  const parts = new Map(old.parts);
+  for (const part of changed) parts.set(part, givesWay ? stampOf(old, part) + 1 : at);
   return before.kind === 'session' && after.kind === 'session' && changed.includes(END)
     ? withEnding(before, after, { ...old, parts }, cause)
     : { ...old, parts };
 }
 
-function stampsOfChange(before: Row, after: Row, at: Instant, cause: Cause): Stamps | null {
+function stampsOfChange(before: Row, after: Row, occasion: Occasion): Stamps | null {
   if (after.deleted) return before.deleted ? null : NO_STAMPS;
   // A row that comes back has its parts as old as they were.
-  return before.deleted ? stampsOf(after) : stampsOfEdit(before, after, at, cause);
+  return before.deleted ? stampsOf(after) : stampsOfEdit(before, after, occasion);
 }
 
 /** `after` as the version that follows `before`, or null if it changes nothing. */
@@ -89,9 +99,9 @@ export function stampChange<Version extends Row>(
 
   const earliest = Math.max(fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
   const at = cause === 'unimport' ? earliest : Math.max(believableNow, earliest);
-  const stamps = stampsOfChange(before, after, at, cause);
-  if (!stamps) return null;
   const old = stampsOf(before);
+  const stamps = stampsOfChange(before, after, { old, at, cause });
+  if (!stamps) return null;
   const unmakes = after.deleted && (cause === 'unmake' || cause === 'unimport');
   const unmade = unmakes && isAsMade(before) && old.hand === NEVER;
   // A copy, its Undo and the next copy share a `rev`, which tells them from one made elsewhere.

@@ -6,7 +6,8 @@ import type { PlanItem } from '../rows';
 import type { SpanData } from '../userData';
 import { DUE_WITHIN_MS, usualStartOf, usualTimeOf, type PlanDraft } from './planItem';
 import { planItemSpan, planItemsStartingIn } from './planTimeline';
-import { SERIES_MEMORY_MS, type SeriesItem } from './series';
+import { SERIES_MEMORY_MS } from './series';
+import type { SeriesItem } from './seriesIndex';
 import { isStartable, planAsLived, type JudgedItem, type LivedSession } from './verdicts';
 
 const TIMES_JUDGED = 4;

@@ -1,6 +1,7 @@
 import { instantAt, spanOfDays, type Zone } from '@/core/calendar';
 import { addDays, dayInWeek, daysBetween, startOfWeek, type Day, type Weekday } from '@/core/days';
-import { DAY, toIso, type Instant } from '@/core/time';
+import { firstPassing } from '@/core/search';
+import { DAY, toIso, type Instant, type IsoTime, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import { derivedId } from '../derivedId';
 import type { PlanItem } from '../rows';
@@ -32,16 +33,33 @@ function daysLater(item: PlanItem, count: number, zone: Zone): PlanCopy {
   };
 }
 
-/** The items of the draft's category that are planned for its start, unless a label parts them. */
-export function duplicatesOf(draft: PlanDraft, { plan, categories }: SpanData): PlanItem[] {
-  const start = toIso(draft.start);
-  return planItemsStartingIn(plan, { start: draft.start, end: draft.start + DAY }).filter(
-    (item) =>
-      (item.start === start || item.usualStart === start) &&
-      canonicalId(categories, item.categoryId) === canonicalId(categories, draft.categoryId) &&
-      (!item.label || item.label === draft.label),
-  );
+/**
+ * Finds what is planned already for a start within the span: the items of the category, unless a
+ * label parts them.
+ */
+export function duplicatesDuring(
+  span: Span,
+  { categoryId, label }: Pick<PlanDraft, 'categoryId' | 'label'>,
+  { plan, categories }: SpanData,
+): (start: IsoTime) => PlanItem[] {
+  const planned = planItemsStartingIn(plan, { ...span, end: span.end + DAY });
+  const delayed = planned.filter(({ usualStart }) => usualStart);
+  const isAlike = (item: PlanItem): boolean =>
+    canonicalId(categories, item.categoryId) === canonicalId(categories, categoryId) &&
+    (!item.label || item.label === label);
+  return (start) => {
+    const from = firstPassing(planned, (item) => item.start >= start);
+    let to = from;
+    while (planned[to]?.start === start) to++;
+    return planned
+      .slice(from, to)
+      .concat(delayed.filter(({ usualStart }) => usualStart === start))
+      .filter(isAlike);
+  };
 }
+
+const duplicatesOf = (draft: PlanDraft, data: SpanData): PlanItem[] =>
+  duplicatesDuring({ start: draft.start, end: draft.start }, draft, data)(toIso(draft.start));
 
 /** Copies on other days of the item's week, with 0 for Monday. */
 export function repeatsOf(

@@ -3,14 +3,8 @@ import { MAX_PLAN_MIN } from '../limits';
 import type { PlanItem } from '../rows';
 import { Timeline, type SpanLookup } from '../timeline';
 
-const startOf = (item: PlanItem): string => item.start;
-
 /** Indexed by start alone, which spares the launch from working out every item's end. */
-export const EMPTY_PLAN = new Timeline<PlanItem>({
-  start: startOf,
-  earliest: startOf,
-  latest: startOf,
-});
+export const EMPTY_PLAN = new Timeline<PlanItem>({ start: (item) => item.start });
 
 /** Up to the last year that a stored time can have. */
 export const onwardFrom = (start: Instant): Span => ({ start, end: Date.UTC(9999, 11, 1) });

@@ -5,12 +5,12 @@
  */
 import { instantAt, type Zone } from '@/core/calendar';
 import { addDays, addMonths, daysBetween, daysFrom, weekdayIndex, type Day } from '@/core/days';
-import { compareText } from '@/core/text';
+import { remembering } from '@/core/remembering';
 import { DAY, type Instant } from '@/core/time';
-import { derivedId } from '../derivedId';
-import type { PlaceInSeries, PlanItem } from '../rows';
+import { derivedId, idOnDay } from '../derivedId';
+import type { PlanItem } from '../rows';
 import type { SpanData } from '../userData';
-import { duplicatesOf } from './planCopies';
+import { duplicatesDuring } from './planCopies';
 import {
   addedPlanItem,
   draftOf,
@@ -20,12 +20,11 @@ import {
   type PlanDraft,
   type Planning,
 } from './planItem';
-import { onwardFrom, planItemsStartingIn } from './planTimeline';
+import { onwardFrom } from './planTimeline';
+import { isInSeries, type SeriesItem } from './seriesIndex';
 
 /** How long a series runs unless a date is chosen, and how much longer when it is carried on. */
 export const SERIES_DAYS = 12 * 7;
-
-export type SeriesItem = PlanItem & { readonly series: PlaceInSeries };
 
 export interface Repeat {
   /** With 0 for Monday. */
@@ -34,24 +33,14 @@ export interface Repeat {
   readonly until: Day;
 }
 
-export const isInSeries = (item?: PlanItem): item is SeriesItem => Boolean(item?.series);
-
-export const inWeekOrder = (weekdays: readonly number[]): number[] => [...new Set(weekdays)].sort();
-
-export const bySeriesDay = (a: SeriesItem, b: SeriesItem): number =>
-  compareText(a.series.day, b.series.day);
-
-/** The items of a series that start at `from` or later, in the order of their days. */
-export const itemsOfSeries = ({ plan }: SpanData, seriesId: string, from: Instant): SeriesItem[] =>
-  planItemsStartingIn(plan, onwardFrom(from))
-    .filter((item): item is SeriesItem => item.series?.id === seriesId)
-    .sort(bySeriesDay);
+export const inWeekOrder = (weekdays: readonly number[]): number[] =>
+  [0, 1, 2, 3, 4, 5, 6].filter((weekday) => weekdays.includes(weekday));
 
 /** The later items of its series, without any whose time has come: the past is not rewritten. */
 export const followingItems = (item: SeriesItem, data: SpanData, now: Instant): SeriesItem[] =>
-  itemsOfSeries(data, item.series.id, now).filter(
-    ({ id, series }) => id !== item.id && series.day >= item.series.day,
-  );
+  data.series
+    .itemsOf(item.series.id, now)
+    .filter(({ id, series }) => id !== item.id && series.day >= item.series.day);
 
 export type UntilProblem = 'beforeStart' | 'overAYear';
 
@@ -61,9 +50,9 @@ export function untilProblem(until: Day, first: Day, today: Day): UntilProblem |
 }
 
 /** An id can be held by an item that has since been moved to another day. */
-function freeId(isTaken: (id: string) => unknown, ...facts: readonly (string | number)[]): string {
+function freeId(isTaken: (id: string) => unknown, idAt: (attempt: number) => string): string {
   for (let attempt = 0; ; attempt++) {
-    const id = derivedId(...facts, attempt);
+    const id = idAt(attempt);
     if (!isTaken(id)) return id;
   }
 }
@@ -82,16 +71,19 @@ export function itemsAfter(
   const { id: seriesId, day: modelDay } = model.series;
   const isFromLikeSeries = (item: PlanItem): boolean =>
     isInSeries(item) && item.durationMin === like.durationMin && draftOf(item).label === like.label;
-  const days = daysFrom(addDays(modelDay, 1), daysBetween(modelDay, until));
-  return days.flatMap((day) => {
-    if (!weekdays.includes(weekdayIndex(day))) return [];
-    const draft = { ...like, start: instantAt({ day, minute }, zone) };
-    const duplicates = duplicatesOf(draft, data).filter(({ series }) => series?.id !== seriesId);
-    if (draft.start < now || duplicates.some(isFromLikeSeries)) return [];
+  const stemAt = remembering((attempt: number) => derivedId('repeat', seriesId, attempt));
+  const duplicatesAt = duplicatesDuring(onwardFrom(now), like, data);
+
+  return daysFrom(addDays(modelDay, 1), daysBetween(modelDay, until)).flatMap((day) => {
+    const start = weekdays.includes(weekdayIndex(day)) && instantAt({ day, minute }, zone);
+    if (!start || start < now) return [];
+    const draft = { ...like, start };
+    const id = freeId(itemById, (attempt) => idOnDay(stemAt(attempt), day));
+    const added = addedPlanItem(draft, zone, id);
+    const duplicates = duplicatesAt(added.start).filter(({ series }) => series?.id !== seriesId);
+    if (duplicates.some(isFromLikeSeries)) return [];
     const duplicate = duplicates.find(({ series }) => !series);
-    const item = duplicate
-      ? editedPlanItem(duplicate, draft, zone)
-      : addedPlanItem(draft, zone, freeId(itemById, 'repeat', seriesId, day));
+    const item = duplicate ? editedPlanItem(duplicate, draft, zone) : added;
     return { ...item, series: { id: seriesId, day, weekdays: model.series.weekdays } };
   });
 }
@@ -99,8 +91,10 @@ export function itemsAfter(
 /** Its id becomes the series', and is the same on two devices that are given the same timetable. */
 export function firstOfSeries(draft: PlanDraft, { data, zone, itemById }: Planning): PlanItem {
   const { categoryId, start, durationMin, label } = draft;
-  const isTaken = (id: string): unknown => itemById(id) ?? itemsOfSeries(data, id, start)[0];
-  const id = freeId(isTaken, 'series', categoryId, start, durationMin, label ?? '');
+  const isTaken = (id: string): unknown => itemById(id) ?? data.series.itemsOf(id, start)[0];
+  const id = freeId(isTaken, (attempt) =>
+    derivedId('series', categoryId, start, durationMin, label ?? '', attempt),
+  );
   return addedPlanItem(draft, zone, id);
 }
 

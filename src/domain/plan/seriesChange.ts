@@ -6,15 +6,8 @@ import type { PlaceInSeries, PlanItem, Row } from '../rows';
 import { tombstoneOf } from '../stamps';
 import { draftOf, editedPlanItem, usualTimeOf, type PlanDraft, type Planning } from './planItem';
 import { planItemSpan } from './planTimeline';
-import {
-  bySeriesDay,
-  carriedOn,
-  followingItems,
-  inWeekOrder,
-  itemsAfter,
-  type Repeat,
-  type SeriesItem,
-} from './series';
+import { carriedOn, followingItems, inWeekOrder, itemsAfter, type Repeat } from './series';
+import { bySeriesDay, type SeriesItem } from './seriesIndex';
 import { isStarted } from './verdicts';
 
 /** "This and following" leaves such an item as it was, even the one that was opened. */
@@ -74,17 +67,18 @@ export function changedSeries(
 ): Row[] {
   const { data, now, zone } = planning;
   const { day } = wallTimeOf(draft.start, zone);
-  const shift = day === usualTimeOf(item, zone).day ? () => 0 : dayShift(item.series, day);
+  const keepsItsDay = day === usualTimeOf(item, zone).day;
+  const shift = keepsItsDay ? () => 0 : dayShift(item.series, day);
   const usualWeekdays = shiftedWeekdays(item.series.weekdays, shift);
   const added = without(repeat.weekdays ?? [], usualWeekdays);
   const dropped = without(usualWeekdays, repeat.weekdays ?? usualWeekdays);
   const draftFor = sameChange(item, draft, zone);
 
   function placeOf({ series }: SeriesItem): PlaceInSeries {
-    const days = shift(weekdayIndex(series.day));
+    if (keepsItsDay && added.length + dropped.length === 0) return series;
     const kept = without(shiftedWeekdays(series.weekdays, shift), dropped);
     const weekdays = inWeekOrder([...kept, ...added]);
-    return { ...series, weekdays, day: days === 0 ? series.day : addDays(series.day, days) };
+    return { ...series, weekdays, day: addDays(series.day, shift(weekdayIndex(series.day))) };
   }
 
   function follow(other: SeriesItem): SeriesItem {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DueCard } from '@/components/offers/DueCard';
 import { TravelCard } from '@/components/offers/TravelCard';
-import type { SeriesItem } from '@/domain/plan/series';
+import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { nearestStartable } from '@/domain/plan/verdicts';
 import { openTimer } from '@/flows/navigation';
 import { useDataNow } from '@/hooks/useDataNow';

@@ -1,5 +1,6 @@
 import { onwardFrom } from '@/domain/plan/planTimeline';
-import { followingItems, type SeriesItem } from '@/domain/plan/series';
+import { followingItems } from '@/domain/plan/series';
+import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
 import type { App } from '@/state/app';

@@ -1,6 +1,7 @@
 import { fromIso, type Instant } from '@/core/time';
 import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
-import { isInSeries, type Repeat } from '@/domain/plan/series';
+import type { Repeat } from '@/domain/plan/series';
+import { isInSeries } from '@/domain/plan/seriesIndex';
 import type { PlanItem } from '@/domain/rows';
 import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';

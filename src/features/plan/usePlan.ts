@@ -3,7 +3,7 @@ import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { endingSeries } from '@/domain/plan/endingSeries';
 import { onwardFrom, planItemsDuring } from '@/domain/plan/planTimeline';
-import type { SeriesItem } from '@/domain/plan/series';
+import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { planAsLived, type PlanAsLived } from '@/domain/plan/verdicts';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';

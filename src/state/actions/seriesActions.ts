@@ -4,15 +4,13 @@ import {
   carriedOn,
   firstOfSeries,
   followingItems,
-  isInSeries,
-  itemsOfSeries,
   SERIES_DAYS,
   SERIES_MEMORY_MS,
   seriesFrom,
   type Repeat,
-  type SeriesItem,
 } from '@/domain/plan/series';
 import { changedSeries, isOver } from '@/domain/plan/seriesChange';
+import { isInSeries, type SeriesItem } from '@/domain/plan/seriesIndex';
 import type { Row } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';
 import { zoneOf } from '../app';
@@ -21,7 +19,7 @@ import type { LoadedApp } from '../loadData';
 import { changePlan, currentItem, planningOf, savePlanItem, type PlanChange } from './planActions';
 
 const lastComing = (app: LoadedApp, seriesId: string): SeriesItem | undefined =>
-  itemsOfSeries(app.data.getState().all, seriesId, app.now()).at(-1);
+  app.data.getState().all.series.itemsOf(seriesId, app.now()).at(-1);
 
 /** Stops the plan from offering to carry a series on. */
 export function letSeriesEnd(app: LoadedApp, seriesId: string): Undo {
@@ -88,7 +86,7 @@ export function deleteWithFollowing(app: LoadedApp, id: string): PlanChange | un
 /** Takes the item that was shown as the last, so that a second press adds nothing. */
 export function carryOnSeries(app: LoadedApp, { series }: SeriesItem): PlanChange {
   const planning = planningOf(app);
-  const items = itemsOfSeries(planning.data, series.id, planning.now - SERIES_MEMORY_MS);
+  const items = planning.data.series.itemsOf(series.id, planning.now - SERIES_MEMORY_MS);
   return changePlan(app, carriedOn(items, addDays(series.day, SERIES_DAYS), planning));
 }
 

@@ -4,7 +4,7 @@ import { DAY, fromIso, MINUTE } from '@/core/time';
 import { mergeTargetsOf } from '@/domain/categories/removal';
 import { APPEARANCES } from '@/domain/limits';
 import { draftOf } from '@/domain/plan/planItem';
-import { isInSeries } from '@/domain/plan/series';
+import { isInSeries } from '@/domain/plan/seriesIndex';
 import { shiftToOffer } from '@/domain/plan/shift';
 import { sessionPlanFor } from '@/domain/plan/startFromPlan';
 import { startableItems } from '@/domain/plan/verdicts';

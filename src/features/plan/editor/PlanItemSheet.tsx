@@ -9,7 +9,7 @@ import { WallTimeField } from '@/components/fields/WallTimeField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
 import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
-import { isInSeries } from '@/domain/plan/series';
+import { isInSeries } from '@/domain/plan/seriesIndex';
 import { isStarted } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
 import { openTimer } from '@/flows/navigation';

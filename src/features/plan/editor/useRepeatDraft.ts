@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { addDays, weekdayIndex, type Day } from '@/core/days';
 import { usualStartOf, usualTimeOf } from '@/domain/plan/planItem';
 import { onwardFrom } from '@/domain/plan/planTimeline';
-import { inWeekOrder, itemsOfSeries, SERIES_DAYS, untilProblem } from '@/domain/plan/series';
+import { inWeekOrder, SERIES_DAYS, untilProblem } from '@/domain/plan/series';
 import { weekdaysAfterMove } from '@/domain/plan/seriesChange';
 import type { PlanItem } from '@/domain/rows';
 import { NO_TIME } from '@/domain/rowTimes';
@@ -20,7 +20,7 @@ export interface RepeatDraft {
 /** The day of the last item of the item's series. */
 const useLastDay = (item?: PlanItem): Day | null | undefined =>
   useDataDuring(item?.series ? onwardFrom(usualStartOf(item)) : NO_TIME, (data) => {
-    const items = item?.series && itemsOfSeries(data, item.series.id, usualStartOf(item));
+    const items = item?.series && data.series.itemsOf(item.series.id, usualStartOf(item));
     return items?.at(-1)?.series.day ?? null;
   });
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { OfferCard } from '@/components/offers/OfferCard';
-import type { SeriesItem } from '@/domain/plan/series';
+import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { useApp } from '@/hooks/useApp';
 import { useItemTitle } from '@/hooks/useData';
 import { shortDateText } from '@/i18n/dates';

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { RowGroup } from '@/components/RowGroup';
 import { daysFrom, startOfWeek, weekdayIndex } from '@/core/days';
 import { usualStartOf } from '@/domain/plan/planItem';
-import type { SeriesItem } from '@/domain/plan/series';
+import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
 import { useFirstWeekday, useItemTitle } from '@/hooks/useData';

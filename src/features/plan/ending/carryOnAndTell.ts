@@ -1,5 +1,6 @@
 import { addDays } from '@/core/days';
-import { SERIES_DAYS, type SeriesItem } from '@/domain/plan/series';
+import { SERIES_DAYS } from '@/domain/plan/series';
+import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
 import { settleEndings } from '@/state/actions/seriesActions';
