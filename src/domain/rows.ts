@@ -92,6 +92,8 @@ const placeInSeries = {
   day: z.iso.date(),
   /** The days that the series falls on around this item, with 0 for Monday. */
   weekdays: z.array(z.int().check(z.gte(0), z.lte(6))),
+  /** Added after the series' end, where a change made on another device may have missed it. */
+  isCarriedOn: z.optional(z.boolean()),
   /** The user ended the series here, so the plan does not offer to carry it on. */
   isEnded: z.optional(z.boolean()),
 };

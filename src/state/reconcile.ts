@@ -1,11 +1,14 @@
 import { reinstatedCategories } from '@/domain/categories/removal';
 import { duplicatesAmong, type Duplicate } from '@/domain/merge/duplicates';
 import { settledCategories } from '@/domain/merge/settleCategories';
+import { settledSeries } from '@/domain/merge/settleSeries';
 import { cutToNow, overtakenTimers } from '@/domain/merge/settleTimers';
+import { NEVER, stampsOf } from '@/domain/stamps';
 import type { UserData } from '@/domain/userData';
+import { planningOf } from './actions/planActions';
 import type { App } from './app';
 import { commit, deleteDuplicates } from './commit';
-import { withAllData } from './loadData';
+import { isLoaded, withAllData, type LoadedApp } from './loadData';
 import { lostTimer } from './lostTimer';
 
 export function endOvertakenTimers(app: App): void {
@@ -25,6 +28,15 @@ export function reconcileDial(app: App, establishedIds: readonly string[] = []):
   if (lost && timerLostAt !== undefined) commit(app, [cutToNow(lost, timerLostAt)], 'app');
 }
 
+function catchUpSeries(app: LoadedApp): void {
+  const rows = settledSeries(planningOf(app)).filter((row) => {
+    const stored = app.archive.get(row);
+    // A day that someone has deleted by hand is not added again.
+    return !stored?.deleted || stampsOf(stored).hand === NEVER;
+  });
+  commit(app, rows, 'catchUp');
+}
+
 const duplicatesIn = ({ categories, sessions, plan }: UserData): Duplicate[] =>
   [sessions.finished, plan].flatMap(({ all }) => duplicatesAmong(all, categories));
 
@@ -35,5 +47,6 @@ const duplicatesIn = ({ categories, sessions, plan }: UserData): Duplicate[] =>
 export function reconcile(app: App, establishedIds?: readonly string[]): void {
   void withAllData(app, (data) => commit(app, reinstatedCategories(data), 'app'));
   reconcileDial(app, establishedIds);
+  void withAllData(app, () => isLoaded(app) && catchUpSeries(app));
   void withAllData(app, (data) => deleteDuplicates(app, duplicatesIn(data)));
 }

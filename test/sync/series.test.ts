@@ -1,6 +1,7 @@
 import { DAY, fromIso, HOUR } from '@/core/time';
 import { endingSeries } from '@/domain/plan/endingSeries';
 import { draftOf } from '@/domain/plan/planItem';
+import { deletePlanItem, savePlanItem } from '@/state/actions/planActions';
 import {
   carryOnSeries,
   changeSeries,
@@ -29,6 +30,15 @@ function changeFrom(device, week, { later = 0, ...fields }) {
     { id: item.id },
   );
 }
+
+const carryOn = (device) => carryOnSeries(device.app, planOn(device).at(-1));
+
+const changeOne = (device, item, { later = 0, ...fields }) =>
+  savePlanItem(
+    device.app,
+    { ...draftOf(item), start: fromIso(item.start) + later, ...fields },
+    item,
+  );
 
 describe.each(['A', 'B'] as const)('with %s back first, a series', (first) => {
   async function shared() {
@@ -102,6 +112,62 @@ describe.each(['A', 'B'] as const)('with %s back first, a series', (first) => {
     for (const device of [pair.a, pair.b]) carryOnSeries(device.app, planOn(device).at(-1));
     await pair.meet();
     expect(planOn(pair.b).map(({ label }) => label)).toEqual(weeks(52, 'Algebra'));
+  });
+
+  describe('changed on one and carried on on the other', () => {
+    test.each([
+      ['an hour later', HOUR, ['Mon 10:00', 'Wed 10:00']],
+      ['to Tuesday', DAY + HOUR, ['Tue 10:00', 'Wed 10:00']],
+      ['to Friday', 4 * DAY, ['Wed 09:00', 'Fri 09:00']],
+    ])('is moved %s in the new weeks too', async (_, later, week) => {
+      const { a, b, meet } = await shared();
+      changeFrom(a, 6, { later, label: 'Algebra', durationMin: 45 });
+      carryOn(b);
+      await meet();
+      expect(timetable(b)).toEqual([...weeks(5, ...AT_NINE), ...weeks(21, ...week)]);
+      expect(planOn(b).slice(10)).toMatchObject(weeks(42, { label: 'Algebra', durationMin: 45 }));
+    });
+
+    test('has one weekday if the first carried it on too, and no day that it deleted', async () => {
+      const { a, b, meet } = await shared();
+      changeFrom(a, 6, { later: DAY + HOUR });
+      for (const device of [a, b]) carryOn(device);
+      deletePlanItem(a.app, monday(a, 26).id);
+      await meet();
+      expect(timetable(b).slice(10)).toEqual([...weeks(20, 'Tue 10:00', 'Wed 10:00'), 'Wed 10:00']);
+    });
+
+    test('keeps what was chosen for a new week, and passes on no exam', async () => {
+      const { a, b, meet } = await shared();
+      changeFrom(a, 6, { later: HOUR, label: 'Algebra' });
+      changeOne(a, planOn(a).at(-1), { later: HOUR, label: 'Exam' });
+      carryOn(b);
+      changeOne(b, monday(b, 15), { later: 5 * HOUR });
+      await meet();
+      expect(timetable(b, 'HH').slice(27, 31)).toEqual(['11', '14', '10', '10']);
+      expect(planOn(b).slice(28)).toMatchObject(weeks(24, { label: 'Algebra' }));
+    });
+
+    test('leaves the new weeks that have passed', async () => {
+      const { a, b, meet } = await shared();
+      changeFrom(a, 6, { later: DAY + HOUR });
+      carryOn(b);
+      for (const device of [a, b]) device.setTime('2027-05-01T10:00Z');
+      await meet();
+      expect(timetable(b).slice(28)).toEqual([
+        ...weeks(2, ...AT_NINE),
+        ...weeks(10, 'Tue 10:00', 'Wed 10:00'),
+      ]);
+    });
+  });
+
+  test('carried on from its last two, which were each moved, is left alone by a sync', async () => {
+    const { a, meet } = await shared();
+    changeFrom(a, 6, { later: HOUR });
+    for (const item of planOn(a).slice(-2)) changeOne(a, item, { later: HOUR });
+    carryOn(a);
+    await meet();
+    expect(timetable(a, 'HH').slice(26)).toEqual(weeks(26, '11'));
   });
 
   test('carried on by both, days apart, goes on once', async () => {

@@ -76,7 +76,7 @@ function beats(a: Side, b: Side, part: Part): boolean {
   if (part === END && a.row.kind === 'session' && b.row.kind === 'session')
     return endBeats(a.row, a.stamps, b.row, b.stamps);
   const lead = stampOf(a.stamps, part) - stampOf(b.stamps, part);
-  // Two devices carry a series on, and only one had labelled it. Neither copy has a stamp.
+  // Two devices copy an item, and only one had labelled it. Neither copy has a stamp.
   return lead > 0 || (lead === 0 && part === 'label' && hasLabel(a) && !hasLabel(b));
 }
 

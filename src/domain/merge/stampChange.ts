@@ -26,6 +26,8 @@ export type Cause =
   | 'extend'
   /** The plan kept its clock times in a new zone. Any move made elsewhere outweighs that. */
   | 'travel'
+  /** An item took a change to its series that it had missed. Any other change outweighs that. */
+  | 'catchUp'
   /** Undo of adding the row, which says nothing against the same row added elsewhere. */
   | 'unmake'
   /** Undo of an import. It follows right on the imported version, so any other outweighs it. */
@@ -74,7 +76,7 @@ function stampsOfEdit(
 ): Stamps | null {
   const changed = changedParts(before, after);
   if (changed.length === 0) return null;
-  const givesWay = cause === 'travel' || cause === 'unimport';
+  const givesWay = cause === 'travel' || cause === 'catchUp' || cause === 'unimport';
   const parts = new Map(old.parts);
   for (const part of changed) parts.set(part, givesWay ? stampOf(old, part) + 1 : at);
   return before.kind === 'session' && after.kind === 'session' && changed.includes(END)

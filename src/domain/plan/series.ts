@@ -106,23 +106,26 @@ export function seriesFrom(item: PlanItem, repeat: Repeat, planning: Planning): 
   return [first, ...itemsAfter(first, { ...repeat, weekdays }, planning)];
 }
 
-/** The items that continue a series after `items`, which are its last ones in order. */
+/** The items that continue a series like `items`, which are its last ones in order. */
 export function carriedOn(
   items: readonly SeriesItem[],
   until: Day,
   planning: Planning,
+  after = items.at(-1)?.series.day,
 ): SeriesItem[] {
   const zoneOf = (item: PlanItem): Zone => zoneOfItem(item, planning.zone);
   const likenessOf = (item?: PlanItem): string | undefined =>
     item &&
     [usualTimeOf(item, zoneOf(item)).minute, item.durationMin, item.categoryId, item.label].join();
   // The last one may have been changed alone, as for an exam, so take the latest that recurs.
-  const model =
+  const usual =
     items.findLast((item, index) => likenessOf(item) === likenessOf(items[index - 1])) ?? items[0];
   const { series } = items.at(-1) ?? {};
-  if (!model || !series) return [];
+  if (!usual || !series || !after) return [];
+  const model = { ...usual, series: { ...series, day: after } };
   const repeat = { weekdays: series.weekdays, until };
-  return itemsAfter({ ...model, series }, repeat, { ...planning, zone: zoneOf(model) });
+  const added = itemsAfter(model, repeat, { ...planning, zone: zoneOf(model) });
+  return added.map((item) => ({ ...item, series: { ...item.series, isCarriedOn: true } }));
 }
 
 /** Far enough back to hold the last few times of a series that has had a break. */

@@ -1,11 +1,18 @@
 import { groupsOf } from '@/core/groups';
+import { isInSeries, type SeriesItem } from '@/domain/plan/seriesIndex';
 import type { UserData } from '@/domain/userData';
 
 type Over = 'timer' | 'ring' | 'name' | 'plan';
 
+const likenessOf = ({ start, durationMin, categoryId, label, series }: SeriesItem) =>
+  [start.slice(11), durationMin, categoryId, label, series.weekdays].join();
+
 /** The rows that some phone showed side by side, though only one could stand. */
 export class Clashes {
   private readonly seen = new Map<string, { over: Over; ids: string[] }>();
+  private readonly mixedSeries = new Set<string>();
+  /** The ids of the items that carry on a series which some phone has shown with unlike items. */
+  readonly outOfStep = new Set<string>();
 
   note({ sessions, categories, plan }: UserData) {
     const ticked = categories.all.filter(({ isActiveInSlot }) => isActiveInSlot);
@@ -15,6 +22,11 @@ export class Clashes {
     this.add('plan', plan.all, ({ categoryId, start, durationMin, label }) =>
       [categories.byId.get(categoryId)?.id ?? categoryId, start, durationMin, label].join(),
     );
+    for (const items of groupsOf(plan.all.filter(isInSeries), ({ series }) => series.id)) {
+      if (new Set(items.map(likenessOf)).size > 1) this.mixedSeries.add(items[0].series.id);
+      for (const { id, series } of items)
+        if (series.isCarriedOn && this.mixedSeries.has(series.id)) this.outOfStep.add(id);
+    }
   }
 
   /** The ids of the row's rivals, and of theirs in turn. */
