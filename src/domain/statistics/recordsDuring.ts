@@ -23,9 +23,11 @@ export function recordsIn({ finished }: SpanSessions, span: Span): FinishedSessi
     );
 }
 
-/** Their parts in it, whose lengths add up to the span's actual time. */
+export function recordPart(record: FinishedSession, span: Span): RecordPart {
+  const { start, end } = partWithin(actualSpan(record), span);
+  return { record, start, end };
+}
+
+/** Oldest first. Their lengths add up to the span's actual time. */
 export const recordsDuring = (sessions: SpanSessions, span: Span): RecordPart[] =>
-  recordsIn(sessions, span).map((record) => {
-    const { start, end } = partWithin(actualSpan(record), span);
-    return { record, start, end };
-  });
+  recordsIn(sessions, span).map((record) => recordPart(record, span));

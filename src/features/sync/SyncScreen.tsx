@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '@/components/controls/BackButton';
 import { Screen } from '@/components/frame/Screen';
@@ -32,7 +32,7 @@ export function SyncScreen(): ReactNode {
   const linkedForm = (['join', 'restore'] as const).find((form) => form === params.form);
   const [sheet, setSheet] = useState<SheetName | undefined>(isPaired ? undefined : linkedForm);
   const openJoin = (): void => setSheet('join');
-  const closeSheet = (): void => setSheet(undefined);
+  const closeSheet = useCallback(() => setSheet(undefined), []);
 
   return (
     <Screen title={t('sync.title')} leading={<BackButton />}>

@@ -1,3 +1,4 @@
+import { ROWS_PER_STEP } from '@/core/steps';
 import type { RowName } from '@/data/rowArchive';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
@@ -34,6 +35,8 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
   return async (api) => {
     let done = 0;
     for (;;) {
+      // Writing out many rows is a task's work by itself.
+      if (archive.pendingCount > ROWS_PER_STEP) await nextTask(device);
       const rows = nextBatch(device, size.rows);
       if (rows.length === 0) return null;
       const sentAt = services.clock.now();
@@ -68,7 +71,6 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
 
       size.growIfQuick(services.clock.now() - sentAt);
       status.setState({ progress: { done, total: done + archive.pendingCount } });
-      await nextTask(device);
     }
   };
 }

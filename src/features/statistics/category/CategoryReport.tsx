@@ -1,9 +1,9 @@
 import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import { MINUTE } from '@/core/time';
+import { MINUTE, type Span } from '@/core/time';
 import { spanOfPeriod, type DateRange } from '@/domain/period';
-import type { Category } from '@/domain/rows';
-import { recordsDuring, recordsIn } from '@/domain/statistics/recordsDuring';
+import type { Category, FinishedSession } from '@/domain/rows';
+import { recordPart, recordsIn } from '@/domain/statistics/recordsDuring';
 import { sumOfTotals } from '@/domain/statistics/totals';
 import { trendOf } from '@/domain/statistics/trend';
 import type { SpanData } from '@/domain/userData';
@@ -25,19 +25,18 @@ interface CategoryReportProps {
   readonly range: DateRange;
 }
 
-interface RecordDetailsProps extends Omit<CategoryReportProps, 'category'> {
-  readonly fill: string;
+interface RecordDetailsProps {
+  readonly records: readonly FinishedSession[];
+  readonly span: Span;
+  /** A single day has no chart of the week's hours, and so no colour for one. */
+  readonly fill?: string;
 }
 
-function RecordDetails({ data, range, fill }: RecordDetailsProps): ReactNode {
-  const { zone } = useLocalClock();
-  const parts = useMemo(
-    () => recordsDuring(data.sessions, spanOfPeriod(range, zone)),
-    [data, range, zone],
-  );
+function RecordDetails({ records, span, fill }: RecordDetailsProps): ReactNode {
+  const parts = useMemo(() => records.map((record) => recordPart(record, span)), [records, span]);
   return (
     <>
-      {range.first !== range.last && <WhenChart parts={parts} fill={fill} />}
+      {fill ? <WhenChart parts={parts} fill={fill} /> : null}
       <NoteTotals parts={parts} />
       <RecordRows parts={parts} />
     </>
@@ -52,10 +51,8 @@ export const CategoryReport = memo(function CategoryReport({
   const { zone } = useLocalClock();
   const trend = useMemo(() => trendOf(data, range, zone), [data, range, zone]);
   const totals = useMemo(() => sumOfTotals(trend.bars), [trend]);
-  const recordCount = useMemo(
-    () => recordsIn(data.sessions, spanOfPeriod(range, zone)).length,
-    [data, range, zone],
-  );
+  const span = useMemo(() => spanOfPeriod(range, zone), [range, zone]);
+  const records = useMemo(() => recordsIn(data.sessions, span), [data, span]);
   const fillOf = useFills(totals.byCategory);
   const [total] = totals.byCategory;
   if (!total) return <EmptyState text={t('statistics.empty')} />;
@@ -63,7 +60,7 @@ export const CategoryReport = memo(function CategoryReport({
   const { first, last } = range;
   return (
     <Fragment key={first + last}>
-      <CategoryFigures data={data} range={range} total={total} recordCount={recordCount} />
+      <CategoryFigures data={data} range={range} total={total} recordCount={records.length} />
       {first === last ? (
         <DayChart data={data} day={first} fillOf={fillOf} />
       ) : (
@@ -80,7 +77,11 @@ export const CategoryReport = memo(function CategoryReport({
         />
       )}
       <BelowTheFold>
-        <RecordDetails data={data} range={range} fill={fillOf(category.id)} />
+        <RecordDetails
+          records={records}
+          span={span}
+          fill={first === last ? undefined : fillOf(category.id)}
+        />
       </BelowTheFold>
     </Fragment>
   );

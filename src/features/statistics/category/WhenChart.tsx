@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/text/Text';
 import { groupsOf } from '@/core/groups';
+import type { LocalClock } from '@/core/localClock';
 import { sum } from '@/core/numbers';
 import type { Span } from '@/core/time';
 import { hoursOfWeek, type WeekdayHours } from '@/domain/statistics/hoursOfWeek';
@@ -24,6 +25,27 @@ const SHADE_COUNT = 5;
 
 const peakMsOf = ({ msByHour }: WeekdayHours): number => Math.max(...msByHour);
 
+function peakOf(day: WeekdayHours, local: LocalClock): { start: string; end: string } {
+  const minute = 60 * day.msByHour.indexOf(peakMsOf(day));
+  return { start: clockText(minute, local), end: clockText(minute + 60, local) };
+}
+
+function WeekdayList({ week }: { readonly week: readonly WeekdayHours[] }): ReactNode {
+  const local = useLocalClock();
+  return (
+    <RowGroup>
+      {week.map((day) => (
+        <LengthRow
+          key={day.weekday}
+          title={weekdayTitle(day.weekday)}
+          detail={peakMsOf(day) > 0 && t('when.peak', peakOf(day, local))}
+          lengthMs={sum(day.msByHour)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 interface WhenChartProps {
   readonly parts: readonly Span[];
   readonly fill: string;
@@ -41,17 +63,13 @@ export function WhenChart({ parts, fill }: WhenChartProps): ReactNode {
   const busiest = week.reduce((a, b) => (peakMsOf(b) > peakMsOf(a) ? b : a));
   const height = week.length * CELL.height;
 
-  function peakOf(day: WeekdayHours): { start: string; end: string } {
-    const minute = 60 * day.msByHour.indexOf(peakMsOf(day));
-    return { start: clockText(minute, local), end: clockText(minute + 60, local) };
-  }
-
   function draw(width: number): ReactNode {
     const column = (width + CELL.gap) / 24;
     const size = { width: column - CELL.gap, height: CELL.height - CELL.gap };
+    const peakMs = peakMsOf(busiest);
     const cells = week.flatMap(({ msByHour }, row) =>
       msByHour.map((ms, hour) => ({
-        strength: Math.ceil((SHADE_COUNT * ms) / peakMsOf(busiest)) / SHADE_COUNT,
+        strength: Math.ceil((SHADE_COUNT * ms) / peakMs) / SHADE_COUNT,
         path: roundedBox(
           { x: hour * column, y: row * CELL.height + CELL.gap / 2, ...size },
           CELL.corner,
@@ -69,22 +87,17 @@ export function WhenChart({ parts, fill }: WhenChartProps): ReactNode {
     );
   }
 
-  const list = (
-    <RowGroup>
-      {week.map((day) => (
-        <LengthRow
-          key={day.weekday}
-          title={weekdayTitle(day.weekday)}
-          detail={peakMsOf(day) > 0 && t('when.peak', peakOf(day))}
-          lengthMs={sum(day.msByHour)}
-        />
-      ))}
-    </RowGroup>
-  );
-  const summary = t('when.summary', { weekday: weekdayTitle(busiest.weekday), ...peakOf(busiest) });
+  const summary = t('when.summary', {
+    weekday: weekdayTitle(busiest.weekday),
+    ...peakOf(busiest, local),
+  });
 
   return (
-    <ChartSection title={t('when.title')} listLabel={t('when.list')} list={list}>
+    <ChartSection
+      title={t('when.title')}
+      listLabel={t('when.list')}
+      list={<WeekdayList week={week} />}
+    >
       <View style={tw`flex-row gap-2`}>
         <View aria-hidden>
           {week.map(({ weekday }) => (

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useApp } from '@/hooks/useApp';
@@ -14,7 +14,10 @@ interface AddressSheetProps {
   readonly onClose: () => void;
 }
 
-export function AddressSheet({ turnsOn, onClose }: AddressSheetProps): ReactNode {
+export const AddressSheet = memo(function AddressSheet({
+  turnsOn,
+  onClose,
+}: AddressSheetProps): ReactNode {
   const { sync, services } = useApp();
   const draft = useAddressDraft();
   const suggested = addressInUse(null, services);
@@ -60,4 +63,4 @@ export function AddressSheet({ turnsOn, onClose }: AddressSheetProps): ReactNode
       ) : null}
     </Sheet>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { FieldError } from '@/components/fields/FieldError';
 import { TextField } from '@/components/fields/TextField';
@@ -27,11 +27,11 @@ function problemText(problem: JoinProblem): string {
   return t('sync.join.failed', { cause: t(`sync.cause.${problem}`) });
 }
 
-export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
+export const JoinSheet = memo(function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
   const { sync } = useApp();
-  const heldKey = useSyncStatus((status) => status.key);
   const isRestoring = purpose === 'restore';
-  const keyDraft = useCheckedText(isRestoring && heldKey ? writtenKey(heldKey) : '', checkKey);
+  const keyToRestore = useSyncStatus(({ key }) => isRestoring && key);
+  const keyDraft = useCheckedText(keyToRestore ? writtenKey(keyToRestore) : '', checkKey);
   const addressDraft = useAddressDraft();
   const [isJoining, setIsJoining] = useState(false);
   const [refusal, setRefusal] = useState<{ typed: string; problem: JoinProblem }>();
@@ -40,6 +40,7 @@ export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
   async function join(): Promise<void> {
     const [key, address] = [keyDraft.submit(), addressDraft.submit()];
     if (!key || !address || isJoining) return;
+    const heldKey = sync.status.getState().key;
     if (heldKey && heldKey !== key && !(await askBefore('replace'))) return;
     const left = sync.serverCopies().filter((copy) => copy.key !== key || copy.address !== address);
     setRefusal(undefined);
@@ -89,4 +90,4 @@ export function JoinSheet({ purpose, onClose }: JoinSheetProps): ReactNode {
       <Text variant="small">{t('sync.join.about')}</Text>
     </Sheet>
   );
-}
+});
