@@ -33,7 +33,7 @@ export function storeRows(app: App, rows: readonly Row[], flags: { isPending: bo
   );
   app.archive.put(rows, flags);
   // Between ticks the clock lags, and a timer started just now would show a minute too many.
-  if (rows.some(({ kind }) => kind === 'session')) app.clock.setState({ now: app.now() });
+  app.clock.setState({ now: app.now() });
   app.data.setState((data) => data.changed(replaced, rows));
 }
 

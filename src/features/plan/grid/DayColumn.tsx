@@ -16,7 +16,7 @@ import { LEAST_LABEL_HEIGHT } from './BlockLabel';
 import { CrowdBlock } from './CrowdBlock';
 import { frameOf, mostLanesIn, type Grid } from './geometry';
 import { PlanBlock } from './PlanBlock';
-import { RecordBars } from './RecordBars';
+import { RecordBlock } from './RecordBlock';
 import { useIsDrawn } from './useIsDrawn';
 
 /** By place, so that paging through a timetable that repeats keeps its views. */
@@ -50,7 +50,7 @@ export const DayColumn = memo(function DayColumn({
   const lived = useDayAsLived(day);
   const liftedId = useStore(carrier.held, (held) => held?.item?.id);
   const offset = useStore(carrier.scroller.rest);
-  const isDrawn = useIsDrawn(carrier.scroller);
+  const isDrawn = useIsDrawn(carrier.scroller, day);
   const { bars, places } = useMemo(
     () => columnOf(lived, day, { now, zone: local.zone, mostLanes: mostLanesIn(grid) }),
     [lived, day, now, local.zone, grid],
@@ -60,7 +60,17 @@ export const DayColumn = memo(function DayColumn({
 
   return (
     <View pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
-      <RecordBars bars={bars.filter(isDrawn)} categories={categories} columnWidth={columnWidth} />
+      {bars.map(
+        (bar, index) =>
+          isDrawn(bar) && (
+            <RecordBlock
+              key={index}
+              {...bar}
+              look={categoryLook(categories, bar.categoryId)}
+              columnWidth={columnWidth}
+            />
+          ),
+      )}
       {places
         .filter(isDrawn)
         .map((place) =>

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/controls/Touchable';
-import { Icon } from '@/components/Icon';
 import type { LocalClock } from '@/core/localClock';
 import { MINUTE } from '@/core/time';
 import { SHORTEST_BLOCK_MIN, type Block } from '@/domain/plan/planLayout';
@@ -20,6 +19,18 @@ import { frameOf } from './geometry';
 const TINT = { coming: '14', past: '38' };
 const TICK_SIZE = 12;
 const OUTLINE = 1.5;
+
+/** Two sides of a tilted box. */
+const TICK: ViewStyle = {
+  position: 'absolute',
+  right: 4,
+  bottom: 3,
+  width: 4,
+  height: 8,
+  borderRightWidth: 1.25,
+  borderBottomWidth: 1.25,
+  transform: [{ rotate: '45deg' }],
+};
 
 interface PlanBlockProps extends Block {
   readonly look: CategoryLook;
@@ -78,11 +89,7 @@ export const PlanBlock = memo(function PlanBlock({
         top={hidden}
         outline={isPast ? 0 : OUTLINE}
       />
-      {isStarted && (
-        <View style={tw`absolute bottom-px right-px rounded-full bg-card`}>
-          <Icon name="checkmark" size={TICK_SIZE - 1} />
-        </View>
-      )}
+      {isStarted && <View style={[TICK, { borderColor: colors.ink }]} />}
     </Touchable>
   );
 });
