@@ -1,3 +1,4 @@
+import { HOUR_HEIGHT } from '@/features/plan/grid/geometry';
 import { aCategory, aPlanItem, aRunningSession } from '../rows';
 import { expect, test } from './fixtures';
 import { atRest } from './front';
@@ -187,4 +188,24 @@ test.describe('on a small phone', () => {
     await app.button('Delete').press('Enter');
     await expect(page.getByRole('listitem')).toHaveCount(8);
   });
+});
+
+test('on the smallest phone, a timer, an offer and a target leave the grid three hours', async ({
+  app,
+  page,
+}) => {
+  const thesis = aCategory('Thesis', 3, { weeklyTarget: { bound: 'atLeast', minutes: 600 } });
+  const rows = [work, thesis, aPlanItem(thesis, '09:00', 60), aPlanItem(work, '10:30', 60)];
+  await app.resize({ width: 320, height: 568 });
+  await app.open('/', { rows, time: '09:20' });
+  await app.button('Start late').click();
+  await app.goToTab('Plan');
+  const hours = page.getByRole('group', { name: 'Hours of the day' });
+  await expect
+    .poll(async () => (await hours.boundingBox()).height)
+    .toBeGreaterThan(3 * HOUR_HEIGHT);
+
+  await app.button('Move later').click();
+  await expect(app.text('at least 10 h')).toBeVisible();
+  await expect(page.getByRole('navigation').getByText('Thesis')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useData } from '@/hooks/useData';
-import { DOCK, setDockOfferHeight } from '@/hooks/useDockHeight';
+import { DOCK, setDockOfferHeight, useHasRoomForPill } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
 import { useTheme } from '@/hooks/useTheme';
 import { ShiftOffer } from '../offers/ShiftOffer';
@@ -33,6 +33,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
   const current = state.routes[state.index]?.name;
   const isOnDial = current === 'index';
   const running = useData(({ sessions }) => (isOnDial ? null : sessions.running));
+  const hasRoomForPill = useHasRoomForPill();
   const gapBelow = insets.bottom + DOCK.margin;
   const switchTab = useTabSwitch(navigation.navigate);
   if (useIsTyping()) return null;
@@ -50,7 +51,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
       <View
         style={[tw`absolute inset-x-0 bottom-0 bg-page`, { height: gapBelow + DOCK.tabBar / 2 }]}
       />
-      {running && <TimerPill session={running} />}
+      {running && hasRoomForPill && <TimerPill session={running} />}
       <View>
         {!isOnDial && <ShiftOffer isTight onHeight={setDockOfferHeight} style={tw`bg-page py-2`} />}
         <TabBar current={current} onChoose={switchTab} />

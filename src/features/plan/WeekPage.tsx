@@ -1,5 +1,5 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { PeriodPager } from '@/components/controls/PeriodPager';
 import { Screen } from '@/components/frame/Screen';
@@ -26,6 +26,8 @@ import type { ShownDays } from './useShownDays';
 import { WeekTargets } from './WeekTargets';
 
 const MORNING_MINUTE = 9 * 60;
+/** The targets, the days' names and three hours. */
+const LEAST_HEIGHT_WITH_TARGETS = 240;
 
 interface WeekPageProps {
   readonly shownDays: ShownDays;
@@ -46,8 +48,13 @@ export const WeekPage = memo(function WeekPage({
   const isThisWeek = holdsDay(week, today);
 
   const [choseList, setChoseList] = useState<boolean>();
+  const [isCramped, setIsCramped] = useState(false);
   const prefersList = usePrefersList();
   const isList = choseList ?? prefersList;
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setIsCramped(layout.height < LEAST_HEIGHT_WITH_TARGETS);
+  }
 
   function add(): void {
     const day = zoomedDay ?? (isThisWeek ? today : week.first);
@@ -90,19 +97,21 @@ export const WeekPage = memo(function WeekPage({
         />
         <HeldLabel carrier={carrier} />
       </View>
-      {!isList && <WeekTargets firstDay={week.first} />}
       <View style={[tw`flex-1`, { marginBottom: useDockHeight() + DOCK.gap }]}>
         {isList ? (
           <WeekList key={week.first} firstDay={week.first} onCopy={copy} onEdit={onEdit} />
         ) : (
-          <WeekGrid
-            firstDay={week.first}
-            zoomedDay={zoomedDay}
-            carrier={carrier}
-            onZoom={zoom}
-            onCopy={copy}
-            onEdit={onEdit}
-          />
+          <View style={tw`flex-1`} onLayout={measure}>
+            {!isCramped && <WeekTargets firstDay={week.first} />}
+            <WeekGrid
+              firstDay={week.first}
+              zoomedDay={zoomedDay}
+              carrier={carrier}
+              onZoom={zoom}
+              onCopy={copy}
+              onEdit={onEdit}
+            />
+          </View>
         )}
         <PlanCard />
       </View>
