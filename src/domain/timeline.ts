@@ -40,18 +40,20 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
     if (this.all.length === 0) return [];
     const [start, end] = [toIso(span.start), toIso(span.end)];
     const { earliest, latest } = this.keys;
-    if (!earliest || !latest)
-      return this.all.slice(
-        firstPassing(this.all, (item) => this.keys.start(item) > start),
-        this.countStartingBefore(end),
-      );
-    const { latestSoFar, earliestToCome } = this.bounds;
-    return this.all
-      .slice(
-        firstPassing(latestSoFar, (time) => time > start),
-        firstPassing(earliestToCome, (time) => time >= end),
-      )
-      .filter((item) => latest(item) > start && earliest(item) < end);
+    // What starts inside the span touches it, so only the items around its edges are read.
+    const to = this.countStartingBefore(end);
+    const from = Math.min(
+      to,
+      firstPassing(this.all, (item) => this.keys.start(item) > start),
+    );
+    const inside = this.all.slice(from, to);
+    if (!earliest || !latest) return inside;
+
+    const touches = (item: Item): boolean => latest(item) > start && earliest(item) < end;
+    const first = firstPassing(this.bounds.latestSoFar, (time) => time > start);
+    const last = firstPassing(this.bounds.earliestToCome, (time) => time >= end);
+    const before = this.all.slice(first, from).filter(touches);
+    return before.concat(inside, this.all.slice(to, last).filter(touches));
   }
 
   countStartingBefore(time: IsoTime): number {

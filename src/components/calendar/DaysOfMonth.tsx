@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { splitByDay } from '@/core/calendar';
+import { spanOfDays } from '@/core/calendar';
 import { addDays, daysFrom, startOfWeek, type Day } from '@/core/days';
 import { holdsDay, monthAround, spanOfPeriod, type Days } from '@/domain/period';
-import { actualSpan } from '@/domain/sessions/session';
+import { recordsIn } from '@/domain/statistics/recordsDuring';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useFirstWeekday } from '@/hooks/useData';
 import { useDataDuring } from '@/hooks/useDataDuring';
@@ -70,10 +70,9 @@ export function DaysOfMonth({ month, chosen, onPick }: DaysOfMonthProps): ReactN
   const { zone } = useLocalClock();
   const period = monthAround(month);
   const first = startOfWeek(period.first, useFirstWeekday());
-  const span = spanOfPeriod(period, zone);
-  const finished = useDataDuring(span, ({ sessions }) => sessions.finished);
-  const pieces = finished?.within(span).flatMap((record) => splitByDay(actualSpan(record), zone));
-  const recorded = new Set(pieces?.map(({ day }) => day));
+  const sessions = useDataDuring(spanOfPeriod(period, zone), (data) => data.sessions);
+  const hasRecords = (day: Day): boolean =>
+    sessions !== undefined && recordsIn(sessions, spanOfDays(day, 1, zone)).length > 0;
 
   return (
     // Wider than the sheet's text, so that a day is 44 points on the narrowest phone.
@@ -94,7 +93,7 @@ export function DaysOfMonth({ month, chosen, onPick }: DaysOfMonthProps): ReactN
                 day={day}
                 today={today}
                 chosen={chosen}
-                hasRecords={recorded.has(day)}
+                hasRecords={hasRecords(day)}
                 onPick={onPick}
               />
             ) : (
