@@ -21,9 +21,9 @@ import { StartSheet } from './start/StartSheet';
 import { StartersCard } from './StartersCard';
 import { createSweepStore } from './sweepGesture';
 import { TodayLists } from './TodayLists';
-import { WhileIdle } from './UnderTimer';
 import { CAPTION_HEIGHT, useDialLayout } from './useDialLayout';
 import { useTodayTitle } from './useTodayTitle';
+import { WhileIdle } from './WhileIdle';
 
 interface DialScreenProps {
   /** Shown under the starters, for someone whose records exist already. */

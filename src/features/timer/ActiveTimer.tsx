@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { ShiftOffer } from '@/components/offers/ShiftOffer';
-import type { RunningSession } from '@/domain/rows';
 import { useNoticesHeight } from '@/hooks/notices/useNoticesHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -16,42 +15,49 @@ import { TimerControls } from './TimerControls';
 import { TimerIntrusion } from './TimerIntrusion';
 import { timerLayout, USUAL_CONTROLS_HEIGHT } from './timerLayout';
 import { TimerNote } from './TimerNote';
+import { WhileRunning } from './WhileRunning';
 
 interface ActiveTimerProps {
-  readonly session: RunningSession;
   readonly actions: ReactNode;
   /** The height of what floats over the bottom edge. */
   readonly covered: number;
 }
 
 /** The running session, as both the Dial tab and the timer's own screen show it. */
-export function ActiveTimer({ session, actions, covered }: ActiveTimerProps): ReactNode {
+export function ActiveTimer({ actions, covered }: ActiveTimerProps): ReactNode {
   const { tw } = useTheme();
   const window = useWindowDimensions();
   const [controlsHeight, setControlsHeight] = useState(USUAL_CONTROLS_HEIGHT);
   const [offerHeight, setOfferHeight] = useState(0);
   const taken = useSafeAreaInsets().top + useNoticesHeight() + offerHeight + covered;
   const layout = timerLayout({ ...window, height: window.height - taken }, controlsHeight);
-  const facts = <PlanFacts session={session} />;
+  const facts = <WhileRunning>{(session) => <PlanFacts session={session} />}</WhileRunning>;
 
   return (
     <Screen title={t('timer.title')} actions={actions} backdrop={<TimerBackdrop />}>
       <ScrollBody covered={covered}>
         <View
-          key={session.id}
           style={tw.style('items-center justify-center', !layout.isNoteBelow && 'flex-row gap-3')}
         >
-          <ActivityPill session={session} />
-          <TimerNote session={session} />
+          <WhileRunning>
+            {(session) => (
+              <Fragment key={session.id}>
+                <ActivityPill session={session} />
+                <TimerNote session={session} />
+              </Fragment>
+            )}
+          </WhileRunning>
         </View>
-        <TimerFace session={session} size={layout.faceSize} height={layout.faceHeight} />
+        <TimerFace size={layout.faceSize} height={layout.faceHeight} />
         <View style={tw`min-h-6`}>
-          <TimerIntrusion session={session} />
+          <WhileRunning>{(session) => <TimerIntrusion session={session} />}</WhileRunning>
         </View>
-        <ShiftOffer onHeight={setOfferHeight} style={tw`pb-2`} />
+        <WhileRunning>
+          {() => <ShiftOffer onHeight={setOfferHeight} style={tw`pb-2`} />}
+        </WhileRunning>
         <View style={tw`gap-2`}>
           {!layout.areFactsLast && facts}
-          <TimerControls session={session} onHeight={setControlsHeight} />
+          <TimerControls onHeight={setControlsHeight} />
           {layout.areFactsLast && facts}
         </View>
       </ScrollBody>

@@ -1,52 +1,73 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
-import type { RunningSession } from '@/domain/rows';
 import { overrunOffers } from '@/domain/sessions/overrunOffers';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
-import { useClock } from '@/hooks/useClock';
+import { useDataNow, type Read } from '@/hooks/useDataNow';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
+import { runningSession } from '@/state/actions/timerActions';
 import { EndQuestionSheet } from './ending/EndQuestionSheet';
-import { ForgottenCard } from './ending/ForgottenCard';
-import { NextPhaseButton } from './NextPhaseButton';
+import { OverrunOffers } from './OverrunOffers';
 import { SwitchSheet } from './SwitchSheet';
+import { WhileRunning } from './WhileRunning';
+
+const offersNextPhase: Read<boolean> = ({ sessions: { running } }, now) =>
+  running !== null && overrunOffers(running, now).nextPhase;
+
+function SwitchButton(): ReactNode {
+  const app = useApp();
+  // An id, so that the sheet closes if sync replaces the session under it.
+  const [switchingFrom, setSwitchingFrom] = useState<string>();
+  return (
+    <>
+      <Button
+        kind="link"
+        isCompact
+        icon="swap-horizontal"
+        label={t('switch.open')}
+        onPress={() => setSwitchingFrom(runningSession(app)?.id)}
+      />
+      <WhileRunning>
+        {(session) =>
+          session.id === switchingFrom && (
+            <SwitchSheet session={session} onClose={() => setSwitchingFrom(undefined)} />
+          )
+        }
+      </WhileRunning>
+    </>
+  );
+}
 
 interface TimerControlsProps {
-  readonly session: RunningSession;
   readonly onHeight: (height: number) => void;
 }
 
 /** What an overrun adds goes on top, so that Stop stays where the thumb expects it. */
-export function TimerControls({ session, onHeight }: TimerControlsProps): ReactNode {
+export const TimerControls = memo(function TimerControls({
+  onHeight,
+}: TimerControlsProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
-  const sessionId = session.id;
-  const offers = useClock((now) => overrunOffers(session, now));
-  // An id, so that the sheet closes if sync replaces the session under it.
-  const [switchingFrom, setSwitchingFrom] = useState<string>();
-  const send = (type: 'next' | 'extend' | 'stop' | 'discard'): void =>
-    void actOnTimer(app, { type, sessionId });
+  const hasNextPhase = useDataNow(offersNextPhase);
+
+  function send(type: 'extend' | 'stop' | 'discard'): void {
+    const session = runningSession(app);
+    if (session) void actOnTimer(app, { type, sessionId: session.id });
+  }
 
   return (
     <View style={tw`gap-2`} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
-      {offers.earlierEnd && <ForgottenCard key={sessionId} session={session} />}
-      {(offers.nextPhase || offers.fromNow) && (
-        <ButtonRow>
-          {offers.fromNow && (
-            <Button
-              kind="tinted"
-              isCompact
-              label={t('timer.fromNow')}
-              aria-label={t('timer.fromNowSpoken')}
-              onPress={() => void actOnTimer(app, { type: 'extend', sessionId, isFromNow: true })}
-            />
-          )}
-          {offers.nextPhase && <NextPhaseButton session={session} onPress={() => send('next')} />}
-        </ButtonRow>
-      )}
+      <WhileRunning>
+        {(session) => (
+          <>
+            <OverrunOffers session={session} />
+            <EndQuestionSheet session={session} />
+          </>
+        )}
+      </WhileRunning>
       <ButtonRow>
         <Button
           kind="tinted"
@@ -55,7 +76,7 @@ export function TimerControls({ session, onHeight }: TimerControlsProps): ReactN
           onPress={() => send('extend')}
         />
         <Button
-          kind={offers.nextPhase ? 'tinted' : 'solid'}
+          kind={hasNextPhase ? 'tinted' : 'solid'}
           icon="stop"
           label={t('timer.stop')}
           onPress={() => send('stop')}
@@ -63,18 +84,8 @@ export function TimerControls({ session, onHeight }: TimerControlsProps): ReactN
       </ButtonRow>
       <ButtonRow>
         <Button kind="quiet" isCompact label={t('timer.discard')} onPress={() => send('discard')} />
-        <Button
-          kind="link"
-          isCompact
-          icon="swap-horizontal"
-          label={t('switch.open')}
-          onPress={() => setSwitchingFrom(sessionId)}
-        />
+        <SwitchButton />
       </ButtonRow>
-      {switchingFrom === sessionId && (
-        <SwitchSheet session={session} onClose={() => setSwitchingFrom(undefined)} />
-      )}
-      <EndQuestionSheet session={session} />
     </View>
   );
-}
+});

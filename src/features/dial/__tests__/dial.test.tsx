@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { DIAL, pointAt, ringRadius } from '@/domain/dial/geometry';
+import { mergeRows } from '@/state/mergeRows';
 import { press, renderApp, renderDevice, waitUntil } from '@test/renderApp';
-import { aCategory, iso } from '@test/rows';
+import { aCategory, aRunningSession, iso } from '@test/rows';
 
 const rows = [aCategory('Deep work', 1), aCategory('Study', 2)];
 
@@ -83,4 +84,27 @@ test('a screen reader changes a ring’s category by an action of its chip', asy
   await act(async () => fireEvent(chip, 'accessibilityAction', { nativeEvent: { actionName } }));
   await press('Email', 'radio');
   expect(screen.getByRole('button', { name: 'Start Email' })).toBeVisible();
+});
+
+test('a timer from another device closes the start sheet, and Stop shows the dial as it now is', async () => {
+  const device = await renderApp('/', { rows });
+  expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull();
+  await press('Start Study');
+
+  const errands = aCategory('Errands', 3);
+  await act(async () =>
+    mergeRows(device.app, [errands, aRunningSession(errands, '09:50', '10:20')], {
+      isFromServer: true,
+    }),
+  );
+  expect(screen.getByText('20 m left')).toBeVisible();
+  expect(screen.queryAllByRole('button', { name: /^Start/ })).toEqual([]);
+
+  await press('Stop');
+  expect(screen.getByRole('button', { name: 'Start Errands' })).toBeVisible();
+  expect(screen.getByLabelText(/Errands.* 09:50 .*10:00/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+
+  await drag(touch(2, 300), touch(2, 305));
+  expect(screen.getByText('10 m left')).toBeVisible();
 });

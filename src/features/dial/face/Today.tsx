@@ -1,11 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { faceOf, recordsOnFace } from '@/domain/dial/face';
+import { faceOf, recordsOnFace, type FaceRows } from '@/domain/dial/face';
 import { handAngle } from '@/domain/dial/geometry';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
-import { useData } from '@/hooks/useData';
+import { useData, useIsIdle } from '@/hooks/useData';
 import { useDataNow } from '@/hooks/useDataNow';
 import { useTheme } from '@/hooks/useTheme';
 import type { SweepStore } from '../sweepGesture';
@@ -29,16 +29,14 @@ interface TodayProps {
   readonly sweeps: SweepStore;
 }
 
-/** The day on the rings, in arcs and in words, and the names around it. No move renders it. */
-export const Today = memo(function Today({ size, sweeps }: TodayProps): ReactNode {
+const DrawnDay = memo(function DrawnDay({
+  size,
+  sweeps,
+  rows,
+}: TodayProps & { readonly rows: FaceRows }): ReactNode {
   const { tw } = useTheme();
   const now = useThisMinute();
   const local = useLocalClock();
-  const rows = {
-    records: useDataNow(recordsOnFace) ?? [],
-    items: useDataNow(comingItems) ?? [],
-    categories: useData(({ categories }) => categories),
-  };
   const face = faceOf(rows, now, local.zone);
 
   return (
@@ -49,4 +47,18 @@ export const Today = memo(function Today({ size, sweeps }: TodayProps): ReactNod
       <RingNames size={size} hand={handAngle(now, local.zone)} arcs={face.arcs} />
     </View>
   );
+});
+
+/** The day on the rings, in arcs and in words, and the names around it. No move renders it. */
+export const Today = memo(function Today(props: TodayProps): ReactNode {
+  const records = useDataNow(recordsOnFace);
+  const items = useDataNow(comingItems);
+  const categories = useData((data) => data.categories);
+  const rows = useMemo(
+    () => ({ records: records ?? [], items: items ?? [], categories }),
+    [records, items, categories],
+  );
+  // Under the timer nobody waits for it.
+  const laterRows = useDeferredValue(rows);
+  return <DrawnDay {...props} rows={useIsIdle() ? rows : laterRows} />;
 });

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { FaceLayer } from '@/components/face/FaceLayer';
 import { HourMarks } from '@/components/face/HourMarks';
 import { DIAL, RINGS } from '@/domain/dial/geometry';
-import type { RunningSession } from '@/domain/rows';
 import { useTheme } from '@/hooks/useTheme';
+import { WhileRunning } from '../WhileRunning';
 import { ClockRing } from './ClockRing';
 import { SessionRing } from './SessionRing';
 import { TimerReadout } from './TimerReadout';
@@ -15,12 +15,11 @@ const SMALLEST_WITH_NUMERALS = 230;
 const READOUT_ALONE = 300;
 
 interface TimerFaceProps {
-  readonly session: RunningSession;
   readonly size: number | null;
   readonly height: number;
 }
 
-export function TimerFace({ session, size, height }: TimerFaceProps): ReactNode {
+export function TimerFace({ size, height }: TimerFaceProps): ReactNode {
   const { tw } = useTheme();
   const hasNumerals = size !== null && size >= SMALLEST_WITH_NUMERALS;
   const side = size && (hasNumerals ? size : (size * DIAL.size) / (2 * RINGS.rim + 16));
@@ -30,12 +29,20 @@ export function TimerFace({ session, size, height }: TimerFaceProps): ReactNode 
         <View pointerEvents="none" style={[tw`absolute`, { width: side, height: side }]}>
           <FaceLayer>
             {hasNumerals && <HourMarks />}
-            <ClockRing session={session} />
-            <SessionRing session={session} />
+            <WhileRunning>
+              {(session) => (
+                <>
+                  <ClockRing session={session} />
+                  <SessionRing session={session} />
+                </>
+              )}
+            </WhileRunning>
           </FaceLayer>
         </View>
       )}
-      <TimerReadout session={session} faceSize={side ?? READOUT_ALONE} />
+      <WhileRunning>
+        {(session) => <TimerReadout session={session} faceSize={side ?? READOUT_ALONE} />}
+      </WhileRunning>
     </View>
   );
 }
