@@ -28,6 +28,8 @@ const headSchema = z.object({ madeAt: isoTimeSchema, rowCount: z.int().check(z.g
 
 /** Fewer than other work takes, since each is parsed and checked. */
 const LINES_PER_STEP = 200;
+/** The checks run for the first time in these, which takes as long as a whole step. */
+const FIRST_LINES = 20;
 
 /** Far deeper than any row. One that `JSON.stringify` chokes on would hold back every write. */
 const MAX_DEPTH = 32;
@@ -73,7 +75,7 @@ export function* readBackup(text: string): Steps<Outcome<Backup, BackupProblem>>
   let foundCount = 0;
   for (let number = 2; position < text.length; number++) {
     if (number - 1 > MAX_FILE_ROWS) return refused('tooManyRows');
-    if ((number - 2) % LINES_PER_STEP === 0) yield position / text.length;
+    if (number % LINES_PER_STEP === FIRST_LINES) yield position / text.length;
     const line = nextLine();
     if (!line) continue;
     foundCount++;
