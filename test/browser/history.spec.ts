@@ -1,4 +1,5 @@
 import { HOUR, toIso } from '@/core/time';
+import { sampleRows } from '../../dev/sampleRows';
 import { aCategory, aRecord, at, iso } from '../rows';
 import { expect, test } from './fixtures';
 import { atRest } from './front';
@@ -101,6 +102,9 @@ for (const makePointer of [finger, mouse]) {
     await openHistory(app);
     const row = app.button(/09:00–09:40/);
     const place = await row.boundingBox();
+    await app.button(/07:00–08:05/).press('Enter');
+    await app.button('Close').click();
+    await atRest(page);
     await (await swipe(row, await makePointer(page), { x: -200 })).up();
     await expect(app.text('Deleted 40 m of Work')).toBeVisible();
     await expect(row).toBeHidden();
@@ -201,6 +205,26 @@ test('a long history mounts few rows, and keeps its place behind an open record'
   await atRest(page);
   expect(await row.boundingBox()).toEqual(place);
   expect(await mounted.count()).toBeLessThan(60);
+});
+
+test('scrolling on past a row that an edit made shorter mounts few rows', async ({ app, page }) => {
+  const note = 'Words for two lines. '.repeat(4);
+  const row = app.button(/Words for two lines/);
+  const lengthened = (each) => (each.note === 'Hour 80' ? { ...each, note } : each);
+  await openHistory(app, hourlyRecords(150).map(lengthened));
+  await scrollDownTo(app, row);
+  await row.click();
+  await page.getByLabel('Note').clear();
+  await app.button('Save').click();
+  await page.mouse.move(200, 400);
+  // Slowly through where the row is unmounted, with the idle moments that the list waits for.
+  for (const points of [550, 550, ...Array(15).fill(30)]) {
+    await atRest(page);
+    await page.mouse.wheel(0, points);
+    await atRest(page);
+    await page.evaluate('new Promise(requestIdleCallback)');
+    expect(await listed(app).count()).toBeLessThan(45);
+  }
 });
 
 test('the Tab key walks through a long list in order, and out at either end', async ({
