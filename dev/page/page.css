@@ -13,11 +13,12 @@
 }
 
 /* A touch on a gesture's view still scrolls what holds it. Only the dial is never scrolled. */
-[style*='touch-action']:not([data-testid='dial']) {
+[style*='touch-action']:not([data-testid='dial']),
+[style*='touch-action']:not([data-testid='dial']) > * {
   touch-action: pan-y !important;
 }
 
-/* A row fills the card that clips it, so its focus ring goes inside. */
+/* The next row would cover a row's edge, so its focus ring goes inside. */
 [style*='touch-action'] button {
   outline-offset: -3px;
 }

@@ -1,5 +1,4 @@
 import { HOUR, toIso } from '@/core/time';
-import { sampleRows } from '../../dev/sampleRows';
 import { aCategory, aRecord, at, iso } from '../rows';
 import { expect, test } from './fixtures';
 import { atRest } from './front';

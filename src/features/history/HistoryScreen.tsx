@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { CalendarSheet } from '@/components/calendar/CalendarSheet';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -18,7 +18,7 @@ import { t } from '@/i18n/strings';
 import { DayPager } from './DayPager';
 import { RecordList } from './list/RecordList';
 import { SearchPanel } from './SearchPanel';
-import { useListedSessions } from './useListedSessions';
+import { useListedSessions, type ListedSessions } from './useListedSessions';
 
 const EVERYTHING: RecordSearch = { text: '' };
 const NOON = 12 * 60;
@@ -30,12 +30,12 @@ interface Jump {
   readonly number: number;
 }
 
-export function HistoryScreen(): ReactNode {
+export const HistoryScreen = (): ReactNode => <HistoryOf {...useListedSessions()} />;
+
+const HistoryOf = memo(function HistoryOf({ log, firstDay }: ListedSessions): ReactNode {
   const covered = useDockHeight();
   const today = useToday();
   const { zone } = useLocalClock();
-  // A saved form starts to slide away before the list under it is drawn again.
-  const { log, firstDay } = useDeferredValue(useListedSessions());
   const categories = useData((data) => data.categories);
   const [search, setSearch] = useState<RecordSearch | null>(null);
   const [jump, setJump] = useState<Jump>({ number: 0 });
@@ -128,4 +128,4 @@ export function HistoryScreen(): ReactNode {
       )}
     </Screen>
   );
-}
+});

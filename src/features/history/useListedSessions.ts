@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { spanOfDays } from '@/core/calendar';
 import { addDays, type Day } from '@/core/days';
 import { EMPTY_SESSION_LOG, type SessionLog } from '@/domain/sessions/sessionLog';
@@ -7,7 +7,7 @@ import { useAllData, useDataDuring } from '@/hooks/useDataDuring';
 
 const DAYS_AT_FIRST = 7;
 
-interface ListedSessions {
+export interface ListedSessions {
   /** Undefined while there is nothing to show yet. */
   readonly log?: SessionLog;
   /** Given while only the days from this one on are whole. */
@@ -22,10 +22,14 @@ export function useListedSessions(): ListedSessions {
   const whole = useAllData(({ sessions }) => sessions);
   const recent = useDataDuring(span, ({ sessions }) => sessions);
 
-  return useMemo(() => {
+  const latest = useMemo((): ListedSessions => {
     if (whole || !recent) return { log: whole };
     const finished = EMPTY_SESSION_LOG.finished.changed([], recent.finished.within(span));
     if (finished.all.length === 0) return {};
     return { log: { ...EMPTY_SESSION_LOG, running: recent.running, finished }, firstDay };
   }, [whole, recent, span, firstDay]);
+  // A saved form starts to slide away before the list under it is drawn again.
+  const deferred = useDeferredValue(latest);
+  // The first rows cannot wait, since each step of loading would put them off again.
+  return deferred.log ? deferred : latest;
 }

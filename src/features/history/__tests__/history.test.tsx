@@ -119,15 +119,29 @@ test('saving keeps what sync changed meanwhile, and a double tap saves once', as
   expect(screen.queryByText('Budget')).toBeNull();
 });
 
-test('a swipe deletes, and so does a screen reader’s action', async () => {
-  await openHistory();
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(`swipe-${record.id}`), [
+const touch = (element) => fireEvent(element, 'startShouldSetResponderCapture');
+
+const swipe = () =>
+  act(async () => {
+    fireGestureHandler(getByGestureTestId('history-swipe'), [
       { state: State.ACTIVE, translationX: -20 },
       { state: State.END, translationX: -150 },
     ]);
     await jest.advanceTimersByTimeAsync(200);
   });
+
+test('a swipe on a heading leaves the row that was touched before', async () => {
+  const { data } = await openHistory();
+  touch(screen.getByRole('button', { name: /09:00–10:00/ }));
+  touch(screen.getByText('Today'));
+  await swipe();
+  expect(data().sessions.finished.all).toHaveLength(1);
+});
+
+test('a swipe deletes, and so does a screen reader’s action', async () => {
+  await openHistory();
+  touch(screen.getByRole('button', { name: /09:00–10:00/ }));
+  await swipe();
   expect(screen.getByText('No records yet – start one from the dial.')).toBeVisible();
 
   await press('Undo');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GroupLabel } from '@/components/GroupLabel';
 import { Text } from '@/components/text/Text';
@@ -13,7 +13,7 @@ interface DayHeadingProps {
   readonly totalMs: number;
 }
 
-export function DayHeading({ day, totalMs }: DayHeadingProps): ReactNode {
+export const DayHeading = memo(function DayHeading({ day, totalMs }: DayHeadingProps): ReactNode {
   const { spoken } = t('history.total', { duration: totalMs });
   return (
     <GroupLabel
@@ -27,4 +27,4 @@ export function DayHeading({ day, totalMs }: DayHeadingProps): ReactNode {
       }
     />
   );
-}
+});

@@ -1,25 +1,20 @@
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, type ListRenderItemInfo, type NativeScrollEvent } from 'react-native';
+import { FlatList, useWindowDimensions, type ListRenderItemInfo, type NativeScrollEvent } from 'react-native';
 import { Loading } from '@/components/Loading';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
-import { lengthOf } from '@/core/time';
 import { historyLines, type HistoryLine, type HistorySource } from '@/domain/sessions/historyLines';
-import { clashOf } from '@/domain/sessions/occupancy';
 import { useLocalClock } from '@/hooks/useClock';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
-import { CarryOverRow } from './CarryOverRow';
-import { DayHeading } from './DayHeading';
-import { GapRow } from './GapRow';
-import { RecordRow } from './RecordRow';
+import { Line } from './Line';
+import { SwipeArea } from './SwipeArea';
 
-/** Each change works the lines out again, so there are only as many as scrolling has called for. */
-const FIRST_LINES = 60;
-const LINES_ON_A_SCREEN = 11;
 /** In points, and a little less than any line is. */
 const SHORTEST_LINE = 36;
+/** A window's height for each line that it shows, with the title and the tab bar counted in. */
+const ROOM_FOR_A_LINE = 78;
 /** Around the one in view. Most visits never scroll, and pay for little that they do not see. */
 const SCREENS_MOUNTED = { atFirst: 2.25, scrolling: 3.5 };
 
@@ -47,7 +42,9 @@ export const RecordList = memo(function RecordList({
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const covered = useDockHeight();
-  const [count, setCount] = useState(FIRST_LINES);
+  const { height } = useWindowDimensions();
+  // Each change works the lines out again, so there are only as many as scrolling has called for.
+  const [count, setCount] = useState(height / SHORTEST_LINE);
   const [screens, setScreens] = useState(SCREENS_MOUNTED.atFirst);
   const lines = useMemo(
     () => historyLines({ log, found, zone }, count, { first: firstDay, last: lastDay }),
@@ -55,40 +52,23 @@ export const RecordList = memo(function RecordList({
   );
 
   const renderLine = useCallback(
-    ({ item: line, index }: ListRenderItemInfo<HistoryLine>): ReactElement => {
-      const place = { isFirst: !isRow(lines[index - 1]), isLast: !isRow(lines[index + 1]) };
-      switch (line.kind) {
-        case 'heading':
-          return <DayHeading day={line.day} totalMs={line.totalMs} />;
-        case 'gap':
-          return <GapRow start={line.start} end={line.end} />;
-        case 'carryOver':
-          return <CarryOverRow record={line.record} start={line.start} end={line.end} {...place} />;
-        case 'record':
-          return (
-            <RecordRow
-              record={line.record}
-              onThisDayMs={lengthOf(line)}
-              isOverlapping={clashOf(line.record, log.finished) !== undefined}
-              {...place}
-            />
-          );
-      }
-    },
+    ({ item, index }: ListRenderItemInfo<HistoryLine>): ReactElement => (
+      <Line line={item} log={log} isFirst={!isRow(lines[index - 1])} isLast={!isRow(lines[index + 1])} />
+    ),
     [lines, log],
   );
 
   /** `onEndReached` would wait until the lines had run out, and a fling would show a blank. */
   function stayAhead({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
     const reach = contentOffset.y + SCREENS_MOUNTED.scrolling * layoutMeasurement.height;
-    if (reach / SHORTEST_LINE > count) setCount(2 * count);
+    if (reach / SHORTEST_LINE > count) setCount((2 * reach) / SHORTEST_LINE);
     setScreens(SCREENS_MOUNTED.scrolling);
   }
 
   const [top] = lines;
   const isLastDayEmpty = lastDay && (!top || keyOf(top) !== lastDay);
   return (
-    <FlatList
+    <SwipeArea><FlatList
       data={lines}
       keyExtractor={keyOf}
       renderItem={renderLine}
@@ -100,7 +80,7 @@ export const RecordList = memo(function RecordList({
         ) : null
       }
       ListFooterComponent={firstDay ? <Loading /> : null}
-      initialNumToRender={LINES_ON_A_SCREEN}
+      initialNumToRender={Math.ceil(height / ROOM_FOR_A_LINE)}
       windowSize={screens}
       onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
       // With the usual pauses of 50 ms, a fling would outrun the rows.
@@ -109,6 +89,6 @@ export const RecordList = memo(function RecordList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
-    />
+    /></SwipeArea>
   );
 });

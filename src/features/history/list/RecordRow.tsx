@@ -55,7 +55,6 @@ export const RecordRow = memo(function RecordRow({
 
   return (
     <SwipeRow
-      id={record.id}
       label={dotted(
         name,
         spokenDuration(actualMs),
