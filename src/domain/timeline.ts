@@ -12,7 +12,7 @@ export interface TimeKeys<Item> {
 }
 
 interface Bounds {
-  /** The latest time among the items up to each index. */
+  /** No item up to each index has a later time. */
   readonly latestSoFar: readonly IsoTime[];
   /** No item from each index on has an earlier time. */
   readonly earliestToCome: readonly IsoTime[];
@@ -58,6 +58,18 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
 
   countStartingBefore(time: IsoTime): number {
     return firstPassing(this.all, (item) => this.keys.start(item) >= time);
+  }
+
+  /** Keeps the order and the bounds, which hold for any part of the items. */
+  filtered(isKept: (item: Item) => boolean): Timeline<Item> {
+    const indexes: number[] = [];
+    this.all.forEach((item, index) => isKept(item) && indexes.push(index));
+    const kept = <Value>(values: readonly Value[]): Value[] =>
+      indexes.map((index) => values[index] as Value);
+    return new Timeline(this.keys, kept(this.all), {
+      latestSoFar: kept(this.bounds.latestSoFar),
+      earliestToCome: kept(this.bounds.earliestToCome),
+    });
   }
 
   changed(removed: readonly Item[], added: readonly Item[]): Timeline<Item> {

@@ -35,3 +35,16 @@ test('after any changes it holds the same items in order, and finds what a full 
     }),
   );
 });
+
+test('a part of it finds what the whole finds of that part', () => {
+  const isKept = ({ after }) => after % 3 === 0;
+  fc.assert(
+    fc.property(fc.array(item), fc.nat(130), fc.nat(30), (items, start, length) => {
+      const whole = new Timeline(keys).changed([], items);
+      const part = whole.filtered(isKept);
+      const span = { start, end: start + length };
+      expect(part.all).toEqual(whole.all.filter(isKept));
+      expect(part.within(span)).toEqual(whole.within(span).filter(isKept));
+    }),
+  );
+});

@@ -3,7 +3,6 @@ import { rememberingWeakly } from '@/core/remembering';
 import type { Catalog } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
 import type { Timeline } from '../timeline';
-import { EMPTY_SESSION_LOG } from './sessionLog';
 
 export interface RecordSearch {
   readonly text: string;
@@ -28,10 +27,9 @@ export function searchRecords(
   if (!category && words.length === 0) return finished;
 
   const names = new Map([...byId].map(([id, { name }]) => [id, folded(name)]));
-  const matches = finished.all.filter(
+  return finished.filtered(
     (record) =>
       (!category || byId.get(record.categoryId) === category) &&
       words.every((word) => noteHas(record, word) || names.get(record.categoryId)?.includes(word)),
   );
-  return EMPTY_SESSION_LOG.finished.changed([], matches);
 }

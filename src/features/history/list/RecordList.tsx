@@ -1,5 +1,10 @@
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, type ListRenderItemInfo, type NativeScrollEvent } from 'react-native';
+import {
+  FlatList,
+  useWindowDimensions,
+  type ListRenderItemInfo,
+  type NativeScrollEvent,
+} from 'react-native';
 import { Loading } from '@/components/Loading';
 import { Text } from '@/components/text/Text';
 import type { Day } from '@/core/days';
@@ -53,7 +58,12 @@ export const RecordList = memo(function RecordList({
 
   const renderLine = useCallback(
     ({ item, index }: ListRenderItemInfo<HistoryLine>): ReactElement => (
-      <Line line={item} log={log} isFirst={!isRow(lines[index - 1])} isLast={!isRow(lines[index + 1])} />
+      <Line
+        line={item}
+        log={log}
+        isFirst={!isRow(lines[index - 1])}
+        isLast={!isRow(lines[index + 1])}
+      />
     ),
     [lines, log],
   );
@@ -68,27 +78,29 @@ export const RecordList = memo(function RecordList({
   const [top] = lines;
   const isLastDayEmpty = lastDay && (!top || keyOf(top) !== lastDay);
   return (
-    <SwipeArea><FlatList
-      data={lines}
-      keyExtractor={keyOf}
-      renderItem={renderLine}
-      ListHeaderComponent={
-        isLastDayEmpty ? (
-          <Text color="soft" style={tw`pb-2 pt-6 text-center`}>
-            {t(found ? 'history.noMatchThatDay' : 'history.emptyDay')}
-          </Text>
-        ) : null
-      }
-      ListFooterComponent={firstDay ? <Loading /> : null}
-      initialNumToRender={Math.ceil(height / ROOM_FOR_A_LINE)}
-      windowSize={screens}
-      onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
-      // With the usual pauses of 50 ms, a fling would outrun the rows.
-      scrollEventThrottle={1}
-      updateCellsBatchingPeriod={0}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
-    /></SwipeArea>
+    <SwipeArea>
+      <FlatList
+        data={lines}
+        keyExtractor={keyOf}
+        renderItem={renderLine}
+        ListHeaderComponent={
+          isLastDayEmpty ? (
+            <Text color="soft" style={tw`pb-2 pt-6 text-center`}>
+              {t(found ? 'history.noMatchThatDay' : 'history.emptyDay')}
+            </Text>
+          ) : null
+        }
+        ListFooterComponent={firstDay ? <Loading /> : null}
+        initialNumToRender={Math.ceil(height / ROOM_FOR_A_LINE)}
+        windowSize={screens}
+        onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
+        // With the usual pauses of 50 ms, a fling would outrun the rows.
+        scrollEventThrottle={1}
+        updateCellsBatchingPeriod={0}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
+      />
+    </SwipeArea>
   );
 });

@@ -66,7 +66,11 @@ export function SwipeArea({ children }: { readonly children: ReactNode }): React
   const [{ gesture, noteTouch }] = useState(createSwipe);
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onStartShouldSetResponderCapture={() => noteTouch()} style={tw`flex-1`}>
+      <View
+        collapsable={false}
+        onStartShouldSetResponderCapture={() => noteTouch()}
+        style={tw`flex-1`}
+      >
         <NoteTouchContext value={noteTouch}>{children}</NoteTouchContext>
       </View>
     </GestureDetector>

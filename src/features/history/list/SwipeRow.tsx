@@ -42,7 +42,9 @@ export function SwipeRow({ label, onPress, onDelete, style, children }: SwipeRow
           <Text weight="semibold" color="alarm">
             {t('common.delete')}
           </Text>
-          <Animated.View style={[tw`absolute inset-0 bg-card`, layout, { transform: [{ translateX }] }]}>
+          <Animated.View
+            style={[tw`absolute inset-0 bg-card`, layout, { transform: [{ translateX }] }]}
+          >
             {children}
           </Animated.View>
         </View>
