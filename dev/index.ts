@@ -15,4 +15,7 @@ claimCarryingTouches();
 reportMovedViews();
 speakTextLabels();
 onLanguageChange(() => (document.documentElement.lang = translator().locale));
-registerRootComponent(DevRoot);
+
+// react-native-web catches an error as it loads. Under DevTools, V8 would parse the whole bundle
+// again for that error's stack, if the bundle's own frame were on it.
+queueMicrotask(() => registerRootComponent(DevRoot));
