@@ -24,12 +24,15 @@ export function searchRecords(
 ): Timeline<FinishedSession> {
   const words = folded(text).split(/\s+/).filter(Boolean);
   const category = categoryId && byId.get(categoryId);
-  if (!category && words.length === 0) return finished;
+  // Merged categories share one row. Comparing with their few ids is quicker than a look-up.
+  const ids = [...byId.keys()].filter((id) => byId.get(id) === category);
+  const ofCategory = category
+    ? finished.filtered((each) => ids.includes(each.categoryId))
+    : finished;
+  if (words.length === 0) return ofCategory;
 
   const names = new Map([...byId].map(([id, { name }]) => [id, folded(name)]));
-  return finished.filtered(
-    (record) =>
-      (!category || byId.get(record.categoryId) === category) &&
-      words.every((word) => noteHas(record, word) || names.get(record.categoryId)?.includes(word)),
+  return ofCategory.filtered((record) =>
+    words.every((word) => noteHas(record, word) || names.get(record.categoryId)?.includes(word)),
   );
 }

@@ -6,12 +6,12 @@ import type { RecordFormState } from './useRecordForm';
 
 /**
  * Asks before any way out drops unsaved changes: Close, Android's back or the iOS swipe. It is a
- * component, since the router renders whatever holds this hook a second time as it opens.
+ * component, since the hook makes the router render again, also for a form with nothing to lose.
  */
-export function LeaveGuard({ form }: { readonly form: RecordFormState }): ReactNode {
+export function LeaveGuard({ isDone }: Pick<RecordFormState, 'isDone'>): ReactNode {
   const navigation = useNavigation();
-  usePreventRemove(form.draft.hasChanges, async ({ data }) => {
-    if (form.isDone() || (await askToDiscardChanges())) navigation.dispatch(data.action);
+  usePreventRemove(true, async ({ data }) => {
+    if (isDone() || (await askToDiscardChanges())) navigation.dispatch(data.action);
   });
   return null;
 }

@@ -57,7 +57,7 @@ export function RecordForm({ title, form, footer, children }: RecordFormProps): 
 
   return (
     <Screen title={title} actions={<CloseButton />}>
-      <LeaveGuard form={form} />
+      {form.draft.hasChanges && <LeaveGuard isDone={form.isDone} />}
       <ScrollView
         ref={body}
         keyboardShouldPersistTaps="handled"

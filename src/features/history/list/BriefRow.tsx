@@ -6,6 +6,9 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Phrase } from '@/i18n/phrase';
 import { dotted } from '@/i18n/strings';
 
+/** At this size, what leads a row is centred under the records' badges. */
+export const LEADING_SIZE = 20;
+
 interface BriefRowProps extends Omit<TouchableProps, 'children'> {
   readonly leading: ReactNode;
   readonly text: string;
@@ -18,10 +21,10 @@ export function BriefRow({ leading, text, length, style, ...props }: BriefRowPro
   return (
     <Touchable
       aria-label={dotted(text, length.spoken)}
-      style={[tw`min-h-11 flex-row items-center gap-3 px-3.5 py-1.5`, style]}
+      style={[tw`min-h-11 flex-row items-center gap-4 py-1.5 pl-4.5 pr-3.5`, style]}
       {...props}
     >
-      <View style={tw`w-7 items-center`}>{leading}</View>
+      {leading}
       <View style={tw`flex-1 flex-row flex-wrap justify-between gap-x-3`}>
         <Text variant="small" style={tw`shrink`}>
           {text}

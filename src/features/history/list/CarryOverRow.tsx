@@ -13,7 +13,7 @@ import { weekdayText } from '@/i18n/dates';
 import { lengthPhrase } from '@/i18n/durations';
 import { t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
-import { BriefRow } from './BriefRow';
+import { BriefRow, LEADING_SIZE } from './BriefRow';
 import { rowFrame, type RowPlace } from './rowFrame';
 
 interface CarryOverRowProps extends RowPlace, Span {
@@ -39,7 +39,7 @@ export const CarryOverRow = memo(function CarryOverRow({
       : t('history.carriedFromUntil', { name, time, weekday: weekdayText(startDay) });
   return (
     <BriefRow
-      leading={<SlotBadge slot={slot} />}
+      leading={<SlotBadge slot={slot} size={LEADING_SIZE} />}
       text={end < whole.end ? t('history.carriedAllDay', { name }) : until}
       length={lengthPhrase(lengthOf({ start, end }))}
       onPress={() => openRecord(record.id)}

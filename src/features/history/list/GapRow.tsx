@@ -6,7 +6,7 @@ import { useLocalClock } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { timeRangeText } from '@/i18n/times';
-import { BriefRow } from './BriefRow';
+import { BriefRow, LEADING_SIZE } from './BriefRow';
 import { rowFrame } from './rowFrame';
 
 /** The time between two records, which a tap offers to fill. */
@@ -14,7 +14,7 @@ export const GapRow = memo(function GapRow(gap: Span): ReactNode {
   const { tw } = useTheme();
   return (
     <BriefRow
-      leading={<Icon name="add" size={18} color="action" />}
+      leading={<Icon name="add" size={LEADING_SIZE} color="action" />}
       text={timeRangeText(gap, useLocalClock())}
       length={t('history.gap', { duration: lengthOf(gap) })}
       accessibilityHint={t('history.gapHint')}
