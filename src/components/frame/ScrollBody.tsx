@@ -20,7 +20,7 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactNode {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const hasToast = useStore(toastStore, ({ message }) => message !== null);
+  const hasToast = useStore(toastStore, ({ message }) => covered !== undefined && message !== null);
   const hidden = covered === undefined ? bottom : covered + (hasToast ? TOAST_ROOM : 0);
   return (
     <ScrollView

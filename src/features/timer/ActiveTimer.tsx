@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/frame/Screen';
@@ -39,14 +39,8 @@ export function ActiveTimer({ actions, covered }: ActiveTimerProps): ReactNode {
         <View
           style={tw.style('items-center justify-center', !layout.isNoteBelow && 'flex-row gap-3')}
         >
-          <WhileRunning>
-            {(session) => (
-              <Fragment key={session.id}>
-                <ActivityPill session={session} />
-                <TimerNote session={session} />
-              </Fragment>
-            )}
-          </WhileRunning>
+          <WhileRunning>{(session) => <ActivityPill session={session} />}</WhileRunning>
+          <TimerNote />
         </View>
         <TimerFace size={layout.faceSize} height={layout.faceHeight} />
         <View style={tw`min-h-6`}>

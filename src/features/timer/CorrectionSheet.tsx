@@ -7,7 +7,6 @@ import { CategoryField } from '@/components/fields/CategoryField';
 import { WallTimeField } from '@/components/fields/WallTimeField';
 import { Sheet } from '@/components/overlays/Sheet';
 import { wallTimeOf } from '@/core/calendar';
-import type { RunningSession } from '@/domain/rows';
 import { earlierStarts, lastStopBefore } from '@/domain/sessions/earlierStarts';
 import { isMoved } from '@/domain/sessions/editing/pickedTimes';
 import { runningFacts } from '@/domain/sessions/editing/sessionEdits';
@@ -18,14 +17,10 @@ import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/actions/recordActions';
-
-interface CorrectionSheetProps {
-  readonly session: RunningSession;
-  readonly onClose: () => void;
-}
+import type { SessionSheetProps } from './useSessionSheet';
 
 /** For a timer that was started late, or on the wrong ring. */
-export function CorrectionSheet({ session, onClose }: CorrectionSheetProps): ReactNode {
+export function CorrectionSheet({ session, onClose }: SessionSheetProps): ReactNode {
   const { tw } = useTheme();
   const app = useLoadedApp();
   const { zone } = useLocalClock();

@@ -4,7 +4,6 @@ import { ResumeCard } from '@/components/offers/ResumeCard';
 import { Sheet } from '@/components/overlays/Sheet';
 import { PlanList } from '@/components/PlanList';
 import { canonicalId } from '@/domain/categories/catalog';
-import type { RunningSession } from '@/domain/rows';
 import { resumableRecords } from '@/domain/sessions/resume';
 import { isLongEnough, type SessionPlan } from '@/domain/sessions/session';
 import type { EndingEvent } from '@/domain/sessions/sessionEvents';
@@ -17,17 +16,13 @@ import { useRecentPlans } from '@/hooks/useRecentPlans';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { NextPhaseButton } from './NextPhaseButton';
+import type { SessionSheetProps } from './useSessionSheet';
 
 /** A morning of interruptions leaves more, which would push the categories out of sight. */
 const RESUMES_ON_TOP = 2;
 
-interface SwitchSheetProps {
-  readonly session: RunningSession;
-  readonly onClose: () => void;
-}
-
 /** Ends the running session and starts another at the same instant. */
-export function SwitchSheet({ session, onClose }: SwitchSheetProps): ReactNode {
+export function SwitchSheet({ session, onClose }: SessionSheetProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
   const { name } = useCategoryLook(session.categoryId);

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
@@ -12,15 +12,14 @@ import { runningSession } from '@/state/actions/timerActions';
 import { EndQuestionSheet } from './ending/EndQuestionSheet';
 import { OverrunOffers } from './OverrunOffers';
 import { SwitchSheet } from './SwitchSheet';
+import { useSessionSheet } from './useSessionSheet';
 import { WhileRunning } from './WhileRunning';
 
 const offersNextPhase: Read<boolean> = ({ sessions: { running } }, now) =>
   running !== null && overrunOffers(running, now).nextPhase;
 
 function SwitchButton(): ReactNode {
-  const app = useApp();
-  // An id, so that the sheet closes if sync replaces the session under it.
-  const [switchingFrom, setSwitchingFrom] = useState<string>();
+  const { open, sheet } = useSessionSheet((props) => <SwitchSheet {...props} />);
   return (
     <>
       <Button
@@ -28,15 +27,9 @@ function SwitchButton(): ReactNode {
         isCompact
         icon="swap-horizontal"
         label={t('switch.open')}
-        onPress={() => setSwitchingFrom(runningSession(app)?.id)}
+        onPress={open}
       />
-      <WhileRunning>
-        {(session) =>
-          session.id === switchingFrom && (
-            <SwitchSheet session={session} onClose={() => setSwitchingFrom(undefined)} />
-          )
-        }
-      </WhileRunning>
+      {sheet}
     </>
   );
 }

@@ -1,24 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
 import { LinkButton } from '@/components/controls/LinkButton';
 import { NoteField } from '@/components/fields/NoteField';
 import { Sheet } from '@/components/overlays/Sheet';
-import type { RunningSession } from '@/domain/rows';
 import { runningFacts } from '@/domain/sessions/editing/sessionEdits';
-import { useCategoryLook } from '@/hooks/useData';
+import { useCategoryLook, useData } from '@/hooks/useData';
 import { useLoadedApp } from '@/hooks/useLoadedApp';
 import { useSessionDraft } from '@/hooks/useSessionDraft';
 import { t } from '@/i18n/strings';
 import { correctSession } from '@/state/actions/recordActions';
+import { useSessionSheet, type SessionSheetProps } from './useSessionSheet';
 
 const LEAST_WIDTH = 88;
 
-interface NoteSheetProps {
-  readonly session: RunningSession;
-  readonly onClose: () => void;
-}
-
-function NoteSheet({ session, onClose }: NoteSheetProps): ReactNode {
+function NoteSheet({ session, onClose }: SessionSheetProps): ReactNode {
   const app = useLoadedApp();
   const { name } = useCategoryLook(session.categoryId);
   const draft = useSessionDraft({ ...runningFacts(session), note: session.note });
@@ -42,9 +37,9 @@ function NoteSheet({ session, onClose }: NoteSheetProps): ReactNode {
 }
 
 /** Shows the running session's note, and leads to writing it. */
-export function TimerNote({ session }: { readonly session: RunningSession }): ReactNode {
-  const [isWriting, setIsWriting] = useState(false);
-  const { note } = session;
+export function TimerNote(): ReactNode {
+  const note = useData(({ sessions }) => sessions.running?.note ?? '');
+  const { open, sheet } = useSessionSheet((props) => <NoteSheet {...props} />);
   return (
     <>
       <LinkButton
@@ -53,9 +48,9 @@ export function TimerNote({ session }: { readonly session: RunningSession }): Re
         aria-label={note ? t('note.change', { note }) : t('note.add')}
         // A long note gives way to the category's name, but the invitation to write one does not.
         style={{ flexShrink: note ? 100 : 0, minWidth: LEAST_WIDTH }}
-        onPress={() => setIsWriting(true)}
+        onPress={open}
       />
-      {isWriting && <NoteSheet session={session} onClose={() => setIsWriting(false)} />}
+      {sheet}
     </>
   );
 }
