@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useCalmMotion } from '@/hooks/motion/useCalmMotion';
 import { useTheme } from '@/hooks/useTheme';
@@ -22,11 +22,12 @@ export function Toggle({ label, showsLabel, isOn, onChange }: ToggleProps): Reac
   const duration = useCalmMotion() ? 0 : SLIDE_MS;
   const toValue = isOn ? TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
+  const target = useRef(toValue);
 
   useEffect(() => {
-    const slide = Animated.timing(translateX, { toValue, duration, useNativeDriver: true });
-    slide.start();
-    return slide.stop;
+    if (target.current === toValue) return;
+    target.current = toValue;
+    Animated.timing(translateX, { toValue, duration, useNativeDriver: true }).start();
   }, [translateX, toValue, duration]);
 
   return (
