@@ -1,5 +1,5 @@
 import { useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -17,6 +17,8 @@ import { Toast } from './Toast';
 export function ToastOutlet(): ReactNode {
   const { tw } = useTheme();
   const message = useStore(toastStore, (state) => state.message);
+  // What the toast tells of is drawn first. It goes at once, so that its action runs only once.
+  const isDue = useDeferredValue(message !== null);
   const [screen, tab]: string[] = useSegments();
   const dockHeight = useDockHeight({ hasPill: screen === '(tabs)' && tab !== undefined });
   const { top: notch, bottom: homeBar } = useSafeAreaInsets();
@@ -30,7 +32,7 @@ export function ToastOutlet(): ReactNode {
       pointerEvents="box-none"
       style={[tw`column absolute px-3`, isOnDial ? { top } : { bottom }]}
     >
-      {message && <Toast message={message} />}
+      {isDue && message && <Toast message={message} />}
     </View>
   );
 }
