@@ -24,6 +24,18 @@ export function nextTask({ services: { foreground } }: App): Promise<void> {
   });
 }
 
+/** The same, but only once a frame has been drawn. */
+export async function afterFrame(app: App): Promise<void> {
+  const { foreground } = app.services;
+  if (foreground.isActive())
+    await new Promise((resolve) => {
+      const resume = (): void => resolve(unsubscribe());
+      const unsubscribe = foreground.subscribe(resume);
+      requestAnimationFrame(resume);
+    });
+  await nextTask(app);
+}
+
 /** Gives each step a task of its own, and does the first at once. Undefined if cancelled. */
 export function runSteps<Result>(
   app: App,

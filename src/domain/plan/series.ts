@@ -89,7 +89,7 @@ export function itemsAfter(
 }
 
 /** Its id becomes the series', and is the same on two devices that are given the same timetable. */
-export function firstOfSeries(draft: PlanDraft, { data, zone, itemById }: Planning): PlanItem {
+function firstOfSeries(draft: PlanDraft, { data, zone, itemById }: Planning): PlanItem {
   const { categoryId, start, durationMin, label } = draft;
   const isTaken = (id: string): unknown => itemById(id) ?? data.series.itemsOf(id, start)[0];
   const id = freeId(isTaken, (attempt) =>
@@ -98,8 +98,16 @@ export function firstOfSeries(draft: PlanDraft, { data, zone, itemById }: Planni
   return addedPlanItem(draft, zone, id);
 }
 
-/** The item, now the first of a series, and then the rest. */
-export function seriesFrom(item: PlanItem, repeat: Repeat, planning: Planning): SeriesItem[] {
+/** A series that begins with a new item, or with the one that has this id. */
+export function startedSeries(
+  draft: PlanDraft,
+  { id, ...repeat }: Repeat & { readonly id?: string },
+  planning: Planning,
+): SeriesItem[] {
+  const existing = id && planning.itemById(id);
+  const item = existing
+    ? editedPlanItem(existing, draft, planning.zone)
+    : firstOfSeries(draft, planning);
   const { day } = usualTimeOf(item, planning.zone);
   const weekdays = inWeekOrder([...repeat.weekdays, weekdayIndex(day)]);
   const first = { ...item, series: { id: item.id, day, weekdays } };

@@ -2,6 +2,7 @@ import { fromIso, type Instant } from '@/core/time';
 import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
 import type { Repeat } from '@/domain/plan/series';
 import { isInSeries } from '@/domain/plan/seriesIndex';
+import type { SeriesChange } from '@/domain/plan/seriesPreview';
 import type { PlanItem } from '@/domain/rows';
 import { itemTitle } from '@/i18n/planWords';
 import { t } from '@/i18n/strings';
@@ -23,12 +24,12 @@ import { whenLoaded, type LoadedApp } from '@/state/loadData';
 import { offerUndo } from '@/state/toastStore';
 import { askScope, type Scope } from './askScope';
 import { dateTextNow, weekdayAndTimeText } from './planWords';
+import { weekFirst } from './weekFirst';
 
 /** What a save does beyond its own item. */
 export type RepeatChange =
   | { readonly kind: 'thisWeek'; readonly id?: string; readonly weekdays: readonly number[] }
-  | ({ readonly kind: 'startSeries'; readonly id?: string } & Repeat)
-  | ({ readonly kind: 'changeSeries'; readonly id: string } & Partial<Repeat>)
+  | SeriesChange
   | { readonly kind: 'stopRepeating'; readonly id: string };
 
 /** One new item is there to be seen, and needs no toast. */
@@ -37,16 +38,17 @@ export function saveAndTell(app: App, draft: PlanDraft, id?: string): void {
   if (id) offerUndo(t('plan.changed'), undo);
 }
 
-function changeFollowing(
+const changeFollowing = (
   app: LoadedApp,
   draft: PlanDraft,
   change: Partial<Repeat> & { readonly id: string },
   text: string,
-): void {
-  const opened = currentItem(app, change.id);
-  const { undo } = changeSeries(app, draft, change);
-  offerUndo(currentItem(app, change.id) === opened ? t('series.changedComing') : text, undo);
-}
+): Promise<void> =>
+  weekFirst(app, draft, { ...change, kind: 'changeSeries' }, () => {
+    const opened = currentItem(app, change.id);
+    const { undo } = changeSeries(app, draft, change);
+    offerUndo(currentItem(app, change.id) === opened ? t('series.changedComing') : text, undo);
+  });
 
 export async function repeatAndTell(
   app: App,
@@ -59,10 +61,11 @@ export async function repeatAndTell(
       const { count, undo } = repeatPlanItem(loaded, draft, change);
       return offerUndo(count > 0 ? t('plan.repeated', { count }) : t('plan.changed'), undo);
     }
-    case 'startSeries': {
-      const { undo } = startSeries(loaded, draft, change);
-      return offerUndo(t('series.started', { date: dateTextNow(app, change.until) }), undo);
-    }
+    case 'startSeries':
+      return weekFirst(loaded, draft, change, () => {
+        const { undo } = startSeries(loaded, draft, change);
+        offerUndo(t('series.started', { date: dateTextNow(app, change.until) }), undo);
+      });
     case 'changeSeries':
       return changeFollowing(loaded, draft, change, t('series.changed'));
     case 'stopRepeating':

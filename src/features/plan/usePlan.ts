@@ -1,12 +1,15 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 import { spanOfDays } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { endingSeries } from '@/domain/plan/endingSeries';
 import { onwardFrom, planItemsDuring } from '@/domain/plan/planTimeline';
 import type { SeriesItem } from '@/domain/plan/seriesIndex';
+import { withPlanRows } from '@/domain/plan/seriesPreview';
 import { planAsLived, type PlanAsLived } from '@/domain/plan/verdicts';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
+import { previewStore } from './weekFirst';
 
 const NOTHING: PlanAsLived = { items: [], sessions: [] };
 
@@ -16,7 +19,11 @@ export function useDayAsLived(day: Day): PlanAsLived {
   const now = useThisMinute();
   const span = useMemo(() => spanOfDays(day, 1, zone), [day, zone]);
   const data = useDataDuring(span, (loaded) => loaded);
-  return useMemo(() => (data ? planAsLived(data, span, now) : NOTHING), [data, span, now]);
+  const { rows } = useStore(previewStore);
+  return useMemo(
+    () => (data ? planAsLived(withPlanRows(data, rows), span, now) : NOTHING),
+    [data, rows, span, now],
+  );
 }
 
 /** Undefined while the week is loading. */

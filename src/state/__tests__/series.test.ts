@@ -39,6 +39,16 @@ async function aTerm(rows = []) {
   return { device, app, data, made, monday, change, ending };
 }
 
+test('a series whose items have other ids is moved and carried on without doubling', async () => {
+  const { data } = await aTerm();
+  const rows = data().plan.all.map((item) => ({ ...item, id: aPlanItem(study, '09:00', 30).id }));
+  const device = await testDevice({ rows: [study, ...rows] });
+  const moved = { ...lecture, start: lecture.start + HOUR };
+  changeSeries(device.app, moved, { id: rows[0].id, weekdays: [0, 1, 2] });
+  carryOnSeries(device.app, device.data().plan.all.at(-1));
+  expect(timetable(device)).toEqual(weeks(26, 'Mon 10:00', 'Tue 10:00', 'Wed 10:00'));
+});
+
 test.each([
   ['spring', '2027-01-11T08:00Z', '2027-04-18', 14],
   ['autumn', '2027-09-06T07:00Z', '2027-12-12', 14],

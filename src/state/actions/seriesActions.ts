@@ -2,11 +2,10 @@ import { addDays } from '@/core/days';
 import { editedPlanItem, type PlanDraft } from '@/domain/plan/planItem';
 import {
   carriedOn,
-  firstOfSeries,
   followingItems,
   SERIES_DAYS,
   SERIES_MEMORY_MS,
-  seriesFrom,
+  startedSeries,
   type Repeat,
 } from '@/domain/plan/series';
 import { changedSeries, isOver } from '@/domain/plan/seriesChange';
@@ -42,18 +41,11 @@ function endSeriesAt(app: LoadedApp, item: SeriesItem, inItsPlace: readonly Row[
 }
 
 /** Repeats a new item every week, or the one with this id. */
-export function startSeries(
+export const startSeries = (
   app: LoadedApp,
   draft: PlanDraft,
-  { id, ...repeat }: Repeat & { readonly id?: string },
-): PlanChange {
-  const planning = planningOf(app);
-  const existing = currentItem(app, id);
-  const first = existing
-    ? editedPlanItem(existing, draft, planning.zone)
-    : firstOfSeries(draft, planning);
-  return changePlan(app, seriesFrom(first, repeat, planning));
-}
+  repeat: Repeat & { readonly id?: string },
+): PlanChange => changePlan(app, startedSeries(draft, repeat, planningOf(app)));
 
 /** Changes an item and those that follow it in its series. */
 export function changeSeries(
