@@ -31,9 +31,11 @@ test(`${LENGTH} random actions from seed ${SEED} break no rule`, async ({ app, s
   async function run(errand: Errand) {
     test.setTimeout(Date.now() - begunAt + LONGEST_ERRAND_MS);
     const since = walker.trail.length;
-    await errand(walker);
-    while (!walker.oneIn(3)) await stray(walker);
-    await returnToEnglish(walker, since);
+    await test.step(`${errand.name}, from action ${since}`, async () => {
+      await errand(walker);
+      while (!walker.oneIn(3)) await stray(walker);
+      await returnToEnglish(walker, since);
+    });
   }
 
   await app.open('/', { time: START });

@@ -41,6 +41,12 @@ export async function goTo(walker: Walker, tab: 'Dial' | 'History' | 'Plan' | 'S
   await walker.tap(name, '[role=tab][aria-selected=false]');
 }
 
+export async function discardTimer(walker: Walker) {
+  await goTo(walker, 'Dial');
+  await walker.tap(/^Discard$/);
+  await walker.tap(/^Discard$/);
+}
+
 /** Whatever comes to hand, on the screen where an errand ended. It leaves sync off. */
 export async function stray(walker: Walker) {
   const { random } = walker;

@@ -1,20 +1,35 @@
-import { MINUTE } from '@/core/time';
-import { choose, goTo, perhapsUndo, typeInstant } from './forms';
+import { HOUR, MINUTE } from '@/core/time';
+import { choose, discardTimer, goTo, perhapsUndo, typeInstant } from './forms';
 import type { Errand, Walker } from './Walker';
 
 const LONG_RECORD = / · (\d\d minutes|\d+ hour).* · .*planned/;
 
-/** Tries to add a session, whose times are given in minutes from the longest record's start. */
-async function addNearARecord(walker: Walker, from: number, to: number) {
-  const records = walker.rows.filter((row) => 'state' in row && row.state === 'finished');
-  const lengthOf = (row) => Date.parse(row.actualEnd) - Date.parse(row.actualStart);
-  const [longest] = records.sort((a, b) => lengthOf(b) - lengthOf(a));
-  const instant = longest ? Date.parse(longest.actualStart) : walker.now;
+/** Tries to add a session, whose times are given in minutes from an instant. */
+async function addSession(walker: Walker, instant: number, from: number, to: number) {
   await goTo(walker, 'History');
   await walker.tap(/^Add a past session$/);
   await typeInstant(walker, 'Start', instant + from * MINUTE);
   await typeInstant(walker, 'Finish', instant + to * MINUTE);
   await walker.tap(/^Save$/);
+}
+
+/** Makes a record with hours to spare before it, and gives its start. */
+async function recordAfterABreak(walker: Walker) {
+  await discardTimer(walker);
+  await walker.wait(5 * HOUR);
+  const start = walker.now - HOUR;
+  await addSession(walker, start, 0, 45);
+  return start;
+}
+
+/** Beside an old record there may be no room left, so half of the time it makes a new one. */
+async function addNearARecord(walker: Walker, from: number, to: number) {
+  const records = walker.rows.filter((row) => 'state' in row && row.state === 'finished');
+  const start =
+    records.length > 0 && walker.oneIn(2)
+      ? Date.parse(walker.random.pick(records.map((row) => row.actualStart).sort()))
+      : await recordAfterABreak(walker);
+  await addSession(walker, start, from, to);
 }
 
 /** Errands that put a day right afterwards. */

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@/core/time';
 import { PHONE } from '../../../scripts/chromium';
-import { goTo, NOTES, perhapsUndo, submit, typeInstant } from './forms';
+import { discardTimer, goTo, NOTES, perhapsUndo, submit, typeInstant } from './forms';
 import type { Errand, Walker } from './Walker';
 
 export const SCOPE = /^This (one|and following)$/;
@@ -46,9 +46,7 @@ export const PLANNING: Errand[] = [
     await perhapsUndo(walker);
   },
   async function oversleep(walker) {
-    await goTo(walker, 'Dial');
-    await walker.tap(/^Discard$/);
-    await walker.tap(/^Discard$/);
+    await discardTimer(walker);
     // Early next morning, so that the rest of the day has room to move.
     await walker.wait(DAY - (walker.now % DAY) + 5 * HOUR);
     await goTo(walker, 'Plan');

@@ -6,6 +6,7 @@ import { LANGUAGES } from '@/i18n/languages';
 // The limits are written out, so that a wrong constant in the app cannot agree with itself.
 
 const TIMES = ['start', 'plannedStart', 'plannedEnd', 'actualStart', 'actualEnd', 'updatedAt'];
+const TABLES = LANGUAGES.map(({ table }) => table());
 
 const sessionsIn = (rows: Row[]) => rows.filter((row): row is Session => 'state' in row);
 const minutes = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / MINUTE;
@@ -84,8 +85,7 @@ function breakersOfState({ after, now }: Step): Breakers {
 
 /** What one action may do to the sessions. */
 function breakersOfChange({ before, after, now, kind, detail }: Step): Breakers {
-  const tapped = (key: string) =>
-    kind === 'tap' && LANGUAGES.some(({ table }) => table()[key] === detail);
+  const tapped = (key: string) => kind === 'tap' && TABLES.some((table) => table[key] === detail);
   const stored = new Map(after.map((row) => [row.id, row]));
   const earlier = new Map(sessionsIn(before).map((session) => [session.id, session]));
   const sessions = sessionsIn(after);
