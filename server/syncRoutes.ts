@@ -1,8 +1,9 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { fingerprintOf, hasKeyShape, MAX_PUSH_BYTES } from '../src/domain/sync/protocol';
-import { log, refuse } from './failures';
+import { refuse } from './failures';
 import { createCallers, type Caller } from './fairness/callers';
 import { createShares, type Share } from './fairness/shares';
+import { log } from './log';
 import { isRefusal, refusal, type Refusal } from './refusals';
 import { hashKey } from './sealing';
 import type { Pull, PushResult, RESET, Store } from './store';

@@ -4,7 +4,7 @@ import { categorySchema, planItemSchema, sessionSchema, settingsSchema } from '.
 import type { LiveRow } from './rows';
 import { settingsDefaultsFor } from './settings';
 
-export type Kind = LiveRow['kind'];
+type Kind = LiveRow['kind'];
 
 interface RowKind<Live> {
   /** A function, so that zod loads when the first row is checked and not at launch. */

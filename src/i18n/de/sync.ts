@@ -66,7 +66,6 @@ export const sync = {
   'sync.key.title': 'Dein Schlüssel',
   'sync.key.about':
     'Wähle auf deinem anderen Gerät „Mit Schlüssel verbinden“ und gib ihn ein. Bewahre eine Kopie sicher auf: Wer ihn hat, kann deine Einträge lesen, und ein verlorener Schlüssel lässt sich nicht wiederherstellen.',
-  'sync.key.hidden': 'Der Schlüssel ist verborgen',
   'sync.key.fingerprint':
     'Fingerabdruck {fingerprint}. Daran erkennt der Betreiber des Servers deinen Schlüssel. Den Abdruck darfst du weitergeben.',
   'sync.key.show': 'Anzeigen',

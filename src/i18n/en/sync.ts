@@ -64,7 +64,6 @@ export const sync = {
   'sync.key.title': 'Your key',
   'sync.key.about':
     'On your other device, choose “Join with a key” and enter this. Keep a copy somewhere private: anyone who has it can read your records, and a lost key can’t be recovered.',
-  'sync.key.hidden': 'The key is hidden',
   'sync.key.fingerprint':
     'Fingerprint {fingerprint}. It names your key to whoever runs the server, and is safe to share.',
   'sync.key.show': 'Show key',

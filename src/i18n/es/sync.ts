@@ -66,7 +66,6 @@ export const sync = {
   'sync.key.title': 'Tu clave',
   'sync.key.about':
     'En tu otro dispositivo, elige «Vincular con una clave» y escríbela. Guarda una copia en un lugar privado: quien la tenga puede leer tus registros, y una clave perdida no se recupera.',
-  'sync.key.hidden': 'La clave está oculta',
   'sync.key.fingerprint':
     'Huella {fingerprint}. Identifica tu clave ante quien administre el servidor y se puede compartir sin riesgo.',
   'sync.key.show': 'Mostrar clave',

@@ -69,7 +69,6 @@ export const sync = {
   'sync.key.title': 'Votre clé',
   'sync.key.about':
     'Sur votre autre appareil, choisissez «\u00a0Associer avec une clé\u00a0» et saisissez-la. Gardez-en une copie en lieu sûr\u00a0: quiconque l’a peut lire vos entrées, et une clé perdue est irrécupérable.',
-  'sync.key.hidden': 'La clé est masquée',
   'sync.key.fingerprint':
     'Empreinte {fingerprint}. Elle identifie votre clé auprès de la personne qui gère le serveur et se partage sans risque.',
   'sync.key.show': 'Afficher la clé',

@@ -58,7 +58,6 @@ export const sync = {
   'sync.key.title': '同期キー',
   'sync.key.about':
     '別のデバイスで「キーで接続」を選び、このキーを入力します。控えは安全な場所に保管してください。キーがあれば誰でも記録を閲覧でき、紛失すると復元できません。',
-  'sync.key.hidden': 'キーは非表示です',
   'sync.key.fingerprint':
     'フィンガープリントは{fingerprint}です。サーバーの管理者がキーを識別するためのもので、伝えても安全です。',
   'sync.key.show': 'キーを表示',

@@ -66,7 +66,6 @@ export const sync = {
   'sync.key.title': 'Sua chave',
   'sync.key.about':
     'No outro aparelho, escolha “Conectar com chave” e digite-a. Guarde uma cópia em local privado: quem a tiver pode ler seus registros, e uma chave perdida não pode ser recuperada.',
-  'sync.key.hidden': 'A chave está oculta',
   'sync.key.fingerprint':
     'Identificador {fingerprint}. Ele indica sua chave para quem administra o servidor e pode ser compartilhado sem risco.',
   'sync.key.show': 'Mostrar chave',

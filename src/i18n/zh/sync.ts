@@ -51,7 +51,6 @@ export const sync = {
   'sync.key.title': '你的密钥',
   'sync.key.about':
     '在另一台设备上选择“用密钥加入”并输入此密钥。请妥善保存一份：持有密钥的人都能读取你的记录，且丢失后无法找回。',
-  'sync.key.hidden': '密钥已隐藏',
   'sync.key.fingerprint': '指纹为{fingerprint}。服务器管理员可凭它识别你的密钥，可放心提供。',
   'sync.key.show': '显示密钥',
   'sync.key.hide': '隐藏密钥',
