@@ -30,7 +30,7 @@ export function activitySpanOf(
   return { start, end, categoryId: session.categoryId, sourcePlanItemId: session.sourcePlanItemId };
 }
 
-function itemSpanOf(item: PlanItem): ItemSpan {
+export function itemSpanOf(item: PlanItem): ItemSpan {
   const { start, end } = planItemSpan(item);
   return { start, end, item };
 }

@@ -1,7 +1,8 @@
-import { clockRangeOf, MINUTES_PER_DAY, splitByDay, type Zone } from '@/core/calendar';
+import { clockRangeOf, MINUTES_PER_DAY, spanOfDays, splitByDay, type Zone } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import type { Instant, Span } from '@/core/time';
+import { overlapOf, type Instant, type Span } from '@/core/time';
 import type { PlanItem } from '../rows';
+import { itemSpanOf } from './planKeeping';
 import { planItemSpan } from './planTimeline';
 import type { LivedSession, PlanAsLived } from './verdicts';
 
@@ -140,14 +141,25 @@ const recordBarsOf = (
       })),
   );
 
-/** Everything in a day's column. */
-export function columnOf(
+interface Column {
+  readonly day: Day;
+  readonly places: readonly (Block | Crowd)[];
+  readonly bars: readonly RecordBar[];
+}
+
+/** Everything in each day's column. */
+export function columnsOf(
   { items, sessions }: PlanAsLived,
-  day: Day,
+  days: readonly Day[],
   { now, zone, mostLanes }: { now: Instant; zone: Zone; mostLanes: number },
-): { places: (Block | Crowd)[]; bars: RecordBar[] } {
-  const bars = recordBarsOf(sessions, day, now, zone);
-  const recordedUntil = Math.max(0, ...bars.map(({ to }) => to));
-  const planned = items.map(({ item }) => item);
-  return { bars, places: layOutDay(planned, day, zone, mostLanes, recordedUntil) };
+): Column[] {
+  const itemSpans = items.map(({ item }) => itemSpanOf(item));
+  return days.map((day) => {
+    const span = spanOfDays(day, 1, zone);
+    const isOnDay = (other: Span): boolean => overlapOf(other, span) > 0;
+    const bars = recordBarsOf(sessions.filter(isOnDay), day, now, zone);
+    const recordedUntil = Math.max(0, ...bars.map(({ to }) => to));
+    const planned = itemSpans.filter(isOnDay).map(({ item }) => item);
+    return { day, bars, places: layOutDay(planned, day, zone, mostLanes, recordedUntil) };
+  });
 }

@@ -1,7 +1,7 @@
 import { spanOfDays } from '@/core/calendar';
 import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import type { Point } from '@/domain/dial/geometry';
-import { columnOf } from '@/domain/plan/planLayout';
+import { columnsOf } from '@/domain/plan/planLayout';
 import { tappedStart } from '@/domain/plan/planSnapping';
 import { planAsLived } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
@@ -40,7 +40,8 @@ export function itemTimeAt(app: App, grid: Grid, point: Point): ItemTime | null 
   if (!data) return null;
   const now = app.now();
   const lived = planAsLived(data, span, now);
-  const hit = columnOf(lived, day, { now, zone, mostLanes: mostLanesIn(grid) }).places.find(
+  const [column] = columnsOf(lived, [day], { now, zone, mostLanes: mostLanesIn(grid) });
+  const hit = column?.places.find(
     ({ from, to, left, width }) =>
       minute >= from && minute < to && share >= left && share < left + width,
   );

@@ -13,11 +13,11 @@ import { previewStore } from './weekFirst';
 
 const NOTHING: PlanAsLived = { items: [], sessions: [] };
 
-/** A day's items and what became of them, to the minute. Empty while the day is loading. */
-export function useDayAsLived(day: Day): PlanAsLived {
+/** Some days' items and what became of them, to the minute. Empty while they are loading. */
+export function useDaysAsLived(first: Day, count: number): PlanAsLived {
   const { zone } = useLocalClock();
   const now = useThisMinute();
-  const span = useMemo(() => spanOfDays(day, 1, zone), [day, zone]);
+  const span = useMemo(() => spanOfDays(first, count, zone), [first, count, zone]);
   const data = useDataDuring(span, (loaded) => loaded);
   const { rows } = useStore(previewStore);
   return useMemo(
@@ -29,7 +29,11 @@ export function useDayAsLived(day: Day): PlanAsLived {
 /** Undefined while the week is loading. */
 export function useIsWeekEmpty(firstDay: Day): boolean | undefined {
   const span = spanOfDays(firstDay, 7, useLocalClock().zone);
-  return useDataDuring(span, ({ plan }) => planItemsDuring(plan, span).length === 0);
+  const { rows } = useStore(previewStore);
+  return useDataDuring(
+    span,
+    (data) => planItemsDuring(withPlanRows(data, rows).plan, span).length === 0,
+  );
 }
 
 /** None while the coming weeks are loading. */

@@ -48,7 +48,8 @@ export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockPro
         >
           {look && (
             <BlockLabel
-              {...frame}
+              width={frame.width}
+              height={frame.height}
               top={0}
               name={look.name}
               label={held.item?.label}

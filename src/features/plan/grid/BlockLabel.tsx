@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { TextStyle } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { clamp } from '@/core/numbers';
@@ -63,7 +63,7 @@ function SpineLabel({ name, color, top, width, height, outline = 0 }: BlockLabel
 }
 
 /** As much of a name as its block has room for. The list is the view for large text. */
-export function BlockLabel(props: BlockLabelProps): ReactNode {
+export const BlockLabel = memo(function BlockLabel(props: BlockLabelProps): ReactNode {
   const { name, label, detail, color, top, width, height, outline = 0 } = props;
   const title = label || name;
   if (width < BLOCK_WIDTH.level) return <SpineLabel {...props} name={title} />;
@@ -90,4 +90,4 @@ export function BlockLabel(props: BlockLabelProps): ReactNode {
       {line}
     </Text>
   ));
-}
+});

@@ -9,7 +9,7 @@ import type { GridScroller } from './gridScroller';
 import { useIsDrawn } from './useIsDrawn';
 
 const HOURS = Array.from({ length: 23 }, (_, index) => index + 1);
-/** One view draws two rules, with its top and its bottom. Opening Plan costs by the view. */
+/** One view draws two rules, with opposite sides. Opening Plan costs by the view. */
 const ODD_HOURS = HOURS.filter((hour) => hour % 2 === 1);
 const LABEL_HEIGHT = 15;
 

@@ -11,7 +11,7 @@ import { CarrySurface } from '../carry/CarrySurface';
 import { HeldBlock } from '../carry/HeldBlock';
 import { moveAndTell } from '../changeAndTell';
 import type { ItemTime } from '../itemTime';
-import { DayColumn } from './DayColumn';
+import { DayColumns } from './DayColumns';
 import { DayHeadings } from './DayHeadings';
 import { EmptyPlaces } from './EmptyPlaces';
 import { EmptyWeekHint } from './EmptyWeekHint';
@@ -82,16 +82,7 @@ export const WeekGrid = memo(function WeekGrid({
         <HourRules grid={grid} scroller={scroller} />
         <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
           <EmptyPlaces grid={grid} onTap={onEdit} />
-          {grid.days.map((day, column) => (
-            <DayColumn
-              key={column}
-              day={day}
-              grid={grid}
-              carrier={carrier}
-              onTap={onEdit}
-              onZoom={onZoom}
-            />
-          ))}
+          <DayColumns grid={grid} carrier={carrier} onTap={onEdit} onZoom={onZoom} />
           <NowLine grid={grid} />
           <HeldBlock grid={grid} carrier={carrier} />
         </CarrySurface>

@@ -18,7 +18,7 @@ import { spanText } from '@/i18n/times';
 import { categoryLook } from '@/theme/categoryLook';
 import { itemTimeOf, type ItemTime } from '../itemTime';
 import { weekdayAndSpanText } from '../planWords';
-import { useDayAsLived } from '../usePlan';
+import { useDaysAsLived } from '../usePlan';
 import { ItemSummary } from './ItemSummary';
 import { outcomeWords } from './outcomeWords';
 
@@ -33,7 +33,7 @@ export function DayList({ day, onEdit }: DayListProps): ReactNode {
   const local = useLocalClock();
   const title = dayTitle(day, useToday());
   const categories = useData((data) => data.categories);
-  const { items, sessions } = useDayAsLived(day);
+  const { items, sessions } = useDaysAsLived(day, 1);
   if (items.length === 0) return null;
 
   return (

@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Day } from '@/core/days';
-import { columnOf, type Place } from '@/domain/plan/planLayout';
+import { columnsOf, type Block, type Place } from '@/domain/plan/planLayout';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { isDone } from '@/domain/plan/verdicts';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
@@ -11,7 +11,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { categoryLook } from '@/theme/categoryLook';
 import type { Carrier } from '../carry/carrier';
 import type { ItemTime } from '../itemTime';
-import { useDayAsLived } from '../usePlan';
+import { useDaysAsLived } from '../usePlan';
 import { LEAST_LABEL_HEIGHT } from './BlockLabel';
 import { CrowdBlock } from './CrowdBlock';
 import { frameOf, mostLanesIn, type Grid } from './geometry';
@@ -28,38 +28,53 @@ function hiddenOf(place: Place, { columnWidth }: Grid, offset: number): number {
   return offset < top + height - LEAST_LABEL_HEIGHT ? Math.max(0, offset - top) : 0;
 }
 
-interface DayColumnProps {
-  readonly day: Day;
+interface DayColumnsProps {
   readonly grid: Grid;
   readonly carrier: Carrier;
   readonly onTap: (itemTime: ItemTime) => void;
   readonly onZoom: (day: Day) => void;
 }
 
-export const DayColumn = memo(function DayColumn({
-  day,
+export const DayColumns = memo(function DayColumns({
   grid,
   carrier,
   onTap,
   onZoom,
-}: DayColumnProps): ReactNode {
+}: DayColumnsProps): ReactNode {
   const { tw } = useTheme();
+  const { days, columnWidth } = grid;
   const local = useLocalClock();
   const now = useThisMinute();
   const categories = useData((data) => data.categories);
-  const lived = useDayAsLived(day);
+  const lived = useDaysAsLived(days[0] as Day, days.length);
   const liftedId = useStore(carrier.held, (held) => held?.item?.id);
   const offset = useStore(carrier.scroller.rest);
-  const isDrawn = useIsDrawn(carrier.scroller, day);
-  const { bars, places } = useMemo(
-    () => columnOf(lived, day, { now, zone: local.zone, mostLanes: mostLanesIn(grid) }),
-    [lived, day, now, local.zone, grid],
+  const isDrawn = useIsDrawn(carrier.scroller, days[0]);
+  const columns = useMemo(
+    () => columnsOf(lived, grid.days, { now, zone: local.zone, mostLanes: mostLanesIn(grid) }),
+    [lived, now, local.zone, grid],
   );
-  const started = lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : []));
-  const { columnWidth } = grid;
+  const started = new Set(
+    lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : [])),
+  );
 
-  return (
-    <View pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
+  const blockFor = (block: Block): ReactNode => (
+    <PlanBlock
+      key={keyOf(block)}
+      {...block}
+      look={categoryLook(categories, block.item.categoryId)}
+      columnWidth={columnWidth}
+      local={local}
+      isPast={planItemSpan(block.item).end <= now}
+      isStarted={started.has(block.item)}
+      isLifted={block.item.id === liftedId}
+      hidden={hiddenOf(block, grid, offset)}
+      onTap={onTap}
+    />
+  );
+
+  return columns.map(({ day, bars, places }, column) => (
+    <View key={column} pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
       {bars.map(
         (bar, index) =>
           isDrawn(bar) && (
@@ -75,18 +90,7 @@ export const DayColumn = memo(function DayColumn({
         .filter(isDrawn)
         .map((place) =>
           'item' in place ? (
-            <PlanBlock
-              key={keyOf(place)}
-              {...place}
-              look={categoryLook(categories, place.item.categoryId)}
-              columnWidth={columnWidth}
-              local={local}
-              isPast={planItemSpan(place.item).end <= now}
-              isStarted={started.includes(place.item)}
-              isLifted={place.item.id === liftedId}
-              hidden={hiddenOf(place, grid, offset)}
-              onTap={onTap}
-            />
+            blockFor(place)
           ) : (
             <CrowdBlock
               key={keyOf(place)}
@@ -98,5 +102,5 @@ export const DayColumn = memo(function DayColumn({
           ),
         )}
     </View>
-  );
+  ));
 });
