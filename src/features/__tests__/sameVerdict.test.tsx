@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { isHiddenFromAccessibility, screen, within } from 'expo-router/testing-library';
 import fc from 'fast-check';
 import { Dimensions } from 'react-native';
 import { toIso } from '@/core/time';
@@ -42,7 +42,13 @@ test.each(fc.sample(busyMorning, { numRuns: 6, seed: 17 }))(
       expect(screen.getByLabelText(`${verdict} ${countOf(verdict)}`)).toBeTruthy();
 
     await goToTab('Dial');
-    const outlines = screen.queryAllByTestId('plan-outline', { includeHiddenElements: true });
+    const shown = screen.root.find(
+      (view) =>
+        view.props.role === 'main' && view.type === 'View' && !isHiddenFromAccessibility(view),
+    );
+    const outlines = within(shown).queryAllByTestId('plan-outline', {
+      includeHiddenElements: true,
+    });
     expect(outlines).toHaveLength(countOf(undefined));
   },
 );
