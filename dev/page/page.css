@@ -18,6 +18,11 @@
   touch-action: pan-y !important;
 }
 
+/* On a phone a swipe ends the press that it began with, so the row is not dimmed. */
+button:has(> [aria-hidden] > [style*='translateX']) {
+  opacity: 1 !important;
+}
+
 /* The next row would cover a row's edge, so its focus ring goes inside. */
 [style*='touch-action'] button {
   outline-offset: -3px;

@@ -226,6 +226,13 @@ test('scrolling on past a row that an edit made shorter mounts few rows', async 
   }
 });
 
+test('a window that grows is filled with rows', async ({ app }) => {
+  await app.resize({ width: 1024, height: 320 });
+  await openHistory(app, hourlyRecords(60));
+  await app.resize({ width: 1024, height: 1366 });
+  await expect(app.button(/Hour 11$/)).toBeInViewport();
+});
+
 test('the Tab key walks through a long list in order, and out at either end', async ({
   app,
   page,

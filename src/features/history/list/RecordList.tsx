@@ -49,7 +49,8 @@ export const RecordList = memo(function RecordList({
   const covered = useDockHeight();
   const { height } = useWindowDimensions();
   // Each change works the lines out again, so there are only as many as scrolling has called for.
-  const [count, setCount] = useState(height / SHORTEST_LINE);
+  const [calledFor, setCalledFor] = useState(0);
+  const count = Math.max(height / SHORTEST_LINE, calledFor);
   const [screens, setScreens] = useState(SCREENS_MOUNTED.atFirst);
   const lines = useMemo(
     () => historyLines({ log, found, zone }, count, { first: firstDay, last: lastDay }),
@@ -71,7 +72,7 @@ export const RecordList = memo(function RecordList({
   /** `onEndReached` would wait until the lines had run out, and a fling would show a blank. */
   function stayAhead({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
     const reach = contentOffset.y + SCREENS_MOUNTED.scrolling * layoutMeasurement.height;
-    if (reach / SHORTEST_LINE > count) setCount((2 * reach) / SHORTEST_LINE);
+    if (reach / SHORTEST_LINE > count) setCalledFor((2 * reach) / SHORTEST_LINE);
     setScreens(SCREENS_MOUNTED.scrolling);
   }
 
