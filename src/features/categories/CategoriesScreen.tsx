@@ -7,6 +7,7 @@ import { Text } from '@/components/text/Text';
 import { categoriesOfSlot } from '@/domain/categories/category';
 import { SLOTS } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
+import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
 import { ArchivedGroup } from './ArchivedGroup';
 import { CategorySheet, type CategoryTarget } from './CategorySheet';
@@ -25,10 +26,12 @@ export function CategoriesScreen(): ReactNode {
     linkedSlot && !hasCandidates ? { slot: linkedSlot } : null,
   );
   const slots = new Set(firstSlot ? [firstSlot, ...SLOTS] : SLOTS);
+  // So that the last row can be scrolled clear of the toast that archiving brings.
+  const underToast = useDockHeight({ hasPill: false });
 
   return (
     <Screen title={t('common.categories')} actions={<CloseButton />}>
-      <ScrollBody>
+      <ScrollBody covered={underToast}>
         <Text variant="small">{t('categories.intro')}</Text>
         {[...slots].map((slot) => (
           <SlotGroup key={slot} slot={slot} onEdit={setTarget} />
