@@ -51,6 +51,10 @@ const manyCategories = [
   ...[...'ABCDEFGH'].map((letter) => aCategory(`Client ${letter}`, 1, { isActiveInSlot: false })),
 ];
 
+/** A plan item in the grid, or in the list that large text gets. */
+const itemAt = (weekday: string, time: string) =>
+  new RegExp(`${weekday} ${time}|${time}–[\\d:]+, ${weekday}`);
+
 const running = withTimer('09:15', '10:30');
 const forgotten = { path: '/timer', rows: running, time: '2027-01-09T21:55Z' };
 /** Switched after 45 of its 75 minutes, so that the first timer can be resumed. */
@@ -194,7 +198,11 @@ export const SCENES: Record<string, Scene> = {
   'Plan as a grid': { path: '/plan', shows: 'Start now' },
   'Plan of one day': { path: '/plan', steps: [/^Show only Tue/], shows: '1 h' },
   'Plan as a list': { path: '/plan', steps: ['Show as a list'], shows: /15:00–16:30/ },
-  'plan item sheet': { path: '/plan', steps: [/Thursday 10:10/], shows: 'Edit plan item' },
+  'plan item sheet': {
+    path: '/plan',
+    steps: [itemAt('Thursday', '10:10')],
+    shows: 'Edit plan item',
+  },
   'Plan with targets and a series that ends': { ...term, shows: 'Carry on' },
   'sheet of series to carry on': {
     ...term,
@@ -203,10 +211,14 @@ export const SCENES: Record<string, Scene> = {
     shows: /^Choose the ones/,
   },
   'Plan as lived, as a list': { ...term, steps: ['Show as a list'], shows: 'Skipped' },
-  'sheet of a repeating item': { ...term, steps: [/Friday 09:00/], shows: 'Plan it that way' },
+  'sheet of a repeating item': {
+    ...term,
+    steps: [itemAt('Friday', '09:00')],
+    shows: 'Plan it that way',
+  },
   'dialog asking which of a series': {
     ...term,
-    steps: [/Friday 09:00/, 'Delete'],
+    steps: [itemAt('Friday', '09:00'), 'Delete'],
     shows: 'This and following',
   },
   'Dial after a journey': {
