@@ -1,8 +1,10 @@
 import { groupsOf } from '@/core/groups';
+import { wasOvertaken } from '@/domain/merge/settleTimers';
 import { isInSeries, type SeriesItem } from '@/domain/plan/seriesIndex';
+import type { Row } from '@/domain/rows';
 import type { UserData } from '@/domain/userData';
 
-type Over = 'timer' | 'ring' | 'name' | 'plan';
+type Over = 'timer' | 'ring' | 'name' | 'plan' | 'record';
 
 const likenessOf = ({ start, durationMin, categoryId, label, series }: SeriesItem) =>
   [start.slice(11), durationMin, categoryId, label, series.weekdays].join();
@@ -22,11 +24,19 @@ export class Clashes {
     this.add('plan', plan.all, ({ categoryId, start, durationMin, label }) =>
       [categories.byId.get(categoryId)?.id ?? categoryId, start, durationMin, label].join(),
     );
+    this.add('record', sessions.finished.all, ({ categoryId, actualStart, actualEnd, note }) =>
+      [categories.byId.get(categoryId)?.id ?? categoryId, actualStart, actualEnd, note].join(),
+    );
     for (const items of groupsOf(plan.all.filter(isInSeries), ({ series }) => series.id)) {
       if (new Set(items.map(likenessOf)).size > 1) this.mixedSeries.add(items[0].series.id);
       for (const { id, series } of items)
         if (series.isCarriedOn && this.mixedSeries.has(series.id)) this.outOfStep.add(id);
     }
+  }
+
+  /** A launch that finds two timers ends one before anything shows. */
+  noteLaunch({ sessions }: UserData, rows: readonly Row[]) {
+    this.add('timer', [...sessions.timers.all, ...rows.filter(wasOvertaken)], () => '');
   }
 
   /** The ids of the row's rivals, and of theirs in turn. */

@@ -65,6 +65,7 @@ export class Phone {
 
   private watchScreen() {
     const { app, data } = this.device;
+    this.diary.clashes.noteLaunch(data(), [...app.archive.pendingRows()]);
     app.data.subscribe(() => {
       this.diary.noteFinishes(data().sessions.finished.all);
       this.diary.clashes.note(data());
