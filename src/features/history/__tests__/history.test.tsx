@@ -119,11 +119,15 @@ test('saving keeps what sync changed meanwhile, and a double tap saves once', as
   expect(screen.queryByText('Budget')).toBeNull();
 });
 
-const touch = (element) => fireEvent(element, 'startShouldSetResponderCapture');
+const SWIPE_Y = 200;
+
+const touch = (element, pageY = SWIPE_Y) =>
+  fireEvent(element, 'startShouldSetResponderCapture', { nativeEvent: { pageY } });
 
 const swipe = () =>
   act(async () => {
     fireGestureHandler(getByGestureTestId('history-swipe'), [
+      { state: State.BEGAN, absoluteY: SWIPE_Y },
       { state: State.ACTIVE, translationX: -20 },
       { state: State.END, translationX: -150 },
     ]);
@@ -136,6 +140,14 @@ test('a swipe on a heading leaves the row that was touched before', async () => 
   touch(screen.getByText('Today'));
   await swipe();
   expect(data().sessions.finished.all).toHaveLength(1);
+});
+
+test('a swipe that a busy phone reports after the next touch leaves that touch’s row', async () => {
+  await renderApp('/history', { rows: [work, study, record, aRecord(study, '07:00', '08:00')] });
+  touch(screen.getByRole('button', { name: /^Work/ }));
+  touch(screen.getByRole('button', { name: /^Study/ }), SWIPE_Y + 70);
+  await swipe();
+  expect(screen.getByRole('button', { name: /^Study/ })).toBeVisible();
 });
 
 test('a swipe deletes, and so does a screen reader’s action', async () => {

@@ -9,6 +9,8 @@ const SWIPE = { slop: 12, deletes: 110, flick: 800 };
 const SETTLE_MS = 160;
 
 interface TouchedRow {
+  /** Where the finger came down. */
+  readonly pageY: number;
   /** Called with how far the row is pulled aside, and with null once it is back in place. */
   readonly onPull: (translateX: Animated.Value | null) => void;
   readonly onDelete: () => void;
@@ -28,6 +30,7 @@ function settle(translateX: Animated.Value, toValue: number, then: () => void): 
 
 function createSwipe(): { gesture: PanGesture; noteTouch: NoteTouch } {
   let touched: TouchedRow | undefined;
+  let beganAtY = 0;
   let pulled: (TouchedRow & { translateX: Animated.Value }) | undefined;
 
   const gesture = Gesture.Pan()
@@ -36,8 +39,11 @@ function createSwipe(): { gesture: PanGesture; noteTouch: NoteTouch } {
     .activeOffsetX(-SWIPE.slop)
     .failOffsetY([-SWIPE.slop, SWIPE.slop])
     .maxPointers(1)
+    .onBegin(({ absoluteY }) => (beganAtY = absoluteY))
     .onStart(() => {
-      pulled = touched && { ...touched, translateX: new Animated.Value(0) };
+      // A busy phone reports all waiting touches first, so the last may be a later one elsewhere.
+      const row = touched && Math.abs(touched.pageY - beganAtY) < SWIPE.slop ? touched : undefined;
+      pulled = row && { ...row, translateX: new Animated.Value(0) };
       pulled?.onPull(pulled.translateX);
     })
     .onUpdate(({ translationX }) => pulled?.translateX.setValue(Math.min(0, translationX)))

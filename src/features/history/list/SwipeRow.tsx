@@ -27,7 +27,9 @@ export function SwipeRow({ label, onPress, onDelete, style, children }: SwipeRow
       aria-label={label}
       accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
-      onStartShouldSetResponderCapture={() => !translateX && noteTouch({ onPull, onDelete })}
+      onStartShouldSetResponderCapture={({ nativeEvent: { pageY } }) =>
+        !translateX && noteTouch({ pageY, onPull, onDelete })
+      }
       onPress={() => !translateX && onPress()}
       style={[style, layout]}
     >
