@@ -1,28 +1,28 @@
 import { useState, type ReactNode } from 'react';
 import type { RunningSession } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
+import { useData } from '@/hooks/useData';
 import { runningSession } from '@/state/actions/timerActions';
-import { WhileRunning } from './WhileRunning';
 
 export interface SessionSheetProps {
   readonly session: RunningSession;
   readonly onClose: () => void;
 }
 
-/** A sheet about the running session. It closes if sync replaces the session under it. */
+/** A sheet about the running session. It closes for good if sync ends or replaces the session. */
 export function useSessionSheet(draw: (props: SessionSheetProps) => ReactNode): {
   open: () => void;
   sheet: ReactNode;
 } {
   const app = useApp();
   const [openForId, setOpenForId] = useState<string>();
+  const session = useData(({ sessions: { running } }) =>
+    running?.id === openForId ? running : null,
+  );
   const onClose = (): void => setOpenForId(undefined);
+  if (openForId !== undefined && !session) onClose();
   return {
     open: () => setOpenForId(runningSession(app)?.id),
-    sheet: openForId !== undefined && (
-      <WhileRunning>
-        {(session) => session.id === openForId && draw({ session, onClose })}
-      </WhileRunning>
-    ),
+    sheet: session && draw({ session, onClose }),
   };
 }
