@@ -187,6 +187,25 @@ test('Extend always adds 15, and from 15 m over “15 m from now” is offered t
   await expect(app.text('15 m left')).toBeVisible();
 });
 
+test('a session opens at the top, though the last one was scrolled to its end', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { rows: [work, aRunningSession(work, '09:50', '10:20')] });
+  await app.resize({ width: 320, height: 568 });
+  await atRest(page);
+  const note = app.button('Add a note');
+  const place = await note.boundingBox();
+  await app.button('Discard').evaluate((button) => button.scrollIntoView());
+  expect((await note.boundingBox()).y).toBeLessThan(place.y);
+
+  await app.button('Stop').click();
+  await app.button('Start Deep work').click();
+  await app.button('Start').click();
+  await atRest(page);
+  expect(await note.boundingBox()).toEqual(place);
+});
+
 test('the last minute counts down in seconds', async ({ app, page }) => {
   await app.open('/', { rows: [work, aRunningSession(work, '09:36', '10:01')] });
   await expect(app.text('1 m left')).toBeVisible();

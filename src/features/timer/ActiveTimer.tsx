@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/frame/Screen';
-import { ScrollBody } from '@/components/frame/ScrollBody';
 import { ShiftOffer } from '@/components/offers/ShiftOffer';
 import { useNoticesHeight } from '@/hooks/notices/useNoticesHeight';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,6 +10,7 @@ import { ActivityPill } from './ActivityPill';
 import { TimerFace } from './face/TimerFace';
 import { PlanFacts } from './PlanFacts';
 import { TimerBackdrop } from './TimerBackdrop';
+import { TimerBody } from './TimerBody';
 import { TimerControls } from './TimerControls';
 import { TimerIntrusion } from './TimerIntrusion';
 import { timerLayout, USUAL_CONTROLS_HEIGHT } from './timerLayout';
@@ -35,7 +35,7 @@ export function ActiveTimer({ actions, covered }: ActiveTimerProps): ReactNode {
 
   return (
     <Screen title={t('timer.title')} actions={actions} backdrop={<TimerBackdrop />}>
-      <ScrollBody covered={covered}>
+      <TimerBody covered={covered}>
         <View
           style={tw.style('items-center justify-center', !layout.isNoteBelow && 'flex-row gap-3')}
         >
@@ -54,7 +54,7 @@ export function ActiveTimer({ actions, covered }: ActiveTimerProps): ReactNode {
           <TimerControls onHeight={setControlsHeight} />
           {layout.areFactsLast && facts}
         </View>
-      </ScrollBody>
+      </TimerBody>
     </Screen>
   );
 }
