@@ -29,6 +29,14 @@ export const draftOf = ({ categoryId, start, durationMin, label }: PlanItem): Pl
   ...(label && { label }),
 });
 
+/** The fields in which the draft differs from the item. */
+export const changesTo = (item: PlanItem, draft: PlanDraft): Partial<PlanDraft> => ({
+  ...(draft.categoryId !== item.categoryId && { categoryId: draft.categoryId }),
+  ...(draft.start !== fromIso(item.start) && { start: draft.start }),
+  ...(draft.durationMin !== item.durationMin && { durationMin: draft.durationMin }),
+  ...((draft.label ?? '') !== (item.label ?? '') && { label: draft.label }),
+});
+
 /** Its start before any delay pushed it later. */
 export const usualStartOf = (item: PlanItem): Instant => fromIso(item.usualStart ?? item.start);
 

@@ -4,7 +4,14 @@ import { groupsOf } from '@/core/groups';
 import type { Instant } from '@/core/time';
 import type { PlaceInSeries, PlanItem, Row } from '../rows';
 import { tombstoneOf } from '../stamps';
-import { draftOf, editedPlanItem, usualTimeOf, type PlanDraft, type Planning } from './planItem';
+import {
+  changesTo,
+  draftOf,
+  editedPlanItem,
+  usualTimeOf,
+  type PlanDraft,
+  type Planning,
+} from './planItem';
 import { planItemSpan } from './planTimeline';
 import { carriedOn, followingItems, inWeekOrder, itemsAfter, type Repeat } from './series';
 import { bySeriesDay, type SeriesItem } from './seriesIndex';
@@ -44,11 +51,7 @@ function sameChange(
   const before = draftOf(item);
   const { minute } = wallTimeOf(draft.start, zone);
   const isRetimed = minute !== wallTimeOf(before.start, zone).minute;
-  const changes = {
-    ...(draft.categoryId !== before.categoryId && { categoryId: draft.categoryId }),
-    ...(draft.durationMin !== before.durationMin && { durationMin: draft.durationMin }),
-    ...((draft.label ?? '') !== (before.label ?? '') && { label: draft.label }),
-  };
+  const changes = changesTo(item, { ...draft, start: before.start });
   return (other, newDay) => {
     const changed = { ...draftOf(other), ...changes };
     if (!isRetimed && !newDay) return changed;

@@ -1,5 +1,5 @@
 import { fromIso, type Instant } from '@/core/time';
-import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
+import { changesTo, draftOf, type PlanDraft } from '@/domain/plan/planItem';
 import type { Repeat } from '@/domain/plan/series';
 import { isInSeries } from '@/domain/plan/seriesIndex';
 import type { SeriesChange } from '@/domain/plan/seriesPreview';
@@ -38,17 +38,21 @@ export function saveAndTell(app: App, draft: PlanDraft, id?: string): void {
   if (id) offerUndo(t('plan.changed'), undo);
 }
 
-const changeFollowing = (
+function changeFollowing(
   app: LoadedApp,
   draft: PlanDraft,
   change: Partial<Repeat> & { readonly id: string },
   text: string,
-): Promise<void> =>
-  weekFirst(app, draft, { ...change, kind: 'changeSeries' }, () => {
-    const opened = currentItem(app, change.id);
-    const { undo } = changeSeries(app, draft, change);
-    offerUndo(currentItem(app, change.id) === opened ? t('series.changedComing') : text, undo);
+): Promise<void> {
+  const shown = currentItem(app, change.id);
+  return weekFirst(app, draft, { ...change, kind: 'changeSeries' }, () => {
+    // A pull during the frame may have changed a field that the draft leaves alone.
+    const item = currentItem(app, change.id);
+    const latest = shown && item ? { ...draftOf(item), ...changesTo(shown, draft) } : draft;
+    const { undo } = changeSeries(app, latest, change);
+    offerUndo(currentItem(app, change.id) === item ? t('series.changedComing') : text, undo);
   });
+}
 
 export async function repeatAndTell(
   app: App,
