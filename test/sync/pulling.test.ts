@@ -120,6 +120,22 @@ describe('years of records that were pushed in no order', () => {
     expect([rowsOn(device).length, home.takeCalls('pull').length]).toEqual([count + 1, 6]);
   });
 
+  test('all arrive, and an edit is kept, if sync is turned off between two pages', async () => {
+    const device = await awaiting(shuffled);
+    let pageCount = 0;
+    home.connect(device, (call) => ++pageCount <= 2 && call.reply());
+    void device.app.sync.syncNow();
+    await aMoment();
+    commit(device.app, [{ ...device.app.archive.get(work), name: 'Office' }]);
+    await done(device.app.sync.turnOff());
+
+    home.connect(device, ONLINE);
+    await done(device.app.sync.turnOn());
+    await syncInTurn(device);
+    expect(rowsOn(device)).toHaveLength(count + 1);
+    expect(home.rowsOnServer(device).find(({ id }) => id === work.id).name).toBe('Office');
+  });
+
   test('all arrive after a kill between two pages', async () => {
     const device = await awaiting(shuffled);
     let pageCount = 0;

@@ -39,7 +39,7 @@ async function aTerm(rows = []) {
   return { device, app, data, made, monday, change, ending };
 }
 
-test('a series whose items have other ids is moved and carried on without doubling', async () => {
+test('a series whose items have other ids is moved, carried on and deleted as one', async () => {
   const { data } = await aTerm();
   const rows = data().plan.all.map((item) => ({ ...item, id: aPlanItem(study, '09:00', 30).id }));
   const device = await testDevice({ rows: [study, ...rows] });
@@ -47,6 +47,8 @@ test('a series whose items have other ids is moved and carried on without doubli
   changeSeries(device.app, moved, { id: rows[0].id, weekdays: [0, 1, 2] });
   carryOnSeries(device.app, device.data().plan.all.at(-1));
   expect(timetable(device)).toEqual(weeks(26, 'Mon 10:00', 'Tue 10:00', 'Wed 10:00'));
+  deleteWithFollowing(device.app, rows[0].id);
+  expect(timetable(device)).toEqual([]);
 });
 
 test.each([

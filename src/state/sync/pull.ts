@@ -1,8 +1,7 @@
 import { SECOND } from '@/core/time';
 import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
-import type { CheckedRows } from '@/domain/checkRows';
-import { checkRows } from '@/domain/checkRows';
+import { checkRows, type CheckedRows } from '@/domain/checkRows';
 import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
 import { mergeRows } from '../mergeRows';
 import { runSteps } from '../runSteps';
