@@ -94,6 +94,8 @@ const placeInSeries = {
   weekdays: z.array(z.int().check(z.gte(0), z.lte(6))),
   /** Added after the series' end, where a change made on another device may have missed it. */
   isCarriedOn: z.optional(z.boolean()),
+  /** When each part of the item that it copies had last changed. It missed no change before that. */
+  copiedStamps: z.optional(z.record(z.string(), z.int())),
   /** The user ended the series here, so the plan does not offer to carry it on. */
   isEnded: z.optional(z.boolean()),
 };

@@ -37,9 +37,9 @@ export function storeRows(app: App, rows: readonly Row[], flags: { isPending: bo
   app.data.setState((data) => data.changed(replaced, rows));
 }
 
-function changesOf(app: App, rows: readonly Row[], cause: Cause): Change[] {
+function changesOf(app: App, rows: readonly Row[], cause: Cause, now = app.now()): Change[] {
   if (rows.length === 0) return [];
-  const occasion = { cause, now: app.now(), rev: newRev(app) };
+  const occasion = { cause, now, rev: newRev(app) };
   return rows.flatMap((row) => {
     const before = versionBefore(row, app.archive.get(row));
     const after = stampChange(before, row, occasion);
@@ -105,8 +105,16 @@ export function undoChanges(app: App, changes: readonly Change[], cause?: Cause)
   return reversals.every(({ isWhole }) => isWhole);
 }
 
-export function commitWithUndo(app: App, rows: readonly Row[], cause: Cause = 'hand'): Undo {
-  const changes = changesOf(app, rows, cause);
+function storeWithUndo(app: App, changes: readonly Change[]): Undo {
   storeChanges(app, changes);
   return () => undoChanges(app, changes);
+}
+
+export const commitWithUndo = (app: App, rows: readonly Row[], cause: Cause = 'hand'): Undo =>
+  storeWithUndo(app, changesOf(app, rows, cause));
+
+/** Stamps each row apart. One stamp on two items of a series would read as "this and following". */
+export function commitAsSingleEdits(app: App, rows: readonly Row[]): Undo {
+  const changes = rows.flatMap((row, index) => changesOf(app, [row], 'hand', app.now() + index));
+  return storeWithUndo(app, changes);
 }

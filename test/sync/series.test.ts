@@ -1,7 +1,7 @@
 import { DAY, fromIso, HOUR } from '@/core/time';
 import { endingSeries } from '@/domain/plan/endingSeries';
 import { draftOf } from '@/domain/plan/planItem';
-import { deletePlanItem, savePlanItem } from '@/state/actions/planActions';
+import { deletePlanItem, repeatPlanItem, savePlanItem } from '@/state/actions/planActions';
 import {
   carryOnSeries,
   changeSeries,
@@ -24,7 +24,7 @@ const seriesOn = (device) => new Set(planOn(device).map(({ series }) => series.i
 
 function changeFrom(device, week, { later = 0, ...fields }) {
   const item = monday(device, week);
-  changeSeries(
+  return changeSeries(
     device.app,
     { ...draftOf(item), start: fromIso(item.start) + later, ...fields },
     { id: item.id },
@@ -148,6 +148,16 @@ describe.each(['A', 'B'] as const)('with %s back first, a series', (first) => {
       expect(planOn(b).slice(28)).toMatchObject(weeks(24, { label: 'Algebra' }));
     });
 
+    test('takes the new weeks back with Undo', async () => {
+      const { a, b, meet } = await shared();
+      const { undo } = changeFrom(a, 6, { later: DAY + HOUR });
+      carryOn(b);
+      await meet();
+      undo();
+      await meet();
+      expect(timetable(b)).toEqual(weeks(26, ...AT_NINE));
+    });
+
     test('leaves the new weeks that have passed', async () => {
       const { a, b, meet } = await shared();
       changeFrom(a, 6, { later: DAY + HOUR });
@@ -168,6 +178,36 @@ describe.each(['A', 'B'] as const)('with %s back first, a series', (first) => {
     carryOn(a);
     await meet();
     expect(timetable(a, 'HH').slice(26)).toEqual(weeks(26, '11'));
+  });
+
+  test('carried on at a new time keeps it when the week that set it is deleted', async () => {
+    const { a, meet } = await shared();
+    changeFrom(a, 6, { later: HOUR });
+    changeFrom(a, 14, { later: HOUR });
+    carryOn(a);
+    for (const { id } of planOn(a).slice(26, 28)) deletePlanItem(a.app, id);
+    await meet();
+    expect(timetable(a, 'HH').slice(26)).toEqual(weeks(24, '11'));
+  });
+
+  test('given a new label and end after its last time keeps that label', async () => {
+    const { a, b, meet } = await shared();
+    changeFrom(a, 1, { label: 'Algebra I' });
+    for (const device of [a, b]) device.setTime('2027-04-16T10:00Z');
+    const last = planOn(a).at(-1);
+    const draft = { ...draftOf(last), label: 'Algebra II' };
+    changeSeries(a.app, draft, { id: last.id, until: '2027-05-02' });
+    await meet();
+    expect(planOn(a).slice(28)).toMatchObject(weeks(4, { label: 'Algebra II' }));
+  });
+
+  test.each([14, 16])('does not pass on what was repeated over its week %i alone', async (week) => {
+    const { a, meet } = await shared();
+    carryOn(a);
+    const friday = { ...lecture, start: fromIso(monday(a, week).start) + 4 * DAY, label: 'Exam' };
+    repeatPlanItem(appAt(a, '10:02'), friday, { weekdays: [0, 2] });
+    await meet();
+    expect(planOn(a).filter(({ label }) => label)).toHaveLength(3);
   });
 
   test('carried on by both, days apart, goes on once', async () => {

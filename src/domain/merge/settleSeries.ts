@@ -51,6 +51,11 @@ const TRAITS: readonly Trait[] = [
 /** What the app passes on, here or after a journey, is stamped before this. */
 const EARLIEST_CHOICE = fromIso(EARLIEST_STAMP);
 
+/** Not if it was copied from a later choice, even one whose own item has since been deleted. */
+const mayHaveMissed = ({ series }: SeriesItem, changed: SeriesItem, part: string): boolean =>
+  Boolean(series.isCarriedOn) &&
+  stampOf(stampsOf(changed), part) > (series.copiedStamps?.[part] ?? NEVER);
+
 function caughtUp(
   items: readonly SeriesItem[],
   { part, valueOf, copy }: Trait,
@@ -68,7 +73,7 @@ function caughtUp(
         valuesSince.clear();
       }
       lastChoice = { value, at };
-    } else if (item.series.isCarriedOn && lastChanged && !valuesSince.has(value)) {
+    } else if (lastChanged && !valuesSince.has(value) && mayHaveMissed(item, lastChanged, part)) {
       const changed = copy(lastChanged, item, zone);
       return [item, changed].some(({ start }) => fromIso(start) < now) ? item : changed;
     }

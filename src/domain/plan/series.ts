@@ -8,7 +8,8 @@ import { addDays, addMonths, daysBetween, daysFrom, weekdayIndex, type Day } fro
 import { remembering } from '@/core/remembering';
 import { DAY, type Instant } from '@/core/time';
 import { derivedId, idOnDay } from '../derivedId';
-import type { PlanItem } from '../rows';
+import type { PlaceInSeries, PlanItem } from '../rows';
+import { stampsOf } from '../stamps';
 import type { SpanData } from '../userData';
 import { duplicatesDuring } from './planCopies';
 import {
@@ -114,6 +115,14 @@ export function startedSeries(
   return [first, ...itemsAfter(first, { ...repeat, weekdays }, planning)];
 }
 
+/** A copy of a copy has seen the changes that either has. */
+function stampsCopiedFrom(item: SeriesItem): Pick<PlaceInSeries, 'copiedStamps'> {
+  const copiedStamps = { ...item.series.copiedStamps };
+  for (const [part, at] of stampsOf(item).parts)
+    copiedStamps[part] = Math.max(at, copiedStamps[part] ?? at);
+  return Object.keys(copiedStamps).length > 0 ? { copiedStamps } : {};
+}
+
 /** The items that continue a series like `items`, which are its last ones in order. */
 export function carriedOn(
   items: readonly SeriesItem[],
@@ -133,7 +142,8 @@ export function carriedOn(
   const model = { ...usual, series: { ...series, day: after } };
   const repeat = { weekdays: series.weekdays, until };
   const added = itemsAfter(model, repeat, { ...planning, zone: zoneOf(model) });
-  return added.map((item) => ({ ...item, series: { ...item.series, isCarriedOn: true } }));
+  const origin = { isCarriedOn: true, ...stampsCopiedFrom(usual) };
+  return added.map((item) => ({ ...item, series: { ...item.series, ...origin } }));
 }
 
 /** Far enough back to hold the last few times of a series that has had a break. */

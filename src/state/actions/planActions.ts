@@ -18,7 +18,7 @@ import type { PlanItem, Row } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
 import { zoneOf, type App } from '../app';
-import { commitWithUndo, type Undo } from '../commit';
+import { commitAsSingleEdits, commitWithUndo, type Undo } from '../commit';
 import type { LoadedApp } from '../loadData';
 
 /** How many items a change is about, and one way to take all of it back. */
@@ -72,7 +72,7 @@ export function repeatPlanItem(
     const stored = currentItem(app, repeat.id);
     return !stored || changedParts(stored, repeat).length > 0;
   });
-  return { ...changePlan(app, [item, ...repeats]), count: repeats.length };
+  return { count: repeats.length, undo: commitAsSingleEdits(app, [item, ...repeats]) };
 }
 
 export function movePlanItem(app: App, id: string, start: Instant): Undo | undefined {
