@@ -60,6 +60,12 @@ export function catalogOf(stored: readonly Category[]): Catalog {
 /** One id for all the categories that were merged into each other. */
 export const canonicalId = ({ byId }: Catalog, id: string): string => byId.get(id)?.id ?? id;
 
+/** Every id whose `canonicalId` is one of these. */
+export const withMergedIds = (catalog: Catalog, ids: readonly string[]): string[] =>
+  [...new Set([...ids, ...catalog.byId.keys()])].filter((id) =>
+    ids.includes(canonicalId(catalog, id)),
+  );
+
 /** The category to offer first: the outermost ring's, or else any that is in use. */
 export const usualCategory = ({ active, all }: Catalog): Category | undefined =>
   Object.values(active)[0] ?? all.find(({ archived }) => !archived);

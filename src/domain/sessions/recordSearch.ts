@@ -1,6 +1,6 @@
 import { folded } from '@/core/folded';
 import { rememberingWeakly } from '@/core/remembering';
-import type { Catalog } from '../categories/catalog';
+import { withMergedIds, type Catalog } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
 import type { Timeline } from '../timeline';
 
@@ -20,15 +20,14 @@ const noteHas = (record: FinishedSession, word: string): boolean =>
 export function searchRecords(
   finished: Timeline<FinishedSession>,
   { text, categoryId }: RecordSearch,
-  { byId }: Catalog,
+  catalog: Catalog,
 ): Timeline<FinishedSession> {
+  const { byId } = catalog;
   const words = folded(text).split(/\s+/).filter(Boolean);
   const category = categoryId && byId.get(categoryId);
-  // Merged categories share one row. Comparing with their few ids is quicker than a look-up.
-  const ids = [...byId.keys()].filter((id) => byId.get(id) === category);
-  const ofCategory = category
-    ? finished.filtered((each) => ids.includes(each.categoryId))
-    : finished;
+  // Comparing with a few ids is quicker than a look-up for each record.
+  const ids = category && withMergedIds(catalog, [category.id]);
+  const ofCategory = ids ? finished.filtered((each) => ids.includes(each.categoryId)) : finished;
   if (words.length === 0) return ofCategory;
 
   const names = new Map([...byId].map(([id, { name }]) => [id, folded(name)]));

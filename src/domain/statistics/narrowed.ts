@@ -1,19 +1,10 @@
-import { canonicalId, type Catalog } from '../categories/catalog';
+import { canonicalId, withMergedIds } from '../categories/catalog';
 import type { SpanLookup } from '../timeline';
 import type { SpanData } from '../userData';
 
-function withMerged({ byId }: Catalog, ids: readonly string[]): ReadonlySet<string> {
-  const all = new Set(ids);
-  for (const [id, survivor] of byId) {
-    if (ids.includes(survivor.id)) all.add(id);
-    else all.delete(id);
-  }
-  return all;
-}
-
 function narrowed(data: SpanData, ids: readonly string[], keepsThem: boolean): SpanData {
   const { categories, sessions, plan } = data;
-  const named = withMerged(categories, ids);
+  const named = new Set(withMergedIds(categories, ids));
   const isKept = ({ categoryId }: { categoryId: string }): boolean =>
     named.has(categoryId) === keepsThem;
   const kept = <Item extends { categoryId: string }>(
