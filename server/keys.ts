@@ -2,27 +2,12 @@
 import type { Pool } from 'pg';
 import { FINGERPRINT_LENGTH, fingerprintOf } from '../src/domain/sync/protocol';
 import { causeOf } from './causeOf';
-import { openDatabase } from './database';
 import { MB, type Quota } from './limits';
-import { eraseCopy } from './postgresStore';
+import { openDatabase } from './postgres/database';
+import { eraseCopy, storedKeys, type StoredKey } from './postgres/store';
 import { readSettings } from './settings';
 
 const USAGE = 'Usage: npm run server:keys, or npm run server:keys remove <fingerprint>';
-
-interface StoredKey {
-  readonly hash: string;
-  readonly rowCount: number;
-  readonly bytes: number;
-  readonly lastUsedAt: Date;
-}
-
-async function storedKeys(pool: Pool): Promise<StoredKey[]> {
-  const { rows } = await pool.query<StoredKey>(`
-    SELECT encode(key_hash, 'hex') AS hash, row_count AS "rowCount", byte_count::float8 AS bytes,
-      last_used_at AS "lastUsedAt"
-    FROM containers WHERE NOT retired ORDER BY last_used_at DESC`);
-  return rows;
-}
 
 const sizeText = (bytes: number): string =>
   bytes < MB ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / MB).toFixed(1)} MB`;

@@ -1,7 +1,7 @@
 import { createApp } from './app';
 import { causeOf } from './causeOf';
-import { openDatabase } from './database';
-import { createPostgresStore } from './postgresStore';
+import { openDatabase } from './postgres/database';
+import { createPostgresStore } from './postgres/store';
 import { readSettings } from './settings';
 
 /** No app waits longer for a reply. */

@@ -181,6 +181,7 @@ BEGIN
   DELETE FROM marks WHERE container = own_id;
 
   IF _max_retired IS NULL THEN RETURN; END IF;
+  -- A retired container has no rows or marks, so nothing is left without one.
   DELETE FROM containers WHERE id IN (
     SELECT id FROM containers WHERE id IN (
       SELECT id FROM containers WHERE retired

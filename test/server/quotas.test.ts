@@ -1,6 +1,6 @@
 import { Pool } from 'pg';
 import { MB, RETIRED_PER_KEY } from '../../server/limits';
-import { createPostgresStore } from '../../server/postgresStore';
+import { createPostgresStore } from '../../server/postgres/store';
 import { readPush } from '../../server/wire';
 import { anyKey, callerAt, wireRow, wireRows } from './calls';
 import { largeRows } from './rawRequests';

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { Client, Pool } from 'pg';
-import { causeOf } from './causeOf';
+import { causeOf } from '../causeOf';
 
 // Together they stay under the app's 10 s, so that it hears 503 before it gives up.
 const CONNECT_TIMEOUT_MS = 3000;
@@ -16,7 +16,7 @@ async function migrate(connectionString: string): Promise<void> {
   try {
     await runner({
       dbClient: client,
-      dir: join(__dirname, 'migrations'),
+      dir: join(__dirname, '../migrations'),
       direction: 'up',
       migrationsTable: 'migrations',
       singleTransaction: true,

@@ -1,9 +1,8 @@
 import type { Pool } from 'pg';
-import { causeOf } from './causeOf';
-import { refusal } from './refusals';
-import { RESET, StoreUnavailable } from './store';
+import { causeOf } from '../causeOf';
+import { StoreUnavailable } from '../store';
 
-/** The functions are in `migrations/`. */
+/** The functions are in `../migrations`. */
 const STATEMENTS = {
   // Keys are locked in one order, so that two processes cannot deadlock.
   push: `
@@ -20,17 +19,12 @@ const STATEMENTS = {
   pull: 'SELECT * FROM pull_rows($1, $2, $3, $4, $5)',
   erase: 'SELECT erase_key($1, $2)',
   recognize: "SELECT encode(key_hash, 'hex') AS hash FROM recognize_keys($1)",
+  listKeys: `
+    SELECT encode(key_hash, 'hex') AS hash, row_count AS "rowCount", byte_count::float8 AS bytes,
+      last_used_at AS "lastUsedAt"
+    FROM containers WHERE NOT retired ORDER BY last_used_at DESC`,
   ping: 'SELECT FROM containers LIMIT 0',
 };
-
-export const TURNED_AWAY = {
-  reset: RESET,
-  retired: refusal('key_retired'),
-  full: refusal('server_full'),
-};
-
-export type Admission<Mark> =
-  { outcome: 'ok'; latest_mark: Mark } | { outcome: keyof typeof TURNED_AWAY };
 
 export async function call<Rows = void>(
   pool: Pool,

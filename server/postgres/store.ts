@@ -1,9 +1,10 @@
 import type { Pool } from 'pg';
-import { MAX_PAGE_BYTES, RETIRED_PER_KEY, type Quota } from './limits';
-import { createPostgresPush } from './postgresPush';
-import { hashKey, unseal } from './sealing';
-import { call, TURNED_AWAY, type Admission } from './statements';
-import { firstPage, type Pull, type PullResult, type Store } from './store';
+import { MAX_PAGE_BYTES, RETIRED_PER_KEY, type Quota } from '../limits';
+import { hashKey, unseal } from '../sealing';
+import { firstPage, type Pull, type PullResult, type Store } from '../store';
+import { TURNED_AWAY, type Admission } from './admission';
+import { createPostgresPush } from './push';
+import { call } from './statements';
 
 type Pulled = [Admission<string | null>, ...{ stamp: string; sealed: Buffer }[]];
 
@@ -32,6 +33,15 @@ async function recognize(pool: Pool, keys: readonly string[]): Promise<string[]>
   const hashes = new Set(found.map(({ hash }) => hash));
   return keys.filter((key) => hashes.has(hashKey(key).toString('hex')));
 }
+
+export interface StoredKey {
+  readonly hash: string;
+  readonly rowCount: number;
+  readonly bytes: number;
+  readonly lastUsedAt: Date;
+}
+
+export const storedKeys = (pool: Pool): Promise<StoredKey[]> => call(pool, 'listKeys', []);
 
 export const eraseCopy = (pool: Pool, keyHash: Buffer, { maxKeys }: Quota): Promise<void> =>
   call(pool, 'erase', [keyHash, maxKeys * RETIRED_PER_KEY || null]);

@@ -1,10 +1,11 @@
 import { DatabaseError, type Pool } from 'pg';
-import { MAX_ROW_BYTES } from '../src/domain/sync/protocol';
-import { MARKS_PER_KEY, MAX_ROWS_PER_KEY, MB, type Quota } from './limits';
-import { refusal, type Refusal, type RowName } from './refusals';
-import { hashKey, seal } from './sealing';
-import { call, TURNED_AWAY, type Admission } from './statements';
-import { StoreUnavailable, type Push, type PushResult, type Store } from './store';
+import { MAX_ROW_BYTES } from '../../src/domain/sync/protocol';
+import { MARKS_PER_KEY, MAX_ROWS_PER_KEY, MB, type Quota } from '../limits';
+import { refusal, type Refusal, type RowName } from '../refusals';
+import { hashKey, seal } from '../sealing';
+import { StoreUnavailable, type Push, type PushResult, type Store } from '../store';
+import { TURNED_AWAY, type Admission } from './admission';
+import { call } from './statements';
 
 const KEY_FULL = 'SW413';
 const PUSHES_PER_QUERY = 16;
