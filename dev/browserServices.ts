@@ -1,11 +1,11 @@
 import { clipboard } from '@/phone/clipboard';
-import { clock } from '@/phone/clock';
 import { foreground } from '@/phone/foreground';
 import { playHaptic } from '@/phone/haptics';
 import { locales } from '@/phone/locales';
 import { randomness } from '@/phone/randomness';
 import { sha256 } from '@/phone/sha256';
 import type { Services } from '@/services/services';
+import { browserClock } from './standIns/browserClock';
 import { BrowserDateTimeField } from './standIns/BrowserDateTimeField';
 import { browserFiles } from './standIns/browserFiles';
 import { browserReminders } from './standIns/browserReminders';
@@ -17,7 +17,7 @@ import { noTimerSurface } from './standIns/noTimerSurface';
 export const browserServices = (storeName: string): Services => ({
   storage: indexedDbStorage(storeName),
   secrets: indexedDbSecrets(`${storeName}-secrets`),
-  clock,
+  clock: browserClock(),
   foreground,
   locales,
   randomness,

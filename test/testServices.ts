@@ -12,6 +12,7 @@ function testClock() {
     zone: 'UTC',
     uses24Hours: true,
     now: (): number => clock.time,
+    tapTime: (): number => clock.now(),
     local: (): { zone: string; uses24Hours: boolean } => ({
       zone: clock.zone,
       uses24Hours: clock.uses24Hours,

@@ -1,5 +1,4 @@
 import { use, useCallback, useId } from 'react';
-import type { Instant } from '@/core/time';
 import { AppContext } from './useApp';
 
 const WINDOW_MS = 350;
@@ -9,11 +8,9 @@ const REACH = 20;
 interface Tap {
   readonly pageX?: number;
   readonly pageY?: number;
-  /** A browser's own count of the clicks in a row. */
-  readonly detail?: number;
 }
 
-let previous: { controlId: string; time: Instant; pageX: number; pageY: number } | undefined;
+let previous: { controlId: string; time: number; pageX: number; pageY: number } | undefined;
 
 /** Notes each tap, and tells whether it is a double tap's second half on what the first revealed. */
 export function useDoubleTapGuard(): (tap?: Tap) => boolean {
@@ -21,13 +18,12 @@ export function useDoubleTapGuard(): (tap?: Tap) => boolean {
   const clock = use(AppContext)?.services.clock;
   const controlId = useId();
   return useCallback(
-    ({ pageX = NaN, pageY = NaN, detail = 2 } = {}) => {
+    ({ pageX = NaN, pageY = NaN } = {}) => {
       const first = previous;
-      previous = { controlId, time: clock?.now() ?? NaN, pageX, pageY };
+      previous = { controlId, time: clock?.tapTime() ?? NaN, pageX, pageY };
       return (
         first !== undefined &&
         first.controlId !== controlId &&
-        detail > 1 &&
         Math.abs(previous.time - first.time) < WINDOW_MS &&
         Math.hypot(pageX - first.pageX, pageY - first.pageY) < REACH
       );

@@ -6,6 +6,7 @@ const localeDefaults = (): Intl.ResolvedDateTimeFormatOptions =>
 
 export const clock: Clock = {
   now: () => Date.now(),
+  tapTime: () => performance.now(),
   local() {
     // Asks the system, since Hermes keeps the zone that it started in.
     const [{ timeZone, uses24hourClock }] = getCalendars();

@@ -16,6 +16,8 @@ import type { TimerSurface } from './timerSurface';
 export interface Clock {
   now(): Instant;
   local(): LocalClock;
+  /** Milliseconds from any origin, which tell how soon one tap followed another. */
+  tapTime(): number;
 }
 
 export interface Foreground {

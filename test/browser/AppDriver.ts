@@ -71,7 +71,7 @@ export class AppDriver {
     this.isInstalled = true;
   }
 
-  protected async devtools() {
+  private async devtools() {
     return (this.session ??= await this.page.context().newCDPSession(this.page));
   }
 
@@ -84,6 +84,13 @@ export class AppDriver {
     await this.page.waitForFunction(
       '!document.getAnimations().some((each) => each instanceof CSSTransition)',
     );
+  }
+
+  /** It applies from the next launch. */
+  async setTextSize(scale: number) {
+    const devtools = await this.devtools();
+    await devtools.send('Page.enable');
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
   }
 
   setTime(time: string) {

@@ -22,3 +22,15 @@ for (const [name, [path, doubleTap]] of Object.entries(openers)) {
     );
   });
 }
+
+test('two touches at one place are no double tap once the browser counts them apart', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { rows });
+  await app.button('Settings').tap();
+  // The app's clock stands still, and the browser goes by the real one.
+  await page.waitForTimeout(1000);
+  await app.button('Close').tap();
+  await expect(app.button('Start Work')).toBeVisible();
+});

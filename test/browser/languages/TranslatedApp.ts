@@ -32,13 +32,6 @@ export class TranslatedApp extends AppDriver {
     await this.page.context().clearPermissions();
     await this.page.evaluate('sessionStorage.isUninstalled = true');
   }
-
-  /** It applies from the next launch. */
-  async setTextSize(scale: number) {
-    const devtools = await this.devtools();
-    await devtools.send('Page.enable');
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
-  }
 }
 
 /** Runs in the page, before the app. */
