@@ -13,7 +13,10 @@ export function memoryFiles() {
     create(name: string) {
       let text = '';
       return {
-        append: (part: string) => void (text += part),
+        append(part: string) {
+          text += part;
+          return Buffer.byteLength(part);
+        },
         share: (): Promise<void> => files.openSheet({ name, text }),
       };
     },

@@ -18,7 +18,11 @@ export const browserFiles: Files = {
   create(name) {
     const parts: Blob[] = [];
     return {
-      append: (text) => void parts.push(new Blob([text])),
+      append(text) {
+        const part = new Blob([text]);
+        parts.push(part);
+        return part.size;
+      },
       share: async () => download(name, parts),
     };
   },

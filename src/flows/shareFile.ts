@@ -12,7 +12,7 @@ const PERCENT_STEP = 20;
 interface FileToShare {
   readonly name: string;
   readonly kind: FileKind;
-  readonly write: (append: (text: string) => void) => Steps<void>;
+  readonly write: (append: NewFile['append']) => Steps<void>;
   readonly tryAgain: () => void;
 }
 

@@ -9,10 +9,12 @@ const MIME_TYPES: Record<FileKind, string> = {
 };
 
 /** On a full iPhone, `file.write` with `append` raises an exception that Swift cannot catch. */
-function append(file: File, text: string): void {
+function append(file: File, text: string): number {
+  const bytes = new TextEncoder().encode(text);
   const handle = file.open(FileMode.Append);
   try {
-    handle.writeBytes(new TextEncoder().encode(text));
+    handle.writeBytes(bytes);
+    return bytes.length;
   } finally {
     handle.close();
   }

@@ -2,7 +2,8 @@ export type FileKind = 'table' | 'backup';
 
 /** Written in parts, so that ten years of records are never one string. */
 export interface NewFile {
-  append(text: string): void;
+  /** Returns the number of bytes that this adds. */
+  append(text: string): number;
   /** Opens the share sheet. Resolving does not mean that anything was saved. */
   share(): Promise<void>;
 }

@@ -26,18 +26,19 @@ export const inBackupOrder = (rows: readonly Row[], { plan, sessions }: UserData
 /** Better no file than one that is found to be useless on the day that it is needed. */
 export class BackupTooLarge extends Error {}
 
-/** JSON Lines, so that it is written and read in slices, and one damaged line costs one row. */
+/**
+ * JSON Lines, so that it is written and read in slices, and one damaged line costs one row.
+ * `append` returns the number of bytes that it has added.
+ */
 export function* writeBackup(
   rows: readonly Envelope[],
   madeAt: IsoTime,
-  append: (text: string) => void,
+  append: (text: string) => number,
 ): Steps<void> {
   let size = 0;
   function write(values: readonly object[]): void {
-    const text = values.map((value) => `${JSON.stringify(value)}\n`).join('');
-    size += new TextEncoder().encode(text).length;
+    size += append(values.map((value) => `${JSON.stringify(value)}\n`).join(''));
     if (rows.length > MAX_FILE_ROWS || isTooLarge(size)) throw new BackupTooLarge();
-    append(text);
   }
   write([{ sweephandBackup: BACKUP_VERSION, madeAt, rowCount: rows.length }]);
   yield* eachSlice(rows, write);
