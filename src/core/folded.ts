@@ -13,14 +13,26 @@ const PLAIN: Readonly<Record<string, string>> = {
   ς: 'σ',
   '‘': "'",
   '’': "'",
+  '‚': "'",
   '“': '"',
   '”': '"',
+  '„': '"',
+  '–': '-',
+  '—': '-',
 };
 
-/** In lower case and without accents, so that “Résumé” equals “resume”. */
+/** Each katakana lies this far after its hiragana. */
+const KANA_DISTANCE = 0x60;
+
+const inHiragana = (letter: string): string =>
+  letter >= 'ァ' && letter <= 'ヶ'
+    ? String.fromCharCode(letter.charCodeAt(0) - KANA_DISTANCE)
+    : letter;
+
+/** In lower case and without accents, so that “Résumé” equals “resume”, and “ゼミ” equals “ぜみ”. */
 export const folded = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
-    .replace(/[^ -~]/g, (letter) => PLAIN[letter] ?? letter);
+    .replace(/[^ -~]/g, (letter) => PLAIN[letter] ?? inHiragana(letter));

@@ -2,7 +2,7 @@ import { firstPassing } from '@/core/search';
 import { compareText } from '@/core/text';
 import { toIso, type IsoTime, type Span } from '@/core/time';
 
-/** Where an item lies in time. Times stay text, since parsing ten years of them slows the launch. */
+/** Where an item lies in time. Times are compared as the text that they are stored in. */
 export interface TimeKeys<Item> {
   /** What the items are ordered by. */
   readonly start: (item: Item) => IsoTime;
@@ -23,12 +23,22 @@ export interface SpanLookup<Item> {
   within(span: Span): Item[];
 }
 
-/** The list up to `cut`, and then `tail`. Adding at the end, as a Stop does, copies it only once. */
-const withTail = <Value>(list: readonly Value[], cut: number, tail: readonly Value[]): Value[] =>
-  (cut < list.length ? list.slice(0, cut) : list).concat(tail);
+/** Some of a timeline's items, or all of them. */
+export interface TimelinePart<Item> extends SpanLookup<Item> {
+  readonly all: readonly Item[];
+  countStartingBefore(time: IsoTime): number;
+}
+
+/** The list up to `cut`, and then `tail`. A slice before the `concat` would copy ten years twice. */
+function withTail<Value>(list: readonly Value[], cut: number, tail: readonly Value[]): Value[] {
+  const copy = list.concat(tail);
+  tail.forEach((value, index) => (copy[cut + index] = value));
+  copy.length = cut + tail.length;
+  return copy;
+}
 
 /** An immutable list in time order that finds any span's items without reading the rest. */
-export class Timeline<Item extends { readonly id: string }> implements SpanLookup<Item> {
+export class Timeline<Item extends { readonly id: string }> implements TimelinePart<Item> {
   constructor(
     private readonly keys: TimeKeys<Item>,
     /** Oldest first, with ties going by id. */
@@ -60,16 +70,13 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
     return firstPassing(this.all, (item) => this.keys.start(item) >= time);
   }
 
-  /** Keeps the order and the bounds, which hold for any part of the items. */
-  filtered(isKept: (item: Item) => boolean): Timeline<Item> {
-    const indexes: number[] = [];
-    this.all.forEach((item, index) => isKept(item) && indexes.push(index));
-    const kept = <Value>(values: readonly Value[]): Value[] =>
-      indexes.map((index) => values[index] as Value);
-    return new Timeline(this.keys, kept(this.all), {
-      latestSoFar: kept(this.bounds.latestSoFar),
-      earliestToCome: kept(this.bounds.earliestToCome),
-    });
+  filtered(isKept: (item: Item) => boolean): TimelinePart<Item> {
+    const kept = new Timeline({ start: this.keys.start }, this.all.filter(isKept));
+    return {
+      all: kept.all,
+      countStartingBefore: (time) => kept.countStartingBefore(time),
+      within: (span) => this.within(span).filter(isKept),
+    };
   }
 
   changed(removed: readonly Item[], added: readonly Item[]): Timeline<Item> {
@@ -78,14 +85,18 @@ export class Timeline<Item extends { readonly id: string }> implements SpanLooku
     const compare = (a: Item, b: Item): number =>
       compareText(start(a), start(b)) || compareText(a.id, b.id);
     const gone = new Set(removed);
-    // Most changes are recent, so only the tail from the oldest of them is sorted again.
-    const oldest = [...removed, ...added].reduce((a, b) => (compare(a, b) <= 0 ? a : b));
+    // Only the stretch that changes is sorted again, so moving today's plan leaves its year alone.
+    const changes = removed.concat(added);
+    const oldest = changes.reduce((a, b) => (compare(a, b) <= 0 ? a : b));
+    const newest = changes.reduce((a, b) => (compare(a, b) >= 0 ? a : b));
     const cut = firstPassing(this.all, (item) => compare(item, oldest) >= 0);
+    const end = firstPassing(this.all, (item) => compare(item, newest) > 0);
     const tail = this.all
-      .slice(cut)
+      .slice(cut, end)
       .filter((item) => !gone.has(item))
       .concat(added)
-      .sort(compare);
+      .sort(compare)
+      .concat(this.all.slice(end));
     return new Timeline(this.keys, withTail(this.all, cut, tail), this.boundsWith(cut, tail));
   }
 

@@ -36,6 +36,24 @@ test('after any changes it holds the same items in order, and finds what a full 
   );
 });
 
+test('moving one item leaves the same timeline as starting afresh, and the old one as it was', () => {
+  const items = fc.array(item, { minLength: 1, maxLength: 40, size: 'max' });
+  fc.assert(
+    fc.property(items, item, fc.nat(130), fc.nat(30), ([old, ...rest], times, start, length) => {
+      const before = new Timeline(keys).changed([], [old, ...rest]);
+      const listed = [...before.all];
+      const moved = { ...times, id: old.id };
+      const after = before.changed([old], [moved]);
+      const afresh = new Timeline(keys).changed([], [moved, ...rest]);
+      const span = { start, end: start + length };
+
+      expect(after.all).toEqual(afresh.all);
+      expect(after.within(span)).toEqual(afresh.within(span));
+      expect(before.all).toEqual(listed);
+    }),
+  );
+});
+
 test('a part of it finds what the whole finds of that part', () => {
   const isKept = ({ after }) => after % 3 === 0;
   fc.assert(

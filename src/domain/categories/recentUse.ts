@@ -1,13 +1,14 @@
 import { rememberingLast } from '@/core/remembering';
 import { MINUTE } from '@/core/time';
 import type { Category, Session } from '../rows';
+import { recentRecords } from '../sessions/recentRecords';
 import { firstEstimateMs } from '../sessions/session';
 import type { SessionLog } from '../sessions/sessionLog';
 import { canonicalId, type Catalog } from './catalog';
 
 export interface CategoryUse {
   readonly category: Category;
-  /** What its latest timer was started with, before any Extend. Null if it has had none. */
+  /** What its latest timer was started with, before any Extend. Null if it has had none lately. */
   readonly lastLengthMin: number | null;
 }
 
@@ -32,15 +33,16 @@ function orderByRecentUse(
   }
 
   count(running);
-  for (let index = finished.all.length - 1; index >= 0 && lackingLength.size > 0; index--)
-    count(finished.all[index]);
+  const records = recentRecords(finished.all);
+  for (let index = records.length - 1; index >= 0 && lackingLength.size > 0; index--)
+    count(records[index]);
 
   const unused = categories.filter(({ id }) => !uses.has(id));
   return [...uses.values(), ...unused.map((category) => ({ category, lastLengthMin: null }))];
 }
 
 /**
- * Every category that is not archived: the last used first, then those never used, oldest first.
- * One of those takes a look at every record, and several parts of a form ask at once.
+ * Every category that is not archived: the last used first, then those not used lately, oldest
+ * first. Several parts of a form ask at once.
  */
 export const categoriesByRecentUse = rememberingLast(orderByRecentUse);

@@ -1,6 +1,6 @@
 import { dayOf, isKnownZone, wallTimeOf, type WallTime, type Zone } from '@/core/calendar';
 import { mondayOf } from '@/core/days';
-import { fromIso, MINUTE, toIso, type Instant } from '@/core/time';
+import { fromIso, MINUTE, toIso, type Instant, type Span } from '@/core/time';
 import type { PlanItem } from '../rows';
 import { newRow } from '../stamps';
 import type { SpanData } from '../userData';
@@ -83,5 +83,5 @@ export function editedPlanItem(item: PlanItem, draft: PlanDraft, zone: Zone): Pl
 }
 
 /** Within 15 minutes of its start, either side, both ends included. */
-export const isDue = (item: PlanItem, now: Instant): boolean =>
-  Math.abs(fromIso(item.start) - now) <= DUE_WITHIN_MS;
+export const isDue = ({ start }: Span, now: Instant): boolean =>
+  Math.abs(start - now) <= DUE_WITHIN_MS;

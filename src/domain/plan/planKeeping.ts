@@ -3,11 +3,11 @@ import { firstPassing } from '@/core/search';
 import { lengthOf, MINUTE, overlapOf, type Instant, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import { MAX_PLAN_MIN } from '../limits';
-import type { FinishedSession, PlanItem, RunningSession } from '../rows';
+import type { FinishedSession, RunningSession } from '../rows';
 import { occupiedSpan } from '../sessions/occupancy';
 import type { SpanData } from '../userData';
 import { DUE_WITHIN_MS } from './planItem';
-import { planItemSpan, planItemsStartingIn } from './planTimeline';
+import { itemSpanOf, planItemsStartingIn, type ItemSpan } from './planTimeline';
 
 /** No session that begins later than this after an item's start does that item. */
 export const LATEST_START_MS = MAX_PLAN_MIN * MINUTE;
@@ -18,21 +18,12 @@ export interface ActivitySpan extends Span {
   readonly sourcePlanItemId?: string | null;
 }
 
-export interface ItemSpan extends Span {
-  readonly item: PlanItem;
-}
-
 export function activitySpanOf(
   session: RunningSession | FinishedSession,
   now: Instant,
 ): ActivitySpan {
   const { start, end } = occupiedSpan(session, now);
   return { start, end, categoryId: session.categoryId, sourcePlanItemId: session.sourcePlanItemId };
-}
-
-export function itemSpanOf(item: PlanItem): ItemSpan {
-  const { start, end } = planItemSpan(item);
-  return { start, end, item };
 }
 
 /** From 15 minutes before the item until it ends, or 15 minutes in if that is later. */
@@ -72,6 +63,12 @@ function keepingAmong(activity: ActivitySpan, nearby: readonly ItemSpan[], now: 
   return { begun, done: nearby.filter((each) => begun.includes(each) || isHalfCovered(each)) };
 }
 
+const startingIn = (inOrder: readonly ItemSpan[], span: Span): ItemSpan[] =>
+  inOrder.slice(
+    firstPassing(inOrder, ({ start }) => start >= span.start),
+    firstPassing(inOrder, ({ start }) => start >= span.end),
+  );
+
 /**
  * The one rule for what was done, for any activity that lies within `span`. The plan is read once,
  * so a year of sessions costs one search each.
@@ -93,10 +90,8 @@ export function keepingDuring(
   );
 
   return (activity) => {
-    const items: ItemSpan[] = byCategory.get(canonicalId(categories, activity.categoryId)) ?? [];
-    const indexAt = (time: Instant): number => firstPassing(items, ({ start }) => start >= time);
-    const { start, end } = reachOf(activity);
-    return keepingAmong(activity, items.slice(indexAt(start), indexAt(end)), now);
+    const items = byCategory.get(canonicalId(categories, activity.categoryId)) ?? [];
+    return keepingAmong(activity, startingIn(items, reachOf(activity)), now);
   };
 }
 

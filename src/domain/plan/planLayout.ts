@@ -1,9 +1,14 @@
-import { clockRangeOf, MINUTES_PER_DAY, spanOfDays, splitByDay, type Zone } from '@/core/calendar';
+import {
+  clockRangeOf,
+  MINUTES_PER_DAY,
+  spanOfDays,
+  type DayPiece,
+  type Zone,
+} from '@/core/calendar';
 import type { Day } from '@/core/days';
-import { overlapOf, type Instant, type Span } from '@/core/time';
+import { overlapOf, partWithin, type Instant, type Span } from '@/core/time';
 import type { PlanItem } from '../rows';
-import { itemSpanOf } from './planKeeping';
-import { planItemSpan } from './planTimeline';
+import type { ItemSpan } from './planTimeline';
 import type { LivedSession, PlanAsLived } from './verdicts';
 
 /** A shorter item is drawn this long, so that it can be read and tapped. */
@@ -41,13 +46,19 @@ interface Piece extends Stretch {
   readonly item: PlanItem;
 }
 
-/** Where a span is drawn on each day that it touches. */
-export const stretchesOf = (span: Span, zone: Zone): (Stretch & { day: Day })[] =>
-  splitByDay(span, zone).map((piece) => {
-    const { from, to } = clockRangeOf(piece, zone);
-    const top = Math.min(from, MINUTES_PER_DAY - SHORTEST_BLOCK_MIN);
-    return { day: piece.day, from: top, to: Math.max(to, top + SHORTEST_BLOCK_MIN) };
-  });
+/** Where an item's time on one day is drawn. */
+export function stretchOf(piece: DayPiece, zone: Zone): Stretch {
+  const { from, to } = clockRangeOf(piece, zone);
+  const top = Math.min(from, MINUTES_PER_DAY - SHORTEST_BLOCK_MIN);
+  return { from: top, to: Math.max(to, top + SHORTEST_BLOCK_MIN) };
+}
+
+const wholeDay = (day: Day, zone: Zone): DayPiece => ({ day, ...spanOfDays(day, 1, zone) });
+
+const partOn = (whole: DayPiece, span: Span): DayPiece => ({
+  day: whole.day,
+  ...partWithin(span, whole),
+});
 
 const overlap = (a: Stretch, b: Stretch): boolean => a.from < b.to && b.from < a.to;
 
@@ -102,21 +113,21 @@ function sideBySide(
 }
 
 /**
- * Arranges a day's column so that nothing covers anything else, at most `mostLanes` abreast. What
- * starts before the minute `recordedUntil` leaves room for the records.
+ * Arranges the items that touch a day so that none covers another, at most `mostLanes` abreast.
+ * What starts before the minute `recordedUntil` leaves room for the records.
  */
 export function layOutDay(
-  items: readonly PlanItem[],
+  items: readonly ItemSpan[],
   day: Day,
   zone: Zone,
   mostLanes: number,
   recordedUntil = 0,
 ): (Block | Crowd)[] {
-  const pieces = items.flatMap((item) =>
-    stretchesOf(planItemSpan(item), zone)
-      .filter((stretch) => stretch.day === day)
-      .map(({ from, to }) => ({ item, from, to })),
-  );
+  const whole = wholeDay(day, zone);
+  const pieces = items.map((planned) => ({
+    item: planned.item,
+    ...stretchOf(partOn(whole, planned), zone),
+  }));
   return clustersOf(pieces).flatMap((cluster) => {
     const share = cluster.from < recordedUntil ? 1 - RECORD_SHARE : 1;
     return sideBySide(cluster.pieces, mostLanes, share);
@@ -126,22 +137,18 @@ export function layOutDay(
 /** What really happened on a day, at its true length. A running session reaches to now. */
 const recordBarsOf = (
   sessions: readonly LivedSession[],
-  day: Day,
+  day: DayPiece,
   now: Instant,
   zone: Zone,
 ): RecordBar[] =>
-  sessions.flatMap(({ session: { categoryId, state }, start, end }) =>
-    splitByDay({ start, end: state === 'running' ? now : end }, zone)
-      .filter((piece) => piece.day === day)
-      .map((piece) => ({
-        ...clockRangeOf(piece, zone),
-        left: 1 - RECORD_SHARE,
-        width: RECORD_SHARE,
-        categoryId,
-      })),
-  );
+  sessions.flatMap(({ session: { categoryId, state }, start, end }) => {
+    const part = partOn(day, { start, end: state === 'running' ? now : end });
+    if (part.end <= part.start) return [];
+    const { from, to } = clockRangeOf(part, zone);
+    return { from, to, left: 1 - RECORD_SHARE, width: RECORD_SHARE, categoryId };
+  });
 
-interface Column {
+export interface Column {
   readonly day: Day;
   readonly places: readonly (Block | Crowd)[];
   readonly bars: readonly RecordBar[];
@@ -153,13 +160,12 @@ export function columnsOf(
   days: readonly Day[],
   { now, zone, mostLanes }: { now: Instant; zone: Zone; mostLanes: number },
 ): Column[] {
-  const itemSpans = items.map(({ item }) => itemSpanOf(item));
   return days.map((day) => {
-    const span = spanOfDays(day, 1, zone);
-    const isOnDay = (other: Span): boolean => overlapOf(other, span) > 0;
-    const bars = recordBarsOf(sessions.filter(isOnDay), day, now, zone);
+    const whole = wholeDay(day, zone);
+    const isOnDay = (span: Span): boolean => overlapOf(span, whole) > 0;
+    const bars = recordBarsOf(sessions.filter(isOnDay), whole, now, zone);
     const recordedUntil = Math.max(0, ...bars.map(({ to }) => to));
-    const planned = itemSpans.filter(isOnDay).map(({ item }) => item);
+    const planned = items.filter(isOnDay);
     return { day, bars, places: layOutDay(planned, day, zone, mostLanes, recordedUntil) };
   });
 }

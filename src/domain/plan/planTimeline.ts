@@ -14,12 +14,24 @@ export function planItemSpan(item: PlanItem): Span {
   return { start, end: start + item.durationMin * MINUTE };
 }
 
+export interface ItemSpan extends Span {
+  readonly item: PlanItem;
+}
+
+export function itemSpanOf(item: PlanItem): ItemSpan {
+  const { start, end } = planItemSpan(item);
+  return { start, end, item };
+}
+
 /** In order of start. `within` alone would miss an item that starts just as the span does. */
 export const planItemsStartingIn = (plan: SpanLookup<PlanItem>, { start, end }: Span): PlanItem[] =>
   plan.within({ start: start - 1, end });
 
 /** The items that overlap the span, in order of start. */
-export const planItemsDuring = (plan: SpanLookup<PlanItem>, { start, end }: Span): PlanItem[] =>
-  planItemsStartingIn(plan, { start: start - MAX_PLAN_MIN * MINUTE, end }).filter(
-    (item) => planItemSpan(item).end > start,
-  );
+export const itemSpansDuring = (plan: SpanLookup<PlanItem>, span: Span): ItemSpan[] =>
+  planItemsStartingIn(plan, { start: span.start - MAX_PLAN_MIN * MINUTE, end: span.end })
+    .map(itemSpanOf)
+    .filter(({ end }) => end > span.start);
+
+export const planItemsDuring = (plan: SpanLookup<PlanItem>, span: Span): PlanItem[] =>
+  itemSpansDuring(plan, span).map(({ item }) => item);

@@ -20,7 +20,7 @@ export const midnightAfter = (instant: Instant, zone: Zone): Instant =>
 /** The items that start in the span and that no session does, in order of start. */
 export const waitingItems = (data: SpanData, span: Span, now: Instant): PlanItem[] =>
   planAsLived(data, span, now)
-    .items.filter(({ item, verdict }) => !isDone(verdict) && fromIso(item.start) >= span.start)
+    .items.filter(({ start, verdict }) => !isDone(verdict) && start >= span.start)
     .map(({ item }) => item);
 
 /** The items not yet begun that can be now, start later today, or start soon after midnight. */

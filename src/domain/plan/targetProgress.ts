@@ -3,7 +3,6 @@ import { overlapOf, type Instant, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { Category, WeeklyTarget } from '../rows';
 import type { SpanData } from '../userData';
-import { planItemSpan } from './planTimeline';
 import { isStartable, planAsLived } from './verdicts';
 
 export interface TargetProgress {
@@ -31,10 +30,10 @@ export function targetsOfWeek(data: SpanData, week: Span, now: Instant): TargetP
     })),
     ...items
       .filter(({ verdict }) => verdict === 'coming' || isStartable(verdict))
-      .map(({ item }) => ({
-        categoryId: item.categoryId,
+      .map((planned) => ({
+        categoryId: planned.item.categoryId,
         isDone: false,
-        ms: overlapOf(planItemSpan(item), week),
+        ms: overlapOf(planned, week),
       })),
   ];
   return targets

@@ -9,7 +9,7 @@ import {
   LATEST_START_MS,
   type Keeping,
 } from './planKeeping';
-import { planItemsDuring, planItemSpan } from './planTimeline';
+import { itemSpansDuring, planItemSpan, type ItemSpan } from './planTimeline';
 
 /**
  * An item that no session does is `coming`, then `due` for 15 minutes either side of its start,
@@ -28,8 +28,7 @@ export interface LivedSession extends Span, Keeping {
   readonly session: RunningSession | FinishedSession;
 }
 
-export interface JudgedItem {
-  readonly item: PlanItem;
+export interface JudgedItem extends ItemSpan {
   readonly verdict: Verdict;
   /** The sessions that do it, oldest first. */
   readonly doneBy: readonly LivedSession[];
@@ -48,7 +47,8 @@ export function livedSessions(data: SpanData, span: Span, now: Instant): LivedSe
   const sessions = [...finished.within(span), ...(running ? [running] : [])]
     .map((session) => ({ session, activity: activitySpanOf(session, now) }))
     .filter(({ activity }) => overlapOf(activity, span) > 0);
-  const reach = sessions.reduce((all, { activity }) => enclosing(all, activity), span);
+  if (sessions.length === 0) return [];
+  const reach = sessions.map(({ activity }): Span => activity).reduce(enclosing);
   const keepingOf = keepingDuring(data, reach, now);
   return sessions.map(({ session, activity }) => {
     const { begun, done } = keepingOf(activity);
@@ -56,10 +56,9 @@ export function livedSessions(data: SpanData, span: Span, now: Instant): LivedSe
   });
 }
 
-function verdictFor(item: PlanItem, firstSession: Span | undefined, now: Instant): Verdict {
-  const planned = planItemSpan(item);
+function verdictFor(planned: Span, firstSession: Span | undefined, now: Instant): Verdict {
   if (firstSession) return firstSession.start - planned.start > DUE_WITHIN_MS ? 'late' : 'kept';
-  if (canBegin(planned, now)) return isDue(item, now) ? 'due' : 'overdue';
+  if (canBegin(planned, now)) return isDue(planned, now) ? 'due' : 'overdue';
   return now < planned.start ? 'coming' : 'skipped';
 }
 
@@ -68,18 +67,15 @@ export function planAsLived(data: SpanData, span: Span, now: Instant): PlanAsLiv
   const marginMs = LATEST_START_MS + DUE_WITHIN_MS + 1;
   const around = { start: span.start - marginMs, end: span.end + marginMs };
   const sessions = livedSessions(data, around, now);
-  const items = new Map(
-    planItemsDuring(data.plan, span).map((item) => [item, [] as LivedSession[]]),
-  );
-  for (const lived of sessions) for (const { item } of lived.done) items.get(item)?.push(lived);
-  return {
-    sessions,
-    items: Array.from(items, ([item, doneBy]) => ({
-      item,
-      verdict: verdictFor(item, doneBy[0], now),
-      doneBy,
-    })),
-  };
+  const doers = new Map<PlanItem, LivedSession[]>();
+  for (const lived of sessions)
+    for (const { item } of lived.done) doers.set(item, [...(doers.get(item) ?? []), lived]);
+  const items = itemSpansDuring(data.plan, span).map((planned) => {
+    const { start, end, item } = planned;
+    const doneBy = doers.get(item) ?? [];
+    return { start, end, item, doneBy, verdict: verdictFor(planned, doneBy[0], now) };
+  });
+  return { sessions, items };
 }
 
 /** Null for an item that has been moved or deleted since. For many items, use `planAsLived`. */

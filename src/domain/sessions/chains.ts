@@ -1,8 +1,8 @@
 import { groupsOf } from '@/core/groups';
 import { rememberingWeakly } from '@/core/remembering';
-import { DAY, fromIso, lengthOf, type Span } from '@/core/time';
+import { DAY, fromIso } from '@/core/time';
 import type { FinishedSession } from '../rows';
-import { actualSpan, firstEstimateMs } from './session';
+import { actualMsOf, actualSpan, firstEstimateMs, timesOf } from './session';
 
 /** A session and those that resumed it. One that was never resumed is a chain by itself. */
 interface Chain {
@@ -12,8 +12,6 @@ interface Chain {
 }
 
 type Records = readonly FinishedSession[];
-
-const actualMsOf = (record: FinishedSession): number => lengthOf(actualSpan(record));
 
 /** A link to a record that is not in the list, as once deleted, is none. */
 const chainsAmong = rememberingWeakly((records: Records): ReadonlyMap<string, Chain> => {
@@ -46,9 +44,9 @@ function isWithinADay(record: FinishedSession, next: FinishedSession): boolean {
   return end - DAY < resumedAt && resumedAt < start + DAY;
 }
 
-/** How much of its plan each record handed to the one that resumed it, by id. */
-const handedOnAmong = rememberingWeakly((records: Records): ReadonlyMap<string, number> => {
-  const handedOn = new Map<string, number>();
+/** How much of its plan each record handed to the one that resumed it. */
+function handedOnAmong(records: Records): ReadonlyMap<FinishedSession, number> {
+  const handedOn = new Map<FinishedSession, number>();
   const resumers = records.filter(({ continuesId }) => continuesId);
   if (resumers.length === 0) return handedOn;
   const continued = new Set(resumers.map(({ continuesId }) => continuesId));
@@ -60,24 +58,19 @@ const handedOnAmong = rememberingWeakly((records: Records): ReadonlyMap<string, 
     const line = [byId.get(takers[0].continuesId ?? '') ?? [], takers].flat();
     line.forEach((record, index) => {
       const next = line.slice(index + 1).find((other) => isWithinADay(record, other));
-      if (next) handedOn.set(record.id, (handedOn.get(record.id) ?? 0) + firstEstimateMs(next));
+      if (next) handedOn.set(record, (handedOn.get(record) ?? 0) + firstEstimateMs(next));
     });
   }
   return handedOn;
-});
+}
 
 /**
  * The planned time that a record adds to a total. 2 h, resumed with 1 h 23 m left, adds 37 m, so a
  * chain's plan counts once. It goes by the next link alone, and so is the same however much of a
  * long chain is loaded. `records` holds at least a day either side of it.
  */
-export function plannedShareMs(
-  record: FinishedSession,
-  records: Records,
-  actual: Span = actualSpan(record),
-): number {
-  const { id, plannedStart, plannedEnd, actualStart } = record;
-  // Reading times is most of what a total costs, and nearly every plan starts with its record.
-  const start = plannedStart === actualStart ? actual.start : fromIso(plannedStart);
-  return Math.max(0, fromIso(plannedEnd) - start - (handedOnAmong(records).get(id) ?? 0));
-}
+export const plannedSharesAmong = rememberingWeakly((records: Records) => {
+  const handedOn = handedOnAmong(records);
+  return (record: FinishedSession, times = timesOf(record)): number =>
+    Math.max(0, times.plannedMs - (handedOn.get(record) ?? 0));
+});

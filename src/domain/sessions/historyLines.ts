@@ -3,7 +3,7 @@ import { addDays, type Day } from '@/core/days';
 import { sum } from '@/core/numbers';
 import { fromIso, lengthOf, partWithin, toIso, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
-import type { Timeline } from '../timeline';
+import type { TimelinePart } from '../timeline';
 import { gapsDuring } from './gaps';
 import { actualSpan } from './session';
 import type { SessionLog } from './sessionLog';
@@ -30,7 +30,7 @@ export type HistoryLine = HeadingLine | RecordLine | GapLine;
 export interface HistorySource {
   readonly log: SessionLog;
   /** What a search found. The time between such records is no gap. */
-  readonly found?: Timeline<FinishedSession>;
+  readonly found?: TimelinePart<FinishedSession>;
   readonly zone: Zone;
 }
 
@@ -40,7 +40,7 @@ interface DayLimits {
   readonly last?: Day;
 }
 
-function recordLinesOf(listed: Timeline<FinishedSession>, day: Span): RecordLine[] {
+function recordLinesOf(listed: TimelinePart<FinishedSession>, day: Span): RecordLine[] {
   return listed.within(day).flatMap((record) => {
     const span = actualSpan(record);
     if (span.start >= day.end || span.end <= day.start) return [];
@@ -69,7 +69,7 @@ function linesOfDay(day: Day, { log, found, zone }: HistorySource): HistoryLine[
 
 function* recordedDaysBackFrom(
   last: Day | undefined,
-  listed: Timeline<FinishedSession>,
+  listed: TimelinePart<FinishedSession>,
   zone: Zone,
 ): Generator<Day> {
   let limit = last && toIso(spanOfDays(last, 1, zone).end);

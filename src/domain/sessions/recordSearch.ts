@@ -2,7 +2,7 @@ import { folded } from '@/core/folded';
 import { rememberingWeakly } from '@/core/remembering';
 import { withMergedIds, type Catalog } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
-import type { Timeline } from '../timeline';
+import type { Timeline, TimelinePart } from '../timeline';
 
 export interface RecordSearch {
   readonly text: string;
@@ -10,8 +10,14 @@ export interface RecordSearch {
   readonly categoryId?: string;
 }
 
+/** "Müller" is also typed "Mueller". */
+function searchable(text: string): string {
+  const spelledOut = text.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+  return folded(spelledOut === text ? text : `${text} ${spelledOut}`);
+}
+
 /** Each note is folded once, and not again for every letter typed. */
-const foldedNoteOf = rememberingWeakly((record: FinishedSession) => folded(record.note ?? ''));
+const foldedNoteOf = rememberingWeakly((record: FinishedSession) => searchable(record.note ?? ''));
 
 const noteHas = (record: FinishedSession, word: string): boolean =>
   Boolean(record.note) && foldedNoteOf(record).includes(word);
@@ -21,17 +27,20 @@ export function searchRecords(
   finished: Timeline<FinishedSession>,
   { text, categoryId }: RecordSearch,
   catalog: Catalog,
-): Timeline<FinishedSession> {
+): TimelinePart<FinishedSession> {
   const { byId } = catalog;
   const words = folded(text).split(/\s+/).filter(Boolean);
   const category = categoryId && byId.get(categoryId);
   // Comparing with a few ids is quicker than a look-up for each record.
   const ids = category && withMergedIds(catalog, [category.id]);
-  const ofCategory = ids ? finished.filtered((each) => ids.includes(each.categoryId)) : finished;
-  if (words.length === 0) return ofCategory;
+  const isOfCategory = (record: FinishedSession): boolean =>
+    !ids || ids.includes(record.categoryId);
+  if (words.length === 0) return ids ? finished.filtered(isOfCategory) : finished;
 
-  const names = new Map([...byId].map(([id, { name }]) => [id, folded(name)]));
-  return ofCategory.filtered((record) =>
-    words.every((word) => noteHas(record, word) || names.get(record.categoryId)?.includes(word)),
+  const names = new Map([...byId].map(([id, { name }]) => [id, searchable(name)]));
+  return finished.filtered(
+    (record) =>
+      isOfCategory(record) &&
+      words.every((word) => noteHas(record, word) || names.get(record.categoryId)?.includes(word)),
   );
 }

@@ -1,3 +1,4 @@
+import { rememberingWeakly } from '@/core/remembering';
 import {
   ceilToMinute,
   floorToMinute,
@@ -40,10 +41,36 @@ export const plannedSpan = (session: Session): Span => ({
   end: fromIso(session.plannedEnd),
 });
 
-export const actualSpan = (session: FinishedSession): Span => ({
-  start: fromIso(session.actualStart),
-  end: fromIso(session.actualEnd),
+/** A record's actual span, and the lengths of its plan. */
+export interface RecordTimes extends Span {
+  readonly plannedMs: number;
+  readonly firstEstimateMs: number;
+}
+
+/** Read once for each record, since parsing would be most of what a long total costs. */
+export const timesOf = rememberingWeakly((record: FinishedSession): RecordTimes => {
+  const { actualStart, actualEnd, plannedStart, plannedEnd, firstPlannedEnd } = record;
+  const start = fromIso(actualStart);
+  // Nearly every plan starts with its record.
+  const planStart = plannedStart === actualStart ? start : fromIso(plannedStart);
+  const plannedMs = fromIso(plannedEnd) - planStart;
+  return {
+    start,
+    end: fromIso(actualEnd),
+    plannedMs,
+    firstEstimateMs: firstPlannedEnd ? firstEstimateMs(record) : plannedMs,
+  };
 });
+
+export function actualSpan(record: FinishedSession): Span {
+  const { start, end } = timesOf(record);
+  return { start, end };
+}
+
+export function actualMsOf(record: FinishedSession): number {
+  const { start, end } = timesOf(record);
+  return end - start;
+}
 
 /** The part of a record that lies past its planned end, whatever became of its start. */
 export const overrunMs = (record: FinishedSession): number =>

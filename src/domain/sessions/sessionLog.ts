@@ -1,6 +1,7 @@
 import type { IsoTime } from '@/core/time';
 import type { FinishedSession, RunningSession, Session } from '../rows';
 import { Timeline, type TimeKeys } from '../timeline';
+import { timesOf } from './session';
 
 export interface SessionLog {
   /** Of several, the one with the latest start. */
@@ -36,9 +37,12 @@ export function changedSessionLog(
 ): SessionLog {
   if (removed.length + added.length === 0) return log;
   const timers = log.timers.changed(removed.filter(isRunning), added.filter(isRunning));
+  const records = added.filter(isFinished);
+  // Records arrive a few at a time, and a total of ten years then has no times to parse.
+  for (const record of records) timesOf(record);
   return {
     running: timers.all.at(-1) ?? null,
     timers,
-    finished: log.finished.changed(removed.filter(isFinished), added.filter(isFinished)),
+    finished: log.finished.changed(removed.filter(isFinished), records),
   };
 }

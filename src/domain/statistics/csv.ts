@@ -3,7 +3,7 @@ import { toLocalIso, type Zone } from '@/core/calendar';
 import { eachSlice, type Steps } from '@/core/steps';
 import { lengthOf, MINUTE, type Span } from '@/core/time';
 import type { FinishedSession } from '../rows';
-import { plannedShareMs } from '../sessions/chains';
+import { plannedSharesAmong } from '../sessions/chains';
 import { actualSpan, firstEstimateMs, plannedSpan } from '../sessions/session';
 import { FORMULA } from '../tables/formulas';
 
@@ -34,6 +34,7 @@ export function csvOf(
     toLocalIso(span.end, zone),
     minutesOf(lengthOf(span)),
   ];
+  const plannedShareOf = plannedSharesAmong(nearby);
   const data = records.map((record) => [
     nameOf(record.categoryId),
     ...cellsOf(actualSpan(record)),
@@ -41,7 +42,7 @@ export function csvOf(
       ? PLAN_COLUMNS.map(() => null)
       : [...cellsOf(plannedSpan(record)), minutesOf(firstEstimateMs(record))]),
     record.note,
-    record.unplanned ? null : minutesOf(plannedShareMs(record, nearby)),
+    record.unplanned ? null : minutesOf(plannedShareOf(record)),
   ]);
   return unparse(
     { fields: COLUMNS, data },

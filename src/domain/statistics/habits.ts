@@ -1,19 +1,12 @@
 import { median, snap } from '@/core/numbers';
-import { rememberingWeakly } from '@/core/remembering';
 import type { Catalog } from '../categories/catalog';
 import { PLAN_STEP_MIN } from '../limits';
 import type { Category, FinishedSession } from '../rows';
 import { chainOf } from '../sessions/chains';
-import { firstEstimateMs } from '../sessions/session';
+import { RECENT_COUNT, recentRecords } from '../sessions/recentRecords';
+import { timesOf } from '../sessions/session';
 
 const SESSIONS = { fewest: 5, most: 20 };
-/** So many records are months, and a chain's parts lie hours apart. */
-const RECENT = 1000;
-
-/** Finding the chains reads the whole of a list, which every Stop would wait for. */
-const latestOf = rememberingWeakly((sessions: readonly FinishedSession[]) =>
-  sessions.slice(-2 * RECENT),
-);
 
 /**
  * Actual time over the first estimate, so that extending never makes an estimate look right. Null
@@ -25,7 +18,7 @@ export function paceOf(
   records: readonly FinishedSession[],
 ): number | null {
   const { first, actualMs } = chainOf(record, records);
-  const estimateMs = firstEstimateMs(record);
+  const estimateMs = timesOf(record).firstEstimateMs;
   return first === record && !record.unplanned && estimateMs > 0 ? actualMs / estimateMs : null;
 }
 
@@ -39,16 +32,17 @@ export function usualPaces(
   wanted: readonly Category[],
 ): ReadonlyMap<Category, number> {
   const found = new Map(wanted.map((category): [Category, number[]] => [category, []]));
-  const lacking = new Map<Category | undefined, number[]>(found);
-  const latest = latestOf(sessions);
-  for (let index = sessions.length - 1; index >= 0 && lacking.size > 0; index--) {
+  // By every id that a record can name, so that the walk needs one look-up for each.
+  const pacesById = new Map([...byId].map(([id, category]) => [id, found.get(category)]));
+  // Finding chains reads the whole of a list. A chain's parts lie hours apart, and this is months.
+  const firstRecent = sessions.length - RECENT_COUNT / 2;
+  let lackingCount = found.size;
+  for (let index = sessions.length - 1; index >= 0 && lackingCount > 0; index--) {
     const session = sessions[index] as FinishedSession;
-    const category = byId.get(session.categoryId);
-    const paces = lacking.get(category);
-    const pace = paces
-      ? paceOf(session, index < sessions.length - RECENT ? sessions : latest)
-      : null;
-    if (pace !== null && paces?.push(pace) === SESSIONS.most) lacking.delete(category);
+    const paces = pacesById.get(session.categoryId);
+    if (!paces || paces.length === SESSIONS.most) continue;
+    const pace = paceOf(session, index < firstRecent ? sessions : recentRecords(sessions));
+    if (pace !== null && paces.push(pace) === SESSIONS.most) lackingCount--;
   }
   const known = [...found].filter(([, paces]) => paces.length >= SESSIONS.fewest);
   return new Map(known.map(([category, paces]) => [category, median(paces)]));

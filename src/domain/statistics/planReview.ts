@@ -1,7 +1,6 @@
 import { clamp, sum } from '@/core/numbers';
-import { lengthOf, overlapOf, toIso, type Instant, type Span } from '@/core/time';
-import type { ItemSpan } from '../plan/planKeeping';
-import { planItemSpan } from '../plan/planTimeline';
+import { lengthOf, overlapOf, type Instant, type Span } from '@/core/time';
+import type { ItemSpan } from '../plan/planTimeline';
 import { planAsLived, type LivedSession } from '../plan/verdicts';
 import type { SpanData } from '../userData';
 
@@ -39,14 +38,13 @@ function outsideMsOf(sessions: readonly LivedSession[], span: Span): number {
 
 export function reviewOfPlan(data: SpanData, span: Span, now: Instant): PlanReview {
   const { items, sessions } = planAsLived(data, span, now);
-  const from = toIso(span.start);
   const countOf = (outcome: PlanOutcome): number =>
-    items.filter(({ item, verdict }) => verdict === outcome && item.start >= from).length;
+    items.filter(({ start, verdict }) => verdict === outcome && start >= span.start).length;
   return {
     kept: countOf('kept'),
     late: countOf('late'),
     skipped: countOf('skipped'),
-    scheduledMs: sum(items.map(({ item }) => overlapOf(planItemSpan(item), span))),
+    scheduledMs: sum(items.map((planned) => overlapOf(planned, span))),
     outsideMs: outsideMsOf(sessions, span),
   };
 }

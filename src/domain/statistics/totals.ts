@@ -2,8 +2,8 @@ import { sum } from '@/core/numbers';
 import { enclosing, floorToMinute, lengthOf, overlapOf, type Span } from '@/core/time';
 import { canonicalId } from '../categories/catalog';
 import type { FinishedSession } from '../rows';
-import { plannedShareMs } from '../sessions/chains';
-import { actualSpan } from '../sessions/session';
+import { plannedSharesAmong } from '../sessions/chains';
+import { actualSpan, timesOf } from '../sessions/session';
 import type { SpanLookup } from '../timeline';
 import type { SpanData } from '../userData';
 import { recordsNear } from './recordsDuring';
@@ -61,9 +61,15 @@ function partDuring(span: Span, actual: Span, plannedMs: number | null): Total {
   return { actualMs, plannedMs: overlapOf(laid, span) + leftOverMs, unplannedMs: 0 };
 }
 
+function addedUp(totals: readonly CategoryTotal[], idOf = (id: string) => id): Totals {
+  const tally = new Tally();
+  for (const total of totals) tally.add(idOf(total.categoryId), total);
+  return tally.totals();
+}
+
 /**
- * The actual and planned time of finished sessions in each span, reading every record once. One
- * that crosses an edge counts in part. The spans are in order, and do not overlap.
+ * The actual and planned time of finished sessions in each span. One that crosses an edge counts in
+ * part. The spans are in order.
  */
 export function totalsOfEach<Part extends Span>(
   { sessions, categories }: SpanData,
@@ -71,35 +77,26 @@ export function totalsOfEach<Part extends Span>(
 ): (Part & Totals)[] {
   const [first, last] = [spans[0], spans.at(-1)];
   if (!first || !last) return [];
-  const records = recordsNear(sessions, enclosing(first, last));
-  const bins = spans.map((span) => ({ span, tally: new Tally() }));
-
-  let firstOpen = 0;
-  for (const record of records) {
-    const actual = actualSpan(record);
-    const plannedMs = record.unplanned ? null : plannedShareMs(record, records, actual);
-    while ((spans[firstOpen]?.end ?? Infinity) <= actual.start) firstOpen++;
-    let index = firstOpen;
-    for (let bin = bins[index]; bin && bin.span.start < actual.end; bin = bins[++index]) {
-      const part = partDuring(bin.span, actual, plannedMs);
-      if (part.actualMs > 0) bin.tally.add(canonicalId(categories, record.categoryId), part);
-    }
-  }
-  return bins.map(({ span, tally }) => ({ ...span, ...tally.totals() }));
+  const plannedShareOf = plannedSharesAmong(recordsNear(sessions, enclosing(first, last)));
+  return spans.map((span) => {
+    const tally = new Tally();
+    sessions.finished.within(span).forEach((record) => {
+      const times = timesOf(record);
+      const part = partDuring(span, times, record.unplanned ? null : plannedShareOf(record, times));
+      if (part.actualMs > 0) tally.add(record.categoryId, part);
+    });
+    return { ...span, ...addedUp(tally.totals().byCategory, (id) => canonicalId(categories, id)) };
+  });
 }
 
-export function sumOfTotals(parts: readonly Totals[]): Totals {
-  const tally = new Tally();
-  for (const total of parts.flatMap(({ byCategory }) => byCategory))
-    tally.add(total.categoryId, total);
-  return tally.totals();
-}
+export const sumOfTotals = (parts: readonly Totals[]): Totals =>
+  addedUp(parts.flatMap(({ byCategory }) => byCategory));
 
 /** The recorded time within a span. A session that crosses its edge counts in part. */
 export const actualMsDuring = (finished: SpanLookup<FinishedSession>, span: Span): number =>
   sum(finished.within(span).map((session) => overlapOf(actualSpan(session), span)));
 
-/** The same for each category that has any. It takes half the time of totals that include the plan. */
+/** The same for each category that has any. */
 export function actualMsByCategory(
   { sessions, categories }: SpanData,
   span: Span,

@@ -2,9 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/text/Text';
 import { sum } from '@/core/numbers';
-import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
-import { actualSpan } from '@/domain/sessions/session';
+import { actualMsOf } from '@/domain/sessions/session';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { spokenList, t } from '@/i18n/strings';
@@ -17,8 +16,8 @@ interface FoundTotalProps {
 /** How many records a search found, and the time that they add up to. */
 export const FoundTotal = memo(function FoundTotal({ found }: FoundTotalProps): ReactNode {
   const { tw } = useTheme();
-  const lengths = found?.map((record) => lengthOf(actualSpan(record))) ?? [];
-  const count = t('history.found', { count: lengths.length });
+  const lengths = found?.map(actualMsOf) ?? [];
+  const count = t('common.records', { count: lengths.length });
   const total = t('history.total', { duration: sum(lengths) });
   const label = spokenList(count, lengths.length > 0 && total);
   useAnnouncement(found && label);

@@ -45,3 +45,14 @@ test('a merged category counts for the one that stands, and an archived one is l
     usesWith(twin, old, aRecord(twin, '07:00', '07:20'), aRecord(old, '08:00', '09:00')),
   ).toEqual(['Rest 20', 'Work null', 'Study null']);
 });
+
+test('a category that 2,000 later records have passed over is no longer recent', () => {
+  const later = Array.from({ length: 1999 }, () => aRecord(study, '08:00', '08:50'));
+  const old = aRecord(rest, '06:00', '06:45');
+  expect(usesWith(old, ...later)).toEqual(['Study 50', 'Rest 45', 'Work null']);
+  expect(usesWith(old, ...later, aRecord(study, '09:00', '09:50'))).toEqual([
+    'Study 50',
+    'Work null',
+    'Rest null',
+  ]);
+});

@@ -4,6 +4,7 @@ import { aCategory, aPlanItem, aRecord, aRunningSession, at, iso } from '@test/r
 import { rowSchema } from '../../rowSchema';
 import { reviewOfPlan } from '../../statistics/planReview';
 import { isDue, movedPlanItem } from '../planItem';
+import { planItemSpan } from '../planTimeline';
 import { shiftToOffer } from '../shift';
 import { isStarted, nearestStartable } from '../verdicts';
 
@@ -17,7 +18,7 @@ test.each([
   ['10:15:00', true],
   ['10:15:01', false],
 ])('at %s, an item at 10:00 being due is %s', (time, expected) => {
-  expect(isDue(item, at(time))).toBe(expected);
+  expect(isDue(planItemSpan(item), at(time))).toBe(expected);
   expect(nearestStartable(dataOf(item), at(time))).toBe(expected ? item : undefined);
 });
 

@@ -6,12 +6,12 @@ import { overlapOf } from '@/core/time';
 import { anyPlannedWeek } from '@test/planArbitraries';
 import { aCategory, aPlanItem } from '@test/rows';
 import { layOutDay, SHORTEST_BLOCK_MIN } from '../planLayout';
-import { EMPTY_PLAN, planItemsDuring, planItemSpan } from '../planTimeline';
+import { EMPTY_PLAN, itemSpansDuring, planItemSpan } from '../planTimeline';
 
 const study = aCategory('Study', 2);
 
 function column(items, { day = '2027-01-07', zone = 'UTC', mostLanes = 3 } = {}) {
-  const onDay = planItemsDuring(EMPTY_PLAN.changed([], items), spanOfDays(day, 1, zone));
+  const onDay = itemSpansDuring(EMPTY_PLAN.changed([], items), spanOfDays(day, 1, zone));
   return layOutDay(onDay, day, zone, mostLanes);
 }
 

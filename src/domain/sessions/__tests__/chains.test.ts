@@ -6,7 +6,7 @@ import { aCategory, aRecord, at, iso, nextId } from '@test/rows';
 import { totalsDuring } from '@test/totalsDuring';
 import { weeklyErrors } from '../../statistics/estimates';
 import { paceOf } from '../../statistics/habits';
-import { plannedShareMs } from '../chains';
+import { plannedSharesAmong } from '../chains';
 import { leftMsOf, resumedPlan } from '../resume';
 import { endedAt, extendedSession, startedSession } from '../session';
 
@@ -81,7 +81,7 @@ test('however often it is interrupted and extended, a plan counts once and makes
         now += lengthMs + breakMs;
         if (isExtended) plannedMs += 15 * MINUTE;
       }
-      expect(sum(records.map((record) => plannedShareMs(record, records)))).toBe(plannedMs);
+      expect(sum(records.map((record) => plannedSharesAmong(records)(record)))).toBe(plannedMs);
       expect(records.filter((record) => paceOf(record, records) !== null)).toEqual([records[0]]);
     }),
   );

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { floorToMinute, HOUR, type Instant, type Span } from '@/core/time';
+import { floorToMinute, fromIso, HOUR, toIso, type Instant, type Span } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '../../limits';
 import { occupantsOf } from '../occupancy';
 import { EARLIEST_START, type EditContext } from './pickedTimes';
@@ -8,8 +8,10 @@ const USUAL_LENGTH_MS = HOUR;
 
 function linkedInstant(text: unknown, { zone }: EditContext): Instant | undefined {
   if (typeof text !== 'string' || !/^\d{4}-\d\d-\d\dT/.test(text)) return undefined;
-  const time = DateTime.fromISO(text, { zone });
-  return time.isValid && time.toMillis() >= EARLIEST_START ? time.toMillis() : undefined;
+  // A time that the app wrote itself need not wait for luxon's reader to start.
+  const own = fromIso(text);
+  const instant = own && toIso(own) === text ? own : DateTime.fromISO(text, { zone }).toMillis();
+  return instant >= EARLIEST_START ? instant : undefined;
 }
 
 function freeSpanFrom(start: Instant, { log, now }: EditContext): Span {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { stretchesOf } from '@/domain/plan/planLayout';
+import { splitByDay } from '@/core/calendar';
+import { stretchOf } from '@/domain/plan/planLayout';
 import { useLocalClock } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,17 +29,18 @@ export function HeldBlock({ grid: { days, columnWidth }, carrier }: HeldBlockPro
   const { fill, onFill } = look
     ? slotColor(look.slot)
     : { fill: colors['action-tint'], onFill: colors.action };
-  return stretchesOf(itemTimeSpan(held), zone)
+  return splitByDay(itemTimeSpan(held), zone)
     .filter(({ day }) => days.includes(day))
-    .map(({ day, from, to }, index) => {
-      const frame = frameOf({ from, to, left: days.indexOf(day), width: 1 }, columnWidth);
+    .map((piece, index) => {
+      const place = { ...stretchOf(piece, zone), left: days.indexOf(piece.day), width: 1 };
+      const frame = frameOf(place, columnWidth);
       return (
         <View
           key={index}
           aria-hidden
           pointerEvents="none"
           style={[
-            tw`absolute rounded-small`,
+            tw`absolute z-10 rounded-small`,
             frame,
             {
               backgroundColor: fill,
