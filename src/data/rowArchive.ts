@@ -24,7 +24,7 @@ const rowsIn = <Item extends Envelope>(tables: ReadonlyMap<string, RowTable<Item
 /** The rows of this device that have been loaded, tombstones included. */
 export class RowArchive {
   private readonly tables: ReadonlyMap<string, RowTable<Row>>;
-  /** Pulled rows that this version cannot read, kept as they came. */
+  /** Pulled or restored rows that this version cannot read, kept as they came. */
   private readonly asideTables = new Map<string, RowTable<Envelope>>();
   private readonly filesOf: (table: string) => ChunkFiles;
 

@@ -8,5 +8,8 @@ const NAMESPACE = parse('6f1c7a52-3b0e-4d8a-9c41-5e2d8b7f0a63');
 export const derivedId = (...facts: readonly (string | number)[]): string =>
   v5(JSON.stringify(facts), NAMESPACE);
 
+/** By its version digit. uuid's own `version` throws on some ids that a server may send. */
+export const isDerivedId = (id: string): boolean => id[14] === '5';
+
 /** The id with a day's digits as its last eight, so that a year of rows takes one hash and not 365. */
 export const idOnDay = (id: string, day: Day): string => id.slice(0, -8) + day.replaceAll('-', '');

@@ -96,8 +96,8 @@ const placeInSeries = {
   isCarriedOn: z.optional(z.boolean()),
   /** When each part of the item that it copies had last changed. It missed no change before that. */
   copiedStamps: z.optional(z.record(z.string(), z.int())),
-  /** The user ended the series here, so the plan does not offer to carry it on. */
-  isEnded: z.optional(z.boolean()),
+  /** When the user ended the series here. The plan then does not offer to carry it on. */
+  endedAt: z.optional(z.int()),
 };
 
 const planItem = {

@@ -10,6 +10,9 @@ export const NEVER: Instant = 0;
 /** The server takes no `updatedAt` before this. */
 export const EARLIEST_STAMP = '2000-01-01T00:00:00.000Z';
 
+/** What the app passes on, along a series or after a journey, is stamped before this. */
+export const EARLIEST_CHOICE = fromIso(EARLIEST_STAMP);
+
 /** What a row remembers of its changes. `merge/mergeRow.ts` explains what for. */
 export interface Stamps {
   /** When each part last changed. */
@@ -69,6 +72,12 @@ export function stampsOf(row: Row): Stamps {
 export function isAsMade(row: Row): boolean {
   const { parts, rest } = stampsOf(row);
   return !row.deleted && parts.size === 0 && rest === NEVER;
+}
+
+/** Whether someone has changed a part since the row was made. */
+export function hasChosenPart(row: Row): boolean {
+  const { parts, rest } = stampsOf(row);
+  return Math.max(rest, ...parts.values()) >= EARLIEST_CHOICE;
 }
 
 /** The rows of one change are written at one time. */

@@ -1,7 +1,7 @@
-import type { Duplicate } from '@/domain/merge/duplicates';
+import type { Instant } from '@/core/time';
 import { stampChange, versionBefore, type Cause } from '@/domain/merge/stampChange';
 import { undoChange, type Change } from '@/domain/merge/undoChange';
-import type { Row } from '@/domain/rows';
+import type { LiveRow, Row } from '@/domain/rows';
 import { tombstoneOf } from '@/domain/stamps';
 import type { App } from './app';
 
@@ -66,24 +66,30 @@ export function commit<const Rows extends readonly Row[]>(
   return rows.map((row) => app.archive.get(row) ?? row) as readonly Row[] as Rows;
 }
 
-/** For a version of a row, the duplicates that were deleted because of it, so that Undo finds them. */
+/** For a version of a row, what the app has deleted because of it, so that Undo finds that. */
 const deletionsDueTo = new WeakMap<Row, Change[]>();
 
-export function deleteDuplicates(app: App, duplicates: readonly Duplicate[]): void {
+interface Surplus {
+  readonly row: LiveRow;
+  /** Undo of the change that wrote any of these brings the row back. */
+  readonly dueTo: readonly Row[];
+}
+
+export function deleteSurplus(app: App, surplus: readonly Surplus[], cause: Cause): void {
   const deletions = commit(
     app,
-    duplicates.map(({ row }) => tombstoneOf(row)),
-    'app',
+    surplus.map(({ row }) => tombstoneOf(row)),
+    cause,
   );
-  duplicates.forEach(({ row, original, merges }, index) => {
+  surplus.forEach(({ row, dueTo }, index) => {
     const deletion = { before: row, after: deletions[index] ?? row };
-    for (const cause of [row, original, ...merges])
-      deletionsDueTo.set(cause, [...(deletionsDueTo.get(cause) ?? []), deletion]);
+    for (const other of dueTo)
+      deletionsDueTo.set(other, [...(deletionsDueTo.get(other) ?? []), deletion]);
   });
 }
 
 /** Dragging a plan item onto an equal one makes sync delete one of them, and Undo must leave two. */
-function bringBackDuplicates(app: App, changes: readonly Change[]): void {
+function bringBackSurplus(app: App, changes: readonly Change[]): void {
   const deletions = new Set(changes.flatMap(({ after }) => deletionsDueTo.get(after) ?? []));
   const standing = [...deletions].filter(({ after }) => app.archive.get(after) === after);
   commit(
@@ -94,7 +100,7 @@ function bringBackDuplicates(app: App, changes: readonly Change[]): void {
 
 /** Each id may appear once. False if some of it stays, as for `Undo`. */
 export function undoChanges(app: App, changes: readonly Change[], cause?: Cause): boolean {
-  bringBackDuplicates(app, changes);
+  bringBackSurplus(app, changes);
   const reversals = changes.map((change) =>
     undoChange(change, app.archive.get(change.after) ?? change.after),
   );
@@ -110,8 +116,12 @@ function storeWithUndo(app: App, changes: readonly Change[]): Undo {
   return () => undoChanges(app, changes);
 }
 
-export const commitWithUndo = (app: App, rows: readonly Row[], cause: Cause = 'hand'): Undo =>
-  storeWithUndo(app, changesOf(app, rows, cause));
+export const commitWithUndo = (
+  app: App,
+  rows: readonly Row[],
+  cause: Cause = 'hand',
+  now?: Instant,
+): Undo => storeWithUndo(app, changesOf(app, rows, cause, now));
 
 /** Stamps each row apart. One stamp on two items of a series would read as "this and following". */
 export function commitAsSingleEdits(app: App, rows: readonly Row[]): Undo {

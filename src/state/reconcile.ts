@@ -1,13 +1,15 @@
 import { reinstatedCategories } from '@/domain/categories/removal';
-import { duplicatesAmong, type Duplicate } from '@/domain/merge/duplicates';
+import { duplicatesAmong } from '@/domain/merge/duplicates';
+import { pastTheEnd } from '@/domain/merge/seriesEnds';
 import { settledCategories } from '@/domain/merge/settleCategories';
 import { settledSeries } from '@/domain/merge/settleSeries';
 import { cutToNow, overtakenTimers } from '@/domain/merge/settleTimers';
+import { comingSeries } from '@/domain/plan/series';
 import { NEVER, stampsOf } from '@/domain/stamps';
 import type { UserData } from '@/domain/userData';
 import { planningOf } from './actions/planActions';
 import type { App } from './app';
-import { commit, deleteDuplicates } from './commit';
+import { commit, deleteSurplus } from './commit';
 import { isLoaded, withAllData, type LoadedApp } from './loadData';
 import { lostTimer } from './lostTimer';
 
@@ -28,7 +30,15 @@ export function reconcileDial(app: App, establishedIds: readonly string[] = []):
   if (lost && timerLostAt !== undefined) commit(app, [cutToNow(lost, timerLostAt)], 'app');
 }
 
+function deletePastSeriesEnds(app: LoadedApp): void {
+  const surplus = comingSeries(planningOf(app))
+    .flatMap((items) => pastTheEnd(items, app.now()))
+    .map(({ item, end }) => ({ row: item, dueTo: [end] }));
+  deleteSurplus(app, surplus, 'catchUp');
+}
+
 function catchUpSeries(app: LoadedApp): void {
+  deletePastSeriesEnds(app);
   const rows = settledSeries(planningOf(app)).filter((row) => {
     const stored = app.archive.get(row);
     // A day that someone has deleted by hand is not added again.
@@ -37,8 +47,12 @@ function catchUpSeries(app: LoadedApp): void {
   commit(app, rows, 'catchUp');
 }
 
-const duplicatesIn = ({ categories, sessions, plan }: UserData): Duplicate[] =>
-  [sessions.finished, plan].flatMap(({ all }) => duplicatesAmong(all, categories));
+function deleteDuplicates(app: App, { categories, sessions, plan }: UserData): void {
+  const surplus = [sessions.finished, plan]
+    .flatMap(({ all }) => duplicatesAmong(all, categories))
+    .map(({ row, original, merges }) => ({ row, dueTo: [row, original, ...merges] }));
+  deleteSurplus(app, surplus, 'app');
+}
 
 /**
  * Puts right what spans several rows, after a complete pull, a restore or an import. At a join,
@@ -48,5 +62,5 @@ export function reconcile(app: App, establishedIds?: readonly string[]): void {
   void withAllData(app, (data) => commit(app, reinstatedCategories(data), 'app'));
   reconcileDial(app, establishedIds);
   void withAllData(app, () => isLoaded(app) && catchUpSeries(app));
-  void withAllData(app, (data) => deleteDuplicates(app, duplicatesIn(data)));
+  void withAllData(app, (data) => deleteDuplicates(app, data));
 }

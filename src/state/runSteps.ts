@@ -36,6 +36,19 @@ export async function afterFrame(app: App): Promise<void> {
   await nextTask(app);
 }
 
+/** A full disk never answers, and must not hold up Cancel, or turning sync off. */
+export function savedOrAborted({ disk }: App, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    function end(): void {
+      signal.removeEventListener('abort', end);
+      resolve();
+    }
+    if (signal.aborted) return resolve();
+    signal.addEventListener('abort', end);
+    void disk.saved().then(end);
+  });
+}
+
 /** Gives each step a task of its own, and does the first at once. Undefined if cancelled. */
 export function runSteps<Result>(
   app: App,

@@ -223,12 +223,15 @@ describe('rows from a newer version', () => {
     expect([statusOf(a).unreadCount, a.data().categories.active[5]?.name]).toEqual([1, 'Sixth']);
   });
 
-  test('are taken in by a version that can read them', async () => {
-    let a = await home.syncing();
-    a.app.archive.keepAside([record]);
-    await aMoment();
-    a = await a.relaunch();
-    await aMoment();
-    expect([statusOf(a).unreadCount, rowsOn(a)]).toEqual([0, [record]]);
-  });
+  test.each(['on', 'off'])(
+    'are taken in by a version that can read them, with sync %s',
+    async (sync) => {
+      let a = await (sync === 'on' ? home.syncing() : home.device());
+      a.app.archive.keepAside([record]);
+      await aMoment();
+      a = await a.relaunch();
+      await aMoment();
+      expect([statusOf(a).unreadCount, rowsOn(a)]).toEqual([0, [record]]);
+    },
+  );
 });

@@ -19,6 +19,8 @@ export type NameProblem = 'empty' | 'tooLong' | 'taken' | 'takenByArchived';
 const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
 /** What draws nothing, such as a Hangul filler or Braille's blank. */
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+/** A Japanese keyboard types "ＴＯＥＩＣ" as readily as "TOEIC". */
+const OTHER_WIDTHS = /[\uFF01-\uFF9F]+/g;
 
 export const tidyName = (typed: string): string =>
   typed
@@ -27,9 +29,13 @@ export const tidyName = (typed: string): string =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-/** Names that read alike share one, whatever their case, spacing or way of typing an accent or ß. */
+/** Names that read alike share one, whatever their case, spacing, width or way of typing é or ß. */
 export const nameKey = (name: string): string =>
-  tidyName(name.replace(INVISIBLE, '')).toLowerCase().toUpperCase().normalize();
+  tidyName(name.replace(INVISIBLE, ''))
+    .replace(OTHER_WIDTHS, (letters) => letters.normalize('NFKC'))
+    .toLowerCase()
+    .toUpperCase()
+    .normalize();
 
 export const isSameName = (a: string, b: string): boolean => nameKey(a) === nameKey(b);
 

@@ -1,6 +1,7 @@
 import { firstPassing } from '@/core/search';
 import { compareText } from '@/core/text';
 import { canonicalId, type Catalog } from '../categories/catalog';
+import { isDerivedId } from '../derivedId';
 import type { Category, FinishedSession, LiveRow, PlanItem } from '../rows';
 import { isRecord, type UserData } from '../userData';
 import { changedParts, type Part } from './parts';
@@ -11,6 +12,8 @@ const PLAN_OF_A_RECORD: readonly Part[] = [
   'plannedEnd',
   'sourcePlanItemId',
   'unplanned',
+  'continuesId',
+  'followedBy',
 ];
 
 /** Items with one start can still differ in where it was chosen, and in what moved or made them. */
@@ -29,11 +32,16 @@ const startOf = (row?: Timed): string =>
 
 const isUnplanned = (row: Timed): boolean => row.kind === 'session' && Boolean(row.unplanned);
 
+/** The original must stay, since a record that resumed it names its id. */
+const isImported = (row: Timed): boolean => row.kind === 'session' && isDerivedId(row.id);
+
 const seriesOf = (row: Timed): string => (row.kind === 'planItem' && row.series?.id) || '';
 
 /** Going by series first leaves one of two like series whole, where ids would leave half of each. */
 const worthiestFirst = (a: Timed, b: Timed): number =>
-  Number(isUnplanned(a)) - Number(isUnplanned(b)) || compareText(seriesOf(b), seriesOf(a));
+  Number(isUnplanned(a)) - Number(isUnplanned(b)) ||
+  Number(isImported(a)) - Number(isImported(b)) ||
+  compareText(seriesOf(b), seriesOf(a));
 
 export interface Duplicate {
   readonly row: Timed;
@@ -56,7 +64,7 @@ const foundCleanWith = new WeakMap<readonly Timed[], Catalog>();
 
 /**
  * Takes rows in order of start and id, and returns those that repeat another. The one that stays
- * is the first that has a plan or a series, on every device.
+ * is the first of the worthiest, on every device.
  */
 export function duplicatesAmong(rows: readonly Timed[], catalog: Catalog): Duplicate[] {
   if (foundCleanWith.get(rows) === catalog) return [];

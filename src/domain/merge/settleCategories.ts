@@ -1,17 +1,30 @@
 import { groupsOf } from '@/core/groups';
 import { catalogOf, type Catalog } from '../categories/catalog';
-import { isSameName, nameKey } from '../categories/category';
+import { isSameName, tidyName } from '../categories/category';
 import type { Category } from '../rows';
 
 type Step = (catalog: Catalog) => Category[];
+
+/**
+ * Names that share this key merge unasked, so it overlooks only case and spacing. "Maße" and "Masse",
+ * or "TOEIC" in two widths, may have been kept apart on purpose. "Straße" still joins "STRASSE".
+ */
+function namesakeKeyAmong(all: readonly Category[]): (category: Category) => string {
+  const names = new Set(all.map(({ name }) => name));
+  return ({ name }) => {
+    const inCapitals = name.toUpperCase();
+    return tidyName(names.has(inCapitals) ? inCapitals : name).toLowerCase();
+  };
+}
 
 /** A new phone's starters must not push what has been in use for months off the dial. */
 function givenWay({ all }: Catalog, establishedIds: readonly string[]): Category[] {
   const isEstablished = ({ id }: Category): boolean => establishedIds.includes(id);
   const dial = Object.values(catalogOf(all.filter(isEstablished)).active);
+  const keyOf = namesakeKeyAmong(all);
   return all
     .filter((category) => category.isActiveInSlot && !isEstablished(category))
-    .filter(({ slot, name }) => dial.some((one) => one.slot === slot || isSameName(one.name, name)))
+    .filter((own) => dial.some((one) => one.slot === own.slot || keyOf(one) === keyOf(own)))
     .map((category) => ({ ...category, isActiveInSlot: false }));
 }
 
@@ -22,7 +35,7 @@ const noLongerNamesakes: Step = ({ stored }) =>
     .map((category) => ({ ...category, mergedInto: null, mergedAs: null }));
 
 const foldedNamesakes: Step = ({ all, active }) =>
-  groupsOf(all, ({ name }) => nameKey(name)).flatMap((namesakes) => {
+  groupsOf(all, namesakeKeyAmong(all)).flatMap((namesakes) => {
     const [oldest, ...others] = namesakes;
     if (others.length === 0) return [];
     const onRing = namesakes.find((category) => active[category.slot] === category);

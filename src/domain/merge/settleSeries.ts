@@ -7,10 +7,10 @@ import { instantAt, type Zone } from '@/core/calendar';
 import { addDays, mondayOf, weekdayIndex, type Day } from '@/core/days';
 import { fromIso, type Instant } from '@/core/time';
 import { movedPlanItem, usualTimeOf, zoneOfItem, type Planning } from '../plan/planItem';
-import { carriedOn, SERIES_MEMORY_MS } from '../plan/series';
+import { carriedOn, comingSeries } from '../plan/series';
 import type { SeriesItem, SeriesLookup } from '../plan/seriesIndex';
 import type { PlanItem, Row } from '../rows';
-import { EARLIEST_STAMP, NEVER, stampOf, stampsOf, tombstoneOf } from '../stamps';
+import { EARLIEST_CHOICE, NEVER, stampOf, stampsOf, tombstoneOf } from '../stamps';
 
 /** What the items of a series have in common. */
 interface Trait {
@@ -47,9 +47,6 @@ const TRAITS: readonly Trait[] = [
     copy: ({ series: { weekdays } }, to) => ({ ...to, series: { ...to.series, weekdays } }),
   },
 ];
-
-/** What the app passes on, here or after a journey, is stamped before this. */
-const EARLIEST_CHOICE = fromIso(EARLIEST_STAMP);
 
 /** Not if it was copied from a later choice, even one whose own item has since been deleted. */
 const mayHaveMissed = ({ series }: SeriesItem, changed: SeriesItem, part: string): boolean =>
@@ -124,11 +121,7 @@ const foundSettled = new WeakSet<SeriesLookup>();
 export function settledSeries(planning: Planning): Row[] {
   const { series: all } = planning.data;
   if (foundSettled.has(all)) return [];
-  const rows = all
-    .lastItems(planning.now)
-    .flatMap(({ series }) =>
-      settled(all.itemsOf(series.id, planning.now - SERIES_MEMORY_MS), planning),
-    );
+  const rows = comingSeries(planning).flatMap((items) => settled(items, planning));
   if (rows.length === 0) foundSettled.add(all);
   return rows;
 }

@@ -3,7 +3,7 @@ import { fromIso, type Instant } from '@/core/time';
 import { ROW_KINDS } from '../rowKinds';
 import type { LiveRow, Row, Session } from '../rows';
 import {
-  EARLIEST_STAMP,
+  EARLIEST_CHOICE,
   isAsMade,
   NEVER,
   newRow,
@@ -41,7 +41,7 @@ interface StampContext {
   readonly rev: string;
 }
 
-const BELIEVABLE = [fromIso(EARLIEST_STAMP), Date.UTC(2199, 0, 1)] as const;
+const BELIEVABLE = [EARLIEST_CHOICE, Date.UTC(2199, 0, 1)] as const;
 
 /** What a change is compared with. The first choice of a setting is a change to the defaults. */
 export const versionBefore = ({ kind, id }: Row, stored?: Row): Row | undefined =>
@@ -100,7 +100,8 @@ export function stampChange<Version extends Row>(
   if (!before) return withStamps(after, NO_STAMPS, believableNow, rev);
 
   const earliest = Math.max(fromIso(before.updatedAt) + 1, fromIso(after.updatedAt));
-  const at = cause === 'unimport' ? earliest : Math.max(believableNow, earliest);
+  const followsOn = cause === 'unimport' || cause === 'catchUp';
+  const at = followsOn ? earliest : Math.max(believableNow, earliest);
   const old = stampsOf(before);
   const stamps = stampsOfChange(before, after, { old, at, cause });
   if (!stamps) return null;

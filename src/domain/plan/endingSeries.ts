@@ -15,7 +15,7 @@ export function endingSeries(data: SpanData, now: Instant, zone: Zone): SeriesIt
     .lastItems(now)
     .filter(
       ({ series, categoryId }) =>
-        !series.isEnded && !data.categories.byId.get(categoryId)?.archived,
+        !series.endedAt && !data.categories.byId.get(categoryId)?.archived,
     )
     .sort(bySeriesDay);
   const firstEnd = lastItems[0]?.series.day;

@@ -3,7 +3,7 @@
  * "this and following" keeps the id. So two devices that change it from different weeks on edit the
  * same rows, and the usual merge keeps both changes.
  */
-import { instantAt, type Zone } from '@/core/calendar';
+import { instantAt, spanOfDays, type Zone } from '@/core/calendar';
 import { addDays, addMonths, daysBetween, daysFrom, weekdayIndex, type Day } from '@/core/days';
 import { remembering } from '@/core/remembering';
 import { DAY, type Instant } from '@/core/time';
@@ -21,7 +21,6 @@ import {
   type PlanDraft,
   type Planning,
 } from './planItem';
-import { onwardFrom } from './planTimeline';
 import { isInSeries, type SeriesItem } from './seriesIndex';
 
 /** How long a series runs unless a date is chosen, and how much longer when it is carried on. */
@@ -73,9 +72,10 @@ export function itemsAfter(
   const isFromLikeSeries = (item: PlanItem): boolean =>
     isInSeries(item) && item.durationMin === like.durationMin && draftOf(item).label === like.label;
   const stemAt = remembering((attempt: number) => derivedId('repeat', seriesId, attempt));
-  const duplicatesAt = duplicatesDuring(onwardFrom(now), like, data);
+  const [firstDay, dayCount] = [addDays(modelDay, 1), daysBetween(modelDay, until)];
+  const duplicatesAt = duplicatesDuring(spanOfDays(firstDay, dayCount, zone), like, data);
 
-  return daysFrom(addDays(modelDay, 1), daysBetween(modelDay, until)).flatMap((day) => {
+  return daysFrom(firstDay, dayCount).flatMap((day) => {
     const start = weekdays.includes(weekdayIndex(day)) && instantAt({ day, minute }, zone);
     if (!start || start < now) return [];
     const draft = { ...like, start };
@@ -148,3 +148,9 @@ export function carriedOn(
 
 /** Far enough back to hold the last few times of a series that has had a break. */
 export const SERIES_MEMORY_MS = 10 * 7 * DAY;
+
+/** The recent and coming items of each series that is not over. */
+export const comingSeries = ({ data, now }: Planning): SeriesItem[][] =>
+  data.series
+    .lastItems(now)
+    .map(({ series }) => data.series.itemsOf(series.id, now - SERIES_MEMORY_MS));

@@ -77,6 +77,8 @@ test.each([
   ['👩🏽‍💻', { ok: true, value: { name: '👩🏽‍💻' } }],
   ['Work\u3164', { problem: 'taken' }],
   [' wORK ', { problem: 'taken' }],
+  ['Ｗｏｒｋ\u3000', { problem: 'taken' }],
+  ['ＴＯＥＩＣ', { ok: true, value: { name: 'ＴＯＥＩＣ' } }],
   ['Cafe\u0301', { problem: 'takenByArchived' }],
 ])('the name %j', async (name, outcome) => {
   const { app } = await setUp([work, aCategory('Café', 2, { archived: true })]);

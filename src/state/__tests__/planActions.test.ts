@@ -34,6 +34,22 @@ test('with weeks from Sunday, a repeat takes the Sunday before, and weekStart st
   ]);
 });
 
+test('with weeks from Saturday, a weekend is repeated and copied with the Thursday after it', async () => {
+  const device = await testDevice({ rows: [study, aSettingsRow({ firstWeekday: 'saturday' })] });
+  repeatPlanItem(device.app, draftOf(lecture), { weekdays: [5, 6] });
+  copyWeekBefore(device.app, '2027-01-09');
+  expect(
+    device.data().plan.all.map(({ start, weekStart }) => [start.slice(5, 10), weekStart]),
+  ).toEqual([
+    ['01-02', '2026-12-28'],
+    ['01-03', '2026-12-28'],
+    ['01-07', '2027-01-04'],
+    ['01-09', '2027-01-04'],
+    ['01-10', '2027-01-04'],
+    ['01-14', '2027-01-11'],
+  ]);
+});
+
 test('one undo takes back an edit and its repeats', async () => {
   const device = await testDevice({ rows });
   const later = { ...draftOf(lecture), start: at('11:00') };

@@ -9,8 +9,11 @@ import {
 } from '@/domain/files/restorePlan';
 import { loadSchemas } from '@/domain/loadSchemas';
 import { restoredCopy } from '@/domain/merge/restoredCopy';
+import { pastTheEnd, withEndsLifted } from '@/domain/merge/seriesEnds';
+import { comingSeries } from '@/domain/plan/series';
 import type { Row } from '@/domain/rows';
 import { supersedes } from '@/domain/stamps';
+import { planningOf } from '../actions/planActions';
 import { commit } from '../commit';
 import { whenLoaded, type LoadedApp } from '../loadData';
 import { mergeRows } from '../mergeRows';
@@ -52,6 +55,14 @@ function store(app: OpenApp, rows: readonly Row[]): void {
   commit(app, byApp, 'app');
 }
 
+/** A restore deletes nothing, so a series that one side has ended keeps the other's later weeks. */
+function keepLaterWeeks(app: LoadedApp): void {
+  const overrun = comingSeries(planningOf(app)).filter(
+    (items) => pastTheEnd(items, app.now()).length > 0,
+  );
+  commit(app, overrun.flatMap(withEndsLifted), 'app');
+}
+
 /** A dial in use keeps its rings, but a new phone's starters give way to the backup's. */
 function establishedIds(app: LoadedApp, { rows }: Backup): string[] {
   const { categories, sessions } = app.data.getState().all;
@@ -66,6 +77,7 @@ export async function restore(
   { bringsBack }: { bringsBack: boolean },
 ): Promise<void> {
   app.archive.keepAside(backup.unknownRows);
+  const loaded = await whenLoaded(app);
   return runImport(app, {
     rows: plan.deletions.concat(
       plan.namesakes,
@@ -73,7 +85,10 @@ export async function restore(
       plan.added,
       bringsBack ? plan.deletedSince : [],
     ),
-    store: (slice) => store(app, slice),
-    establishedIds: establishedIds(await whenLoaded(app), backup),
+    store(slice) {
+      store(app, slice);
+      keepLaterWeeks(loaded);
+    },
+    establishedIds: establishedIds(loaded, backup),
   });
 }

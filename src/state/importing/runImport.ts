@@ -6,7 +6,7 @@ import { changesMadeBy } from '../commit';
 import { whenLoaded } from '../loadData';
 import type { OpenApp } from '../openApp';
 import { reconcile, reconcileDial } from '../reconcile';
-import { runSteps } from '../runSteps';
+import { runSteps, savedOrAborted } from '../runSteps';
 import { IDLE, type ImportStatus } from './importStatus';
 import { undoImport } from './undoImport';
 
@@ -62,12 +62,11 @@ export async function runImport(app: OpenApp, job: Import): Promise<void> {
   const controller = new AbortController();
   const { signal } = controller;
   const cancel = (): void => controller.abort();
-  const cancelled = new Promise((resolve) => signal.addEventListener('abort', resolve));
 
-  function onProgress(share: number): Promise<unknown> {
+  function onProgress(share: number): Promise<void> {
     show({ stage: 'importing', share, cancel });
     // So "Imported" is not said of rows that a full disk is holding back.
-    return Promise.race([app.disk.saved(), cancelled]);
+    return savedOrAborted(app, signal);
   }
 
   async function undo(): Promise<void> {

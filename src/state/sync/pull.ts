@@ -3,8 +3,7 @@ import type { SyncFailure } from '@/data/sync/replies';
 import type { SyncApi } from '@/data/sync/syncApi';
 import { checkRows, type CheckedRows } from '@/domain/checkRows';
 import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
-import { mergeRows } from '../mergeRows';
-import { runSteps } from '../runSteps';
+import { runSteps, savedOrAborted } from '../runSteps';
 import { BatchSize } from './batchSize';
 import { isScattered, receive } from './receive';
 import type { SyncDevice } from './syncStores';
@@ -12,19 +11,6 @@ import type { SyncDevice } from './syncStores';
 const LONG_PULL = { ms: 5 * SECOND, pages: 20 };
 /** Scattered rows wait for the pages that fill their months, unless the line is slow. */
 const GATHER_MS = 5 * SECOND;
-
-/** A full disk never answers, and must not keep sync from being turned off. */
-function savedOrAborted({ disk }: SyncDevice, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    function end(): void {
-      signal.removeEventListener('abort', end);
-      resolve();
-    }
-    if (signal.aborted) return resolve();
-    signal.addEventListener('abort', end);
-    void disk.saved().then(end);
-  });
-}
 
 /** `unfinished`: there is more to come, once any waiting changes have had their turn. */
 export type PullEnd = SyncFailure | 'unfinished' | null;
@@ -90,17 +76,11 @@ export function createPuller(device: SyncDevice): Puller {
   };
 }
 
-/** Wins back what this device has pulled before and does not show. */
-export async function recoverRows(device: SyncDevice): Promise<void> {
-  const { archive, link } = device;
+/** Starts the pull over if this device has lost rows that it has not yet asked for again. */
+export function refetchDamagedRows({ archive: { damaged }, link }: SyncDevice): void {
   const { refetchedDamage } = link.getState();
-  const { damaged } = archive;
   if (damaged.some((name) => !refetchedDamage.includes(name)))
     link.setState({ cursor: null, refetchedDamage: damaged });
   // A chunk that reads again may fail again, with newer rows in it.
   else if (damaged.length < refetchedDamage.length) link.setState({ refetchedDamage: damaged });
-
-  // An update of the app may have made these readable.
-  const { readable } = (await runSteps(device, checkRows(archive.unreadRows()))).value;
-  mergeRows(device, readable, { isFromServer: false });
 }

@@ -29,7 +29,7 @@ const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | un
 
 /** Makes what sends every pending row. It remembers how large a push the connection can carry. */
 export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<SyncFailure | null> {
-  const { archive, link, status, services } = device;
+  const { archive, link, status } = device;
   const size = new BatchSize(MAX_PUSH_ROWS);
 
   return async (api) => {
@@ -39,7 +39,7 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
       if (archive.pendingCount > ROWS_PER_STEP) await nextTask(device);
       const rows = nextBatch(device, size.rows);
       if (rows.length === 0) return null;
-      const sentAt = services.clock.now();
+      const sentAt = device.now();
       const reply = await api.push(rows, link.getState().cursor, link.getState().mark);
       if (!reply.ok) {
         if (reply.problem === 'slow') size.halve(rows.length);
@@ -69,7 +69,7 @@ export function createPusher(device: SyncDevice): (api: SyncApi) => Promise<Sync
       done += rows.length;
       if (rows.length < size.rows) continue;
 
-      size.growIfQuick(services.clock.now() - sentAt);
+      size.growIfQuick(device.now() - sentAt);
       status.setState({ progress: { done, total: done + archive.pendingCount } });
     }
   };

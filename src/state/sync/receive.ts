@@ -3,6 +3,7 @@ import { eachSlice, ROWS_PER_STEP, type Steps } from '@/core/steps';
 import { compareText } from '@/core/text';
 import { KNOWN_ROWS } from '@/data/chunk';
 import type { CheckedRows } from '@/domain/checkRows';
+import { KINDS } from '@/domain/rowKinds';
 import type { Row } from '@/domain/rows';
 import { monthOf } from '@/domain/rowTimes';
 import { MAX_PAGE_ROWS } from '@/domain/sync/protocol';
@@ -12,6 +13,11 @@ import { countWaiting, type SyncDevice } from './syncStores';
 /** Storing a few rows for each of many months would write a whole chunk for every few. */
 export const isScattered = ({ readable }: CheckedRows): boolean =>
   readable.length < KNOWN_ROWS.rowsPerChunk * new Set(readable.map(monthOf)).size;
+
+const inMonthOrder = (rows: readonly Row[]): Row[] =>
+  groupsOf(rows, monthOf)
+    .sort(([a], [b]) => compareText(monthOf(a), monthOf(b)))
+    .flat();
 
 function noteBrought({ link }: SyncDevice, rows: readonly Row[]): void {
   const { joining } = link.getState();
@@ -26,14 +32,12 @@ export function* receive(device: SyncDevice, { readable, unreadable }: CheckedRo
   noteBrought(device, readable);
   device.archive.keepAside(unreadable);
   if (readable.length <= ROWS_PER_STEP) merge(readable);
-  else {
-    // Categories get a step to themselves, since the first ones have the whole dial drawn.
-    yield 0;
-    merge(readable.filter((row) => !monthOf(row)));
-    yield 0;
-    const months = groupsOf(readable.filter(monthOf), monthOf);
-    months.sort(([a], [b]) => compareText(monthOf(a), monthOf(b)));
-    yield* eachSlice(months.flat(), merge, MAX_PAGE_ROWS);
-  }
+  else
+    for (const kind of KINDS) {
+      // No two kinds share a step, since the first rows of each have their part of the dial drawn.
+      const rows = inMonthOrder(readable.filter((row) => row.kind === kind));
+      if (rows.length > 0) yield 0;
+      yield* eachSlice(rows, merge, MAX_PAGE_ROWS);
+    }
   countWaiting(device);
 }

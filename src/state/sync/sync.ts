@@ -12,6 +12,7 @@ import {
 import type { SyncClient } from './syncClient';
 import { createSyncStores, type SyncProblem, type SyncStores } from './syncStores';
 import { startSyncTurns } from './syncTurns';
+import { takeInUnreadRows } from './takeInUnreadRows';
 
 /** What the user can do about sync. A change resolves once it is made, before the sync after it. */
 export interface Sync extends SyncStores {
@@ -36,7 +37,7 @@ export interface Sync extends SyncStores {
   close(): void;
 }
 
-/** While sync is off this makes no request, sets no timer and writes nothing. */
+/** While sync is off this makes no request, and only takes in rows that were kept aside. */
 export function startSync(app: App): Sync {
   const { link, status } = createSyncStores(app);
   const device = { ...app, link, status };
@@ -54,6 +55,7 @@ export function startSync(app: App): Sync {
     if (!signal.aborted) status.setState({ problem });
     return problem === null;
   });
+  void turns.inTurn(() => takeInUnreadRows(device));
 
   const change = <Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> =>
     turns.interrupt((signal) => {

@@ -4,7 +4,7 @@ import type { SyncFailure } from '@/data/sync/replies';
 import { createSyncApi, type SyncApi } from '@/data/sync/syncApi';
 import { reconcile } from '../reconcile';
 import { readHeldKey, unpair } from './heldKey';
-import { createPuller, recoverRows, type PullEnd } from './pull';
+import { createPuller, refetchDamagedRows, type PullEnd } from './pull';
 import { createPusher } from './push';
 import { eraseCopy } from './serverCopies';
 import { startOver } from './startOver';
@@ -23,7 +23,6 @@ export function createSyncClient(device: SyncDevice): SyncClient {
   const { link, services } = device;
   const pullPages = createPuller(device);
   const pushAll = createPusher(device);
-  let hasRecovered = false;
 
   async function connect(signal: AbortSignal): Promise<Outcome<SyncApi, SyncProblem>> {
     const key = await readHeldKey(device);
@@ -57,8 +56,7 @@ export function createSyncClient(device: SyncDevice): SyncClient {
 
   return {
     async sync(signal) {
-      if (!hasRecovered) await recoverRows(device);
-      hasRecovered = true;
+      refetchDamagedRows(device);
       const api = await connect(signal);
       if (!api.ok) return api.problem;
 
@@ -69,7 +67,7 @@ export function createSyncClient(device: SyncDevice): SyncClient {
       }
       if (failure === 'erased') await unpair(device, { wasErased: true });
       else if (failure) return failure === 'reset' ? 'serverFault' : failure;
-      else link.setState({ lastSyncAt: toIso(services.clock.now()) });
+      else link.setState({ lastSyncAt: toIso(device.now()) });
       return null;
     },
 

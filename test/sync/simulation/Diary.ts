@@ -39,6 +39,10 @@ export const valueOf = (row: object, part: string) =>
 export const partsOf = (row: object) =>
   new Set(Object.keys(row).flatMap((field) => (UNSEEN.includes(field) ? [] : partOf(field))));
 
+const withoutEnd = (value = '') => value.replace(/,"endedAt":\d+/, '');
+
+const changesOnlyAnEnd = ({ value, replaced }: Entry) => withoutEnd(value) === withoutEnd(replaced);
+
 function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time: number): Entry[] {
   const { kind, id } = after;
   const entry = (part: string, value: string, how: Entry['how'], replaced?: string): Entry => ({
@@ -63,9 +67,9 @@ function entriesFor(stored: Row | undefined, after: Row, gesture: Gesture, time:
   const values = [...partsOf({ ...before, ...after })]
     .map((part) => entry(part, valueOf(after, part), how, valueOf(before, part)))
     .filter(({ value, replaced }) => value !== replaced);
-  // Deleting the rest of a series marks the item before, which is no wish to keep that one.
+  // A series' end is marked on an item, and lifted from it, with no wish to keep that one.
   const onlyEndsSeries =
-    gesture === 'edit' && values.length === 1 && values[0]?.value.includes('isEnded');
+    gesture === 'edit' && values.length === 1 && values.every(changesOnlyAnEnd);
   return onlyEndsSeries ? values : [entry(EXISTS, 'yes', how), ...values];
 }
 
@@ -94,5 +98,19 @@ export class Diary {
 
   about({ id }: { id: string }, part: string) {
     return this.entries.filter((entry) => entry.id === id && entry.part === part);
+  }
+
+  /** Each time that someone ended a plan item's series on a day before the one it was made for. */
+  endsBefore(item: { id: string }) {
+    const placeIn = (value = '[]') => JSON.parse(value)[0] ?? {};
+    const places = this.about(item, 'series')
+      .filter(({ how }) => how === 'made')
+      .map(({ value }) => placeIn(value));
+    return this.entries.filter(({ part, value, replaced }) => {
+      if (part !== 'series') return false;
+      const end = placeIn(value);
+      const isNew = end.endedAt && end.endedAt !== placeIn(replaced).endedAt;
+      return isNew && places.some(({ id, day }) => id === end.id && day > end.day);
+    });
   }
 }

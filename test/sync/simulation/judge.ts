@@ -85,7 +85,10 @@ const livesOnInATwin = ({ diary }: Trial, row: Row, rows: readonly Row[]) =>
 function judgeExistence(trial: Trial, row: Row) {
   const entries = trial.diary.about(row, EXISTS);
   const outcome = row.deleted ? 'no' : 'yes';
-  const causes = entries.filter(({ value }) => value === outcome);
+  const ends = (row.deleted ? trial.diary.endsBefore(row) : []).filter((end) =>
+    entries.some((entry) => couldBeLater(trial, end, entry)),
+  );
+  const causes = [...entries.filter(({ value }) => value === outcome), ...ends];
   assert.ok(
     causes.length > 0 || trial.diary.clashes.outOfStep.has(row.id),
     `A ${row.kind} is gone that nobody deleted`,
@@ -105,7 +108,10 @@ function judgeExistence(trial: Trial, row: Row) {
 function judgePart(trial: Trial, row: LiveRow, part: string) {
   const entries = trial.diary.about(row, part);
   const standing = entries.filter(({ value }) => value === valueOf(row, part));
-  const deletions = trial.diary.about(row, EXISTS).filter(({ value }) => value === 'no');
+  const lives = trial.diary.about(row, EXISTS);
+  // An end deletes an item unseen, and repeating the series again then makes it afresh.
+  const ends = lives.some(({ how }) => how === 'remade') ? trial.diary.endsBefore(row) : [];
+  const deletions = [...lives.filter(({ value }) => value === 'no'), ...ends];
   for (const lost of entries) {
     if (standing.includes(lost) || !trial.promised.has(lost)) continue;
     const keepsRow =
