@@ -9,17 +9,18 @@ interface Options extends TableAnswers {
   /** What the device holds. */
   rows?: Row[];
   zone?: string;
+  fallbackName?: string;
 }
 
 /** Reads a table to its end, on a device whose clock says 7 January 2027, 10:00. */
 export function readingOf(lines: string | string[], options: Options = {}) {
-  const { rows = [], zone = 'UTC', ...answers } = options;
+  const { rows = [], zone = 'UTC', fallbackName = 'Imported', ...answers } = options;
   const steps = readTable([lines].flat().join('\n'), answers, {
     data: dataOf(...rows),
     stored: ({ id }) => rows.find((row) => row.id === id),
     now: at('10:00'),
     zone,
-    fallbackName: 'Imported',
+    fallbackName,
   });
   return atOnce(steps);
 }

@@ -4,10 +4,18 @@ import { saveCategory } from '@/state/actions/categoryActions';
 import { deleteRecord, editRecord } from '@/state/actions/recordActions';
 import { importRecords } from '@/state/importing/importRecords';
 import { previewTable } from '@/state/importing/previewTable';
-import { atOnce, toItsEnd, undoImportOn } from '../backups';
-import { aCategory, aRecord, iso } from '../rows';
+import { atOnce, backupOf, restoreOn, toItsEnd, undoImportOn } from '../backups';
+import { aCategory, aRecord, iso, nextId } from '../rows';
 import { SAMPLE_TABLES } from '../sampleTables';
-import { aMoment, createHousehold, manyRecords, rowsOn, syncInTurn } from './household';
+import {
+  aMoment,
+  createHousehold,
+  join,
+  keyOf,
+  manyRecords,
+  rowsOn,
+  syncInTurn,
+} from './household';
 import { OFFLINE, ONLINE } from './Network';
 
 const household = createHousehold();
@@ -75,6 +83,50 @@ test('an export keeps milliseconds, and which record resumed which', async () =>
   await importOn(other, await exportOf(own, '2027-01-07'));
   expect(historyOn(other)).toEqual(historyOn(own));
   expect(historyOn(other).map(({ resumes }) => resumes)).toEqual([-1, 0, -1, 1]);
+});
+
+describe('after moving to a new phone by CSV, no record is doubled', () => {
+  const work = aCategory('Work', 1);
+  // These ids come after any that an import derives, so no tie falls their way.
+  const timed = (start, end, fields) =>
+    aRecord(work, start, end, { id: `ffffffff${nextId().slice(8)}`, ...fields });
+  const first = timed('05:00', '05:37', { plannedEnd: iso('07:00'), sourcePlanItemId: nextId() });
+  const rows = [
+    work,
+    first,
+    timed('06:00', '06:30', { continuesId: first.id, plannedEnd: iso('07:23') }),
+    timed('08:00', '08:25', { followedBy: { categoryId: work.id, durationMin: 5, backMin: 25 } }),
+  ];
+
+  async function moved() {
+    const [old, fresh] = [await household.syncing({ rows }), await household.device()];
+    await importOn(fresh, await exportOf(old, '2027-01-07'));
+    return [old, fresh];
+  }
+
+  test('by joining, which keeps the originals with their links', async () => {
+    const [old, fresh] = await moved();
+    await join(fresh, keyOf(old));
+    await syncInTurn(old, fresh);
+    expect([recordsOn(old), recordsOn(fresh)]).toEqual([rows.slice(1), rows.slice(1)]);
+  });
+
+  test('or lost by an Undo after the old phone has joined', async () => {
+    const [old, fresh] = [await household.device({ rows }), await household.syncing()];
+    await importOn(fresh, await exportOf(old, '2027-01-07'));
+    await syncInTurn(fresh);
+    await join(old, keyOf(fresh));
+    await undoImportOn(fresh);
+    await syncInTurn(fresh, old, fresh);
+    expect([recordsOn(old), recordsOn(fresh)]).toEqual([rows.slice(1), rows.slice(1)]);
+    expect(namesOn(old)).toEqual(['Work']);
+  });
+
+  test('by restoring a backup', async () => {
+    const [old, fresh] = await moved();
+    await restoreOn(fresh, await backupOf(old));
+    expect(historyOn(fresh).map(({ resumes }) => resumes)).toEqual([-1, 0, -1]);
+  });
 });
 
 test('a table with no zone adds nothing on a linked device in another zone', async () => {

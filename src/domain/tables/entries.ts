@@ -98,6 +98,7 @@ export function entryReader(
     if (stated !== null && Math.abs(stated - lengthOf(span)) > ROUNDING)
       remarks.push('otherDuration');
     if (span.isAtClockChange) remarks.push('clockChange');
+    if (span.mayLackPm) remarks.push('mayLackPm');
     if (lengthOf(span) > DAY) remarks.push('overADay');
     if (plan === 'badPlan') remarks.push(plan);
     const { start, end, writtenStart, writtenEnd } = span;

@@ -34,6 +34,8 @@ function fittedName(name: string, takenKeys: Set<string>): string {
 export class CategoryMatcher {
   private readonly idsByName: ReadonlyMap<string, string>;
   private readonly matches = new Map<string, Match>();
+  /** A device can have both "Maße" and "Masse", which share a key. */
+  private readonly matchesBySpelling: ReadonlyMap<string, Match>;
   private readonly fallbackKey: string;
 
   constructor(
@@ -43,12 +45,18 @@ export class CategoryMatcher {
     // A merged category's name leads to the one that took it in, unless another now has that name.
     const named = [...catalog.stored, ...catalog.all];
     this.idsByName = new Map(named.map(({ name, id }) => [nameKey(name), id]));
+    this.matchesBySpelling = new Map(
+      catalog.all.map(({ id, name }) => [name, { id, name, isNew: false, uses: 0 }]),
+    );
     this.fallbackKey = nameKey(fallbackName);
   }
 
-  /** By its derived id, a category from an earlier import is found even after a rename. */
-  private idFor(key: string): string {
-    let id = this.idsByName.get(key) ?? derivedId('category', key);
+  /**
+   * By its derived id, a category from an earlier import is found even after a rename,
+   * and "Imported" after a change of language.
+   */
+  private idFor({ key }: Name): string {
+    let id = this.idsByName.get(key || this.fallbackKey) ?? derivedId('category', key);
     // One that was deleted is made anew, or it would come back archived and take no ring.
     for (let count = 1; this.catalog.byId.get(id)?.removed; count++)
       id = derivedId('category', key, count);
@@ -56,10 +64,12 @@ export class CategoryMatcher {
   }
 
   matchOf(name: Name): Match {
+    const spelledAlike = this.matchesBySpelling.get(name.text);
+    if (spelledAlike) return spelledAlike;
     const key = name.key || this.fallbackKey;
     let match = this.matches.get(key);
     if (!match) {
-      const id = this.idFor(key);
+      const id = this.idFor(name);
       match = { id, name: name.text, isNew: !this.catalog.byId.has(id), uses: 0 };
       this.matches.set(key, match);
     }

@@ -1,5 +1,6 @@
 import { unescapedCell } from './formulas';
 import type { PickedRole, TableSource } from './tableReading';
+import { USUAL_HEADINGS } from './usualHeadings';
 
 /** A layout is recognised without these. */
 const EXTRA_ROLES = [
@@ -123,33 +124,12 @@ const LAYOUTS: readonly Layout[] = [
 ];
 
 /** For any other table. Its headings only suggest what the user then picks. */
-export const OTHER: Layout = {
-  source: 'other',
-  headings: {
-    category: [
-      'category',
-      'activity',
-      'activity name',
-      'project',
-      'subject',
-      'job',
-      'type',
-      'task',
-    ],
-    startDate: ['start date', 'date', 'day'],
-    start: ['start', 'start time', 'started', 'from', 'begin', 'clock in'],
-    endDate: ['end date', 'stop date'],
-    end: ['end', 'end time', 'ended', 'to', 'until', 'stop', 'stop time', 'finish', 'clock out'],
-    note: ['note', 'notes', 'description', 'comment', 'comments', 'remarks'],
-    person: ['user', 'username', 'member', 'person', 'employee'],
-    duration: ['duration'],
-  },
-  textOf: plainText,
-};
+export const OTHER: Layout = { source: 'other', headings: USUAL_HEADINGS, textOf: plainText };
 
 /** "Duration (h)" is `duration h`, and "ACTUAL_START" is `actual start`. */
 const headingKey = (heading: string): string =>
   heading
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();

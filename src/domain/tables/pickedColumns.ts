@@ -85,13 +85,17 @@ export function guessedColumns(columns: readonly Column[], named: PickedColumns)
     const column = free.find(({ content }) => suits(role, content));
     if (column) guess[role] ??= column.index;
   }
-  for (const role of PICKED_ROLES)
-    take(
-      role,
-      columns.filter(({ index }) => index === named[role]),
-    );
+  // With no columns for times alone, "Start date" holds the whole start.
+  const hasTimesApart = columns.filter(({ content }) => content === 'time').length > 1;
+  for (const role of PICKED_ROLES) {
+    const headed = columns.filter(({ index }) => index === named[role]);
+    if (hasTimesApart || !suits(role, 'date')) take(role, headed);
+  }
   for (const role of PICKED_ROLES)
     if (isRequired(role) && rolesToPick(columns, guess).includes(role)) take(role, columns);
+  // Without its end's date, a shift of 25 hours would be read as 1 hour.
+  const beforeEnd = columns.filter(({ index }) => index + 1 === guess.end);
+  if (rolesToPick(columns, guess).includes('endDate')) take('endDate', beforeEnd);
   const worded = columns.filter(({ example }) => /\p{L}/u.test(example));
   take('category', worded);
   take('note', worded);

@@ -10,7 +10,7 @@ import {
   type LeftOutReason,
   type LinesByReason,
 } from './tableReading';
-import { cellAt, slicesOf, type TableRow } from './tableRows';
+import { cellAt, hasDigitAt, slicesOf, type TableRow } from './tableRows';
 
 export interface Entries {
   readonly entries: Entry[];
@@ -32,7 +32,7 @@ export function* readEntries(
   const leftOut: LinesByReason<LeftOutReason> = {};
   let isLocal = false;
   let badStart: Entries['badStart'];
-  /** Lines with no times. They are totals, unless a record follows. */
+  /** Lines with no date or times. They are totals, unless a record follows. */
   let below: number[] = [];
 
   const readSpan = spanReader(dateOrder, destination.zone);
@@ -44,16 +44,16 @@ export function* readEntries(
   const readEntry = entryReader(table, notingZone, destination);
 
   function read(row: TableRow): void {
-    const hasDigit = (column?: number): boolean => /\d/.test(cellAt(row, column));
     const entry = readEntry(row);
     if (entry === 'badStart') {
+      const hasStart = hasDigitAt(row, columns.start);
       // aTimeLogger's totals have headings of their own, and then percentages under the starts.
-      if (!hasDigit(columns.end) && (below.length > 0 || !hasDigit(columns.start))) {
-        if (cellAt(row, columns.category) || cellAt(row, columns.note)) below.push(row.line);
-        return;
+      if (!hasDigitAt(row, columns.end) && (below.length > 0 || !hasStart)) {
+        if (!cellAt(row, columns.category) && !cellAt(row, columns.note)) return;
+        if (!hasDigitAt(row, columns.startDate)) return void below.push(row.line);
       }
       const written = `${cellAt(row, columns.startDate)} ${cellAt(row, columns.start)}`;
-      if (hasDigit(columns.start)) badStart ??= { line: row.line, text: excerptOf(written.trim()) };
+      if (hasStart) badStart ??= { line: row.line, text: excerptOf(written.trim()) };
     }
     for (const line of below) addLine(leftOut, 'badStart', line);
     below = [];

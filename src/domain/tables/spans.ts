@@ -25,6 +25,8 @@ interface ReadSpan extends WrittenSpan {
   readonly isLocal: boolean;
   /** The clocks showed its start or end twice, or never. */
   readonly isAtClockChange: boolean;
+  /** It was taken to run through the night, but 9:00 to 5:00 may be a day's work. */
+  readonly mayLackPm: boolean;
 }
 
 export type SpanReader = (
@@ -63,6 +65,7 @@ export function spanReader(order: DateOrder, zone: Zone): SpanReader {
   function instantsOf(day: Day, time: WrittenTime): { at: Instant[]; isSure: boolean } {
     if (time.offset !== undefined) return { at: [asWritten(day, time)], isSure: true };
     const { ms } = time;
+    if (ms >= DAY) return instantsOf(addDays(day, 1), { ...time, ms: ms - DAY });
     const whole = spanOfDay(day);
     if (lengthOf(whole) === DAY) return { at: [whole.start + ms], isSure: true };
     const wallTime = { day, minute: Math.floor(ms / MINUTE) };
@@ -91,6 +94,7 @@ export function spanReader(order: DateOrder, zone: Zone): SpanReader {
         writtenEnd: asWritten(day, end),
         isLocal: start.offset === undefined || end.offset === undefined,
         isAtClockChange: !starts.isSure || !ends.isSure,
+        mayLackPm: day !== endDay && start.ms < 13 * HOUR,
       };
     };
     const span = endingOn(endDay);

@@ -1,46 +1,16 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
-import { remembering } from '@/core/remembering';
 import type { Steps } from '@/core/steps';
 import { MAX_FILE_ROWS } from '../files/fileText';
 import type { Table } from './findTable';
+import { OrderOfDates } from './orderOfDates';
 import {
   asking,
   refusal,
   type DateOrder,
   type Interruption,
   type TableAnswers,
-  type TableQuestion,
 } from './tableReading';
-import { cellAt, SLICE_LENGTH, slicesOf, type TableRow } from './tableRows';
-import { readDay } from './writtenDays';
-import { dateIn } from './writtenTimes';
-
-const STARTS_WITH_YEAR = /^\d{4}/;
-
-/** Learns from a table's dates whether the day or the month comes first. */
-class OrderOfDates {
-  private readonly readingsOf = remembering(readDay);
-  private readonly proven = new Set<DateOrder>();
-  private doubt?: TableQuestion;
-  private lastSeen = '';
-
-  see(cell: string, line: number): void {
-    if (cell === this.lastSeen || STARTS_WITH_YEAR.test(cell)) return;
-    this.lastSeen = cell;
-    const text = dateIn(cell);
-    const { dayFirst, monthFirst } = this.readingsOf(text);
-    if (dayFirst === monthFirst) return;
-    if (dayFirst && monthFirst)
-      this.doubt ??= { topic: 'dateOrder', line, text, days: { dayFirst, monthFirst } };
-    else this.proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
-  }
-
-  /** One 31/01 settles every 03/04, unless the table also has a 01/31. */
-  verdict(): Outcome<DateOrder, Interruption> {
-    const [order = 'dayFirst'] = this.proven;
-    return this.doubt && this.proven.size !== 1 ? refused(asking(this.doubt)) : accepted(order);
-  }
-}
+import { cellAt, hasDigitAt, SLICE_LENGTH, slicesOf, type TableRow } from './tableRows';
 
 function whoseRows(counts: ReadonlyMap<string, number>): Interruption {
   const people = [...counts].map(([name, count]) => ({ name, count }));
@@ -58,7 +28,7 @@ export function* survey(
 
   function see(row: TableRow): void {
     // Totals and repeated headings are nobody's rows.
-    if (row.line <= headerLine || !/\d/.test(cellAt(row, columns.start))) return;
+    if (row.line <= headerLine || !hasDigitAt(row, columns.start)) return;
     count++;
     const person = cellAt(row, columns.person);
     people.set(person, (people.get(person) ?? 0) + 1);

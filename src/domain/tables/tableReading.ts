@@ -11,7 +11,7 @@ export const MAX_NEW_CATEGORIES = 1000;
 export type TableSource =
   'sweephand' | 'simpleTimeTracker' | 'toggl' | 'clockify' | 'aTimeLogger' | 'timeTagger' | 'other';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['yearFirst', 'dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export const PICKED_ROLES = ['start', 'end', 'startDate', 'endDate', 'category', 'note'] as const;
@@ -53,7 +53,8 @@ export type TableQuestion =
       readonly topic: 'dateOrder';
       readonly line: number;
       readonly text: string;
-      readonly days: Readonly<Record<DateOrder, Day>>;
+      /** The day that it is, in each order that the table could have. */
+      readonly days: Readonly<Partial<Record<DateOrder, Day>>>;
     };
 
 export type TableRefusal =
@@ -84,6 +85,7 @@ export const KEPT_REASONS = [
   'badPlan',
   'otherDuration',
   'clockChange',
+  'mayLackPm',
   'overADay',
   'overlap',
 ] as const;

@@ -102,3 +102,7 @@ export function* slicesOf(
 /** Empty for a column that the table or the row lacks. */
 export const cellAt = ({ cells }: TableRow, column: number | undefined): string =>
   column === undefined ? '' : (cells[column]?.trim() ?? '');
+
+/** Full-width ones too, or a row typed with those would pass for a heading. */
+export const hasDigitAt = (row: TableRow, column: number | undefined): boolean =>
+  /\p{Nd}/u.test(cellAt(row, column));

@@ -33,7 +33,8 @@ const LONGEST_DATE = 64;
 const FILLER =
   /(?<=\d)(?:st|nd|rd|th|er|\.?o)\b|\b(?:de|del|den|of)\s|\s*(?:\(.\)|.曜日|星期.|周.)$/g;
 const FIRST_WORD = /^([a-z]{2,}(?:-feira)?)[.,\s]+/;
-const YEAR_FIRST = /^(\d{4})[-/.年]\s?(\d\d?)[-/.月]\s?(\d\d?)[.日]?$/;
+const YEAR_FIRST = /^(\d{4}|\d\d(?=年))[-/.年]\s?(\d\d?)[-/.月]\s?(\d\d?)[.日]?$/;
+const SHORT_YEAR_FIRST = /^(\d\d)[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST = /^(\d\d?|[a-z]{3,})[-/.\s]+(\d\d?|[a-z]{3,})[-/.,\s]+(\d{4}|\d\d)\.?$/;
 
 const beginsOneOf = (names: string, word: string): boolean => ` ${names}`.includes(` ${word}`);
@@ -58,21 +59,28 @@ function withoutWeekday(date: string): string {
 }
 
 /** The day that a date is in each order. */
-type DayReadings = Readonly<Record<DateOrder, Day | null>>;
+export type DayReadings = Readonly<Record<DateOrder, Day | null>>;
 
-const inEitherOrder = (day: Day | null): DayReadings => ({ dayFirst: day, monthFirst: day });
+const inAnyOrder = (day: Day | null): DayReadings => ({
+  yearFirst: day,
+  dayFirst: day,
+  monthFirst: day,
+});
 
-/** `31/01/2027` has one reading, `03/04/2027` two that differ, and `2027-01-31` the same twice. */
+function readYearFirst(pattern: RegExp, date: string): Day | null {
+  const [, year, month, dayOfMonth] = pattern.exec(date) ?? [];
+  return year ? dayFrom(year, month, dayOfMonth) : null;
+}
+
+/** `31/01/2027` has one reading, `03/04/27` three that differ, and `2027-01-31` the same in each. */
 export function readDay(text: string): DayReadings {
-  if (text.length > LONGEST_DATE) return inEitherOrder(null);
+  if (text.length > LONGEST_DATE) return inAnyOrder(null);
   const date = withoutWeekday(folded(text).replace(FILLER, ''));
-  const [, first, second, lastYear] = YEAR_LAST.exec(date) ?? [];
-  if (!lastYear) {
-    const [, year, month, dayOfMonth] = YEAR_FIRST.exec(date) ?? [];
-    return inEitherOrder(year ? dayFrom(year, month, dayOfMonth) : null);
-  }
-  const dayFirst = dayFrom(lastYear, second, first);
-  const monthFirst = dayFrom(lastYear, first, second);
+  if (YEAR_FIRST.test(date)) return inAnyOrder(readYearFirst(YEAR_FIRST, date));
+  const [, first, second, year] = YEAR_LAST.exec(date) ?? [];
+  const dayFirst = year ? dayFrom(year, second, first) : null;
+  const monthFirst = year ? dayFrom(year, first, second) : null;
   // "3 April" says nothing of how the same file means 03/04.
-  return /[a-z]/.test(date) ? inEitherOrder(dayFirst ?? monthFirst) : { dayFirst, monthFirst };
+  if (/[a-z]/.test(date)) return inAnyOrder(dayFirst ?? monthFirst);
+  return { yearFirst: readYearFirst(SHORT_YEAR_FIRST, date), dayFirst, monthFirst };
 }

@@ -35,6 +35,7 @@ export const tables = {
   'table.kept.badPlan': 'Plan nicht lesbar, daher ungeplant',
   'table.kept.otherDuration': 'Die Dauer weicht ab, daher gelten Beginn und Ende',
   'table.kept.clockChange': 'Wegen der Zeitumstellung eventuell um eine Stunde versetzt',
+  'table.kept.mayLackPm': 'Endet am nächsten Tag, gemeint ist vielleicht der Nachmittag',
   'table.kept.overADay': 'Länger als ein Tag',
   'table.kept.overlap': 'Überschneidet sich mit einem Eintrag',
   'table.reason.detail': '{rows} · {lines}',
@@ -43,6 +44,7 @@ export const tables = {
   'table.dateOrder.hint':
     'Es steht in Zeile {line}. Deine Antwort gilt für jedes Datum in der Datei.',
   'table.dateOrder.chosen': 'Datumsformat',
+  'table.dateOrder.yearFirst': 'Das Jahr steht vorn',
   'table.dateOrder.dayFirst': 'Der Tag steht vorn',
   'table.dateOrder.monthFirst': 'Der Monat steht vorn',
 
@@ -72,9 +74,9 @@ export const tables = {
   'table.problem.noRows':
     'Diese Datei hat keine Zeilen. Exportiere einen Zeitraum, der Einträge enthält.',
   'table.problem.noStarts':
-    'Dieser Tabelle fehlen Startzeiten, ein Eintrag braucht aber Beginn und Ende. Exportiere einen detaillierten Bericht mit beidem oder ergänze sie in einer Tabellen-App.',
+    'Dieser Tabelle fehlen Startzeiten wie 09:30, ein Eintrag braucht aber Beginn und Ende. Exportiere einen detaillierten Bericht mit beidem oder ergänze sie in einer Tabellen-App.',
   'table.problem.noEnds':
-    'Dieser Tabelle fehlen Endzeiten, ein Eintrag braucht aber Beginn und Ende. Exportiere einen detaillierten Bericht mit beidem oder ergänze sie in einer Tabellen-App.',
+    'Dieser Tabelle fehlen Endzeiten wie 17:30, ein Eintrag braucht aber Beginn und Ende. Exportiere einen detaillierten Bericht mit beidem oder ergänze sie in einer Tabellen-App.',
   'table.problem.noDates':
     'Diese Tabelle hat Uhrzeiten, aber kein lesbares Datum. Gib jeder Zeile in einer Tabellen-App ein Datum wie 2027-01-31.',
   'table.problem.badStarts':

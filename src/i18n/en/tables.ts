@@ -37,6 +37,7 @@ export const tables = {
   'table.kept.badPlan': 'No readable plan, so added as not planned',
   'table.kept.otherDuration': 'The duration differs, so start and end are used',
   'table.kept.clockChange': 'The clocks changed, so it may be an hour out',
+  'table.kept.mayLackPm': 'Ends the next day, but the afternoon may be meant',
   'table.kept.overADay': 'Longer than a day',
   'table.kept.overlap': 'Overlaps another record',
   'table.reason.detail': '{rows} · {lines}',
@@ -44,6 +45,7 @@ export const tables = {
   'table.dateOrder.question': 'Which date is {text}?',
   'table.dateOrder.hint': 'It is on line {line}. Your answer goes for every date in the file.',
   'table.dateOrder.chosen': 'Dates',
+  'table.dateOrder.yearFirst': 'The year comes first',
   'table.dateOrder.dayFirst': 'The day comes first',
   'table.dateOrder.monthFirst': 'The month comes first',
 
@@ -71,9 +73,9 @@ export const tables = {
     'This file isn’t a table or a Sweephand backup. Export your records as CSV, and choose that.',
   'table.problem.noRows': 'This file has no rows. Export it again, for a range that has records.',
   'table.problem.noStarts':
-    'This table has no start times, and a record needs a start and an end. Export a detailed report that has both, or add them in a spreadsheet.',
+    'This table has no start times such as 09:30, and a record needs a start and an end. Export a detailed report that has both, or add them in a spreadsheet.',
   'table.problem.noEnds':
-    'This table has no end times, and a record needs a start and an end. Export a detailed report that has both, or add them in a spreadsheet.',
+    'This table has no end times such as 17:30, and a record needs a start and an end. Export a detailed report that has both, or add them in a spreadsheet.',
   'table.problem.noDates':
     'This table has times, but no dates that Sweephand can read. In a spreadsheet, give each row a date such as 2027-01-31.',
   'table.problem.badStarts':

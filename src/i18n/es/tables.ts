@@ -36,6 +36,7 @@ export const tables = {
   'table.kept.badPlan': 'Plan ilegible: se añade sin planificar',
   'table.kept.otherDuration': 'La duración no coincide: se usan el inicio y el fin',
   'table.kept.clockChange': 'Por el cambio de hora, puede variar una hora',
+  'table.kept.mayLackPm': 'Termina al día siguiente, pero quizá era por la tarde',
   'table.kept.overADay': 'Más de un día',
   'table.kept.overlap': 'Se solapa con otro registro',
   'table.reason.detail': '{rows} · {lines}',
@@ -44,6 +45,7 @@ export const tables = {
   'table.dateOrder.hint':
     'Está en la línea {line}. Tu respuesta vale para todas las fechas del archivo.',
   'table.dateOrder.chosen': 'Fechas',
+  'table.dateOrder.yearFirst': 'El año va primero',
   'table.dateOrder.dayFirst': 'El día va primero',
   'table.dateOrder.monthFirst': 'El mes va primero',
 
@@ -72,9 +74,9 @@ export const tables = {
   'table.problem.noRows':
     'El archivo no tiene filas. Vuelve a exportarlo con un periodo que tenga registros.',
   'table.problem.noStarts':
-    'La tabla no tiene horas de inicio, y un registro necesita inicio y fin. Exporta un informe detallado con ambos o añádelas en una hoja de cálculo.',
+    'La tabla no tiene horas de inicio como 09:30, y un registro necesita inicio y fin. Exporta un informe detallado con ambos o añádelas en una hoja de cálculo.',
   'table.problem.noEnds':
-    'La tabla no tiene horas de fin, y un registro necesita inicio y fin. Exporta un informe detallado con ambos o añádelas en una hoja de cálculo.',
+    'La tabla no tiene horas de fin como 17:30, y un registro necesita inicio y fin. Exporta un informe detallado con ambos o añádelas en una hoja de cálculo.',
   'table.problem.noDates':
     'La tabla tiene horas, pero no fechas que Sweephand pueda leer. En una hoja de cálculo, pon en cada fila una fecha como 2027-01-31.',
   'table.problem.badStarts':

@@ -36,6 +36,7 @@ export const tables = {
   'table.kept.badPlan': 'Prévision illisible\u00a0: ajouté comme non prévu',
   'table.kept.otherDuration': 'La durée diffère\u00a0: le début et la fin font foi',
   'table.kept.clockChange': 'Changement d’heure\u00a0: écart possible d’une heure',
+  'table.kept.mayLackPm': 'Finit le lendemain, mais c’était peut-être l’après-midi',
   'table.kept.overADay': 'Plus d’une journée',
   'table.kept.overlap': 'Chevauche une autre entrée',
   'table.reason.detail': '{rows} · {lines}',
@@ -44,6 +45,7 @@ export const tables = {
   'table.dateOrder.hint':
     'Elle figure à la ligne {line}. Votre réponse vaut pour toutes les dates du fichier.',
   'table.dateOrder.chosen': 'Dates',
+  'table.dateOrder.yearFirst': 'L’année en premier',
   'table.dateOrder.dayFirst': 'Le jour en premier',
   'table.dateOrder.monthFirst': 'Le mois en premier',
 
@@ -73,9 +75,9 @@ export const tables = {
   'table.problem.noRows':
     'Ce fichier n’a aucune ligne. Exportez une période qui contient des entrées.',
   'table.problem.noStarts':
-    'Ce tableau n’a pas d’heures de début, or il faut un début et une fin. Exportez un rapport détaillé avec les deux, ou ajoutez-les dans un tableur.',
+    'Ce tableau n’a pas d’heures de début comme 09:30, or il faut un début et une fin. Exportez un rapport détaillé avec les deux, ou ajoutez-les dans un tableur.',
   'table.problem.noEnds':
-    'Ce tableau n’a pas d’heures de fin, or il faut un début et une fin. Exportez un rapport détaillé avec les deux, ou ajoutez-les dans un tableur.',
+    'Ce tableau n’a pas d’heures de fin comme 17:30, or il faut un début et une fin. Exportez un rapport détaillé avec les deux, ou ajoutez-les dans un tableur.',
   'table.problem.noDates':
     'Ce tableau a des heures, mais aucune date lisible. Dans un tableur, donnez à chaque ligne une date comme 2027-01-31.',
   'table.problem.badStarts':

@@ -34,6 +34,7 @@ export const tables = {
   'table.kept.badPlan': '予定を読み取れないため予定なしで追加',
   'table.kept.otherDuration': '長さが一致しないため開始と終了を使用',
   'table.kept.clockChange': '夏時間の切り替えで1時間ずれている可能性あり',
+  'table.kept.mayLackPm': '翌日に終了（当日の午後の可能性あり）',
   'table.kept.overADay': '1日を超える長さ',
   'table.kept.overlap': 'ほかの記録と重複',
   'table.reason.detail': '{rows} · {lines}',
@@ -41,6 +42,7 @@ export const tables = {
   'table.dateOrder.question': '{text}はどの日付ですか？',
   'table.dateOrder.hint': '{line}行目の日付です。回答はファイル内のすべての日付に適用されます。',
   'table.dateOrder.chosen': '日付の形式',
+  'table.dateOrder.yearFirst': '年が先',
   'table.dateOrder.dayFirst': '日が先',
   'table.dateOrder.monthFirst': '月が先',
 
@@ -68,9 +70,9 @@ export const tables = {
     '表でもSweephandのバックアップでもありません。記録をCSVで書き出し、そのファイルを選んでください。',
   'table.problem.noRows': 'ファイルに行がありません。記録のある期間で書き出し直してください。',
   'table.problem.noStarts':
-    'この表には開始時刻がありません。記録には開始と終了が必要です。両方を含む詳細レポートを書き出すか、表計算アプリで追加してください。',
+    'この表には09:30のような開始時刻がありません。記録には開始と終了が必要です。両方を含む詳細レポートを書き出すか、表計算アプリで追加してください。',
   'table.problem.noEnds':
-    'この表には終了時刻がありません。記録には開始と終了が必要です。両方を含む詳細レポートを書き出すか、表計算アプリで追加してください。',
+    'この表には17:30のような終了時刻がありません。記録には開始と終了が必要です。両方を含む詳細レポートを書き出すか、表計算アプリで追加してください。',
   'table.problem.noDates':
     '時刻はありますが、読み取れる日付がありません。表計算アプリで各行に2027-01-31のような日付を入れてください。',
   'table.problem.badStarts':

@@ -32,9 +32,10 @@ export const tables = {
   'table.kept.longName': 'Categoria encurtada para {nameLength, number} caracteres',
   'table.kept.longNote': 'Nota encurtada para {noteLength, number} caracteres',
   'table.kept.noCategory': 'Sem categoria: vai para “{name}”',
-  'table.kept.badPlan': 'Tempo previsto ilegível: entra sem previsão',
+  'table.kept.badPlan': 'Tempo previsto ilegível: entra como não previsto',
   'table.kept.otherDuration': 'A duração não confere: valem o início e o fim',
   'table.kept.clockChange': 'Com o horário de verão, pode variar uma hora',
+  'table.kept.mayLackPm': 'Termina no dia seguinte, mas talvez fosse à tarde',
   'table.kept.overADay': 'Mais de um dia',
   'table.kept.overlap': 'Conflita com outro registro',
   'table.reason.detail': '{rows} · {lines}',
@@ -43,6 +44,7 @@ export const tables = {
   'table.dateOrder.hint':
     'Ela está na linha {line}. Sua resposta vale para todas as datas do arquivo.',
   'table.dateOrder.chosen': 'Datas',
+  'table.dateOrder.yearFirst': 'O ano vem primeiro',
   'table.dateOrder.dayFirst': 'O dia vem primeiro',
   'table.dateOrder.monthFirst': 'O mês vem primeiro',
 
@@ -71,9 +73,9 @@ export const tables = {
   'table.problem.noRows':
     'O arquivo não tem linhas. Exporte de novo, com um período que tenha registros.',
   'table.problem.noStarts':
-    'A tabela não tem horários de início, e um registro precisa de início e fim. Exporte um relatório detalhado com os dois ou adicione-os em uma planilha.',
+    'A tabela não tem horários de início como 09:30, e um registro precisa de início e fim. Exporte um relatório detalhado com os dois ou adicione-os em uma planilha.',
   'table.problem.noEnds':
-    'A tabela não tem horários de fim, e um registro precisa de início e fim. Exporte um relatório detalhado com os dois ou adicione-os em uma planilha.',
+    'A tabela não tem horários de fim como 17:30, e um registro precisa de início e fim. Exporte um relatório detalhado com os dois ou adicione-os em uma planilha.',
   'table.problem.noDates':
     'A tabela tem horários, mas nenhuma data que o Sweephand consiga ler. Em uma planilha, dê a cada linha uma data como 2027-01-31.',
   'table.problem.badStarts':

@@ -34,6 +34,7 @@ export const tables = {
   'table.kept.badPlan': '无法识别计划，按未计划添加',
   'table.kept.otherDuration': '时长不一致，以起止时间为准',
   'table.kept.clockChange': '因夏令时调整，可能相差一小时',
+  'table.kept.mayLackPm': '次日结束，但也可能是指当天下午',
   'table.kept.overADay': '超过一天',
   'table.kept.overlap': '与其他记录重叠',
   'table.reason.detail': '{rows} · {lines}',
@@ -41,6 +42,7 @@ export const tables = {
   'table.dateOrder.question': '{text}是哪一天？',
   'table.dateOrder.hint': '它在第{line}行。你的选择将用于文件中的所有日期。',
   'table.dateOrder.chosen': '日期格式',
+  'table.dateOrder.yearFirst': '年在前',
   'table.dateOrder.dayFirst': '日在前',
   'table.dateOrder.monthFirst': '月在前',
 
@@ -68,9 +70,9 @@ export const tables = {
     '这个文件不是表格，也不是Sweephand备份。请将记录导出为CSV，再选择该文件。',
   'table.problem.noRows': '文件中没有数据。请选择有记录的时段重新导出。',
   'table.problem.noStarts':
-    '表格中没有开始时间，而记录需要起止时间。请导出包含两者的详细报告，或用表格软件补上。',
+    '表格中没有开始时间（如09:30），而记录需要起止时间。请导出包含两者的详细报告，或用表格软件补上。',
   'table.problem.noEnds':
-    '表格中没有结束时间，而记录需要起止时间。请导出包含两者的详细报告，或用表格软件补上。',
+    '表格中没有结束时间（如17:30），而记录需要起止时间。请导出包含两者的详细报告，或用表格软件补上。',
   'table.problem.noDates':
     '表格中有时间，但没有可识别的日期。请用表格软件为每行填上日期，如2027-01-31。',
   'table.problem.badStarts':

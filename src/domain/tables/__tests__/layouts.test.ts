@@ -99,6 +99,46 @@ describe('any other table', () => {
     expect(rolesToPick(question.columns, question.guess)).not.toContain('startDate');
   });
 
+  test.each([
+    'Kunde;Projekt;Beschreibung;Benutzer;Dauer (h);Startdatum;Enddatum;Startzeit;Endzeit',
+    'Cliente;Proyecto;Descripción;Usuario;Duración (h);Fecha de inicio;Fecha de finalización;Hora de inicio;Hora de finalización',
+    'Client;Projet;Description;Utilisateur;Durée (h);Date de début;Date de fin;Heure de début;Heure de fin',
+    'Cliente;Projeto;Descrição;Usuário;Duração (h);Data de início;Data final;Hora de início;Hora de término',
+    '顧客;プロジェクト;説明;ﾕｰｻﾞｰ;所要時間;開始日;終了日;開始時刻;終了時刻',
+    '客户;项目;描述;用户;时长;开始日期;结束日期;开始时间;结束时间',
+  ])('keeps people apart, and is guessed right, under %s', (header) => {
+    const table = [
+      header,
+      'Clinic;Work;On call;Owner;25:00;2026-11-23;2026-11-24;08:00;09:00',
+      'Clinic;Work;;Guest;1:00;2026-11-23;2026-11-23;08:00;09:00',
+    ];
+    const { guess } = readingOf(table).question;
+    expect(readingOf(table, { columns: guess }).question.topic).toBe('person');
+    expect(recordsOf(table, { columns: guess, person: 'Owner' })).toEqual([
+      ['Work', '2026-11-23 08:00', '2026-11-24 09:00', 'On call'],
+    ]);
+  });
+
+  test.each([
+    [['A,B,C,D,E', 'Work,2026-11-23,08:00,2026-11-24,09:00']],
+    [['What,Start date,End date', 'Work,2026-11-23 08:00,2026-11-24 09:00']],
+  ])('keeps the whole of a shift of 25 hours, as guessed from %j', (table) => {
+    expect(recordsOf(table, { columns: readingOf(table).question.guess })).toEqual([
+      ['Work', '2026-11-23 08:00', '2026-11-24 09:00'],
+    ]);
+  });
+
+  test('does not pass its last rows off as totals', () => {
+    const last = [
+      '3;24.11.2026;９：００;１０：００;Study',
+      '4;25.11.2026;noon;late;Study',
+      ';Summe;;;Alles;;10',
+    ];
+    const { records, leftOut } = findingsOf([...lines, ...last], { columns });
+    expect(records).toHaveLength(3);
+    expect(leftOut).toEqual({ badStart: [7] });
+  });
+
   test('does not take people for categories', () => {
     const lines = ['Employee,What,In,Out', 'Owner,Study,2026-11-23 09:05,2026-11-23 10:35'];
     expect(readingOf(lines).question.guess).toEqual({ category: 1, start: 2, end: 3 });

@@ -87,11 +87,25 @@ describe('categories', () => {
     expect(categories).toEqual([]);
   });
 
+  test('of two that read alike, each takes the rows with its own spelling', () => {
+    const rows = [aCategory('TOEIC', 1), aCategory('ＴＯＥＩＣ', 2)];
+    const { records } = findingsOf(tableOf('TOEIC', 'ＴＯＥＩＣ'), { rows });
+    expect(records.map(({ categoryId }) => categoryId)).toEqual(rows.map(({ id }) => id));
+  });
+
   test('one that was deleted is made anew', () => {
     const deleted = aCategory('Work', 1, { removed: true, archived: true, isActiveInSlot: false });
     const { records, categories } = findingsOf(tableOf('Work'), { rows: [deleted] });
     expect(categories).toMatchObject([{ id: records[0].categoryId, isActiveInSlot: true }]);
     expect(categories[0].id).not.toBe(deleted.id);
+  });
+
+  test('the one for rows that name none is found again in another language', () => {
+    const { categories } = findingsOf(tableOf(''), { fallbackName: 'Importiert' });
+    expect(findingsOf(tableOf(''), { rows: categories })).toMatchObject({
+      categories: [],
+      records: [{ categoryId: categories[0].id }],
+    });
   });
 
   test('long names that begin alike stay apart, and are found again by a later file', () => {

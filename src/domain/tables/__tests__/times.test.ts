@@ -16,6 +16,16 @@ test.each([
   '2026-01-31 22:30 GMT+1',
   '2026/1/31 21:30',
   '2026年1月31日 21:30',
+  '26年1月31日(土)21時30分',
+  '２０２６／１／３１　２１：３０',
+  '2026/01/31 午後9:30',
+  '2026/1/31 下午 09:30:00',
+  '2026/1/31 9:30 下午',
+  '2026年1月31日下午9点30分',
+  '31/01/2026 21h30',
+  '31 janvier 2026 à 21 h 30 min 00 s',
+  '31.01.2026 21.30 Uhr',
+  '31/01/2026 21:30 h',
   '31/01/2026 21:30',
   '31.01.26, 21.30',
   '31. 1. 2026 21:30',
@@ -61,6 +71,9 @@ test.each(['1er mars 2026', '1º de março de 2026', '01. Mrz 26', '1-mar.-26', 
 test.each([
   ['2026-08-01 12:10 AM', '1 August 2026 12 pm', '2026-08-01 00:10', '2026-08-01 12:00'],
   ['2026-08-01 22:00', '2026-08-01 24:00', '2026-08-01 22:00', '2026-08-02 00:00'],
+  ['2026/8/1 午前12:10', '午後0:30', '2026-08-01 00:10', '2026-08-01 12:30'],
+  ['2026-08-01 9h', '17 Uhr', '2026-08-01 09:00', '2026-08-01 17:00'],
+  ['2026-12-31 22:00', '29:30', '2026-12-31 22:00', '2027-01-01 05:30'],
   ['2026-12-31 22:00', '1:15', '2026-12-31 22:00', '2027-01-01 01:15'],
 ])('%s to %s', (start, end, ...span) => {
   expect(recordsOf(tableOf([start, end]))).toEqual([['Study', ...span]]);
@@ -107,6 +120,44 @@ describe('day or month first', () => {
   );
 });
 
+describe('a year of two digits', () => {
+  test('may come first, which is asked and not taken for a day in 2005', () => {
+    const lines = onDays('26/01/05', '26/1/6', '26/01/30');
+    expect(readingOf(lines).question).toMatchObject({ text: '26/01/05' });
+    expect(readingOf(lines).question.days).toEqual({
+      yearFirst: '2026-01-05',
+      dayFirst: '2005-01-26',
+    });
+    expect(startsOf(lines, { dateOrder: 'yearFirst' })).toEqual(
+      ['05', '06', '30'].map((day) => `2026-01-${day} 09:00`),
+    );
+  });
+
+  test.each([
+    ['alone', ['26/01/05']],
+    ['around New Year', ['25/12/31', '26/01/01']],
+    ['with no zeros', ['26/1/5', '26/1/6', '26/1/30']],
+    ['once a month', ['26/01/01', '26/02/01', '26/03/01']],
+    ['beside a mistyped date', ['26/01/05', '26/01/06', '26/02/30']],
+  ])('may also come first %s', (_, days) =>
+    expect(readingOf(onDays(...days)).question.days).toHaveProperty('yearFirst'),
+  );
+
+  test('raises no question where it plainly comes last', () => {
+    expect(startsOf(onDays('20.12.25', '05.01.26', '06.01.26'))[0]).toBe('2025-12-20 09:00');
+    expect(startsOf(onDays('1/5/26', '1/6/26', '3/20/26'))[0]).toBe('2026-01-05 09:00');
+  });
+});
+
+test('9:00 to 5:00 is remarked, and a night shift is not', () => {
+  const lines = tableOf(
+    ['2026-01-05 9:00', '5:00'],
+    ['2026-01-07 12:30', '1:00'],
+    ['2026-01-09 16:30', '9:00'],
+  );
+  expect(findingsOf(lines).remarks).toEqual({ mayLackPm: [2, 3] });
+});
+
 describe('in Berlin', () => {
   const zone = 'Europe/Berlin';
 
@@ -116,6 +167,12 @@ describe('in Berlin', () => {
     expect(findingsOf(local, { zone }).assumedZone).toBe(zone);
     const zoned = tableOf(['2026-01-15T09:00Z', '2026-01-15T10:00Z']);
     expect(findingsOf(zoned, { zone }).assumedZone).toBeNull();
+  });
+
+  test.each(['06:00', '30:00'])('a night until %s gains the hour that clocks go back', (end) => {
+    expect(recordsOf(tableOf(['2026-10-24 22:00', end]), { zone })).toEqual([
+      ['Study', '2026-10-24 20:00', '2026-10-25 05:00'],
+    ]);
   });
 
   test.each([

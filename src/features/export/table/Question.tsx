@@ -38,15 +38,18 @@ function Choices({ question, draft, onChange }: QuestionProps): ReactNode {
   return (
     <RowGroup role="radiogroup" aria-label={questionText(question)}>
       {question.topic === 'dateOrder'
-        ? DATE_ORDERS.map((dateOrder) => (
-            <ListRow
-              key={dateOrder}
-              title={shortDateWithYearText(question.days[dateOrder])}
-              detail={t(`table.dateOrder.${dateOrder}`)}
-              isSelected={dateOrder === draft.dateOrder}
-              onPress={() => onChange({ dateOrder })}
-            />
-          ))
+        ? DATE_ORDERS.map(
+            (dateOrder) =>
+              question.days[dateOrder] && (
+                <ListRow
+                  key={dateOrder}
+                  title={shortDateWithYearText(question.days[dateOrder])}
+                  detail={t(`table.dateOrder.${dateOrder}`)}
+                  isSelected={dateOrder === draft.dateOrder}
+                  onPress={() => onChange({ dateOrder })}
+                />
+              ),
+          )
         : question.people
             .slice(0, PEOPLE_LISTED)
             .map(({ name, count }) => (
