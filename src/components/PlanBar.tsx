@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type DimensionValue, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,7 +12,7 @@ const HATCH_PATH = Array.from(
   (_, index) => `M${index * HATCH.gap} -1l-9 ${HATCH.height + 2}`,
 ).join('');
 
-const share = (ms: number, ofMs: number): DimensionValue => `${Math.min(100, (100 * ms) / ofMs)}%`;
+const share = (ms: number, ofMs: number): `${number}%` => `${Math.min(100, (100 * ms) / ofMs)}%`;
 
 interface PlanBarProps {
   readonly slot: Slot | null;
@@ -54,35 +54,36 @@ export function PlanBar({
   const pastPlanMs = plannedMs === null ? 0 : (overrunMs ?? Math.max(0, actualMs - planMs));
   const solid = (ms: number): ReactNode =>
     ms > 0 && <View style={{ width: share(ms, wholeMs), backgroundColor: fill }} />;
-  return (
+  const box = { height, minWidth: height, width: share(wholeMs, scaleMs), ...style };
+  const isMarked = marksPlan && plannedMs !== null;
+  const bar = (
     <View
       aria-hidden
-      style={{ height, minWidth: height, width: share(wholeMs, scaleMs), ...style }}
+      style={[
+        tw.style('flex-row overflow-hidden rounded-full', actualMs < planMs && 'bg-line'),
+        isMarked ? { height } : box,
+      ]}
     >
-      <View
-        style={tw.style(
-          'flex-1 flex-row overflow-hidden rounded-full',
-          actualMs < planMs && 'bg-line',
-        )}
-      >
-        {solid(actualMs - pastPlanMs)}
-        {pastPlanMs > unplannedMs && (
-          <View style={[tw`overflow-hidden`, { width: share(pastPlanMs - unplannedMs, wholeMs) }]}>
-            <Svg width={HATCH.width} height={height}>
-              <Path d={HATCH_PATH} stroke={fill} strokeWidth={2} />
-            </Svg>
-          </View>
-        )}
-        {solid(Math.min(pastPlanMs, unplannedMs))}
-      </View>
-      {marksPlan && plannedMs !== null && (
-        <View
-          style={[
-            tw`absolute -bottom-0.75 -top-0.75 -ml-px w-0.5 rounded-full bg-ink`,
-            { left: share(plannedMs, wholeMs) },
-          ]}
-        />
+      {solid(actualMs - pastPlanMs)}
+      {pastPlanMs > unplannedMs && (
+        <Svg width={share(pastPlanMs - unplannedMs, wholeMs)} height={height}>
+          <Path d={HATCH_PATH} stroke={fill} strokeWidth={2} />
+        </Svg>
       )}
+      {solid(Math.min(pastPlanMs, unplannedMs))}
+    </View>
+  );
+  if (!isMarked) return bar;
+
+  return (
+    <View aria-hidden style={box}>
+      {bar}
+      <View
+        style={[
+          tw`absolute -bottom-0.75 -top-0.75 -ml-px w-0.5 rounded-full bg-ink`,
+          { left: share(plannedMs, wholeMs) },
+        ]}
+      />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Slot } from '@/domain/limits';
 import { useTheme } from '@/hooks/useTheme';
@@ -18,6 +19,7 @@ interface SlotBadgeProps {
   readonly size?: number;
   /** The colour that a chart gives the category, where several share the slot. */
   readonly shade?: string;
+  readonly style?: ViewStyle;
 }
 
 /** A slot's colour with its digit, so that colour is never the only cue. */
@@ -25,11 +27,12 @@ export const SlotBadge = memo(function SlotBadge({
   slot,
   size = 22,
   shade,
+  style,
 }: SlotBadgeProps): ReactNode {
   const { tw, colors, slotColor } = useTheme();
   const { fill, onFill } = slotColor(slot);
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 22 22" style={tw`shrink-0`}>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 22 22" style={style ?? tw`shrink-0`}>
       <Circle cx={11} cy={11} r={11} fill={shade ?? fill} />
       <Path
         d={slot ? DIGITS[slot] : QUESTION_MARK}

@@ -1,9 +1,13 @@
 /** A surrogate pair, such as a simple emoji, counts once. */
 export const countCodePoints = (text: string): number => [...text].length;
 
+const CJK = /[\u3000-\u9fff\uff01-\uff60]/g;
+
+/** Chinese and Japanese have no spaces, and a line can break between their characters. */
+export const breaksAnywhere = (text: string): boolean => text.search(CJK) >= 0;
+
 /** Chinese and Japanese characters are twice as wide as a digit. */
-export const widthInDigits = (text: string): number =>
-  text.length + (text.match(/[\u3000-\u9fff\uff01-\uff60]/g)?.length ?? 0);
+export const widthInDigits = (text: string): number => text.length + (text.match(CJK)?.length ?? 0);
 
 /** The same order on every device, whatever its language. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

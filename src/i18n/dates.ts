@@ -3,11 +3,14 @@ import { remembering } from '@/core/remembering';
 import type { DateRange } from '@/domain/period';
 import { t, translator } from './strings';
 
-/** The app's months are Gregorian, also in a region whose usual calendar is another. */
-const CALENDAR = { timeZone: 'UTC', calendar: 'gregory' };
+/** Also where the usual calendar is another. On iOS, Hermes's `calendar` option finds no "gregory". */
+const GREGORIAN = '-u-ca-gregory';
 
-/** A date's last short number. On iOS, Hermes's `formatToParts` finds no day in "10月10日". */
-const DAY_NUMBER = /\b\d\d?\b(?!.*\b\d\d?\b)/;
+/**
+ * A date's last short number, unless that is the month, as in Portugal's "17/02". On iOS, Hermes's
+ * `formatToParts` finds no day in "10月10日".
+ */
+const DAY_NUMBER = /(?<!\/)\b\d\d?\b(?!.*\b\d\d?\b)/;
 
 export const dayNumberText = (day: Day): string => String(Number(day.slice(8)));
 
@@ -18,7 +21,7 @@ const numberInDate = (day: Day): string =>
 /** Intl is slow, and each item of a plan asks for its day's name. */
 function dayStyle(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   const writerFor = remembering((locale: string) => {
-    const formatter = new Intl.DateTimeFormat(locale, { ...options, ...CALENDAR });
+    const formatter = new Intl.DateTimeFormat(locale + GREGORIAN, { ...options, timeZone: 'UTC' });
     return remembering((day: Day) => {
       const text = formatter.format(utcMidnight(day));
       return options.day ? text.replace(DAY_NUMBER, numberInDate(day)) : text;

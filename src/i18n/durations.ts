@@ -1,3 +1,4 @@
+import { HOUR, MINUTE } from '@/core/time';
 import type { Session } from '@/domain/rows';
 import { firstEstimateMs, type Countdown } from '@/domain/sessions/session';
 import type { Phrase, Words } from './phrase';
@@ -10,10 +11,13 @@ export const durationText = (ms: number): string => lengthPhrase(ms).shown;
 
 export const spokenDuration = (ms: number): string => lengthPhrase(ms).spoken;
 
+export const timeLeftPhrase = (ms: number): Phrase =>
+  t('countdown.left', { duration: ms, count: Math.floor(ms / (ms < HOUR ? MINUTE : HOUR)) });
+
 /** "38 m left" or "+12 m over". */
 export function countdownWords({ isOver, marginMs }: Countdown): Words {
   if (marginMs === 0) return t('countdown.due');
-  return t(isOver ? 'countdown.over' : 'countdown.left', { duration: marginMs });
+  return isOver ? t('countdown.over', { duration: marginMs }) : timeLeftPhrase(marginMs);
 }
 
 /** "Planned", or after an Extend "Planned (first 30 m)". */

@@ -8,18 +8,23 @@ export type DurationProblem = 'unreadable' | 'ambiguous' | 'outOfRange';
 const SIGNS = { hours: 'h', minutes: 'm', and: '&', half: '½' } as const;
 
 /** The unit can come before a half, as in "1 hour and a half", or after: "1 and a half hours". */
-const WITH_UNITS = /^(?:(\d*\.?\d+)(?:h[.&]*|&?(?=½)))?(?:(½)h?|(\d+)m?)?\.?$/;
+const WITH_UNITS = /^(?:(\d*\.?\d+)(?:h[.&]*|&?(?=½)))?(?:(½)h?|(\d+)[m'’′]?)?\.?$/;
 const ON_A_CLOCK = /^(\d*):(\d+)?(?::([0-5]\d))?[hm]?\.?$/;
-const BARE_DECIMAL = /^(\d*)\.(\d\d?)$/;
-const PLAIN_FRACTIONS = ['25', '75'];
+const DECIMAL = /^(\d*)\.(\d\d?)(?:h\.?)?$/;
+/** "1.30 h" is often 1:30, but "1.25" and "1.50 h" are plain fractions. */
+const MAY_END_IN_MINUTES = /\.(?!25|50h)[0-5]\d/;
 
-/** Full-width digits become plain ones, and a decimal comma a point. */
-const tidied = (text: string): string =>
+/**
+ * Full-width digits become plain ones, "1/2" a half, and the sign in "1,5" or "1'5" a point. In
+ * "5'00" that sign means minutes.
+ */
+const inPlainNumbers = (text: string): string =>
   text
     .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[,。、]/g, '.')
-    .replace(/\s/g, '');
+    .replace(/1⁄2|(?<!\d)1\/2/, '½')
+    .replace(/[,。、]|['’](?=[27]?5(?!\d))/g, '.');
+
+const tidied = (text: string): string => inPlainNumbers(text).toLowerCase().replace(/\s/g, '');
 
 /** "1 Stunde und 30 Min." becomes "1h&30m.". */
 function inSigns(typed: string): string {
@@ -40,16 +45,16 @@ function inSigns(typed: string): string {
 /** The minutes that a typed length can mean: one for "90", "1:30" or "1.5 hours", two for "1.50". */
 export function readingsOf(typed: string): number[] {
   // "1 30" must not be read as 130.
-  if (/\d\s+\d/.test(typed.normalize('NFKC'))) return [];
+  if (/\d\s+\d/.test(inPlainNumbers(typed))) return [];
   const text = inSigns(typed);
   if (!/[\d½]/.test(text)) return [];
 
-  const decimal = BARE_DECIMAL.exec(text);
+  const decimal = DECIMAL.exec(text);
   if (decimal) {
-    const [, hours, digits = ''] = decimal;
-    const asHours = Math.round(Number(text) * 60);
-    const canBeMinutes = /^[0-5]\d$/.test(digits) && !PLAIN_FRACTIONS.includes(digits);
-    return canBeMinutes ? [...new Set([asHours, Number(hours) * 60 + Number(digits)])] : [asHours];
+    const [, hours, digits] = decimal;
+    const asFraction = Math.round(Number(`${hours}.${digits}`) * 60);
+    const asMinutes = Number(hours) * 60 + Number(digits);
+    return MAY_END_IN_MINUTES.test(text) ? [...new Set([asFraction, asMinutes])] : [asFraction];
   }
   const clock = ON_A_CLOCK.exec(text);
   if (clock) {
@@ -62,11 +67,14 @@ export function readingsOf(typed: string): number[] {
   return [Math.round(Number(hours) * 60) + Number(minutes)];
 }
 
-/** In minutes, for a field that asks for hours: there a bare "9" or "7.5" means hours. */
+/**
+ * In minutes, for a field that asks for hours and shows what it has read. There a bare "9" means
+ * hours, and both "7.30" and "7.50" mean seven and a half.
+ */
 export function readHours(typed: string): number | undefined {
-  const [minutes] = readingsOf(typed);
-  const text = tidied(typed);
-  return minutes !== undefined && /^[\d.]+$/.test(text) ? Math.round(Number(text) * 60) : minutes;
+  const readings = readingsOf(typed);
+  const reading = readings.find((minutes) => minutes % 15 === 0) ?? readings[0];
+  return reading !== undefined && /^\d+\.?$/.test(tidied(typed)) ? reading * 60 : reading;
 }
 
 export const checkDuration = (minutes: number): Outcome<number, DurationProblem> =>

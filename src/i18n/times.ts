@@ -9,7 +9,8 @@ const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 const halfOfDay = (hour: number): 'am' | 'pm' => (hour % 24 < 12 ? 'am' : 'pm');
 
-const onTwelveHours = (hour: number): number => hour % 12 || 12;
+const onTwelveHours = (hour: number): number =>
+  hour % 12 || Number(t(`time.twelve.${halfOfDay(hour)}`));
 
 /** "15:40" or "3:40 PM", for minutes on the clock since 00:00. */
 export function clockText(minuteOfDay: number, { uses24Hours }: LocalClock): string {

@@ -84,6 +84,16 @@ const SLOT_COLORS: Readonly<Record<Slot, Record<Scheme, SlotColor>>> = {
 export const slotColorIn = (scheme: Scheme, slot: Slot | null): SlotColor =>
   slot ? SLOT_COLORS[slot][scheme] : { fill: PALETTES[scheme].soft, onFill: PALETTES[scheme].card };
 
+/** The solid colour that a tint, `#RRGGBBAA`, gives on a ground, `#RRGGBB`. */
+export function solidOn(ground: string, tint: string): string {
+  const byteOf = (color: string, at: number): number => parseInt(color.slice(at, at + 2), 16);
+  const opacity = byteOf(tint, 7) / 255;
+  const channels = [1, 3, 5].map((at) =>
+    Math.round(opacity * byteOf(tint, at) + (1 - opacity) * byteOf(ground, at)),
+  );
+  return `rgb(${channels.join(', ')})`;
+}
+
 /** The dial's rings, under their slot's arcs. A mere tint of those would turn grey on a dark page. */
 export const RING_COLORS: Readonly<Record<Scheme, Record<Slot, string>>> = {
   light: { 1: '#D5E7F6', 2: '#EBE1CD', 3: '#CBE3D9', 4: '#F5E0E5', 5: '#E0D8EB' },

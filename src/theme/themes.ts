@@ -1,4 +1,3 @@
-import { plugin } from 'twrnc';
 import type { Slot } from '@/domain/limits';
 import { PALETTES, slotColorIn, type Palette, type Scheme, type SlotColor } from './palette';
 import { createTw, type Tw } from './tw';
@@ -30,7 +29,7 @@ function createTheme(scheme: Scheme): Theme {
       colors,
       borderRadius: { small: '6px', control: '10px', card: '12px', sheet: '16px', full: '999px' },
     },
-    plugins: [plugin(({ addUtilities }) => addUtilities(utilities))],
+    plugins: [{ handler: ({ addUtilities }) => addUtilities(utilities) }],
   });
   return { scheme, tw, colors, slotColor: (slot) => slotColorIn(scheme, slot) };
 }

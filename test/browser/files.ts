@@ -20,6 +20,10 @@ export async function chooseFile(
 
 export function backupWith(rows: Parameters<typeof writeBackup>[0]) {
   let text = '';
-  Array.from(writeBackup(rows, iso('2027-01-06T18:30Z'), (part) => (text += part)));
+  function append(part: string) {
+    text += part;
+    return Buffer.byteLength(part);
+  }
+  Array.from(writeBackup(rows, iso('2027-01-06T18:30Z'), append));
   return text;
 }

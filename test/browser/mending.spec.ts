@@ -35,6 +35,21 @@ test('a tap on a gap offers all of it, however long, and the day is then whole',
   await expect(app.text('5 h')).toBeVisible();
 });
 
+test('a gap’s form opens once for a double tap, and outlasts a reload', async ({ app, page }) => {
+  await app.open('/history', morning);
+  const gap = app.button(/^10:00–10:30/);
+  await gap.dblclick({ delay: 50 });
+  await expect(page).toHaveURL(/session\/new/);
+  await page.goBack();
+  await expect(page).toHaveURL(/history$/);
+
+  await gap.click();
+  await expect(page).toHaveURL(/session\/new/);
+  await app.reload();
+  await expect(page.getByLabel('Start time')).toHaveValue('10:00');
+  await expect(page.getByLabel('Finish time')).toHaveValue('10:30');
+});
+
 test('Split offers the planned end, saves what was typed, and plans only the first part', async ({
   app,
   page,

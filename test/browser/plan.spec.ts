@@ -45,6 +45,23 @@ test('an item’s editor starts it too, after offering to stop the running timer
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('the now line breaks off for the names that it passes', async ({ app, page }) => {
+  const items = [aPlanItem(study, '09:00', 90), aPlanItem(rest, '2027-01-08T09:00Z', 90)];
+  await app.open('/plan', { rows: [...categories, ...items], time: '09:12' });
+  async function pictureOf(name) {
+    const box = await page.getByTestId('plan-grid').getByText(name).boundingBox();
+    // The line's dot lies on the margin before the first letter.
+    return page.screenshot({ clip: { ...box, x: box.x + 3, width: box.width - 3 } });
+  }
+  const pictures = async () => [await pictureOf('Study'), await pictureOf('Rest')];
+  const crossed = await pictures();
+  const lineTop = async () => (await page.getByTestId('now-line').boundingBox()).y;
+  const before = await lineTop();
+  await app.setTime('09:42');
+  await expect.poll(lineTop).toBeCloseTo(before + HOUR_HEIGHT / 2, 0);
+  expect(await pictures()).toEqual(crossed);
+});
+
 test('a tap adds an item, which the editor moves and deletes, each with Undo', async ({
   app,
   page,
@@ -208,4 +225,12 @@ test('on the smallest phone, a timer, an offer and a target leave the grid three
   await app.button('Move later').click();
   await expect(app.text('at least 10 h')).toBeVisible();
   await expect(page.getByRole('navigation').getByText('Thesis')).toBeVisible();
+});
+
+test('a Japanese label, which has no spaces, wraps in its block', async ({ app }) => {
+  const label = '線形代数の演習';
+  await app.open('/plan', { rows: [...categories, aPlanItem(study, '11:00', 90, { label })] });
+  const isCut = (text) =>
+    text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight + 4;
+  await expect.poll(() => app.text(label).evaluate(isCut)).toBe(false);
 });

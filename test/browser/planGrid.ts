@@ -3,9 +3,13 @@ import { HOUR_HEIGHT } from '@/features/plan/grid/geometry';
 import type { AppDriver } from './AppDriver';
 import type { Pointer } from './pointers';
 
+/** The grid, once it takes a drag. Its gestures follow its first frame. */
+const readyGrid = ({ page }: AppDriver) =>
+  page.locator('[data-testid="plan-grid"][style*="touch-action"]');
+
 /** Maps a day of the week, with 0 for its first, and an hour to the page, as the grid is scrolled now. */
-export async function gridPoints({ page }: AppDriver) {
-  const box = await page.getByTestId('plan-grid').boundingBox();
+export async function gridPoints(app: AppDriver) {
+  const box = await readyGrid(app).boundingBox();
   if (!box) throw new Error('The grid is not showing.');
   return (weekday: number, hour: number) => ({
     x: box.x + ((weekday + 0.5) * box.width) / 7,
@@ -17,6 +21,7 @@ export const heldLabel = ({ page }: AppDriver) => page.getByTestId('held-label')
 
 /** Presses until the grid has picked something up. */
 export async function pickUp(app: AppDriver, pointer: Pointer, point: Point) {
+  await readyGrid(app).waitFor();
   await pointer.down(point);
   await heldLabel(app).waitFor();
 }

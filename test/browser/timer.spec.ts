@@ -220,3 +220,10 @@ for (const path of ['/timer', '/no/such/page']) {
     await expect(page.getByTestId('dial')).toBeVisible();
   });
 }
+
+test('after midnight, a night shift’s timer still shows every button', async ({ app }) => {
+  const night = aRunningSession(work, '2027-01-06T19:28Z', '07:28');
+  await app.open('/', { rows: [work, night], time: '02:30' });
+  await expect(app.text('19:28 yesterday')).toBeVisible();
+  await expectInSight(app.button('Switch'));
+});

@@ -9,6 +9,7 @@ const freshInstall = () => ({
   storage: new Map(),
   keychain: new Map(),
   quickActions: [],
+  locale: { languageCode: 'en', regionCode: 'GB' },
   isSplashShown: true,
 });
 
@@ -47,7 +48,7 @@ const EXPO_MODULES = {
   },
   ExpoLocalization: {
     getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
-    getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en' }],
+    getLocales: () => [phone.locale],
   },
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key) => phone.keychain.get(key) ?? null,

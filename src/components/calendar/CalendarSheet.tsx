@@ -48,7 +48,7 @@ export function CalendarSheet({ chosen, onPick, ...sheet }: CalendarSheetProps):
           <IconButton
             shape="round"
             icon="chevron-back"
-            label={t(showsYear ? 'calendar.previousYear' : 'period.previous.month')}
+            label={t(showsYear ? 'period.previous.year' : 'period.previous.month')}
             onPress={() => step(-1)}
           />
           <Touchable
@@ -66,7 +66,7 @@ export function CalendarSheet({ chosen, onPick, ...sheet }: CalendarSheetProps):
           <IconButton
             shape="round"
             icon="chevron-forward"
-            label={t(showsYear ? 'calendar.nextYear' : 'period.next.month')}
+            label={t(showsYear ? 'period.next.year' : 'period.next.month')}
             disabled={titleOf(month) === titleOf(thisMonth)}
             onPress={() => step(1)}
           />

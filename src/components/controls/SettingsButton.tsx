@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { t } from '@/i18n/strings';
 import { IconButton } from './IconButton';
 
-export function SettingsButton(): ReactNode {
+export const SettingsButton = memo(function SettingsButton(): ReactNode {
   return (
     <IconButton
       icon="settings-outline"
@@ -11,4 +11,4 @@ export function SettingsButton(): ReactNode {
       onPress={() => router.navigate('/settings')}
     />
   );
-}
+});

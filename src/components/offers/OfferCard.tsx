@@ -14,7 +14,7 @@ const NARROWEST_WORDS = 116;
 
 interface OfferCardProps {
   readonly slot?: Slot | null;
-  readonly title: Words;
+  readonly title?: Words;
   readonly detail: Words;
   /** Caps the size of the words, where the card floats over a screen. */
   readonly isTight?: boolean;
@@ -36,17 +36,19 @@ export function OfferCard({
   const { tw } = useTheme();
   const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
   const layout = [
-    tw`min-h-15 shrink grow flex-row items-center gap-3 py-1 pl-3 pr-2`,
+    tw`min-h-15 shrink grow flex-row items-center gap-2 py-1 pl-3 pr-1`,
     { flexBasis },
   ];
   const words = (
     <>
       {slot !== undefined && <SlotBadge slot={slot} size={26} />}
       <View style={tw`flex-1`}>
-        <Text variant="row" isTight={isTight} numberOfLines={slot && children ? 1 : undefined}>
-          {title}
-        </Text>
-        <Text variant="small" isTight={isTight}>
+        {title !== undefined && (
+          <Text variant="row" isTight={isTight} numberOfLines={slot && children ? 1 : undefined}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small" isTight={isTight} color={title === undefined ? 'ink' : 'soft'}>
           {detail}
         </Text>
       </View>

@@ -5,6 +5,7 @@ import { leftMsOf, resumedPlan } from '@/domain/sessions/resume';
 import type { SessionPlan } from '@/domain/sessions/session';
 import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
+import { timeLeftPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeText } from '@/i18n/times';
 import { Button } from '../controls/Button';
@@ -20,7 +21,7 @@ interface ResumeCardProps {
 export function ResumeCard({ record, kind, onResume }: ResumeCardProps): ReactNode {
   const { name, slot } = useCategoryLook(record.categoryId);
   const detail = dotted(
-    t('countdown.left', { duration: ceilToMinute(leftMsOf(record)) }),
+    timeLeftPhrase(ceilToMinute(leftMsOf(record))),
     t('resume.stopped', { time: timeText(fromIso(record.actualEnd), useLocalClock()) }),
   );
   return (

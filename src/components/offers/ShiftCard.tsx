@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Shift } from '@/domain/plan/shift';
 import { useApp } from '@/hooks/useApp';
 import { useItemTitle } from '@/hooks/useData';
+import { useIsNarrowScreen } from '@/hooks/useScreenSize';
 import { t } from '@/i18n/strings';
 import { acceptShift, dismissShift } from '@/state/actions/shiftActions';
 import { whenLoaded } from '@/state/loadData';
@@ -20,6 +21,9 @@ export function ShiftCard({ shift, isTight }: ShiftCardProps): ReactNode {
   const app = useApp();
   const { cause, item, delayMs, ms } = shift;
   const name = useItemTitle(item);
+  const reason = cause === 'overrun' ? 'insights.ranInto' : 'insights.startedLate';
+  // Beside the buttons, the reason would take three lines more, and push the question out of view.
+  const hasRoomForReason = !useIsNarrowScreen();
 
   async function accept(): Promise<void> {
     const undo = acceptShift(await whenLoaded(app), shift);
@@ -29,10 +33,7 @@ export function ShiftCard({ shift, isTight }: ShiftCardProps): ReactNode {
   return (
     <OfferCard
       isTight={isTight}
-      title={t(cause === 'overrun' ? 'insights.ranInto' : 'insights.startedLate', {
-        name,
-        duration: delayMs,
-      })}
+      title={hasRoomForReason ? t(reason, { name, duration: delayMs }) : undefined}
       detail={t('insights.shift.question', { duration: ms })}
     >
       <Button kind="tinted" isCompact label={t('insights.shift.accept')} onPress={accept} />

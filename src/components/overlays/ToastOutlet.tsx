@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useIsIdle } from '@/hooks/useData';
 import { DOCK, useDockHeight } from '@/hooks/useDockHeight';
+import { useIsLowScreen } from '@/hooks/useScreenSize';
 import { useTheme } from '@/hooks/useTheme';
 import { toastStore } from '@/state/toastStore';
 import { HEADER_HEIGHT } from '../frame/ScreenHeader';
@@ -12,7 +13,8 @@ import { Toast } from './Toast';
 
 /**
  * Holds the toast above the tab bar or a form's buttons. The Dial tab has its card or the timer's
- * buttons there, so its toast lies over the dial's caption or the top of the timer's face.
+ * buttons there, so its toast lies over the dial's caption or the top of the timer's face. On a low
+ * screen it would reach the rings from there, and lies over the header.
  */
 export function ToastOutlet(): ReactNode {
   const { tw } = useTheme();
@@ -24,7 +26,8 @@ export function ToastOutlet(): ReactNode {
   const { top: notch, bottom: homeBar } = useSafeAreaInsets();
   const isIdle = useIsIdle();
   const isOnDial = screen === '(tabs)' && tab === undefined;
-  const top = notch + HEADER_HEIGHT + (isIdle ? 0 : DOCK.pill + DOCK.gap / 2);
+  const overDial = useIsLowScreen() ? 0 : HEADER_HEIGHT;
+  const top = notch + (isIdle ? overDial : HEADER_HEIGHT + DOCK.pill + DOCK.gap / 2);
   const bottom = (screen === 'timer' ? homeBar : dockHeight) + DOCK.gap;
   return (
     <View

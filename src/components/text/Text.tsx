@@ -11,7 +11,6 @@ import { TYPEFACES, type Weight } from '@/theme/typefaces';
 
 const typeOf = (fontSize: number, more?: TextStyle): TextStyle => ({
   fontSize,
-  fontVariant: ['tabular-nums'],
   textAlign: 'left',
   minWidth: 0,
   ...more,

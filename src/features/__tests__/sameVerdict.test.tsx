@@ -46,9 +46,11 @@ test.each(fc.sample(busyMorning, { numRuns: 6, seed: 17 }))(
       (view) =>
         view.props.role === 'main' && view.type === 'View' && !isHiddenFromAccessibility(view),
     );
-    const outlines = within(shown).queryAllByTestId('plan-outline', {
+    const paths = within(shown).queryAllByTestId('plan-outline', {
       includeHiddenElements: true,
     });
+    // The items of one colour share a path, in which each is a closed shape.
+    const outlines = paths.flatMap(({ props }) => props.d.match(/Z/g));
     expect(outlines).toHaveLength(countOf(undefined));
   },
 );

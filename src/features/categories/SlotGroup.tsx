@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/controls/IconButton';
 import { Touchable } from '@/components/controls/Touchable';
 import { GroupLabel } from '@/components/GroupLabel';
@@ -9,6 +10,7 @@ import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import { categoriesOfSlot } from '@/domain/categories/category';
 import type { Slot } from '@/domain/limits';
+import type { Category } from '@/domain/rows';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,30 +23,39 @@ interface SlotGroupProps {
   readonly onEdit: (target: CategoryTarget) => void;
 }
 
-/** One colour's categories, of which the ticked one is on the dial. */
-export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
-  const { tw } = useTheme();
+interface CategoryRowProps extends Pick<SlotGroupProps, 'onEdit'> {
+  readonly category: Category;
+}
+
+const CategoryRow = memo(function CategoryRow({ category, onEdit }: CategoryRowProps): ReactNode {
   const app = useApp();
-  const catalog = useData(({ categories }) => categories);
+  return (
+    <ListRow
+      title={category.name}
+      isSelected={useData(({ categories }) => category === categories.active[category.slot])}
+      onPress={() => activateCategory(app, category)}
+      control={
+        <IconButton
+          shape="bare"
+          icon="create-outline"
+          label={t('categories.edit', { name: category.name })}
+          onPress={() => onEdit(category)}
+        />
+      }
+    />
+  );
+});
+
+/** One colour's categories, of which the ticked one is on the dial. */
+export const SlotGroup = memo(function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
+  const { tw } = useTheme();
+  const listed = useData(useShallow(({ categories }) => categoriesOfSlot(categories, slot)));
   return (
     <>
       <GroupLabel title={t(`categories.ring.${slot}`)} leading={<SlotBadge slot={slot} />} />
       <RowGroup role="radiogroup" aria-label={t(`categories.ring.${slot}`)}>
-        {categoriesOfSlot(catalog, slot).map((category) => (
-          <ListRow
-            key={category.id}
-            title={category.name}
-            isSelected={category === catalog.active[slot]}
-            onPress={() => activateCategory(app, category)}
-            control={
-              <IconButton
-                shape="bare"
-                icon="create-outline"
-                label={t('categories.edit', { name: category.name })}
-                onPress={() => onEdit(category)}
-              />
-            }
-          />
+        {listed.map((category) => (
+          <CategoryRow key={category.id} category={category} onEdit={onEdit} />
         ))}
         <Touchable
           aria-label={t('categories.addTo', { slot })}
@@ -59,4 +70,4 @@ export function SlotGroup({ slot, onEdit }: SlotGroupProps): ReactNode {
       </RowGroup>
     </>
   );
-}
+});

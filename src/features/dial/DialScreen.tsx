@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DialTabActions } from '@/components/controls/DialTabActions';
+import { AfterTheRest } from '@/components/frame/AfterTheRest';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
-import type { Slot } from '@/domain/limits';
 import { useApp } from '@/hooks/useApp';
 import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
@@ -14,14 +14,13 @@ import { t } from '@/i18n/strings';
 import { DialCaption } from './caption/DialCaption';
 import { Dial } from './Dial';
 import { DialCard } from './DialCard';
+import { createSheets, DialSheets } from './DialSheets';
 import { explainEmptyRing } from './emptyRing';
-import { RingSheet } from './RingSheet';
 import { SlotChips } from './SlotChips';
-import { StartSheet } from './start/StartSheet';
 import { StartersCard } from './StartersCard';
 import { createSweepStore } from './sweepGesture';
 import { TodayLists } from './TodayLists';
-import { CAPTION_HEIGHT, useDialLayout } from './useDialLayout';
+import { useDialLayout } from './useDialLayout';
 import { useTodayTitle } from './useTodayTitle';
 import { WhileIdle } from './WhileIdle';
 
@@ -35,8 +34,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
   const { data, hints } = useApp();
   const title = useTodayTitle();
   const [sweeps] = useState(createSweepStore);
-  const [categoryToStart, setCategoryToStart] = useState<string | null>(null);
-  const [ringToChange, setRingToChange] = useState<Slot | null>(null);
+  const [sheets] = useState(createSheets);
   const [hasTriedRing, setHasTriedRing] = useState(false);
 
   // A timer can also start elsewhere, as by sync, during a drag or behind a sheet.
@@ -45,15 +43,14 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
       data.subscribe(({ sessions }) => {
         if (!sessions.running) return;
         sweeps.setState(null);
-        setCategoryToStart(null);
-        setRingToChange(null);
+        sheets.close();
       }),
-    [data, sweeps],
+    [data, sweeps, sheets],
   );
 
   const hasCategories = useData(({ categories }) => categories.all.length > 0);
   const isFirstLaunch = !useStore(hints, (state) => state.hasDeclinedStarters) && !hasCategories;
-  const { size, listsWidth, hasCaption, hasOneRow } = useDialLayout(isFirstLaunch);
+  const { size, listsWidth, captionHeight, hasOneRow } = useDialLayout(isFirstLaunch);
   const dockHeight = useDockHeight({ hasPill: false });
   const isNaming = useIsTyping() && isFirstLaunch;
 
@@ -67,8 +64,8 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
         <View style={tw`flex-1`}>
           {!isNaming && (
             <>
-              {hasCaption && (
-                <View style={[tw`items-center px-2`, { height: CAPTION_HEIGHT }]}>
+              {captionHeight > 0 && (
+                <View style={[tw`items-center px-2`, { height: captionHeight }]}>
                   <WhileIdle>
                     <DialCaption sweeps={sweeps} />
                   </WhileIdle>
@@ -77,7 +74,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
               <Dial
                 size={size}
                 sweeps={sweeps}
-                onTapCategory={setCategoryToStart}
+                onTapCategory={sheets.start}
                 onEmptyRing={isFirstLaunch ? () => setHasTriedRing(true) : explainEmptyRing}
               />
             </>
@@ -89,19 +86,19 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
             {isFirstLaunch ? (
               <>
                 <StartersCard isNeeded={hasTriedRing} />
-                <View style={tw`flex-row flex-wrap justify-center gap-x-6`}>
-                  {firstLaunchOffer}
-                </View>
+                <View style={tw`flex-row flex-wrap gap-x-3`}>{firstLaunchOffer}</View>
               </>
             ) : (
               <>
                 <SlotChips
                   isOneRow={hasOneRow}
-                  onChoose={setCategoryToStart}
-                  onChangeRing={setRingToChange}
+                  onChoose={sheets.start}
+                  onChangeRing={sheets.changeRing}
                 />
                 <WhileIdle>
-                  <DialCard />
+                  <AfterTheRest>
+                    <DialCard />
+                  </AfterTheRest>
                 </WhileIdle>
               </>
             )}
@@ -117,10 +114,7 @@ export function DialScreen({ firstLaunchOffer }: DialScreenProps): ReactNode {
           </View>
         )}
       </View>
-      {categoryToStart && (
-        <StartSheet firstCategoryId={categoryToStart} onClose={() => setCategoryToStart(null)} />
-      )}
-      {ringToChange && <RingSheet slot={ringToChange} onClose={() => setRingToChange(null)} />}
+      <DialSheets {...sheets} />
     </Screen>
   );
 }

@@ -5,10 +5,11 @@ import { TIGHT_SCALE } from '@/components/text/Text';
 import { clamp } from '@/core/numbers';
 import { useNoticesHeight } from '@/hooks/notices/useNoticesHeight';
 import { useDockHeight } from '@/hooks/useDockHeight';
+import { useIsLowScreen } from '@/hooks/useScreenSize';
 import { WIDE_COLUMN_WIDTH } from '@/theme/themes';
 
 /** Fixed, so that the dial never moves under the finger. */
-export const CAPTION_HEIGHT = 62;
+const CAPTION_HEIGHT = { full: 62, oneLine: 22 };
 /** Under `usable` a finger cannot pick a ring, which matters only once the rings have names. */
 const SIZE = { smallest: 120, usable: 208, comfortable: 300, largest: 520 };
 /** The height of what stands under the dial. The chips keep room for a card, shown or not. */
@@ -18,8 +19,8 @@ const LISTS = { fromWidth: 700, share: 0.4 };
 
 interface DialLayout {
   readonly size: number;
-  /** On the smallest phones it gives way to the first launch's buttons. */
-  readonly hasCaption: boolean;
+  /** Zero where it gives way to the first launch's buttons, as on the smallest phones. */
+  readonly captionHeight: number;
   /** The chips scroll sideways, where two rows have no room or large text would not fit three. */
   readonly hasOneRow: boolean;
   /** Of today's lists beside the dial. Zero on a phone. */
@@ -32,19 +33,17 @@ export function useDialLayout(isFirstLaunch: boolean): DialLayout {
   const width = Math.min(window.width, WIDE_COLUMN_WIDTH);
   const listsWidth = width >= LISTS.fromWidth && !isFirstLaunch ? width * LISTS.share : 0;
 
+  const caption = CAPTION_HEIGHT[useIsLowScreen() ? 'oneLine' : 'full'];
   const taken =
-    useSafeAreaInsets().top + HEADER_HEIGHT + CAPTION_HEIGHT + useDockHeight({ hasPill: false });
+    useSafeAreaInsets().top + HEADER_HEIGHT + caption + useDockHeight({ hasPill: false });
   const notices = useNoticesHeight();
   const room = window.height - taken - notices;
   const hasOneRow = window.fontScale > TIGHT_SCALE || room - BELOW.twoRows < SIZE.comfortable;
   const below = BELOW[isFirstLaunch ? 'starters' : hasOneRow ? 'oneRow' : 'twoRows'];
 
   const height = room - below * Math.max(1, window.fontScale);
-  const hasCaption = !isFirstLaunch || height >= SIZE.smallest;
-  const fitting = Math.min(
-    width - listsWidth - 2 * SIDE_MARGIN,
-    hasCaption ? height : height + CAPTION_HEIGHT,
-  );
+  const captionHeight = isFirstLaunch && height < SIZE.smallest ? 0 : caption;
+  const fitting = Math.min(width - listsWidth - 2 * SIDE_MARGIN, height + caption - captionHeight);
   const least = isFirstLaunch || notices > 0 ? SIZE.smallest : SIZE.usable;
-  return { size: clamp(fitting, least, SIZE.largest), hasCaption, hasOneRow, listsWidth };
+  return { size: clamp(fitting, least, SIZE.largest), captionHeight, hasOneRow, listsWidth };
 }

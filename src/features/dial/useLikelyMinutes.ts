@@ -1,16 +1,19 @@
-import { useMemo } from 'react';
+import { remembering, rememberingLast } from '@/core/remembering';
+import type { Catalog } from '@/domain/categories/catalog';
+import type { FinishedSession } from '@/domain/rows';
 import type { SessionPlan } from '@/domain/sessions/session';
 import { likelyMinutes, usualPace } from '@/domain/statistics/habits';
-import { useData } from '@/hooks/useData';
 import { useAllData } from '@/hooks/useDataDuring';
+
+/** A new category's pace takes a look at every record, and a drag can cross its ring many times. */
+const pacesIn = rememberingLast((records: readonly FinishedSession[], categories: Catalog) =>
+  remembering((categoryId: string) => usualPace(records, categories, categoryId)),
+);
 
 /** How long this plan usually takes, where that is worth saying. */
 export function useLikelyMinutes({ categoryId, durationMin }: SessionPlan): number | null {
-  const finished = useAllData(({ sessions }) => sessions.finished);
-  const categories = useData((data) => data.categories);
-  const pace = useMemo(
-    () => (finished ? usualPace(finished.all, categories, categoryId) : null),
-    [finished, categories, categoryId],
+  const pace = useAllData(({ sessions, categories }) =>
+    pacesIn(sessions.finished.all, categories)(categoryId),
   );
-  return likelyMinutes(durationMin, pace);
+  return likelyMinutes(durationMin, pace ?? null);
 }

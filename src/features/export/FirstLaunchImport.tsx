@@ -6,6 +6,7 @@ import { t } from '@/i18n/strings';
 export function FirstLaunchImport(): ReactNode {
   return (
     <LinkButton
+      isHalf
       icon="folder-open-outline"
       label={t('import.firstLaunch')}
       onPress={() => router.navigate('/settings/export')}

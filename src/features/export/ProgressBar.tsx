@@ -27,7 +27,7 @@ export function ProgressBar({ label, share }: ProgressBarProps): ReactNode {
           {label}
         </Text>
         <Text variant="row" color="soft">
-          {t('import.percent', { percent })}
+          {t('common.percent', { percent })}
         </Text>
       </View>
       <View style={tw`h-2 overflow-hidden rounded-full bg-recess`}>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { CalendarSheet } from '@/components/calendar/CalendarSheet';
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
@@ -10,13 +10,14 @@ import { Loading } from '@/components/Loading';
 import { instantAt } from '@/core/calendar';
 import type { Day } from '@/core/days';
 import { searchRecords, type RecordSearch } from '@/domain/sessions/recordSearch';
-import { openNewRecord } from '@/flows/navigation';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
+import { useOpenNewRecord } from '@/hooks/useOpenNewRecord';
 import { t } from '@/i18n/strings';
 import { DayPager } from './DayPager';
 import { RecordList } from './list/RecordList';
+import { SwipeArea } from './list/SwipeArea';
 import { SearchPanel } from './SearchPanel';
 import { useListedSessions, type ListedSessions } from './useListedSessions';
 
@@ -34,6 +35,7 @@ export const HistoryScreen = (): ReactNode => <HistoryOf {...useListedSessions()
 
 const HistoryOf = memo(function HistoryOf({ log, firstDay }: ListedSessions): ReactNode {
   const covered = useDockHeight();
+  const openNewRecord = useOpenNewRecord();
   const today = useToday();
   const { zone } = useLocalClock();
   const categories = useData((data) => data.categories);
@@ -55,11 +57,11 @@ const HistoryOf = memo(function HistoryOf({ log, firstDay }: ListedSessions): Re
     setIsChoosingDay(false);
   }
 
-  function changeSearch(next: RecordSearch | null): void {
+  const changeSearch = useCallback((next: RecordSearch | null): void => {
     setSearch(next);
     // What a search counts must all be in the list.
-    if (jump.day) jumpTo(today);
-  }
+    setJump((last) => (last.day ? { number: last.number + 1 } : last));
+  }, []);
 
   const add = (): void =>
     openNewRecord({
@@ -100,13 +102,15 @@ const HistoryOf = memo(function HistoryOf({ log, firstDay }: ListedSessions): Re
       {!log || !listed || needsOlderDays ? (
         <Loading />
       ) : listed.all.length > 0 ? (
-        <RecordList
-          key={JSON.stringify([applied, jump])}
-          log={log}
-          found={found}
-          firstDay={firstDay}
-          lastDay={jump.day}
-        />
+        <SwipeArea>
+          <RecordList
+            key={JSON.stringify([applied, jump])}
+            log={log}
+            found={found}
+            firstDay={firstDay}
+            lastDay={jump.day}
+          />
+        </SwipeArea>
       ) : (
         <ScrollBody covered={covered}>
           <EmptyState text={t(hasRecords ? 'history.noMatch' : 'history.empty')}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CategoryChip } from '@/components/controls/CategoryChip';
 import { Chip } from '@/components/controls/Chip';
@@ -12,20 +12,21 @@ import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { FoundTotal } from './FoundTotal';
 
-interface SearchPanelProps {
+interface SearchFieldsProps {
   readonly search: RecordSearch;
   readonly onChange: (search: RecordSearch) => void;
-  /** Left out while nothing narrows the list. */
-  readonly found?: readonly FinishedSession[];
 }
 
-export function SearchPanel({ search, onChange, found }: SearchPanelProps): ReactNode {
+const SearchFields = memo(function SearchFields({
+  search,
+  onChange,
+}: SearchFieldsProps): ReactNode {
   const { tw } = useTheme();
   const { all, byId } = useData((data) => data.categories);
   const chosenId = search.categoryId && byId.get(search.categoryId)?.id;
 
   return (
-    <View style={tw`gap-2 py-2`}>
+    <>
       <View style={tw`px-4`}>
         <TextBox
           label={t('history.searchNotes')}
@@ -61,6 +62,20 @@ export function SearchPanel({ search, onChange, found }: SearchPanelProps): Reac
           ))}
         </ChipGroup>
       </ScrollView>
+    </>
+  );
+});
+
+interface SearchPanelProps extends SearchFieldsProps {
+  /** Left out while nothing narrows the list. */
+  readonly found?: readonly FinishedSession[];
+}
+
+export function SearchPanel({ found, ...fields }: SearchPanelProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`gap-2 py-2`}>
+      <SearchFields {...fields} />
       <FoundTotal found={found} />
     </View>
   );

@@ -1,6 +1,5 @@
-import { lengthOf } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
-import { actualSpan } from '@/domain/sessions/session';
+import { actualMsOf } from '@/domain/sessions/session';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import { deleteRecord } from '@/state/actions/recordActions';
@@ -14,7 +13,7 @@ export const recordInBrief = (
   record: FinishedSession,
 ): { name: string; duration: number } => ({
   name: categoryName(app.data.getState().categories, record.categoryId),
-  duration: lengthOf(actualSpan(record)),
+  duration: actualMsOf(record),
 });
 
 let last: { readonly toast: ToastMessage | null; readonly undos: readonly Undo[] } | undefined;

@@ -4,6 +4,7 @@ import type { LocalClock } from '@/core/localClock';
 import { fromIso, MINUTE, type Instant, type Span } from '@/core/time';
 import type { PlanItem } from '@/domain/rows';
 import { dateText, shortWeekdayText, weekdayText } from '@/i18n/dates';
+import { spokenDuration } from '@/i18n/durations';
 import { spokenList, t } from '@/i18n/strings';
 import { spanText, timeText } from '@/i18n/times';
 import { zoneOf, type App } from '@/state/app';
@@ -29,10 +30,7 @@ export function spokenItem(
   { name, isStarted }: { name: string; isStarted: boolean },
   local: LocalClock,
 ): string {
-  const spoken = t('plan.itemSpoken', {
-    name: spokenList(name, item.label),
-    start: weekdayAndTimeText(fromIso(item.start), local),
-    duration: item.durationMin * MINUTE,
-  }).spoken;
+  const start = weekdayAndTimeText(fromIso(item.start), local);
+  const spoken = spokenList(name, item.label, start, spokenDuration(item.durationMin * MINUTE));
   return isStarted ? t('plan.startedSpoken', { item: spoken }) : spoken;
 }

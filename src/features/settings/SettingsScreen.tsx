@@ -6,27 +6,18 @@ import { ScrollBody } from '@/components/frame/ScrollBody';
 import { GroupLabel } from '@/components/GroupLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import type { Catalog } from '@/domain/categories/catalog';
 import { soundFor } from '@/domain/sounds';
 import { useData } from '@/hooks/useData';
 import { weekdayTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { CategoriesRow } from './CategoriesRow';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
 import { useChosenLanguage } from './useChosenLanguage';
 
-function catalogSummary({ all, active }: Catalog): string {
-  const count = Object.keys(active).length;
-  const more = all.filter(({ archived }) => !archived).length - count;
-  const onDial =
-    count > 0 ? t('settings.categories.onDial', { count }) : t('settings.categories.none');
-  return more > 0 ? t('settings.categories.more', { onDial, count: more }) : onDial;
-}
-
 export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): ReactNode {
   const { appearance, firstWeekday, soundId } = useData(({ settings }) => settings);
   const language = useChosenLanguage();
-  const catalog = useData(({ categories }) => categories);
   return (
     <Screen title={t('common.settings')} actions={<CloseButton />}>
       <ScrollBody>
@@ -50,12 +41,7 @@ export function SettingsScreen({ syncRow }: { readonly syncRow: ReactNode }): Re
             detail={weekdayTitle(firstWeekday)}
             onPress={() => router.navigate('/settings/week')}
           />
-          <ListRow
-            icon="color-palette-outline"
-            title={t('common.categories')}
-            detail={catalogSummary(catalog)}
-            onPress={() => router.navigate('/categories')}
-          />
+          <CategoriesRow />
         </RowGroup>
 
         <GroupLabel title={t('settings.reminders')} />

@@ -66,7 +66,7 @@ function ErrorBars({ weeks, picked, width }: ErrorBarsProps): ReactNode {
           allowFontScaling={false}
           style={[tw`absolute -ml-7 mb-0.5 w-14 text-center`, { left: centre, bottom: box.height }]}
         >
-          {t('estimates.percent', { percent })}
+          {t('common.percent', { percent })}
         </Text>
       ))}
     </>

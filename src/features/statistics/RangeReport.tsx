@@ -1,27 +1,25 @@
+import { router } from 'expo-router';
 import { memo, useMemo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
-import type { Day } from '@/core/days';
-import { periodAround, type DateRange } from '@/domain/period';
+import { AfterTheRest } from '@/components/frame/AfterTheRest';
+import { periodAround } from '@/domain/period';
 import { sumOfTotals } from '@/domain/statistics/totals';
 import { trendOf } from '@/domain/statistics/trend';
 import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
-import { BelowTheFold } from './BelowTheFold';
 import { CategoryBars } from './CategoryBars';
 import { useFills } from './charts/useFills';
 import { DayChart } from './day/DayChart';
 import { PlanReviewCard } from './PlanReviewCard';
-import { useOpenCategory } from './range/useChosenRange';
+import type { ChosenRange } from './range/useChosenRange';
 import { RibbonCard } from './ribbon/RibbonCard';
 import { TotalTiles } from './TotalTiles';
 import { TrendChart } from './trend/TrendChart';
 
-interface RangeReportProps {
+interface RangeReportProps extends ChosenRange {
   /** Of the whole weeks that the range touches. */
   readonly data: SpanData;
-  readonly range: DateRange;
-  readonly date: Day;
   readonly onLeaveOut: () => void;
 }
 
@@ -30,10 +28,13 @@ export const RangeReport = memo(function RangeReport({
   data,
   range,
   date,
+  params,
+  onChange,
   onLeaveOut,
 }: RangeReportProps): ReactNode {
   const { zone } = useLocalClock();
-  const openCategory = useOpenCategory();
+  const openCategory = (id: string): void =>
+    router.navigate({ pathname: '/category/[id]', params: { ...params, id } });
   const trend = useMemo(() => trendOf(data, range, zone), [data, range, zone]);
   const totals = useMemo(() => sumOfTotals(trend.bars), [trend]);
   const fillOf = useFills(totals.byCategory);
@@ -41,7 +42,9 @@ export const RangeReport = memo(function RangeReport({
   const { unit, first, last } = range;
   const hasRecords = totals.actualMs > 0;
   const hasWeek = unit === 'day' || unit === 'week' || unit === 'month';
-  const ribbon = hasWeek && <RibbonCard data={data} unit={unit} date={date} fillOf={fillOf} />;
+  const ribbon = hasWeek && (
+    <RibbonCard data={data} unit={unit} date={date} fillOf={fillOf} onChange={onChange} />
+  );
 
   function leadingPicture(): ReactNode {
     if (first === last) return <DayChart key={first} data={data} day={first} fillOf={fillOf} />;
@@ -53,6 +56,7 @@ export const RangeReport = memo(function RangeReport({
           trend={trend}
           range={range}
           totals={totals}
+          onChange={onChange}
           fillOf={fillOf}
         />
       )
@@ -63,7 +67,7 @@ export const RangeReport = memo(function RangeReport({
     <>
       {hasRecords ? <TotalTiles total={totals} /> : <EmptyState text={t('statistics.empty')} />}
       {leadingPicture()}
-      <BelowTheFold>
+      <AfterTheRest>
         {hasRecords && (
           <CategoryBars
             data={data}
@@ -81,7 +85,7 @@ export const RangeReport = memo(function RangeReport({
             week={periodAround(date, 'week', data.settings.firstWeekday)}
           />
         )}
-      </BelowTheFold>
+      </AfterTheRest>
     </>
   );
 });

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/controls/IconButton';
 import { SettingsButton } from '@/components/controls/SettingsButton';
+import { AfterTheRest } from '@/components/frame/AfterTheRest';
 import { Screen } from '@/components/frame/Screen';
 import { ScrollBody } from '@/components/frame/ScrollBody';
 import { Loading } from '@/components/Loading';
@@ -10,7 +11,6 @@ import { useApp } from '@/hooks/useApp';
 import { useFirstWeekday } from '@/hooks/useData';
 import { useDockHeight } from '@/hooks/useDockHeight';
 import { t } from '@/i18n/strings';
-import { BelowTheFold } from './BelowTheFold';
 import { Estimates } from './Estimates';
 import { LeftOutLine } from './leftOut/LeftOutLine';
 import { LeftOutSheet } from './leftOut/LeftOutSheet';
@@ -22,7 +22,7 @@ import { RangeReport } from './RangeReport';
 export function StatisticsScreen(): ReactNode {
   const app = useApp();
   const chosen = useChosenRange();
-  const { range, date, isLoading } = chosen;
+  const { range, isLoading } = chosen;
   const data = useShownData(wholeWeeksOver(range, useFirstWeekday()));
   const [isLeavingOut, setIsLeavingOut] = useState(false);
   const leaveOut = useCallback(() => setIsLeavingOut(true), []);
@@ -45,10 +45,10 @@ export function StatisticsScreen(): ReactNode {
         <LeftOutLine onChange={leaveOut} />
         {data && !isLoading ? (
           <>
-            <RangeReport data={data} range={range} date={date} onLeaveOut={leaveOut} />
-            <BelowTheFold>
+            <RangeReport data={data} {...chosen} onLeaveOut={leaveOut} />
+            <AfterTheRest>
               <Estimates />
-            </BelowTheFold>
+            </AfterTheRest>
           </>
         ) : (
           <Loading />

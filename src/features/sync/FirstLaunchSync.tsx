@@ -18,7 +18,12 @@ export function FirstLaunchSync(): ReactNode {
   if (isPaired) return null;
   if (!canRestore)
     return (
-      <LinkButton icon="key-outline" label={t('sync.join.title')} onPress={() => open('join')} />
+      <LinkButton
+        isHalf
+        icon="key-outline"
+        label={t('sync.join.title')}
+        onPress={() => open('join')}
+      />
     );
   return (
     <View style={tw`w-full`}>

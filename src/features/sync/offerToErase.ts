@@ -20,7 +20,7 @@ async function offerOne(sync: Sync, copy: ServerCopy): Promise<void> {
     const fate = await sync.eraseFormerCopy(copy);
     if (isSettled(fate)) return showToast({ text: t(`sync.copy.${fate}`, { host }) });
     const text = t('sync.former.failed', { host, cause: t(`sync.cause.${fate}`) });
-    words = { text, yes: t('sync.former.again') };
+    words = { text, yes: t('common.tryAgain') };
   }
 }
 

@@ -15,7 +15,11 @@ import { timeAndDayText } from '@/i18n/times';
 
 /** Beyond this the type is smaller, so that "tomorrow" beside a long name is not broken. */
 const ROOM_FOR_LETTERS = 28;
+/** A longer fact, such as "19:28 yesterday", takes room from the others to stay on one line. */
+const LETTERS_IN_A_FACT = 12;
 const NARROWEST_FACT = 72;
+
+const isLong = (value: Words): boolean => shown(value).length > LETTERS_IN_A_FACT;
 
 export function PlanFacts({ session }: { readonly session: RunningSession }): ReactNode {
   const { tw } = useTheme();
@@ -32,7 +36,9 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
     [t('timer.plannedEnd'), timeAndDayText(planned.end, now, local)],
     next ? [t('then.label'), next] : [plannedCaption(session), lengthPhrase(plannedMs)],
   ];
-  const isCrowded = facts.map(([, value]) => shown(value)).join('').length > ROOM_FOR_LETTERS;
+  const values = facts.map(([, value]) => value);
+  const isCrowded = values.some(isLong) || values.map(shown).join('').length > ROOM_FOR_LETTERS;
+  const shareOf = (value: Words): number => (isLong(value) ? 3 : value === next ? 2 : 1);
 
   return (
     <Card
@@ -44,7 +50,7 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       style={tw`flex-row flex-wrap gap-2 px-2 py-2.5`}
     >
       {facts.map(([label, value]) => (
-        <View key={shown(label)} style={{ flexBasis, flexGrow: value === next ? 2 : 1 }}>
+        <View key={shown(label)} style={{ flexBasis, flexGrow: shareOf(value) }}>
           <Text variant={isCrowded ? 'row' : 'heading'} weight="bold" style={tw`text-center`}>
             {shown(value)}
           </Text>

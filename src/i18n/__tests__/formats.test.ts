@@ -31,7 +31,11 @@ test.each([
   '1:30:00',
   '1.50 h',
   '1 hour and a half',
+  '1½ hours',
+  '1 1/2 h',
   '1h30',
+  '1h 30’',
+  "90'",
   '1 H 30 M',
   '1.5',
   '1,5 h',
@@ -45,7 +49,10 @@ test.each([
 );
 
 test.each([
-  ...['', 'soon', '-20', '1 30', '12.30', '1e2', '1:2:3'].map((typed) => [typed, 'unreadable']),
+  ...['', 'soon', '-20', '1 30', '12.30', '1e2', '1:2:3', '11/2', '1/25', "5'00"].map((typed) => [
+    typed,
+    'unreadable',
+  ]),
   ...['4', '0', '721', '12 h 5 m'].map((typed) => [typed, 'outOfRange']),
 ])('%j is refused as %s', (typed, problem) =>
   expect(readDuration(typed)).toEqual({ ok: false, problem }),
@@ -58,6 +65,10 @@ test('"1.50" may be an hour and a half or 1 h 50 m, so neither is taken', () => 
   expect(readingsOf('1.50')).toEqual([90, 110]);
   expect(readDuration('1.50')).toEqual({ ok: false, problem: 'ambiguous' });
 });
+
+test.each(['1.30 h', '1,30 hours'])('nor is %j taken for 78 minutes unasked', (typed) =>
+  expect(readingsOf(typed)).toEqual([78, 90]),
+);
 
 test('any length that the app writes, it reads back', () => {
   fc.assert(

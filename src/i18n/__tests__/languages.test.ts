@@ -1,11 +1,20 @@
 import fc from 'fast-check';
 import { HOUR, MINUTE } from '@/core/time';
 import { MADE_UP, offerLanguages } from '@test/madeUpLanguage';
-import { dateRangeText, dateText, dayTitle, weekdayAndNumberText, weekdayTitle } from '../dates';
-import { lengthPhrase, spokenDuration } from '../durations';
+import {
+  dateRangeText,
+  dateText,
+  dayTitle,
+  shortDateText,
+  shortDateWithYearText,
+  weekdayAndNumberText,
+  weekdayTitle,
+} from '../dates';
+import { lengthPhrase, spokenDuration, timeLeftPhrase } from '../durations';
 import { LANGUAGES } from '../languages';
 import { readDuration } from '../readDuration';
 import { setLanguage, t } from '../strings';
+import { clockText, hourText } from '../times';
 
 const TODAY = '2027-01-07';
 
@@ -67,6 +76,29 @@ test.each([
   ]).toEqual(texts);
 });
 
+test.each([
+  ['pt-PT', ['1/02', '17/02', '17/03/2027']],
+  ['pt-BR', ['1º de fev.', '17 de fev.', '17 de mar. de 2027']],
+  ['en-US', ['Feb 1', 'Feb 17', 'Mar 17, 2027']],
+])('a short date in %s has its day and its month', (tag, texts) => {
+  setLanguage(undefined, deviceIn(tag));
+  expect([
+    shortDateText('2027-02-01'),
+    shortDateText('2027-02-17'),
+    shortDateWithYearText('2027-03-17'),
+  ]).toEqual(texts);
+});
+
+test.each([
+  ['ja', ['午前0:05', '午後0:05', '午後3:40', '午後0時']],
+  ['zh', ['上午0:05', '下午12:05', '下午3:40', '下午12点']],
+])('midnight and noon on a 12-hour clock in %s', (code, texts) => {
+  setLanguage(code, []);
+  const local = { zone: 'UTC', uses24Hours: false };
+  const times = [5, 12 * 60 + 5, 15 * 60 + 40].map((minute) => clockText(minute, local));
+  expect([...times, hourText(12, local)]).toEqual(texts);
+});
+
 test('an American sees the month first', () => {
   setLanguage(undefined, deviceIn('en-US'));
   expect([
@@ -118,6 +150,14 @@ test('so do the hours of a long total', () => {
   expect(lengthPhrase(3788 * HOUR)).toEqual({ shown: '3.788\u00a0h', spoken: '3.788 hours' });
 });
 
+test.each([
+  ['es', ['falta 1 minuto', 'faltan 38 minutos', 'falta 1 hora y 5 minutos', 'faltan 2 horas']],
+  ['pt', ['falta 1 minuto', 'faltam 38 minutos', 'falta 1 hora e 5 minutos', 'faltam 2 horas']],
+])('in %s, the countdown’s verb agrees with its length', (code, texts) => {
+  setLanguage(code, []);
+  expect([1, 38, 65, 120].map((minutes) => timeLeftPhrase(minutes * MINUTE).spoken)).toEqual(texts);
+});
+
 test('a language with three plural forms gets each', () => {
   setLanguage(MADE_UP.code, []);
   expect([1, 3, 11, 21, 125].map((minutes) => spokenDuration(minutes * MINUTE))).toEqual([
@@ -138,16 +178,20 @@ test.each([
   ['ja', '1時間30分', 90],
   ['ja', '１時間３０分', 90],
   ['ja', '1時間半', 90],
+  ['ja', '１じかんはん', 90],
   ['ja', '４５分間', 45],
   ['ja', '１：３０', 90],
   ['zh', '1。5小时', 90],
   ['zh', '1个半小时', 90],
+  ['zh', '1个半钟', 90],
   ['zh', '半小时', 30],
   ['zh', '半个小时', 30],
   ['de', 'eine halbe Stunde', 30],
   ['es', '1 hora y media', 90],
   ['es', 'media hora', 30],
+  ['es', '1’5 horas', 90],
   ['fr', '1h30', 90],
+  ['fr', '1h1/2', 90],
   ['fr', '45 mn', 45],
   ['fr', '1 heure et demie', 90],
   ['fr', 'une demi-heure', 30],

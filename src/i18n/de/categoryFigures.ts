@@ -1,9 +1,5 @@
 export const categoryFigures = {
   'categoryPage.hours': '{count, number} h',
-  'categoryPage.spokenHours.one': '1 Stunde',
-  'categoryPage.spokenHours.other': '{count, number} Stunden',
-  'categoryPage.count.one': '1 Eintrag',
-  'categoryPage.count.other': '{count, number} Einträge',
   'categoryPage.byNote': 'Nach Notiz',
   'categoryPage.noNote': 'Ohne Notiz',
   'categoryPage.moreNotes': 'Weitere Notizen',

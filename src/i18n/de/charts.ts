@@ -32,7 +32,7 @@ export const charts = {
     'Nach Monaten, insgesamt {total, length}. Monat mit der meisten Zeit: {when}, {most, length}.',
   'trend.summary.year':
     'Nach Jahren, insgesamt {total, length}. Jahr mit der meisten Zeit: {when}, {most, length}.',
-  'trend.average': 'im Schnitt {duration, length} pro Tag',
+  'trend.average': 'Im Schnitt {duration, length} pro Tag',
   'trend.hint': 'Tippe für Details auf einen Balken und noch einmal zum Öffnen.',
   'trend.target': 'Ziel',
   'trend.more.one': '1 weitere',

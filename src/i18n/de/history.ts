@@ -12,8 +12,6 @@ export const history = {
   'history.allCategories': 'Alle',
   'history.noMatch': 'Keine passenden Einträge.',
   'history.showAll': 'Alle Einträge anzeigen',
-  'history.found.one': '1 Eintrag',
-  'history.found.other': '{count, number} Einträge',
   'history.total': 'insgesamt {duration, length}',
   'history.planned': 'geplant {duration, length}',
   'history.plannedAndFirst': 'geplant {duration, length} (zuerst {first, length})',
@@ -29,8 +27,6 @@ export const history = {
   'history.deletedSeveral.one': '1 Eintrag gelöscht',
   'history.deletedSeveral.other': '{count, number} Einträge gelöscht',
 
-  'calendar.previousYear': 'Vorheriges Jahr',
-  'calendar.nextYear': 'Nächstes Jahr',
   'calendar.hasRecords': 'mit Einträgen',
   'calendar.chosen': 'ausgewählt',
 
@@ -80,12 +76,12 @@ export const history = {
   'split.secondCategory': 'Zweiter Teil',
   'split.confirm': 'Jetzt aufteilen',
   'split.done': 'Um {time} aufgeteilt',
-  'split.outOfRange': 'Wähle eine Zeit von {first} bis {last}, damit jeder Teil 3 Minuten hat.',
+  'split.outOfRange':
+    'Wähle eine Zeit von {first} bis {last}, damit jeder Teil mindestens 3 Minuten dauert.',
 
   'correction.open': '{name}, Kategorie oder Beginn ändern',
   'correction.title': 'Sitzung korrigieren',
   'correction.hint': 'Die geplanten Zeiten bleiben unverändert.',
   'correction.pickFinish': 'Uhrzeit wählen',
   'correction.finishTitle': 'Wann warst du fertig?',
-  'correction.finishHint': 'Gestartet {time}',
 };

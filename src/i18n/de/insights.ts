@@ -5,7 +5,7 @@ export const insights = {
   'insights.ranInto': 'Dadurch {duration, length} weniger für {name}',
   'insights.startLate': 'Nachholen',
   'insights.startedLate': '{name} begann {duration, length} später',
-  'insights.shift.question': 'Den Rest des Tages um {duration, length} verschieben?',
+  'insights.shift.question': 'Rest des Tages {duration, length} später?',
   'insights.shift.accept': 'Verschieben',
   'insights.shift.decline': 'Plan behalten',
   'insights.shift.done': 'Rest des Tages um {duration, length} verschoben',

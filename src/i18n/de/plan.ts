@@ -10,7 +10,6 @@ export const plan = {
   'plan.crowd.other': '{count, number} weitere Termine am {day}',
   'plan.emptyGrid': 'Tippe ins Raster, um etwas zu planen.',
   'plan.emptyList': 'Für diese Woche ist nichts geplant.',
-  'plan.itemSpoken': '{name}, {start}, {duration, length}',
   'plan.started': 'Begonnen',
   'plan.startedSpoken': '{item}, begonnen',
   'plan.lived.kept': 'Eingehalten',

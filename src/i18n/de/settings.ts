@@ -31,7 +31,7 @@ export const settings = {
   'settings.remindAtEnd': 'Am geplanten Ende',
   'settings.remindAtEnd.detail': 'Wenn deine Zeit um ist',
   'settings.remindBefore5': '5 Minuten vorher',
-  'settings.remindBefore5.detail': 'Um zum Ende zu kommen',
+  'settings.remindBefore5.detail': 'Zeit zum Abschließen',
   'settings.remindOver30': '30 Minuten danach',
   'settings.remindOver30.detail': 'Falls du das Stoppen vergisst',
   'settings.remindOfPlan': 'Wenn ein Termin beginnt',
@@ -56,7 +56,7 @@ export const settings = {
   'privacy.intro': 'Sweephand kommt ohne Konto, Werbung, Analysen und Tracking aus.',
   'privacy.device.title': 'Auf diesem Gerät',
   'privacy.device.text':
-    'Deine Kategorien, Einträge, Notizen, Pläne und Einstellungen werden hier gespeichert. Ebenso der Name einer gelöschten Kategorie, falls ein anderes Gerät Einträge dazu hat. Sie sind im Backup deines Telefons enthalten, falls du es nutzt. Löschst du die App, werden sie vom Gerät entfernt.',
+    'Deine Kategorien, Einträge, Notizen, Pläne und Einstellungen werden hier gespeichert. Ebenso der Name einer gelöschten Kategorie, da ein anderes Gerät Einträge dazu haben kann. Diese Daten sind im Backup deines Telefons enthalten, falls du es nutzt. Löschst du die App, werden sie vom Gerät entfernt.',
   'privacy.sync.title': 'Nur wenn du Sync aktivierst',
   'privacy.sync.text':
     'Bis dahin sendet die App nichts. Mit Sync gehen dieselben Daten an den unter „Sync“ genannten Server, und wer deinen Schlüssel hat, kann sie lesen und ändern. Dort kannst du die Serverkopie auch löschen.',

@@ -39,7 +39,6 @@ export const statistics = {
   'planReview.outside': 'Außerhalb des Plans',
 
   'estimates.title': 'Schätzungen',
-  'estimates.percent': '{percent, number}\u00a0%',
   'estimates.usually.over': 'meist {percent, number}\u00a0% länger',
   'estimates.usually.under': 'meist {percent, number}\u00a0% kürzer',
   'estimates.usually.onPlan': 'meist wie geplant',

@@ -17,7 +17,7 @@ export const sync = {
   'sync.about.off':
     'Deine Einträge sind nur auf diesem Gerät. Mit Sync haben all deine Geräte denselben Verlauf. Ein Konto gibt es nicht: Ein Schlüssel verbindet sie.',
   'sync.about.paused':
-    'Nichts verlässt dieses Gerät. Aktivierst du Sync wieder, gleicht es sich mit deinen anderen Geräten ab.',
+    'Nichts verlässt dieses Gerät. Aktivierst du Sync wieder, werden deine Geräte abgeglichen.',
   'sync.about.erased':
     'Dieser Schlüssel gilt nicht mehr. Die Einträge auf diesem Gerät sind noch da. Aktivierst du Sync, erhalten sie einen neuen Schlüssel.',
   'sync.about.on': 'Änderungen gehen an jedes Gerät mit deinem Schlüssel.',
@@ -131,10 +131,9 @@ export const sync = {
 
   'sync.former.title': 'Alte Kopie löschen?',
   'sync.former.text':
-    'Deine bisherigen Daten liegen noch auf {host}. Löschst du sie, endet Sync auf jedem Gerät, das diese Kopie noch nutzt. Seine Einträge bleiben.',
+    'Deine bisherigen Daten liegen noch auf {host}. Löschst du sie, endet Sync auf allen Geräten, die diese Kopie noch nutzen. Deren Einträge bleiben.',
   'sync.former.failed': 'Sie liegt vielleicht noch auf {host} – {cause}.',
   'sync.former.keep': 'Behalten',
-  'sync.former.again': 'Erneut versuchen',
   'sync.copy.erased': 'Die Kopie auf {host} wurde gelöscht',
   'sync.copy.absent': 'Auf {host} gab es keine Kopie',
   'sync.copy.inUse': 'Nichts gelöscht: Beide Adressen führen zum selben Server',

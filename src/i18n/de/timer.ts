@@ -2,7 +2,8 @@ export const timer = {
   'timer.title': 'Timer',
   'timer.hide': 'Timer ausblenden',
   'timer.soFar': 'bisher {duration, length}',
-  'timer.secondsLeft': 'noch {seconds, number} s',
+  'timer.secondsLeft.one': 'noch {count, number} s',
+  'timer.secondsLeft.other': 'noch {count, number} s',
   'timer.secondsLeftSpoken.one': 'noch 1 Sekunde',
   'timer.secondsLeftSpoken.other': 'noch {count, number} Sekunden',
   'timer.started': 'Gestartet {time}',
@@ -38,7 +39,7 @@ export const timer = {
 
   'resume.action': 'Fortsetzen',
   'resume.named': '{name} fortsetzen',
-  'resume.stopped': 'bis {time}',
+  'resume.stopped': 'Stopp {time}',
 
   'then.label': 'Danach',
   'then.choose': 'Danach\u00a0…',

@@ -1,10 +1,6 @@
 export const categoryFigures = {
   // A decimal, such as 12.75.
   'categoryPage.hours': '{count, number} h',
-  'categoryPage.spokenHours.one': '1 hour',
-  'categoryPage.spokenHours.other': '{count, number} hours',
-  'categoryPage.count.one': '1 record',
-  'categoryPage.count.other': '{count, number} records',
   'categoryPage.byNote': 'By note',
   'categoryPage.noNote': 'No note',
   'categoryPage.moreNotes': 'More notes',

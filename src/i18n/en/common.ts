@@ -25,6 +25,9 @@ export const common = {
   // A name and its figure, as in "Planned 45 m".
   'common.labelled': '{label, phrase} {value, phrase}',
   'common.slot': 'Colour {slot, number}',
+  'common.records.one': '1 record',
+  'common.records.other': '{count, number} records',
+  'common.percent': '{percent, number}%',
 
   'tabs.dial': 'Dial',
   'tabs.history': 'History',
@@ -43,13 +46,18 @@ export const common = {
   'duration.typed.hours': 'h|hr|hrs|hour|hours',
   'duration.typed.minutes': 'm|min|mins|minute|minutes',
   'duration.typed.and': 'and',
-  'duration.typed.half': 'a half|half an',
-  'countdown.left': '{duration, length} left',
+  'duration.typed.half': 'half|a half|half an',
+  // Counted by the length's first number, as in Spanish "falta 1 h 5 min" and "faltan 5 min".
+  'countdown.left.one': '{duration, length} left',
+  'countdown.left.other': '{duration, length} left',
   'countdown.over': '+{duration, length} over',
   'countdown.due': 'Time’s up',
 
   'time.am': '{time} AM',
   'time.pm': '{time} PM',
+  // The hour of midnight and of noon. To a Japanese reader, "午前12:05" is just after noon.
+  'time.twelve.am': '12',
+  'time.twelve.pm': '12',
   // A whole hour on a chart's axis.
   'time.hour.am': '{hour, number} AM',
   'time.hour.pm': '{hour, number} PM',

@@ -12,8 +12,6 @@ export const history = {
   'history.allCategories': 'All',
   'history.noMatch': 'No records match.',
   'history.showAll': 'Show all records',
-  'history.found.one': '1 record',
-  'history.found.other': '{count, number} records',
   'history.total': '{duration, length} in all',
   'history.planned': 'planned {duration, length}',
   'history.plannedAndFirst': 'planned {duration, length} (first {first, length})',
@@ -29,8 +27,6 @@ export const history = {
   'history.deletedSeveral.one': 'Deleted 1 record',
   'history.deletedSeveral.other': 'Deleted {count, number} records',
 
-  'calendar.previousYear': 'Previous year',
-  'calendar.nextYear': 'Next year',
   'calendar.hasRecords': 'has records',
   'calendar.chosen': 'selected',
 
@@ -90,5 +86,4 @@ export const history = {
   'correction.hint': 'The planned times stay as they are.',
   'correction.pickFinish': 'Pick a time',
   'correction.finishTitle': 'When did you finish?',
-  'correction.finishHint': 'Started {time}',
 } as const;

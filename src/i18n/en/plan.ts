@@ -10,8 +10,6 @@ export const plan = {
   'plan.crowd.other': '{count, number} more items on {day}',
   'plan.emptyGrid': 'Tap the grid to plan an activity.',
   'plan.emptyList': 'Nothing planned for this week.',
-  // Here and in the words for a move, the start is such as "Friday 09:15".
-  'plan.itemSpoken': '{name}, {start}, {duration, length}',
   'plan.started': 'Started',
   'plan.startedSpoken': '{item}, started',
   'plan.lived.kept': 'Kept',
@@ -92,6 +90,7 @@ export const plan = {
   'target.planned': '{duration, length} still planned',
 
   'plan.changed': 'Plan item changed',
+  // The start is such as "Friday 09:15".
   'plan.moved': 'Moved to {start}',
   'plan.deleted': 'Deleted {name} from the plan',
   'plan.repeated.one': 'Repeated on 1 more day',

@@ -41,7 +41,6 @@ export const statistics = {
   'planReview.outside': 'Outside the plan',
 
   'estimates.title': 'Estimates',
-  'estimates.percent': '{percent, number}%',
   'estimates.usually.over': 'usually {percent, number}% over',
   'estimates.usually.under': 'usually {percent, number}% under',
   'estimates.usually.onPlan': 'usually on plan',

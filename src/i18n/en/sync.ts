@@ -131,7 +131,6 @@ export const sync = {
     'What you synced before is still on {host}. If you erase it, any device that still uses that copy stops syncing, and keeps its records.',
   'sync.former.failed': 'It may still be on {host} – {cause}.',
   'sync.former.keep': 'Leave it',
-  'sync.former.again': 'Try again',
   'sync.copy.erased': 'The copy on {host} is erased',
   'sync.copy.absent': 'There was no copy on {host}',
   'sync.copy.inUse': 'Nothing was erased: both addresses lead to the same server',

@@ -1,9 +1,5 @@
 export const categoryFigures = {
   'categoryPage.hours': '{count, number} h',
-  'categoryPage.spokenHours.one': '1 hora',
-  'categoryPage.spokenHours.other': '{count, number} horas',
-  'categoryPage.count.one': '1 registro',
-  'categoryPage.count.other': '{count, number} registros',
   'categoryPage.byNote': 'Por nota',
   'categoryPage.noNote': 'Sin nota',
   'categoryPage.moreNotes': 'Más notas',

@@ -33,7 +33,7 @@ export const charts = {
     'Mes a mes, {total, length} en total. El mes con más tiempo: {when}, {most, length}.',
   'trend.summary.year':
     'Año a año, {total, length} en total. El año con más tiempo: {when}, {most, length}.',
-  'trend.average': 'promedio de {duration, length} al día',
+  'trend.average': 'Promedio de {duration, length} al día',
   'trend.hint': 'Toca una barra para verla y otra vez para abrirla.',
   'trend.target': 'Objetivo',
   'trend.more.one': '1 más',

@@ -12,8 +12,6 @@ export const history = {
   'history.allCategories': 'Todas',
   'history.noMatch': 'Ningún registro coincide.',
   'history.showAll': 'Ver todos los registros',
-  'history.found.one': '1 registro',
-  'history.found.other': '{count, number} registros',
   'history.total': '{duration, length} en total',
   'history.planned': 'previsto: {duration, length}',
   'history.plannedAndFirst': 'previsto: {duration, length} (antes {first, length})',
@@ -29,8 +27,6 @@ export const history = {
   'history.deletedSeveral.one': '1 registro eliminado',
   'history.deletedSeveral.other': '{count, number} registros eliminados',
 
-  'calendar.previousYear': 'Año anterior',
-  'calendar.nextYear': 'Año siguiente',
   'calendar.hasRecords': 'con registros',
   'calendar.chosen': 'seleccionado',
 
@@ -80,12 +76,12 @@ export const history = {
   'split.secondCategory': 'Segunda parte',
   'split.confirm': 'Dividir en dos',
   'split.done': 'Sesión dividida ({time})',
-  'split.outOfRange': 'Elige una hora entre {first} y {last} para que cada parte tenga 3 minutos.',
+  'split.outOfRange':
+    'Elige una hora entre {first} y {last} para que cada parte dure al menos 3 minutos.',
 
   'correction.open': '{name}, cambiar categoría o inicio',
   'correction.title': 'Corregir esta sesión',
   'correction.hint': 'Las horas previstas no cambian.',
   'correction.pickFinish': 'Elegir hora',
   'correction.finishTitle': '¿Cuándo terminaste?',
-  'correction.finishHint': 'Inicio: {time}',
 };

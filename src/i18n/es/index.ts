@@ -19,7 +19,7 @@ import { widgets } from './widgets';
 
 /**
  * Spanish for any region, with "tú". Dial: esfera. Record: registro. Plan item: actividad.
- * Planned: previsto. Key: clave. No word agrees with a length or a time, which can be 1 or more.
+ * Planned: previsto. Key: clave. Only in a counted key may a word agree with a length or a time.
  */
 export const es: Table = {
   ...common,

@@ -10,7 +10,6 @@ export const plan = {
   'plan.crowd.other': '{count, number} actividades más el {day}',
   'plan.emptyGrid': 'Toca la cuadrícula para planificar algo.',
   'plan.emptyList': 'Nada previsto para esta semana.',
-  'plan.itemSpoken': '{name}, {start}, {duration, length}',
   'plan.started': 'Iniciada',
   'plan.startedSpoken': '{item}, iniciada',
   'plan.lived.kept': 'Cumplida',
@@ -63,7 +62,7 @@ export const plan = {
   'series.several.ending': 'Acaban a más tardar el {date}',
   'series.several.letEnd': 'Dejar que acaben',
   'series.several.hint': 'Elige cuáles repetir 12 semanas más.',
-  'series.kept': 'Últimamente empieza hacia las {time} y dura {duration, length}.',
+  'series.kept': 'Últimamente su hora de inicio es {time} y dura {duration, length}.',
   'series.kept.accept': 'Planificar así',
 
   'travel.title': 'Otra zona horaria',

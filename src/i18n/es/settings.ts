@@ -56,7 +56,7 @@ export const settings = {
   'privacy.intro': 'Sweephand no tiene cuentas, anuncios, analíticas ni rastreo.',
   'privacy.device.title': 'En este dispositivo',
   'privacy.device.text':
-    'Aquí se guardan tus categorías, registros, notas, planes y ajustes. También el nombre de una categoría eliminada, por si otro dispositivo tiene registros suyos. La copia de seguridad de tu teléfono los incluye, si la usas. Al eliminar la app, se borran del dispositivo.',
+    'Aquí se guardan tus categorías, registros, notas, planes y ajustes. También el nombre de una categoría eliminada, por si otro dispositivo aún la usa. La copia de seguridad de tu teléfono los incluye, si la usas. Al eliminar la app, se borran del dispositivo.',
   'privacy.sync.title': 'Solo si activas la sincronización',
   'privacy.sync.text':
     'Hasta entonces, la app no envía nada. Al activarla, esos mismos datos van al servidor indicado en Sincronización, y quien tenga tu clave puede leerlos y cambiarlos. Allí puedes borrar la copia del servidor.',

@@ -39,13 +39,12 @@ export const statistics = {
   'planReview.outside': 'Fuera del plan',
 
   'estimates.title': 'Estimaciones',
-  'estimates.percent': '{percent, number}\u00a0%',
   'estimates.usually.over': 'suele durar un {percent, number}\u00a0% más',
   'estimates.usually.under': 'suele durar un {percent, number}\u00a0% menos',
   'estimates.usually.onPlan': 'suele durar lo previsto',
   'estimates.list': 'Ver lista de semanas',
   'estimates.chart': 'Desviación en las últimas ocho semanas',
-  'estimates.chartHint': 'Cuanto más baja, mejor. Toca una semana para ver más.',
+  'estimates.chartHint': 'Cuanto menos, mejor. Toca una semana para ver más.',
   'estimates.week.one': '{dates}: {percent, number}\u00a0% de desviación en 1 sesión',
   'estimates.week.other':
     '{dates}: desviación habitual del {percent, number}\u00a0% en {count, number} sesiones',

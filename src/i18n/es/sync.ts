@@ -133,7 +133,6 @@ export const sync = {
     'Lo que sincronizaste antes sigue en {host}. Si lo borras, los dispositivos que aún usen esa copia dejarán de sincronizarse y conservarán sus registros.',
   'sync.former.failed': 'Puede que siga en {host}: {cause}.',
   'sync.former.keep': 'Conservar',
-  'sync.former.again': 'Reintentar',
   'sync.copy.erased': 'Se borró la copia en {host}',
   'sync.copy.absent': 'No había ninguna copia en {host}',
   'sync.copy.inUse': 'No se borró nada: ambas direcciones llevan al mismo servidor',

@@ -2,9 +2,10 @@ export const timer = {
   'timer.title': 'Temporizador',
   'timer.hide': 'Ocultar temporizador',
   'timer.soFar': 'llevas {duration, length}',
-  'timer.secondsLeft': 'queda: {seconds, number} s',
-  'timer.secondsLeftSpoken.one': 'queda 1 segundo',
-  'timer.secondsLeftSpoken.other': 'quedan {count, number} segundos',
+  'timer.secondsLeft.one': 'falta {count, number} s',
+  'timer.secondsLeft.other': 'faltan {count, number} s',
+  'timer.secondsLeftSpoken.one': 'falta 1 segundo',
+  'timer.secondsLeftSpoken.other': 'faltan {count, number} segundos',
   'timer.started': 'Inicio: {time}',
   'timer.plannedStart': 'Inicio previsto',
   'timer.plannedEnd': 'Fin previsto',
@@ -37,7 +38,7 @@ export const timer = {
 
   'resume.action': 'Reanudar',
   'resume.named': 'Reanudar {name}',
-  'resume.stopped': 'fin: {time}',
+  'resume.stopped': 'pausa: {time}',
 
   'then.label': 'Después',
   'then.choose': 'Después…',

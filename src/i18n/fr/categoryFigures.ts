@@ -1,9 +1,5 @@
 export const categoryFigures = {
   'categoryPage.hours': '{count, number} h',
-  'categoryPage.spokenHours.one': '{count, number} heure',
-  'categoryPage.spokenHours.other': '{count, number} heures',
-  'categoryPage.count.one': '{count, number} entrée',
-  'categoryPage.count.other': '{count, number} entrées',
   'categoryPage.byNote': 'Par note',
   'categoryPage.noNote': 'Sans note',
   'categoryPage.moreNotes': 'Plus de notes',

@@ -12,14 +12,12 @@ export const history = {
   'history.allCategories': 'Toutes',
   'history.noMatch': 'Aucune entrée ne correspond.',
   'history.showAll': 'Voir toutes les entrées',
-  'history.found.one': '{count, number} entrée',
-  'history.found.other': '{count, number} entrées',
   'history.total': '{duration, length} au total',
   'history.planned': 'prévu\u00a0: {duration, length}',
   'history.plannedAndFirst': 'prévu\u00a0: {duration, length} (d’abord {first, length})',
   'history.notPlanned': 'non prévu',
   'history.onThisDay': '{duration, length} ce jour-là',
-  'history.carriedUntil': '{name}, de la veille jusqu’à {time}',
+  'history.carriedUntil': '{name}, d’hier jusqu’à {time}',
   'history.carriedFromUntil': '{name}, de {weekday} jusqu’à {time}',
   'history.carriedAllDay': '{name}, toute la journée',
   'history.gap': '{duration, length} sans entrée',
@@ -29,8 +27,6 @@ export const history = {
   'history.deletedSeveral.one': '{count, number} entrée supprimée',
   'history.deletedSeveral.other': '{count, number} entrées supprimées',
 
-  'calendar.previousYear': 'Année précédente',
-  'calendar.nextYear': 'Année suivante',
   'calendar.hasRecords': 'contient des entrées',
   'calendar.chosen': 'sélectionné',
 
@@ -82,12 +78,11 @@ export const history = {
   'split.confirm': 'Scinder en deux',
   'split.done': 'Session scindée à {time}',
   'split.outOfRange':
-    'Choisissez une heure entre {first} et {last}, pour que chaque partie dure 3 minutes.',
+    'Choisissez une heure entre {first} et {last} pour que chaque partie dure au moins 3 minutes.',
 
   'correction.open': '{name}, modifier la catégorie ou le début',
   'correction.title': 'Corriger la session',
   'correction.hint': 'Les horaires prévus ne changent pas.',
   'correction.pickFinish': 'Choisir l’heure',
   'correction.finishTitle': 'Quand avez-vous fini\u00a0?',
-  'correction.finishHint': 'Début\u00a0: {time}',
 };

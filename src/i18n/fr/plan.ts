@@ -10,7 +10,6 @@ export const plan = {
   'plan.crowd.other': '{count, number} autres créneaux {day}',
   'plan.emptyGrid': 'Touchez la grille pour prévoir une activité.',
   'plan.emptyList': 'Rien de prévu cette semaine.',
-  'plan.itemSpoken': '{name}, {start}, {duration, length}',
   'plan.started': 'Commencé',
   'plan.startedSpoken': '{item}, commencé',
   'plan.lived.kept': 'Respecté',

@@ -56,10 +56,10 @@ export const settings = {
   'privacy.intro': 'Sweephand n’a ni compte, ni publicité, ni mesure d’audience, ni pistage.',
   'privacy.device.title': 'Sur cet appareil',
   'privacy.device.text':
-    'Vos catégories, entrées, notes, plannings et réglages sont stockés ici. Le nom d’une catégorie supprimée aussi, au cas où un autre appareil en aurait des entrées. La sauvegarde de votre téléphone les inclut, si vous l’utilisez. Supprimer l’app les efface de l’appareil.',
+    'Vos catégories, entrées, notes, plannings et réglages sont stockés ici. Le nom d’une catégorie supprimée aussi, au cas où un autre appareil l’utiliserait encore. La sauvegarde de votre téléphone les inclut, si vous l’utilisez. Supprimer l’app les efface de l’appareil.',
   'privacy.sync.title': 'Seulement si vous synchronisez',
   'privacy.sync.text':
-    'Sinon, l’app n’envoie rien. Avec la synchronisation, ces mêmes données vont au serveur indiqué dans Synchronisation, et quiconque a votre clé peut les lire et les modifier. Vous pouvez y effacer la copie du serveur.',
+    'Sans synchronisation, l’app n’envoie rien. Si vous l’activez, ces mêmes données vont au serveur indiqué dans Synchronisation, et quiconque a votre clé peut les lire et les modifier. Vous pouvez y effacer la copie du serveur.',
   'privacy.server.title': 'Ce que voit le serveur',
   'privacy.server.text':
     'Il stocke vos données chiffrées et ne conserve pas votre clé. Il la reçoit toutefois à chaque requête\u00a0: ce n’est donc pas un chiffrement de bout en bout. Il voit aussi votre adresse réseau et le moment de vos modifications.',

@@ -39,7 +39,6 @@ export const statistics = {
   'planReview.outside': 'Hors planning',
 
   'estimates.title': 'Estimations',
-  'estimates.percent': '{percent, number}\u00a0%',
   'estimates.usually.over': 'souvent {percent, number}\u00a0% de plus',
   'estimates.usually.under': 'souvent {percent, number}\u00a0% de moins',
   'estimates.usually.onPlan': 'souvent comme prévu',

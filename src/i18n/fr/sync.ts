@@ -112,7 +112,7 @@ export const sync = {
 
   'sync.server.title': 'Serveur',
   'sync.server.about':
-    'Le serveur est l’ordinateur qui transmet les entrées entre vos appareils. Il stocke les noms et les notes chiffrés, mais peut les lire pendant la synchronisation\u00a0: choisissez-en un de confiance.',
+    'Le serveur est l’ordinateur qui transmet les entrées entre vos appareils. Il chiffre les noms et les notes qu’il stocke, mais peut les lire pendant la synchronisation\u00a0: choisissez-en un de confiance.',
   'sync.address.field': 'Adresse du serveur',
   'sync.address.none': 'Non définie',
   'sync.address.hint': 'La personne qui gère votre serveur peut vous l’indiquer.',
@@ -136,7 +136,6 @@ export const sync = {
     'Vos anciennes données sont toujours sur {host}. Si vous les effacez, tout appareil qui utilise encore cette copie cessera de se synchroniser et gardera ses entrées.',
   'sync.former.failed': 'Elle est peut-être encore sur {host}\u00a0: {cause}.',
   'sync.former.keep': 'La garder',
-  'sync.former.again': 'Réessayer',
   'sync.copy.erased': 'La copie sur {host} est effacée',
   'sync.copy.absent': 'Il n’y avait pas de copie sur {host}',
   'sync.copy.inUse': 'Rien n’a été effacé\u00a0: les deux adresses mènent au même serveur',

@@ -1,7 +1,5 @@
 export const categoryFigures = {
   'categoryPage.hours': '{count, number}時間',
-  'categoryPage.spokenHours.other': '{count, number}時間',
-  'categoryPage.count.other': '記録{count, number}件',
   'categoryPage.byNote': 'メモ別',
   'categoryPage.noNote': 'メモなし',
   'categoryPage.moreNotes': 'ほかのメモ',

@@ -1,7 +1,7 @@
 export const history = {
   'history.empty': 'まだ記録がありません。ダイヤルから始めましょう。',
   'history.toDial': 'ダイヤルへ',
-  'history.add': '過去のセッションを追加',
+  'history.add': '過去の記録を追加',
   'history.jump': '日付へ移動',
   'history.upTo': '〜{date}',
   'history.emptyDay': 'この日の記録はありません。',
@@ -12,7 +12,6 @@ export const history = {
   'history.allCategories': 'すべて',
   'history.noMatch': '該当する記録はありません。',
   'history.showAll': 'すべての記録を表示',
-  'history.found.other': '記録{count, number}件',
   'history.total': '合計{duration, length}',
   'history.planned': '予定{duration, length}',
   'history.plannedAndFirst': '予定{duration, length}（当初{first, length}）',
@@ -22,13 +21,11 @@ export const history = {
   'history.carriedFromUntil': '{name}、{weekday}から{time}まで',
   'history.carriedAllDay': '{name}、終日',
   'history.gap': '未記録 {duration, length}',
-  'history.gapHint': 'この時間にセッションを追加します',
+  'history.gapHint': 'この時間に記録を追加します',
   'history.overlapMark': 'ほかの記録と重複',
   'history.deleted': '{name}（{duration, length}）を削除しました',
   'history.deletedSeveral.other': '{count, number}件の記録を削除しました',
 
-  'calendar.previousYear': '前の年',
-  'calendar.nextYear': '次の年',
   'calendar.hasRecords': '記録あり',
   'calendar.chosen': '選択中',
 
@@ -51,7 +48,7 @@ export const history = {
   'record.missingTitle': '記録がありません',
   'record.missing': 'この記録は削除されたか、まだこのデバイスに届いていません。',
   'record.toHistory': '履歴へ',
-  'record.needsCategory': 'セッションにはカテゴリが必要です。先に追加してください。',
+  'record.needsCategory': '記録にはカテゴリが必要です。先に追加してください。',
 
   'record.problem.skipped': '夏時間への切り替えのため、{date}に{time}は存在しません。',
   'record.problem.ancient': '2000年以降の日付を選んでください。',
@@ -70,7 +67,7 @@ export const history = {
   'wayOut.shortenSeveral.other': 'ほかの記録{count, number}件を短縮',
 
   'split.open': '分割',
-  'split.title': 'セッションを分割',
+  'split.title': '記録を分割',
   'split.hint': '予定時間は前半に残ります。',
   'split.at': '分割位置',
   'split.secondCategory': '後半',
@@ -83,5 +80,4 @@ export const history = {
   'correction.hint': '予定の時刻は変わりません。',
   'correction.pickFinish': '時刻を選ぶ',
   'correction.finishTitle': 'いつ終了しましたか？',
-  'correction.finishHint': '{time}に開始',
 };

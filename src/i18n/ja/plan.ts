@@ -9,7 +9,6 @@ export const plan = {
   'plan.crowd.other': '{day}の予定、ほか{count, number}件',
   'plan.emptyGrid': 'グリッドをタップして予定を追加します。',
   'plan.emptyList': 'この週の予定はありません。',
-  'plan.itemSpoken': '{name}、{start}、{duration, length}',
   'plan.started': '開始済み',
   'plan.startedSpoken': '{item}、開始済み',
   'plan.lived.kept': '予定どおり',

@@ -18,7 +18,7 @@ export const settings = {
   'settings.firstWeekday.hint':
     'すべてのデバイスの週間プランと統計に適用されます。予定や記録の日時は変わりません。',
 
-  'settings.categories.none': 'ダイヤルになし',
+  'settings.categories.none': 'ダイヤルに未設定',
   'settings.categories.onDial.other': 'ダイヤルに{count, number}件',
   'settings.categories.more.other': '{onDial}、ほか{count, number}件',
 

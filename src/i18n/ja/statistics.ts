@@ -27,7 +27,7 @@ export const statistics = {
   'ribbon.showPlan': 'プランを表示',
   'ribbon.showList': 'リストで表示',
   'ribbon.listedDay': '表示する日',
-  'ribbon.addSession': 'セッションを追加',
+  'ribbon.addSession': '記録を追加',
   'ribbon.planItem': '予定：{name}',
   'ribbon.emptyDay': 'この日の記録はまだありません。',
 
@@ -39,7 +39,6 @@ export const statistics = {
   'planReview.outside': 'プラン外',
 
   'estimates.title': '見積もり',
-  'estimates.percent': '{percent, number}%',
   'estimates.usually.over': 'ふだん{percent, number}%長め',
   'estimates.usually.under': 'ふだん{percent, number}%短め',
   'estimates.usually.onPlan': 'ほぼ予定どおり',

@@ -124,7 +124,6 @@ export const sync = {
     '以前同期したデータが{host}に残っています。消去すると、そのコピーを使っているデバイスの同期は止まりますが、記録は残ります。',
   'sync.former.failed': '{host}に残っている可能性があります：{cause}。',
   'sync.former.keep': '残す',
-  'sync.former.again': '再試行',
   'sync.copy.erased': '{host}のコピーを消去しました',
   'sync.copy.absent': '{host}にコピーはありませんでした',
   'sync.copy.inUse': 'どちらのアドレスも同じサーバーのため、消去しませんでした',

@@ -2,7 +2,7 @@ export const timer = {
   'timer.title': 'タイマー',
   'timer.hide': 'タイマーを隠す',
   'timer.soFar': '{duration, length}経過',
-  'timer.secondsLeft': '残り{seconds, number}秒',
+  'timer.secondsLeft.other': '残り{count, number}秒',
   'timer.secondsLeftSpoken.other': '残り{count, number}秒',
   'timer.started': '{time}に開始',
   'timer.plannedStart': '開始予定',

@@ -1,9 +1,5 @@
 export const categoryFigures = {
   'categoryPage.hours': '{count, number} h',
-  'categoryPage.spokenHours.one': '{count, number} hora',
-  'categoryPage.spokenHours.other': '{count, number} horas',
-  'categoryPage.count.one': '{count, number} registro',
-  'categoryPage.count.other': '{count, number} registros',
   'categoryPage.byNote': 'Por nota',
   'categoryPage.noNote': 'Sem nota',
   'categoryPage.moreNotes': 'Mais notas',
@@ -19,7 +15,7 @@ export const categoryFigures = {
   'standing.atLeast.ended.met': 'Atingida',
   'standing.atLeast.ended.missed': '{duration, length} abaixo',
   'standing.atMost': 'No máximo {duration, length} por semana',
-  'standing.atMost.running.met': '{duration, length} de folga',
+  'standing.atMost.running.met': '{duration, length} de sobra',
   'standing.atMost.running.missed': '{duration, length} acima',
   'standing.atMost.ended.met': 'Cumprida',
   'standing.atMost.ended.missed': '{duration, length} acima',

@@ -33,7 +33,7 @@ export const charts = {
     'Mês a mês, {total, length} no total. O mês mais cheio: {when}, {most, length}.',
   'trend.summary.year':
     'Ano a ano, {total, length} no total. O ano mais cheio: {when}, {most, length}.',
-  'trend.average': 'média de {duration, length} por dia',
+  'trend.average': 'Média de {duration, length} por dia',
   'trend.hint': 'Toque em uma barra para ver e de novo para abrir.',
   'trend.target': 'Meta',
   'trend.more.one': 'mais {count, number}',

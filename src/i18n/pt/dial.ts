@@ -1,6 +1,6 @@
 export const dial = {
   'dial.face': 'Mostrador de relógio. Os botões abaixo iniciam um timer sem arrastar.',
-  'dial.arcSpoken': '{name} de {start} a {end}',
+  'dial.arcSpoken': '{name} entre {start} e {end}',
   'dial.recordsSpoken': 'Últimos registros: {list}.',
   'dial.planSpoken': 'A seguir no plano: {list}.',
   'dial.hint': 'Arraste por um anel no sentido horário',

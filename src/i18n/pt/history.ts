@@ -12,12 +12,10 @@ export const history = {
   'history.allCategories': 'Todas',
   'history.noMatch': 'Nenhum registro encontrado.',
   'history.showAll': 'Ver todos os registros',
-  'history.found.one': '{count, number} registro',
-  'history.found.other': '{count, number} registros',
   'history.total': '{duration, length} no total',
   'history.planned': 'previsto: {duration, length}',
   'history.plannedAndFirst': 'previsto: {duration, length} (antes {first, length})',
-  'history.notPlanned': 'sem previsão',
+  'history.notPlanned': 'não previsto',
   'history.onThisDay': '{duration, length} neste dia',
   'history.carriedUntil': '{name}, de ontem até {time}',
   'history.carriedFromUntil': '{name}, de {weekday} até {time}',
@@ -29,8 +27,6 @@ export const history = {
   'history.deletedSeveral.one': '{count, number} registro excluído',
   'history.deletedSeveral.other': '{count, number} registros excluídos',
 
-  'calendar.previousYear': 'Ano anterior',
-  'calendar.nextYear': 'Próximo ano',
   'calendar.hasRecords': 'com registros',
   'calendar.chosen': 'selecionado',
 
@@ -45,7 +41,7 @@ export const history = {
   'record.spokenWithSeconds.other': '{duration, length} e {count, number} segundos',
   'record.planned': 'Previsto',
   'record.plannedAndFirst': 'Previsto (antes {first, length})',
-  'record.notPlanned': 'Sem previsão',
+  'record.notPlanned': 'Não previsto',
   'record.saved': 'Alterações salvas',
   'record.added': 'Você adicionou {duration, length} de {name}',
   'record.long.title': 'Mais de um dia',
@@ -81,12 +77,11 @@ export const history = {
   'split.confirm': 'Dividir em duas',
   'split.done': 'Sessão dividida ({time})',
   'split.outOfRange':
-    'Escolha um horário entre {first} e {last}, para que cada parte tenha 3 minutos.',
+    'Escolha um horário entre {first} e {last} para que cada parte tenha ao menos 3 minutos.',
 
   'correction.open': '{name}, alterar categoria ou início',
   'correction.title': 'Corrigir esta sessão',
   'correction.hint': 'Os horários previstos não mudam.',
   'correction.pickFinish': 'Escolher horário',
   'correction.finishTitle': 'Quando você terminou?',
-  'correction.finishHint': 'Início: {time}',
 };

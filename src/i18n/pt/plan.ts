@@ -10,7 +10,6 @@ export const plan = {
   'plan.crowd.other': 'Mais {count, number} atividades: {day}',
   'plan.emptyGrid': 'Toque na grade para planejar algo.',
   'plan.emptyList': 'Nada planejado para esta semana.',
-  'plan.itemSpoken': '{name}, {start}, {duration, length}',
   'plan.started': 'Iniciada',
   'plan.startedSpoken': '{item}, iniciada',
   'plan.lived.kept': 'Cumprida',

@@ -13,8 +13,8 @@ export const statistics = {
   'statistics.timedRan.over': 'sessões com timer: {duration, length} a mais',
   'statistics.timedRan.under': 'sessões com timer: {duration, length} a menos',
   'statistics.timedRan.onPlan': 'sessões com timer: como previsto',
-  'statistics.partNotPlanned': '{duration, length} sem previsão',
-  'statistics.notPlanned': 'sem previsão',
+  'statistics.partNotPlanned': 'não previsto: {duration, length}',
+  'statistics.notPlanned': 'não previsto',
   'statistics.byCategory': 'Por categoria',
   'statistics.ofPlan': 'de {duration, length}',
   'statistics.ofPlanSpoken': 'de {duration, length} de tempo previsto',
@@ -39,7 +39,6 @@ export const statistics = {
   'planReview.outside': 'Fora do plano',
 
   'estimates.title': 'Estimativas',
-  'estimates.percent': '{percent, number}%',
   'estimates.usually.over': 'em geral, {percent, number}% a mais',
   'estimates.usually.under': 'em geral, {percent, number}% a menos',
   'estimates.usually.onPlan': 'em geral, como previsto',

@@ -133,7 +133,6 @@ export const sync = {
     'O que você sincronizou antes ainda está em {host}. Se você apagar, os aparelhos que ainda usam essa cópia param de sincronizar e mantêm seus registros.',
   'sync.former.failed': 'Ela ainda pode estar em {host}: {cause}.',
   'sync.former.keep': 'Manter',
-  'sync.former.again': 'Tentar de novo',
   'sync.copy.erased': 'A cópia em {host} foi apagada',
   'sync.copy.absent': 'Não havia cópia em {host}',
   'sync.copy.inUse': 'Nada foi apagado: os dois endereços levam ao mesmo servidor',

@@ -2,7 +2,8 @@ export const timer = {
   'timer.title': 'Timer',
   'timer.hide': 'Ocultar timer',
   'timer.soFar': '{duration, length} até agora',
-  'timer.secondsLeft': 'falta: {seconds, number} s',
+  'timer.secondsLeft.one': 'falta {count, number} s',
+  'timer.secondsLeft.other': 'faltam {count, number} s',
   'timer.secondsLeftSpoken.one': 'falta {count, number} segundo',
   'timer.secondsLeftSpoken.other': 'faltam {count, number} segundos',
   'timer.started': 'Início: {time}',
@@ -37,7 +38,7 @@ export const timer = {
 
   'resume.action': 'Retomar',
   'resume.named': 'Retomar {name}',
-  'resume.stopped': 'fim: {time}',
+  'resume.stopped': 'parou: {time}',
 
   'then.label': 'Depois',
   'then.choose': 'Depois…',

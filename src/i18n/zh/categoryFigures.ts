@@ -1,7 +1,5 @@
 export const categoryFigures = {
   'categoryPage.hours': '{count, number}小时',
-  'categoryPage.spokenHours.other': '{count, number}小时',
-  'categoryPage.count.other': '{count, number}条记录',
   'categoryPage.byNote': '按备注',
   'categoryPage.noNote': '无备注',
   'categoryPage.moreNotes': '更多备注',

@@ -12,7 +12,6 @@ export const history = {
   'history.allCategories': '全部',
   'history.noMatch': '没有匹配的记录。',
   'history.showAll': '显示全部记录',
-  'history.found.other': '{count, number}条记录',
   'history.total': '共{duration, length}',
   'history.planned': '计划{duration, length}',
   'history.plannedAndFirst': '计划{duration, length}（最初{first, length}）',
@@ -27,8 +26,6 @@ export const history = {
   'history.deleted': '已删除“{name}”{duration, length}',
   'history.deletedSeveral.other': '已删除{count, number}条记录',
 
-  'calendar.previousYear': '上一年',
-  'calendar.nextYear': '下一年',
   'calendar.hasRecords': '有记录',
   'calendar.chosen': '已选择',
 
@@ -83,5 +80,4 @@ export const history = {
   'correction.hint': '计划时间保持不变。',
   'correction.pickFinish': '选择时间',
   'correction.finishTitle': '什么时候结束的？',
-  'correction.finishHint': '{time}开始',
 };

@@ -39,7 +39,6 @@ export const statistics = {
   'planReview.outside': '计划之外',
 
   'estimates.title': '预估',
-  'estimates.percent': '{percent, number}%',
   'estimates.usually.over': '通常超出{percent, number}%',
   'estimates.usually.under': '通常少用{percent, number}%',
   'estimates.usually.onPlan': '通常符合计划',

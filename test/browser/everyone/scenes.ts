@@ -103,7 +103,7 @@ export const SCENES: Record<string, Scene> = {
     shows: 'Move later',
   },
   'Dial with a late item': { ...late, shows: 'Start late' },
-  'Timer after a late start': { ...late, steps: ['Start late'], shows: /began 30\sm late$/ },
+  'Timer after a late start': { ...late, steps: ['Start late'], shows: /^Move the rest of today/ },
   'Plan after a late start': { ...late, steps: ['Start late', tab('Plan')], shows: 'Move later' },
   'Dial with a timer': { path: '/', rows: running, steps: [/^Extend/], shows: /^Runs .* into/ },
   'start sheet': { path: '/', steps: [`Start ${long.name}`], shows: /usually takes/ },

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
+import { HEADER_HEIGHT } from '@/components/frame/ScreenHeader';
 import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { Text } from '@/components/text/Text';
 import { MINUTE } from '@/core/time';
 import type { Aim } from '@/domain/dial/sweep';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
+import { useIsLowScreen, useIsNarrowScreen } from '@/hooks/useScreenSize';
+import { useTheme } from '@/hooks/useTheme';
 import { lengthPhrase } from '@/i18n/durations';
 import { dotted, t } from '@/i18n/strings';
 import { timeAndDayText } from '@/i18n/times';
@@ -13,8 +16,6 @@ import { Forecast } from '../Forecast';
 import type { SweepStore } from '../sweepGesture';
 import { useAim } from '../useAim';
 import { RestingCaption } from './RestingCaption';
-
-const NARROW_SCREEN = 360;
 
 function Hint({ text }: { readonly text: string }): ReactNode {
   return (
@@ -28,7 +29,7 @@ function AimCaption({ slot, durationMin }: Aim): ReactNode {
   const local = useLocalClock();
   const now = useThisMinute();
   const category = useData(({ categories }) => categories.active[slot]);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
+  const isNarrow = useIsNarrowScreen();
   const name = category?.name ?? t('common.slot', { slot });
 
   if (!durationMin) {
@@ -60,8 +61,19 @@ function AimCaption({ slot, durationMin }: Aim): ReactNode {
   );
 }
 
-/** The lines above the dial, where a finger never covers them. */
+/**
+ * The lines above the dial, where a finger never covers them. A low screen has room for one, so
+ * there those of a drag lie over the header.
+ */
 export function DialCaption({ sweeps }: { readonly sweeps: SweepStore }): ReactNode {
+  const { tw } = useTheme();
   const aim = useAim(sweeps);
-  return aim ? <AimCaption {...aim} /> : <RestingCaption />;
+  const isLow = useIsLowScreen();
+  if (!aim) return <RestingCaption isOneLine={isLow} />;
+  if (!isLow) return <AimCaption {...aim} />;
+  return (
+    <View style={[tw`absolute inset-0 items-center bg-page px-2 pt-3`, { top: -HEADER_HEIGHT }]}>
+      <AimCaption {...aim} />
+    </View>
+  );
 }

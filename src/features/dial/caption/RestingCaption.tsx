@@ -21,7 +21,7 @@ function planEndText({ plannedEnd, likelyEnd }: PlanEnd, local: LocalClock): str
 }
 
 /** The time, over the day so far and how the rest of it will probably go. */
-export function RestingCaption(): ReactNode {
+export function RestingCaption({ isOneLine }: { readonly isOneLine: boolean }): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
   const now = useThisMinute();
@@ -43,11 +43,18 @@ export function RestingCaption(): ReactNode {
 
   return (
     <>
-      <Text variant="heading" isTight>
-        {timeText(now, local)}
-      </Text>
+      {!isOneLine && (
+        <Text variant="heading" isTight>
+          {timeText(now, local)}
+        </Text>
+      )}
       {(day !== '' || !hasSwept) && (
-        <Text variant="small" isTight style={tw`text-center`}>
+        <Text
+          variant="small"
+          isTight
+          style={tw`text-center`}
+          {...(isOneLine && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+        >
           {hasSwept || duration > 0 ? day : t('dial.hint')}
         </Text>
       )}

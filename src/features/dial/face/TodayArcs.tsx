@@ -15,7 +15,7 @@ interface RingArcsProps {
   readonly arcs: readonly FaceArc[];
 }
 
-/** A ring's records share one path, so a busy day costs no more views than a quiet one. */
+/** A ring's arcs of a kind share one path, so a busy day costs no more views than a quiet one. */
 function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
   const { fill } = useTheme().slotColor(slot);
   const ofKind = (kind: FaceArc['kind'], width: number): Arc[] =>
@@ -30,22 +30,24 @@ function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
   const hatched = ofKind('overrun', BAND_WIDTH - 1)
     .map(hatchPath)
     .join('');
+  const outlined = ofKind('plan', BAND_WIDTH - 4)
+    .map(bandPath)
+    .join('');
 
   return (
     <>
       {solid ? <Path testID="record-arcs" d={solid} fill={fill} /> : null}
       {hatched ? <Path testID="overrun-arcs" d={hatched} stroke={fill} strokeWidth={2.2} /> : null}
-      {ofKind('plan', BAND_WIDTH - 4).map((outline, index) => (
+      {outlined ? (
         <Path
-          key={index}
           testID="plan-outline"
-          d={bandPath(outline)}
+          d={outlined}
           fill="none"
           stroke={fill}
           strokeWidth={1.6}
           strokeDasharray={[4, 3]}
         />
-      ))}
+      ) : null}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { Icon } from '@/components/Icon';
 import { lengthOf, type Span } from '@/core/time';
-import { openNewRecord } from '@/flows/navigation';
 import { useLocalClock } from '@/hooks/useClock';
+import { useOpenNewRecord } from '@/hooks/useOpenNewRecord';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { timeRangeText } from '@/i18n/times';
@@ -12,6 +12,7 @@ import { rowFrame } from './rowFrame';
 /** The time between two records, which a tap offers to fill. */
 export const GapRow = memo(function GapRow(gap: Span): ReactNode {
   const { tw } = useTheme();
+  const openNewRecord = useOpenNewRecord();
   return (
     <BriefRow
       leading={<Icon name="add" size={LEADING_SIZE} color="action" />}

@@ -14,7 +14,6 @@ import { useDockHeight } from '@/hooks/useDockHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { Line } from './Line';
-import { SwipeArea } from './SwipeArea';
 
 /** In points, and a little less than any line is. */
 const SHORTEST_LINE = 36;
@@ -79,29 +78,27 @@ export const RecordList = memo(function RecordList({
   const [top] = lines;
   const isLastDayEmpty = lastDay && (!top || keyOf(top) !== lastDay);
   return (
-    <SwipeArea>
-      <FlatList
-        data={lines}
-        keyExtractor={keyOf}
-        renderItem={renderLine}
-        ListHeaderComponent={
-          isLastDayEmpty ? (
-            <Text color="soft" style={tw`pb-2 pt-6 text-center`}>
-              {t(found ? 'history.noMatchThatDay' : 'history.emptyDay')}
-            </Text>
-          ) : null
-        }
-        ListFooterComponent={firstDay ? <Loading /> : null}
-        initialNumToRender={Math.ceil(height / ROOM_FOR_A_LINE)}
-        windowSize={screens}
-        onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
-        // With the usual pauses of 50 ms, a fling would outrun the rows.
-        scrollEventThrottle={1}
-        updateCellsBatchingPeriod={0}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
-      />
-    </SwipeArea>
+    <FlatList
+      data={lines}
+      keyExtractor={keyOf}
+      renderItem={renderLine}
+      ListHeaderComponent={
+        isLastDayEmpty ? (
+          <Text color="soft" style={tw`pb-2 pt-6 text-center`}>
+            {t(found ? 'history.noMatchThatDay' : 'history.emptyDay')}
+          </Text>
+        ) : null
+      }
+      ListFooterComponent={firstDay ? <Loading /> : null}
+      initialNumToRender={Math.ceil(height / ROOM_FOR_A_LINE)}
+      windowSize={screens}
+      onScroll={({ nativeEvent }) => stayAhead(nativeEvent)}
+      // With the usual pauses of 50 ms, a fling would outrun the rows.
+      scrollEventThrottle={1}
+      updateCellsBatchingPeriod={0}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[tw`px-4`, { paddingBottom: covered + 16 }]}
+    />
   );
 });

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { PlanBar } from '@/components/PlanBar';
 import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
-import { HOUR, lengthOf } from '@/core/time';
+import { HOUR } from '@/core/time';
 import type { FinishedSession } from '@/domain/rows';
-import { actualSpan, firstEstimateMs, overrunMs, plannedSpan } from '@/domain/sessions/session';
+import { actualMsOf, actualSpan, overrunMs, timesOf } from '@/domain/sessions/session';
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock } from '@/hooks/useClock';
@@ -22,12 +22,14 @@ import { SwipeRow } from './SwipeRow';
 
 /** Bars share one scale, so that rows compare at a glance. A longer session fills the width. */
 const BAR_SCALE_MS = 3 * HOUR;
+/** With less, as under large text, the length moves below the name. */
+const NARROWEST_NAME = 68;
 
 function planWords(record: FinishedSession): Words {
   if (record.unplanned) return t('history.notPlanned');
-  const duration = lengthOf(plannedSpan(record));
+  const { plannedMs: duration, firstEstimateMs: first } = timesOf(record);
   return record.firstPlannedEnd
-    ? t('history.plannedAndFirst', { duration, first: firstEstimateMs(record) })
+    ? t('history.plannedAndFirst', { duration, first })
     : t('history.planned', { duration });
 }
 
@@ -46,10 +48,11 @@ export const RecordRow = memo(function RecordRow({
 }: RecordRowProps): ReactNode {
   const { tw } = useTheme();
   const app = useApp();
+  const flexBasis = NARROWEST_NAME * useWindowDimensions().fontScale;
   const { name, slot } = useCategoryLook(record.categoryId);
   const times = spanText(actualSpan(record), useLocalClock());
-  const actualMs = lengthOf(actualSpan(record));
-  const plannedMs = record.unplanned ? null : lengthOf(plannedSpan(record));
+  const actualMs = actualMsOf(record);
+  const plannedMs = record.unplanned ? null : timesOf(record).plannedMs;
   const plan = planWords(record);
   const share = onThisDayMs < actualMs && t('history.onThisDay', { duration: onThisDayMs });
 
@@ -68,42 +71,40 @@ export const RecordRow = memo(function RecordRow({
       onDelete={() => deleteRecordAndTell(app, record)}
       style={rowFrame(tw, place)}
     >
-      <SlotBadge slot={slot} size={28} />
-      <View style={tw`flex-1`}>
-        <View style={tw`flex-row gap-3`}>
-          <Text weight="semibold" numberOfLines={2} style={tw`flex-1`}>
-            {name}
-          </Text>
-          <Text weight="semibold">{durationText(actualMs)}</Text>
-        </View>
-        <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
-          <Text variant="small" style={tw`shrink`}>
-            {dotted(times, share && share.shown)}
-          </Text>
-          <Text variant="small">{shown(plan)}</Text>
-        </View>
-        {record.note ? (
-          <Text variant="small" color="ink" numberOfLines={2}>
-            {record.note}
-          </Text>
-        ) : null}
-        {isOverlapping && (
-          <View style={tw`flex-row items-center gap-1`}>
-            <Icon name="warning-outline" size={14} color="caution" />
-            <Text variant="small" weight="semibold" color="caution" style={tw`shrink`}>
-              {t('history.overlapMark')}
-            </Text>
-          </View>
-        )}
-        <PlanBar
-          slot={slot}
-          actualMs={actualMs}
-          plannedMs={plannedMs}
-          overrunMs={overrunMs(record)}
-          scaleMs={Math.max(BAR_SCALE_MS, actualMs, plannedMs ?? 0)}
-          style={tw`mt-1.5`}
-        />
+      <SlotBadge slot={slot} size={28} style={tw`absolute left-3.5 top-2.5`} />
+      <View style={tw`flex-row flex-wrap gap-x-3`}>
+        <Text weight="semibold" numberOfLines={2} style={[tw`shrink grow`, { flexBasis }]}>
+          {name}
+        </Text>
+        <Text weight="semibold">{durationText(actualMs)}</Text>
       </View>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
+        <Text variant="small" style={tw`shrink`}>
+          {dotted(times, share && share.shown)}
+        </Text>
+        <Text variant="small">{shown(plan)}</Text>
+      </View>
+      {record.note ? (
+        <Text variant="small" color="ink" numberOfLines={2}>
+          {record.note}
+        </Text>
+      ) : null}
+      {isOverlapping && (
+        <View style={tw`flex-row items-center gap-1`}>
+          <Icon name="warning-outline" size={14} color="caution" />
+          <Text variant="small" weight="semibold" color="caution" style={tw`shrink`}>
+            {t('history.overlapMark')}
+          </Text>
+        </View>
+      )}
+      <PlanBar
+        slot={slot}
+        actualMs={actualMs}
+        plannedMs={plannedMs}
+        overrunMs={overrunMs(record)}
+        scaleMs={Math.max(BAR_SCALE_MS, actualMs, plannedMs ?? 0)}
+        style={tw`mt-1.5`}
+      />
     </SwipeRow>
   );
 });

@@ -20,7 +20,7 @@ export function SwipeRow({ label, onPress, onDelete, style, children }: SwipeRow
   const { tw } = useTheme();
   const noteTouch = use(NoteTouchContext);
   const [translateX, onPull] = useState<Animated.Value | null>(null);
-  const layout = tw`flex-row gap-3 px-3.5 pb-3 pt-2.5`;
+  const layout = tw`pb-3 pl-13.5 pr-3.5 pt-2.5`;
 
   return (
     <Touchable

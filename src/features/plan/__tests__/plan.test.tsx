@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, DeviceEventEmitter, Dimensions } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Dimensions, ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { watchScreenReader } from '@/phone/screenReader';
-import { press, renderApp, waitUntil } from '@test/renderApp';
+import { goToTab, press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aPlanItem, aRunningSession, iso } from '@test/rows';
 import { GUTTER, HOUR_HEIGHT } from '../grid/geometry';
 
@@ -65,6 +65,21 @@ test('a drag shows its times, ticks at each step, renders no other item, and can
   });
   await press('Undo');
   expect(device.data().plan.all[0]).toMatchObject({ id: item.id, start: item.start });
+});
+
+test('on return from another tab the grid has not scrolled, and still takes a drag', async () => {
+  const device = await openPlan();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await goToTab('Statistics');
+  await waitUntil(device, '10:00:01');
+  scrollTo.mockClear();
+  await goToTab('Plan');
+  expect(scrollTo).not.toHaveBeenCalled();
+
+  const drag = await pickUp(3, 10.5);
+  await drag.moveTo(4, 11.8);
+  await drag.end();
+  expect(screen.getByText('Moved to Friday 11:15')).toBeVisible();
 });
 
 test('a cancelled drag moves nothing', async () => {

@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useApp } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { onLeaveForeground } from '@/state/clockStore';
@@ -8,6 +8,7 @@ import { GRID_HEIGHT, GUTTER, type Grid } from '../grid/geometry';
 import { itemTimeAt, type ItemTime } from '../itemTime';
 import type { Carrier } from './carrier';
 import { carryGesture } from './carryGesture';
+import { HeldBlock } from './HeldBlock';
 
 interface CarrySurfaceProps {
   readonly grid: Grid;
@@ -21,18 +22,19 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
   const { tw } = useTheme();
   const app = useApp();
   const [hasMouse, setHasMouse] = useState(false);
+  // Nobody reaches for an item before it shows, so the first frame sets up no gestures.
+  const isDrawn = useDeferredValue(true, false);
 
-  const gesture = useMemo(
-    () =>
-      carryGesture(carrier, {
-        grid,
-        hasMouse,
-        setHasMouse,
-        itemTimeAt: (point) => itemTimeAt(app, grid, point),
-        onDrop,
-      }),
-    [app, carrier, grid, hasMouse, onDrop],
-  );
+  const gesture = useMemo(() => {
+    if (!isDrawn) return Gesture.Race();
+    return carryGesture(carrier, {
+      grid,
+      hasMouse,
+      setHasMouse,
+      itemTimeAt: (point) => itemTimeAt(app, grid, point),
+      onDrop,
+    });
+  }, [app, carrier, grid, hasMouse, isDrawn, onDrop]);
 
   useEffect(() => onLeaveForeground(app.clock, () => carrier.letGo()), [app, carrier]);
 
@@ -48,6 +50,7 @@ export function CarrySurface({ grid, carrier, onDrop, children }: CarrySurfacePr
           style={[tw`flex-row`, { height: GRID_HEIGHT }]}
         >
           {children}
+          {isDrawn && <HeldBlock grid={grid} carrier={carrier} />}
         </View>
       </GestureDetector>
     </View>

@@ -1,8 +1,9 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { wallTimeOf } from '@/core/calendar';
 import type { Day } from '@/core/days';
-import { columnsOf, type Block, type Place } from '@/domain/plan/planLayout';
+import { columnsOf, type Block, type Column, type Place } from '@/domain/plan/planLayout';
 import { planItemSpan } from '@/domain/plan/planTimeline';
 import { isDone } from '@/domain/plan/verdicts';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
@@ -14,7 +15,8 @@ import type { ItemTime } from '../itemTime';
 import { useDaysAsLived } from '../usePlan';
 import { LEAST_LABEL_HEIGHT } from './BlockLabel';
 import { CrowdBlock } from './CrowdBlock';
-import { frameOf, mostLanesIn, type Grid } from './geometry';
+import { frameOf, heightOf, mostLanesIn, type Grid } from './geometry';
+import { NowLine } from './NowLine';
 import { PlanBlock } from './PlanBlock';
 import { RecordBlock } from './RecordBlock';
 import { useIsDrawn } from './useIsDrawn';
@@ -57,6 +59,8 @@ export const DayColumns = memo(function DayColumns({
   const started = new Set(
     lived.items.flatMap(({ item, verdict }) => (isDone(verdict) ? item : [])),
   );
+  const { day: today, minute } = wallTimeOf(now, local.zone);
+  const showsNow = days.includes(today);
 
   const blockFor = (block: Block): ReactNode => (
     <PlanBlock
@@ -68,12 +72,13 @@ export const DayColumns = memo(function DayColumns({
       isPast={planItemSpan(block.item).end <= now}
       isStarted={started.has(block.item)}
       isLifted={block.item.id === liftedId}
+      isCrossed={showsNow && block.from < minute && minute < block.to}
       hidden={hiddenOf(block, grid, offset)}
       onTap={onTap}
     />
   );
 
-  return columns.map(({ day, bars, places }, column) => (
+  const columnFor = ({ day, bars, places }: Column, column: number): ReactNode => (
     <View key={column} pointerEvents="box-none" collapsable={false} style={tw`flex-1`}>
       {bars.map(
         (bar, index) =>
@@ -102,5 +107,18 @@ export const DayColumns = memo(function DayColumns({
           ),
         )}
     </View>
-  ));
+  );
+
+  return (
+    <>
+      {showsNow && (
+        <NowLine
+          top={heightOf(minute)}
+          left={days.indexOf(today) * columnWidth}
+          width={columnWidth}
+        />
+      )}
+      {columns.map(columnFor)}
+    </>
+  );
 });

@@ -10,6 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { durationText } from '@/i18n/durations';
 import { spanText } from '@/i18n/times';
 import type { CategoryLook } from '@/theme/categoryLook';
+import { solidOn } from '@/theme/palette';
 import { itemTimeOf, type ItemTime } from '../itemTime';
 import { spokenItem } from '../planWords';
 import { BLOCK_WIDTH, BlockLabel } from './BlockLabel';
@@ -39,6 +40,8 @@ interface PlanBlockProps extends Block {
   readonly isPast: boolean;
   readonly isStarted: boolean;
   readonly isLifted: boolean;
+  /** The now line runs under it, and breaks off for its words. */
+  readonly isCrossed: boolean;
   /** How much of its top has scrolled out of view. The name moves down past that. */
   readonly hidden: number;
   readonly onTap: (itemTime: ItemTime) => void;
@@ -61,21 +64,27 @@ export const PlanBlock = memo(function PlanBlock({
   isPast,
   isStarted,
   isLifted,
+  isCrossed,
   hidden,
   onTap,
   ...place
 }: PlanBlockProps): ReactNode {
   const { tw, colors, slotColor } = useTheme();
   const { fill } = slotColor(slot);
+  const tint = fill + (isPast ? TINT.past : TINT.coming);
   const frame = frameOf(place, columnWidth);
   return (
     <Touchable
       aria-label={spokenItem(item, { name, isStarted }, local)}
       onPress={() => onTap(itemTimeOf(item))}
       style={[
-        tw.style('absolute rounded-small', isLifted && 'opacity-40'),
+        tw.style(
+          'absolute rounded-small',
+          isLifted && 'opacity-40',
+          isCrossed && 'overflow-hidden',
+        ),
         frame,
-        { backgroundColor: fill + (isPast ? TINT.past : TINT.coming) },
+        { backgroundColor: tint },
         !isPast && { borderWidth: OUTLINE, borderStyle: 'dashed', borderColor: fill },
       ]}
     >
@@ -84,6 +93,7 @@ export const PlanBlock = memo(function PlanBlock({
         label={item.label}
         detail={detailOf(item, frame.width, local)}
         color={colors.ink}
+        ground={isCrossed ? solidOn(colors.card, tint) : undefined}
         width={frame.width}
         height={frame.height - hidden - (isStarted ? TICK_SIZE : 0)}
         top={hidden}

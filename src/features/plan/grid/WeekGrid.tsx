@@ -8,7 +8,6 @@ import { t } from '@/i18n/strings';
 import { COLUMN_WIDTH } from '@/theme/themes';
 import type { Carrier } from '../carry/carrier';
 import { CarrySurface } from '../carry/CarrySurface';
-import { HeldBlock } from '../carry/HeldBlock';
 import { moveAndTell } from '../changeAndTell';
 import type { ItemTime } from '../itemTime';
 import { DayColumns } from './DayColumns';
@@ -17,7 +16,6 @@ import { EmptyPlaces } from './EmptyPlaces';
 import { EmptyWeekHint } from './EmptyWeekHint';
 import { GRID_HEIGHT, GUTTER, type Grid } from './geometry';
 import { HourRules } from './HourRules';
-import { NowLine } from './NowLine';
 
 /** The card's margin and outline. */
 const CARD_INSET = 13.5;
@@ -51,7 +49,10 @@ export const WeekGrid = memo(function WeekGrid({
     return { days, columnWidth: (width - GUTTER) / days.length };
   }, [firstDay, zoomedDay, width]);
 
-  useLayoutEffect(() => scroller.focusOnNow(), [scroller]);
+  // This runs again on a return to a frozen tab, when the grid must stay where it was left.
+  useLayoutEffect(() => {
+    if (!isMeasured.current) scroller.focusOnNow();
+  }, [scroller]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scroller.resize(layout.height);
@@ -83,8 +84,6 @@ export const WeekGrid = memo(function WeekGrid({
         <CarrySurface grid={grid} carrier={carrier} onDrop={drop}>
           <EmptyPlaces grid={grid} onTap={onEdit} />
           <DayColumns grid={grid} carrier={carrier} onTap={onEdit} onZoom={onZoom} />
-          <NowLine grid={grid} />
-          <HeldBlock grid={grid} carrier={carrier} />
         </CarrySurface>
       </ScrollView>
       <EmptyWeekHint firstDay={firstDay} onCopy={onCopy} />

@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { commit } from '@/state/commit';
 import { goToTab, press, renderApp, waitUntil } from '@test/renderApp';
-import { aCategory, aRecord } from '@test/rows';
+import { aCategory, aRecord, iso } from '@test/rows';
 import { ribbonLayout } from '../ribbon/ribbonLayout';
 
 const study = aCategory('Study', 2);
@@ -40,6 +41,16 @@ test('a tap on the seeming gap of a category that is left out opens its record',
   expect(screen).toHavePathname(`/session/${record.id}`);
 });
 
+test('a tap on a gap in the ribbon opens the form for that hour, which closes to the same range', async () => {
+  const later = aRecord(study, '13:00', '14:00');
+  await renderApp('/statistics?range=month', { rows: [...rows, later], time: '15:00' });
+  await tapThursday(11, State.END);
+  expect(screen).toHavePathname('/session/new');
+  expect(screen).toHaveSearchParams({ start: iso('10:30'), end: iso('11:30') });
+  await press('Close');
+  expect(screen).toHavePathnameWithParams('/statistics?range=month');
+});
+
 test('the shown range goes to the share sheet as a file', async () => {
   const { files } = await renderApp('/statistics?range=day', { rows });
   await press('Share as CSV');
@@ -49,6 +60,43 @@ test('the shown range goes to the share sheet as a file', async () => {
       text: expect.stringContaining('"Study","2027-01-07T08:00:00+00:00"'),
     },
   ]);
+});
+
+test('steps made in quick succession all count, also if the tab is left at once', async () => {
+  await renderApp('/statistics', { rows });
+  await fireEvent.press(screen.getByRole('radio', { name: 'Month' }));
+  await fireEvent.press(screen.getByLabelText('Previous month'));
+  await fireEvent.press(screen.getByLabelText('Previous month'));
+  expect(screen.getByLabelText(/^November 2026/)).toBeOnTheScreen();
+  await goToTab('Dial');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen).toHavePathnameWithParams('/');
+  await goToTab('Statistics');
+  expect(screen).toHaveSearchParams({ range: 'month', date: '2026-11-07' });
+});
+
+test('a range that is chosen as a category’s page opens or closes stays with its own page', async () => {
+  await renderApp('/statistics', { rows });
+  await press('Month', 'radio');
+  await press(/^Study/);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen).toHaveSearchParams({ id: study.id, range: 'month' });
+
+  await press('Year', 'radio');
+  await act(async () => router.back());
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen).toHavePathname('/statistics');
+  expect(screen).toHaveSearchParams({ range: 'month' });
+});
+
+test('a list under the charts is still open on return from a tab that added a record', async () => {
+  const device = await renderApp('/statistics?range=month', { rows });
+  await press('Show as list');
+  await goToTab('Dial');
+  await waitUntil(device, '10:00:01');
+  await act(async () => commit(device.app, [aRecord(study, '09:00', '09:30')]));
+  await goToTab('Statistics');
+  expect(screen.getByText('Hide list')).toBeOnTheScreen();
 });
 
 test('the figures rest while out of view, catch up on return, and move on at midnight', async () => {

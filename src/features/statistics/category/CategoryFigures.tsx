@@ -19,7 +19,7 @@ function decimalHours(ms: number): Phrase {
   const count = Math.round((100 * floorToMinute(ms)) / HOUR) / 100;
   return {
     shown: t('categoryPage.hours', { count }),
-    spoken: t('categoryPage.spokenHours', { count }),
+    spoken: t('duration.spokenHours', { count }),
   };
 }
 
@@ -53,10 +53,7 @@ export function CategoryFigures({
         <Figure
           testID="category-total"
           value={lengthPhrase(total.actualMs)}
-          remark={dotted(
-            decimalHours(total.actualMs),
-            t('categoryPage.count', { count: recordCount }),
-          )}
+          remark={dotted(decimalHours(total.actualMs), t('common.records', { count: recordCount }))}
         />
         {target && <Figure value={target.value} remark={target.label} />}
         {!target && hasPlan(total) && (

@@ -1,5 +1,6 @@
 import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { AfterTheRest } from '@/components/frame/AfterTheRest';
 import { MINUTE, type Span } from '@/core/time';
 import { spanOfPeriod, type DateRange } from '@/domain/period';
 import type { Category, FinishedSession } from '@/domain/rows';
@@ -9,9 +10,9 @@ import { trendOf } from '@/domain/statistics/trend';
 import type { SpanData } from '@/domain/userData';
 import { useLocalClock } from '@/hooks/useClock';
 import { t } from '@/i18n/strings';
-import { BelowTheFold } from '../BelowTheFold';
 import { useFills } from '../charts/useFills';
 import { DayChart } from '../day/DayChart';
+import type { ChangeRange } from '../range/useRangeParams';
 import { TrendChart } from '../trend/TrendChart';
 import { CategoryFigures } from './CategoryFigures';
 import { NoteTotals } from './NoteTotals';
@@ -23,6 +24,7 @@ interface CategoryReportProps {
   readonly data: SpanData;
   readonly category: Category;
   readonly range: DateRange;
+  readonly onChange: ChangeRange;
 }
 
 interface RecordDetailsProps {
@@ -47,6 +49,7 @@ export const CategoryReport = memo(function CategoryReport({
   data,
   category,
   range,
+  onChange,
 }: CategoryReportProps): ReactNode {
   const { zone } = useLocalClock();
   const trend = useMemo(() => trendOf(data, range, zone), [data, range, zone]);
@@ -70,19 +73,20 @@ export const CategoryReport = memo(function CategoryReport({
           totals={totals}
           fillOf={fillOf}
           categoryId={category.id}
+          onChange={onChange}
           marksPlan={total.plannedMs > 0}
           weeklyTargetMs={
             category.weeklyTarget ? category.weeklyTarget.minutes * MINUTE : undefined
           }
         />
       )}
-      <BelowTheFold>
+      <AfterTheRest>
         <RecordDetails
           records={records}
           span={span}
           fill={first === last ? undefined : fillOf(category.id)}
         />
-      </BelowTheFold>
+      </AfterTheRest>
     </Fragment>
   );
 });

@@ -23,7 +23,7 @@ import { CategoryReport } from './CategoryReport';
 function CategoryPage({ category }: { readonly category: Category }): ReactNode {
   const app = useApp();
   const chosen = useChosenRange(category.id);
-  const { range, isLoading } = chosen;
+  const { range, isLoading, onChange } = chosen;
   const weeks = spanOfPeriod(wholeWeeksOver(range, useFirstWeekday()), useLocalClock().zone);
   const whole = useDataDuring(weeks, (data) => data);
   const data = useMemo(() => whole && onlyCategory(whole, category.id), [whole, category.id]);
@@ -41,7 +41,7 @@ function CategoryPage({ category }: { readonly category: Category }): ReactNode 
       <ScrollBody>
         <RangePicker {...chosen} />
         {data && !isLoading ? (
-          <CategoryReport data={data} category={category} range={range} />
+          <CategoryReport data={data} category={category} range={range} onChange={onChange} />
         ) : (
           <Loading />
         )}

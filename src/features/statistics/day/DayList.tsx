@@ -5,19 +5,19 @@ import { SlotBadge } from '@/components/SlotBadge';
 import { Text } from '@/components/text/Text';
 import { spanOfDays } from '@/core/calendar';
 import { lengthOf, MINUTE, type Span } from '@/core/time';
-import { gapsDuring } from '@/domain/sessions/gaps';
+import { gapsDuring, suggestionIn } from '@/domain/sessions/gaps';
 import type { RibbonDay } from '@/domain/statistics/ribbon';
 import { openRecord } from '@/flows/navigation';
 import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
 import { useDataDuring } from '@/hooks/useDataDuring';
+import { useOpenNewRecord } from '@/hooks/useOpenNewRecord';
 import { useTheme } from '@/hooks/useTheme';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
 import { timeRangeText } from '@/i18n/times';
 import { categoryLook } from '@/theme/categoryLook';
 import { LengthRow, type LengthRowProps } from '../LengthRow';
-import { addInGap } from '../ribbon/addInGap';
 
 /** Shorter pauses would crowd the records out. */
 const SHORTEST_LISTED_GAP_MS = 15 * MINUTE;
@@ -31,6 +31,7 @@ interface DayListProps {
 export function DayList({ blocks: { day, lived, planned }, showsPlan }: DayListProps): ReactNode {
   const { tw } = useTheme();
   const local = useLocalClock();
+  const openNewRecord = useOpenNewRecord();
   const now = useThisMinute();
   const catalog = useData(({ categories }) => categories);
   const whole = spanOfDays(day, 1, local.zone);
@@ -62,7 +63,7 @@ export function DayList({ blocks: { day, lived, planned }, showsPlan }: DayListP
         title: t('ribbon.addSession'),
         color: 'action' as const,
         leading: <Icon name="add" size={22} color="action" />,
-        onPress: () => addInGap(gap),
+        onPress: () => openNewRecord(suggestionIn(gap)),
       })),
   ].sort((a, b) => a.span.start - b.span.start);
 

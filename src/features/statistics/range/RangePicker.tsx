@@ -1,42 +1,54 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { PeriodPager } from '@/components/controls/PeriodPager';
-import { addPeriods, adjacentDays, holdsDay, PERIOD_UNITS } from '@/domain/period';
+import { addPeriods, adjacentDays, holdsDay, PERIOD_UNITS, type PeriodUnit } from '@/domain/period';
 import { useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
 import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
+import { FOLLOW_TODAY, paramsOfRange, paramsOfUnit } from './askedRange';
 import { RangeSheet } from './RangeSheet';
-import { chooseDate, chooseRange, chooseUnit, followToday } from './useChosenRange';
 import type { ChosenRange } from './useChosenRange';
 
-export function RangePicker({ range, date }: ChosenRange): ReactNode {
+interface UnitChipProps extends Pick<ChosenRange, 'onChange'> {
+  readonly unit: PeriodUnit;
+  readonly isSelected: boolean;
+}
+
+const UnitChip = memo(function UnitChip({ unit, isSelected, onChange }: UnitChipProps): ReactNode {
+  const { tw } = useTheme();
+  return (
+    <Chip
+      label={t(`statistics.range.${unit}`)}
+      isSelected={isSelected}
+      onPress={() => onChange(paramsOfUnit(unit))}
+      style={tw`min-w-[22%] grow px-2`}
+    />
+  );
+});
+
+export function RangePicker({ range, date, onChange }: ChosenRange): ReactNode {
   const { tw } = useTheme();
   const today = useToday();
   const [isChoosing, setIsChoosing] = useState(false);
   const { unit } = range;
   const isPeriod = unit !== 'custom' && unit !== 'all';
+  const followToday = (): void => onChange(FOLLOW_TODAY);
 
   function stepBy(step: 1 | -1): void {
     const next = adjacentDays(range, step);
-    if (!isPeriod) chooseRange({ ...next, unit: 'custom' });
+    if (!isPeriod) onChange(paramsOfRange({ ...next, unit: 'custom' }));
     else if (holdsDay(next, today)) followToday();
-    else chooseDate(addPeriods(date, step, unit));
+    else onChange({ date: addPeriods(date, step, unit) });
   }
 
   return (
     <View style={tw`gap-2 pb-3 pt-2`}>
       <ChipGroup label={t('statistics.range')}>
         {PERIOD_UNITS.map((choice) => (
-          <Chip
-            key={choice}
-            label={t(`statistics.range.${choice}`)}
-            isSelected={choice === unit}
-            onPress={() => chooseUnit(choice)}
-            style={tw`min-w-[22%] grow px-2`}
-          />
+          <UnitChip key={choice} unit={choice} isSelected={choice === unit} onChange={onChange} />
         ))}
       </ChipGroup>
       <PeriodPager
@@ -46,7 +58,9 @@ export function RangePicker({ range, date }: ChosenRange): ReactNode {
         onToday={isPeriod && !holdsDay(range, today) ? followToday : undefined}
         onChoose={() => setIsChoosing(true)}
       />
-      {isChoosing && <RangeSheet range={range} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <RangeSheet range={range} onChange={onChange} onClose={() => setIsChoosing(false)} />
+      )}
     </View>
   );
 }

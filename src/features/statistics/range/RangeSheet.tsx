@@ -8,16 +8,17 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useToday } from '@/hooks/useClock';
 import { dateText } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
-import { daysBetweenDates } from './askedRange';
-import { chooseDate, chooseRange, chooseUnit, followToday } from './useChosenRange';
+import { daysBetweenDates, FOLLOW_TODAY, paramsOfRange, paramsOfUnit } from './askedRange';
+import type { ChangeRange } from './useRangeParams';
 
 interface RangeSheetProps {
   readonly range: DateRange;
+  readonly onChange: ChangeRange;
   readonly onClose: () => void;
 }
 
 /** A jump to a date, all time, or the days between two dates. */
-export function RangeSheet({ range, onClose }: RangeSheetProps): ReactNode {
+export function RangeSheet({ range, onChange, onClose }: RangeSheetProps): ReactNode {
   const today = useToday();
   const [wantsTwo, setWantsTwo] = useState(range.unit === 'custom');
   const [first, setFirst] = useState<Day>();
@@ -29,20 +30,19 @@ export function RangeSheet({ range, onClose }: RangeSheetProps): ReactNode {
 
   function goTo(day: Day): void {
     if (range.unit === 'custom' || range.unit === 'all')
-      chooseRange({ unit: 'day', first: day, last: day });
-    else if (day === today) followToday();
-    else chooseDate(day);
+      onChange(paramsOfRange({ unit: 'day', first: day, last: day }));
+    else onChange(day === today ? FOLLOW_TODAY : { date: day });
   }
 
   function pick(day: Day): void {
     if (wantsTwo && !first) return setFirst(day);
-    if (first) chooseRange(daysBetweenDates(first, day));
+    if (first) onChange(paramsOfRange(daysBetweenDates(first, day)));
     else goTo(day);
     onClose();
   }
 
   function chooseAll(): void {
-    chooseUnit('all');
+    onChange(paramsOfUnit('all'));
     onClose();
   }
 

@@ -8,6 +8,7 @@ import type { Point } from '@/domain/dial/geometry';
 import type { RibbonDay } from '@/domain/statistics/ribbon';
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
+import { useOpenNewRecord } from '@/hooks/useOpenNewRecord';
 import { useTheme } from '@/hooks/useTheme';
 import { shortWeekdayText, weekdayAndNumberText, weekdayText } from '@/i18n/dates';
 import { spokenDuration } from '@/i18n/durations';
@@ -30,6 +31,7 @@ interface RibbonProps extends Omit<RibbonDrawingProps, 'width'> {
 export function Ribbon({ markedDay, ...drawing }: RibbonProps): ReactNode {
   const app = useApp();
   const { tw } = useTheme();
+  const openNewRecord = useOpenNewRecord();
   const { days, showsPlan } = drawing;
   const { trackTop, rowHeight } = ribbonLayout(showsPlan);
   const height = days.length * rowHeight;
@@ -37,7 +39,7 @@ export function Ribbon({ markedDay, ...drawing }: RibbonProps): ReactNode {
   function tap(point: Point, width: number): void {
     const { block, time } = ribbonTarget(days, point, { trackTop, rowHeight, width });
     if (block) openRecord(block.id);
-    else if (time) addInGapAt(app, time);
+    else if (time) addInGapAt(app, time, openNewRecord);
   }
 
   return (

@@ -13,7 +13,7 @@ import { periodTitle } from '@/i18n/dates';
 import { t } from '@/i18n/strings';
 import type { FillOf } from '@/theme/categoryFills';
 import { ChartSection } from '../charts/ChartSection';
-import { chooseDate } from '../range/useChosenRange';
+import type { ChangeRange } from '../range/useRangeParams';
 import { Ribbon } from './Ribbon';
 import { RibbonList } from './RibbonList';
 
@@ -22,10 +22,11 @@ interface RibbonCardProps {
   readonly unit: DateRange['unit'];
   readonly date: Day;
   readonly fillOf: FillOf;
+  readonly onChange: ChangeRange;
 }
 
 /** The ribbon of the chosen date's week, with its switch for the plan and its list. */
-export function RibbonCard({ data, unit, date, fillOf }: RibbonCardProps): ReactNode {
+export function RibbonCard({ data, unit, date, fillOf, onChange }: RibbonCardProps): ReactNode {
   const { tw } = useTheme();
   const { zone } = useLocalClock();
   const today = useToday();
@@ -47,7 +48,7 @@ export function RibbonCard({ data, unit, date, fillOf }: RibbonCardProps): React
           unit="week"
           // The month above names the year.
           title={periodTitle(week, date)}
-          onStep={(step) => chooseDate(intoAdjacentWeek(week, step))}
+          onStep={(step) => onChange({ date: intoAdjacentWeek(week, step) })}
         />
       )}
       <Ribbon

@@ -1,18 +1,15 @@
 import { instantAt, spanOfDays, type WallTime } from '@/core/calendar';
-import type { Instant, Span } from '@/core/time';
 import { gapsDuring, suggestionIn } from '@/domain/sessions/gaps';
 import { recordsDuring } from '@/domain/statistics/recordsDuring';
-import { openNewRecord, openRecord } from '@/flows/navigation';
+import { openRecord } from '@/flows/navigation';
+import type { OpenNewRecord } from '@/hooks/useOpenNewRecord';
 import { zoneOf, type App } from '@/state/app';
-
-export const addInGap = (gap: Span, around?: Instant): void =>
-  openNewRecord(suggestionIn(gap, around));
 
 /**
  * What only looks like a gap, as its category is left out, opens its record. Does nothing for a time
  * that is still to come, or that the running session covers.
  */
-export function addInGapAt(app: App, time: WallTime): void {
+export function addInGapAt(app: App, time: WallTime, openNewRecord: OpenNewRecord): void {
   const zone = zoneOf(app);
   const instant = instantAt(time, zone);
   const day = spanOfDays(time.day, 1, zone);
@@ -23,5 +20,5 @@ export function addInGapAt(app: App, time: WallTime): void {
   const gap = gapsDuring(data.sessions, day, app.now()).find(
     ({ start, end }) => start <= instant && instant < end,
   );
-  if (gap) addInGap(gap, instant);
+  if (gap) openNewRecord(suggestionIn(gap, instant));
 }

@@ -19,7 +19,8 @@ import { AxisLabels } from '../charts/AxisLabels';
 import { ChartSection } from '../charts/ChartSection';
 import { ChartSurface } from '../charts/ChartSurface';
 import { Readout } from '../charts/Readout';
-import { chooseRange } from '../range/useChosenRange';
+import { paramsOfRange } from '../range/askedRange';
+import type { ChangeRange } from '../range/useRangeParams';
 import { plannedWords } from '../wording';
 import { barLabels, gridLengths } from './trendAxes';
 import { targetMsOf, TREND_HEIGHT, TrendDrawing, yOfLength, type TrendMarks } from './TrendDrawing';
@@ -56,11 +57,12 @@ interface TrendChartProps extends TrendMarks {
   readonly fillOf: FillOf;
   /** On the page of one category. */
   readonly categoryId?: string;
+  readonly onChange: ChangeRange;
 }
 
 /** Stacked bars through a range that has records. A tap picks one out, and a second leads into it. */
 export function TrendChart(props: TrendChartProps): ReactNode {
-  const { trend, range, totals, fillOf, categoryId, ...marks } = props;
+  const { trend, range, totals, fillOf, categoryId, onChange, ...marks } = props;
   const { tw } = useTheme();
   const today = useToday();
   const [pickedDay, setPickedDay] = useState<Day>();
@@ -81,8 +83,10 @@ export function TrendChart(props: TrendChartProps): ReactNode {
     ...bars.map((bar) => targetMsOf(bar, marks.weeklyTargetMs ?? 0)),
   );
 
+  const open = ({ period }: TrendBar): void => onChange(paramsOfRange(period));
+
   function tap(bar?: TrendBar): void {
-    if (bar && bar === picked) chooseRange(bar.period);
+    if (bar && bar === picked) open(bar);
     else setPickedDay(bar && bar.period.first <= today ? bar.period.first : undefined);
   }
 
@@ -90,14 +94,14 @@ export function TrendChart(props: TrendChartProps): ReactNode {
     <ChartSection
       title={t(`trend.title.${unit}`)}
       listLabel={t(`trend.list.${unit}`)}
-      list={<TrendList bars={bars} namesCategories={totals.byCategory.length > 1} />}
+      list={<TrendList bars={bars} namesCategories={totals.byCategory.length > 1} onOpen={open} />}
     >
       <Readout
         {...(picked
           ? {
               title: periodTitle(picked.period, today),
               detail: dotted(lengthPhrase(picked.actualMs), plannedWords(picked)),
-              onOpen: () => chooseRange(picked.period),
+              onOpen: () => open(picked),
             }
           : {
               title: t('trend.average', { duration: totals.actualMs / dayCount }),

@@ -10,7 +10,6 @@ import type { Words } from '@/i18n/phrase';
 import { dotted, t } from '@/i18n/strings';
 import { categoryLook } from '@/theme/categoryLook';
 import { LengthRow } from '../LengthRow';
-import { chooseRange } from '../range/useChosenRange';
 import { plannedWords } from '../wording';
 
 /** The rest are one tap away, in the row's own range. */
@@ -19,9 +18,10 @@ const MOST_NAMED = 3;
 interface TrendListProps {
   readonly bars: readonly TrendBar[];
   readonly namesCategories: boolean;
+  readonly onOpen: (bar: TrendBar) => void;
 }
 
-export function TrendList({ bars, namesCategories }: TrendListProps): ReactNode {
+export function TrendList({ bars, namesCategories, onOpen }: TrendListProps): ReactNode {
   const today = useToday();
   const catalog = useData(({ categories }) => categories);
   const named = ({ categoryId, actualMs }: CategoryTotal): Words =>
@@ -49,7 +49,7 @@ export function TrendList({ bars, namesCategories }: TrendListProps): ReactNode 
             title={periodTitle(bar.period, today)}
             detail={detailOf(bar)}
             lengthMs={bar.actualMs}
-            onPress={() => chooseRange(bar.period)}
+            onPress={() => onOpen(bar)}
           />
         ))}
     </RowGroup>

@@ -44,7 +44,7 @@ export function FinishSheet({
   return (
     <Sheet
       title={t('correction.finishTitle')}
-      hint={t('correction.finishHint', { time })}
+      hint={t('timer.started', { time })}
       hasUnsavedChanges={draft.hasChanges}
       onClose={onClose}
       footer={isPicking && <Button label={t('common.save')} onPress={save} />}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { bandPath, hatchPath, type Arc } from '@/components/face/arcs';
+import { groupsOf } from '@/core/groups';
 import { fromIso, HOUR, SECOND, type Span } from '@/core/time';
 import { handAngle, pointAt, RINGS, sectorOf } from '@/domain/dial/geometry';
-import { planItemSpan } from '@/domain/plan/planTimeline';
+import { itemSpanOf } from '@/domain/plan/planTimeline';
 import { comingItems } from '@/domain/plan/restOfDay';
 import type { RunningSession } from '@/domain/rows';
 import { plannedSpan } from '@/domain/sessions/session';
@@ -32,7 +33,7 @@ export function ClockRing({ session }: { readonly session: RunningSession }): Re
   const planned = plannedSpan(session);
   const start = fromIso(session.actualStart);
   // An item that lies a whole turn after the start would be drawn over the session.
-  const outlined = coming.filter((item) => planItemSpan(item).end <= start + 12 * HOUR);
+  const outlined = coming.map(itemSpanOf).filter(({ end }) => end <= start + 12 * HOUR);
   const hand = [RINGS.rim - WIDTH - 3, RINGS.rim + 3].map((radius) =>
     pointAt(radius, handAngle(now, zone)),
   );
@@ -46,13 +47,13 @@ export function ClockRing({ session }: { readonly session: RunningSession }): Re
         strokeOpacity={0.2}
         strokeWidth={WIDTH}
       />
-      {outlined.map((item) => (
+      {groupsOf(outlined, ({ item }) => colorOf(item.categoryId)).map((ofColor, index) => (
         <Path
-          key={item.id}
+          key={index}
           testID="plan-outline"
-          d={bandPath(arc(planItemSpan(item)))}
+          d={ofColor.map(arc).map(bandPath).join('')}
           fill="none"
-          stroke={colorOf(item.categoryId)}
+          stroke={colorOf(ofColor[0].item.categoryId)}
           strokeWidth={1.4}
           strokeDasharray={[4, 3]}
         />

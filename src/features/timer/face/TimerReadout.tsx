@@ -19,7 +19,7 @@ const TYPE = { largest: 0.135, room: 1.14 };
 const SMALLEST_IN_COLOUR = 19;
 
 const secondsWords = (count: number): Phrase => ({
-  shown: t('timer.secondsLeft', { seconds: count }),
+  shown: t('timer.secondsLeft', { count }),
   spoken: t('timer.secondsLeftSpoken', { count }),
 });
 
