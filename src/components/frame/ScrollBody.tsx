@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { useDeferredValue, type ReactNode, type Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,21 +13,30 @@ interface ScrollBodyProps extends ScrollViewProps {
   readonly covered?: number;
 }
 
+/** Lets the last line be scrolled clear of a toast. */
+function ToastRoom(): ReactNode {
+  const hasToast = useStore(toastStore, ({ message }) => message !== null);
+  return useDeferredValue(hasToast) && <View style={{ height: TOAST_ROOM }} />;
+}
+
 export function ScrollBody({
   covered,
+  children,
   contentContainerStyle,
   ...props
 }: ScrollBodyProps): ReactNode {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const hasToast = useStore(toastStore, ({ message }) => covered !== undefined && message !== null);
-  const hidden = covered === undefined ? bottom : covered + (hasToast ? TOAST_ROOM : 0);
+  const paddingBottom = (covered ?? bottom) + 16;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={tw`flex-1`}
-      contentContainerStyle={[tw`px-4`, { paddingBottom: hidden + 16 }, contentContainerStyle]}
+      contentContainerStyle={[tw`px-4`, { paddingBottom }, contentContainerStyle]}
       {...props}
-    />
+    >
+      {children}
+      {covered !== undefined && <ToastRoom />}
+    </ScrollView>
   );
 }

@@ -21,6 +21,19 @@ interface DialProps {
   readonly onEmptyRing: (slot: Slot) => void;
 }
 
+/** Under the timer it is not the dial that shows. A start or a stop renders only this. */
+function Square({ size, children }: { size: number; children: ReactNode }): ReactNode {
+  return (
+    <View
+      testID={useIsIdle() ? 'dial' : undefined}
+      collapsable={false}
+      style={{ width: size, height: size, alignSelf: 'center' }}
+    >
+      {children}
+    </View>
+  );
+}
+
 export const Dial = memo(function Dial({
   size,
   sweeps,
@@ -28,7 +41,6 @@ export const Dial = memo(function Dial({
   onEmptyRing,
 }: DialProps): ReactNode {
   const app = useApp();
-  const isIdle = useIsIdle();
   const isAccidentalTap = useDoubleTapGuard();
 
   const gesture = useMemo(() => {
@@ -57,16 +69,13 @@ export const Dial = memo(function Dial({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        testID={isIdle ? 'dial' : undefined}
-        style={{ width: size, height: size, alignSelf: 'center' }}
-      >
+      <Square size={size}>
         <Rings />
         <Today size={size} sweeps={sweeps} />
         <FaceLayer>
           <Hand sweeps={sweeps} />
         </FaceLayer>
-      </View>
+      </Square>
     </GestureDetector>
   );
 });

@@ -1,7 +1,8 @@
-import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { ScrollBody } from '@/components/frame/ScrollBody';
-import { useIsIdle } from '@/hooks/useData';
+import { useApp } from '@/hooks/useApp';
+import { afterFrame } from '@/state/runSteps';
 
 interface TimerBodyProps {
   readonly covered: number;
@@ -10,10 +11,15 @@ interface TimerBodyProps {
 
 /** On a small phone Stop can take a scroll, and the next session must still open at the top. */
 export function TimerBody(props: TimerBodyProps): ReactNode {
+  const app = useApp();
   const body = useRef<ScrollView>(null);
-  const isHidden = useDeferredValue(useIsIdle());
-  useEffect(() => {
-    if (isHidden) body.current?.scrollTo({ y: 0, animated: false });
-  }, [isHidden]);
+  useEffect(
+    () =>
+      app.data.subscribe(({ sessions }, before) => {
+        if (!sessions.running && before.sessions.running)
+          void afterFrame(app).then(() => body.current?.scrollTo({ y: 0, animated: false }));
+      }),
+    [app],
+  );
   return <ScrollBody ref={body} {...props} />;
 }

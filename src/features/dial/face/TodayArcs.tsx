@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, type ReactNode } from 'react';
 import { Line, Path } from 'react-native-svg';
 import { bandPath, hatchPath, type Arc } from '@/components/face/arcs';
 import { FaceLayer } from '@/components/face/FaceLayer';
@@ -16,11 +17,11 @@ interface RingArcsProps {
 }
 
 /** A ring's arcs of a kind share one path, so a busy day costs no more views than a quiet one. */
-function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
+const RingArcs = memo(function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
   const { fill } = useTheme().slotColor(slot);
   const ofKind = (kind: FaceArc['kind'], width: number): Arc[] =>
     arcs
-      .filter((arc) => arc.slot === slot && arc.kind === kind)
+      .filter((arc) => arc.kind === kind)
       .map((arc) => ({
         ...arc,
         radius: ringRadius(slot),
@@ -50,7 +51,7 @@ function RingArcs({ slot, arcs }: RingArcsProps): ReactNode {
       ) : null}
     </>
   );
-}
+}, dequal);
 
 /** Records solid, overrun hatched, the plan outlined, and the time since the last Stop shaded. */
 export function TodayArcs({ arcs, sinceStop, seam }: Face): ReactNode {
@@ -67,7 +68,7 @@ export function TodayArcs({ arcs, sinceStop, seam }: Face): ReactNode {
         />
       )}
       {SLOTS.map((slot) => (
-        <RingArcs key={slot} slot={slot} arcs={arcs} />
+        <RingArcs key={slot} slot={slot} arcs={arcs.filter((arc) => arc.slot === slot)} />
       ))}
       {seamEnd && (
         <Line testID="seam" x2={seamEnd.x} y2={seamEnd.y} stroke={colors.page} strokeWidth={5} />
