@@ -6,9 +6,9 @@ import { InLanguage } from '@/components/frame/InLanguage';
 export default function TabsLayout(): ReactNode {
   return (
     <Tabs
-      tabBar={(props) => (
+      tabBar={({ state, navigation }) => (
         <InLanguage>
-          <Dock {...props} />
+          <Dock current={state.routes[state.index]?.name} navigate={navigation.navigate} />
         </InLanguage>
       )}
       screenLayout={(props) => <InLanguage>{props.children}</InLanguage>}

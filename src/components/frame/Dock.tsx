@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useCallback, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useData } from '@/hooks/useData';
 import { DOCK, setDockOfferHeight, useHasRoomForPill } from '@/hooks/useDockHeight';
 import { useIsTyping } from '@/hooks/useIsTyping';
@@ -9,13 +10,13 @@ import { ShiftOffer } from '../offers/ShiftOffer';
 import { TabBar } from './TabBar';
 import { TimerPill } from './TimerPill';
 
+type Navigate = BottomTabBarProps['navigation']['navigate'];
+
 /**
  * react-native-screens 4.26 ends a tab's freeze with a timer, and a tab that is left before that
  * stays on top of the others (its issue 4518). So a switch queues behind the waiting timers.
  */
-function useTabSwitch(
-  navigate: BottomTabBarProps['navigation']['navigate'],
-): (route: string) => void {
+function useTabSwitch(navigate: Navigate): (route: string) => void {
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
   return useCallback(
     (route) => {
@@ -27,15 +28,19 @@ function useTabSwitch(
   );
 }
 
+interface DockProps {
+  readonly current: string | undefined;
+  readonly navigate: Navigate;
+}
+
 /** The floating tab bar, with the running timer and any offer to move the plan above it. */
-export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export const Dock = memo(function Dock({ current, navigate }: DockProps): ReactNode {
   const { tw } = useTheme();
-  const current = state.routes[state.index]?.name;
   const isOnDial = current === 'index';
   const running = useData(({ sessions }) => (isOnDial ? null : sessions.running));
   const hasRoomForPill = useHasRoomForPill();
-  const gapBelow = insets.bottom + DOCK.margin;
-  const switchTab = useTabSwitch(navigation.navigate);
+  const gapBelow = useSafeAreaInsets().bottom + DOCK.margin;
+  const switchTab = useTabSwitch(navigate);
   if (useIsTyping()) return null;
 
   return (
@@ -58,4 +63,4 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps): ReactNod
       </View>
     </View>
   );
-}
+});
