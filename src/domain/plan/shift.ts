@@ -9,6 +9,8 @@ import { livedSessions, type LivedSession } from './verdicts';
 
 /** After this long, the user has dealt with the delay some other way. */
 const OFFERED_FOR_MS = 30 * MINUTE;
+/** Nobody stops on the dot, and a shorter delay is not worth a question. */
+const LEAST_DELAY_MS = 5 * MINUTE;
 
 /** A move of the rest of today. Its lengths are in milliseconds that are whole minutes. */
 export interface Shift {
@@ -24,17 +26,23 @@ export interface Shift {
 }
 
 /** A start within the 15 minutes counts only if an overrun held it up, as with "Stop and start". */
-function afterLateStart(timer: LivedSession, before: readonly LivedSession[]): Shift | null {
+function afterLateStart(
+  timer: LivedSession,
+  before: readonly LivedSession[],
+  answeredId?: string,
+): Shift | null {
   const [planned] = timer.begun;
   if (!planned || timer.session.continuesId) return null;
   const wasBegun = before.some(({ done }) => done.includes(planned));
-  const wasHeldUp = before.some(({ end }) => end >= planned.start + MINUTE);
-  if (wasBegun || (!wasHeldUp && timer.start - planned.start <= DUE_WITHIN_MS)) return null;
+  const heldUpBy = before.filter(({ end }) => end >= planned.start + LEAST_DELAY_MS);
+  const wasAsked = heldUpBy.some(({ session }) => session.id === answeredId);
+  const isOnTime = heldUpBy.length === 0 && timer.start - planned.start <= DUE_WITHIN_MS;
+  if (wasBegun || wasAsked || isOnTime) return null;
   const delayMs = floorToMinute(timer.start - planned.start);
   // A drag that makes up for the late start with a shorter length delays nothing.
   const ms = Math.min(delayMs, floorToMinute(timer.end - planned.end));
   const id = `${timer.session.id} start`;
-  return ms > 0 ? { id, cause: 'lateStart', item: planned.item, delayMs, ms } : null;
+  return ms >= LEAST_DELAY_MS ? { id, cause: 'lateStart', item: planned.item, delayMs, ms } : null;
 }
 
 /** Lunch that is planned inside a working day was not delayed by it, however long the day ran. */
@@ -64,7 +72,8 @@ function afterOverrun(
     if (!item) continue;
     const delayMs = floorToMinute(lived.end - fromIso(item.start));
     const ms = floorToMinute(freeAt - fromIso(item.start));
-    if (delayMs > 0) return { id: lived.session.id, cause: 'overrun', item, delayMs, ms };
+    if (delayMs >= LEAST_DELAY_MS)
+      return { id: lived.session.id, cause: 'overrun', item, delayMs, ms };
   }
   return null;
 }
@@ -96,7 +105,7 @@ export function shiftToOffer(
   const since = now - OFFERED_FOR_MS - 1;
   const lately = livedSessions(data, { start: since, end: now + OFFERED_FOR_MS }, now);
   const timer = lately.find(({ session, start }) => session.state === 'running' && start > since);
-  const late = timer && afterLateStart(timer, lately.slice(0, -1));
+  const late = timer && afterLateStart(timer, lately.slice(0, -1), answeredId);
   const shift =
     late && restFrom(data, late.item, now, zone).length > 0
       ? late

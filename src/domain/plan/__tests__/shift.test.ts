@@ -21,6 +21,10 @@ test.each([
   ['a late start over 30 minutes ago', '10:56', [aRunningSession(study, '10:25', '11:25')], null],
   ['a late drag that ends on time', '10:25', [aRunningSession(study, '10:25', '11:00')], null],
   ['going on after a break', '10:25', [aRecord(study, '10:00', '10:20'), aRunningSession(study, '10:25', '11:25')], null],
+  ['a late drag that ends 4 minutes over', '10:25', [aRunningSession(study, '10:25', '11:04')], null],
+  ['an overrun of 4 minutes', '10:10', [aRecord(work, '09:00', '10:04')], null],
+  ['the same, then starting the item', '10:10', [aRecord(work, '09:00', '10:04'), aRunningSession(study, '10:10', '11:10')], null],
+  ['an overrun of 5 minutes', '10:05', [aRecord(work, '09:00', '10:05')], ['10:05', '11:05']],
   ['an overrun, then a short errand', '10:35', [aRecord(work, '09:00', '10:23'), aRecord(rest, '10:23', '10:35')], ['10:35', '11:35']],
   ['an overrun, then starting the last item', '10:50', [aRecord(work, '09:00', '10:50'), aRunningSession(rest, '10:50', '11:20')], ['11:20']],
   ['an overrun, then finishing the next item', '11:10', [aRecord(work, '09:00', '10:50'), aRecord(rest, '10:50', '11:10')], null],
@@ -35,6 +39,13 @@ test('after one move is declined, the next overrun still offers its own', () => 
   expect(offeredAt('11:05', [...rows, aRecord(work, '10:50', '11:05')], first.id)).toEqual([
     '11:05',
   ]);
+});
+
+test('a move that was declined after an overrun is not offered again as the item is begun', () => {
+  const overrun = aRecord(work, '09:00', '10:20');
+  const rows = [...plan, overrun, aRunningSession(study, '10:21', '11:21')];
+  expect(offeredAt('10:21', rows)).toEqual(['11:21']);
+  expect(offeredAt('10:21', rows, overrun.id)).toBeNull();
 });
 
 test('last night’s item, begun after midnight, does not move the whole new day', () => {
