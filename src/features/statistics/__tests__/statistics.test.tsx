@@ -75,6 +75,16 @@ test('steps made in quick succession all count, also if the tab is left at once'
   expect(screen).toHaveSearchParams({ range: 'month', date: '2026-11-07' });
 });
 
+test.each([
+  ['2026-12-14', '2026-12-18', 'Week', /^14–20 December/],
+  ['2026-10-01', '2026-10-31', 'Month', /^October 2026/],
+  ['2026-12-20', '2027-01-08', 'Week', /^4–10 January/],
+])('from %s to %s, %s stays with those days', async (from, to, unit, title) => {
+  await renderApp(`/statistics?range=custom&from=${from}&to=${to}&date=2026-11-07`, { rows });
+  await press(unit, 'radio');
+  expect(screen.getByLabelText(title)).toBeOnTheScreen();
+});
+
 test('a range that is chosen as a category’s page opens or closes stays with its own page', async () => {
   await renderApp('/statistics', { rows });
   await press('Month', 'radio');

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { PeriodPager } from '@/components/controls/PeriodPager';
+import type { Day } from '@/core/days';
 import { addPeriods, adjacentDays, holdsDay, PERIOD_UNITS, type PeriodUnit } from '@/domain/period';
 import { useToday } from '@/hooks/useClock';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,16 +15,23 @@ import type { ChosenRange } from './useChosenRange';
 
 interface UnitChipProps extends Pick<ChosenRange, 'onChange'> {
   readonly unit: PeriodUnit;
+  /** Left out for today, so that the range moves on at midnight. */
+  readonly date?: Day;
   readonly isSelected: boolean;
 }
 
-const UnitChip = memo(function UnitChip({ unit, isSelected, onChange }: UnitChipProps): ReactNode {
+const UnitChip = memo(function UnitChip({
+  unit,
+  date,
+  isSelected,
+  onChange,
+}: UnitChipProps): ReactNode {
   const { tw } = useTheme();
   return (
     <Chip
       label={t(`statistics.range.${unit}`)}
       isSelected={isSelected}
-      onPress={() => onChange(paramsOfUnit(unit))}
+      onPress={() => onChange({ ...paramsOfUnit(unit), date })}
       style={tw`min-w-[22%] grow px-2`}
     />
   );
@@ -48,7 +56,13 @@ export function RangePicker({ range, date, onChange }: ChosenRange): ReactNode {
     <View style={tw`gap-2 pb-3 pt-2`}>
       <ChipGroup label={t('statistics.range')}>
         {PERIOD_UNITS.map((choice) => (
-          <UnitChip key={choice} unit={choice} isSelected={choice === unit} onChange={onChange} />
+          <UnitChip
+            key={choice}
+            unit={choice}
+            date={date === today ? undefined : date}
+            isSelected={choice === unit}
+            onChange={onChange}
+          />
         ))}
       </ChipGroup>
       <PeriodPager

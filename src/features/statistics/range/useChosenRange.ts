@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { isDay, type Day } from '@/core/days';
-import type { DateRange } from '@/domain/period';
+import { holdsDay, type DateRange } from '@/domain/period';
 import { firstRecordedDay } from '@/domain/statistics/firstRecordedDay';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData, useFirstWeekday } from '@/hooks/useData';
@@ -29,7 +29,8 @@ export function useChosenRange(categoryId?: string): ChosenRange {
     return all && (day < today ? day : today);
   });
   const { unit, last } = asked === 'all' ? { unit: asked, last: today } : asked;
-  const date = isDay(params.date) ? params.date : today;
+  const isShown = (day: Day): boolean => asked === 'all' || holdsDay(asked, day);
+  const date = [params.date, today].filter(isDay).find(isShown) ?? first ?? today;
   return useMemo(
     () => ({
       range: { unit, first: first ?? last, last },
