@@ -17,6 +17,19 @@ test('an overrun past midnight is over, and not unplanned, on the second day', a
   expect(screen.queryByText(/not planned/)).toBeNull();
 });
 
+test('the days of a chart that runs over several months are told apart by month', async () => {
+  const rows = [work, on('2026-11-16', '09:00', '10:00'), on('2027-01-04', '09:00', '10:00')];
+  await renderApp('/statistics?range=all', { rows });
+  const labels = screen.getAllByText(/^(\d\d?|Dec|Jan)$/, { includeHiddenElements: true });
+  expect(labels.slice(0, 5).map(({ children }) => children[0])).toEqual([
+    '20',
+    'Dec',
+    '10',
+    '20',
+    'Jan',
+  ]);
+});
+
 test('last week is still chosen after a visit to Plan', async () => {
   await renderApp('/statistics');
   await press('Previous week');

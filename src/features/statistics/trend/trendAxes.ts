@@ -23,12 +23,16 @@ export function gridLengths(scaleMs: number): number[] {
 /** As many names under the bars as fit a small phone. */
 export function barLabels({ unit, bars }: Trend): AxisLabel[] {
   const { length } = bars;
+  const hasTwoMonths = bars.slice(1).some(({ period }) => period.first.endsWith('-01'));
   function textOf(first: string, index: number): string | false {
     if (unit === 'year')
       return index % Math.ceil(length / MOST_YEARS_NAMED) === 0 && yearText(first);
     if (unit === 'day') {
       if (length <= 7) return shortWeekdayText(first);
-      return (length <= 14 || Number(first.slice(8)) % 7 === 0) && dayNumberText(first);
+      if (length <= 14) return dayNumberText(first);
+      const date = Number(first.slice(8));
+      if (!hasTwoMonths) return date % 7 === 0 && dayNumberText(first);
+      return date === 1 ? shortMonthText(first) : [10, 20].includes(date) && dayNumberText(first);
     }
     if (length <= 12) return length <= 6 ? shortMonthText(first) : monthLetterText(first);
     return first.endsWith('01-01')
