@@ -82,6 +82,28 @@ test('on return from another tab the grid has not scrolled, and still takes a dr
   expect(screen.getByText('Moved to Friday 11:15')).toBeVisible();
 });
 
+test.each([
+  ['10:00', '10:50', null],
+  ['10:00', '14:00', 14],
+  ['23:50', '2027-01-08T00:10Z', 0],
+])('left at %s and opened at %s, the grid goes to hour %s', async (time, later, hour) => {
+  const device = await openPlan({ time });
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  await goToTab('Statistics');
+  await waitUntil(device, later);
+  scrollTo.mockClear();
+  await goToTab('Plan');
+  const tops = hour === null ? [] : [Math.max(0, hour * HOUR_HEIGHT - 200)];
+  expect(scrollTo.mock.calls.map(([{ y }]) => y)).toEqual(tops);
+});
+
+test('the grid stays where it is while it is looked at across midnight', async () => {
+  const device = await openPlan({ time: '23:59' });
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  await waitUntil(device, '2027-01-08T00:00Z');
+  expect(scrollTo).not.toHaveBeenCalled();
+});
+
 test('a cancelled drag moves nothing', async () => {
   const device = await openPlan();
   const drag = await pickUp(3, 10.5);

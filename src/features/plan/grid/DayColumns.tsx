@@ -20,6 +20,7 @@ import { NowLine } from './NowLine';
 import { PlanBlock } from './PlanBlock';
 import { RecordBlock } from './RecordBlock';
 import { useIsDrawn } from './useIsDrawn';
+import { useReturnToNow } from './useReturnToNow';
 
 /** By place, so that paging through a timetable that repeats keeps its views. */
 const keyOf = ({ from, left }: Place): string => `${from} ${left}`;
@@ -61,6 +62,7 @@ export const DayColumns = memo(function DayColumns({
   );
   const { day: today, minute } = wallTimeOf(now, local.zone);
   const showsNow = days.includes(today);
+  useReturnToNow(carrier.scroller, showsNow);
 
   const blockFor = (block: Block): ReactNode => (
     <PlanBlock
