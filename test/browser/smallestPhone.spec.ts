@@ -79,3 +79,12 @@ test('under large text, a record’s length leaves its name room for a whole wor
   }
   expect(await app.text('Mathematics').evaluate(lineCountOf)).toBe(1);
 });
+
+test('the start sheet says what it will start, and the timer when that ends', async ({ app }) => {
+  await app.open('/', { rows: [work, study] });
+  await app.resize(viewport, NOTCH_AND_HOME_BAR);
+  await app.button('Start Study').click();
+  await expectInSight(app.text('· ends 10:30').locator('..').getByText('Study'));
+  await app.button('Start').click();
+  await expectInSight(app.text('Ends 10:30'));
+});

@@ -166,7 +166,7 @@ test.describe('half an hour after the last Stop', () => {
   test('a start 15 minutes ago has that much less left', async ({ app }) => {
     await app.open('/', { rows, time: '14:40:30' });
     await tap(app, 'Start Study', '1 hour', '15 minutes earlier');
-    await expect(app.text('Ends 15:25')).toBeVisible();
+    await expect(app.text('· ends 15:25')).toBeVisible();
     await tap(app, 'Start');
     await expectTimer(app, 'Study', '45 m left');
   });

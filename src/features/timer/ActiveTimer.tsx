@@ -7,6 +7,7 @@ import { useNoticesHeight } from '@/hooks/notices/useNoticesHeight';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
 import { ActivityPill } from './ActivityPill';
+import { EndLine } from './EndLine';
 import { TimerFace } from './face/TimerFace';
 import { PlanFacts } from './PlanFacts';
 import { TimerBackdrop } from './TimerBackdrop';
@@ -44,7 +45,13 @@ export function ActiveTimer({ actions, covered }: ActiveTimerProps): ReactNode {
         </View>
         <TimerFace size={layout.faceSize} height={layout.faceHeight} />
         <View style={tw`min-h-6`}>
-          <WhileRunning>{(session) => <TimerIntrusion session={session} />}</WhileRunning>
+          <WhileRunning>
+            {(session) => (
+              <TimerIntrusion session={session}>
+                {layout.areFactsLast && <EndLine session={session} />}
+              </TimerIntrusion>
+            )}
+          </WhileRunning>
         </View>
         <WhileRunning>
           {() => <ShiftOffer onHeight={setOfferHeight} style={tw`pb-2`} />}

@@ -50,7 +50,10 @@ export function PlanFacts({ session }: { readonly session: RunningSession }): Re
       style={tw`flex-row flex-wrap gap-2 px-2 py-2.5`}
     >
       {facts.map(([label, value]) => (
-        <View key={shown(label)} style={{ flexBasis, flexGrow: shareOf(value) }}>
+        <View
+          key={shown(label)}
+          style={[tw`justify-between`, { flexBasis, flexGrow: shareOf(value) }]}
+        >
           <Text variant={isCrowded ? 'row' : 'heading'} weight="bold" style={tw`text-center`}>
             {shown(value)}
           </Text>

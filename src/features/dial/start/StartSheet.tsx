@@ -4,12 +4,13 @@ import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { PlanList } from '@/components/PlanList';
-import { Text } from '@/components/text/Text';
+import { NameAndFacts } from '@/components/text/NameAndFacts';
 import { MINUTE } from '@/core/time';
 import type { SessionPlan } from '@/domain/sessions/session';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
+import { useCategoryLook } from '@/hooks/useData';
 import { useRecentPlans } from '@/hooks/useRecentPlans';
 import { useTheme } from '@/hooks/useTheme';
 import { t } from '@/i18n/strings';
@@ -19,16 +20,18 @@ import { RecordGapButton } from './RecordGapButton';
 import { StartFields } from './StartFields';
 import { useStartDraft } from './useStartDraft';
 
+/** It names the category, whose field takes a scroll on a small phone. */
 function PlannedEnd({ plan }: { readonly plan: SessionPlan }): ReactNode {
   const { tw } = useTheme();
+  const { name } = useCategoryLook(plan.categoryId);
   const time = useClock((now, local) =>
     timeAndDayText((plan.start ?? now) + plan.durationMin * MINUTE, now, local),
   );
   return (
     <View>
-      <Text variant="row" style={tw`text-center`}>
-        {t('dial.startEnds', { time })}
-      </Text>
+      <View style={tw`items-center`}>
+        <NameAndFacts variant="row" isTight name={name} facts={t('dial.ends', { time })} />
+      </View>
       <Forecast plan={plan} />
     </View>
   );
