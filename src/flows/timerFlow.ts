@@ -89,7 +89,7 @@ export async function actOnTimer(app: App, event: SessionEvent): Promise<boolean
   return runningSession(app) !== null;
 }
 
-/** For a notification, a link or a quick action, which can arrive on any screen. */
+/** For what is asked away from the timer, as by a notification, a link or the plan. */
 export async function actFromOutside(app: App, event: SessionEvent): Promise<void> {
   if (await actOnTimer(app, event)) openTimer();
 }

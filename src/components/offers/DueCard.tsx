@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { fromIso, MINUTE } from '@/core/time';
 import type { PlanItem } from '@/domain/rows';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { useLocalClock } from '@/hooks/useClock';
 import { useCategoryLook, useItemTitle } from '@/hooks/useData';
 import { lengthPhrase } from '@/i18n/durations';
@@ -12,11 +13,11 @@ import { OfferCard } from './OfferCard';
 interface DueCardProps {
   readonly item: PlanItem;
   readonly onOpen?: () => void;
-  readonly onStarted?: () => void;
+  readonly onStart: (plan: SessionPlan) => void;
 }
 
 /** The plan item that can be started now. */
-export function DueCard({ item, onOpen, onStarted }: DueCardProps): ReactNode {
+export function DueCard({ item, onOpen, onStart }: DueCardProps): ReactNode {
   const { slot } = useCategoryLook(item.categoryId);
   const title = useItemTitle(item);
   const time = timeText(fromIso(item.start), useLocalClock());
@@ -27,7 +28,7 @@ export function DueCard({ item, onOpen, onStarted }: DueCardProps): ReactNode {
       detail={dotted(time, lengthPhrase(item.durationMin * MINUTE))}
       onOpen={onOpen}
     >
-      <StartNowButton item={item} onStarted={onStarted} />
+      <StartNowButton item={item} onStart={onStart} />
     </OfferCard>
   );
 }

@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { actFromOutside } from '@/flows/timerFlow';
 import { goToTab, press, renderApp, waitUntil } from '@test/renderApp';
-import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '@test/rows';
+import { aCategory, aPlanItem, aRecord, aRunningSession, iso, nextId } from '@test/rows';
 
 const [work, study, rest] = [aCategory('Work', 1), aCategory('Study', 2), aCategory('Rest', 3)];
 const morning = [
@@ -34,6 +34,36 @@ test('a late item stays on the dial, starts with its whole length, and offers to
   await press('Undo');
   expect(startsOn(device)).toEqual(['11:00', '14:00']);
   expect(offerOf('25 m')).toBeTruthy();
+});
+
+test.each([
+  ['left on time', '10:30', /plan ends 10:30$/],
+  ['sat through whole', '10:50', /plan ends 10:30, probably 10:50$/],
+])('the forecast for a lecture that is always joined late, and %s', async (_, end, forecast) => {
+  const id = nextId();
+  const rows = [2, 3, 4, 5, 6, 7].flatMap((date) => {
+    const day = `2027-01-0${date}`;
+    const on = (time) => `${day}T${time}Z`;
+    const series = { id, day, weekdays: [0, 1, 2, 3, 4, 5, 6] };
+    const record = aRecord(study, on('09:20'), on(end), { plannedEnd: iso(on('10:50')) });
+    return [aPlanItem(study, on('09:00'), 90, { series }), ...(date < 7 ? [record] : [])];
+  });
+  const device = await open('/', '08:00', rows);
+  await act(async () => device.app.hints.setState({ hasSwept: true }));
+  expect(screen.getByText(forecast)).toBeVisible();
+});
+
+test('Switch offers the item that is due, and one tap goes on to it', async () => {
+  const device = await open('/', '10:01', [...morning, overrunning]);
+  await press('Switch');
+  await press('Start now');
+  const { running, finished } = device.data().sessions;
+  expect(finished.all).toMatchObject([{ categoryId: work.id, actualEnd: iso('10:01') }]);
+  expect(running).toMatchObject({ note: 'Algebra', plannedEnd: iso('11:01') });
+  expect(screen.queryByText(/^Move the rest/)).toBeNull();
+
+  await press('Switch');
+  expect(screen.queryByRole('button', { name: 'Start now' })).toBeNull();
 });
 
 test.each(['/', '/plan'])(

@@ -8,6 +8,7 @@ import { mostUsefulCard } from '@/domain/dial/mostUsefulCard';
 import { comingItems } from '@/domain/plan/restOfDay';
 import { nearestStartable } from '@/domain/plan/verdicts';
 import { recordToResume } from '@/domain/sessions/resume';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useDataNow } from '@/hooks/useDataNow';
@@ -25,17 +26,13 @@ export function DialCard(): ReactNode {
   const record = useDataNow(recordToResume);
   const due = useDataNow(nearestStartable);
   const [next] = useDataNow(comingItems) ?? [];
+  const start = (plan: SessionPlan): void => void actOnTimer(app, { type: 'start', plan });
 
   return mostUsefulCard({
     shift: shift && <ShiftCard shift={shift} />,
     travel: isTravelOffered && <TravelCard />,
-    dueItem: due && <DueCard item={due} onOpen={openPlan} />,
-    resume: record && (
-      <ResumeCard
-        record={record}
-        onResume={(plan) => void actOnTimer(app, { type: 'start', plan })}
-      />
-    ),
+    dueItem: due && <DueCard item={due} onOpen={openPlan} onStart={start} />,
+    resume: record && <ResumeCard record={record} onResume={start} />,
     nextItem: next && <NextItemCard item={next} onOpen={openPlan} />,
   });
 }

@@ -5,7 +5,8 @@ import { DueCard } from '@/components/offers/DueCard';
 import { TravelCard } from '@/components/offers/TravelCard';
 import type { SeriesItem } from '@/domain/plan/seriesIndex';
 import { nearestStartable } from '@/domain/plan/verdicts';
-import { openTimer } from '@/flows/navigation';
+import { actFromOutside } from '@/flows/timerFlow';
+import { useApp } from '@/hooks/useApp';
 import { useDataNow } from '@/hooks/useDataNow';
 import { useIsTravelOffered } from '@/hooks/useIsTravelOffered';
 import { useShiftOffer } from '@/hooks/useShiftOffer';
@@ -21,6 +22,7 @@ const ABOVE_TOAST = { transform: [{ translateY: -62 }] };
 /** The one card under the week. It waits while the tab bar carries an offer to move the plan. */
 export function PlanCard(): ReactNode {
   const { tw } = useTheme();
+  const app = useApp();
   const shift = useShiftOffer();
   const isTravelOffered = useIsTravelOffered();
   const due = useDataNow(nearestStartable);
@@ -29,7 +31,9 @@ export function PlanCard(): ReactNode {
   const hasToast = useStore(toastStore, ({ message }) => message !== null);
   const card =
     (isTravelOffered && <TravelCard />) ||
-    (due && <DueCard item={due} onStarted={openTimer} />) ||
+    (due && (
+      <DueCard item={due} onStart={(plan) => void actFromOutside(app, { type: 'start', plan })} />
+    )) ||
     // With a key, the next offer's buttons are new ones, which a double tap does not reach.
     (ending && (
       <CarryOnCard

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DueCard } from '@/components/offers/DueCard';
 import { ResumeCard } from '@/components/offers/ResumeCard';
 import { Sheet } from '@/components/overlays/Sheet';
 import { PlanList } from '@/components/PlanList';
 import { canonicalId } from '@/domain/categories/catalog';
+import { nearestStartable } from '@/domain/plan/verdicts';
 import { resumableRecords } from '@/domain/sessions/resume';
 import { isLongEnough, type SessionPlan } from '@/domain/sessions/session';
 import type { EndingEvent } from '@/domain/sessions/sessionEvents';
@@ -27,6 +29,7 @@ export function SwitchSheet({ session, onClose }: SessionSheetProps): ReactNode 
   const app = useApp();
   const { name } = useCategoryLook(session.categoryId);
   const isRecorded = useClock((now) => isLongEnough(session, now));
+  const due = useDataNow(nearestStartable);
   const resumable = useDataNow(resumableRecords) ?? [];
   const runningId = useData(({ categories }) => canonicalId(categories, session.categoryId));
   const recent = useRecentPlans();
@@ -54,6 +57,7 @@ export function SwitchSheet({ session, onClose }: SessionSheetProps): ReactNode 
           session={session}
           onPress={() => send({ type: 'next', sessionId: session.id })}
         />
+        {due && <DueCard item={due} onStart={switchTo} />}
         {resumes.slice(0, RESUMES_ON_TOP)}
         <PlanList
           plans={recent && [...recent].sort((a, b) => rankOf(a) - rankOf(b))}

@@ -7,7 +7,7 @@ const PACES = { [slow.id]: 1.25, [quick.id]: 0.5 };
 const planEndAt = (now, ...planned) =>
   planEndOf(
     planned.map((item) => aPlanItem(...item)),
-    ({ categoryId }) => PACES[categoryId],
+    { paceOf: ({ categoryId }) => PACES[categoryId], keptTimeOf: () => null },
     at(now),
     'UTC',
   );

@@ -12,7 +12,9 @@ import { draftOf, type PlanDraft } from '@/domain/plan/planItem';
 import { isInSeries } from '@/domain/plan/seriesIndex';
 import { isStarted } from '@/domain/plan/verdicts';
 import type { PlanItem } from '@/domain/rows';
+import type { SessionPlan } from '@/domain/sessions/session';
 import { openTimer } from '@/flows/navigation';
+import { actOnTimer } from '@/flows/timerFlow';
 import { useApp } from '@/hooks/useApp';
 import { useLocalClock, useToday } from '@/hooks/useClock';
 import { useData } from '@/hooks/useData';
@@ -89,7 +91,8 @@ export function PlanItemSheet({
     onClose();
   }
 
-  function showTimer(): void {
+  async function startTimer(plan: SessionPlan): Promise<void> {
+    if (!(await actOnTimer(app, { type: 'start', plan }))) return;
     onClose();
     openTimer();
   }
@@ -127,7 +130,7 @@ export function PlanItemSheet({
         </>
       }
     >
-      {item && <StartNowButton item={item} disabled={isChanged} onStarted={showTimer} />}
+      {item && <StartNowButton item={item} disabled={isChanged} onStart={startTimer} />}
       {isInSeries(item) && !isChanged && (
         <KeptTimeOffer
           item={item}
