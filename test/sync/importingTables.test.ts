@@ -3,8 +3,7 @@ import { shareCsv } from '@/flows/shareCsv';
 import { saveCategory } from '@/state/actions/categoryActions';
 import { deleteRecord, editRecord } from '@/state/actions/recordActions';
 import { importRecords } from '@/state/importing/importRecords';
-import { previewTable } from '@/state/importing/previewTable';
-import { atOnce, backupOf, restoreOn, toItsEnd, undoImportOn } from '../backups';
+import { backupOf, restoreOn, toItsEnd, undoImportOn } from '../backups';
 import { aCategory, aRecord, iso, nextId } from '../rows';
 import { SAMPLE_TABLES } from '../sampleTables';
 import {
@@ -16,15 +15,12 @@ import {
   rowsOn,
   syncInTurn,
 } from './household';
+import { importOn, namesOn, previewOn, TABLE } from './importing';
 import { OFFLINE, ONLINE } from './Network';
 
 const household = createHousehold();
-const TABLE = SAMPLE_TABLES.toggl.join('\r\n');
 
-const previewOn = ({ app }, text = TABLE) => atOnce(previewTable(app, text, {})).findings;
-const importOn = (device, text) => toItsEnd(importRecords(device.app, previewOn(device, text)));
 const recordsOn = (device) => device.data().sessions.finished.all;
-const namesOn = (device) => device.data().categories.all.map(({ name }) => name);
 
 /** The records as a user sees them. */
 const historyOn = (device) =>

@@ -5,6 +5,7 @@ import { hasDuplicate } from '../merge/duplicates';
 import { mergeRow } from '../merge/mergeRow';
 import { changedParts } from '../merge/parts';
 import { settledCategories } from '../merge/settleCategories';
+import { usedCategoryIds } from '../merge/usedCategoryIds';
 import type { Category, LiveRow, Row } from '../rows';
 import { stampsOf } from '../stamps';
 import { isLive, type UserData } from '../userData';
@@ -80,7 +81,7 @@ export function* planRestore(
   yield 1;
 
   // A record that is added needs its category, whatever the answer about the rest.
-  const usedIds = new Set(fates.added.map((row) => 'categoryId' in row && row.categoryId));
+  const usedIds = usedCategoryIds(fates.added);
   return {
     ...fates,
     deletions,

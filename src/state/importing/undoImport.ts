@@ -2,6 +2,7 @@ import type { Steps } from '@/core/steps';
 import { removedCategory } from '@/domain/categories/removal';
 import { changedParts } from '@/domain/merge/parts';
 import type { Change } from '@/domain/merge/undoChange';
+import { usedCategoryIds } from '@/domain/merge/usedCategoryIds';
 import type { Category, Row } from '@/domain/rows';
 import { isSameVersion, newRow } from '@/domain/stamps';
 import { isLive } from '@/domain/userData';
@@ -42,7 +43,7 @@ const addsCategory = ({ before, after }: Change): boolean =>
 /** An imported category stays if, say, a timer has been started in it since. */
 function withoutUsedCategories({ archive }: App, changes: readonly Change[]): readonly Change[] {
   if (!changes.some(addsCategory)) return changes;
-  const usedIds = new Set(archive.rows().map((row) => 'categoryId' in row && row.categoryId));
+  const usedIds = usedCategoryIds(archive.rows());
   return changes.filter((change) => !(addsCategory(change) && usedIds.has(change.after.id)));
 }
 

@@ -19,7 +19,8 @@ function nextBatch({ archive, link, status }: SyncDevice, size: number): Envelop
     if (row.kind !== heldKind && !refusedRows.has(row)) (row.deleted ? deletions : batch).push(row);
     if (batch.length === size) break;
   }
-  return [...batch, ...deletions.slice(0, size - batch.length)];
+  // And a category's goes after its records', or another device would take it to be in use.
+  return [...batch, ...deletions.reverse().slice(0, size - batch.length)];
 }
 
 const culpritAmong = (rows: readonly Envelope[], named?: RowName): Envelope | undefined =>

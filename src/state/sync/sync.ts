@@ -1,5 +1,7 @@
 import type { Outcome } from '@/core/outcome';
+import { together } from '@/core/together';
 import type { App } from '../app';
+import { keepDeletedCategories } from './deletedCategories';
 import { readHeldKey, unpair, type KeyOutcome } from './heldKey';
 import { loadClient } from './loadClient';
 import { join, moveTo, pairWithNewKey, resumeOrPair, type JoinProblem } from './pairing';
@@ -41,6 +43,7 @@ export interface Sync extends SyncStores {
 export function startSync(app: App): Sync {
   const { link, status } = createSyncStores(app);
   const device = { ...app, link, status };
+  const stopKeeping = keepDeletedCategories(device);
   let loaded: SyncClient | undefined;
   const client = async (): Promise<SyncClient> => (loaded ??= await loadClient(device));
 
@@ -83,6 +86,6 @@ export function startSync(app: App): Sync {
     serverCopies: () => serverCopiesOf(device),
     eraseFormerCopy: (copy) => turns.interrupt((signal) => eraseFormerCopy(device, copy, signal)),
     betweenSyncs: turns.inTurn,
-    close: turns.close,
+    close: together(turns.close, stopKeeping),
   };
 }

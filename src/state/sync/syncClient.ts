@@ -3,6 +3,7 @@ import { toIso } from '@/core/time';
 import type { SyncFailure } from '@/data/sync/replies';
 import { createSyncApi, type SyncApi } from '@/data/sync/syncApi';
 import { reconcile } from '../reconcile';
+import { bringBackUsedCategories } from './deletedCategories';
 import { readHeldKey, unpair } from './heldKey';
 import { createPuller, refetchDamagedRows, type PullEnd } from './pull';
 import { createPusher } from './push';
@@ -36,6 +37,7 @@ export function createSyncClient(device: SyncDevice): SyncClient {
     const end = await pullPages(api, signal);
     if (end) return end;
     const { joining } = link.getState();
+    bringBackUsedCategories(device);
     reconcile(device, joining?.broughtIds);
     if (joining) link.setState({ joining: null });
     return null;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { IsoTime } from '@/core/time';
 import type { ServerProblem } from '@/data/sync/replies';
 import type { Envelope } from '@/domain/envelope';
+import type { Category } from '@/domain/rows';
 import { checkAddress } from '@/domain/sync/serverAddress';
 import type { Services } from '@/services/services';
 import type { App } from '../app';
@@ -30,6 +31,8 @@ export interface SyncLink {
   readonly joining: { readonly broughtIds: readonly string[] } | null;
   /** The damaged chunks whose rows have been asked for again. */
   readonly refetchedDamage: readonly string[];
+  /** As they last were, until a complete pull shows whether anything still has them. */
+  readonly deletedCategories: readonly Category[];
 }
 
 export type SyncProblem = ServerProblem | 'keyMissing' | 'keyLocked' | 'noAddress' | 'unexpected';
@@ -70,6 +73,7 @@ export const UNPAIRED = {
   cursor: null,
   mark: null,
   joining: null,
+  deletedCategories: [],
 } satisfies Partial<SyncLink>;
 
 export const createSyncStores = (app: App): SyncStores => ({
