@@ -27,6 +27,7 @@ const stamps = {
   end: z.optional(z.enum(['app', 'stop'])),
   reopened: z.optional(z.int()),
   unmade: z.optional(z.boolean()),
+  twice: z.optional(z.boolean()),
 };
 
 const anyRow = { ...envelopeSchema.shape, stamps: z.optional(z.object(stamps)) };

@@ -27,6 +27,8 @@ export interface Stamps {
   readonly reopened?: number;
   /** The deletion only takes back the making of the row, whose `rev` it keeps. */
   readonly unmade?: boolean;
+  /** Two devices have imported the record. */
+  readonly twice?: boolean;
 }
 
 export const NO_STAMPS: Stamps = { parts: new Map(), rest: NEVER, hand: NEVER };
@@ -65,6 +67,7 @@ export function stampsOf(row: Row): Stamps {
     end: stamps.end,
     reopened: stamps.reopened,
     unmade: stamps.unmade,
+    twice: stamps.twice,
   };
 }
 
@@ -86,7 +89,7 @@ const writtenText = rememberingLast(toIso);
 /** A new version of the row. Stamps are stored as milliseconds before `updatedAt`, which is short. */
 export function withStamps<Version extends Row>(
   row: Version,
-  { parts, rest, hand, end, reopened, unmade }: Stamps,
+  { parts, rest, hand, end, reopened, unmade, twice }: Stamps,
   written: Instant,
   rev: string,
 ): Version {
@@ -101,6 +104,7 @@ export function withStamps<Version extends Row>(
     ...(end && { end }),
     ...(reopened && { reopened }),
     ...(unmade && { unmade }),
+    ...(twice && { twice }),
   };
   return { ...row, updatedAt: writtenText(written), rev, stamps };
 }

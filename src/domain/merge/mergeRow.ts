@@ -51,6 +51,7 @@ import {
   withStamps,
   type Stamps,
 } from '../stamps';
+import { areTwoImports } from './importedTwice';
 import { changedParts, partsOf, withParts, type Part } from './parts';
 import { isRestoredCopyOf } from './restoredCopy';
 import { END, endBeats, isTooShort, START } from './sessionEnd';
@@ -125,6 +126,8 @@ function mergeEdits(own: LiveRow, pulled: LiveRow, rev: string): Row {
   const [ours, theirs] = [sideOf(own), sideOf(pulled)];
   const mixed = partByPart(ours, theirs);
   const merged = isTooShort(mixed.row) ? withTimesOfOneSide(mixed, ours, theirs) : mixed;
+  if (areTwoImports(own, pulled))
+    return withStamps(merged.row, { ...merged.stamps, twice: true }, pastBoth(own, pulled), rev);
   if (!addsTo(theirs, merged)) return pulled;
   if (!addsTo(ours, merged) && supersedes(own, pulled)) return own;
   return withStamps(merged.row, merged.stamps, pastBoth(own, pulled), rev);

@@ -1,5 +1,6 @@
 import type { Steps } from '@/core/steps';
 import { removedCategory } from '@/domain/categories/removal';
+import { isImportedTwice } from '@/domain/merge/importedTwice';
 import { changedParts } from '@/domain/merge/parts';
 import type { Change } from '@/domain/merge/undoChange';
 import { usedCategoryIds } from '@/domain/merge/usedCategoryIds';
@@ -19,9 +20,13 @@ const neverHad = ({ kind, id }: Row): Row => ({ kind, ...newRow(id), deleted: tr
 
 function isUnsent({ archive }: App, batches: Batches): boolean {
   const pending = new Set<unknown>(archive.pendingRows());
-  // Nearly all are still the very objects that were stored, which spares a slow look-up.
-  const isPending = ({ after }: Change): boolean =>
-    pending.has(after) || pending.has(archive.get(after));
+  function isPending({ after }: Change): boolean {
+    // Nearly all are still the very objects that were stored, which spares a slow look-up.
+    if (pending.has(after)) return true;
+    const stored = archive.get(after);
+    const cameFromServerToo = isImportedTwice(stored) && !isImportedTwice(after);
+    return pending.has(stored) && !cameFromServerToo;
+  }
   return batches.every((batch) => batch.every(isPending));
 }
 
