@@ -11,21 +11,42 @@ interface Chain {
   readonly actualMs: number;
 }
 
+/** In order of start. */
 type Records = readonly FinishedSession[];
+
+/** Two devices apart can each start one plan item, and the later timer then takes over. */
+const takesOver = (record: FinishedSession, before: FinishedSession): boolean =>
+  Boolean(record.sourcePlanItemId) &&
+  record.sourcePlanItemId === before.sourcePlanItemId &&
+  record.actualStart < before.plannedEnd &&
+  !record.unplanned;
+
+/** The id that each record continues, for those that do. */
+function linksAmong(records: Records): ReadonlyMap<FinishedSession, string> {
+  const links = new Map<FinishedSession, string>();
+  let before: FinishedSession | undefined;
+  records.forEach((record) => {
+    const id = record.continuesId ?? (before && takesOver(record, before) && before.id);
+    if (id) links.set(record, id);
+    before = record;
+  });
+  return links;
+}
 
 /** A link to a record that is not in the list, as once deleted, is none. */
 const chainsAmong = rememberingWeakly((records: Records): ReadonlyMap<string, Chain> => {
-  const continued = new Set(records.filter((one) => one.continuesId).map((one) => one.continuesId));
+  const links = linksAmong(records);
   const chains = new Map<string, { first: FinishedSession; actualMs: number }>();
-  if (continued.size === 0) return chains;
-  const linked = records.filter(({ id, continuesId }) => continuesId || continued.has(id));
+  if (links.size === 0) return chains;
+  const continued = new Set(links.values());
+  const linked = records.filter((record) => links.has(record) || continued.has(record.id));
   const byId = new Map(linked.map((record) => [record.id, record]));
 
   for (const record of linked) {
     // A set, so that rows from outside which name each other in a loop end the walk.
     const walked = new Set([record]);
     let first = record;
-    for (first of walked) walked.add(byId.get(first.continuesId ?? '') ?? first);
+    for (first of walked) walked.add(byId.get(links.get(first) ?? '') ?? first);
     const chain = chains.get(first.id) ?? { first, actualMs: 0 };
     chain.actualMs += actualMsOf(record);
     chains.set(first.id, chain).set(record.id, chain);
@@ -47,15 +68,16 @@ function isWithinADay(record: FinishedSession, next: FinishedSession): boolean {
 /** How much of its plan each record handed to the one that resumed it. */
 function handedOnAmong(records: Records): ReadonlyMap<FinishedSession, number> {
   const handedOn = new Map<FinishedSession, number>();
-  const resumers = records.filter(({ continuesId }) => continuesId);
-  if (resumers.length === 0) return handedOn;
-  const continued = new Set(resumers.map(({ continuesId }) => continuesId));
+  const links = linksAmong(records);
+  if (links.size === 0) return handedOn;
+  const continued = new Set(links.values());
   const resumed = records.filter(({ id }) => continued.has(id));
   const byId = new Map(resumed.map((record) => [record.id, record]));
+  const continuedBy = (record: FinishedSession): string => links.get(record) ?? '';
 
   // Two devices apart can each resume one record. The later then takes over from the earlier.
-  for (const takers of groupsOf(resumers, ({ continuesId }) => continuesId ?? '')) {
-    const line = [byId.get(takers[0].continuesId ?? '') ?? [], takers].flat();
+  for (const takers of groupsOf([...links.keys()], continuedBy)) {
+    const line = [byId.get(continuedBy(takers[0])) ?? [], takers].flat();
     line.forEach((record, index) => {
       const next = line.slice(index + 1).find((other) => isWithinADay(record, other));
       if (next) handedOn.set(record, (handedOn.get(record) ?? 0) + firstEstimateMs(next));

@@ -40,6 +40,23 @@ test.each([
   expect(minutesOn(0, ...rows)).toBe(reading);
 });
 
+describe('a plan item of 2 h', () => {
+  const sourcePlanItemId = nextId();
+  const begun = (start, end, plannedEnd) =>
+    aRecord(work, start, end, { plannedEnd: iso(plannedEnd), sourcePlanItemId });
+
+  test('that two devices started apart is one plan, and one session to the estimates', () => {
+    const records = [begun('09:00', '09:20', '11:00'), begun('09:20', '11:00', '11:20')];
+    expect(minutesOn(0, ...records)).toBe('120 of 120');
+    expect(records.map((record) => paceOf(record, records))).toEqual([1, null]);
+  });
+
+  test('that was done, moved on and done again is two plans', () => {
+    const records = [begun('09:00', '11:00', '11:00'), begun('14:00', '16:00', '16:00')];
+    expect(minutesOn(0, ...records)).toBe('240 of 240');
+  });
+});
+
 test('resumed after midnight, each day has the plan for the time spent on it', () => {
   const evening = aRecord(work, '23:00', '23:37', { plannedEnd: iso('2027-01-08T01:00Z') });
   const night = aRecord(work, '2027-01-08T00:10Z', '2027-01-08T01:33Z', {
