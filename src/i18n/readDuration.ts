@@ -1,51 +1,18 @@
 import { accepted, refused, type Outcome } from '@/core/outcome';
 import { canBePlanned } from '@/domain/limits';
-import { t } from './strings';
+import { inSigns } from './lengthSigns';
 
 export type DurationProblem = 'unreadable' | 'ambiguous' | 'outOfRange';
 
-/** The sign that stands for each kind of word in the patterns below. */
-const SIGNS = { hours: 'h', minutes: 'm', and: '&', half: '½' } as const;
-
 /** The unit can come before a half, as in "1 hour and a half", or after: "1 and a half hours". */
-const WITH_UNITS = /^(?:(\d*\.?\d+)(?:h[.&]*|&?(?=½)))?(?:(½)h?|(\d+)[m'’′]?)?\.?$/;
+const WITH_UNITS = /^(?:(\d*\.?\d+)(?:h[.&]*|&?(?=½)))?(?:(½)h?|(\d+)[m'′]?)?\.?$/;
 const ON_A_CLOCK = /^(\d*):(\d+)?(?::([0-5]\d))?[hm]?\.?$/;
 const DECIMAL = /^(\d*)\.(\d\d?)(?:h\.?)?$/;
 /** "1.30 h" is often 1:30, but "1.25" and "1.50 h" are plain fractions. */
 const MAY_END_IN_MINUTES = /\.(?!25|50h)[0-5]\d/;
 
-/**
- * Full-width digits become plain ones, "1/2" a half, and the sign in "1,5" or "1'5" a point. In
- * "5'00" that sign means minutes.
- */
-const inPlainNumbers = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .replace(/1⁄2|(?<!\d)1\/2/, '½')
-    .replace(/[,。、]|['’](?=[27]?5(?!\d))/g, '.');
-
-const tidied = (text: string): string => inPlainNumbers(text).toLowerCase().replace(/\s/g, '');
-
-/** "1 Stunde und 30 Min." becomes "1h&30m.". */
-function inSigns(typed: string): string {
-  const signs = new Map(
-    (['hours', 'minutes', 'and', 'half'] as const).flatMap((kind) =>
-      t(`duration.typed.${kind}`)
-        .split('|')
-        .map((word) => [tidied(word), SIGNS[kind]] as const),
-    ),
-  );
-  const longestFirst = [...signs.keys()].sort((a, b) => b.length - a.length);
-  return tidied(typed).replace(
-    new RegExp(longestFirst.join('|'), 'g'),
-    (word) => signs.get(word) ?? word,
-  );
-}
-
 /** The minutes that a typed length can mean: one for "90", "1:30" or "1.5 hours", two for "1.50". */
 export function readingsOf(typed: string): number[] {
-  // "1 30" must not be read as 130.
-  if (/\d\s+\d/.test(inPlainNumbers(typed))) return [];
   const text = inSigns(typed);
   if (!/[\d½]/.test(text)) return [];
 
@@ -74,7 +41,7 @@ export function readingsOf(typed: string): number[] {
 export function readHours(typed: string): number | undefined {
   const readings = readingsOf(typed);
   const reading = readings.find((minutes) => minutes % 15 === 0) ?? readings[0];
-  return reading !== undefined && /^\d+\.?$/.test(tidied(typed)) ? reading * 60 : reading;
+  return reading !== undefined && /^\d+\.?$/.test(inSigns(typed)) ? reading * 60 : reading;
 }
 
 export const checkDuration = (minutes: number): Outcome<number, DurationProblem> =>

@@ -42,7 +42,11 @@ export const common = {
   'duration.typed.hours': 'h|St|Std|Stdn|Stunde|Stunden',
   'duration.typed.minutes': 'm|Min|Minute|Minuten',
   'duration.typed.and': 'und',
-  'duration.typed.half': 'einhalb|halbe|eine halbe',
+  'duration.typed.half': 'halbe|eine halbe',
+  'duration.typed.numbers':
+    'eine=1|zwei=2|drei=3|vier=4|fünf=5|sechs=6|sieben=7|acht=8|neun=9|zehn=10|elf=11|zwölf=12|fünfzehn=15|zwanzig=20|dreißig=30|vierzig=40|fünfzig=50|sechzig=60|neunzig=90|dreissig=30|fünfundzwanzig=25|fünfundvierzig=45',
+  'duration.typed.phrases':
+    'anderthalb=1½|eineinhalb=1½|einhalb=&½|undeinhalb=&½|Viertelstunde=15m|eine Viertelstunde=15m|Dreiviertelstunde=45m|eine Dreiviertelstunde=45m',
   'countdown.left.one': 'noch {duration, length}',
   'countdown.left.other': 'noch {duration, length}',
   'countdown.over': '{duration, length} drüber',

@@ -47,6 +47,12 @@ export const common = {
   'duration.typed.minutes': 'm|min|mins|minute|minutes',
   'duration.typed.and': 'and',
   'duration.typed.half': 'half|a half|half an',
+  // A ten and a unit add up, so "forty-five" needs no entry.
+  'duration.typed.numbers':
+    'one=1|two=2|three=3|four=4|five=5|six=6|seven=7|eight=8|nine=9|ten=10|eleven=11|twelve=12|fifteen=15|twenty=20|thirty=30|forty=40|fifty=50|sixty=60|ninety=90',
+  // Each is read as the signs after it: h for hours, m for minutes, & for "and", and ½.
+  'duration.typed.phrases':
+    'an hour=1h|a quarter=15m|quarter of an hour=15m|a quarter of an hour=15m|three quarters of an hour=45m',
   // Counted by the length's first number, as in Spanish "falta 1 h 5 min" and "faltan 5 min".
   'countdown.left.one': '{duration, length} left',
   'countdown.left.other': '{duration, length} left',

@@ -42,7 +42,11 @@ export const common = {
   'duration.typed.hours': 'h|hr|hrs|hs|hora|horas',
   'duration.typed.minutes': 'm|min|mins|minuto|minutos',
   'duration.typed.and': 'y|con',
-  'duration.typed.half': 'media',
+  'duration.typed.half': 'media|una media',
+  'duration.typed.numbers':
+    'una=1|dos=2|tres=3|cuatro=4|cinco=5|seis=6|siete=7|ocho=8|nueve=9|diez=10|once=11|doce=12|quince=15|veinte=20|treinta=30|cuarenta=40|cincuenta=50|sesenta=60|noventa=90|veinticinco=25',
+  'duration.typed.phrases':
+    'cuarto=15m|cuarto de hora=15m|un cuarto de hora=15m|tres cuartos=45m|tres cuartos de hora=45m',
   'countdown.left.one': 'falta {duration, length}',
   'countdown.left.other': 'faltan {duration, length}',
   'countdown.over': '+{duration, length} extra',

@@ -43,6 +43,10 @@ export const common = {
   'duration.typed.minutes': 'm|mn|min|mins|minute|minutes',
   'duration.typed.and': 'et',
   'duration.typed.half': 'demie|demi|demi-|une demi-|une demi',
+  'duration.typed.numbers':
+    'une=1|deux=2|trois=3|quatre=4|cinq=5|six=6|sept=7|huit=8|neuf=9|dix=10|onze=11|douze=12|quinze=15|vingt=20|trente=30|quarante=40|cinquante=50|soixante=60|quatre-vingt-dix=90',
+  'duration.typed.phrases':
+    'quart=15m|quart d’heure=15m|un quart d’heure=15m|trois quarts=45m|trois quarts d’heure=45m',
   'countdown.left.one': 'encore {duration, length}',
   'countdown.left.other': 'encore {duration, length}',
   'countdown.over': '{duration, length} en plus',

@@ -40,6 +40,9 @@ export const common = {
   'duration.typed.minutes': '分|分間|ふん|ぷん|m|min',
   'duration.typed.and': 'と',
   'duration.typed.half': '半|はん',
+  'duration.typed.numbers':
+    '一=1|二=2|三=3|四=4|五=5|六=6|七=7|八=8|九=9|十=10|十一=11|十二=12|十三=13|十四=14|十五=15|十六=16|十七=17|十八=18|十九=19|二十=20|三十=30|四十=40|五十=50|六十=60|七十=70|八十=80|九十=90',
+  'duration.typed.phrases': '百二十分=120m',
   'countdown.left.other': '残り{duration, length}',
   'countdown.over': '{duration, length}超過',
   'countdown.due': '時間です',

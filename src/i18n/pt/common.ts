@@ -42,7 +42,10 @@ export const common = {
   'duration.typed.hours': 'h|hr|hrs|hs|hora|horas',
   'duration.typed.minutes': 'm|min|mins|minuto|minutos',
   'duration.typed.and': 'e',
-  'duration.typed.half': 'meia',
+  'duration.typed.half': 'meia|uma meia',
+  'duration.typed.numbers':
+    'uma=1|duas=2|três=3|quatro=4|cinco=5|seis=6|sete=7|oito=8|nove=9|dez=10|onze=11|doze=12|quinze=15|vinte=20|trinta=30|quarenta=40|cinquenta=50|sessenta=60|noventa=90|dois=2|tres=3',
+  'duration.typed.phrases': 'um quarto de hora=15m',
   'countdown.left.one': 'falta {duration, length}',
   'countdown.left.other': 'faltam {duration, length}',
   'countdown.over': '+{duration, length} extra',
