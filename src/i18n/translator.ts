@@ -3,6 +3,7 @@ import { remembering } from '@/core/remembering';
 import { MINUTE } from '@/core/time';
 import { shown, spoken, type Phrase, type Words } from './phrase';
 import type { StringKey, Table, ValuesFor, WordsFor } from './table';
+import { articleMover } from './timeArticles';
 
 /** The compiler checks the key, and that each of its blanks gets the right kind of value. */
 export type Translate = <Key extends StringKey>(
@@ -28,14 +29,17 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function createTranslator(language: string, locale: string, table: Table): Translator {
   const entries: Readonly<Record<string, string | undefined>> = table;
+  const moveArticles = articleMover(language);
   let library: i18n | undefined;
 
   function fill(key: string, values: Values, form = shown): string {
     library ??= startLibrary(translator, table);
     const text = entries[key];
     // Only a counted key needs looking up, which takes longer than filling its blanks.
-    if (text)
-      return library.services.interpolator.interpolate(text, { ...values, form }, language, {});
+    if (text) {
+      const [rest, fillings] = moveArticles(text, values);
+      return library.services.interpolator.interpolate(rest, { ...fillings, form }, language, {});
+    }
     // Spanish has a form for exact millions, which no table needs to spell out.
     const defaultValue = entries[`${key}.other`] ?? key;
     // As `replace`, no value is taken for an option. Without `nest`, a name "$t(x)" stays a name.

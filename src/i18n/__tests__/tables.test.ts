@@ -4,8 +4,9 @@ import { expo } from '../../../app.json';
 import { lengthPhrase } from '../durations';
 import { en } from '../en';
 import { LANGUAGES } from '../languages';
+import { shown } from '../phrase';
 import { readDuration } from '../readDuration';
-import { setLanguage } from '../strings';
+import { setLanguage, t } from '../strings';
 
 const CODES = LANGUAGES.map(({ code }) => code);
 const COUNTS = Array.from({ length: 721 }, (_, count) => count);
@@ -47,6 +48,19 @@ describe.each([...LANGUAGES, MADE_UP])('$name', ({ code, table: load }) => {
       );
       expect({ key, blanks: own }).toEqual({ key, blanks: english });
     }
+  });
+
+  test('shows none of the brackets that hold a time’s article', () => {
+    setLanguage(code, []);
+    const fill = (key) => {
+      const blanks = [...table[key].matchAll(/\{(\w+)(,)?/g)];
+      const values = blanks.map(([, name, hasFormat]) => [name, hasFormat ? 5 : '09:15']);
+      return shown(t(stemOf(key) ?? key, Object.fromEntries(values)));
+    };
+    const texts = Object.keys(table)
+      .filter((key) => /[[\]]/.test(table[key]))
+      .map(fill);
+    expect(texts.filter((text) => /[[\]|]/.test(text))).toEqual([]);
   });
 
   test('writes every count as the region does', () =>

@@ -6,7 +6,7 @@ export const timer = {
   'timer.secondsLeft.other': 'noch {count, number} s',
   'timer.secondsLeftSpoken.one': 'noch 1 Sekunde',
   'timer.secondsLeftSpoken.other': 'noch {count, number} Sekunden',
-  'timer.started': 'Gestartet {time}',
+  'timer.started': 'Beginn: {time}',
   'timer.plannedStart': 'Geplant ab',
   'timer.plannedEnd': 'Geplant bis',
   'timer.stop': 'Stopp',
@@ -39,7 +39,7 @@ export const timer = {
 
   'resume.action': 'Fortsetzen',
   'resume.named': '{name} fortsetzen',
-  'resume.stopped': 'Stopp {time}',
+  'resume.stopped': 'Stopp um {time}',
 
   'then.label': 'Danach',
   'then.choose': 'Danach\u00a0…',

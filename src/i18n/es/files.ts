@@ -34,7 +34,7 @@ export const files = {
   'backup.tooLarge':
     'Es demasiado para una sola copia. Usa la sincronización o exporta año por año.',
   'backup.never': 'Aún no se ha creado ninguna en este dispositivo',
-  'backup.last.today': 'Última copia: hoy, {time}',
+  'backup.last.today': 'Última copia: hoy [a la|a las] {time}',
   'backup.last': 'Última copia: {date}',
 
   'import.group': 'Importar',
@@ -69,7 +69,7 @@ export const files = {
     'El archivo no es texto UTF-8. Ábrelo en una hoja de cálculo, guárdalo como «CSV UTF-8» y elige ese.',
 
   'restore.title': 'Restaurar una copia',
-  'restore.made': 'Creada el {date}, {time}',
+  'restore.made': 'Creada el {date} [a la|a las] {time}',
   'restore.empty': 'Está vacía',
   'restore.updated': 'Se actualizará',
   'restore.alreadyHere': 'Ya está aquí',

@@ -17,8 +17,8 @@ export const history = {
   'history.plannedAndFirst': 'previsto: {duration, length} (antes {first, length})',
   'history.notPlanned': 'sin planificar',
   'history.onThisDay': '{duration, length} este día',
-  'history.carriedUntil': '{name}, desde ayer hasta {time}',
-  'history.carriedFromUntil': '{name}, desde el {weekday} hasta {time}',
+  'history.carriedUntil': '{name}, desde ayer hasta [la|las] {time}',
+  'history.carriedFromUntil': '{name}, desde el {weekday} hasta [la|las] {time}',
   'history.carriedAllDay': '{name}, todo el día',
   'history.gap': '{duration, length} sin registrar',
   'history.gapHint': 'Añade una sesión en este hueco',
@@ -61,8 +61,8 @@ export const history = {
   'record.problem.overlap': 'Se solapa con {name}, {times}',
   'record.problem.tooLong': 'La nota admite hasta 200 caracteres.',
 
-  'wayOut.moveStart': 'Mover el inicio a {time}',
-  'wayOut.moveFinish': 'Mover el fin a {time}',
+  'wayOut.moveStart': 'Empezar [a la|a las] {time}',
+  'wayOut.moveFinish': 'Terminar [a la|a las] {time}',
   'wayOut.moveBoth': 'Mover a {times}',
   'wayOut.shorten': 'Acortar {name} a {times}',
   'wayOut.shortenAround': 'Acortar {name} a {times} y {laterTimes}',
@@ -75,9 +75,9 @@ export const history = {
   'split.at': 'Punto de corte',
   'split.secondCategory': 'Segunda parte',
   'split.confirm': 'Dividir en dos',
-  'split.done': 'Sesión dividida ({time})',
+  'split.done': 'Sesión dividida [a la|a las] {time}',
   'split.outOfRange':
-    'Elige una hora entre {first} y {last} para que cada parte dure al menos 3 minutos.',
+    'Elige una hora entre [la|las] {first} y [la|las] {last} para que cada parte dure al menos 3 minutos.',
 
   'correction.open': '{name}, cambiar categoría o inicio',
   'correction.title': 'Corregir esta sesión',

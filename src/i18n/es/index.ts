@@ -19,7 +19,7 @@ import { widgets } from './widgets';
 
 /**
  * Spanish for any region, with "tú". Dial: esfera. Record: registro. Plan item: actividad.
- * Planned: previsto. Key: clave. Only in a counted key may a word agree with a length or a time.
+ * Planned: previsto. Key: clave. Only in a counted key may a word agree with a length.
  */
 export const es: Table = {
   ...common,

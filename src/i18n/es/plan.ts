@@ -15,7 +15,7 @@ export const plan = {
   'plan.lived.kept': 'Cumplida',
   'plan.lived.late': 'Con retraso',
   'plan.lived.skipped': 'Omitida',
-  'plan.lived.since': 'desde {time}',
+  'plan.lived.since': 'desde [la|las] {time}',
   'plan.lived.instead': '{name} {times}',
 
   'plan.newTitle': 'Nueva actividad',
@@ -42,7 +42,7 @@ export const plan = {
   'series.followingGo': 'Se eliminarán las siguientes',
   'series.started': 'Se repite cada semana hasta el {date}',
   'series.scope.change': 'Cambiar actividad periódica',
-  'series.scope.move': 'Mover al {start}',
+  'series.scope.move': 'Mover al [a la|a las] {start}',
   'series.scope.delete': 'Eliminar actividad periódica',
   'series.scope.text': '{name} se repite hasta el {date}. Las anteriores y las pasadas no cambian.',
   'series.scope.single': 'Solo esta',
@@ -62,7 +62,7 @@ export const plan = {
   'series.several.ending': 'Acaban a más tardar el {date}',
   'series.several.letEnd': 'Dejar que acaben',
   'series.several.hint': 'Elige cuáles repetir 12 semanas más.',
-  'series.kept': 'Últimamente su hora de inicio es {time} y dura {duration, length}.',
+  'series.kept': 'Últimamente empieza [a la|a las] {time} y dura {duration, length}.',
   'series.kept.accept': 'Planificar así',
 
   'travel.title': 'Otra zona horaria',
@@ -85,7 +85,8 @@ export const plan = {
   'target.planned': '{duration, length} aún en el plan',
 
   'plan.changed': 'Actividad modificada',
-  'plan.moved': 'Movida al {start}',
+  // {start} brings its weekday, which goes first: "Movida al viernes a las 09:15".
+  'plan.moved': 'Movida al [a la|a las] {start}',
   'plan.deleted': 'Se eliminó {name} del plan',
   'plan.repeated.one': 'Repetida 1 día más',
   'plan.repeated.other': 'Repetida {count, number} días más',

@@ -137,7 +137,8 @@ export const sync = {
   'sync.copy.absent': 'No había ninguna copia en {host}',
   'sync.copy.inUse': 'No se borró nada: ambas direcciones llevan al mismo servidor',
 
-  'sync.lostTimer': 'Otro dispositivo inició un temporizador, así que se detuvo {name} ({time}).',
+  'sync.lostTimer':
+    'Otro dispositivo inició un temporizador, así que {name} se detuvo [a la|a las] {time}.',
   'sync.lostTimer.tooShort':
     'Otro dispositivo inició un temporizador, así que se detuvo {name}. Menos de 3 minutos: no se registró.',
   'sync.lostTimer.view': 'Ver el registro',

@@ -38,7 +38,7 @@ export const timer = {
 
   'resume.action': 'Reanudar',
   'resume.named': 'Reanudar {name}',
-  'resume.stopped': 'pausa: {time}',
+  'resume.stopped': 'pausa [a la|a las] {time}',
 
   'then.label': 'Después',
   'then.choose': 'Después…',
@@ -53,7 +53,7 @@ export const timer = {
   'start.from': 'Desde',
   'start.now': 'Ahora',
   'start.earlier': 'Inicios anteriores',
-  'start.since': 'Desde {time}',
+  'start.since': 'Desde [la|las] {time}',
   'start.back': '−{duration, length}',
   'start.backSpoken': '{duration, length} antes',
   'start.onlyRecord': 'Solo registrar {duration, length}',

@@ -41,8 +41,9 @@ export const charts = {
 
   'when.title': 'Quando',
   'when.list': 'Listar dias da semana',
-  'when.peak': 'Pico entre {start} e {end}',
-  'when.summary': 'Quando acontece na semana. Dia principal: {weekday}, entre {start} e {end}.',
+  'when.peak': 'Pico [da|das] {start} [à|às] {end}',
+  'when.summary':
+    'Quando acontece na semana. Dia principal: {weekday}, [da|das] {start} [à|às] {end}.',
 
   'leftOut.open': 'Ocultar…',
   'leftOut.title': 'Mostrar em Estatísticas',

@@ -1,6 +1,6 @@
 export const dial = {
   'dial.face': 'Mostrador de relógio. Os botões abaixo iniciam um timer sem arrastar.',
-  'dial.arcSpoken': '{name} entre {start} e {end}',
+  'dial.arcSpoken': '{name} [da|das] {start} [à|às] {end}',
   'dial.recordsSpoken': 'Últimos registros: {list}.',
   'dial.planSpoken': 'A seguir no plano: {list}.',
   'dial.hint': 'Arraste por um anel no sentido horário',
@@ -20,8 +20,8 @@ export const dial = {
   'dial.startAny': 'Iniciar…',
   'dial.startTitle': 'Iniciar timer',
   'dial.start': 'Iniciar',
-  'dial.startEnds': 'Fim: {time}',
-  'dial.next': 'A seguir: {name}, {time}',
+  'dial.startEnds': 'Termina [à|às] {time}',
+  'dial.next': '[À|Às] {time}: {name}',
   'dial.startsIn': 'em {duration, length}',
   'dial.recordedToday': 'Registrado hoje: {duration, length}',
   'dial.recordedBriefly': '{duration, length} hoje',

@@ -34,7 +34,7 @@ export const files = {
   'backup.tooLarge':
     'É demais para um só backup. Use a sincronização ou exporte um ano de cada vez.',
   'backup.never': 'Nenhum backup feito neste aparelho',
-  'backup.last.today': 'Último: hoje, {time}',
+  'backup.last.today': 'Último: hoje [à|às] {time}',
   'backup.last': 'Último: {date}',
 
   'import.group': 'Importar',
@@ -70,7 +70,7 @@ export const files = {
     'O arquivo não é texto UTF-8. Abra em um app de planilhas, salve como “CSV UTF-8” e escolha o novo arquivo.',
 
   'restore.title': 'Restaurar backup',
-  'restore.made': 'Feito em {date}, {time}',
+  'restore.made': 'Feito em {date} [à|às] {time}',
   'restore.empty': 'Está vazio',
   'restore.updated': 'Será atualizado',
   'restore.alreadyHere': 'Já está aqui',

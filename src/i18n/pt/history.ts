@@ -17,8 +17,8 @@ export const history = {
   'history.plannedAndFirst': 'previsto: {duration, length} (antes {first, length})',
   'history.notPlanned': 'não previsto',
   'history.onThisDay': '{duration, length} neste dia',
-  'history.carriedUntil': '{name}, de ontem até {time}',
-  'history.carriedFromUntil': '{name}, de {weekday} até {time}',
+  'history.carriedUntil': '{name}, de ontem até [a|as] {time}',
+  'history.carriedFromUntil': '{name}, de {weekday} até [a|as] {time}',
   'history.carriedAllDay': '{name}, o dia todo',
   'history.gap': '{duration, length} sem registro',
   'history.gapHint': 'Adiciona uma sessão neste intervalo',
@@ -61,8 +61,8 @@ export const history = {
   'record.problem.overlap': 'Conflita com {name}, {times}',
   'record.problem.tooLong': 'A nota pode ter até 200 caracteres.',
 
-  'wayOut.moveStart': 'Mover o início para {time}',
-  'wayOut.moveFinish': 'Mover o fim para {time}',
+  'wayOut.moveStart': 'Começar [à|às] {time}',
+  'wayOut.moveFinish': 'Terminar [à|às] {time}',
   'wayOut.moveBoth': 'Mover para {times}',
   'wayOut.shorten': 'Encurtar {name} para {times}',
   'wayOut.shortenAround': 'Encurtar {name} para {times} e {laterTimes}',
@@ -75,7 +75,7 @@ export const history = {
   'split.at': 'Ponto de corte',
   'split.secondCategory': 'Segunda parte',
   'split.confirm': 'Dividir em duas',
-  'split.done': 'Sessão dividida ({time})',
+  'split.done': 'Sessão dividida [à|às] {time}',
   'split.outOfRange':
     'Escolha um horário entre {first} e {last} para que cada parte tenha ao menos 3 minutos.',
 

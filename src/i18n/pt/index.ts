@@ -19,7 +19,7 @@ import { widgets } from './widgets';
 
 /**
  * Brazilian Portuguese, with "você". Dial: mostrador. Record: registro. Plan item: atividade.
- * Planned: previsto. Device: aparelho. Only in a counted key may a word agree with a length or a time.
+ * Planned: previsto. Device: aparelho. Only in a counted key may a word agree with a length.
  */
 export const pt: Table = {
   ...common,

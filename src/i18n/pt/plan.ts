@@ -15,7 +15,7 @@ export const plan = {
   'plan.lived.kept': 'Cumprida',
   'plan.lived.late': 'Com atraso',
   'plan.lived.skipped': 'Não feita',
-  'plan.lived.since': 'desde {time}',
+  'plan.lived.since': 'desde [a|as] {time}',
   'plan.lived.instead': '{name} {times}',
 
   'plan.newTitle': 'Nova atividade',
@@ -42,7 +42,7 @@ export const plan = {
   'series.followingGo': 'As seguintes serão excluídas',
   'series.started': 'Repete toda semana até {date}',
   'series.scope.change': 'Alterar atividade recorrente',
-  'series.scope.move': 'Mover para {start}',
+  'series.scope.move': 'Mover para [à|às] {start}',
   'series.scope.delete': 'Excluir atividade recorrente',
   'series.scope.text': '{name} se repete até {date}. As anteriores e as passadas não mudam.',
   'series.scope.single': 'Só esta',
@@ -62,7 +62,7 @@ export const plan = {
   'series.several.ending': 'Terminam até {date}',
   'series.several.letEnd': 'Deixar acabar',
   'series.several.hint': 'Escolha quais repetir por mais 12 semanas.',
-  'series.kept': 'Ultimamente, começa por volta de {time} e leva {duration, length}.',
+  'series.kept': 'Ultimamente, começa [à|às] {time} e leva {duration, length}.',
   'series.kept.accept': 'Planejar assim',
 
   'travel.title': 'Novo fuso horário',
@@ -85,7 +85,8 @@ export const plan = {
   'target.planned': '{duration, length} ainda no plano',
 
   'plan.changed': 'Atividade alterada',
-  'plan.moved': 'Movida para {start}',
+  // {start} brings its weekday, which goes first: "Movida para sexta-feira às 09:15".
+  'plan.moved': 'Movida para [à|às] {start}',
   'plan.deleted': 'Atividade {name} excluída do plano',
   'plan.repeated.one': 'Repetida em mais {count, number} dia',
   'plan.repeated.other': 'Repetida em mais {count, number} dias',

@@ -138,7 +138,7 @@ export const sync = {
   'sync.copy.inUse': 'Nada foi apagado: os dois endereços levam ao mesmo servidor',
 
   'sync.lostTimer':
-    'Outro aparelho iniciou um timer, então a sessão de {name} foi encerrada ({time}).',
+    'Outro aparelho iniciou um timer, então a sessão de {name} foi encerrada [à|às] {time}.',
   'sync.lostTimer.tooShort':
     'Outro aparelho iniciou um timer, então a sessão de {name} foi encerrada. Menos de 3 minutos: não registrado.',
   'sync.lostTimer.view': 'Ver o registro',

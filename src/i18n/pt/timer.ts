@@ -38,7 +38,7 @@ export const timer = {
 
   'resume.action': 'Retomar',
   'resume.named': 'Retomar {name}',
-  'resume.stopped': 'parou: {time}',
+  'resume.stopped': 'parou [à|às] {time}',
 
   'then.label': 'Depois',
   'then.choose': 'Depois…',
@@ -53,7 +53,7 @@ export const timer = {
   'start.from': 'A partir de',
   'start.now': 'Agora',
   'start.earlier': 'Inícios anteriores',
-  'start.since': 'Desde {time}',
+  'start.since': 'Desde [a|as] {time}',
   'start.back': '−{duration, length}',
   'start.backSpoken': '{duration, length} antes',
   'start.onlyRecord': 'Só registrar {duration, length}',

@@ -3,6 +3,7 @@ import * as dates from '@/i18n/dates';
 import { en } from '@/i18n/en';
 import { ENGLISH, type Language } from '@/i18n/languages';
 import { setLanguage } from '@/i18n/strings';
+import { TIME_ARTICLE } from '@/i18n/timeArticles';
 
 type Pairs = [own: string, english: string][];
 
@@ -32,11 +33,18 @@ function datesIn({ code }: Language) {
   ];
 }
 
+/** A string with each form of its article before a time, and with none, as when a day comes first. */
+const wordingsOf = (text: string) => [
+  ...new Set(['$1 ', '$2 ', ''].map((form) => text.replace(TIME_ARTICLE, form))),
+];
+
 /** All that the app can say in a language, each beside its English. */
 export function dictionaryOf(language: Language): Dictionary {
   const [own, english] = [language, ENGLISH].map(datesIn);
   return {
-    strings: Object.entries(language.table()).map(([key, text]) => [text, en[key]]),
+    strings: Object.entries(language.table()).flatMap(([key, text]) =>
+      wordingsOf(text).map((own): Pairs[number] => [own, en[key]]),
+    ),
     dates: [...new Map(own.map((text, index) => [text, english[index]]))],
   };
 }
