@@ -38,7 +38,7 @@ export const timer = {
 
   'resume.action': 'Reanudar',
   'resume.named': 'Reanudar {name}',
-  'resume.stopped': 'pausa [a la|a las] {time}',
+  'resume.stopped': 'pausa: {time}',
 
   'then.label': 'Después',
   'then.choose': 'Después…',

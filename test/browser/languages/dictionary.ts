@@ -33,9 +33,12 @@ function datesIn({ code }: Language) {
   ];
 }
 
-/** A string with each form of its article before a time, and with none, as when a day comes first. */
+/** A string with each form of its article before a time. */
 const wordingsOf = (text: string) => [
-  ...new Set(['$1 ', '$2 ', ''].map((form) => text.replace(TIME_ARTICLE, form))),
+  ...new Set([
+    text.replace(TIME_ARTICLE, '$1 '),
+    text.replace(TIME_ARTICLE, (_, one, other = one) => `${other} `),
+  ]),
 ];
 
 /** All that the app can say in a language, each beside its English. */
