@@ -28,7 +28,7 @@ export const settings = {
   'settings.sound.hint':
     'Toca un sonido para oírlo. Los recordatorios usan el volumen de las notificaciones y no suenan en modo silencio.',
 
-  'settings.remindAtEnd': 'Al final previsto',
+  'settings.remindAtEnd': 'Al llegar al fin previsto',
   'settings.remindAtEnd.detail': 'Cuando se acaba el tiempo',
   'settings.remindBefore5': '5 minutos antes',
   'settings.remindBefore5.detail': 'Para ir terminando',

@@ -43,7 +43,7 @@ export const tables = {
 
   'table.dateOrder.question': 'Comment lire {text}\u00a0?',
   'table.dateOrder.hint':
-    'Elle figure à la ligne {line}. Votre réponse vaut pour toutes les dates du fichier.',
+    'Cette date figure à la ligne {line}. Votre réponse vaut pour toutes les dates du fichier.',
   'table.dateOrder.chosen': 'Dates',
   'table.dateOrder.yearFirst': 'L’année en premier',
   'table.dateOrder.dayFirst': 'Le jour en premier',

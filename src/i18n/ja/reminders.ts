@@ -10,7 +10,7 @@ export const reminders = {
 
   'sound.chime': 'チャイム',
   'sound.marimba': 'マリンバ',
-  'sound.bowl': 'ボウル',
+  'sound.bowl': 'シンギングボウル',
   'sound.harp': 'ハープ',
   'sound.pulse': 'パルス',
   'sound.silent': '無音',
