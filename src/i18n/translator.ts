@@ -3,7 +3,7 @@ import { remembering } from '@/core/remembering';
 import { MINUTE } from '@/core/time';
 import { shown, spoken, type Phrase, type Words } from './phrase';
 import type { StringKey, Table, ValuesFor, WordsFor } from './table';
-import { articleMover } from './timeArticles';
+import { moveArticles } from './timeArticles';
 
 /** The compiler checks the key, and that each of its blanks gets the right kind of value. */
 export type Translate = <Key extends StringKey>(
@@ -29,7 +29,6 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function createTranslator(language: string, locale: string, table: Table): Translator {
   const entries: Readonly<Record<string, string | undefined>> = table;
-  const moveArticles = articleMover(language);
   let library: i18n | undefined;
 
   function fill(key: string, values: Values, form = shown): string {

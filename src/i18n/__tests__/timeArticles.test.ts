@@ -21,7 +21,7 @@ test.each([
   ['es', 12, TOMORROW, 'Termina mañana a la 1:05\u00a0a.m.'],
   ['es', 24, '2027-01-06T23:50Z', 'Termina ayer a las 23:50'],
   ['pt', 24, '15:40', 'Termina às 15:40'],
-  ['pt', 24, '00:05', 'Termina à 00:05'],
+  ['pt', 24, '00:05', 'Termina às 00:05'],
   ['pt', 12, '13:05', 'Termina à 1:05 PM'],
   ['pt', 24, TOMORROW, 'Termina amanhã à 01:05'],
   ['fr', 24, '15:40', 'Fin à 15:40'],
