@@ -9,6 +9,13 @@ export const breaksAnywhere = (text: string): boolean => text.search(CJK) >= 0;
 /** Chinese and Japanese characters are twice as wide as a digit. */
 export const widthInDigits = (text: string): number => text.length + (text.match(CJK)?.length ?? 0);
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+const [ISOLATE, END_ISOLATE] = ['\u2068', '\u2069'];
+
+/** Within a line, Arabic or Hebrew would turn the times and lengths that follow it around. */
+export const isolated = (text: string): string =>
+  RIGHT_TO_LEFT.test(text) && !text.includes(ISOLATE) ? ISOLATE + text + END_ISOLATE : text;
+
 /** The same order on every device, whatever its language. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 

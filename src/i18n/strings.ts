@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { isolated } from '@/core/text';
 import type { Unsubscribe } from '@/core/together';
 import { languageFor, regionalTag, type DeviceLocale } from './languages';
 import { isPhrase, shown, spoken, type Words } from './phrase';
@@ -42,7 +43,7 @@ export function dotted(...facts: (string | Absent)[]): string;
 export function dotted(...facts: (Words | Absent)[]): Words;
 export function dotted(...facts: (Words | Absent)[]): Words {
   const present = facts.filter((fact): fact is Words => Boolean(fact));
-  const text = present.map(shown).join(' · ');
+  const text = present.map(shown).map(isolated).join(' · ');
   return present.some(isPhrase) ? { shown: text, spoken: present.map(spoken).join(' · ') } : text;
 }
 

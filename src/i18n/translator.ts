@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 import { remembering } from '@/core/remembering';
+import { isolated } from '@/core/text';
 import { MINUTE } from '@/core/time';
 import { shown, spoken, type Phrase, type Words } from './phrase';
 import type { StringKey, Table, ValuesFor, WordsFor } from './table';
@@ -26,6 +27,13 @@ type Values = Readonly<Record<string, unknown>> & { readonly count?: number };
 const HAS_TWO_FORMS = /, (?:length|phrase)\}/;
 /** Inside a length, so that no line ends on the "10" of "10 m". */
 const NO_BREAK_SPACE = '\u00a0';
+
+function withTextsIsolated(values: Values): Values {
+  const copy = { ...values };
+  for (const [blank, value] of Object.entries(values))
+    if (typeof value === 'string') copy[blank] = isolated(value);
+  return copy;
+}
 
 export function createTranslator(language: string, locale: string, table: Table): Translator {
   const entries: Readonly<Record<string, string | undefined>> = table;
@@ -54,8 +62,9 @@ export function createTranslator(language: string, locale: string, table: Table)
   function translate(key: string, values?: Values): Words {
     const text = entries[key] ?? entries[`${key}.other`] ?? key;
     if (!values) return text;
-    if (!HAS_TWO_FORMS.test(text)) return fill(key, values);
-    return { shown: fill(key, values), spoken: fill(key, values, spoken) };
+    const words = fill(key, withTextsIsolated(values));
+    if (!HAS_TWO_FORMS.test(text)) return words;
+    return { shown: words, spoken: fill(key, values, spoken) };
   }
 
   const sayHours = remembering((count: number) => fill('duration.spokenHours', { count }));

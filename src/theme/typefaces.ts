@@ -1,8 +1,3 @@
-import { Assistant_400Regular } from '@expo-google-fonts/assistant/400Regular';
-import { Assistant_600SemiBold } from '@expo-google-fonts/assistant/600SemiBold';
-import { Assistant_700Bold } from '@expo-google-fonts/assistant/700Bold';
-import { Assistant_800ExtraBold } from '@expo-google-fonts/assistant/800ExtraBold';
-
 /** Each weight is a family of its own, since Android picks no file by `fontWeight`. */
 export const TYPEFACES = {
   regular: 'Assistant-Regular',
@@ -13,9 +8,9 @@ export const TYPEFACES = {
 
 export type Weight = keyof typeof TYPEFACES;
 
-export const TYPEFACE_ASSETS = {
-  [TYPEFACES.regular]: Assistant_400Regular,
-  [TYPEFACES.semibold]: Assistant_600SemiBold,
-  [TYPEFACES.bold]: Assistant_700Bold,
-  [TYPEFACES.heavy]: Assistant_800ExtraBold,
+export const TYPEFACE_ASSETS: Readonly<Record<string, number>> = {
+  [TYPEFACES.regular]: require('../../assets/fonts/Assistant_400Regular.ttf'),
+  [TYPEFACES.semibold]: require('../../assets/fonts/Assistant_600SemiBold.ttf'),
+  [TYPEFACES.bold]: require('../../assets/fonts/Assistant_700Bold.ttf'),
+  [TYPEFACES.heavy]: require('../../assets/fonts/Assistant_800ExtraBold.ttf'),
 };

@@ -13,6 +13,52 @@ test('a name that holds a length is spoken as typed', async ({ app, page }) => {
   );
 });
 
+test('each weight of the font draws every accent', async ({ app, page }) => {
+  await app.open();
+  const families = await page.evaluate(() => [...document.fonts].map(({ family }) => family));
+  const weights = families.filter((family) => family.startsWith('Assistant'));
+  expect(weights).toHaveLength(4);
+  const drawnBare = await page.evaluate((fonts) => {
+    function drawn(letter, font) {
+      const context = new OffscreenCanvas(60, 60).getContext('2d');
+      context.font = `40px "${font}"`;
+      context.fillText(letter, 10, 45);
+      return context.getImageData(0, 0, 60, 60).data.join();
+    }
+    const accented = 'àáâãäçèéêëíîïñóôõöùúûüÿ';
+    return [...accented, ...accented.toUpperCase()].filter((letter) =>
+      fonts.some((font) => drawn(letter, font) === drawn(letter.normalize('NFD')[0], font)),
+    );
+  }, weights);
+  expect(drawnBare).toEqual([]);
+});
+
+test.describe('beside a right-to-left name', () => {
+  const hebrew = aCategory('עבודה', 1);
+
+  /** The digits of an element's text, in the order in which they are seen from the left. */
+  function digitsAsSeen({ firstChild: text }) {
+    const places = [...text.data.matchAll(/\d/g)].map(({ 0: digit, index }) => {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + 1);
+      const { top, left } = range.getBoundingClientRect();
+      return { digit, top, left };
+    });
+    const inOrder = places.sort((a, b) => a.top - b.top || a.left - b.left);
+    return inOrder.map(({ digit }) => digit).join('');
+  }
+
+  test.use({ locale: 'es-ES', viewport: { width: 700, height: 844 } });
+
+  test('a span of time reads from its start', async ({ app }) => {
+    const overlapping = aRecord(study, '08:30', '09:30');
+    const rows = [hebrew, study, aRecord(hebrew, '08:00', '08:40'), overlapping];
+    await app.open(`/session/${overlapping.id}`, { rows });
+    expect(await app.text(/^Se solapa con/).evaluate(digitsAsSeen)).toBe('08000840');
+  });
+});
+
 test('a length typed as 1.50 asks which is meant, and saves only then', async ({ app, page }) => {
   await app.open('/plan', { rows: [study] });
   await app.button('Add to plan').click();
