@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { actualSpan, type EndedSession } from '@/domain/sessions/session';
 import { openRecord } from '@/flows/navigation';
 import { useApp } from '@/hooks/useApp';
-import { useLocalClock } from '@/hooks/useClock';
+import { useLocalClock, useThisMinute } from '@/hooks/useClock';
 import { useCategoryLook } from '@/hooks/useData';
 import { t } from '@/i18n/strings';
-import { timeText } from '@/i18n/times';
+import { timeAndDayText } from '@/i18n/times';
 import { dismissLostTimer } from '@/state/lostTimer';
 import { Notice } from '../Notice';
 import { NoticeArea } from './NoticeArea';
@@ -14,6 +14,7 @@ import { NoticeArea } from './NoticeArea';
 export function LostTimerNotice({ session }: { readonly session: EndedSession }): ReactNode {
   const app = useApp();
   const local = useLocalClock();
+  const now = useThisMinute();
   const { name } = useCategoryLook(session.categoryId);
   const dismiss = (): void => dismissLostTimer(app);
 
@@ -27,7 +28,10 @@ export function LostTimerNotice({ session }: { readonly session: EndedSession })
       {session.state === 'finished' ? (
         <Notice
           tone="action"
-          text={t('sync.lostTimer', { name, time: timeText(actualSpan(session).end, local) })}
+          text={t('sync.lostTimer', {
+            name,
+            time: timeAndDayText(actualSpan(session).end, now, local),
+          })}
           action={{ label: t('sync.lostTimer.view'), run: view }}
           onDismiss={dismiss}
         />

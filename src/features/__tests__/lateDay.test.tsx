@@ -53,6 +53,12 @@ test.each([
   expect(screen.getByText(forecast)).toBeVisible();
 });
 
+test('a plan that ends after midnight says that it is tomorrow', async () => {
+  const device = await open('/', '15:30', [aPlanItem(work, '19:30', 720)]);
+  await act(async () => device.app.hints.setState({ hasSwept: true }));
+  expect(screen.getByText(/plan ends 07:30 tomorrow$/)).toBeVisible();
+});
+
 test('Switch offers the item that is due, and one tap goes on to it', async () => {
   const device = await open('/', '10:01', [...morning, overrunning]);
   await press('Switch');

@@ -15,7 +15,7 @@ export function EndLine({ session }: { readonly session: RunningSession }): Reac
   if (!time) return null;
   return (
     <Text variant="small" weight="semibold" numberOfLines={1} isTight style={tw`text-center`}>
-      {t('dial.startEnds', { time })}
+      {t('timer.ends', { time })}
     </Text>
   );
 }

@@ -31,7 +31,7 @@ test.each([
   ['en', 24, TOMORROW, 'Ends 01:05 tomorrow'],
 ])('in %s on a %d-hour clock, an end at %s reads %j', (code, hours, time, text) => {
   setLanguage(code, []);
-  expect(t('dial.startEnds', { time: timeOf(time, hours === 24) })).toBe(text);
+  expect(t('timer.ends', { time: timeOf(time, hours === 24) })).toBe(text);
 });
 
 test.each([

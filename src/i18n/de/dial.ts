@@ -20,7 +20,6 @@ export const dial = {
   'dial.startAny': 'Starten\u00a0…',
   'dial.startTitle': 'Timer starten',
   'dial.start': 'Starten',
-  'dial.startEnds': 'Endet [um] {time}',
   'dial.next': 'Um {time}: {name}',
   'dial.startsIn': 'in {duration, length}',
   'dial.recordedToday': 'heute {duration, length} erfasst',

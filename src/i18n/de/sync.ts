@@ -139,7 +139,7 @@ export const sync = {
   'sync.copy.inUse': 'Nichts gelöscht: Beide Adressen führen zum selben Server',
 
   'sync.lostTimer':
-    'Ein anderes Gerät hat einen Timer gestartet, daher wurde {name} um {time} gestoppt.',
+    'Ein anderes Gerät hat einen Timer gestartet, daher wurde {name} [um] {time} gestoppt.',
   'sync.lostTimer.tooShort':
     'Ein anderes Gerät hat einen Timer gestartet, daher wurde {name} gestoppt. Unter 3 Minuten – nicht erfasst.',
   'sync.lostTimer.view': 'Eintrag ansehen',

@@ -9,6 +9,7 @@ export const timer = {
   'timer.started': 'Beginn: {time}',
   'timer.plannedStart': 'Geplant ab',
   'timer.plannedEnd': 'Geplant bis',
+  'timer.ends': 'Endet [um] {time}',
   'timer.stop': 'Stopp',
   'timer.extend': '+15 min',
   'timer.extendSpoken': 'Verlängern, +15 Minuten',

@@ -20,7 +20,6 @@ export const dial = {
   'dial.startAny': 'Start…',
   'dial.startTitle': 'Start a timer',
   'dial.start': 'Start',
-  'dial.startEnds': 'Ends {time}',
   'dial.next': 'Next: {name} at {time}',
   'dial.startsIn': 'in {duration, length}',
   'dial.recordedToday': '{duration, length} recorded today',

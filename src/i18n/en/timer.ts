@@ -9,6 +9,7 @@ export const timer = {
   'timer.started': 'Started {time}',
   'timer.plannedStart': 'Planned start',
   'timer.plannedEnd': 'Planned end',
+  'timer.ends': 'Ends {time}',
   'timer.stop': 'Stop',
   'timer.extend': 'Extend +15 m',
   'timer.extendSpoken': 'Extend +15 minutes',

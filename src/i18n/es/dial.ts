@@ -20,7 +20,6 @@ export const dial = {
   'dial.startAny': 'Iniciar…',
   'dial.startTitle': 'Iniciar temporizador',
   'dial.start': 'Iniciar',
-  'dial.startEnds': 'Termina [a la|a las] {time}',
   'dial.next': '[A la|A las] {time}: {name}',
   'dial.startsIn': 'en {duration, length}',
   'dial.recordedToday': 'Registrado hoy: {duration, length}',

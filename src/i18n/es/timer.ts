@@ -9,6 +9,7 @@ export const timer = {
   'timer.started': 'Inicio: {time}',
   'timer.plannedStart': 'Inicio previsto',
   'timer.plannedEnd': 'Fin previsto',
+  'timer.ends': 'Termina [a la|a las] {time}',
   'timer.stop': 'Detener',
   'timer.extend': '+15 min',
   'timer.extendSpoken': 'Alargar, +15 minutos',

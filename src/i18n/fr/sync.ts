@@ -141,7 +141,7 @@ export const sync = {
   'sync.copy.inUse': 'Rien n’a été effacé\u00a0: les deux adresses mènent au même serveur',
 
   'sync.lostTimer':
-    'Un autre appareil a lancé un minuteur\u00a0: la session {name} a été arrêtée à {time}.',
+    'Un autre appareil a lancé un minuteur\u00a0: la session {name} a été arrêtée [à] {time}.',
   'sync.lostTimer.tooShort':
     'Un autre appareil a lancé un minuteur\u00a0: la session {name} a été arrêtée. Moins de 3 minutes\u00a0: rien n’est enregistré.',
   'sync.lostTimer.view': 'Voir l’entrée',

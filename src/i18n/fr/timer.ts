@@ -9,6 +9,7 @@ export const timer = {
   'timer.started': 'Début\u00a0: {time}',
   'timer.plannedStart': 'Début prévu',
   'timer.plannedEnd': 'Fin prévue',
+  'timer.ends': 'Fin [à] {time}',
   'timer.stop': 'Arrêter',
   'timer.extend': '+15 min',
   'timer.extendSpoken': 'Prolonger, +15 minutes',

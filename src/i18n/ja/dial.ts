@@ -20,7 +20,6 @@ export const dial = {
   'dial.startAny': '開始…',
   'dial.startTitle': 'タイマーを開始',
   'dial.start': '開始',
-  'dial.startEnds': '{time}に終了',
   'dial.next': '次：{time} {name}',
   'dial.startsIn': 'あと{duration, length}',
   'dial.recordedToday': '今日の記録 {duration, length}',

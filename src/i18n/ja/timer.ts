@@ -7,6 +7,7 @@ export const timer = {
   'timer.started': '{time}に開始',
   'timer.plannedStart': '開始予定',
   'timer.plannedEnd': '終了予定',
+  'timer.ends': '{time}に終了',
   'timer.stop': '停止',
   'timer.extend': '15分延長',
   'timer.extendSpoken': '15分延長',

@@ -20,7 +20,6 @@ export const dial = {
   'dial.startAny': 'Iniciar…',
   'dial.startTitle': 'Iniciar timer',
   'dial.start': 'Iniciar',
-  'dial.startEnds': 'Termina [à|às] {time}',
   'dial.next': '[À|Às] {time}: {name}',
   'dial.startsIn': 'em {duration, length}',
   'dial.recordedToday': 'Registrado hoje: {duration, length}',

@@ -9,6 +9,7 @@ export const timer = {
   'timer.started': 'Início: {time}',
   'timer.plannedStart': 'Início previsto',
   'timer.plannedEnd': 'Fim previsto',
+  'timer.ends': 'Termina [à|às] {time}',
   'timer.stop': 'Parar',
   'timer.extend': '+15 min',
   'timer.extendSpoken': 'Estender, +15 minutos',

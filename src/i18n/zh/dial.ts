@@ -20,7 +20,6 @@ export const dial = {
   'dial.startAny': '开始…',
   'dial.startTitle': '开始计时',
   'dial.start': '开始',
-  'dial.startEnds': '{time}结束',
   'dial.next': '下一项：{time} {name}',
   'dial.startsIn': '{duration, length}后',
   'dial.recordedToday': '今天已记录{duration, length}',

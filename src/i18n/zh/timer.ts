@@ -7,6 +7,7 @@ export const timer = {
   'timer.started': '{time}开始',
   'timer.plannedStart': '计划开始',
   'timer.plannedEnd': '计划结束',
+  'timer.ends': '{time}结束',
   'timer.stop': '停止',
   'timer.extend': '延长15分钟',
   'timer.extendSpoken': '延长15分钟',

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/text/Text';
 import { spanOfDays } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
+import type { Instant } from '@/core/time';
 import type { PlanEnd } from '@/domain/plan/planEnd';
 import { actualMsDuring } from '@/domain/statistics/totals';
 import { useApp } from '@/hooks/useApp';
@@ -10,11 +11,11 @@ import { useLocalClock, useThisMinute, useToday } from '@/hooks/useClock';
 import { useDataDuring } from '@/hooks/useDataDuring';
 import { useTheme } from '@/hooks/useTheme';
 import { dotted, t } from '@/i18n/strings';
-import { timeText } from '@/i18n/times';
+import { timeAndDayText, timeText } from '@/i18n/times';
 import { usePlanEnd } from '../usePlanEnd';
 
-function planEndText({ plannedEnd, likelyEnd }: PlanEnd, local: LocalClock): string {
-  const time = timeText(plannedEnd, local);
+function planEndText({ plannedEnd, likelyEnd }: PlanEnd, now: Instant, local: LocalClock): string {
+  const time = timeAndDayText(plannedEnd, now, local);
   return likelyEnd === null
     ? t('dial.planEnds', { time })
     : t('dial.planProbablyEnds', { time, likely: timeText(likelyEnd, local) });
@@ -38,7 +39,7 @@ export function RestingCaption({ isOneLine }: { readonly isOneLine: boolean }): 
   );
   const day = dotted(
     duration > 0 && t(planEnd ? 'dial.recordedBriefly' : 'dial.recordedToday', { duration }),
-    planEnd && planEndText(planEnd, local),
+    planEnd && planEndText(planEnd, now, local),
   );
 
   return (
