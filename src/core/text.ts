@@ -10,7 +10,9 @@ export const breaksAnywhere = (text: string): boolean => text.search(CJK) >= 0;
 export const widthInDigits = (text: string): number => text.length + (text.match(CJK)?.length ?? 0);
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
-const [ISOLATE, END_ISOLATE] = ['\u2068', '\u2069'];
+/** After a left-to-right mark, since a line that starts with the name would take its direction. */
+const ISOLATE = '\u200e\u2068';
+const END_ISOLATE = '\u2069';
 
 /** Within a line, Arabic or Hebrew would turn the times and lengths that follow it around. */
 export const isolated = (text: string): string =>

@@ -1,4 +1,4 @@
-import { aCategory, aPlanItem, aRecord, aRunningSession } from '../rows';
+import { aCategory, aPlanItem, aRecord, aRunningSession, iso } from '../rows';
 import { expect, test } from './fixtures';
 import { gridPoints } from './planGrid';
 
@@ -56,6 +56,21 @@ test.describe('beside a right-to-left name', () => {
     const rows = [hebrew, study, aRecord(hebrew, '08:00', '08:40'), overlapping];
     await app.open(`/session/${overlapping.id}`, { rows });
     expect(await app.text(/^Se solapa con/).evaluate(digitsAsSeen)).toBe('08000840');
+  });
+
+  test('a line that starts with it still reads from the left', async ({ app }) => {
+    const numbered = aCategory('עבודה 1', 1);
+    const cutShort = aRecord(numbered, '09:00', '09:40', {
+      plannedEnd: iso('11:00'),
+      note: 'Tema 2',
+    });
+    await app.open('/', { rows: [numbered, cutShort] });
+    expect(
+      await app
+        .text(/1.* · Tema 2$/)
+        .first()
+        .evaluate(digitsAsSeen),
+    ).toBe('12');
   });
 });
 
