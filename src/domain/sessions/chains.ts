@@ -14,21 +14,21 @@ interface Chain {
 /** In order of start. */
 type Records = readonly FinishedSession[];
 
-/** Two devices apart can each start one plan item, and the later timer then takes over. */
-const takesOver = (record: FinishedSession, before: FinishedSession): boolean =>
-  Boolean(record.sourcePlanItemId) &&
-  record.sourcePlanItemId === before.sourcePlanItemId &&
-  record.actualStart < before.plannedEnd &&
-  !record.unplanned;
-
-/** The id that each record continues, for those that do. */
+/**
+ * The id that each record continues, for those that do. Two devices apart can each start one plan
+ * item, and the later timer then takes over, unless one was corrected to another category.
+ */
 function linksAmong(records: Records): ReadonlyMap<FinishedSession, string> {
   const links = new Map<FinishedSession, string>();
-  let before: FinishedSession | undefined;
+  const lastFromItem = new Map<string, FinishedSession>();
   records.forEach((record) => {
-    const id = record.continuesId ?? (before && takesOver(record, before) && before.id);
-    if (id) links.set(record, id);
-    before = record;
+    const { continuesId, sourcePlanItemId, categoryId, actualStart } = record;
+    if (continuesId) links.set(record, continuesId);
+    if (!sourcePlanItemId || record.unplanned) return;
+    const last = lastFromItem.get(sourcePlanItemId);
+    if (!continuesId && last?.categoryId === categoryId && actualStart < last.plannedEnd)
+      links.set(record, last.id);
+    lastFromItem.set(sourcePlanItemId, record);
   });
   return links;
 }

@@ -51,6 +51,18 @@ describe('a plan item of 2 h', () => {
     expect(records.map((record) => paceOf(record, records))).toEqual([1, null]);
   });
 
+  test('is one plan with a break between the two as well', () => {
+    const rest = aCategory('Rest', 3);
+    const records = [begun('09:00', '09:20', '11:00'), begun('09:30', '11:10', '11:30')];
+    expect(minutesOn(0, rest, aRecord(rest, '09:20', '09:30'), ...records)).toBe('130 of 130');
+  });
+
+  test('leaves its plan with a timer that was corrected to another category', () => {
+    const study = aCategory('Study', 2);
+    const corrected = { ...begun('09:00', '09:30', '11:00'), categoryId: study.id };
+    expect(minutesOn(0, study, corrected, begun('09:30', '11:30', '11:30'))).toBe('150 of 240');
+  });
+
   test('that was done, moved on and done again is two plans', () => {
     const records = [begun('09:00', '11:00', '11:00'), begun('14:00', '16:00', '16:00')];
     expect(minutesOn(0, ...records)).toBe('240 of 240');
