@@ -27,22 +27,31 @@ export interface Shift {
 
 /** A start within the 15 minutes counts only if an overrun held it up, as with "Stop and start". */
 function afterLateStart(
+  data: SpanData,
   timer: LivedSession,
-  before: readonly LivedSession[],
+  now: Instant,
   answeredId?: string,
 ): Shift | null {
   const [planned] = timer.begun;
   if (!planned || timer.session.continuesId) return null;
-  const wasBegun = before.some(({ done }) => done.includes(planned));
-  const heldUpBy = before.filter(({ end }) => end >= planned.start + LEAST_DELAY_MS);
-  const wasAsked = heldUpBy.some(({ session }) => session.id === answeredId);
-  const isOnTime = heldUpBy.length === 0 && timer.start - planned.start <= DUE_WITHIN_MS;
-  if (wasBegun || wasAsked || isOnTime) return null;
   const delayMs = floorToMinute(timer.start - planned.start);
   // A drag that makes up for the late start with a shorter length delays nothing.
   const ms = Math.min(delayMs, floorToMinute(timer.end - planned.end));
-  const id = `${timer.session.id} start`;
-  return ms >= LEAST_DELAY_MS ? { id, cause: 'lateStart', item: planned.item, delayMs, ms } : null;
+  if (ms < LEAST_DELAY_MS) return null;
+
+  const before = livedSessions(
+    data,
+    { start: planned.start - DUE_WITHIN_MS, end: timer.start },
+    now,
+  );
+  const wasBegun = before.some(({ done }) => done.some(({ item }) => item === planned.item));
+  const wasAsked = before.some(
+    ({ session, end }) => session.id === answeredId && end > planned.start,
+  );
+  const wasHeldUp = before.some(({ end }) => end >= planned.start + LEAST_DELAY_MS);
+  const isLate = wasHeldUp || timer.start - planned.start > DUE_WITHIN_MS;
+  if (wasBegun || wasAsked || !isLate) return null;
+  return { id: `${timer.session.id} start`, cause: 'lateStart', item: planned.item, delayMs, ms };
 }
 
 /** Lunch that is planned inside a working day was not delayed by it, however long the day ran. */
@@ -60,7 +69,7 @@ function afterOverrun(
   now: Instant,
   answeredId?: string,
 ): Shift | null {
-  const freeAt = Math.max(now, ...lately.map(({ end }) => end));
+  const busyUntil = Math.max(...lately.map(({ end }) => end));
   const records = lately.filter(({ session }) => session.state === 'finished');
   // Whoever has since been through another item has passed over the one that was run into.
   const firstOpen = Math.max(
@@ -69,11 +78,10 @@ function afterOverrun(
   );
   for (const lived of records.slice(firstOpen)) {
     const item = !lived.session.unplanned && itemHeldUpBy(lived, data, now);
-    if (!item) continue;
+    if (!item || busyUntil - fromIso(item.start) < LEAST_DELAY_MS) continue;
     const delayMs = floorToMinute(lived.end - fromIso(item.start));
-    const ms = floorToMinute(freeAt - fromIso(item.start));
-    if (delayMs >= LEAST_DELAY_MS)
-      return { id: lived.session.id, cause: 'overrun', item, delayMs, ms };
+    const ms = floorToMinute(Math.max(now, busyUntil) - fromIso(item.start));
+    if (delayMs > 0) return { id: lived.session.id, cause: 'overrun', item, delayMs, ms };
   }
   return null;
 }
@@ -105,7 +113,7 @@ export function shiftToOffer(
   const since = now - OFFERED_FOR_MS - 1;
   const lately = livedSessions(data, { start: since, end: now + OFFERED_FOR_MS }, now);
   const timer = lately.find(({ session, start }) => session.state === 'running' && start > since);
-  const late = timer && afterLateStart(timer, lately.slice(0, -1), answeredId);
+  const late = timer && afterLateStart(data, timer, now, answeredId);
   const shift =
     late && restFrom(data, late.item, now, zone).length > 0
       ? late
