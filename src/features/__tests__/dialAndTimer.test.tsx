@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
-import { Platform, StyleSheet } from 'react-native';
-import { press, renderApp } from '@test/renderApp';
+import { act, screen } from 'expo-router/testing-library';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { actOnTimer } from '@/flows/timerFlow';
+import { goToTab, press, renderApp, waitUntil } from '@test/renderApp';
 import { aCategory, aRunningSession } from '@test/rows';
 
 const work = aCategory('Work', 1);
@@ -19,4 +20,16 @@ test('a keyboard reaches the buttons of the timer or of the dial, whichever show
   expect(['Stop', 'Start Work'].filter(keyboardReaches)).toEqual(['Stop']);
   await press('Stop');
   expect(['Stop', 'Start Work'].filter(keyboardReaches)).toEqual(['Start Work']);
+});
+
+test('a timer that was stopped while its tab was frozen is back at its top for the next', async () => {
+  const running = aRunningSession(work, '09:50', '10:20');
+  const device = await renderApp('/', { rows: [work, running] });
+  await goToTab('History');
+  await waitUntil(device, '10:00:01');
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  await act(() => actOnTimer(device.app, { type: 'stop', sessionId: running.id }));
+  await waitUntil(device, '10:00:02');
+  await goToTab('Dial');
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
