@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Text } from '@/components/text/Text';
-import { spanOfDays } from '@/core/calendar';
+import { dayOf, spanOfDays } from '@/core/calendar';
 import type { LocalClock } from '@/core/localClock';
 import type { Instant } from '@/core/time';
 import type { PlanEnd } from '@/domain/plan/planEnd';
@@ -16,9 +16,13 @@ import { usePlanEnd } from '../usePlanEnd';
 
 function planEndText({ plannedEnd, likelyEnd }: PlanEnd, now: Instant, local: LocalClock): string {
   const time = timeAndDayText(plannedEnd, now, local);
-  return likelyEnd === null
-    ? t('dial.planEnds', { time })
-    : t('dial.planProbablyEnds', { time, likely: timeText(likelyEnd, local) });
+  if (likelyEnd === null) return t('dial.planEnds', { time });
+  const isSameDay = dayOf(likelyEnd, local.zone) === dayOf(plannedEnd, local.zone);
+  // Either side of midnight, "00:10, probably 23:50" is plain without any day.
+  return t('dial.planProbablyEnds', {
+    time: isSameDay ? time : timeText(plannedEnd, local),
+    likely: timeText(likelyEnd, local),
+  });
 }
 
 /** The time, over the day so far and how the rest of it will probably go. */
