@@ -1,4 +1,6 @@
-import { t } from './strings';
+import { rememberingWeakly } from '@/core/remembering';
+import { translator } from './strings';
+import type { Translator } from './translator';
 
 const SIGNS = { hours: 'h', minutes: 'm', and: '&', half: ' ½' } as const;
 
@@ -21,7 +23,7 @@ const inPlainNumbers = (text: string): string =>
 const tidied = (text: string): string => inPlainNumbers(text).toLowerCase().replace(/\s/g, '');
 
 /** The language's words and their signs. Spaces keep a number in words apart from the next. */
-function signsByWord(): Map<string, string> {
+function signsByWord({ t }: Translator): Map<string, string> {
   const units = (['hours', 'minutes', 'and', 'half'] as const).flatMap((kind) =>
     t(`duration.typed.${kind}`)
       .split('|')
@@ -36,13 +38,18 @@ function signsByWord(): Map<string, string> {
   return new Map([...units, ...amounts]);
 }
 
+const wordReplacerFor = rememberingWeakly((language: Translator) => {
+  const signs = signsByWord(language);
+  const longestFirst = [...signs.keys()].sort((a, b) => b.length - a.length);
+  const anyWord = new RegExp(longestFirst.join('|'), 'g');
+  return (text: string): string => text.replace(anyWord, (word) => signs.get(word) ?? word);
+});
+
 /** "eine Stunde und 30 Min." becomes "1h&30m.". Numbers with no unit between them give nothing. */
 export function inSigns(typed: string): string {
   if (/\d\s+\d/.test(inPlainNumbers(typed))) return '';
-  const signs = signsByWord();
-  const longestFirst = [...signs.keys()].sort((a, b) => b.length - a.length);
-  const text = tidied(typed)
-    .replace(new RegExp(longestFirst.join('|'), 'g'), (word) => signs.get(word) ?? word)
+  const replaceWords = wordReplacerFor(translator());
+  const text = replaceWords(tidied(typed))
     .replace(TEN_AND_UNIT, ' $1$2 ')
     // "hora y media" goes without its "una".
     .replace(/^h&(?= ½| 15m)/, '1h&');
