@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { lengthOf, MINUTE } from '@/core/time';
+import { MINUTE } from '@/core/time';
 import { SHORTEST_RECORD_MS } from '@/domain/limits';
 import type { RunningSession } from '@/domain/rows';
-import { actualSpan, firstEstimateMs, type EndedSession } from '@/domain/sessions/session';
+import { actualMsOf, firstEstimateMs, type EndedSession } from '@/domain/sessions/session';
 import type { Confirmation, EndQuestion, SessionEvent } from '@/domain/sessions/sessionEvents';
 import { categoryName } from '@/i18n/categoryName';
 import { t } from '@/i18n/strings';
@@ -59,7 +59,7 @@ function tellOfEnd(app: App, session: EndedSession): void {
   if (session.state === 'discarded') return showToast({ text: t('timer.tooShort') });
   const name = nameOf(app, session.categoryId);
   showToast({
-    text: t('timer.recorded', { name, duration: lengthOf(actualSpan(session)) }),
+    text: t('timer.recorded', { name, duration: actualMsOf(session) }),
     action: { label: t('timer.viewRecord'), run: () => openRecord(session.id) },
   });
 }

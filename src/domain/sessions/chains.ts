@@ -14,11 +14,18 @@ interface Chain {
 /** In order of start. */
 type Records = readonly FinishedSession[];
 
+interface Links {
+  /** The id that each record continues, for those that do. */
+  readonly links: ReadonlyMap<FinishedSession, string>;
+  /** The records that those ids name. */
+  readonly byId: ReadonlyMap<string, FinishedSession>;
+}
+
 /**
- * The id that each record continues, for those that do. Two devices apart can each start one plan
- * item, and the later timer then takes over, unless one was corrected to another category.
+ * Resume makes a link. So do two devices that each start one plan item: the later timer takes over,
+ * unless one was corrected to another category.
  */
-function linksAmong(records: Records): ReadonlyMap<FinishedSession, string> {
+const linksAmong = rememberingWeakly((records: Records): Links => {
   const links = new Map<FinishedSession, string>();
   const lastFromItem = new Map<string, FinishedSession>();
   records.forEach((record) => {
@@ -30,17 +37,17 @@ function linksAmong(records: Records): ReadonlyMap<FinishedSession, string> {
       links.set(record, last.id);
     lastFromItem.set(sourcePlanItemId, record);
   });
-  return links;
-}
+  const ids = new Set(links.values());
+  const continued = ids.size > 0 ? records.filter(({ id }) => ids.has(id)) : [];
+  return { links, byId: new Map(continued.map((record) => [record.id, record])) };
+});
 
 /** A link to a record that is not in the list, as once deleted, is none. */
 const chainsAmong = rememberingWeakly((records: Records): ReadonlyMap<string, Chain> => {
-  const links = linksAmong(records);
+  const { links, byId } = linksAmong(records);
   const chains = new Map<string, { first: FinishedSession; actualMs: number }>();
   if (links.size === 0) return chains;
-  const continued = new Set(links.values());
-  const linked = records.filter((record) => links.has(record) || continued.has(record.id));
-  const byId = new Map(linked.map((record) => [record.id, record]));
+  const linked = records.filter((record) => links.has(record) || byId.has(record.id));
 
   for (const record of linked) {
     // A set, so that rows from outside which name each other in a loop end the walk.
@@ -68,11 +75,7 @@ function isWithinADay(record: FinishedSession, next: FinishedSession): boolean {
 /** How much of its plan each record handed to the one that resumed it. */
 function handedOnAmong(records: Records): ReadonlyMap<FinishedSession, number> {
   const handedOn = new Map<FinishedSession, number>();
-  const links = linksAmong(records);
-  if (links.size === 0) return handedOn;
-  const continued = new Set(links.values());
-  const resumed = records.filter(({ id }) => continued.has(id));
-  const byId = new Map(resumed.map((record) => [record.id, record]));
+  const { links, byId } = linksAmong(records);
   const continuedBy = (record: FinishedSession): string => links.get(record) ?? '';
 
   // Two devices apart can each resume one record. The later then takes over from the earlier.
